@@ -1,0 +1,58 @@
+"""The real application with fake gateways, on PostgreSQL or in memory."""
+
+import sqlite3
+from typing import Any
+
+from apiflask import APIFlask
+from flask_cors import CORS
+from flask_migrate import upgrade
+from sqlalchemy import QueuePool, event
+
+from erstatto.app import create_app
+from erstatto.core.database import db
+from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
+from erstatto_dev.settings import create_dev_settings
+from erstatto_dev.switches import Switches, register_switches
+
+IN_MEMORY_DATABASE_URL = "sqlite:///file::memory:?uri=true"
+# The database lives in one connection. Requests take turns on it, which also replaces the row locks.
+IN_MEMORY_ENGINE_OPTIONS = {
+    "poolclass": QueuePool,
+    "pool_size": 1,
+    "max_overflow": 0,
+    "connect_args": {"check_same_thread": False},
+}
+# The browser preview runs on another loopback port.
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
+
+
+def create_app_with_fakes(database_url: str, engine_options: dict[str, Any] | None = None) -> APIFlask:
+    switches = Switches()
+    app = create_app(
+        create_dev_settings(database_url),
+        FakePaymentGateway(switches),
+        FakeFilingGateway(switches),
+        engine_options=engine_options,
+    )
+    register_switches(app, switches)
+    CORS(app, origins=PREVIEW_ORIGIN_PATTERN)
+    return app
+
+
+def create_postgres_app(database_url: str) -> APIFlask:
+    app = create_app_with_fakes(database_url)
+    with app.app_context():
+        upgrade()
+    return app
+
+
+def enable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None:
+    connection.execute("PRAGMA foreign_keys = ON")
+
+
+def create_in_memory_app() -> APIFlask:
+    app = create_app_with_fakes(IN_MEMORY_DATABASE_URL, IN_MEMORY_ENGINE_OPTIONS)
+    with app.app_context():
+        event.listen(db.engine, "connect", enable_foreign_keys)
+        db.create_all()
+    return app

@@ -1,0 +1,47 @@
+"""Prints, as one JSON object, everything that the app's generated modules are made from."""
+
+import json
+from typing import Any
+
+from pydantic.json_schema import models_json_schema
+
+from erstatto.app import create_app
+from erstatto.interview.catalog import CATALOG
+from erstatto.interview.catalog_model import Catalog
+from erstatto.routes.openapi import create_specification
+from erstatto.schemas.accounts import SignupRequest
+from erstatto.tax import year_table
+from erstatto.tax.answers import MAX_ITEM_COUNT
+from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
+from erstatto_dev.settings import create_dev_settings
+
+
+def create_data_specification() -> dict[str, Any]:
+    """Wrap the schemas of the catalog and the year table as OpenAPI, the input format of openapi-typescript."""
+    _, schema = models_json_schema(
+        [(Catalog, "serialization"), (year_table.YearParameters, "serialization")],
+        ref_template="#/components/schemas/{model}",
+    )
+    return {"openapi": "3.1.0", "info": {"title": "Data", "version": "1"}, "components": {"schemas": schema["$defs"]}}
+
+
+def print_definitions() -> None:
+    app = create_app(create_dev_settings("sqlite://"), FakePaymentGateway(), FakeFilingGateway())
+    password_schema = SignupRequest.model_json_schema()["properties"]["password"]
+    definitions = {
+        "apiSpecification": create_specification(app),
+        "dataSpecification": create_data_specification(),
+        "catalog": CATALOG.model_dump(),
+        "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
+        "oldAgeReliefByCohort": year_table.OLD_AGE_RELIEF_BY_COHORT,
+        "usefulLifeYearCounts": year_table.USEFUL_LIFE_YEAR_COUNTS,
+        "lowValueAssetLimitCents": year_table.LOW_VALUE_ASSET_LIMIT_CENTS,
+        "maxItemCount": MAX_ITEM_COUNT,
+        "minPasswordLength": password_schema["minLength"],
+        "maxPasswordLength": password_schema["maxLength"],
+    }
+    print(json.dumps(definitions))
+
+
+if __name__ == "__main__":
+    print_definitions()

@@ -1,0 +1,59 @@
+"""Development entry point: the API, a job worker and the periodic tasks in one process."""
+
+import argparse
+import logging
+import os
+import signal
+import sys
+from contextlib import ExitStack
+from threading import Thread
+
+from celery import Celery, beat
+from werkzeug.serving import make_server
+
+from erstatto.routes.rate_limits import limiter
+from erstatto_dev.apps import create_in_memory_app, create_postgres_app
+from erstatto_dev.databases import create_temporary_database, ensure_database, get_database_url
+from erstatto_dev.seed import seed_database
+
+
+def start_jobs(celery: Celery) -> None:
+    celery.conf.update(broker_transport_options={"polling_interval": 0.05}, worker_prefetch_multiplier=0)
+    worker = celery.WorkController(pool_cls="threads", concurrency=4, without_mingle=True, without_gossip=True)
+    scheduler = beat.Service(celery, max_interval=1, scheduler_cls=beat.Scheduler)
+    Thread(target=worker.start, daemon=True).start()
+    Thread(target=scheduler.start, daemon=True).start()
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--database", choices=["persistent", "temporary", "memory"], default="persistent")
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--for-tests", action="store_true", help="no request log and no rate limits")
+    return parser.parse_args()
+
+
+def run_server() -> None:
+    arguments = parse_arguments()
+    # SystemExit unwinds the stack below, which drops a temporary database.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
+    with ExitStack() as stack:
+        if arguments.database == "memory":
+            app = create_in_memory_app()
+        elif arguments.database == "temporary":
+            app = create_postgres_app(stack.enter_context(create_temporary_database()))
+        else:
+            app = create_postgres_app(ensure_database(get_database_url()))
+        if arguments.for_tests:
+            limiter.enabled = False
+            logging.getLogger("werkzeug").setLevel(logging.WARNING)
+        with app.app_context():
+            seed_database()
+        start_jobs(app.extensions["celery"])
+        server = make_server(arguments.host, int(os.environ.get("PORT", "8000")), app, threaded=True)
+        print(f"API listening on http://{arguments.host}:{server.port}", flush=True)
+        server.serve_forever()
+
+
+if __name__ == "__main__":
+    run_server()

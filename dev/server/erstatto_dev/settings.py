@@ -1,0 +1,20 @@
+import base64
+
+from pydantic import SecretStr
+
+from erstatto.settings import Settings
+
+# Public values: they protect nothing and must never be used in production.
+ENCRYPTION_KEY = base64.urlsafe_b64encode(b"development-only-encryption-key!").decode()
+LOOKUP_KEY = "development-only-lookup-key-0123456789"
+
+
+def create_dev_settings(database_url: str) -> Settings:
+    return Settings(
+        database_url=database_url,
+        encryption_keys=[SecretStr(ENCRYPTION_KEY)],
+        lookup_key=SecretStr(LOOKUP_KEY),
+        broker_url="memory://",
+        rate_limit_storage_url="memory://",
+        recovery_interval_seconds=3,
+    )

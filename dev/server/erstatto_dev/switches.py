@@ -1,0 +1,57 @@
+"""Fault switches of the development servers, set with PUT /dev/switches."""
+
+import socket
+import time
+from typing import Annotated, Any, Literal
+
+from apiflask import APIFlask, abort
+from flask import Response, request
+from pydantic import Field
+
+from erstatto.routes.authentication import allow_anonymous
+from erstatto.tax.camel_model import CamelModel
+
+SWITCHES_PATH = "/dev/switches"
+
+
+class Switches(CamelModel):
+    is_offline: bool = False
+    response_delay_ms: Annotated[int, Field(ge=0, le=120_000)] = 0
+    forced_status_code: Annotated[int, Field(ge=400, le=599)] | None = None
+    # unreachable: nothing is sent. timeout: the filing is accepted, but the answer is lost until this changes.
+    filing_outcome: Literal["accepted", "rejected", "unreachable", "timeout"] = "accepted"
+    # pending: charges stay pending until this changes.
+    payment_outcome: Literal["paid", "failed", "pending"] = "paid"
+
+    def update_from(self, other: "Switches") -> None:
+        for name, value in other:
+            setattr(self, name, value)
+
+
+def drop_connection() -> Response:
+    """End the request without an HTTP response, as an unreachable server would."""
+    request.environ["werkzeug.socket"].shutdown(socket.SHUT_RDWR)
+    return Response(status=503)
+
+
+def register_switches(app: APIFlask, switches: Switches) -> None:
+    def apply_switches() -> Response | None:
+        if request.path == SWITCHES_PATH or request.method == "OPTIONS":
+            return None
+        if switches.is_offline:
+            return drop_connection()
+        time.sleep(switches.response_delay_ms / 1000)
+        if switches.forced_status_code:
+            abort(switches.forced_status_code)
+        return None
+
+    # First in the chain, so that the switches also apply to requests without a valid token.
+    app.before_request_funcs[None].insert(0, apply_switches)
+
+    @app.put(SWITCHES_PATH)
+    @allow_anonymous
+    @app.input(Switches, arg_name="body")
+    def set_switches(body: Switches) -> dict[str, Any]:
+        """Replace all switches. An omitted one returns to its default."""
+        switches.update_from(body)
+        return switches.model_dump()

@@ -1,0 +1,68 @@
+from pathlib import Path
+from typing import Any
+
+from apiflask import APIFlask
+from flask.json.provider import DefaultJSONProvider
+from flask_migrate import Migrate
+from pydantic_core import from_json
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from erstatto.core.clock import Clock, get_system_time
+from erstatto.core.database import db
+from erstatto.core.dependencies import EXTENSION_NAME, Dependencies
+from erstatto.core.encryption import Cipher
+from erstatto.core.gateways import FilingGateway, PaymentGateway
+from erstatto.routes import accounts, deadlines, health, payments, plans, submissions, tax_returns
+from erstatto.routes.authentication import login_manager, require_login
+from erstatto.routes.errors import register_error_handlers
+from erstatto.routes.rate_limits import limiter
+from erstatto.settings import Settings
+from erstatto.tasks.queue import create_celery
+
+MAX_JSON_BYTES = 1_000_000
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+
+class JsonProvider(DefaultJSONProvider):
+    # The key order of a collection is the order in which the user added its items.
+    sort_keys = False
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Unlike json.loads, from_json raises ValueError for deep nesting and unpaired surrogates."""
+        return from_json(s, allow_inf_nan=False)
+
+
+def create_app(
+    settings: Settings,
+    payment_gateway: PaymentGateway,
+    filing_gateway: FilingGateway,
+    clock: Clock = get_system_time,
+    engine_options: dict[str, Any] | None = None,
+) -> APIFlask:
+    app = APIFlask("erstatto", title="Erstatto API", version="0.1.0", docs_path=None, spec_path=None)
+    app.json = JsonProvider(app)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True, **(engine_options or {})},
+        RATELIMIT_STORAGE_URI=settings.rate_limit_storage_url,
+        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+        AUTO_404_RESPONSE=False,
+        AUTO_VALIDATION_ERROR_RESPONSE=False,
+    )
+    encryption_keys = [key.get_secret_value() for key in settings.encryption_keys]
+    cipher = Cipher(encryption_keys, settings.lookup_key.get_secret_value())
+    app.extensions[EXTENSION_NAME] = Dependencies(cipher, clock, payment_gateway, filing_gateway)
+    app.extensions["celery"] = create_celery(app, settings)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    login_manager.init_app(app)
+    limiter.init_app(app)
+    app.before_request(require_login)
+    register_error_handlers(app)
+    for module in (health, accounts, deadlines, tax_returns, plans, payments, submissions):
+        app.register_blueprint(module.blueprint)
+    return app

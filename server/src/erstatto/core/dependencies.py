@@ -1,0 +1,33 @@
+"""What create_app was handed, for the code that runs in its application context."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from flask import current_app
+
+from erstatto.core.clock import Clock, convert_to_tax_date
+from erstatto.core.encryption import Cipher
+from erstatto.core.gateways import FilingGateway, PaymentGateway
+
+EXTENSION_NAME = "erstatto"
+
+
+@dataclass(frozen=True)
+class Dependencies:
+    cipher: Cipher
+    clock: Clock
+    payment_gateway: PaymentGateway
+    filing_gateway: FilingGateway
+
+
+def get_dependencies() -> Dependencies:
+    dependencies: Dependencies = current_app.extensions[EXTENSION_NAME]
+    return dependencies
+
+
+def get_current_time() -> datetime:
+    return get_dependencies().clock()
+
+
+def get_current_date() -> date:
+    return convert_to_tax_date(get_current_time())

@@ -1,0 +1,37 @@
+from typing import Literal
+
+ErrorCode = Literal[
+    "invalidInput",
+    "invalidCredentials",
+    "unauthorized",
+    "forbidden",
+    "notFound",
+    "methodNotAllowed",
+    "emailTaken",
+    "yearNotOpen",
+    "unsupportedCase",
+    "returnExists",
+    "returnLocked",
+    "staleRevision",
+    "returnIncomplete",
+    "planUnavailable",
+    "planRequired",
+    "paymentInProgress",
+    "paymentRequired",
+    "amountChanged",
+    "filingDataChanged",
+    "payloadTooLarge",
+    "rateLimited",
+    "gatewayUnavailable",
+    "serverError",
+]
+
+
+class ApiError(Exception):
+    """A refusal that the client can act on. The app translates code, and message is for developers."""
+
+    def __init__(self, status_code: int, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.status_code = status_code
+        self.code = code
+        self.message = message

@@ -1,0 +1,69 @@
+"""The interfaces to the payment provider and the tax administration. The operator supplies both adapters."""
+
+from dataclasses import dataclass, field
+from typing import Literal, Protocol
+
+
+class GatewayUnavailableError(Exception):
+    """The request provably did not reach the remote system. Any other exception leaves the outcome unknown."""
+
+
+@dataclass(frozen=True)
+class CardDetails:
+    holder_name: str = field(repr=False)
+    number: str = field(repr=False)
+    expiry_month: int = field(repr=False)
+    expiry_year: int = field(repr=False)
+    security_code: str = field(repr=False)
+
+
+@dataclass(frozen=True)
+class SepaMandate:
+    holder_name: str = field(repr=False)
+    iban: str = field(repr=False)
+    reference: str
+
+
+@dataclass(frozen=True)
+class PaymentToken:
+    value: str
+    brand: str
+
+
+@dataclass(frozen=True)
+class Charge:
+    state: Literal["paid", "failed", "pending"]
+    provider_ref: str
+
+
+class PaymentGateway(Protocol):
+    def create_token(self, details: CardDetails | SepaMandate) -> PaymentToken: ...
+
+    def create_charge(self, idempotency_key: str, token: str, amount_cents: int) -> Charge:
+        """Charge at most once per idempotency_key. A repeated call returns the first call's charge."""
+        ...
+
+    def get_charge(self, provider_ref: str) -> Charge: ...
+
+
+@dataclass(frozen=True)
+class FilingAcceptance:
+    receipt_number: str
+
+
+@dataclass(frozen=True)
+class FilingRejection:
+    error_text: str
+
+
+FilingOutcome = FilingAcceptance | FilingRejection
+
+
+class FilingGateway(Protocol):
+    def send_filing(self, submission_id: str, payload: str) -> FilingOutcome:
+        """Not idempotent: two calls file twice."""
+        ...
+
+    def find_outcome(self, submission_id: str) -> FilingOutcome | None:
+        """Return the outcome of an earlier send_filing call, or None if it cannot be determined."""
+        ...

@@ -1,0 +1,23 @@
+"""Dotted paths into an answers document, such as taxpayer.employments.a1.wageTaxCents."""
+
+from typing import Any
+
+from erstatto.tax.answers import AnswersDocument
+
+
+def resolve_path(path: str, item_id: str | None) -> str:
+    return path.replace("*", item_id) if item_id else path
+
+
+def get_answer(document: AnswersDocument, path: str) -> Any:
+    value: Any = document
+    for segment in path.split("."):
+        value = value.get(segment)
+        if value is None:
+            return None
+    return value
+
+
+def delete_answer(document: AnswersDocument, path: str) -> None:
+    parent_path, _, name = path.rpartition(".")
+    (get_answer(document, parent_path) or {}).pop(name, None)

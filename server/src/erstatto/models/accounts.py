@@ -1,0 +1,30 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from erstatto.core.column_types import Encrypted, UtcDateTime
+from erstatto.core.database import Entity
+
+Role = Literal["filer", "advisor", "agent"]
+
+
+class User(Entity):
+    __tablename__ = "users"
+
+    role: Mapped[Role] = mapped_column(String(32))
+    email: Mapped[str] = mapped_column(Encrypted(str))
+    email_hmac: Mapped[str] = mapped_column(String(64), unique=True)
+    password_hash: Mapped[str]
+
+
+class LoginSession(Entity):
+    __tablename__ = "login_sessions"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    token_hash: Mapped[str] = mapped_column(String(64), unique=True)
+    expires_at: Mapped[datetime] = mapped_column(UtcDateTime)
+
+    user: Mapped[User] = relationship(lazy="joined")

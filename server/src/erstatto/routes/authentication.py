@@ -1,0 +1,59 @@
+"""Bearer tokens through Flask-Login. Every route needs one unless it is marked with allow_anonymous."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import TypeVar
+
+from flask import Request, current_app, request
+from flask_login import LoginManager, current_user
+
+from erstatto.core.errors import ApiError
+from erstatto.models import LoginSession, User
+from erstatto.services.accounts import find_session
+
+ViewT = TypeVar("ViewT", bound=Callable[..., object])
+
+login_manager = LoginManager()
+login_manager.session_protection = None
+anonymous_views: set[Callable[..., object]] = set()
+
+
+@dataclass(frozen=True)
+class Principal:
+    """Flask-Login's current_user."""
+
+    session: LoginSession
+    is_authenticated: bool = True
+
+
+def load_principal(incoming_request: Request) -> Principal | None:
+    token = incoming_request.authorization and incoming_request.authorization.token
+    session = find_session(token) if token else None
+    return Principal(session) if session else None
+
+
+login_manager.request_loader(load_principal)
+
+
+def allow_anonymous(view: ViewT) -> ViewT:
+    anonymous_views.add(view)
+    return view
+
+
+def require_login() -> None:
+    if request.endpoint is None or request.method == "OPTIONS":
+        return
+    if current_app.view_functions[request.endpoint] not in anonymous_views and not current_user.is_authenticated:
+        raise ApiError(401, "unauthorized", "the bearer token is missing, expired or revoked")
+
+
+def get_current_session() -> LoginSession:
+    session: LoginSession = current_user.session
+    return session
+
+
+def get_current_filer() -> User:
+    user = get_current_session().user
+    if user.role != "filer":
+        raise ApiError(403, "forbidden", f"role={user.role} has no tax returns of its own")
+    return user

@@ -1,0 +1,32 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from erstatto.models.accounts import Role
+from erstatto.tax.camel_model import CamelModel
+
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+
+class SignupRequest(CamelModel):
+    email: Email
+    password: Annotated[str, Field(min_length=8, max_length=200)]
+
+
+class LoginRequest(CamelModel):
+    email: Email
+    password: Annotated[str, Field(max_length=200)]
+
+
+class UserResponse(CamelModel):
+    id: UUID
+    role: Role
+    email: str
+    created_at: datetime
+
+
+class SessionResponse(CamelModel):
+    token: str
+    user: UserResponse

@@ -1,0 +1,80 @@
+import hashlib
+import secrets
+from datetime import timedelta
+from functools import cache
+
+from sqlalchemy import delete, select
+from sqlalchemy.exc import IntegrityError
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from erstatto.core.database import db
+from erstatto.core.dependencies import get_current_time, get_dependencies
+from erstatto.core.errors import ApiError
+from erstatto.models.accounts import LoginSession, Role, User
+
+SESSION_LIFETIME = timedelta(days=30)
+
+
+def calculate_email_hmac(email: str) -> str:
+    return get_dependencies().cipher.calculate_hmac(email)
+
+
+def calculate_token_hash(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+@cache
+def get_dummy_password_hash() -> str:
+    return generate_password_hash(secrets.token_urlsafe())
+
+
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email_hmac == calculate_email_hmac(email)))
+
+
+def create_user(email: str, password: str, role: Role) -> User:
+    user = User(
+        role=role, email=email, email_hmac=calculate_email_hmac(email), password_hash=generate_password_hash(password)
+    )
+    db.session.add(user)
+    try:
+        db.session.commit()
+    except IntegrityError as error:
+        raise ApiError(409, "emailTaken", "an account with this email exists") from error
+    return user
+
+
+def authenticate_user(email: str, password: str) -> User:
+    """An unknown email is checked against a dummy hash, so that both failures take the same time."""
+    user = find_user(email)
+    is_password_valid = check_password_hash(user.password_hash if user else get_dummy_password_hash(), password)
+    if user is None or not is_password_valid:
+        raise ApiError(401, "invalidCredentials", "email and password do not match an account")
+    return user
+
+
+def create_session(user: User) -> str:
+    """Return the bearer token. Only its hash is stored."""
+    token = secrets.token_urlsafe(32)
+    expires_at = get_current_time() + SESSION_LIFETIME
+    db.session.add(LoginSession(user_id=user.id, token_hash=calculate_token_hash(token), expires_at=expires_at))
+    db.session.commit()
+    return token
+
+
+def find_session(token: str) -> LoginSession | None:
+    return db.session.scalar(
+        select(LoginSession).where(
+            LoginSession.token_hash == calculate_token_hash(token), LoginSession.expires_at > get_current_time()
+        )
+    )
+
+
+def revoke_session(session: LoginSession) -> None:
+    db.session.execute(delete(LoginSession).where(LoginSession.id == session.id))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(LoginSession).where(LoginSession.expires_at <= get_current_time()))
+    db.session.commit()

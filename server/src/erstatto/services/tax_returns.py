@@ -1,0 +1,101 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+
+from erstatto.core.database import db
+from erstatto.core.dependencies import get_current_date, get_current_time
+from erstatto.core.errors import ApiError
+from erstatto.interview.completeness import list_unsupported_income_types
+from erstatto.models import TaxReturn, TimelineEvent, User
+from erstatto.pricing.plans import PLANS, PlanId
+from erstatto.services.filing_data import summarize_answers
+from erstatto.services.return_access import commit_tax_return, lock_tax_return
+from erstatto.services.return_status import (
+    has_pending_payment,
+    list_available_plans,
+    refresh_status,
+    require_complete,
+    require_editable,
+    set_status,
+)
+from erstatto.tax.answers import Answers, IncomeType
+from erstatto.tax.deadlines import list_open_years
+
+
+def list_tax_returns(user: User) -> Sequence[TaxReturn]:
+    statement = select(TaxReturn).where(TaxReturn.user_id == user.id).order_by(TaxReturn.year.desc())
+    return db.session.scalars(statement).all()
+
+
+def list_timeline_events(tax_return: TaxReturn) -> Sequence[TimelineEvent]:
+    statement = select(TimelineEvent).where(TimelineEvent.tax_return_id == tax_return.id).order_by(TimelineEvent.id)
+    return db.session.scalars(statement).all()
+
+
+def create_tax_return(user: User, year: int, income_types: list[IncomeType]) -> TaxReturn:
+    open_years = list_open_years(get_current_date())
+    if year not in open_years:
+        raise ApiError(422, "yearNotOpen", f"year={year} is not one of {open_years}")
+    if unsupported_types := list_unsupported_income_types(income_types):
+        raise ApiError(422, "unsupportedCase", f"incomeTypes {unsupported_types} are not supported")
+
+    answers = Answers(income_types=income_types)
+    tax_return = TaxReturn(
+        user_id=user.id,
+        year=year,
+        status="draft",
+        revision=0,
+        answers=answers,
+        summary=summarize_answers(answers, year),
+        updated_at=get_current_time(),
+    )
+    db.session.add(tax_return)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise ApiError(409, "returnExists", f"the user has a return for year={year}") from error
+    db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="draft"))
+    db.session.commit()
+    return tax_return
+
+
+def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answers) -> TaxReturn:
+    tax_return = lock_tax_return(tax_return_id, user)
+    require_editable(tax_return)
+    if revision != tax_return.revision:
+        raise ApiError(409, "staleRevision", f"revision={revision} is not the current revision {tax_return.revision}")
+    tax_return.answers = answers
+    tax_return.summary = summarize_answers(answers, tax_return.year)
+    tax_return.revision += 1
+    if tax_return.status == "rejected":
+        set_status(tax_return, "draft")
+    else:
+        refresh_status(tax_return)
+    commit_tax_return(tax_return)
+    return tax_return
+
+
+def confirm_review(tax_return_id: UUID, user: User) -> TaxReturn:
+    """Recompute the summary and the status. This also lets a rejected return be sent again without an edit."""
+    tax_return = lock_tax_return(tax_return_id, user)
+    require_editable(tax_return)
+    tax_return.summary = summarize_answers(tax_return.answers, tax_return.year)
+    refresh_status(tax_return)
+    commit_tax_return(tax_return)
+    return tax_return
+
+
+def select_plan(tax_return_id: UUID, user: User, plan_id: PlanId) -> TaxReturn:
+    tax_return = lock_tax_return(tax_return_id, user)
+    require_editable(tax_return)
+    require_complete(tax_return)
+    if PLANS[plan_id] not in list_available_plans(tax_return):
+        raise ApiError(409, "planUnavailable", f"planId={plan_id} is not available for this return")
+    if plan_id != tax_return.plan_id and has_pending_payment(tax_return):
+        raise ApiError(409, "paymentInProgress", "the plan cannot change while a payment is pending")
+    tax_return.plan_id = plan_id
+    refresh_status(tax_return)
+    commit_tax_return(tax_return)
+    return tax_return

@@ -1,0 +1,33 @@
+from collections.abc import Callable
+from typing import Annotated
+
+from pydantic import Field, ImportString, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode
+
+from erstatto.core.gateways import FilingGateway, PaymentGateway
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    database_url: str
+    # Fernet keys, separated by commas. The first one encrypts, and all of them decrypt.
+    encryption_keys: Annotated[list[SecretStr], NoDecode, Field(min_length=1)]
+    # HMAC key of the look-up columns. Changing it makes existing accounts unreachable.
+    lookup_key: Annotated[SecretStr, Field(min_length=32)]
+    broker_url: str
+    rate_limit_storage_url: str
+    trusted_proxy_count: int = 0
+    recovery_interval_seconds: float = 60
+
+    @field_validator("encryption_keys", mode="before")
+    @classmethod
+    def split_keys(cls, value: object) -> object:
+        return value.split(",") if isinstance(value, str) else value
+
+
+class GatewaySettings(BaseSettings):
+    """Import paths (package.module:name) of callables that take no argument and return a gateway."""
+
+    payment_gateway: ImportString[Callable[[], PaymentGateway]]
+    filing_gateway: ImportString[Callable[[], FilingGateway]]

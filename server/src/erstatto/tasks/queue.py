@@ -1,0 +1,45 @@
+import logging
+from typing import Any
+from uuid import UUID
+
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+
+from erstatto.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+SESSION_CLEANUP_INTERVAL_SECONDS = 3600
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic in the stubs only.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery = Celery(app.name, broker=settings.broker_url, task_cls=AppContextTask)
+    celery.conf.update(
+        imports=["erstatto.tasks.accounts", "erstatto.tasks.payments", "erstatto.tasks.submissions"],
+        task_ignore_result=True,
+        task_publish_retry=False,
+        beat_schedule={
+            name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
+            for name, interval_seconds in {
+                "accounts.delete_expired_sessions": SESSION_CLEANUP_INTERVAL_SECONDS,
+                "payments.enqueue_pending_payments": settings.recovery_interval_seconds,
+                "submissions.enqueue_open_submissions": settings.recovery_interval_seconds,
+            }.items()
+        },
+    )
+    celery.set_default()
+    return celery
+
+
+def enqueue_task(task: "Task[[UUID], None]", row_id: UUID) -> None:
+    """Call this after the commit. If the broker is down, a periodic task finds the work from its row."""
+    try:
+        task.delay(row_id)
+    except OperationalError:
+        logger.exception("could not enqueue task=%s for row_id=%s", task.name, row_id)

@@ -1,0 +1,65 @@
+"""Werbungskosten, §§ 9 and 9a EStG. Each item is rounded up to whole euros, as on the form."""
+
+from datetime import date
+
+from erstatto.tax.answers import Person, WorkExpense
+from erstatto.tax.commute import itemize_commutes
+from erstatto.tax.explanation import EstimateDetail, create_detail, drop_zero_details
+from erstatto.tax.money import ceil_divide, ceil_to_euro
+from erstatto.tax.year_table import LOW_VALUE_ASSET_LIMIT_CENTS, USEFUL_LIFE_YEAR_COUNTS, YearParameters
+
+
+def calculate_home_office_allowance(day_count: int, parameters: YearParameters) -> int:
+    """Tagespauschale, § 4 (5) no. 6c EStG."""
+    return min(day_count * parameters.home_office_day_rate_cents, parameters.home_office_maximum_cents)
+
+
+def get_useful_life_year_count(expense: WorkExpense) -> int | None:
+    """Return None for an expense that is deductible at once. § 6 (2) EStG tests the full price, not the work share."""
+    if expense.equipment_kind in (None, "computer") or (expense.amount_cents or 0) <= LOW_VALUE_ASSET_LIMIT_CENTS:
+        return None
+    return USEFUL_LIFE_YEAR_COUNTS.get(str(expense.equipment_kind), expense.useful_life_year_count)
+
+
+def count_depreciation_months(purchase_date: date, life_year_count: int, year: int) -> int:
+    """§ 7 (1) EStG: the months of year within the useful life, which starts with the month of purchase."""
+    start_index = (purchase_date.year - year) * 12 + purchase_date.month - 1
+    return max(0, min(12, start_index + life_year_count * 12) - max(0, start_index))
+
+
+def itemize_work_expense(expense: WorkExpense, answer_path: str, year: int) -> EstimateDetail:
+    price_cents = expense.amount_cents or 0
+    share_percent = expense.work_share_percent or 100
+    values: dict[str, int | str] = {"label": expense.label or "", "sharePercent": share_percent}
+    life_year_count = get_useful_life_year_count(expense)
+    if life_year_count is None:
+        amount_cents = ceil_divide(price_cents * share_percent, 100)
+        key = "workExpense" if share_percent == 100 else "sharedWorkExpense"
+    else:
+        month_count = count_depreciation_months(expense.purchase_date or date(year, 1, 1), life_year_count, year)
+        amount_cents = ceil_divide(price_cents * share_percent * month_count, 100 * 12 * life_year_count)
+        key = "depreciation"
+        values |= {"monthCount": month_count, "yearCount": life_year_count}
+    return create_detail(key, ceil_to_euro(amount_cents), values, answer_path)
+
+
+def itemize_work_expenses(
+    person: Person, person_path: str, parameters: YearParameters
+) -> tuple[list[EstimateDetail], list[EstimateDetail]]:
+    """Return the expenses that compete with the employee allowance, and those that are deducted on top of it."""
+    day_count = person.home_office_day_count or 0
+    home_office = create_detail(
+        "homeOffice",
+        calculate_home_office_allowance(day_count, parameters),
+        {"dayCount": day_count},
+        f"{person_path}.homeOfficeDayCount",
+    )
+    ordinary_details = itemize_commutes(person, person_path, parameters) + drop_zero_details([home_office])
+    additional_details = []
+    for item_id, expense in (person.work_expenses or {}).items():
+        detail = itemize_work_expense(expense, f"{person_path}.workExpenses.{item_id}", parameters.year)
+        if expense.category == "union" and parameters.is_union_fee_additional:
+            additional_details.append(detail)
+        else:
+            ordinary_details.append(detail)
+    return ordinary_details, additional_details

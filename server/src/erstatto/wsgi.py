@@ -1,0 +1,7 @@
+"""Production entry point of the API: gunicorn erstatto.wsgi:app. It fails if a setting is missing."""
+
+from erstatto.app import create_app
+from erstatto.settings import GatewaySettings, Settings
+
+gateway_settings = GatewaySettings()
+app = create_app(Settings(), gateway_settings.payment_gateway(), gateway_settings.filing_gateway())

@@ -1,0 +1,78 @@
+"""One application on a temporary PostgreSQL database. Jobs run inside the request that enqueues them."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+import pytest
+from flask_migrate import upgrade
+from sqlalchemy import text
+
+from erstatto.app import create_app
+from erstatto.core.database import db
+from erstatto.routes.rate_limits import limiter
+from erstatto_dev.databases import create_temporary_database
+from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
+from erstatto_dev.settings import create_dev_settings
+from erstatto_dev.switches import Switches
+from tests.api.filer import Filer
+from tests.factories import NOW
+
+
+@dataclass
+class FakeClock:
+    time: datetime = NOW
+
+    def __call__(self):
+        return self.time
+
+
+@pytest.fixture(scope="session")
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture(scope="session")
+def switches():
+    return Switches()
+
+
+@pytest.fixture(scope="session")
+def payment_gateway(switches):
+    return FakePaymentGateway(switches)
+
+
+@pytest.fixture(scope="session")
+def filing_gateway(switches):
+    return FakeFilingGateway(switches)
+
+
+@pytest.fixture(scope="session")
+def app(clock, payment_gateway, filing_gateway):
+    with create_temporary_database() as database_url:
+        app = create_app(create_dev_settings(database_url), payment_gateway, filing_gateway, clock)
+        app.extensions["celery"].conf.task_always_eager = True
+        with app.app_context():
+            upgrade()
+        yield app
+
+
+@pytest.fixture(autouse=True)
+def reset_state(app, clock, switches, payment_gateway, filing_gateway):
+    clock.time = NOW
+    switches.update_from(Switches())
+    payment_gateway.charges_by_ref.clear()
+    filing_gateway.received_payloads.clear()
+    limiter.reset()
+    with app.app_context():
+        db.session.execute(text("TRUNCATE users CASCADE"))
+        db.session.commit()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def filer(app):
+    return Filer(app, "filer@example.org")

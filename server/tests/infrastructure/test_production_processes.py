@@ -1,0 +1,91 @@
+"""Runs the production entry points: gunicorn and a Celery worker, with Redis between them."""
+
+import json
+import os
+import socket
+import subprocess
+import sys
+import time
+from contextlib import ExitStack
+from pathlib import Path
+from urllib.request import Request, urlopen
+
+import pytest
+from cryptography.fernet import Fernet
+
+from erstatto_dev.databases import create_temporary_database
+from tests.api.filer import CARD, PASSWORD, create_answers
+
+pytestmark = pytest.mark.infrastructure
+
+DEV_SERVER_DIRECTORY = Path(__file__).parents[3] / "dev" / "server"
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+def wait_until(predicate, timeout_seconds=60):
+    deadline = time.monotonic() + timeout_seconds
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate was not met within timeout_seconds={timeout_seconds}"
+        time.sleep(0.2)
+
+
+def is_listening(port):
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0
+
+
+def start_process(stack, command, environment=None):
+    process = stack.enter_context(subprocess.Popen(command, env=environment))
+    stack.callback(process.terminate)
+
+
+@pytest.fixture
+def api_url():
+    api_port, redis_port = find_free_port(), find_free_port()
+    with ExitStack() as stack:
+        environment = os.environ | {
+            "PYTHONPATH": str(DEV_SERVER_DIRECTORY),
+            "DATABASE_URL": stack.enter_context(create_temporary_database()),
+            "ENCRYPTION_KEYS": Fernet.generate_key().decode(),
+            "LOOKUP_KEY": Fernet.generate_key().decode(),
+            "BROKER_URL": f"redis://127.0.0.1:{redis_port}/0",
+            "RATE_LIMIT_STORAGE_URL": f"redis://127.0.0.1:{redis_port}/1",
+            "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
+            "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
+        }
+        python = [sys.executable, "-m"]
+        start_process(stack, ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""])
+        subprocess.run([*python, "flask", "--app", "erstatto.wsgi", "db", "upgrade"], env=environment, check=True)
+        start_process(stack, [*python, "gunicorn", "-w2", f"-b127.0.0.1:{api_port}", "erstatto.wsgi:app"], environment)
+        start_process(stack, [*python, "celery", "--app", "erstatto.worker", "worker", "-c2"], environment)
+        wait_until(lambda: is_listening(api_port))
+        yield f"http://127.0.0.1:{api_port}"
+
+
+def test_return_is_paid_and_filed_across_processes(api_url):
+    headers = {"Content-Type": "application/json"}
+
+    def send_request(method, path, body=None):
+        with urlopen(Request(api_url + path, body and json.dumps(body).encode(), headers, method=method)) as response:
+            return json.load(response)
+
+    token = send_request("POST", "/auth/signup", {"email": "filer@example.org", "password": PASSWORD})["token"]
+    headers["Authorization"] = f"Bearer {token}"
+    path = "/returns/" + send_request("POST", "/returns", {"year": 2026, "incomeTypes": ["employment"]})["id"]
+    send_request("PUT", f"{path}/answers", {"revision": 0, "answers": create_answers(400_00)})
+    filing_hash = send_request("PUT", f"{path}/plan", {"planId": "standard"})["filingHash"]
+    send_request("POST", f"{path}/payments", {"expectedAmountCents": 39_99, "method": CARD})
+    wait_until(lambda: send_request("GET", path)["nextAction"] == "submit")
+    send_request("POST", f"{path}/submit", {"filingHash": filing_hash, "hasConsent": True})
+    wait_until(lambda: send_request("GET", path)["status"] != "submitting")
+
+    assert send_request("GET", path)["status"] == "submitted"
+
+
+def test_api_refuses_to_start_without_gateways():
+    result = subprocess.run([sys.executable, "-c", "import erstatto.wsgi"], env={}, capture_output=True, text=True)
+    assert "payment_gateway" in result.stderr
