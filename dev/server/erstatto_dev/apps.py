@@ -9,6 +9,7 @@ from flask_migrate import upgrade
 from sqlalchemy import QueuePool, event
 
 from erstatto.app import create_app
+from erstatto.core.clock import Clock
 from erstatto.core.database import db
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.settings import create_dev_settings
@@ -26,21 +27,22 @@ IN_MEMORY_ENGINE_OPTIONS = {
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
 
 
-def create_app_with_fakes(database_url: str, engine_options: dict[str, Any] | None = None) -> APIFlask:
+def create_app_with_fakes(database_url: str, clock: Clock, engine_options: dict[str, Any] | None = None) -> APIFlask:
     switches = Switches()
     app = create_app(
         create_dev_settings(database_url),
         FakePaymentGateway(switches),
         FakeFilingGateway(switches),
-        engine_options=engine_options,
+        clock,
+        engine_options,
     )
     register_switches(app, switches)
     CORS(app, origins=PREVIEW_ORIGIN_PATTERN)
     return app
 
 
-def create_postgres_app(database_url: str) -> APIFlask:
-    app = create_app_with_fakes(database_url)
+def create_postgres_app(database_url: str, clock: Clock) -> APIFlask:
+    app = create_app_with_fakes(database_url, clock)
     with app.app_context():
         upgrade()
     return app
@@ -50,8 +52,8 @@ def enable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None
     connection.execute("PRAGMA foreign_keys = ON")
 
 
-def create_in_memory_app() -> APIFlask:
-    app = create_app_with_fakes(IN_MEMORY_DATABASE_URL, IN_MEMORY_ENGINE_OPTIONS)
+def create_in_memory_app(clock: Clock) -> APIFlask:
+    app = create_app_with_fakes(IN_MEMORY_DATABASE_URL, clock, IN_MEMORY_ENGINE_OPTIONS)
     with app.app_context():
         event.listen(db.engine, "connect", enable_foreign_keys)
         db.create_all()

@@ -6,15 +6,24 @@ import os
 import signal
 import sys
 from contextlib import ExitStack
+from datetime import UTC, datetime
 from threading import Thread
 
 from celery import Celery, beat
 from werkzeug.serving import make_server
 
+from erstatto.core.clock import Clock, get_system_time
 from erstatto.routes.rate_limits import limiter
 from erstatto_dev.apps import create_in_memory_app, create_postgres_app
 from erstatto_dev.databases import create_temporary_database, ensure_database, get_database_url
 from erstatto_dev.seed import seed_database
+
+TEST_START_TIME = datetime(2027, 1, 10, 12, tzinfo=UTC)
+
+
+def create_test_clock() -> Clock:
+    offset = TEST_START_TIME - get_system_time()
+    return lambda: get_system_time() + offset
 
 
 def start_jobs(celery: Celery) -> None:
@@ -29,21 +38,22 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--database", choices=["persistent", "temporary", "memory"], default="persistent")
     parser.add_argument("--host", default="127.0.0.1")
-    parser.add_argument("--for-tests", action="store_true", help="no request log and no rate limits")
+    parser.add_argument("--for-tests", action="store_true", help="fixed start date, no request log and no rate limits")
     return parser.parse_args()
 
 
 def run_server() -> None:
     arguments = parse_arguments()
+    clock = create_test_clock() if arguments.for_tests else get_system_time
     # SystemExit unwinds the stack below, which drops a temporary database.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     with ExitStack() as stack:
         if arguments.database == "memory":
-            app = create_in_memory_app()
+            app = create_in_memory_app(clock)
         elif arguments.database == "temporary":
-            app = create_postgres_app(stack.enter_context(create_temporary_database()))
+            app = create_postgres_app(stack.enter_context(create_temporary_database()), clock)
         else:
-            app = create_postgres_app(ensure_database(get_database_url()))
+            app = create_postgres_app(ensure_database(get_database_url()), clock)
         if arguments.for_tests:
             limiter.enabled = False
             logging.getLogger("werkzeug").setLevel(logging.WARNING)

@@ -78,7 +78,7 @@ EXPENSES_SECTION = Section(
         Page(
             id="healthPremiums",
             fields=[
-                create_field(f"{INSURANCE}.basicHealthCents", "money"),
+                create_field(f"{INSURANCE}.basicHealthCents", "money", is_needed_for_estimate=True),
                 create_field(f"{INSURANCE}.careCents", "money"),
                 create_field(
                     f"{INSURANCE}.healthRefundCents",

@@ -1,0 +1,27 @@
+// Renders the phone app in a browser, with stand-ins for the phone.
+import "@expo/metro-runtime";
+
+import { AppRoot } from "@/components/app/AppRoot";
+import { registerRootComponent } from "expo";
+
+import { createFakeDeviceServices } from "./fakeDeviceServices";
+
+const services = createFakeDeviceServices(localStorage, {
+  getLanguageCode: () => new Intl.Locale(navigator.language).language,
+  copyText: (text) => navigator.clipboard.writeText(text),
+  addNetworkListener(listener) {
+    const controller = new AbortController();
+    window.addEventListener("online", () => listener(true), { signal: controller.signal });
+    window.addEventListener("offline", () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+  async shareTextFile(fileName, content) {
+    const href = URL.createObjectURL(new Blob([content], { type: "text/plain" }));
+    Object.assign(document.createElement("a"), { href, download: fileName }).click();
+  },
+});
+
+// The end-to-end tests start their server on a free port and name it in localStorage.
+const apiUrl = localStorage.getItem("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL ?? "";
+
+registerRootComponent(() => <AppRoot services={services} apiUrl={apiUrl} />);

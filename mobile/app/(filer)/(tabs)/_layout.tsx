@@ -1,0 +1,1 @@
+export { FilerTabs as default } from "@/components/app/FilerTabs";

@@ -1,0 +1,18 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AccountProvider } from "@/components/app/AccountProvider";
+import { useSession } from "@/lib/hooks/useEnvironment";
+
+// Home lies beneath a screen that a link opens.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function FilerLayout(): ReactElement | null {
+  const userId = useSession((state) => state.session?.user.id);
+  if (!userId) return null;
+  return (
+    <AccountProvider key={userId} userId={userId}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { EligibilityScreen as default } from "@/components/eligibility/EligibilityScreen";

@@ -1,0 +1,1 @@
+export { StaffAccountScreen as default } from "@/components/auth/StaffAccountScreen";

@@ -1,0 +1,26 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AppShell } from "@/components/app/AppShell";
+import { useSession } from "@/lib/hooks/useEnvironment";
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/CrashScreen";
+
+export default function RootLayout(): ReactElement {
+  const role = useSession((state) => state.session?.user.role);
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={role === undefined}>
+          <Stack.Screen name="(auth)/welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === "filer"}>
+          <Stack.Screen name="(filer)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === "advisor" || role === "agent"}>
+          <Stack.Screen name="(staff)/staff" />
+        </Stack.Protected>
+      </Stack>
+    </AppShell>
+  );
+}

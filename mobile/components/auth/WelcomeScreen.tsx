@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Callout, CheckList, Column, Footnote, Logo, Screen, Text, TextButton } from "@/components/ui";
+import { useSession } from "@/lib/hooks/useEnvironment";
+
+import { CredentialsForm } from "./CredentialsForm";
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isExpired = useSession((state) => state.isExpired);
+  const [isSignup, setIsSignup] = useState(false);
+
+  const hero = (
+    <Column gap="xl" padding="sm">
+      <Logo isLarge />
+      <Text variant="display" color="onHeader" role="heading">
+        {t("welcome.claim")}
+        {"\n"}
+        <Text variant="display" color="accent">
+          {t("welcome.claimAccent")}
+        </Text>
+      </Text>
+      <CheckList isOnHeader items={[t("welcome.free"), t("welcome.explained"), t("welcome.private")]} />
+    </Column>
+  );
+
+  return (
+    <Screen hero={hero} hasConnectionBanner={false}>
+      <Column gap="sm" padding="sm">
+        {isExpired && <Callout tone="info" icon="time-outline" text={t("welcome.sessionExpired")} />}
+        <CredentialsForm isSignup={isSignup} />
+        <TextButton
+          label={t(isSignup ? "welcome.switchToSignIn" : "welcome.switchToSignUp")}
+          onPress={() => setIsSignup(!isSignup)}
+        />
+      </Column>
+      <Column isFlexible />
+      <Footnote text={t("common.notGovernment")} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useRouter } from "expo-router";
+import { useEffect, useState, type ReactElement } from "react";
+
+import { HeaderPanel, Icon, Text, Touchable } from "@/components/ui";
+import { useCountingValue } from "@/lib/hooks/useCountingValue";
+import { useText } from "@/lib/hooks/useText";
+import { formatShortMoney } from "@/lib/i18n/format";
+import { describeMissingEstimate } from "@/lib/returns/descriptions";
+import { getReturnPath } from "@/lib/returns/routes";
+import type { ReturnView } from "@/lib/returns/view";
+
+const CHANGE_DURATION_MS = 5_000;
+
+/** Returns the last change of value for a few seconds, and zero otherwise. */
+function useRecentChange(value: number): number {
+  const [last, setLast] = useState({ value, change: 0 });
+  if (value !== last.value) setLast({ value, change: value - last.value });
+  useEffect(() => {
+    if (last.change === 0) return;
+    const timer = setTimeout(() => setLast({ ...last, change: 0 }), CHANGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [last]);
+  return last.change;
+}
+
+function Figure({ resultEuro }: { resultEuro: number }): ReactElement {
+  const { t, language } = useText();
+  const shownEuro = useCountingValue(resultEuro);
+  const changeEuro = useRecentChange(resultEuro);
+  const isPayment = shownEuro < 0;
+  const amount = formatShortMoney(Math.abs(shownEuro) * 100, language);
+  // Beside a payment, the change is the change of that payment.
+  const shownChangeEuro = isPayment ? -changeEuro : changeEuro;
+  return (
+    <>
+      <Icon
+        name={isPayment ? "trending-down" : "trending-up"}
+        size="small"
+        color={isPayment ? "onHeaderError" : "accent"}
+      />
+      <Text variant="captionStrong" color={isPayment ? "onHeaderError" : "onHeader"} isTabular>
+        {isPayment ? t("estimate.chipPayment", { amount }) : amount}
+      </Text>
+      {changeEuro !== 0 && (
+        <Text variant="captionStrong" color={changeEuro > 0 ? "onHeaderSuccess" : "onHeaderError"} isTabular>
+          {(shownChangeEuro > 0 ? "+" : "") + formatShortMoney(shownChangeEuro * 100, language)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function EstimateChip({ view }: { view: ReturnView }): ReactElement {
+  const { t } = useText();
+  const router = useRouter();
+  const resultCents = view.estimate?.resultCents;
+  const label =
+    resultCents === undefined
+      ? describeMissingEstimate(view, "long", t)
+      : t(resultCents < 0 ? "estimate.chipLabelPayment" : "estimate.chipLabelRefund", {
+          amountCents: Math.abs(resultCents),
+        });
+  return (
+    <Touchable aria-label={label} onPress={() => router.push(getReturnPath(view.id, "estimate"))}>
+      <HeaderPanel isCompact>
+        {resultCents === undefined ? (
+          <Text variant="captionStrong" color="onHeader">
+            {describeMissingEstimate(view, "short", t)}
+          </Text>
+        ) : (
+          <Figure resultEuro={Math.floor(resultCents / 100)} />
+        )}
+      </HeaderPanel>
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { Column, HeaderPanel, IconButton, Text } from "@/components/ui";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+
+export function ReceiptPanel({ receiptNumber }: { receiptNumber: string }): ReactElement {
+  const { t } = useTranslation();
+  const { services } = useEnvironment();
+
+  async function copyReceiptNumber(): Promise<void> {
+    await services.copyText(receiptNumber);
+    toast(t("status.receiptCopied"));
+  }
+
+  return (
+    <HeaderPanel>
+      <Column isFlexible>
+        <Text variant="caption" color="onHeaderSecondary">
+          {t("status.receipt")}
+        </Text>
+        <Text variant="captionStrong" color="onHeader" isTabular selectable>
+          {receiptNumber}
+        </Text>
+      </Column>
+      <IconButton icon="copy-outline" color="accent" label={t("status.copyReceipt")} onPress={copyReceiptNumber} />
+    </HeaderPanel>
+  );
+}

@@ -1,0 +1,91 @@
+import { Redirect, useRouter } from "expo-router";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { OnlineButton } from "@/components/returns/OnlineButton";
+import { RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
+import { checkFiling } from "@/lib/api/submissions";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useReturnAction } from "@/lib/hooks/useReturnAction";
+import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
+import { getResultKind } from "@/lib/returns/descriptions";
+import { getReturnPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
+
+import { ReceiptPanel } from "./ReceiptPanel";
+import { StatusTimeline } from "./StatusTimeline";
+
+export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { services } = useEnvironment();
+  const { id, serverCopy, estimate } = view;
+  const { status, filingReceipt, balanceCents } = serverCopy;
+  const check = useReturnAction(
+    (client) => checkFiling(client, id),
+    () => toast(t("status.checking")),
+  );
+  useReturnPolling(id, status === "submitting");
+
+  const initialStatusRef = useRef(status);
+  useEffect(() => {
+    if (status === "submitted" && initialStatusRef.current === "submitting") services.triggerHaptic("success");
+  }, [services, status]);
+
+  if (!isLocked(serverCopy) && status !== "rejected") return <Redirect href={getReturnPath(id, "overview")} />;
+
+  function renderFooter(): ReactNode {
+    if (status === "rejected")
+      return <Button label={t("status.edit")} onPress={() => router.replace(getReturnPath(id, "review"))} />;
+    return (
+      status === "submitting" && <OnlineButton label={t("status.checkAgain")} action={check} onPress={check.run} />
+    );
+  }
+
+  const hero = (
+    <>
+      <HeroHeading label={t(`statuses.${status}`)} title={t(`status.headlines.${status}`)} />
+      {!!filingReceipt && <ReceiptPanel receiptNumber={filingReceipt} />}
+    </>
+  );
+  return (
+    <Screen
+      title={t("returns.title", { year: view.year })}
+      onBack={() => router.dismissTo("/")}
+      hero={hero}
+      footer={renderFooter()}
+    >
+      <RejectionNotice text={serverCopy.rejectionText} />
+      <RejectedEditsNotice view={view} />
+      {status === "submitting" && (
+        <Callout
+          tone="info"
+          icon="time-outline"
+          text={t(serverCopy.submissionState === "unknown" ? "status.unknownText" : "status.sendingText")}
+        />
+      )}
+      <StatusTimeline key={status} view={view} />
+      {status === "submitted" && balanceCents > 0 && (
+        <Callout
+          tone="info"
+          icon="card-outline"
+          title={t("plans.payAfterTitle")}
+          text={t("status.feeLater", { balanceCents })}
+        />
+      )}
+      {estimate && (
+        <List>
+          <ListRow
+            icon="calculator-outline"
+            title={t("overview.estimate")}
+            description={t(`status.result.${getResultKind(estimate)}`, { amountCents: Math.abs(estimate.resultCents) })}
+            onPress={() => router.push(getReturnPath(id, "estimate"))}
+          />
+        </List>
+      )}
+    </Screen>
+  );
+}

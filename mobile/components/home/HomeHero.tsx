@@ -1,0 +1,55 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
+import { Button, Column, HeroHeading, Row, Text } from "@/components/ui";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+import { findResumeStep, listSections } from "@/lib/interview/navigation";
+import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
+import { getContinuationPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
+import type { ReturnView } from "@/lib/returns/view";
+
+export function HomeHero({ view }: { view: ReturnView }): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { estimate, year, serverCopy } = view;
+  const isFiled = isLocked(serverCopy);
+  const sections = listSections(view.steps, view.answers);
+  const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
+  const completeCount = sections.filter((section) => section.openSteps.length === 0).length;
+  const nextLabel = resumeStep ? t(`sections.${resumeStep.sectionId}`) : t(`nextActions.${serverCopy.nextAction}`);
+
+  return (
+    <>
+      {estimate ? (
+        <HeroHeading
+          isFigure
+          isNegative={estimate.resultCents < 0}
+          label={t(`home.hero.${getResultKind(estimate)}`, { year })}
+          title={formatMoney(Math.abs(estimate.resultCents), language)}
+        />
+      ) : (
+        <HeroHeading label={t("returns.title", { year })} title={describeMissingEstimate(view, "long", t)} />
+      )}
+      {!isFiled && (
+        <Column gap="sm">
+          <Row justify="space-between" isWrapping>
+            <Text variant="caption" color="onHeaderSecondary">
+              {t("home.next", { label: nextLabel })}
+            </Text>
+            <Text variant="caption" color="onHeaderSecondary">
+              {t("home.sectionCount", { completeCount, totalCount: sections.length })}
+            </Text>
+          </Row>
+          <SectionProgressBar view={view} />
+        </Column>
+      )}
+      <Button
+        label={t(isFiled ? "home.showStatus" : "home.continueReturn")}
+        onPress={() => router.push(getContinuationPath(view))}
+      />
+    </>
+  );
+}

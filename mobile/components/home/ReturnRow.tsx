@@ -1,0 +1,61 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Badge, Column, Icon, Row, RowFrame, Text } from "@/components/ui";
+import type { TaxReturn } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
+import { getReturnPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
+import type { ReturnView } from "@/lib/returns/view";
+import type { Tone } from "@/lib/theme/tokens";
+
+type ShownStatus = TaxReturn["status"] | "pastDeadline";
+
+const STATUS_TONES: Record<ShownStatus, Tone> = {
+  pastDeadline: "error",
+  draft: "accent",
+  ready: "success",
+  inAdvisorReview: "info",
+  awaitingPayment: "accent",
+  submitting: "info",
+  submitted: "info",
+  rejected: "error",
+  assessed: "success",
+  closed: "success",
+};
+
+function getShownStatus({ status, serverCopy }: ReturnView): ShownStatus {
+  if (serverCopy.isPastDeadline && !serverCopy.planId) return "pastDeadline";
+  // A prepaid return keeps the status awaitingPayment until it is submitted.
+  return status === "awaitingPayment" && serverCopy.nextAction === "submit" ? "ready" : status;
+}
+
+export function ReturnRow({ view }: { view: ReturnView }): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { estimate, status } = view;
+  const screen = isLocked(view.serverCopy) || status === "rejected" ? "status" : "overview";
+  const shownStatus = getShownStatus(view);
+
+  return (
+    <RowFrame onPress={() => router.push(getReturnPath(view.id, screen))}>
+      <Row isFlexible isWrapping gap="sm">
+        <Text variant="header">{view.year}</Text>
+        <Badge label={t(`statuses.${shownStatus}`)} tone={STATUS_TONES[shownStatus]} />
+      </Row>
+      <Column align="flex-end">
+        {estimate && (
+          <Text variant="strong" color={estimate.resultCents < 0 ? "error" : "text"} isTabular>
+            {formatMoney(Math.abs(estimate.resultCents), language)}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {estimate ? t(`home.row.${getResultKind(estimate)}`) : describeMissingEstimate(view, "short", t)}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" color="textSecondary" />
+    </RowFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Column } from "@/components/ui";
+import { useAnswer } from "@/lib/hooks/useAnswer";
+import type { Field } from "@/lib/interview/types";
+
+import { OptionCard } from "./OptionCard";
+import { QuestionHint } from "./QuestionHint";
+import { QuestionLayout, type PageProps } from "./QuestionLayout";
+
+// Long enough to see the selection, and for the second tap of a double tap to land on this page.
+const ADVANCE_DELAY_MS = 250;
+
+export function ChoicePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
+  const { t } = useTranslation();
+  const { view, navigation } = props;
+  const { step } = navigation;
+  const [answer, saveAnswer] = useAnswer(view, step, field);
+  const [isAdvancing, setIsAdvancing] = useState(false);
+  const [wasAnswered] = useState(answer !== undefined);
+
+  const advance = useEffectEvent(navigation.goForward);
+  useEffect(() => {
+    if (!isAdvancing) return;
+    const timer = setTimeout(() => advance(), ADVANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAdvancing]);
+
+  function selectOption(option: string | boolean): void {
+    saveAnswer(option);
+    setIsAdvancing(!field.blockingOptions.includes(String(option)));
+  }
+
+  return (
+    <QuestionLayout
+      {...props}
+      footer={wasAnswered && <Button label={t("common.continue")} onPress={navigation.goForward} />}
+    >
+      <Column gap="sm">
+        {(field.kind === "boolean" ? [true, false] : field.options).map((option) => (
+          <OptionCard
+            key={String(option)}
+            role="radio"
+            step={step}
+            option={String(option)}
+            isSelected={option === answer}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </Column>
+      <QuestionHint step={step} answers={view.answers} year={view.year} />
+    </QuestionLayout>
+  );
+}

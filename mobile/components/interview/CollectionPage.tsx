@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from "react";
+
+import {
+  Button,
+  ChoiceCard,
+  Column,
+  ConfirmationSheet,
+  Footnote,
+  IconButton,
+  List,
+  ListRow,
+  Row,
+} from "@/components/ui";
+import { MAX_ITEM_COUNT } from "@/lib/generated/limits";
+import { useAccount } from "@/lib/hooks/useAccount";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useText } from "@/lib/hooks/useText";
+import { createRemovalEdits } from "@/lib/interview/edits";
+import { isStepOpen } from "@/lib/interview/navigation";
+import { getAnswer } from "@/lib/interview/paths";
+import { createStepKey, listItemIds } from "@/lib/interview/steps";
+import type { Collection } from "@/lib/interview/types";
+import { getItemName } from "@/lib/returns/descriptions";
+
+import { QuestionHint } from "./QuestionHint";
+import { QuestionLayout, type PageProps } from "./QuestionLayout";
+
+/** Asks whether there is an item at all, and once there is one, lists the items. */
+export function CollectionPage({ collection, ...props }: PageProps & { collection: Collection }): ReactElement {
+  const { t } = useText();
+  const { services } = useEnvironment();
+  const { sync } = useAccount();
+  const { view, navigation } = props;
+  const [removal, setRemoval] = useState({ itemId: "", name: "", isConfirming: false });
+  const itemIds = listItemIds(collection, view.answers);
+  const textKey = `pages.${collection.id}`;
+  const hint = <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />;
+
+  function addItem(): void {
+    const itemId = services.createId();
+    // Required items that are not stored yet would otherwise be replaced by the new one.
+    sync.saveEdits(
+      view.id,
+      [...itemIds, itemId]
+        .filter((id) => !getAnswer(view.answers, `${collection.path}.${id}`))
+        .map((id) => ({ type: "addItem", path: `${collection.path}.${id}` })),
+    );
+    navigation.openStep(createStepKey(collection.pages[0], itemId));
+  }
+
+  function confirmNoItems(): void {
+    sync.saveEdits(view.id, [{ type: "addCollection", path: collection.path }]);
+    navigation.goForward();
+  }
+
+  function removeItem(): void {
+    sync.saveEdits(view.id, createRemovalEdits(collection, removal.itemId, view.answers));
+    setRemoval({ ...removal, isConfirming: false });
+  }
+
+  function renderItem(itemId: string): ReactElement {
+    const name = getItemName(collection, itemId, view, t);
+    const itemSteps = view.steps.filter((step) => step.parent === collection && step.itemId === itemId);
+    const openStep = itemSteps.find((step) => isStepOpen(step, view.answers));
+    const item = getAnswer(view.answers, `${collection.path}.${itemId}`) as Record<string, unknown> | undefined;
+    return (
+      <Row key={itemId} gap="none">
+        <Column isFlexible>
+          <ListRow
+            title={name}
+            description={openStep ? t("interview.incomplete") : t(`${textKey}.itemDescription`, { replace: item })}
+            descriptionColor={openStep && "error"}
+            onPress={() => navigation.openStep((openStep ?? itemSteps[0]).key)}
+          />
+        </Column>
+        {itemIds.length > collection.minItemCount && (
+          <IconButton
+            icon="trash-outline"
+            color="textSecondary"
+            label={t("interview.removeItem", { name })}
+            onPress={() => setRemoval({ itemId, name, isConfirming: true })}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  if (itemIds.length === 0) {
+    const isAnswered = getAnswer(view.answers, collection.path) !== undefined;
+    return (
+      <QuestionLayout {...props}>
+        <Column gap="sm">
+          <ChoiceCard role="radio" label={t("common.yes")} isSelected={false} onPress={addItem} />
+          <ChoiceCard role="radio" label={t("common.no")} isSelected={isAnswered} onPress={confirmNoItems} />
+        </Column>
+        {hint}
+      </QuestionLayout>
+    );
+  }
+
+  return (
+    <QuestionLayout
+      {...props}
+      title={t(`${textKey}.listTitle`, { year: view.year })}
+      footer={<Button label={t("common.continue")} onPress={navigation.goForward} />}
+    >
+      <List>{itemIds.map(renderItem)}</List>
+      {itemIds.length < MAX_ITEM_COUNT ? (
+        <Button variant="secondary" icon="add" label={t(`${textKey}.add`)} onPress={addItem} />
+      ) : (
+        <Footnote text={t("interview.itemLimit", { maxCount: MAX_ITEM_COUNT })} />
+      )}
+      {hint}
+      <ConfirmationSheet
+        isVisible={removal.isConfirming}
+        title={t("interview.removeTitle", { name: removal.name })}
+        text={t("interview.removeText")}
+        confirmLabel={t("interview.remove")}
+        onConfirm={removeItem}
+        onClose={() => setRemoval({ ...removal, isConfirming: false })}
+      />
+    </QuestionLayout>
+  );
+}

@@ -1,0 +1,86 @@
+import { useRef, useState, type ReactElement } from "react";
+import type { TextInput } from "react-native";
+
+import { Button, Column, TextField, type TextFieldProps } from "@/components/ui";
+import { useQuestionForm } from "@/lib/hooks/useQuestionForm";
+import { useText } from "@/lib/hooks/useText";
+import { insertDateSeparator } from "@/lib/input/dates";
+import { formatFieldInput } from "@/lib/input/fields";
+import { getFieldName } from "@/lib/interview/paths";
+import type { Field } from "@/lib/interview/types";
+import { getFieldLabel } from "@/lib/returns/descriptions";
+
+import { getInputProps } from "./inputProps";
+import { QuestionHint } from "./QuestionHint";
+import { QuestionLayout, type PageProps } from "./QuestionLayout";
+import { StatementExcerpt } from "./StatementExcerpt";
+
+export function InputPage(props: PageProps): ReactElement {
+  const { t, language } = useText();
+  const { view, navigation } = props;
+  const { step } = navigation;
+  const fields = step.visibleFields;
+  const { formik, draftAnswers, changeText, finishEditing, saveInputs } = useQuestionForm(
+    view,
+    step,
+    navigation.goForward,
+  );
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const [activeField, setActiveField] = useState(fields[0]);
+
+  function getAffixes(field: Field): Partial<TextFieldProps> {
+    if (field.kind === "money") return language === "de" ? { suffix: "€" } : { prefix: "€" };
+    if (field.kind === "integer" || field.kind === "distance")
+      return { suffix: t(`units.${getFieldName(field.path)}`, { count: 2 }) };
+    return {};
+  }
+
+  function renderInput(field: Field, index: number): ReactElement {
+    const name = getFieldName(field.path);
+    const isLast = index === fields.length - 1;
+    return (
+      <TextField
+        key={name}
+        ref={(input) => {
+          inputsRef.current[index] = input;
+        }}
+        {...getInputProps(field)}
+        {...getAffixes(field)}
+        label={getFieldLabel(step, field, t)}
+        value={formik.values[name] ?? ""}
+        error={formik.touched[name] ? formik.errors[name] : undefined}
+        placeholder={
+          field.kind === "date" ? t("interview.datePlaceholder") : formatFieldInput(field.defaultValue, field, language)
+        }
+        isLarge={fields.length === 1 && (field.kind === "money" || field.kind === "integer")}
+        autoFocus={index === 0 && formik.initialValues[name] === ""}
+        enterKeyHint={isLast ? "done" : "next"}
+        submitBehavior="submit"
+        onChangeText={(text) => changeText(field, field.kind === "date" ? insertDateSeparator(text) : text)}
+        onFocus={() => setActiveField(field)}
+        onBlur={() => finishEditing(field)}
+        onSubmitEditing={isLast ? submitPage : () => inputsRef.current[index + 1]?.focus()}
+      />
+    );
+  }
+
+  /** Moves the focus to the first invalid input, which may be hidden behind the keyboard. */
+  async function submitPage(): Promise<void> {
+    const errors = await formik.validateForm();
+    inputsRef.current[fields.findIndex((field) => errors[getFieldName(field.path)])]?.focus();
+    await formik.submitForm();
+  }
+
+  function skipPage(): void {
+    saveInputs();
+    navigation.goForward();
+  }
+
+  return (
+    <QuestionLayout {...props} onSkip={skipPage} footer={<Button label={t("common.continue")} onPress={submitPage} />}>
+      <Column gap="md">{fields.map(renderInput)}</Column>
+      <StatementExcerpt fields={fields} activeField={activeField} year={view.year} />
+      <QuestionHint step={step} answers={draftAnswers} year={view.year} />
+    </QuestionLayout>
+  );
+}

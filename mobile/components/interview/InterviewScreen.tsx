@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+
+import { EstimateChip } from "@/components/estimate/EstimateChip";
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { ScreenFrame } from "@/components/ui";
+import { useStepNavigation } from "@/lib/hooks/useStepNavigation";
+
+import { ChoicePage } from "./ChoicePage";
+import { CollectionPage } from "./CollectionPage";
+import { InputPage } from "./InputPage";
+import { MultiChoicePage } from "./MultiChoicePage";
+import type { PageProps } from "./QuestionLayout";
+import { SectionProgressBar } from "./SectionProgressBar";
+
+function StepPage(props: PageProps): ReactElement {
+  const { entry, visibleFields } = props.navigation.step;
+  if (entry.type === "collection") return <CollectionPage {...props} collection={entry} />;
+  const [field] = visibleFields;
+  if (field.kind === "choice" || field.kind === "boolean") return <ChoicePage {...props} field={field} />;
+  if (field.kind === "multiChoice") return <MultiChoicePage {...props} field={field} />;
+  return <InputPage {...props} />;
+}
+
+export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStepNavigation(view);
+  const { step } = navigation;
+  const question = t(`pages.${step.entry.id}.title`, { year: view.year });
+  useEffect(() => AccessibilityInfo.announceForAccessibility(question), [question]);
+
+  return (
+    <ScreenFrame
+      title={t(`sections.${step.sectionId}`)}
+      onBack={navigation.goBack}
+      trailing={<EstimateChip view={view} />}
+      progress={<SectionProgressBar view={view} />}
+    >
+      <StepPage key={step.key} view={view} navigation={navigation} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Column } from "@/components/ui";
+import { useAnswer } from "@/lib/hooks/useAnswer";
+import { toggleOption } from "@/lib/interview/options";
+import type { Field } from "@/lib/interview/types";
+
+import { OptionCard } from "./OptionCard";
+import { QuestionLayout, type PageProps } from "./QuestionLayout";
+
+export function MultiChoicePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
+  const { t } = useTranslation();
+  const { view, navigation } = props;
+  const [answer, saveAnswer] = useAnswer(view, navigation.step, field);
+  const selectedOptions = (answer ?? []) as string[];
+
+  function confirmSelection(): void {
+    saveAnswer(selectedOptions);
+    navigation.goForward();
+  }
+
+  const label = t(selectedOptions.length > 0 ? "common.continue" : "interview.none");
+  return (
+    <QuestionLayout {...props} footer={<Button label={label} onPress={confirmSelection} />}>
+      <Column gap="sm">
+        {field.options.map((option) => (
+          <OptionCard
+            key={option}
+            role="checkbox"
+            step={navigation.step}
+            option={option}
+            isSelected={selectedOptions.includes(option)}
+            onPress={() => saveAnswer(toggleOption(selectedOptions, option))}
+          />
+        ))}
+      </Column>
+    </QuestionLayout>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
+import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
+import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
+import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
+import { listBlockingOptions } from "@/lib/interview/completeness";
+import { isStepOpen } from "@/lib/interview/navigation";
+import { getItemName } from "@/lib/returns/descriptions";
+import { getReturnPath } from "@/lib/returns/routes";
+import type { ReturnView } from "@/lib/returns/view";
+
+export interface PageProps {
+  view: ReturnView;
+  navigation: StepNavigation;
+}
+
+interface QuestionLayoutProps extends PageProps {
+  /** Replaces the page's title and hides its hint. */
+  title?: string;
+  footer?: ReactNode;
+  onSkip?: () => void;
+  children: ReactNode;
+}
+
+/** What all question pages share. An answer that blocks the return replaces the footer. */
+export function QuestionLayout({
+  view,
+  navigation,
+  title,
+  footer,
+  onSkip,
+  children,
+}: QuestionLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const { step } = navigation;
+  const { year } = view;
+  const textKey = `pages.${step.entry.id}`;
+  const topic =
+    step.parent && step.itemId ? getItemName(step.parent, step.itemId, view, t) : t("returns.title", { year });
+  const blockingOptions = listBlockingOptions(step, view.answers);
+  const blockFooter = (
+    <>
+      <BlockMessage reasons={blockingOptions} />
+      <ReturnExportButton view={view} />
+    </>
+  );
+
+  return (
+    <ScreenBody isFlush footer={blockingOptions.length > 0 ? blockFooter : footer}>
+      <Column>
+        <Row>
+          <Text variant="label" color="textSecondary" isFlexible>
+            {topic}
+          </Text>
+          <TextButton
+            isSmall
+            icon="list-outline"
+            label={t("interview.overview")}
+            onPress={() => router.dismissTo(getReturnPath(view.id, "overview"))}
+          />
+        </Row>
+        <Heading
+          title={title ?? t(`${textKey}.title`, { year })}
+          text={title ? undefined : t(`${textKey}.hint`, { year, defaultValue: "" })}
+        />
+      </Column>
+      {children}
+      <Row justify="space-between" isWrapping>
+        <TextButton icon="help-circle-outline" label={t("interview.why")} onPress={() => setIsHelpVisible(true)} />
+        {blockingOptions.length === 0 && isStepOpen(step, view.answers) && (
+          <TextButton color="textSecondary" label={t("interview.later")} onPress={onSkip ?? navigation.goForward} />
+        )}
+      </Row>
+      <PastDeadlineNotice view={view} />
+      <Sheet
+        isVisible={isHelpVisible}
+        title={t("interview.why")}
+        text={t(`${textKey}.help`, { year })}
+        onClose={() => setIsHelpVisible(false)}
+      >
+        <Button label={t("common.understood")} onPress={() => setIsHelpVisible(false)} />
+      </Sheet>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import { CheckList, ChoiceSurface, Column, Divider, Row, Text } from "@/components/ui";
+import type { Plan } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+
+interface PlanCardProps {
+  plan: Plan;
+  resultCents: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function getOutcomeKey(resultCents: number, feeCents: number): string {
+  if (resultCents >= feeCents) return "plans.youKeep";
+  return resultCents > 0 ? "plans.feeExceedsRefund" : "plans.totalCost";
+}
+
+export function PlanCard({ plan, resultCents, isSelected, onPress }: PlanCardProps): ReactElement {
+  const { t, language } = useText();
+  return (
+    <ChoiceSurface role="radio" isSelected={isSelected} onPress={onPress}>
+      <Column gap="md" padding="xs">
+        <Row align="flex-start">
+          <Column isFlexible>
+            <Text variant="header">{t(`plans.${plan.id}.name`)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`plans.${plan.id}.description`)}
+            </Text>
+          </Column>
+          <Text variant="figure">{formatMoney(plan.feeCents, language)}</Text>
+        </Row>
+        <CheckList items={Object.values(t(`plans.${plan.id}.features`, { returnObjects: true }))} />
+        <Divider />
+        <Row>
+          <Text isFlexible>{t(getOutcomeKey(resultCents, plan.feeCents))}</Text>
+          <Text variant="strong" isTabular>
+            {formatMoney(Math.abs(resultCents - plan.feeCents), language)}
+          </Text>
+        </Row>
+      </Column>
+    </ChoiceSurface>
+  );
+}

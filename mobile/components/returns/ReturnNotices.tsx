@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+
+import { Callout, Text, TextButton } from "@/components/ui";
+import { useAccount } from "@/lib/hooks/useAccount";
+import { useText } from "@/lib/hooks/useText";
+import { findStepByPath } from "@/lib/interview/navigation";
+import { resolvePath } from "@/lib/interview/paths";
+import { formatAnswer, getFieldLabel } from "@/lib/returns/descriptions";
+import type { ReturnView } from "@/lib/returns/view";
+import { updateCachedReturn, type RejectedEdit } from "@/lib/store/accountStore";
+
+import { BlockMessage } from "./BlockMessage";
+
+export function RejectedEditsNotice({ view }: { view: ReturnView }): ReactElement | null {
+  const { t, language } = useText();
+  const { store } = useAccount();
+  if (view.rejectedEdits.length === 0) return null;
+
+  function describeEdit({ edit, reason }: RejectedEdit): string {
+    const step = findStepByPath(view.steps, edit.path);
+    const field = step?.visibleFields.find(({ path }) => resolvePath(path, step.itemId) === edit.path);
+    const label = step && field ? getFieldLabel(step, field, t) : t("rejectedEdits.change");
+    const value =
+      edit.type === "set" && edit.value !== null && step && field && formatAnswer(step, field, edit.value, language, t);
+    return t(`rejectedEdits.${reason}`, { label: value ? `${label} (${value})` : label });
+  }
+
+  return (
+    <Callout tone="error" icon="alert-circle-outline" title={t("rejectedEdits.title")}>
+      {view.rejectedEdits.map((rejectedEdit, index) => (
+        <Text key={index} variant="caption">
+          {describeEdit(rejectedEdit)}
+        </Text>
+      ))}
+      <TextButton
+        isSmall
+        label={t("common.understood")}
+        onPress={() => updateCachedReturn(store, view.id, () => ({ rejectedEdits: [] }))}
+      />
+    </Callout>
+  );
+}
+
+export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement | null {
+  const { t } = useText();
+  const { isPastDeadline, filingDutyReasons, planId } = view.serverCopy;
+  if (!isPastDeadline || planId) return null;
+  const text = t("filingDuty.pastDeadlineText", { reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`) });
+  return (
+    <Callout
+      tone="error"
+      icon="calendar-outline"
+      title={t("filingDuty.pastDeadlineTitle", { year: view.year })}
+      text={text}
+    />
+  );
+}
+
+export function RejectionNotice({ text }: { text: string | null }): ReactElement | null {
+  const { t } = useText();
+  if (!text) return null;
+  return (
+    <Callout tone="error" icon="close-circle-outline" title={t("status.rejectionTitle")}>
+      <Text selectable accessibilityLanguage="de">
+        {text}
+      </Text>
+    </Callout>
+  );
+}
+
+/** Everything about a return that needs the user's attention. */
+export function ReturnNotices({ view }: { view: ReturnView }): ReactElement {
+  return (
+    <>
+      {view.blockReasons.length > 0 && <BlockMessage reasons={view.blockReasons} />}
+      <RejectionNotice text={view.serverCopy.rejectionText} />
+      <PastDeadlineNotice view={view} />
+      <RejectedEditsNotice view={view} />
+    </>
+  );
+}

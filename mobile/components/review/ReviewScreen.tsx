@@ -1,0 +1,74 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EstimateChip } from "@/components/estimate/EstimateChip";
+import { ReturnExportButton } from "@/components/returns/BlockMessage";
+import { OnlineButton } from "@/components/returns/OnlineButton";
+import { ReturnNotices } from "@/components/returns/ReturnNotices";
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { Button, Callout, Heading, List, Screen, Section, ValueRow } from "@/components/ui";
+import { confirmReview } from "@/lib/api/taxReturns";
+import { useAccount } from "@/lib/hooks/useAccount";
+import { useReturnAction } from "@/lib/hooks/useReturnAction";
+import { useText } from "@/lib/hooks/useText";
+import { isStepOpen } from "@/lib/interview/navigation";
+import { listSummaryGroups } from "@/lib/returns/descriptions";
+import { getNextActionPath, getStepPath } from "@/lib/returns/routes";
+
+export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { sync } = useAccount();
+  const confirmation = useReturnAction(
+    async (client) => {
+      await sync.flushEdits(view.id);
+      return confirmReview(client, view.id);
+    },
+    (taxReturn) => router.navigate(getNextActionPath(taxReturn)),
+  );
+  const openSteps = view.steps.filter((step) => isStepOpen(step, view.answers));
+  const isBlocked = view.blockReasons.length > 0;
+  const correctStep = (stepKey: string): void => router.push(getStepPath(view.id, stepKey, true));
+
+  function renderFooter(): ReactElement {
+    if (isBlocked) return <ReturnExportButton view={view} />;
+    if (openSteps.length > 0)
+      return <Button label={t("review.answerMissing")} onPress={() => correctStep(openSteps[0].key)} />;
+    return <OnlineButton label={t("review.confirm")} action={confirmation} onPress={confirmation.run} />;
+  }
+
+  return (
+    <Screen
+      title={t("review.header")}
+      onBack={router.back}
+      trailing={<EstimateChip view={view} />}
+      footer={renderFooter()}
+    >
+      <Heading title={t("review.title")} text={t("review.text")} />
+      <ReturnNotices view={view} />
+      {!isBlocked && openSteps.length > 0 && (
+        <Callout
+          tone="accent"
+          icon="alert-circle-outline"
+          title={t("overview.openCount", { count: openSteps.length })}
+          text={t("review.missingText")}
+        />
+      )}
+      {listSummaryGroups(view, language, t).map(({ title, rows }, groupIndex) => (
+        <Section key={groupIndex} title={title}>
+          <List>
+            {rows.map(({ stepKey, label, value, isMissing }) => (
+              <ValueRow
+                key={stepKey + label}
+                label={label}
+                value={value}
+                isError={isMissing}
+                onPress={() => correctStep(stepKey)}
+              />
+            ))}
+          </List>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

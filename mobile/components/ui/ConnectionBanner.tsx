@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useConnection } from "@/lib/hooks/useEnvironment";
+import type { ConnectionState } from "@/lib/store/connectionStore";
+import { createStyles } from "@/lib/theme/theme";
+import { SPACING } from "@/lib/theme/tokens";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const ICONS = { storageError: "warning-outline", offline: "cloud-offline-outline", syncError: "sync-outline" } as const;
+
+function selectProblem({ hasStorageError, isOnline, hasSyncError }: ConnectionState): keyof typeof ICONS | null {
+  if (hasStorageError) return "storageError";
+  if (!isOnline) return "offline";
+  return hasSyncError ? "syncError" : null;
+}
+
+export function ConnectionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const problem = useConnection(selectProblem);
+  if (!problem) return null;
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Icon name={ICONS[problem]} color="accentText" />
+      <Text variant="caption" isFlexible>
+        {t(`connection.${problem}`)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: palette.accentContainer,
+  },
+}));

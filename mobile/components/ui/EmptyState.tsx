@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "@/lib/theme/theme";
+import { SPACING } from "@/lib/theme/tokens";
+
+import { Illustration, type IllustrationName } from "./Illustration";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  text: string;
+  /** The actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, text, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={useStyles().container}>
+      <Column align="center">
+        <Illustration name={illustration} />
+      </Column>
+      <Column gap="sm">
+        <Text variant="question" align="center" role="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {text}
+        </Text>
+      </Column>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  container: { flexGrow: 1, justifyContent: "center", gap: SPACING.xl, padding: SPACING.lg },
+}));

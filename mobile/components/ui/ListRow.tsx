@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "@/lib/theme/theme";
+import { SIZES, SPACING, type ColorName } from "@/lib/theme/tokens";
+
+import { Icon, IconTile, type IconName } from "./Icon";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface RowFrameProps {
+  onPress?: () => void;
+  isCompact?: boolean;
+  isExpanded?: boolean;
+  children: ReactNode;
+}
+
+export function RowFrame({ onPress, isCompact, isExpanded, children }: RowFrameProps): ReactElement {
+  const styles = useStyles();
+  const style = [styles.row, isCompact && styles.compact];
+  if (!onPress) {
+    return (
+      <View accessible style={style}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={() => onPress()} aria-expanded={isExpanded} style={style}>
+      {children}
+    </Touchable>
+  );
+}
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  descriptionColor?: ColorName;
+  icon?: IconName;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  description,
+  descriptionColor = "textSecondary",
+  icon,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  return (
+    <RowFrame onPress={onPress}>
+      {icon && <IconTile name={icon} />}
+      <Column isFlexible>
+        <Text variant="strong">{title}</Text>
+        {!!description && (
+          <Text variant="caption" color={descriptionColor}>
+            {description}
+          </Text>
+        )}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-forward" color="textSecondary" />)}
+    </RowFrame>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  isError?: boolean;
+  onPress?: () => void;
+}
+
+export function ValueRow({ label, value, isError, onPress }: ValueRowProps): ReactElement {
+  return (
+    <RowFrame onPress={onPress} isCompact>
+      <Column isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="strong" color={isError ? "error" : "text"}>
+          {value}
+        </Text>
+      </Column>
+      {onPress && (
+        <Icon name={isError ? "alert-circle" : "chevron-forward"} color={isError ? "error" : "textSecondary"} />
+      )}
+    </RowFrame>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  compact: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles } from "@/lib/theme/theme";
+import { SIZES, SPACING } from "@/lib/theme/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface Tab {
+  name: string;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+interface TabBarProps {
+  tabs: Tab[];
+  activeName: string;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      {tabs.map(({ name, label, icon, activeIcon }) => {
+        const isActive = name === activeName;
+        const color = isActive ? "text" : "textSecondary";
+        return (
+          <Touchable key={name} role="tab" aria-selected={isActive} onPress={() => onSelect(name)} style={styles.tab}>
+            {isActive && <View style={styles.marker} />}
+            <Icon name={isActive ? activeIcon : icon} color={color} size="large" />
+            <Text variant="tag" color={color}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  bar: { flexDirection: "row", backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
+  tab: {
+    flex: 1,
+    minHeight: SIZES.control,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  marker: { position: "absolute", top: 0, width: 28, height: 3, backgroundColor: palette.accent },
+}));

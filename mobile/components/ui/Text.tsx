@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from "react";
+import type { TextProps as NativeTextProps, TextStyle } from "react-native";
+import { Text as PaperText } from "react-native-paper";
+
+import { usePalette } from "@/lib/theme/theme";
+import { TEXT_STYLES, type ColorName, type TextVariant } from "@/lib/theme/tokens";
+
+// Text that is large already grows less with the system font size, as it does in the system's own styles.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.15,
+  display: 1.3,
+  question: 1.4,
+  figure: 1.5,
+  header: 1.4,
+};
+
+interface TextProps extends Omit<NativeTextProps, "style"> {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+  /** Figures of equal width. For codes, this also turns off Inter's replacement of x between digits. */
+  isTabular?: boolean;
+  /** Takes the remaining width of a row. */
+  isFlexible?: boolean;
+  children: ReactNode;
+}
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  isTabular,
+  isFlexible,
+  ...props
+}: TextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <PaperText
+      android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color], textAlign: align, flexShrink: 1 },
+        isTabular && { fontVariant: ["tabular-nums", "no-contextual"] },
+        isFlexible && { flex: 1 },
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { useTheme } from "react-native-paper";
+
+import { createStyles, usePalette } from "@/lib/theme/theme";
+import { INPUT_TEXT_STYLES, SIZES, SPACING } from "@/lib/theme/tokens";
+
+import { Icon } from "./Icon";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+  label: string;
+  error?: string;
+  prefix?: string;
+  suffix?: string;
+  trailing?: ReactNode;
+  /** For the only input of a question, whose title is its visible label. */
+  isLarge?: boolean;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  prefix,
+  suffix,
+  trailing,
+  isLarge,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isDark = useTheme().dark;
+  const [isFocused, setIsFocused] = useState(false);
+  const renderAffix = (text: string | undefined): ReactNode =>
+    !!text && (
+      <Text variant={isLarge ? "figure" : "strong"} color="textSecondary" aria-hidden>
+        {text}
+      </Text>
+    );
+
+  return (
+    <Column gap="xs">
+      {!isLarge && (
+        <Text variant="captionStrong" color="textSecondary" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+        {renderAffix(prefix)}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error}
+          autoCorrect={false}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          placeholderTextColor={palette.textSecondary}
+          cursorColor={palette.selected}
+          maxFontSizeMultiplier={isLarge ? 1.3 : undefined}
+          style={[styles.input, isLarge && styles.largeInput]}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          {...inputProps}
+        />
+        {renderAffix(suffix)}
+        {trailing}
+      </View>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="alert-circle" size="small" color="error" />
+      <Text variant="caption" color="error" role="alert" aria-live="polite" isFlexible>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  // The padding makes up for the thicker border of the focused state, so that the content does not move.
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md + 1,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    backgroundColor: palette.surface,
+  },
+  focused: { paddingHorizontal: SPACING.md, paddingVertical: 0, borderWidth: 2, borderColor: palette.selected },
+  invalid: { borderColor: palette.error },
+  input: {
+    ...INPUT_TEXT_STYLES.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.control - 4,
+    padding: 0,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  largeInput: { ...INPUT_TEXT_STYLES.large, minHeight: SIZES.largeInput - 4 },
+}));

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "@/lib/theme/theme";
+import { SPACING } from "@/lib/theme/tokens";
+
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const MARKERS = {
+  done: { name: "checkmark-circle", color: "success" },
+  failed: { name: "close-circle", color: "error" },
+  current: { name: "time", color: "accentText" },
+} as const;
+
+export interface TimelineEntry {
+  title: string;
+  description: string;
+  state: keyof typeof MARKERS;
+}
+
+export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card>
+      <View>
+        {entries.map(({ title, description, state }, index) => {
+          const isLast = index === entries.length - 1;
+          return (
+            <View key={index} accessible style={styles.entry}>
+              <View style={styles.track}>
+                <Icon {...MARKERS[state]} size="large" />
+                {!isLast && <View style={styles.connector} />}
+              </View>
+              <View style={[styles.texts, !isLast && styles.spaced]}>
+                <Text variant="strong">{title}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {description}
+                </Text>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  entry: { flexDirection: "row", gap: SPACING.md },
+  track: { alignItems: "center" },
+  connector: { flex: 1, width: 2, backgroundColor: palette.success },
+  texts: { flex: 1 },
+  spaced: { paddingBottom: SPACING.lg },
+}));

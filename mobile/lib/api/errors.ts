@@ -1,0 +1,19 @@
+import type { Schemas } from "./types";
+
+export type ErrorCode = Schemas["ErrorResponse"]["code"] | "unreachable";
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fieldErrors: Record<string, string[]> = {},
+  ) {
+    super(message);
+    this.name = "ApiError";
+  }
+}
+
+/** The code under which the app words an error. Anything that is not an API response counts as "unexpected". */
+export function getErrorCode(error: unknown): ErrorCode | "unexpected" {
+  return error instanceof ApiError ? error.code : "unexpected";
+}

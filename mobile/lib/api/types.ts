@@ -1,0 +1,23 @@
+import type { components } from "@/lib/generated/apiTypes";
+
+export type Schemas = components["schemas"];
+
+export type Answers = Schemas["Answers"];
+export type Person = Schemas["Person"];
+export type Employment = Schemas["Employment"];
+export type Commute = Schemas["Commute"];
+export type WorkExpense = Schemas["WorkExpense"];
+export type FederalState = Schemas["Household"]["federalState"];
+export type IncomeType = Schemas["CreateReturnRequest"]["incomeTypes"][number];
+
+export type Estimate = Schemas["Estimate"];
+export type EstimateLine = Schemas["EstimateLine"];
+export type EstimateDetail = Schemas["EstimateDetail"];
+
+export type TaxReturn = Schemas["TaxReturnResponse"];
+export type TimelineEvent = Schemas["TimelineEventResponse"];
+export type Plan = Schemas["PlanResponse"];
+export type Payment = Schemas["PaymentResponse"];
+export type Deadline = Schemas["DeadlineResponse"];
+export type Session = Schemas["SessionResponse"];
+export type Credentials = Schemas["LoginRequest"];

@@ -1,0 +1,150 @@
+import { useIsFocused } from "expo-router";
+import { useFormik, type FormikProps } from "formik";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { AppState } from "react-native";
+
+import type { Answers } from "@/lib/api/types";
+import { formatFieldInput, parseFieldInput, type ParsedInput } from "@/lib/input/fields";
+import { getLimit } from "@/lib/interview/completeness";
+import { prependItemCreation, type Edit } from "@/lib/interview/edits";
+import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview/paths";
+import type { Field, Step } from "@/lib/interview/types";
+import { createReturnView, type ReturnView } from "@/lib/returns/view";
+import { updateCachedReturn } from "@/lib/store/accountStore";
+
+import { useAccount } from "./useAccount";
+import { useText } from "./useText";
+
+/** The text of each input, by field name. */
+type Texts = Record<string, string>;
+
+interface QuestionForm {
+  formik: FormikProps<Texts>;
+  /** The answers with the valid inputs applied, before they are saved. */
+  draftAnswers: Answers;
+  changeText: (field: Field, text: string) => void;
+  finishEditing: (field: Field) => void;
+  saveInputs: () => void;
+}
+
+/**
+ * The form of a page with typed answers. Inputs are saved when they lose focus, when the page closes and when the app
+ * goes to the background. Invalid text is kept apart from the answers and shown again on the next visit.
+ */
+export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => void): QuestionForm {
+  const { t, language } = useText();
+  const { store, sync } = useAccount();
+  const fields = step.visibleFields;
+  const getPath = (field: Field): string => resolvePath(field.path, step.itemId);
+  const getText = (texts: Texts, field: Field): string => texts[getFieldName(field.path)] ?? "";
+  const parseText = (texts: Texts, field: Field): ParsedInput =>
+    parseFieldInput(getText(texts, field), field, view.year);
+  const mapFields = <Value>(getValue: (field: Field) => Value): Record<string, Value> =>
+    Object.fromEntries(fields.map((field) => [getFieldName(field.path), getValue(field)]));
+
+  function applyTexts(texts: Texts): Answers {
+    return fields.reduce(
+      (answers, field) => setAnswer(answers, getPath(field), parseText(texts, field).value ?? undefined),
+      view.answers,
+    );
+  }
+
+  function findError(texts: Texts, field: Field): string | undefined {
+    const { value, error } = parseText(texts, field);
+    if (error) return t(`validation.${error.key}`, error.values);
+    if (value === null) {
+      return field.defaultValue === null
+        ? t(field.kind === "money" ? "validation.amountRequired" : "validation.required")
+        : undefined;
+    }
+    const limitCents = getLimit(field, step.itemId, applyTexts(texts));
+    if (limitCents === undefined || (value as number) <= limitCents) return undefined;
+    return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limitCents });
+  }
+
+  function validateTexts(texts: Texts): Texts {
+    const errors = Object.entries(mapFields((field) => findError(texts, field)));
+    return Object.fromEntries(errors.filter((entry): entry is [string, string] => entry[1] !== undefined));
+  }
+
+  function readTexts(): Texts {
+    return mapFields(
+      (field) =>
+        view.invalidTexts[getPath(field)] ?? formatFieldInput(getAnswer(view.answers, getPath(field)), field, language),
+    );
+  }
+
+  const [initialTexts] = useState(readTexts);
+  const savedTextsRef = useRef(initialTexts);
+  // The page can close in the same render in which its texts change, and formik.values would then be out of date.
+  const textsRef = useRef(initialTexts);
+
+  /** Saves only what the user changed, so that an answer from another device is not overwritten. */
+  function saveInputs(): void {
+    const texts = textsRef.current;
+    const changedFields = fields.filter((field) => getText(texts, field) !== getText(savedTextsRef.current, field));
+    savedTextsRef.current = texts;
+    if (changedFields.length === 0) return;
+
+    const { answers, invalidTexts: storedTexts } = createReturnView(store.getState().returnsById[view.id]);
+    const invalidTexts = { ...storedTexts };
+    const edits: Edit[] = [];
+    for (const field of changedFields) {
+      const path = getPath(field);
+      const { value, error } = parseText(texts, field);
+      invalidTexts[path] = error ? getText(texts, field) : undefined;
+      if (!error && value !== (getAnswer(answers, path) ?? null)) edits.push({ type: "set", path, value });
+    }
+    updateCachedReturn(store, view.id, () => ({ invalidTexts }));
+    sync.saveEdits(view.id, prependItemCreation(step, answers, edits));
+  }
+
+  const formik = useFormik<Texts>({
+    initialValues: initialTexts,
+    initialTouched: mapFields((field) => getText(initialTexts, field) !== ""),
+    validate: validateTexts,
+    onSubmit(texts) {
+      setTexts(
+        mapFields((field) => getText(texts, field).trim() || formatFieldInput(field.defaultValue, field, language)),
+      );
+      saveInputs();
+      onComplete();
+    },
+  });
+
+  // A screen above this one can change the same answers.
+  const reloadTexts = useEffectEvent(() => {
+    savedTextsRef.current = readTexts();
+    setTexts(savedTextsRef.current);
+  });
+  const saveLatestInputs = useEffectEvent(saveInputs);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    reloadTexts();
+    const subscription = AppState.addEventListener("change", () => saveLatestInputs());
+    return () => {
+      subscription.remove();
+      saveLatestInputs();
+    };
+  }, [isFocused]);
+
+  function setTexts(texts: Texts): void {
+    textsRef.current = texts;
+    void formik.setValues(texts);
+  }
+
+  function changeText(field: Field, text: string): void {
+    setTexts({ ...textsRef.current, [getFieldName(field.path)]: text });
+  }
+
+  /** Replaces valid text with the value as it was understood. */
+  function finishEditing(field: Field): void {
+    const { value, error } = parseText(textsRef.current, field);
+    if (!error) changeText(field, formatFieldInput(value, field, language));
+    if (value !== null) void formik.setFieldTouched(getFieldName(field.path), true, false);
+    saveInputs();
+  }
+
+  return { formik, draftAnswers: applyTexts(formik.values), changeText, finishEditing, saveInputs };
+}

@@ -1,0 +1,50 @@
+import "dayjs/locale/de";
+import "dayjs/locale/en-gb";
+
+import dayjs from "dayjs";
+
+export type Language = "de" | "en";
+
+function createNumberFormats(locale: string): Record<"amount" | "money" | "wholeMoney", Intl.NumberFormat> {
+  const currency = { style: "currency", currency: "EUR" } as const;
+  return {
+    amount: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+    money: new Intl.NumberFormat(locale, currency),
+    wholeMoney: new Intl.NumberFormat(locale, { ...currency, minimumFractionDigits: 0, maximumFractionDigits: 0 }),
+  };
+}
+
+const NUMBER_FORMATS = { de: createNumberFormats("de-DE"), en: createNumberFormats("en-GB") };
+
+const DAYJS_LOCALES = { de: "de", en: "en-gb" };
+
+const DATE_PATTERNS = {
+  date: { de: "D. MMMM YYYY", en: "D MMMM YYYY" },
+  dateTime: { de: "D. MMMM YYYY, HH:mm", en: "D MMMM YYYY, HH:mm" },
+  day: { de: "D", en: "D" },
+  month: { de: "MMM", en: "MMM" },
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+function formatSigned(cents: number, format: Intl.NumberFormat): string {
+  return (cents < 0 ? "−" : "") + format.format(Math.abs(cents) / 100);
+}
+
+/** Without the currency sign. */
+export function formatAmount(cents: number, language: Language): string {
+  return formatSigned(cents, NUMBER_FORMATS[language].amount);
+}
+
+export function formatMoney(cents: number, language: Language): string {
+  return formatSigned(cents, NUMBER_FORMATS[language].money);
+}
+
+/** Omits the cents if they are zero. */
+export function formatShortMoney(cents: number, language: Language): string {
+  return formatSigned(cents, NUMBER_FORMATS[language][cents % 100 === 0 ? "wholeMoney" : "money"]);
+}
+
+export function formatDate(isoText: string, language: Language, style: DateStyle = "date"): string {
+  return dayjs(isoText).locale(DAYJS_LOCALES[language]).format(DATE_PATTERNS[style][language]);
+}

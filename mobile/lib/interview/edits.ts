@@ -1,0 +1,67 @@
+// Changes to the answers, kept as data so that they can be stored offline and applied to a newer server copy.
+import type { Answers } from "@/lib/api/types";
+import { CATALOG } from "@/lib/generated/catalog";
+
+import { deleteAnswer, getAnswer, setAnswer } from "./paths";
+import { countRequiredItems, listItemIds } from "./steps";
+import type { AnswerValue, Collection, Step } from "./types";
+
+/** All edits are idempotent. `set` with null clears an answer, and `addCollection` answers "none" for a collection. */
+export type Edit =
+  | { type: "set"; path: string; value: AnswerValue | null }
+  | { type: "addItem" | "removeItem" | "addCollection"; path: string };
+
+const COLLECTION_PATHS = CATALOG.sections.flatMap((section) =>
+  section.entries.flatMap((entry) => (entry.type === "collection" ? [entry.path] : [])),
+);
+
+function isItemMissing(answers: Answers, path: string): boolean {
+  const itemPath = path.slice(0, path.lastIndexOf("."));
+  const collectionPath = itemPath.slice(0, itemPath.lastIndexOf("."));
+  return COLLECTION_PATHS.includes(collectionPath) && getAnswer(answers, itemPath) === undefined;
+}
+
+function applyEdit(answers: Answers, edit: Edit): Answers {
+  switch (edit.type) {
+    case "set":
+      return edit.value === null ? deleteAnswer(answers, edit.path) : setAnswer(answers, edit.path, edit.value);
+    case "removeItem":
+      return deleteAnswer(answers, edit.path);
+    case "addItem":
+    case "addCollection":
+      return getAnswer(answers, edit.path) === undefined ? setAnswer(answers, edit.path, {}) : answers;
+  }
+}
+
+/** An edit is orphaned if it sets a value under an item that another device has removed. */
+export function applyEdits(baseAnswers: Answers, edits: Edit[]): { answers: Answers; orphanedEdits: Edit[] } {
+  let answers = baseAnswers;
+  const orphanedEdits: Edit[] = [];
+  for (const edit of edits) {
+    if (edit.type === "set" && isItemMissing(answers, edit.path)) orphanedEdits.push(edit);
+    else answers = applyEdit(answers, edit);
+  }
+  return { answers, orphanedEdits };
+}
+
+export function isEditApplied(answers: Answers, edit: Edit): boolean {
+  return JSON.stringify(applyEdit(answers, edit)) === JSON.stringify(answers);
+}
+
+/** A required item exists in the steps before it is stored. Its first answer creates it. */
+export function prependItemCreation(step: Step, answers: Answers, edits: Edit[]): Edit[] {
+  if (!step.parent || edits.length === 0) return edits;
+  const itemPath = `${step.parent.path}.${step.itemId}`;
+  return getAnswer(answers, itemPath) === undefined ? [{ type: "addItem", path: itemPath }, ...edits] : edits;
+}
+
+/** Also retracts the answer that declared an extra item, which would otherwise require the item again. */
+export function createRemovalEdits(collection: Collection, itemId: string, answers: Answers): Edit[] {
+  const edits: Edit[] = [{ type: "removeItem", path: `${collection.path}.${itemId}` }];
+  const condition = collection.extraItemCondition;
+  if (condition && listItemIds(collection, answers).length <= countRequiredItems(collection, answers)) {
+    const options = (getAnswer(answers, condition.path) ?? []) as string[];
+    edits.push({ type: "set", path: condition.path, value: options.filter((o) => !condition.values.includes(o)) });
+  }
+  return edits;
+}

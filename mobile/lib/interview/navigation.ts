@@ -1,0 +1,53 @@
+// Order and progress over the visible steps.
+import type { Answers } from "@/lib/api/types";
+
+import { listBlockingOptions, listMissingFields } from "./completeness";
+import { isWithinPath, resolvePath } from "./paths";
+import type { SectionId, Step } from "./types";
+
+export interface SectionProgress {
+  id: SectionId;
+  steps: Step[];
+  openSteps: Step[];
+}
+
+/** A step is open while it lacks an answer or holds one that blocks the return. */
+export function isStepOpen(step: Step, answers: Answers): boolean {
+  return listMissingFields([step], answers).length > 0 || listBlockingOptions(step, answers).length > 0;
+}
+
+/** The list page of a required collection asks nothing of its own, so it does not count as progress. */
+export function listSections(steps: Step[], answers: Answers): SectionProgress[] {
+  const questionSteps = steps.filter(({ entry }) => entry.type === "page" || entry.minItemCount === 0);
+  return [...new Set(steps.map((step) => step.sectionId))].map((id) => {
+    const sectionSteps = questionSteps.filter((step) => step.sectionId === id);
+    return { id, steps: sectionSteps, openSteps: sectionSteps.filter((step) => isStepOpen(step, answers)) };
+  });
+}
+
+/** After an item's last page comes the next item if it is still open, and otherwise the collection's list page. */
+export function findNextStep(steps: Step[], currentKey: string, answers: Answers): Step | undefined {
+  const index = steps.findIndex((step) => step.key === currentKey);
+  const current = steps[index];
+  return steps
+    .slice(index + 1)
+    .find((step) => !step.parent || !current.parent || step.itemId === current.itemId || isStepOpen(step, answers));
+}
+
+export function findPreviousStep(steps: Step[], currentKey: string): Step | undefined {
+  return steps[steps.findIndex((step) => step.key === currentKey) - 1];
+}
+
+/** Returns the first open step from where the user left off, or else the first one that was put off earlier. */
+export function findResumeStep(steps: Step[], lastKey: string | null, answers: Answers): Step | undefined {
+  const lastIndex = steps.findIndex((step) => step.key === lastKey);
+  return [...steps.slice(Math.max(0, lastIndex)), ...steps].find((step) => isStepOpen(step, answers));
+}
+
+/** path names an answer, an item or a collection. */
+export function findStepByPath(steps: Step[], path: string): Step | undefined {
+  return (
+    steps.find(({ entry }) => entry.type === "collection" && entry.path === path) ??
+    steps.find((step) => step.visibleFields.some((field) => isWithinPath(resolvePath(field.path, step.itemId), path)))
+  );
+}

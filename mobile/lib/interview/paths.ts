@@ -1,0 +1,39 @@
+// Dotted paths into an answers document, such as taxpayer.employments.a1.wageTaxCents.
+import type { Answers } from "@/lib/api/types";
+
+type Node = Record<string, unknown>;
+
+export function resolvePath(path: string, itemId: string | null): string {
+  return itemId ? path.replace("*", itemId) : path;
+}
+
+export function getFieldName(path: string): string {
+  return path.slice(path.lastIndexOf(".") + 1);
+}
+
+export function isWithinPath(path: string, ancestorPath: string): boolean {
+  return path === ancestorPath || path.startsWith(`${ancestorPath}.`);
+}
+
+/** Returns undefined for an unanswered path. */
+export function getAnswer(answers: Answers, path: string): unknown {
+  return (
+    path.split(".").reduce<unknown>((node, segment) => (node as Node | undefined)?.[segment], answers) ?? undefined
+  );
+}
+
+function replaceValue(node: Node, [segment, ...remainingSegments]: string[], value: unknown): Node {
+  const child =
+    remainingSegments.length > 0 ? replaceValue((node[segment] ?? {}) as Node, remainingSegments, value) : value;
+  const copy = { ...node, [segment]: child };
+  if (child === undefined) delete copy[segment];
+  return copy;
+}
+
+export function setAnswer(answers: Answers, path: string, value: unknown): Answers {
+  return replaceValue(answers, path.split("."), value);
+}
+
+export function deleteAnswer(answers: Answers, path: string): Answers {
+  return getAnswer(answers, path) === undefined ? answers : setAnswer(answers, path, undefined);
+}

@@ -1,0 +1,43 @@
+import type { TaxReturn } from "@/lib/api/types";
+import { findResumeStep } from "@/lib/interview/navigation";
+
+import { isLocked } from "./status";
+import type { ReturnView } from "./view";
+
+export type ReturnScreen = "overview" | "interview" | "estimate" | "review" | "plan" | "payment" | "submit" | "status";
+
+const SCREENS_BY_NEXT_ACTION: Record<TaxReturn["nextAction"], ReturnScreen> = {
+  answerQuestions: "review",
+  review: "review",
+  choosePlan: "plan",
+  pay: "payment",
+  awaitPayment: "payment",
+  submit: "submit",
+  awaitFiling: "status",
+  fixRejection: "status",
+  awaitNotice: "status",
+};
+
+export function getReturnPath(id: string, screen: ReturnScreen): string {
+  return `/returns/${id}/${screen}`;
+}
+
+export function getNextActionPath(taxReturn: TaxReturn): string {
+  return getReturnPath(taxReturn.id, SCREENS_BY_NEXT_ACTION[taxReturn.nextAction]);
+}
+
+/** With isCorrection, the interview returns to the calling screen once no open question follows. */
+export function getStepPath(id: string, stepKey: string, isCorrection = false): string {
+  return `${getReturnPath(id, "interview")}?step=${stepKey}${isCorrection ? "&mode=correction" : ""}`;
+}
+
+/** Where "Continue" leads: the next open question, Review before anything is chosen, or the next step of filing. */
+export function getContinuationPath(view: ReturnView): string {
+  const { serverCopy } = view;
+  if (isLocked(serverCopy) || view.status === "rejected") return getReturnPath(view.id, "status");
+  const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
+  if (resumeStep) return getStepPath(view.id, resumeStep.key);
+  return serverCopy.planId && view.pendingEdits.length === 0
+    ? getNextActionPath(serverCopy)
+    : getReturnPath(view.id, "review");
+}

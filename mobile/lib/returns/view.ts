@@ -1,0 +1,33 @@
+import type { Answers, TaxReturn } from "@/lib/api/types";
+import { applyEdits } from "@/lib/interview/edits";
+import { evaluateAnswers, type Evaluation } from "@/lib/interview/evaluation";
+import type { CachedReturn } from "@/lib/store/accountStore";
+
+import { isLocked } from "./status";
+
+/** A return as the user sees it: the server's copy with the pending edits applied, evaluated on the device. */
+export interface ReturnView extends CachedReturn, Evaluation {
+  id: string;
+  year: number;
+  status: TaxReturn["status"];
+  answers: Answers;
+}
+
+export function createReturnView(cached: CachedReturn): ReturnView {
+  const { serverCopy, pendingEdits } = cached;
+  const { id, year } = serverCopy;
+  const isFiled = isLocked(serverCopy);
+  const { answers } = applyEdits(serverCopy.answers, isFiled ? [] : pendingEdits);
+  const evaluation = evaluateAnswers(answers, year, new Date().toISOString());
+  const isIncomplete = evaluation.missingFields.length > 0 || evaluation.blockReasons.length > 0;
+  return {
+    ...cached,
+    ...evaluation,
+    id,
+    year,
+    answers,
+    status: !isFiled && pendingEdits.length > 0 && isIncomplete ? "draft" : serverCopy.status,
+    // Filing freezes the estimate, whatever a later engine would compute.
+    estimate: isFiled ? serverCopy.estimate : evaluation.estimate,
+  };
+}

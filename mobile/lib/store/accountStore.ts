@@ -1,0 +1,91 @@
+// The cached data and the pending edits of one account.
+import { createStore, type Mutate, type StoreApi } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import type { Deadline, TaxReturn, TimelineEvent } from "@/lib/api/types";
+import type { KeyValueStorage } from "@/lib/device/types";
+import type { Edit } from "@/lib/interview/edits";
+
+export interface RejectedEdit {
+  edit: Edit;
+  reason: "itemRemoved" | "invalidValue" | "returnLocked";
+}
+
+export interface CachedReturn {
+  serverCopy: TaxReturn;
+  pendingEdits: Edit[];
+  rejectedEdits: RejectedEdit[];
+  /** Typed text that is not a valid answer yet, by path. */
+  invalidTexts: Partial<Record<string, string>>;
+  lastStepKey: string | null;
+  timeline: TimelineEvent[];
+}
+
+export interface AccountState {
+  returnsById: Record<string, CachedReturn>;
+  /** Null until the first refresh has succeeded. */
+  deadlines: Deadline[] | null;
+}
+
+export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
+
+const EMPTY_LOCAL_STATE = { pendingEdits: [], rejectedEdits: [], invalidTexts: {}, lastStepKey: null, timeline: [] };
+
+export function getAccountStorageName(userId: string): string {
+  return `erstatto.account.${userId}`;
+}
+
+export function createAccountStore(userId: string, storage: KeyValueStorage): AccountStore {
+  return createStore<AccountState>()(
+    persist((): AccountState => ({ returnsById: {}, deadlines: null }), {
+      name: getAccountStorageName(userId),
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+}
+
+export function updateCachedReturn(
+  store: AccountStore,
+  id: string,
+  getChanges: (cached: CachedReturn) => Partial<CachedReturn>,
+): void {
+  store.setState(({ returnsById }) => ({
+    returnsById: { ...returnsById, [id]: { ...returnsById[id], ...getChanges(returnsById[id]) } },
+  }));
+}
+
+/** Responses can arrive out of order, so an older copy never replaces a newer one. */
+export function storeServerCopy(store: AccountStore, taxReturn: TaxReturn): void {
+  const cached: CachedReturn | undefined = store.getState().returnsById[taxReturn.id];
+  if (!cached) {
+    updateCachedReturn(store, taxReturn.id, () => ({ ...EMPTY_LOCAL_STATE, serverCopy: taxReturn }));
+    return;
+  }
+  const revisionDifference = taxReturn.revision - cached.serverCopy.revision;
+  const timeDifference = Date.parse(taxReturn.updatedAt) - Date.parse(cached.serverCopy.updatedAt);
+  if ((revisionDifference || timeDifference) >= 0)
+    updateCachedReturn(store, taxReturn.id, () => ({ serverCopy: taxReturn }));
+}
+
+export function enqueueEdits(store: AccountStore, id: string, edits: Edit[]): void {
+  updateCachedReturn(store, id, ({ pendingEdits, rejectedEdits }) => ({
+    pendingEdits: [...pendingEdits, ...edits],
+    rejectedEdits: rejectedEdits.filter((rejected) => !edits.some((edit) => edit.path === rejected.edit.path)),
+  }));
+}
+
+export function dequeueEdits(store: AccountStore, id: string, edits: Edit[]): void {
+  updateCachedReturn(store, id, ({ pendingEdits }) => ({
+    pendingEdits: pendingEdits.filter((e) => !edits.includes(e)),
+  }));
+}
+
+/** Takes edits out of the queue and keeps them for the user to see. */
+export function rejectEdits(store: AccountStore, id: string, edits: Edit[], reason: RejectedEdit["reason"]): void {
+  updateCachedReturn(store, id, ({ pendingEdits, rejectedEdits }) => ({
+    pendingEdits: pendingEdits.filter((edit) => !edits.includes(edit)),
+    rejectedEdits: [...rejectedEdits, ...edits.map((edit) => ({ edit, reason }))],
+  }));
+}

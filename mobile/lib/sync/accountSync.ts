@@ -1,0 +1,99 @@
+import type { StoreApi } from "zustand";
+
+import type { Client } from "@/lib/api/client";
+import { fetchDeadlines } from "@/lib/api/deadlines";
+import { fetchTaxReturns } from "@/lib/api/taxReturns";
+import type { Edit } from "@/lib/interview/edits";
+import { enqueueEdits, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
+import type { ConnectionState } from "@/lib/store/connectionStore";
+
+import { pushEdits } from "./pushEdits";
+
+const MIN_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface AccountSync {
+  /** Stores the edits on the device and starts sending them. */
+  saveEdits: (id: string, edits: Edit[]) => void;
+  /** Resolves once the return has no pending edits, and rejects if they cannot be sent now. */
+  flushEdits: (id: string) => Promise<void>;
+  /** Sends all pending edits and reloads the cached data. It never rejects: a failure schedules a retry. */
+  refreshAccount: () => Promise<void>;
+  stop: () => void;
+}
+
+export function createAccountSync(
+  client: Client,
+  store: AccountStore,
+  connectionStore: StoreApi<ConnectionState>,
+): AccountSync {
+  const flushesById = new Map<string, Promise<void>>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let isStopped = false;
+
+  function scheduleRetry(): void {
+    if (isStopped || retryTimer !== undefined) return;
+    retryTimer = setTimeout(refreshAccount, retryDelayMs);
+    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+  }
+
+  function recordFailure(): void {
+    if (isStopped) return;
+    connectionStore.setState({ hasSyncError: true });
+    scheduleRetry();
+  }
+
+  function hasPendingEdits(id: string): boolean {
+    return !isStopped && store.getState().returnsById[id].pendingEdits.length > 0;
+  }
+
+  /** Keeps one request per return in flight. */
+  async function flushEdits(id: string): Promise<void> {
+    while (hasPendingEdits(id)) {
+      const flush = flushesById.get(id) ?? pushEdits(client, store, id).finally(() => flushesById.delete(id));
+      flushesById.set(id, flush);
+      await flush;
+    }
+  }
+
+  async function reloadCachedData(): Promise<void> {
+    const [taxReturns, deadlines] = await Promise.all([fetchTaxReturns(client), fetchDeadlines(client)]);
+    taxReturns.forEach((taxReturn) => storeServerCopy(store, taxReturn));
+    store.setState({ deadlines });
+  }
+
+  async function refreshAccount(): Promise<void> {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    if (isStopped) return;
+    try {
+      await Promise.all([reloadCachedData(), ...Object.keys(store.getState().returnsById).map(flushEdits)]);
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+      connectionStore.setState({ hasSyncError: false });
+    } catch {
+      recordFailure();
+    }
+  }
+
+  // Any request can find the server unreachable. The retry is what detects its return.
+  const unsubscribe = connectionStore.subscribe(({ isOnline }) => {
+    if (!isOnline) scheduleRetry();
+  });
+
+  return {
+    flushEdits,
+    refreshAccount,
+    saveEdits(id, edits) {
+      if (edits.length === 0) return;
+      enqueueEdits(store, id, edits);
+      flushEdits(id).catch(recordFailure);
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      unsubscribe();
+      connectionStore.setState({ hasSyncError: false });
+    },
+  };
+}

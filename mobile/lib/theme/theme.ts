@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
+
+import { DARK_PALETTE, FONTS, LIGHT_PALETTE, type Palette } from "./tokens";
+
+type AppTheme = MD3Theme & { palette: Palette };
+
+function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+  return {
+    ...baseTheme,
+    palette,
+    roundness: 0,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "normal", letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.selected,
+      background: palette.background,
+      surface: palette.surface,
+      onSurface: palette.text,
+      outlineVariant: palette.divider,
+      backdrop: palette.scrim,
+    },
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+
+export function usePalette(): Palette {
+  return useTheme<AppTheme>().palette;
+}
+
+/** Returns a hook that gives the style sheet of the current theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  getStyles: (palette: Palette) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(getStyles(LIGHT_PALETTE));
+  const darkStyles = StyleSheet.create(getStyles(DARK_PALETTE));
+  return function useStyles() {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+}
