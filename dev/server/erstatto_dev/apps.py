@@ -15,7 +15,8 @@ from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.settings import create_dev_settings
 from erstatto_dev.switches import Switches, register_switches
 
-IN_MEMORY_DATABASE_URL = "sqlite:///file::memory:?uri=true"
+# Flask-SQLAlchemy turns a relative name, even :memory: in a URI, into a file. The absolute name is never opened.
+IN_MEMORY_DATABASE_URL = "sqlite:///file:/erstatto?mode=memory&uri=true"
 # The database lives in one connection. Requests take turns on it, which also replaces the row locks.
 IN_MEMORY_ENGINE_OPTIONS = {
     "poolclass": QueuePool,

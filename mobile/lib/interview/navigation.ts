@@ -25,13 +25,16 @@ export function listSections(steps: Step[], answers: Answers): SectionProgress[]
   });
 }
 
-/** After an item's last page comes the next item if it is still open, and otherwise the collection's list page. */
+/** The answered pages of other items are skipped: their collection's list page leads to them. */
 export function findNextStep(steps: Step[], currentKey: string, answers: Answers): Step | undefined {
   const index = steps.findIndex((step) => step.key === currentKey);
   const current = steps[index];
   return steps
     .slice(index + 1)
-    .find((step) => !step.parent || !current.parent || step.itemId === current.itemId || isStepOpen(step, answers));
+    .find(
+      (step) =>
+        !step.parent || (step.parent === current.parent && step.itemId === current.itemId) || isStepOpen(step, answers),
+    );
 }
 
 export function findPreviousStep(steps: Step[], currentKey: string): Step | undefined {

@@ -31,7 +31,13 @@ WAGE_STATEMENT_PAGES = [
         fields=[
             create_line_field("4", "wageTaxCents", is_needed_for_estimate=True, limit_path=GROSS_WAGE_PATH),
             create_line_field("5", "soliCents", default_value=0, limit_path=GROSS_WAGE_PATH),
-            create_line_field("6", "churchTaxCents", conditions=[IS_CHURCH_MEMBER], is_needed_for_estimate=True, limit_path=GROSS_WAGE_PATH),
+            create_line_field(
+                "6",
+                "churchTaxCents",
+                conditions=[IS_CHURCH_MEMBER],
+                is_needed_for_estimate=True,
+                limit_path=GROSS_WAGE_PATH,
+            ),
         ],
     ),
     Page(

@@ -1,6 +1,5 @@
-// Starts the development API and one Expo project: `start.mts phone` or `start.mts preview`.
+// Starts the development API and one Expo project: `start.ts phone` or `start.ts preview`.
 import { spawn, type ChildProcess } from "node:child_process";
-import { createRequire } from "node:module";
 import { join } from "node:path";
 
 import { lanNetworkSync } from "lan-network";
@@ -39,12 +38,12 @@ superviseChild(api);
 api.stdout.once("data", () => {
   console.log(`API: ${apiUrl}\nTest logins: dev/test-logins.json`);
   // Expo would take PORT for its own server.
-  const { PORT, ...environment } = process.env;
-  const expoPath = createRequire(import.meta.url).resolve("expo/bin/cli");
+  const env = { ...process.env, PORT: undefined, EXPO_PUBLIC_API_URL: apiUrl };
+  const expoPath = require.resolve("expo/bin/cli");
   superviseChild(
     spawn(process.execPath, [expoPath, "start", ...(isPhone ? [] : ["--web", "--localhost"]), ...expoArguments], {
       cwd: join(ROOT_DIRECTORY, isPhone ? "mobile" : "dev/preview"),
-      env: { ...environment, EXPO_PUBLIC_API_URL: apiUrl },
+      env,
       stdio: "inherit",
     }),
   );

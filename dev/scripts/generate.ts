@@ -1,0 +1,63 @@
+// Writes server/openapi.json and mobile/lib/generated from the server's definitions.
+import { execFileSync } from "node:child_process";
+import { mkdir, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+
+import createTypes, { astToString, type OpenAPI3 } from "openapi-typescript";
+import { format, resolveConfig } from "prettier";
+
+import { getPython, ROOT_DIRECTORY } from "./python";
+
+async function writeFormatted(relativePath: string, content: string): Promise<void> {
+  const path = join(ROOT_DIRECTORY, relativePath);
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, await format(content, { ...(await resolveConfig(path)), filepath: path }));
+}
+
+function writeModule(name: string, content: string): Promise<void> {
+  return writeFormatted(`mobile/lib/generated/${name}.ts`, `// Written by npm run generate. Do not edit.\n${content}`);
+}
+
+function declareConstant(name: string, type: string, value: unknown): string {
+  return `export const ${name}: ${type} = ${JSON.stringify(value)};\n\n`;
+}
+
+async function declareTypes(specification: OpenAPI3, defaultNonNullable: boolean): Promise<string> {
+  return astToString(await createTypes(specification, { defaultNonNullable }));
+}
+
+async function generateFiles(): Promise<void> {
+  const python = getPython();
+  const definitions = JSON.parse(
+    execFileSync(python.path, ["-m", "erstatto_dev.export_definitions"], { env: python.env, encoding: "utf8" }),
+  );
+  const dataTypesImport = 'import type { components } from "./dataTypes";\n\n';
+
+  await writeFormatted("server/openapi.json", JSON.stringify(definitions.apiSpecification));
+  await writeModule("apiTypes", await declareTypes(definitions.apiSpecification, false));
+  await writeModule("dataTypes", await declareTypes(definitions.dataSpecification, true));
+  await writeModule(
+    "catalog",
+    dataTypesImport + declareConstant("CATALOG", 'components["schemas"]["Catalog"]', definitions.catalog),
+  );
+  await writeModule(
+    "yearTable",
+    dataTypesImport +
+      declareConstant("YEAR_TABLE", 'Record<number, components["schemas"]["YearParameters"]>', definitions.yearTable) +
+      declareConstant(
+        "OLD_AGE_RELIEF_BY_COHORT",
+        "Record<number, [number, number]>",
+        definitions.oldAgeReliefByCohort,
+      ) +
+      declareConstant("USEFUL_LIFE_YEAR_COUNTS", "Partial<Record<string, number>>", definitions.usefulLifeYearCounts) +
+      declareConstant("LOW_VALUE_ASSET_LIMIT_CENTS", "number", definitions.lowValueAssetLimitCents),
+  );
+  await writeModule(
+    "limits",
+    declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
+      declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +
+      declareConstant("MAX_PASSWORD_LENGTH", "number", definitions.maxPasswordLength),
+  );
+}
+
+void generateFiles();

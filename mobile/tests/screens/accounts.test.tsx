@@ -1,0 +1,96 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
+import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { setUpServer } from "../support/server";
+
+const server = setUpServer();
+
+async function signIn(email: string, password = TEST_PASSWORD) {
+  await typeText("Email", email);
+  await typeText("Password", password);
+  await pressButton("Sign in");
+}
+
+async function answerFirstQuestion() {
+  await pressButton("Continue return");
+  await selectOption("radio", "Single");
+}
+
+/** The edit is pending when the 401 arrives. */
+async function expireSessionWithPendingEdit(): Promise<TestFiler> {
+  const filer = await server.createFiler();
+  await filer.createReturn();
+  await renderApp(server, { filer });
+  await screen.findByText("Continue return");
+  await server.setSwitches({ forcedStatusCode: 401 });
+  await answerFirstQuestion();
+  await screen.findByText(/Your session has ended/);
+  await server.setSwitches({});
+  return filer;
+}
+
+it("opens Eligibility after sign-up", async () => {
+  await renderApp(server);
+  await pressButton("New here? Create account");
+  await typeText("Email", " New.User@Example.org ");
+  await typeText("Password (at least 8 characters)", TEST_PASSWORD);
+  await pressButton("Create account");
+  expect(await screen.findByText("Where did your money come from in 2026?")).toBeVisible();
+});
+
+it("opens the empty Home after sign-in", async () => {
+  const filer = await server.createFiler();
+  await renderApp(server);
+  await signIn(filer.session.user.email);
+  expect(await screen.findByText("No returns yet")).toBeVisible();
+});
+
+it("names a wrong password", async () => {
+  await renderApp(server);
+  await signIn("filer@example.org", "wrong password");
+  expect(await screen.findByText("Email or password is not right.")).toBeVisible();
+});
+
+it("sends the edits that were pending at a 401 after the same user signs in again", async () => {
+  const filer = await expireSessionWithPendingEdit();
+  await signIn(filer.session.user.email);
+  await waitFor(async () => expect((await filer.listReturns())[0].answers.household?.maritalStatus).toBe("single"));
+});
+
+it("shows another user nothing of the expired account", async () => {
+  await expireSessionWithPendingEdit();
+  await signIn((await server.createFiler()).session.user.email);
+  expect(await screen.findByText("No returns yet")).toBeVisible();
+});
+
+it("removes all data from the device at sign-out", async () => {
+  const filer = await server.createFiler();
+  await filer.createReturn(createSampleAnswers());
+  const device = await renderApp(server, { filer });
+  await screen.findByText("Continue return");
+  await selectOption("tab", "Settings");
+  await pressButton("Sign out");
+  await screen.findByLabelText("Email");
+  expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]);
+});
+
+it("warns before a sign-out that would discard unsynced answers", async () => {
+  const filer = await server.createFiler();
+  await filer.createReturn();
+  await renderApp(server, { filer });
+  await screen.findByText("Continue return");
+  await server.setSwitches({ isOffline: true });
+  await answerFirstQuestion();
+  await pressButton("Back");
+  await selectOption("tab", "Settings");
+  await pressButton("Sign out");
+  expect(await screen.findByText("Some answers are only on this phone")).toBeOnTheScreen();
+});
+
+it("switches the language in Settings", async () => {
+  await renderApp(server, { filer: await server.createFiler() });
+  await selectOption("tab", "Settings");
+  await selectOption("radio", "Deutsch");
+  expect(await screen.findByText("Abmelden")).toBeVisible();
+});

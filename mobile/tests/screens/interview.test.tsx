@@ -1,0 +1,132 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { Answers } from "@/lib/api/types";
+import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
+
+import { createSampleAnswers } from "../../../dev/testing/testServer";
+import { answerInput, pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { setUpServer } from "../support/server";
+
+const server = setUpServer();
+
+const GROSS_WAGE_PATH = "taxpayer.employments.item1.printedGrossWageCents";
+const GROSS_WAGE_LABEL = "Gross wage (line 3)";
+
+async function continueReturn(answers?: Answers) {
+  const filer = await server.createFiler();
+  const { id } = await filer.createReturn(answers);
+  const device = await renderApp(server, { filer });
+  await pressButton("Continue return");
+  return { device, getReturn: () => filer.getReturn(id) };
+}
+
+function openGrossWagePage() {
+  return continueReturn(deleteAnswer(createSampleAnswers(), GROSS_WAGE_PATH));
+}
+
+it("shows a free estimate after seven questions and requests no payment", async () => {
+  const filer = await server.createFiler();
+  await renderApp(server, { filer });
+  await pressButton("Start return");
+  await selectOption("checkbox", "A job");
+  await pressButton("Start 2026 return");
+  await selectOption("radio", "Single");
+  await selectOption("radio", "Hamburg");
+  await selectOption("radio", "No");
+  await pressButton("None of these");
+  await answerInput("Employer", "Nordlicht GmbH");
+  await answerInput(GROSS_WAGE_LABEL, "52,000");
+  await answerInput("Wage tax (line 4)", "8000");
+
+  // 52,000 - 1,230 - 10,452 in assumed contributions - 36 = 40,282, on which the 2026 tariff is 7,299.
+  await pressButton("Estimated refund €701.00");
+
+  expect(await screen.findByText("You get back about")).toBeVisible();
+  expect((await filer.listReturns())[0].payments).toEqual([]);
+});
+
+it("names the missing amount instead of showing a figure", async () => {
+  await continueReturn(setAnswer(createSampleAnswers(), "household.circumstances", ["wageReplacement"]));
+  expect(await screen.findByText("Needs benefits")).toBeVisible();
+});
+
+it("blocks a married filer on the page that reveals it", async () => {
+  await continueReturn();
+  await selectOption("radio", /^Married/);
+  expect(await screen.findByText("Erstatto cannot prepare this return")).toBeVisible();
+});
+
+it("shows an inline error for text that is not an amount", async () => {
+  await openGrossWagePage();
+  await answerInput(GROSS_WAGE_LABEL, "52.0oo");
+  expect(await screen.findByText("Enter an amount like 1,234.56.")).toBeVisible();
+});
+
+it("keeps invalid text when the user leaves the page and returns", async () => {
+  await openGrossWagePage();
+  await typeText(GROSS_WAGE_LABEL, "52.0oo");
+  await pressButton("Back");
+  await screen.findByLabelText("Employer");
+  await pressButton("Continue");
+  expect(await screen.findByLabelText(GROSS_WAGE_LABEL)).toHaveDisplayValue("52.0oo");
+});
+
+it("saves a typed amount when the user goes back", async () => {
+  const { getReturn } = await openGrossWagePage();
+  await typeText(GROSS_WAGE_LABEL, "1.234,56");
+  await pressButton("Back");
+  await waitFor(async () => expect((await getReturn()).answers).toHaveProperty(GROSS_WAGE_PATH, 1_234_56));
+});
+
+it("stores the default of an input that is left empty", async () => {
+  const { getReturn } = await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.homeOfficeDayCount"));
+  await pressButton("Continue");
+  await screen.findByText("Is that everything you spent on your job?");
+  await waitFor(async () => expect((await getReturn()).answers.taxpayer?.homeOfficeDayCount).toBe(0));
+});
+
+it("refuses wage tax above the gross wage", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.employments.item1.wageTaxCents"));
+  await answerInput("Wage tax (line 4)", "729000");
+  expect(await screen.findByText(/more than your gross wage of €52,000.00/)).toBeVisible();
+});
+
+it("lists a question that was put off in Review", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "bankAccount"));
+  await pressButton("Answer later");
+  expect(await screen.findByRole("button", { name: "Missing" })).toBeVisible();
+});
+
+it("asks for a second employer when the user has declared one", async () => {
+  await continueReturn(setAnswer(createSampleAnswers(), "household.circumstances", ["furtherEmployers"]));
+  expect(await screen.findByText("Employer 2")).toBeVisible();
+});
+
+it("discards an added item when the user backs out before answering", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.commutes"));
+  await selectOption("radio", "Yes");
+  await screen.findByText("Commute 1");
+  await pressButton("Back");
+  expect(await screen.findByText("Did you travel to a regular workplace?")).toBeVisible();
+});
+
+it("resumes with the unsynced answers after an offline restart", async () => {
+  const { device } = await continueReturn();
+  await server.setSwitches({ isOffline: true });
+  await selectOption("radio", "Single");
+  await screen.findByText("Which state do you live in?");
+  await screen.findByText(/You are offline/);
+  screen.unmount();
+
+  await renderApp(server, { device });
+  await pressButton("Continue return");
+
+  expect(await screen.findByText("Which state do you live in?")).toBeVisible();
+});
+
+it("opens an estimate line to its arithmetic", async () => {
+  await continueReturn(createSampleAnswers());
+  await pressButton("Estimated refund €599.00");
+  await pressButton(/^Work expenses/);
+  expect(screen.getByText("Commute, 28 km × 150 days")).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { act, configure, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import { AppProviders } from "@/components/app/AppProviders";
+import { createSessionStore } from "@/lib/store/sessionStore";
+
+import type { TestFiler, TestServer } from "../../../dev/testing/testServer";
+
+import { createDevice, type Device } from "./device";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+interface RenderOptions {
+  filer?: TestFiler;
+  device?: Device;
+}
+
+/** Starts the app on Home, signed in as filer, or on Welcome without one. */
+export async function renderApp(server: TestServer, { filer, device = createDevice() }: RenderOptions = {}) {
+  if (filer) await createSessionStore(device.services.keychain).getState().startSession(filer.session, false);
+  renderRouter(`${__dirname}/../../app`, {
+    wrapper: ({ children }) => (
+      <AppProviders services={device.services} apiUrl={server.url}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  // renderRouter installs fake timers, under which no HTTP response arrives.
+  jest.useRealTimers();
+  await act(async () => undefined);
+  return device;
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+export async function selectOption(role: "radio" | "checkbox" | "tab", name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function answerInput(label: string, text: string) {
+  await typeText(label, text);
+  await pressButton("Continue");
+}
