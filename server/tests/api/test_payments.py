@@ -3,7 +3,7 @@ from unittest.mock import Mock
 import pytest
 from kombu.exceptions import OperationalError
 
-from erstatto.core.gateways import GatewayUnavailableError
+from erstatto.core.gateways import GatewayUnavailableError, PaymentMethodRefusedError
 from erstatto.tasks import payments as payment_tasks
 from tests.api.filer import CARD, SEPA, get_error, run_concurrently
 
@@ -92,3 +92,16 @@ def test_unreachable_gateway_stores_no_payment(filer, tax_return, payment_gatewa
     monkeypatch.setattr(payment_gateway, "create_token", Mock(side_effect=GatewayUnavailableError))
     assert get_error(filer.pay_fee(tax_return)) == (503, "gatewayUnavailable")
     assert list_payment_states(filer, tax_return) == []
+
+
+def test_refused_method_is_named(filer, tax_return, payment_gateway, monkeypatch):
+    monkeypatch.setattr(payment_gateway, "create_token", Mock(side_effect=PaymentMethodRefusedError))
+    assert get_error(filer.pay_fee(tax_return)) == (422, "paymentMethodRefused")
+
+
+@pytest.mark.parametrize("method_name", ["create_token", "create_charge"])
+def test_text_of_gateway_exception_is_not_logged(filer, tax_return, payment_gateway, monkeypatch, caplog, method_name):
+    monkeypatch.setattr(payment_gateway, method_name, Mock(side_effect=TimeoutError(CARD["number"])))
+    filer.pay_fee(tax_return)
+    assert "TimeoutError" in caplog.text
+    assert CARD["number"] not in caplog.text

@@ -84,3 +84,10 @@ def test_timeline_records_each_status_and_payment(filer):
     events = filer.send_request("GET", f"/returns/{tax_return['id']}/timeline").json
 
     assert [e["kind"] for e in events] == ["draft", "ready", "awaitingPayment", "paid", "submitting", "submitted"]
+
+
+def test_lapsed_plan_leads_back_to_plan_choice(filer, client, clock):
+    tax_return = filer.save_answers(filer.create_planned_return(400_00), create_compulsory_answers()).json
+    advance_past_2026_deadline(filer, client, clock)
+    late_return = filer.get_return(tax_return)
+    assert (late_return["planId"], late_return["nextAction"]) == (None, "choosePlan")

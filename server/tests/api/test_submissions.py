@@ -2,10 +2,10 @@ import json
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from erstatto.core.database import db
-from erstatto.models import Submission
+from erstatto.models import Submission, TaxReturn
 from erstatto.tasks.submissions import enqueue_open_submissions
 from erstatto_dev.fake_gateways import REJECTION_TEXT
 from tests.api.filer import create_answers, get_error, run_concurrently
@@ -114,3 +114,18 @@ def test_submission_of_crashed_worker_becomes_unknown(app, filer, tax_return, sw
     enqueue_open_submissions()
 
     assert (filer.get_return(tax_return)["submissionState"], filing_gateway.received_payloads) == ("unknown", [])
+
+
+def test_edited_rejected_return_needs_review_before_filing(filer, rejected_return):
+    edited_return = filer.save_answers(rejected_return, create_answers(700_00)).json
+    assert get_error(filer.submit_return(edited_return)) == (409, "returnIncomplete")
+
+
+def test_summary_of_earlier_release_is_replaced_so_that_filing_can_proceed(app, filer, tax_return):
+    with app.app_context():
+        row = db.session.scalars(select(TaxReturn)).one()
+        row.summary = row.summary.model_copy(update={"filing_hash": "earlier"})
+        db.session.commit()
+    assert get_error(filer.submit_return(filer.get_return(tax_return))) == (409, "filingDataChanged")
+
+    assert filer.submit_return(filer.get_return(tax_return)).status_code == 200

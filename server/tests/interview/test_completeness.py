@@ -52,3 +52,11 @@ def test_empty_collection_is_answered():
 def test_unsupported_case_is_blocked_instead_of_estimated(document, expected_reason):
     evaluation = evaluate_document(document)
     assert (evaluation.block_reasons, evaluation.estimate) == ([expected_reason], None)
+
+
+def test_no_estimate_while_health_cover_outside_payroll_is_unknown():
+    assert evaluate_document(create_document(STATEMENT | {"healthInsuranceCents": 0})).estimate is None
+
+
+def test_tax_class_of_married_person_is_blocked():
+    assert evaluate_document(create_document(STATEMENT | {"taxClass": "III"})).block_reasons == ["III"]

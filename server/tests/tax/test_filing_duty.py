@@ -27,3 +27,8 @@ def test_line_10_requires_filing_until_2024(year, expected):
 def test_withholding_allowance_requires_filing_above_wage_threshold(wage_cents, expected):
     document = create_document({"printedGrossWageCents": wage_cents}, {"filingDutyTriggers": ["withholdingAllowance"]})
     assert list_reasons(document) == expected
+
+
+@pytest.mark.parametrize(("year", "expected"), [(2025, []), (2026, ["healthRefund"])])
+def test_health_refund_above_410_requires_filing_from_2026(year, expected):
+    assert list_reasons(create_document(insurance={"healthRefundCents": 411_00}), year) == expected

@@ -18,6 +18,7 @@ ErrorCode = Literal[
     "planRequired",
     "paymentInProgress",
     "paymentRequired",
+    "paymentMethodRefused",
     "amountChanged",
     "filingDataChanged",
     "payloadTooLarge",

@@ -1,11 +1,32 @@
 """The interfaces to the payment provider and the tax administration. The operator supplies both adapters."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from typing import Literal, Protocol
 
 
 class GatewayUnavailableError(Exception):
     """The request provably did not reach the remote system. Any other exception leaves the outcome unknown."""
+
+
+class PaymentMethodRefusedError(Exception):
+    """The provider does not accept this card or account."""
+
+
+class GatewayCallError(Exception):
+    """A gateway call failed with an unknown outcome."""
+
+
+@contextmanager
+def redact_gateway_errors() -> Iterator[None]:
+    """An adapter's exception may quote card data or the payload, so only its type is passed on to the logs."""
+    try:
+        yield
+    except (GatewayUnavailableError, PaymentMethodRefusedError) as error:
+        raise type(error) from None
+    except Exception as error:
+        raise GatewayCallError(f"the adapter raised {type(error).__name__}") from None
 
 
 @dataclass(frozen=True)
@@ -40,7 +61,10 @@ class PaymentGateway(Protocol):
     def create_token(self, details: CardDetails | SepaMandate) -> PaymentToken: ...
 
     def create_charge(self, idempotency_key: str, token: str, amount_cents: int) -> Charge:
-        """Charge at most once per idempotency_key. A repeated call returns the first call's charge."""
+        """Charge at most once per idempotency_key. A repeated call returns the first call's charge.
+
+        Return a failed charge for a definite refusal. After an exception, the call is repeated until it returns.
+        """
         ...
 
     def get_charge(self, provider_ref: str) -> Charge: ...

@@ -31,14 +31,23 @@ def list_missing_fields(steps: list[Step], document: AnswersDocument) -> list[st
     return paths
 
 
+def is_health_cover_unknown(document: AnswersDocument) -> bool:
+    """With no health insurance on a wage statement, premiums paid directly can change the result by thousands."""
+    employments = get_answer(document, "taxpayer.employments") or {}
+    insurance = get_answer(document, "taxpayer.insurance") or {}
+    is_answered = "healthInsuranceType" in insurance or "basicHealthCents" in insurance
+    return not is_answered and any(employment.get("healthInsuranceCents") == 0 for employment in employments.values())
+
+
 def list_estimate_gaps(steps: list[Step], document: AnswersDocument) -> list[str]:
     """Return the paths of the missing amounts without which a figure would mislead."""
-    return [
+    paths = [
         resolve_path(field.path, step.item_id)
         for step in steps
         for field in step.visible_fields
         if field.is_needed_for_estimate and not is_field_answered(field, step.item_id, document)
     ]
+    return [*paths, "taxpayer.insurance.healthInsuranceType"] if is_health_cover_unknown(document) else paths
 
 
 def list_unsupported_income_types(income_types: list[IncomeType]) -> list[str]:

@@ -1,7 +1,13 @@
 from erstatto.models import TaxReturn
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.schemas.tax_returns import TaxReturnResponse
-from erstatto.services.return_status import calculate_balance, get_next_action, get_return_filer_type, is_past_deadline
+from erstatto.services.return_status import (
+    calculate_balance,
+    get_next_action,
+    get_return_filer_type,
+    get_valid_plan_id,
+    is_past_deadline,
+)
 
 
 def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
@@ -15,7 +21,7 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         next_action=get_next_action(tax_return),
         revision=tax_return.revision,
         answers=tax_return.answers,
-        plan_id=tax_return.plan_id,
+        plan_id=get_valid_plan_id(tax_return),
         is_past_deadline=is_past_deadline(tax_return),
         prepay_required=bool(tax_return.summary.prepay_reasons),
         balance_cents=calculate_balance(tax_return),

@@ -8,7 +8,7 @@ from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import AnswersSummary, ReturnStatus, TimelineEventKind
 from erstatto.pricing.plans import FilerType, PlanId
 from erstatto.schemas.payments import PaymentResponse
-from erstatto.tax.answers import Answers, IncomeType, dump_answers
+from erstatto.tax.answers import Answers, IncomeType, Options, dump_answers
 from erstatto.tax.camel_model import CamelModel
 
 NextAction = Literal[
@@ -26,7 +26,7 @@ NextAction = Literal[
 
 class CreateReturnRequest(CamelModel):
     year: StrictInt
-    income_types: Annotated[list[IncomeType], Field(min_length=1)]
+    income_types: Annotated[Options[IncomeType], Field(min_length=1)]
 
 
 class SaveAnswersRequest(CamelModel):

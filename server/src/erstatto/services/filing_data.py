@@ -30,3 +30,8 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
         filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, year),
         filing_hash=get_dependencies().cipher.calculate_hmac(filing_data),
     )
+
+
+def is_same_summary(first: AnswersSummary, second: AnswersSummary) -> bool:
+    excluded_fields = {"estimate": {"computed_at"}}
+    return first.model_dump(exclude=excluded_fields) == second.model_dump(exclude=excluded_fields)

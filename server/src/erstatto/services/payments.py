@@ -1,5 +1,6 @@
 """A payment is committed as pending before the gateway is asked to charge it, and no lock is held during a call."""
 
+import logging
 import secrets
 from uuid import UUID
 
@@ -8,7 +9,15 @@ from sqlalchemy import select
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.core.gateways import CardDetails, GatewayUnavailableError, PaymentToken, SepaMandate
+from erstatto.core.gateways import (
+    CardDetails,
+    GatewayCallError,
+    GatewayUnavailableError,
+    PaymentMethodRefusedError,
+    PaymentToken,
+    SepaMandate,
+    redact_gateway_errors,
+)
 from erstatto.models import Payment, TaxReturn, TimelineEvent, User
 from erstatto.models.payments import PaymentMethod
 from erstatto.schemas.payments import CardInput, SepaInput
@@ -20,19 +29,26 @@ from erstatto.services.return_access import (
 )
 from erstatto.services.return_status import (
     calculate_balance,
+    get_valid_plan_id,
     has_pending_payment,
     is_prepayment_outstanding,
     require_available_plan,
-    require_complete,
     require_editable,
+    require_reviewed,
 )
+
+logger = logging.getLogger(__name__)
 
 
 def request_token(details: CardDetails | SepaMandate) -> PaymentToken:
     try:
-        return get_dependencies().payment_gateway.create_token(details)
-    except GatewayUnavailableError as error:
-        raise ApiError(503, "gatewayUnavailable", "the payment gateway is unreachable") from error
+        with redact_gateway_errors():
+            return get_dependencies().payment_gateway.create_token(details)
+    except PaymentMethodRefusedError as error:
+        raise ApiError(422, "paymentMethodRefused", "the payment gateway refused the method") from error
+    except (GatewayUnavailableError, GatewayCallError) as error:
+        logger.warning("create_token failed: %r", error)
+        raise ApiError(503, "gatewayUnavailable", "the payment gateway did not answer") from error
 
 
 def tokenize_method(method: CardInput | SepaInput) -> tuple[str, PaymentMethod]:
@@ -53,10 +69,10 @@ def tokenize_method(method: CardInput | SepaInput) -> tuple[str, PaymentMethod]:
 
 def check_charge_needed(tax_return: TaxReturn, expected_amount_cents: int) -> bool:
     """Return False for a repeated request, and raise if the return cannot be paid for."""
-    if has_pending_payment(tax_return) or (tax_return.plan_id and not is_prepayment_outstanding(tax_return)):
+    if has_pending_payment(tax_return) or (get_valid_plan_id(tax_return) and not is_prepayment_outstanding(tax_return)):
         return False
     require_editable(tax_return)
-    require_complete(tax_return)
+    require_reviewed(tax_return)
     require_available_plan(tax_return)
     balance_cents = calculate_balance(tax_return)
     if expected_amount_cents != balance_cents:
@@ -96,10 +112,11 @@ def settle_payment(payment_id: UUID) -> None:
     if payment.state != "pending":
         return
     gateway = get_dependencies().payment_gateway
-    if payment.provider_ref:
-        charge = gateway.get_charge(payment.provider_ref)
-    else:
-        charge = gateway.create_charge(str(payment.id), payment.gateway_token, payment.amount_cents)
+    with redact_gateway_errors():
+        if payment.provider_ref:
+            charge = gateway.get_charge(payment.provider_ref)
+        else:
+            charge = gateway.create_charge(str(payment.id), payment.gateway_token, payment.amount_cents)
 
     tax_return = lock_tax_return_for_task(payment.tax_return_id)
     db.session.refresh(payment)

@@ -5,7 +5,7 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date
 from erstatto.core.errors import ApiError
 from erstatto.models.tax_returns import ReturnStatus, TaxReturn, TimelineEvent
-from erstatto.pricing.plans import PLANS, FilerType, Plan, calculate_fee, get_filer_type, list_selectable_plans
+from erstatto.pricing.plans import PLANS, FilerType, Plan, PlanId, calculate_fee, get_filer_type, list_selectable_plans
 from erstatto.schemas.tax_returns import NextAction
 from erstatto.tax.deadlines import calculate_due_date
 
@@ -21,9 +21,10 @@ def is_complete(tax_return: TaxReturn) -> bool:
     return not tax_return.summary.missing_fields and not tax_return.summary.block_reasons
 
 
-def require_complete(tax_return: TaxReturn) -> None:
-    if not is_complete(tax_return):
-        raise ApiError(409, "returnIncomplete", "missingFields and blockReasons must be empty")
+def require_reviewed(tax_return: TaxReturn) -> None:
+    """A draft is incomplete, or was rejected and needs its Review confirmed again."""
+    if tax_return.status in ("draft", "rejected"):
+        raise ApiError(409, "returnIncomplete", f"status={tax_return.status} needs complete and reviewed answers")
 
 
 def get_return_filer_type(tax_return: TaxReturn) -> FilerType:
@@ -48,6 +49,14 @@ def list_available_plans(tax_return: TaxReturn) -> list[Plan]:
     return list_selectable_plans(get_return_filer_type(tax_return), is_late)
 
 
+def get_valid_plan_id(tax_return: TaxReturn) -> PlanId | None:
+    """Return None for a chosen plan that has lapsed since, as it does when the deadline passes."""
+    plan_id = tax_return.plan_id
+    if plan_id and tax_return.status in EDITABLE_STATUSES and PLANS[plan_id] not in list_available_plans(tax_return):
+        return None
+    return plan_id
+
+
 def calculate_plan_fee(tax_return: TaxReturn, plan: Plan) -> int:
     estimate = tax_return.summary.estimate
     return calculate_fee(plan, estimate.result_cents if estimate else 0)
@@ -55,7 +64,8 @@ def calculate_plan_fee(tax_return: TaxReturn, plan: Plan) -> int:
 
 def calculate_balance(tax_return: TaxReturn) -> int:
     """The fee less what was paid and not refunded."""
-    fee_cents = calculate_plan_fee(tax_return, PLANS[tax_return.plan_id]) if tax_return.plan_id else 0
+    plan_id = get_valid_plan_id(tax_return)
+    fee_cents = calculate_plan_fee(tax_return, PLANS[plan_id]) if plan_id else 0
     return fee_cents - sum(payment.amount_cents for payment in tax_return.payments if payment.state == "paid")
 
 
@@ -85,8 +95,7 @@ def set_status(tax_return: TaxReturn, status: ReturnStatus) -> None:
 
 def refresh_status(tax_return: TaxReturn) -> None:
     """Clear a plan that no longer fits, then derive the status. For editable returns only."""
-    if tax_return.plan_id and PLANS[tax_return.plan_id] not in list_available_plans(tax_return):
-        tax_return.plan_id = None
+    tax_return.plan_id = get_valid_plan_id(tax_return)
     set_status(tax_return, derive_status(tax_return))
 
 
@@ -99,7 +108,7 @@ def get_next_action(tax_return: TaxReturn) -> NextAction:
         return "awaitFiling"
     if tax_return.status not in EDITABLE_STATUSES:
         return "awaitNotice"
-    if tax_return.plan_id is None:
+    if get_valid_plan_id(tax_return) is None:
         return "choosePlan"
     if is_prepayment_outstanding(tax_return):
         return "awaitPayment" if has_pending_payment(tax_return) else "pay"
@@ -110,5 +119,5 @@ def require_available_plan(tax_return: TaxReturn) -> None:
     """The deadline can pass between the choice of a plan and the payment or filing."""
     if tax_return.plan_id is None:
         raise ApiError(409, "planRequired", "planId is not set")
-    if PLANS[tax_return.plan_id] not in list_available_plans(tax_return):
+    if get_valid_plan_id(tax_return) is None:
         raise ApiError(409, "planUnavailable", f"planId={tax_return.plan_id} is no longer available")

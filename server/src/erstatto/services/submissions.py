@@ -9,17 +9,23 @@ from sqlalchemy import select
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.core.gateways import FilingAcceptance, FilingOutcome, GatewayUnavailableError
+from erstatto.core.gateways import (
+    FilingAcceptance,
+    FilingOutcome,
+    GatewayCallError,
+    GatewayUnavailableError,
+    redact_gateway_errors,
+)
 from erstatto.models import Submission, TaxReturn, User
 from erstatto.models.submissions import SubmissionState
-from erstatto.services.filing_data import create_filing_payload, summarize_answers
+from erstatto.services.filing_data import create_filing_payload, is_same_summary, summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return, lock_tax_return_for_task
 from erstatto.services.return_status import (
     EDITABLE_STATUSES,
     is_prepayment_outstanding,
     refresh_status,
     require_available_plan,
-    require_complete,
+    require_reviewed,
     set_status,
 )
 
@@ -36,8 +42,14 @@ def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str) -> TaxR
     if tax_return.status == "rejected" or tax_return.status not in EDITABLE_STATUSES:
         db.session.commit()
         return tax_return
-    tax_return.summary = summarize_answers(tax_return.answers, tax_return.year)
-    require_complete(tax_return)
+    require_reviewed(tax_return)
+    summary = summarize_answers(tax_return.answers, tax_return.year)
+    if not is_same_summary(summary, tax_return.summary):
+        # A new release derives something else from the same answers. Store it, so that the app can show it.
+        tax_return.summary = summary
+        refresh_status(tax_return)
+        commit_tax_return(tax_return)
+        raise ApiError(409, "filingDataChanged", "the summary of the answers was out of date")
     require_available_plan(tax_return)
     if is_prepayment_outstanding(tax_return):
         raise ApiError(409, "paymentRequired", "balanceCents must be paid before filing")
@@ -53,7 +65,6 @@ def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str) -> TaxR
         )
     )
     tax_return.rejection_text = None
-    refresh_status(tax_return)
     set_status(tax_return, "submitting")
     commit_tax_return(tax_return)
     return tax_return
@@ -96,12 +107,12 @@ def send_submission(submission: Submission) -> None:
     if not transition_state(submission, "queued", "sending"):
         return
     try:
-        outcome = get_dependencies().filing_gateway.send_filing(str(submission.id), payload)
+        with redact_gateway_errors():
+            outcome = get_dependencies().filing_gateway.send_filing(str(submission.id), payload)
     except GatewayUnavailableError:
         transition_state(submission, "sending", "queued")
-    except Exception as error:
-        # The exception's text may quote the payload, so only its type is logged.
-        logger.error("send_filing raised %s for submission_id=%s", type(error).__name__, submission.id)
+    except GatewayCallError as error:
+        logger.error("send_filing failed for submission_id=%s: %s", submission.id, error)
         transition_state(submission, "sending", "unknown")
     else:
         record_outcome(submission, outcome)
@@ -121,7 +132,9 @@ def process_submission(submission_id: UUID) -> None:
         transition_state(submission, "sending", "unknown")
     if submission.state == "unknown":
         db.session.commit()  # Release the connection during the gateway call.
-        if outcome := get_dependencies().filing_gateway.find_outcome(str(submission.id)):
+        with redact_gateway_errors():
+            outcome = get_dependencies().filing_gateway.find_outcome(str(submission.id))
+        if outcome:
             record_outcome(submission, outcome)
 
 

@@ -16,8 +16,8 @@ from erstatto.services.return_status import (
     has_pending_payment,
     list_available_plans,
     refresh_status,
-    require_complete,
     require_editable,
+    require_reviewed,
     set_status,
 )
 from erstatto.tax.answers import Answers, IncomeType
@@ -90,7 +90,7 @@ def confirm_review(tax_return_id: UUID, user: User) -> TaxReturn:
 def select_plan(tax_return_id: UUID, user: User, plan_id: PlanId) -> TaxReturn:
     tax_return = lock_tax_return(tax_return_id, user)
     require_editable(tax_return)
-    require_complete(tax_return)
+    require_reviewed(tax_return)
     if PLANS[plan_id] not in list_available_plans(tax_return):
         raise ApiError(409, "planUnavailable", f"planId={plan_id} is not available for this return")
     if plan_id != tax_return.plan_id and has_pending_payment(tax_return):

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Any, Literal, TypeVar
 
-from pydantic import Field, StrictBool, StringConstraints
+from pydantic import Field, PastDate, StrictBool, StringConstraints
 
 from erstatto.tax.camel_model import CamelModel
 from erstatto.tax.identifiers import Iban, TaxId
@@ -19,6 +19,7 @@ ItemId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9_-]{0,
 
 ItemT = TypeVar("ItemT")
 Items = Annotated[dict[ItemId, ItemT], Field(max_length=MAX_ITEM_COUNT)]
+Options = Annotated[list[ItemT], Field(max_length=MAX_ITEM_COUNT)]
 
 IncomeType = Literal["employment", "selfEmployed", "trade", "capital", "crypto", "rental", "foreign", "side"]
 FederalState = Literal["BW", "BY", "BE", "BB", "HB", "HH", "HE", "MV", "NI", "NW", "RP", "SL", "SN", "ST", "SH", "TH"]
@@ -40,7 +41,7 @@ class Employment(CamelModel):
 
     employer_name: Text | None = None
     tax_class: Literal["I", "II", "III", "IV", "V", "VI"] | None = None
-    further_lines: list[StatementLine] | None = None
+    further_lines: Options[StatementLine] | None = None
     printed_gross_wage_cents: Cents | None = None  # 3, which includes line 10 from 2025
     gross_wage_cents: Cents | None = None  # derived from line 3; excludes severance_pay_cents in every year
     wage_tax_cents: Cents | None = None  # 4
@@ -99,7 +100,7 @@ class Insurance(CamelModel):
 class Person(CamelModel):
     first_name: Text | None = None
     last_name: Text | None = None
-    birth_date: date | None = None
+    birth_date: PastDate | None = None
     tax_id: TaxId | None = None
     religion: Literal["none", "catholic", "protestant", "otherTaxing"] | None = None
     church_month_count: Annotated[int, Field(strict=True, ge=1, le=12)] | None = None
@@ -118,8 +119,8 @@ class Household(CamelModel):
     assessment_type: Literal["joint"] | None = None
     federal_state: FederalState | None = None
     is_single_parent: Literal[False] | None = None
-    circumstances: list[Circumstance] | None = None
-    filing_duty_triggers: list[FilingDutyTrigger] | None = None
+    circumstances: Options[Circumstance] | None = None
+    filing_duty_triggers: Options[FilingDutyTrigger] | None = None
 
 
 class Address(CamelModel):
@@ -134,7 +135,7 @@ class BankAccount(CamelModel):
 
 
 class Answers(CamelModel):
-    income_types: list[IncomeType] | None = None
+    income_types: Annotated[Options[IncomeType], Field(min_length=1)] | None = None
     household: Household | None = None
     taxpayer: Person | None = None
     spouse: Person | None = None

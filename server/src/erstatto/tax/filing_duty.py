@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from erstatto.tax.answers import Answers, Household, Person
+from erstatto.tax.answers import Answers, Household, Insurance, Person
 from erstatto.tax.employment import sum_wage_replacement
 from erstatto.tax.money import sum_cents
 from erstatto.tax.year_table import YEAR_TABLE
@@ -10,6 +10,7 @@ from erstatto.tax.year_table import YEAR_TABLE
 FilingDutyReason = Literal[
     "wageReplacement",
     "simultaneousEmployers",
+    "healthRefund",
     "severanceTaxedAtReducedRate",
     "withholdingAllowance",
     "capitalLetterS",
@@ -29,9 +30,13 @@ def list_filing_duty_reasons(answers: Answers, year: int) -> list[FilingDutyReas
         + parameters.employee_allowance_cents
         + parameters.special_expense_allowance_cents
     )
+    refund_cents = (taxpayer.insurance or Insurance()).health_refund_cents or 0
+    refund_threshold_cents = parameters.health_refund_filing_threshold_cents
+    is_refund_large = refund_threshold_cents is not None and refund_cents > refund_threshold_cents
     conditions: dict[FilingDutyReason, bool] = {
         "wageReplacement": sum_wage_replacement(taxpayer) > parameters.progression_filing_threshold_cents,  # no. 1
         "simultaneousEmployers": any(employment.tax_class == "VI" for employment in employments),  # no. 2
+        "healthRefund": is_refund_large and wage_cents > wage_threshold_cents,  # no. 3
         "withholdingAllowance": "withholdingAllowance" in triggers and wage_cents > wage_threshold_cents,  # no. 4
         "severanceTaxedAtReducedRate": not parameters.is_severance_in_gross_wage_line  # no. 5
         and any(employment.severance_pay_cents for employment in employments),

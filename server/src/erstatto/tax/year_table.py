@@ -53,6 +53,7 @@ class YearParameters(CamelModel):
     insurance_maximum_cents: int = 1_900_00  # § 10 (4), with an employer's share or family insurance
     special_expense_allowance_cents: int = 36_00  # § 10c
     progression_filing_threshold_cents: int = 410_00  # § 46 (2) no. 1
+    health_refund_filing_threshold_cents: int | None = None  # § 46 (2) no. 3
     is_severance_in_gross_wage_line: bool  # layout of the wage statement, § 41b
     contribution_rates: ContributionRates
 
@@ -154,6 +155,7 @@ YEAR_TABLE = {
         soli_threshold_cents=20_350_00,
         is_union_fee_additional=True,
         commute_near_rate_cents=38,
+        health_refund_filing_threshold_cents=410_00,
         pension_maximum_cents=30_826_00,
         is_severance_in_gross_wage_line=True,
         contribution_rates=ContributionRates(

@@ -1,9 +1,18 @@
 from typing import Any
 
-from erstatto.interview.catalog_model import Collection, Field, Page, Section, create_field, require_selection
+from erstatto.interview.catalog_model import (
+    Collection,
+    Field,
+    Page,
+    Section,
+    create_field,
+    require_option,
+    require_selection,
+)
 from erstatto.interview.sections.personal import IS_CHURCH_MEMBER
 
 EMPLOYMENT = "taxpayer.employments.*"
+INSURANCE = "taxpayer.insurance"
 GROSS_WAGE_PATH = f"{EMPLOYMENT}.printedGrossWageCents"
 SEVERANCE_PATH = f"{EMPLOYMENT}.severancePayCents"
 
@@ -42,17 +51,24 @@ WAGE_STATEMENT_PAGES = [
     ),
     Page(
         id="pensionContributions",
-        fields=[create_line_field("22a", "pensionEmployerCents"), create_line_field("23a", "pensionEmployeeCents")],
+        fields=[
+            create_line_field("22a", "pensionEmployerCents", limit_path=GROSS_WAGE_PATH),
+            create_line_field("23a", "pensionEmployeeCents", limit_path=GROSS_WAGE_PATH),
+        ],
     ),
     Page(
         id="healthContributions",
         fields=[
-            create_line_field("25", "healthInsuranceCents"),
-            create_line_field("26", "careInsuranceCents"),
-            create_line_field("27", "unemploymentInsuranceCents"),
+            create_line_field("25", "healthInsuranceCents", limit_path=GROSS_WAGE_PATH),
+            create_line_field("26", "careInsuranceCents", limit_path=GROSS_WAGE_PATH),
+            create_line_field("27", "unemploymentInsuranceCents", limit_path=GROSS_WAGE_PATH),
         ],
     ),
-    Page(id="taxClass", fields=[create_field(f"{EMPLOYMENT}.taxClass", "choice")]),
+    # Class II implies a child, and III to V a spouse.
+    Page(
+        id="taxClass",
+        fields=[create_field(f"{EMPLOYMENT}.taxClass", "choice", blocking_options=["II", "III", "IV", "V"])],
+    ),
     Page(
         id="furtherLines",
         fields=[
@@ -136,6 +152,25 @@ EMPLOYMENT_SECTION = Section(
             pages=WAGE_STATEMENT_PAGES,
             min_item_count=1,
             extra_item_condition=require_selection("household.circumstances", "furtherEmployers"),
+        ),
+        Page(id="healthInsuranceType", fields=[create_field(f"{INSURANCE}.healthInsuranceType", "choice")]),
+        Page(
+            id="healthPremiums",
+            fields=[
+                create_field(f"{INSURANCE}.basicHealthCents", "money", is_needed_for_estimate=True),
+                create_field(f"{INSURANCE}.careCents", "money"),
+                create_field(
+                    f"{INSURANCE}.healthRefundCents",
+                    "money",
+                    default_value=0,
+                    limit_path=f"{INSURANCE}.basicHealthCents",
+                ),
+            ],
+            conditions=[
+                require_option(
+                    f"{INSURANCE}.healthInsuranceType", "private", "statutoryWithSickPay", "statutoryWithoutSickPay"
+                )
+            ],
         ),
         Page(id="filingDuty", fields=[create_field("household.filingDutyTriggers", "multiChoice")]),
     ],

@@ -4,7 +4,6 @@ from erstatto.tax.year_table import LOW_VALUE_ASSET_LIMIT_CENTS
 
 COMMUTE = "taxpayer.commutes.*"
 EXPENSE = "taxpayer.workExpenses.*"
-INSURANCE = "taxpayer.insurance"
 
 IS_EQUIPMENT = require_option(f"{EXPENSE}.category", "equipment")
 IS_COSTLY_EQUIPMENT = [
@@ -74,26 +73,10 @@ EXPENSES_SECTION = Section(
         COMMUTES,
         Page(id="homeOffice", fields=[create_field("taxpayer.homeOfficeDayCount", "integer", default_value=0)]),
         WORK_EXPENSES,
-        Page(id="healthInsuranceType", fields=[create_field(f"{INSURANCE}.healthInsuranceType", "choice")]),
         Page(
-            id="healthPremiums",
-            fields=[
-                create_field(f"{INSURANCE}.basicHealthCents", "money", is_needed_for_estimate=True),
-                create_field(f"{INSURANCE}.careCents", "money"),
-                create_field(
-                    f"{INSURANCE}.healthRefundCents",
-                    "money",
-                    default_value=0,
-                    limit_path=f"{INSURANCE}.basicHealthCents",
-                ),
-            ],
-            conditions=[
-                require_option(
-                    f"{INSURANCE}.healthInsuranceType", "private", "statutoryWithSickPay", "statutoryWithoutSickPay"
-                )
-            ],
+            id="otherInsurance",
+            fields=[create_field("taxpayer.insurance.otherInsuranceCents", "money", default_value=0)],
         ),
-        Page(id="otherInsurance", fields=[create_field(f"{INSURANCE}.otherInsuranceCents", "money", default_value=0)]),
         Page(
             id="churchMembership",
             fields=[create_field("taxpayer.churchMonthCount", "integer", default_value=12)],
