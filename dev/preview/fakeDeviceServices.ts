@@ -58,6 +58,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     getLanguageCode: () => "en",
     addNetworkListener: () => () => undefined,
     shareTextFile: async () => undefined,
+    deleteSharedFiles: () => undefined,
     copyText: async () => undefined,
     triggerHaptic: () => undefined,
     hideSplashScreen: () => undefined,

@@ -3,7 +3,7 @@ import {
   answerExpensesSection,
   answerIdentitySection,
   answerPersonalSection,
-  answerRestOfStatement,
+  finishEmploymentSection,
   answerWageAndTax,
 } from "../support/interview";
 
@@ -21,9 +21,7 @@ test("the whole interview works offline across a restart and syncs afterwards", 
   await page.goto("/");
   await app.expectText("connection.offline");
   await app.pressButton("home.continueReturn");
-  await answerRestOfStatement(app);
-  await app.confirmList("employments");
-  await app.answerMultiChoice("filingDuty");
+  await finishEmploymentSection(app);
   await answerExpensesSection(app);
   await answerIdentitySection(app);
   await expect(app.getButton("review.confirm")).toBeDisabled();

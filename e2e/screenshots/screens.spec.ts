@@ -123,6 +123,12 @@ for (const { name: variantName, insets, ...options } of VARIANTS) {
       await app.pressButton("overview.estimate");
       await app.pressButton("estimate.lines.workExpenses.label");
       await captureScreen(app, "estimate");
+      await page.goto(page.url().replace("estimate", "interview?step=grossWage.item1"));
+      await app.expectQuestion("grossWage");
+      await captureScreen(app, "interview");
+      await page.goto("/");
+      await app.pressButton("statuses.submitted");
+      await captureScreen(app, "status");
       await page.goto("/eligibility");
       await page.getByRole("radio", { name: "2026" }).click();
       await captureScreen(app, "eligibility-existing");

@@ -19,7 +19,7 @@ export async function answerWageAndTax(app: AppDriver, wageTax = "7.290,00"): Pr
   await app.answerInputs("withheldTaxes", { wageTaxCents: wageTax });
 }
 
-export async function answerRestOfStatement(app: AppDriver): Promise<void> {
+export async function finishEmploymentSection(app: AppDriver): Promise<void> {
   await app.answerInputs("pensionContributions", { pensionEmployerCents: "4836", pensionEmployeeCents: "4,836.00" });
   await app.answerInputs("healthContributions", {
     healthInsuranceCents: "4 550,00 €",
@@ -28,6 +28,9 @@ export async function answerRestOfStatement(app: AppDriver): Promise<void> {
   });
   await app.answerChoice("taxClass", "I");
   await app.answerMultiChoice("furtherLines");
+  await app.confirmList("employments");
+  await app.answerChoice("healthInsuranceType", "none");
+  await app.answerMultiChoice("filingDuty");
 }
 
 export async function answerExpensesSection(app: AppDriver): Promise<void> {
@@ -41,7 +44,6 @@ export async function answerExpensesSection(app: AppDriver): Promise<void> {
   await app.answerInputs("expenseAmount", { label: "Laptop", amountCents: "1149" });
   await app.answerChoice("equipmentKind", "computer");
   await app.confirmList("workExpenses");
-  await app.answerChoice("healthInsuranceType", "none");
   await app.answerInputs("otherInsurance");
   await app.answerInputs("churchTaxSettlement");
 }
@@ -56,9 +58,7 @@ export async function answerIdentitySection(app: AppDriver): Promise<void> {
 export async function answerInterview(app: AppDriver, wageTax?: string): Promise<void> {
   await answerPersonalSection(app);
   await answerWageAndTax(app, wageTax);
-  await answerRestOfStatement(app);
-  await app.confirmList("employments");
-  await app.answerMultiChoice("filingDuty");
+  await finishEmploymentSection(app);
   await answerExpensesSection(app);
   await answerIdentitySection(app);
 }

@@ -12,7 +12,11 @@ export default function FilerLayout(): ReactElement | null {
   if (!userId) return null;
   return (
     <AccountProvider key={userId} userId={userId}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* A swipe would leave the whole interview, whereas the back button goes back one question. */}
+        <Stack.Screen name="returns/[id]/interview" options={{ gestureEnabled: false }} />
+      </Stack>
     </AccountProvider>
   );
 }

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { BlockMessage, ExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Button, ChoiceTile, EmptyState, Grid, Heading, ScreenBody, SegmentedControl } from "@/components/ui";
@@ -78,6 +79,7 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
   return (
     <ScreenBody footer={footer}>
       {yearControl}
+      <UpdateNotice />
       <Heading title={question} text={t("common.tickAll")} />
       <Grid>
         {SITUATIONS.map((situation) => (

@@ -11,10 +11,10 @@ import type { ReturnView } from "@/lib/returns/view";
 
 const CHANGE_DURATION_MS = 5_000;
 
-/** Returns the last change of value for a few seconds, and zero otherwise. */
+/** Returns the sum of the changes of value until none has followed for a few seconds, and then zero. */
 function useRecentChange(value: number): number {
   const [last, setLast] = useState({ value, change: 0 });
-  if (value !== last.value) setLast({ value, change: value - last.value });
+  if (value !== last.value) setLast({ value, change: last.change + value - last.value });
   useEffect(() => {
     if (last.change === 0) return;
     const timer = setTimeout(() => setLast({ ...last, change: 0 }), CHANGE_DURATION_MS);

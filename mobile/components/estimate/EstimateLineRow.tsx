@@ -5,20 +5,19 @@ import { Column, Divider, Icon, Inset, Row, RowFrame, Text, TextButton } from "@
 import type { EstimateDetail, EstimateLine } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
-import { findStepByPath } from "@/lib/interview/navigation";
-import { getStepPath } from "@/lib/returns/routes";
+import { getCorrectionPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
-/** Where "Change answers" starts for each line. */
-const ANSWER_PATHS: Partial<Record<EstimateLine["key"], string>> = {
-  grossIncome: "taxpayer.employments",
-  workExpenses: "taxpayer.commutes",
-  provisionExpenses: "taxpayer.employments",
-  specialExpenses: "taxpayer.churchTaxRefundCents",
-  excessRefund: "taxpayer.churchTaxRefundCents",
-  churchTax: "taxpayer.religion",
-  withheld: "taxpayer.employments",
+/** The first and the last step that "Change answers" goes through for each line. */
+const STEP_RANGES: Partial<Record<EstimateLine["key"], [string, string?]>> = {
+  grossIncome: ["employments"],
+  workExpenses: ["commutes", "workExpenses"],
+  provisionExpenses: ["employments", "healthInsuranceType"],
+  specialExpenses: ["churchTaxSettlement"],
+  excessRefund: ["churchTaxSettlement"],
+  churchTax: ["religion"],
+  withheld: ["employments"],
 };
 
 function DetailRow({ detail }: { detail: EstimateDetail }): ReactElement {
@@ -27,7 +26,7 @@ function DetailRow({ detail }: { detail: EstimateDetail }): ReactElement {
   return (
     <Row align="flex-start">
       <Text variant="caption" isFlexible>
-        {t(`estimate.details.${detail.key}`, { replace: { ...detail.values, label } })}
+        {t(`estimate.details.${detail.key}`, { ...detail.values, label, count: Number(detail.values.dayCount ?? 0) })}
       </Text>
       <Text variant="caption" isTabular>
         {formatAmount(detail.amountCents, language)}
@@ -63,8 +62,7 @@ export function EstimateLineRow({ line, view }: { line: EstimateLine; view: Retu
   const [isExpanded, setIsExpanded] = useState(false);
   if (!line.statute) return <TotalRow line={line} />;
 
-  const answerPath = ANSWER_PATHS[line.key];
-  const step = answerPath && !isLocked(view.serverCopy) ? findStepByPath(view.steps, answerPath) : undefined;
+  const stepRange = isLocked(view.serverCopy) ? undefined : STEP_RANGES[line.key];
   return (
     <>
       <RowFrame isCompact isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
@@ -85,11 +83,11 @@ export function EstimateLineRow({ line, view }: { line: EstimateLine; view: Retu
             <Text variant="captionStrong" color="textSecondary">
               {line.statute}
             </Text>
-            {step && (
+            {stepRange && (
               <TextButton
                 isSmall
                 label={t("estimate.changeAnswers")}
-                onPress={() => router.push(getStepPath(view.id, step.key))}
+                onPress={() => router.push(getCorrectionPath(view.id, ...stepRange))}
               />
             )}
           </Row>

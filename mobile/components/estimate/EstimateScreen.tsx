@@ -73,7 +73,7 @@ function MissingEstimate({ view }: ReturnScreenProps): ReactElement {
   return (
     <EmptyState illustration="euro" title={describeMissingEstimate(view, "long", t)} text={t("estimate.gapText")}>
       {step && (
-        <Button label={t("estimate.enterAmount")} onPress={() => router.replace(getStepPath(view.id, step.key))} />
+        <Button label={t("estimate.answerNow")} onPress={() => router.replace(getStepPath(view.id, step.key))} />
       )}
     </EmptyState>
   );
@@ -99,9 +99,12 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
 
   const isComplete = view.missingFields.length === 0;
   const footer = isComplete ? (
-    <Button label={t("review.open")} onPress={() => router.push(getReturnPath(view.id, "review"))} />
+    <Button label={t("review.open")} onPress={() => router.dismissTo(getReturnPath(view.id, "review"))} />
   ) : (
-    <Button label={t("estimate.backToQuestions")} onPress={router.back} />
+    <Button
+      label={t("estimate.backToQuestions")}
+      onPress={() => router.dismissTo(getReturnPath(view.id, "interview"))}
+    />
   );
   return (
     <Screen {...header} hero={<EstimateHero estimate={estimate} />} footer={!isFiled && footer}>

@@ -20,7 +20,7 @@ export function ReceiptPanel({ receiptNumber }: { receiptNumber: string }): Reac
         <Text variant="caption" color="onHeaderSecondary">
           {t("status.receipt")}
         </Text>
-        <Text variant="captionStrong" color="onHeader" isTabular selectable>
+        <Text variant="code" color="onHeader" selectable>
           {receiptNumber}
         </Text>
       </Column>

@@ -13,7 +13,7 @@ import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { getResultKind } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
-import { isLocked } from "@/lib/returns/status";
+import { hasPayment, isLocked } from "@/lib/returns/status";
 
 import { ReceiptPanel } from "./ReceiptPanel";
 import { StatusTimeline } from "./StatusTimeline";
@@ -68,7 +68,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
         />
       )}
       <StatusTimeline key={status} view={view} />
-      {status === "submitted" && balanceCents > 0 && (
+      {status === "submitted" && balanceCents > 0 && !hasPayment(serverCopy) && (
         <Callout
           tone="info"
           icon="card-outline"

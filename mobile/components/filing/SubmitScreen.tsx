@@ -12,14 +12,14 @@ import { formatDate, formatMoney } from "@/lib/i18n/format";
 import { parseTaxId } from "@/lib/input/fields";
 import { formatIban, formatTaxId } from "@/lib/input/identifiers";
 import { getResultKind } from "@/lib/returns/descriptions";
-import { getNextActionPath, getReturnPath, getStepPath } from "@/lib/returns/routes";
+import { getNextActionPath, getReturnPath, getCorrectionPath } from "@/lib/returns/routes";
 
 function FilingDetails({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
   const { taxpayer, address, bankAccount } = view.answers;
   const { estimate } = view;
-  const correctStep = (stepKey: string): void => router.push(getStepPath(view.id, stepKey, true));
+  const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
   return (
     <List>
       <ValueRow

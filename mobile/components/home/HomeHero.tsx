@@ -8,7 +8,7 @@ import { formatMoney } from "@/lib/i18n/format";
 import { findResumeStep, listSections } from "@/lib/interview/navigation";
 import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
 import { getContinuationPath } from "@/lib/returns/routes";
-import { isLocked } from "@/lib/returns/status";
+import { isLocked, isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
 export function HomeHero({ view }: { view: ReturnView }): ReactElement {
@@ -37,7 +37,9 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
         <Column gap="sm">
           <Row justify="space-between" isWrapping>
             <Text variant="caption" color="onHeaderSecondary">
-              {t("home.next", { label: nextLabel })}
+              {isTooLateToFile(serverCopy)
+                ? t("filingDuty.pastDeadlineTitle", { year })
+                : t("home.next", { label: nextLabel })}
             </Text>
             <Text variant="caption" color="onHeaderSecondary">
               {t("home.sectionCount", { completeCount, totalCount: sections.length })}

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountDataFallback } from "@/components/app/AccountDataFallback";
+import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { Button, EmptyState, List, Logo, Screen, Section } from "@/components/ui";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
 import { useSession } from "@/lib/hooks/useEnvironment";
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
   const hasUnusedYear = deadlines.some(({ year }) => !views.some((view) => view.year === year));
   return (
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>
+      <UpdateNotice />
       <DeadlineCard deadlines={deadlines} taxReturns={taxReturns} />
       <Section title={t("home.returns")}>
         <List>

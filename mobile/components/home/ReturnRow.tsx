@@ -7,7 +7,7 @@ import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
-import { isLocked } from "@/lib/returns/status";
+import { isLocked, isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 import type { Tone } from "@/lib/theme/tokens";
 
@@ -27,7 +27,7 @@ const STATUS_TONES: Record<ShownStatus, Tone> = {
 };
 
 function getShownStatus({ status, serverCopy }: ReturnView): ShownStatus {
-  if (serverCopy.isPastDeadline && !serverCopy.planId) return "pastDeadline";
+  if (isTooLateToFile(serverCopy)) return "pastDeadline";
   // A prepaid return keeps the status awaitingPayment until it is submitted.
   return status === "awaitingPayment" && serverCopy.nextAction === "submit" ? "ready" : status;
 }
@@ -45,13 +45,13 @@ export function ReturnRow({ view }: { view: ReturnView }): ReactElement {
         <Text variant="header">{view.year}</Text>
         <Badge label={t(`statuses.${shownStatus}`)} tone={STATUS_TONES[shownStatus]} />
       </Row>
-      <Column align="flex-end">
+      <Column align="flex-end" maxWidth="50%">
         {estimate && (
           <Text variant="strong" color={estimate.resultCents < 0 ? "error" : "text"} isTabular>
             {formatMoney(Math.abs(estimate.resultCents), language)}
           </Text>
         )}
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="right">
           {estimate ? t(`home.row.${getResultKind(estimate)}`) : describeMissingEstimate(view, "short", t)}
         </Text>
       </Column>

@@ -9,8 +9,8 @@ import { OptionCard } from "./OptionCard";
 import { QuestionHint } from "./QuestionHint";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
 
-// Long enough to see the selection, and for the second tap of a double tap to land on this page.
-const ADVANCE_DELAY_MS = 250;
+// Long enough to see the selection.
+const ADVANCE_DELAY_MS = 180;
 
 export function ChoicePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
   const { t } = useTranslation();

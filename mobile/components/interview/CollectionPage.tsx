@@ -68,7 +68,11 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
         <Column isFlexible>
           <ListRow
             title={name}
-            description={openStep ? t("interview.incomplete") : t(`${textKey}.itemDescription`, { replace: item })}
+            description={
+              openStep
+                ? t("interview.incomplete")
+                : t(`${textKey}.itemDescription`, { ...item, count: Number(item?.dayCount ?? 0) })
+            }
             descriptionColor={openStep && "error"}
             onPress={() => navigation.openStep((openStep ?? itemSteps[0]).key)}
           />

@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { ScreenFrame } from "@/components/ui";
+import { PageTransition, ScreenFrame } from "@/components/ui";
+import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useStepNavigation } from "@/lib/hooks/useStepNavigation";
 
 import { ChoicePage } from "./ChoicePage";
@@ -27,8 +27,7 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStepNavigation(view);
   const { step } = navigation;
-  const question = t(`pages.${step.entry.id}.title`, { year: view.year });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(question), [question]);
+  useAnnouncement(t(`pages.${step.entry.id}.title`, { year: view.year }));
 
   return (
     <ScreenFrame
@@ -37,7 +36,9 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
       trailing={<EstimateChip view={view} />}
       progress={<SectionProgressBar view={view} />}
     >
-      <StepPage key={step.key} view={view} navigation={navigation} />
+      <PageTransition key={step.key}>
+        <StepPage view={view} navigation={navigation} />
+      </PageTransition>
     </ScreenFrame>
   );
 }

@@ -14,20 +14,29 @@ import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
+import { hasPayment } from "@/lib/returns/status";
 
 import { PlanCard } from "./PlanCard";
 
 function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement {
   const { t } = useTranslation();
+  if (hasPayment(taxReturn))
+    return <Callout tone="success" icon="card-outline" title={t("plans.paidTitle")} text={t("plans.paidText")} />;
   if (!taxReturn.prepayRequired) {
     return (
       <Callout tone="success" icon="card-outline" title={t("plans.payAfterTitle")} text={t("plans.payAfterText")} />
     );
   }
-  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`)).join(", ");
+  const context = (taxReturn.estimate?.resultCents ?? 0) > 0 ? undefined : "none";
+  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`, { context })).join(", ");
   return (
     <Callout tone="info" icon="card-outline" title={t("plans.prepayTitle")} text={t("plans.prepayText", { reasons })} />
   );
+}
+
+/** With self-paid health insurance, § 46 (2) no. 3 EStG can require a return, and the answers do not settle that. */
+function isKnownVoluntary({ filingDutyReasons, answers }: TaxReturn): boolean {
+  return filingDutyReasons.length === 0 && answers.taxpayer?.insurance?.healthInsuranceType === "none";
 }
 
 function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): ReactElement {
@@ -53,7 +62,7 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
         />
       }
     >
-      {resultCents <= 0 && serverCopy.filingDutyReasons.length === 0 && (
+      {resultCents <= 0 && isKnownVoluntary(serverCopy) && (
         <Callout
           tone="accent"
           icon="bulb-outline"
@@ -99,6 +108,7 @@ export function PlanScreen({ view }: ReturnScreenProps): ReactElement {
     return (
       <ScreenBody footer={<ReturnExportButton view={view} />}>
         <PastDeadlineNotice view={view} />
+        {hasPayment(view.serverCopy) && <PaymentTimingNotice taxReturn={view.serverCopy} />}
         <EmptyState illustration="clock" title={t("plans.emptyTitle")} text={t("plans.emptyText")} />
       </ScreenBody>
     );

@@ -9,7 +9,7 @@ import type { ReturnView } from "@/lib/returns/view";
 
 export function BlockMessage({ reasons }: { reasons: string[] }): ReactElement {
   const { t } = useText();
-  const cases = reasons.map((reason) => t(`block.reasons.${reason}`)).join(", ");
+  const cases = [...new Set(reasons.map((reason) => t(`block.reasons.${reason}`)))].join(", ");
   return <Callout tone="error" icon="hand-left-outline" title={t("block.title")} text={t("block.text", { cases })} />;
 }
 

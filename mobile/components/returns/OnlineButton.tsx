@@ -23,7 +23,7 @@ export function OnlineButton({ label, action, onPress, isDisabled, hasPendingEdi
       {isWaiting ? (
         <Row justify="center" gap="sm">
           <Icon name={isOnline ? "sync-outline" : "cloud-offline-outline"} size="small" color="textSecondary" />
-          <Text variant="captionStrong" color="textSecondary" aria-live="polite">
+          <Text variant="captionStrong" color="textSecondary">
             {t(isOnline ? "connection.saving" : "connection.required")}
           </Text>
         </Row>

@@ -6,6 +6,7 @@ import { useText } from "@/lib/hooks/useText";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { resolvePath } from "@/lib/interview/paths";
 import { formatAnswer, getFieldLabel } from "@/lib/returns/descriptions";
+import { isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn, type RejectedEdit } from "@/lib/store/accountStore";
 
@@ -43,8 +44,8 @@ export function RejectedEditsNotice({ view }: { view: ReturnView }): ReactElemen
 
 export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement | null {
   const { t } = useText();
-  const { isPastDeadline, filingDutyReasons, planId } = view.serverCopy;
-  if (!isPastDeadline || planId) return null;
+  const { filingDutyReasons } = view.serverCopy;
+  if (!isTooLateToFile(view.serverCopy)) return null;
   const text = t("filingDuty.pastDeadlineText", { reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`) });
   return (
     <Callout

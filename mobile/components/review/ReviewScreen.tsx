@@ -13,7 +13,7 @@ import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { isStepOpen } from "@/lib/interview/navigation";
 import { listSummaryGroups } from "@/lib/returns/descriptions";
-import { getNextActionPath, getStepPath } from "@/lib/returns/routes";
+import { getNextActionPath, getCorrectionPath } from "@/lib/returns/routes";
 
 export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
@@ -28,7 +28,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   );
   const openSteps = view.steps.filter((step) => isStepOpen(step, view.answers));
   const isBlocked = view.blockReasons.length > 0;
-  const correctStep = (stepKey: string): void => router.push(getStepPath(view.id, stepKey, true));
+  const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
 
   function renderFooter(): ReactElement {
     if (isBlocked) return <ReturnExportButton view={view} />;

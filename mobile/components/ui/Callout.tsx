@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
+import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { createStyles, usePalette } from "@/lib/theme/theme";
 import { SIZES, SPACING, TONES, type Tone } from "@/lib/theme/tokens";
 
@@ -38,9 +39,7 @@ export function Callout({ tone, icon, title, text, children }: CalloutProps): Re
 
 /** Renders nothing without a message. */
 export function ErrorCallout({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return message ? <Callout tone="error" icon="alert-circle-outline" text={message} /> : null;
 }
 

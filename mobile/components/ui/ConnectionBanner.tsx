@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useConnection } from "@/lib/hooks/useEnvironment";
 import type { ConnectionState } from "@/lib/store/connectionStore";
 import { createStyles } from "@/lib/theme/theme";
@@ -22,9 +23,10 @@ export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const problem = useConnection(selectProblem);
+  useAnnouncement(problem ? t(`connection.${problem}`) : undefined);
   if (!problem) return null;
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       <Icon name={ICONS[problem]} color="accentText" />
       <Text variant="caption" isFlexible>
         {t(`connection.${problem}`)}

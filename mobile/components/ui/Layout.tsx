@@ -10,15 +10,24 @@ interface LayoutProps {
   justify?: FlexStyle["justifyContent"];
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
+  maxWidth?: `${number}%`;
   children?: ReactNode;
 }
 
-function createLayoutStyle({ gap = "none", padding = "none", align, justify, isFlexible }: LayoutProps): FlexStyle {
+function createLayoutStyle({
+  gap = "none",
+  padding = "none",
+  align,
+  justify,
+  isFlexible,
+  maxWidth,
+}: LayoutProps): FlexStyle {
   return {
     gap: SPACING[gap],
     padding: SPACING[padding],
     alignItems: align,
     justifyContent: justify,
+    maxWidth,
     ...(isFlexible && { flex: 1 }),
   };
 }

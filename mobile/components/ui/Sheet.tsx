@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { Keyboard, Modal, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "@/lib/theme/theme";
@@ -20,6 +19,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Not Paper's Modal, which leaves the page behind it open to screen readers. */
 export function Sheet({ isVisible, title, text, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -29,25 +29,29 @@ export function Sheet({ isVisible, title, text, onClose, children }: SheetProps)
   }, [isVisible]);
 
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("common.close")}
-        style={styles.modal}
-        contentContainerStyle={styles.sheet}
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <Pressable role="button" aria-label={t("common.close")} onPress={onClose} style={styles.scrim} />
+      <ScrollView
+        style={styles.sheet}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        alwaysBounceVertical={false}
       >
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-          <Column gap="sm">
-            <Text variant="figure" role="heading">
-              {title}
-            </Text>
-            <Text>{text}</Text>
-          </Column>
-          <Column gap="sm">{children}</Column>
-        </ScrollView>
-      </Modal>
-    </Portal>
+        <Column gap="sm">
+          <Text variant="figure" role="heading">
+            {title}
+          </Text>
+          <Text>{text}</Text>
+        </Column>
+        <Column gap="sm">{children}</Column>
+      </ScrollView>
+    </Modal>
   );
 }
 
@@ -67,9 +71,10 @@ export function ConfirmationSheet({ confirmLabel, onConfirm, ...props }: Confirm
 }
 
 const useStyles = createStyles((palette) => ({
-  modal: { justifyContent: "flex-end", marginBottom: 0 },
+  scrim: { flex: 1, backgroundColor: palette.scrim },
   sheet: {
-    maxHeight: "90%",
+    flexGrow: 0,
+    maxHeight: "85%",
     backgroundColor: palette.surface,
     borderTopWidth: SPACING.xs,
     borderTopColor: palette.accent,

@@ -18,7 +18,7 @@ interface TextProps extends Omit<NativeTextProps, "style"> {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];
-  /** Figures of equal width. For codes, this also turns off Inter's replacement of x between digits. */
+  /** Figures of equal width. */
   isTabular?: boolean;
   /** Takes the remaining width of a row. */
   isFlexible?: boolean;
@@ -41,7 +41,7 @@ export function Text({
       style={[
         TEXT_STYLES[variant],
         { color: palette[color], textAlign: align, flexShrink: 1 },
-        isTabular && { fontVariant: ["tabular-nums", "no-contextual"] },
+        isTabular && { fontVariant: ["tabular-nums"] },
         isFlexible && { flex: 1 },
       ]}
       {...props}

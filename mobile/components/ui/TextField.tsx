@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { createStyles, usePalette } from "@/lib/theme/theme";
 import { INPUT_TEXT_STYLES, SIZES, SPACING } from "@/lib/theme/tokens";
 
@@ -35,6 +37,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { t } = useTranslation();
   const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
   const renderAffix = (text: string | undefined): ReactNode =>
@@ -56,6 +59,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error}
+          // iOS puts this button above a number pad, with an English label unless one is given.
+          inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === "next" ? "common.next" : "common.done")}
           autoCorrect={false}
           keyboardAppearance={isDark ? "dark" : "light"}
           placeholderTextColor={palette.textSecondary}
@@ -81,11 +86,12 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="alert-circle" size="small" color="error" />
-      <Text variant="caption" color="error" role="alert" aria-live="polite" isFlexible>
+      <Text variant="caption" color="error" role="alert" isFlexible>
         {message}
       </Text>
     </Row>

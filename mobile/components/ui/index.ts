@@ -13,6 +13,7 @@ export * from "./Icon";
 export * from "./Layout";
 export * from "./ListRow";
 export * from "./Logo";
+export * from "./PageTransition";
 export * from "./ProgressBar";
 export * from "./Screen";
 export * from "./SegmentedControl";

@@ -25,11 +25,16 @@ function createAxiosInstance({
   onReachabilityChange,
 }: ClientOptions): AxiosInstance {
   const instance = create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
-  instance.interceptors.request.use((config) => {
-    const token = getToken();
-    if (token) config.headers.Authorization = `Bearer ${token}`;
-    return config;
-  });
+  // Synchronous, so that a request carries the token of the moment at which it was made.
+  instance.interceptors.request.use(
+    (config) => {
+      const token = getToken();
+      if (token) config.headers.Authorization = `Bearer ${token}`;
+      return config;
+    },
+    undefined,
+    { synchronous: true },
+  );
   instance.interceptors.response.use(
     (response) => {
       onReachabilityChange(true);

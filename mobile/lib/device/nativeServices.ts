@@ -35,14 +35,16 @@ const cipher: Cipher = {
     const sealed = AESSealedData.fromCombined(
       Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0)),
     );
-    return new TextDecoder().decode(await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, "base64")));
+    const bytes = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, "base64"));
+    // Before Android 10, the returned buffer is longer than the plaintext by the size of the tag.
+    return new TextDecoder().decode(bytes.subarray(0, sealed.combinedSize - sealed.ivSize - sealed.tagSize));
   },
 };
 
-// The receiving app may read a shared file after shareAsync has resolved, so the files stay until the next start.
+// The receiving app may read a shared file after shareAsync has resolved, so the files stay until sign-out or restart.
 const exportDirectory = new Directory(Paths.cache, "exports");
 
-export function deleteExportedFiles(): void {
+function deleteSharedFiles(): void {
   if (exportDirectory.exists) exportDirectory.delete();
 }
 
@@ -58,11 +60,17 @@ export const nativeServices: DeviceServices = {
   storage: AsyncStorage,
   cipher,
   shareTextFile,
+  deleteSharedFiles,
   createId: randomUUID,
   getLanguageCode: () => getLocales()[0].languageCode,
   hideSplashScreen: SplashScreen.hide,
   addNetworkListener(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    let wasConnected: boolean | undefined;
+    // Android also reports each change of a network's capabilities.
+    const subscription = addNetworkStateListener(({ isConnected = true }) => {
+      if (isConnected !== wasConnected) listener(isConnected);
+      wasConnected = isConnected;
+    });
     return () => subscription.remove();
   },
   async copyText(text) {

@@ -21,6 +21,7 @@ export interface DeviceServices {
   /** Returns the function that removes the listener. */
   addNetworkListener: (listener: (isConnected: boolean) => void) => () => void;
   shareTextFile: (fileName: string, content: string) => Promise<void>;
+  deleteSharedFiles: () => void;
   copyText: (text: string) => Promise<void>;
   triggerHaptic: (kind: "selection" | "success") => void;
   hideSplashScreen: () => void;

@@ -70,7 +70,8 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
   function readTexts(): Texts {
     return mapFields(
       (field) =>
-        view.invalidTexts[getPath(field)] ?? formatFieldInput(getAnswer(view.answers, getPath(field)), field, language),
+        formatFieldInput(getAnswer(view.answers, getPath(field)), field, language) ||
+        (view.invalidTexts[getPath(field)] ?? ""),
     );
   }
 
@@ -91,9 +92,10 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
     const edits: Edit[] = [];
     for (const field of changedFields) {
       const path = getPath(field);
-      const { value, error } = parseText(texts, field);
+      // Invalid text clears the answer: the user has replaced it, so it must not be filed unnoticed.
+      const { value = null, error } = parseText(texts, field);
       invalidTexts[path] = error ? getText(texts, field) : undefined;
-      if (!error && value !== (getAnswer(answers, path) ?? null)) edits.push({ type: "set", path, value });
+      if (value !== (getAnswer(answers, path) ?? null)) edits.push({ type: "set", path, value });
     }
     updateCachedReturn(store, view.id, () => ({ invalidTexts }));
     sync.saveEdits(view.id, prependItemCreation(step, answers, edits));

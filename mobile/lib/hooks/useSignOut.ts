@@ -11,8 +11,8 @@ export function useSignOut(): Action<[]> {
   const { client, sessionStore } = useEnvironment();
   const account = use(AccountContext);
   return useAction(async () => {
-    await account?.erase();
-    await revokeSession(client).catch(() => undefined);
-    await sessionStore.getState().endSession(false);
+    // The request takes the token at once, and a slow server must not hold up the rest.
+    revokeSession(client).catch(() => undefined);
+    await Promise.all([account?.erase(), sessionStore.getState().endSession(false)]);
   });
 }

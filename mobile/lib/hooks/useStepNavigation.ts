@@ -2,8 +2,8 @@ import { useIsFocused, useLocalSearchParams, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
+import { createDiscardEdits } from "@/lib/interview/edits";
 import { findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
-import { getAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
 import { getReturnPath } from "@/lib/returns/routes";
 import { createReturnView, type ReturnView } from "@/lib/returns/view";
@@ -22,46 +22,46 @@ export interface StepNavigation {
 export function useStepNavigation(view: ReturnView): StepNavigation {
   const router = useRouter();
   const { store, sync } = useAccount();
-  const parameters = useLocalSearchParams<{ step?: string; mode?: string }>();
-  const isCorrection = parameters.mode === "correction";
+  const parameters = useLocalSearchParams<{ step?: string; until?: string }>();
+  const isCorrection = parameters.until !== undefined;
   const fallbackStep = findResumeStep(view.steps, view.lastStepKey, view.answers) ?? view.steps[0];
   const [visitedKeys, setVisitedKeys] = useState([parameters.step ?? fallbackStep.key]);
-  // An answer from another device can hide the current step.
-  const step = view.steps.find(({ key }) => key === visitedKeys.at(-1)) ?? fallbackStep;
+  // A later answer, also one from another device, can hide a visited step.
+  const history = visitedKeys.flatMap((key) => view.steps.find((other) => other.key === key) ?? []);
+  const step = history.at(-1) ?? fallbackStep;
 
   useEffect(() => {
     if (!isCorrection) updateCachedReturn(store, view.id, () => ({ lastStepKey: step.key }));
   }, [isCorrection, step.key, store, view.id]);
 
+  /** Returning to a step, as to a list after one of its items, drops the history since then. */
   function openStep(key: string): void {
-    setVisitedKeys([...visitedKeys, key]);
+    const index = visitedKeys.indexOf(key);
+    setVisitedKeys(index < 0 ? [...visitedKeys, key] : visitedKeys.slice(0, index + 1));
   }
 
   function goForward(): void {
     // The answer that was just saved can reveal further steps, and view does not include it yet.
     const { steps, answers } = createReturnView(store.getState().returnsById[view.id]);
     const nextStep = findNextStep(steps, step.key, answers);
-    if (nextStep && (!isCorrection || isStepOpen(nextStep, answers))) return openStep(nextStep.key);
+    const lastIndex = isCorrection ? steps.findIndex(({ key }) => key === parameters.until) : steps.length;
+    if (nextStep && (steps.indexOf(nextStep) <= lastIndex || isStepOpen(nextStep, answers))) {
+      openStep(nextStep.key);
+      return;
+    }
     Keyboard.dismiss();
     if (isCorrection) router.back();
     else router.dismissTo(getReturnPath(view.id, "review"));
   }
 
-  /** Backing out of an item that was just added takes it away again. */
-  function discardEmptyItem(previousKey: string): void {
-    const itemPath = `${step.parent?.path}.${step.itemId}`;
-    const isEmpty = JSON.stringify(getAnswer(view.answers, itemPath)) === "{}";
-    if (previousKey === step.parent?.id && isEmpty) sync.saveEdits(view.id, [{ type: "removeItem", path: itemPath }]);
-  }
-
   function goBack(): void {
-    const earlierKeys = visitedKeys
-      .slice(0, -1)
-      .filter((key) => key !== step.key && view.steps.some((other) => other.key === key));
-    const previousKey = earlierKeys.at(-1) ?? (isCorrection ? undefined : findPreviousStep(view.steps, step.key)?.key);
-    if (!previousKey) return router.back();
-    discardEmptyItem(previousKey);
-    setVisitedKeys(earlierKeys.length > 0 ? earlierKeys : [previousKey]);
+    const previousStep = history.at(-2) ?? (isCorrection ? undefined : findPreviousStep(view.steps, step.key));
+    if (!previousStep) {
+      router.back();
+      return;
+    }
+    if (previousStep.entry === step.parent) sync.saveEdits(view.id, createDiscardEdits(step, view.answers));
+    setVisitedKeys((history.length > 1 ? history.slice(0, -1) : [previousStep]).map(({ key }) => key));
   }
 
   const isFocused = useIsFocused();

@@ -1,15 +1,22 @@
 const CURRENCY_PATTERN = /€|euro?/gi;
 // A wage statement prints a dash for "nothing".
-const DASHES_PATTERN = /^[-–—]+$/;
+const DASHES_PATTERN = /^[-–—][-–— ]*$/;
 // "52000,-" and a separator with nothing after it mean zero cents.
 const EMPTY_CENTS_PATTERN = /(\d)[.,][-–—]*$/;
+// A wage statement prints euros and cents in two columns.
+const CENTS_COLUMN_PATTERN = /^([\d.]+) (\d\d)$/;
 const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d{1,2}))?$/;
 // Groups of three digits with one kind of separator, and optionally cents after the other kind.
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 
 /** Parses German and English notation into cents. Returns null for text that is not an amount of zero or more. */
 export function parseMoneyInput(input: string): number | null {
-  const text = input.replace(CURRENCY_PATTERN, "").replace(/\s+/g, " ").trim().replace(EMPTY_CENTS_PATTERN, "$1");
+  const text = input
+    .replace(CURRENCY_PATTERN, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .replace(EMPTY_CENTS_PATTERN, "$1")
+    .replace(CENTS_COLUMN_PATTERN, "$1,$2");
   if (text === "") return null;
   if (DASHES_PATTERN.test(text)) return 0;
 

@@ -29,7 +29,7 @@ export function formatTaxId(taxId: string): string {
 
 /** Returns the compact IBAN, or null. */
 export function parseIbanInput(input: string): string | null {
-  const iban = input.replace(/[\s-]/g, "").toUpperCase();
+  const iban = input.replace(/^\s*IBAN:?|[\s-]/gi, "").toUpperCase();
   return isValidIBAN(iban) ? iban : null;
 }
 

@@ -30,13 +30,24 @@ export function listMissingFields(steps: Step[], answers: Answers): string[] {
   });
 }
 
+/** With no health insurance on a wage statement, premiums paid directly can change the result by thousands. */
+function isHealthCoverUnknown({ taxpayer }: Answers): boolean {
+  const isAnswered =
+    !!taxpayer?.insurance?.healthInsuranceType || typeof taxpayer?.insurance?.basicHealthCents === "number";
+  return (
+    !isAnswered &&
+    Object.values(taxpayer?.employments ?? {}).some(({ healthInsuranceCents }) => healthInsuranceCents === 0)
+  );
+}
+
 /** Returns the paths of the missing amounts without which a figure would mislead. */
 export function listEstimateGaps(steps: Step[], answers: Answers): string[] {
-  return steps.flatMap(({ itemId, visibleFields }) =>
+  const paths = steps.flatMap(({ itemId, visibleFields }) =>
     visibleFields
       .filter((field) => field.isNeededForEstimate && !isFieldAnswered(field, itemId, answers))
       .map((field) => resolvePath(field.path, itemId)),
   );
+  return isHealthCoverUnknown(answers) ? [...paths, "taxpayer.insurance.healthInsuranceType"] : paths;
 }
 
 export function listUnsupportedIncomeTypes(incomeTypes: string[]): string[] {

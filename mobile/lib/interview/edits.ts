@@ -6,10 +6,13 @@ import { deleteAnswer, getAnswer, setAnswer } from "./paths";
 import { countRequiredItems, listItemIds } from "./steps";
 import type { AnswerValue, Collection, Step } from "./types";
 
-/** All edits are idempotent. `set` with null clears an answer, and `addCollection` answers "none" for a collection. */
+/**
+ * All edits are idempotent. `set` with null clears an answer.
+ * `addCollection` answers "none" and `removeCollection` withdraws that. Neither touches existing items.
+ */
 export type Edit =
   | { type: "set"; path: string; value: AnswerValue | null }
-  | { type: "addItem" | "removeItem" | "addCollection"; path: string };
+  | { type: "addItem" | "removeItem" | "addCollection" | "removeCollection"; path: string };
 
 const COLLECTION_PATHS = CATALOG.sections.flatMap((section) =>
   section.entries.flatMap((entry) => (entry.type === "collection" ? [entry.path] : [])),
@@ -27,6 +30,8 @@ function applyEdit(answers: Answers, edit: Edit): Answers {
       return edit.value === null ? deleteAnswer(answers, edit.path) : setAnswer(answers, edit.path, edit.value);
     case "removeItem":
       return deleteAnswer(answers, edit.path);
+    case "removeCollection":
+      return Object.keys(getAnswer(answers, edit.path) ?? {}).length === 0 ? deleteAnswer(answers, edit.path) : answers;
     case "addItem":
     case "addCollection":
       return getAnswer(answers, edit.path) === undefined ? setAnswer(answers, edit.path, {}) : answers;
@@ -64,4 +69,13 @@ export function createRemovalEdits(collection: Collection, itemId: string, answe
     edits.push({ type: "set", path: condition.path, value: options.filter((o) => !condition.values.includes(o)) });
   }
   return edits;
+}
+
+/** Removes the step's item if it has no answer yet. A collection that this empties is unanswered, not "none". */
+export function createDiscardEdits({ parent, itemId }: Step, answers: Answers): Edit[] {
+  const items = (parent && getAnswer(answers, parent.path)) as Record<string, object> | null | undefined;
+  const item = itemId && items?.[itemId];
+  if (!parent || !items || !item || Object.keys(item).length > 0) return [];
+  const removal: Edit = { type: "removeItem", path: `${parent.path}.${itemId}` };
+  return Object.keys(items).length > 1 ? [removal] : [removal, { type: "removeCollection", path: parent.path }];
 }

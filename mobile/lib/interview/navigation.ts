@@ -41,10 +41,11 @@ export function findPreviousStep(steps: Step[], currentKey: string): Step | unde
   return steps[steps.findIndex((step) => step.key === currentKey) - 1];
 }
 
-/** Returns the first open step from where the user left off, or else the first one that was put off earlier. */
+/** Returns a blocking step, or the first open step from where the user left off, or the first one put off earlier. */
 export function findResumeStep(steps: Step[], lastKey: string | null, answers: Answers): Step | undefined {
+  const blockingSteps = steps.filter((step) => listBlockingOptions(step, answers).length > 0);
   const lastIndex = steps.findIndex((step) => step.key === lastKey);
-  return [...steps.slice(Math.max(0, lastIndex)), ...steps].find((step) => isStepOpen(step, answers));
+  return [...blockingSteps, ...steps.slice(Math.max(0, lastIndex)), ...steps].find((step) => isStepOpen(step, answers));
 }
 
 /** path names an answer, an item or a collection. */

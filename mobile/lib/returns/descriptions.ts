@@ -2,6 +2,7 @@
 import type { TFunction } from "i18next";
 
 import type { Estimate } from "@/lib/api/types";
+import { CATALOG } from "@/lib/generated/catalog";
 import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
 import { formatFieldInput } from "@/lib/input/fields";
 import { isFieldAnswered } from "@/lib/interview/completeness";
@@ -69,33 +70,43 @@ export function formatAnswer(step: Step, field: Field, value: unknown, language:
   }
 }
 
-export function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TFunction): SummaryRow[] {
+function describeAnswer(step: Step, field: Field, view: ReturnView, language: Language, t: TFunction): string {
+  const path = resolvePath(field.path, step.itemId);
+  const answer = getAnswer(view.answers, path);
+  if (answer === undefined) {
+    const invalidText = view.invalidTexts[path];
+    return invalidText ? t("review.invalid", { value: invalidText }) : t("review.missing");
+  }
+  const value = formatAnswer(step, field, answer, language, t);
+  return isFieldAnswered(field, step.itemId, view.answers) ? value : t("review.tooHigh", { value });
+}
+
+function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TFunction): SummaryRow[] {
   const { entry, itemId, key: stepKey } = step;
   if (entry.type === "collection") {
-    if (listItemIds(entry, view.answers).length > 0) return [];
     const isMissing = view.missingFields.includes(entry.path);
-    return [
-      {
-        stepKey,
-        label: t(`pages.${entry.id}.label`),
-        value: t(isMissing ? "review.missing" : "review.none"),
-        isMissing,
-      },
-    ];
+    const value = isMissing
+      ? t("review.missing")
+      : t("review.itemCount", { count: listItemIds(entry, view.answers).length });
+    return [{ stepKey, label: t(`pages.${entry.id}.label`), value, isMissing }];
   }
-  return step.visibleFields.map((field) => {
-    const answer = getAnswer(view.answers, resolvePath(field.path, itemId));
-    const isMissing = !isFieldAnswered(field, itemId, view.answers);
-    const text = answer === undefined ? t("review.missing") : formatAnswer(step, field, answer, language, t);
-    const value = isMissing && answer !== undefined ? t("review.tooHigh", { value: text }) : text;
-    return { stepKey, label: getFieldLabel(step, field, t), value, isMissing };
-  });
+  return step.visibleFields.map((field) => ({
+    stepKey,
+    label: getFieldLabel(step, field, t),
+    value: describeAnswer(step, field, view, language, t),
+    isMissing: !isFieldAnswered(field, itemId, view.answers),
+  }));
 }
 
 /** Returns one group per section and one per item. */
 export function listSummaryGroups(view: ReturnView, language: Language, t: TFunction): SummaryGroup[] {
   const groupsByKey = new Map<string, SummaryGroup>();
-  for (const step of view.steps) {
+  // A section's own group comes before those of its items.
+  const orderedSteps = CATALOG.sections.flatMap(({ id }) => {
+    const sectionSteps = view.steps.filter((step) => step.sectionId === id);
+    return [...sectionSteps.filter((step) => !step.parent), ...sectionSteps.filter((step) => step.parent)];
+  });
+  for (const step of orderedSteps) {
     const { parent, itemId, sectionId } = step;
     const sectionTitle = t(`sections.${sectionId}`);
     const key = parent ? `${parent.id}.${itemId}` : sectionId;
@@ -103,7 +114,7 @@ export function listSummaryGroups(view: ReturnView, language: Language, t: TFunc
     const rows = [...(groupsByKey.get(key)?.rows ?? []), ...listSummaryRows(step, view, language, t)];
     groupsByKey.set(key, { title, rows });
   }
-  return [...groupsByKey.values()].filter((group) => group.rows.length > 0);
+  return [...groupsByKey.values()];
 }
 
 /** One line about a complete section. */

@@ -26,9 +26,13 @@ export function getNextActionPath(taxReturn: TaxReturn): string {
   return getReturnPath(taxReturn.id, SCREENS_BY_NEXT_ACTION[taxReturn.nextAction]);
 }
 
-/** With isCorrection, the interview returns to the calling screen once no open question follows. */
-export function getStepPath(id: string, stepKey: string, isCorrection = false): string {
-  return `${getReturnPath(id, "interview")}?step=${stepKey}${isCorrection ? "&mode=correction" : ""}`;
+export function getStepPath(id: string, stepKey: string): string {
+  return `${getReturnPath(id, "interview")}?step=${stepKey}`;
+}
+
+/** The interview returns to the calling screen after lastStepKey, once no open question follows. */
+export function getCorrectionPath(id: string, firstStepKey: string, lastStepKey = firstStepKey): string {
+  return `${getStepPath(id, firstStepKey)}&until=${lastStepKey}`;
 }
 
 /** Where "Continue" leads: the next open question, Review before anything is chosen, or the next step of filing. */

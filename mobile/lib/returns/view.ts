@@ -5,6 +5,9 @@ import type { CachedReturn } from "@/lib/store/accountStore";
 
 import { isLocked } from "./status";
 
+// The questions that reveal further income or an unsupported case. No figure is shown while one is put off.
+const SCOPE_PATHS = ["household.maritalStatus", "household.circumstances"];
+
 /** A return as the user sees it: the server's copy with the pending edits applied, evaluated on the device. */
 export interface ReturnView extends CachedReturn, Evaluation {
   id: string;
@@ -20,14 +23,20 @@ export function createReturnView(cached: CachedReturn): ReturnView {
   const { answers } = applyEdits(serverCopy.answers, isFiled ? [] : pendingEdits);
   const evaluation = evaluateAnswers(answers, year, new Date().toISOString());
   const isIncomplete = evaluation.missingFields.length > 0 || evaluation.blockReasons.length > 0;
+  const estimateGaps = [
+    ...evaluation.estimateGaps,
+    ...SCOPE_PATHS.filter((path) => evaluation.missingFields.includes(path)),
+  ];
+  const liveEstimate = estimateGaps.length === 0 ? evaluation.estimate : null;
   return {
     ...cached,
     ...evaluation,
     id,
     year,
     answers,
+    estimateGaps,
     status: !isFiled && pendingEdits.length > 0 && isIncomplete ? "draft" : serverCopy.status,
     // Filing freezes the estimate, whatever a later engine would compute.
-    estimate: isFiled ? serverCopy.estimate : evaluation.estimate,
+    estimate: isFiled ? serverCopy.estimate : liveEstimate,
   };
 }

@@ -25,6 +25,8 @@ export interface AccountState {
   returnsById: Record<string, CachedReturn>;
   /** Null until the first refresh has succeeded. */
   deadlines: Deadline[] | null;
+  /** The server offers a tax year that this version of the app does not know. */
+  needsUpdate: boolean;
 }
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
@@ -37,7 +39,7 @@ export function getAccountStorageName(userId: string): string {
 
 export function createAccountStore(userId: string, storage: KeyValueStorage): AccountStore {
   return createStore<AccountState>()(
-    persist((): AccountState => ({ returnsById: {}, deadlines: null }), {
+    persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false }), {
       name: getAccountStorageName(userId),
       version: 1,
       storage: createJSONStorage(() => storage),

@@ -3,6 +3,7 @@ import type { StoreApi } from "zustand";
 import type { Client } from "@/lib/api/client";
 import { fetchDeadlines } from "@/lib/api/deadlines";
 import { fetchTaxReturns } from "@/lib/api/taxReturns";
+import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import type { Edit } from "@/lib/interview/edits";
 import { enqueueEdits, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
 import type { ConnectionState } from "@/lib/store/connectionStore";
@@ -20,6 +21,11 @@ export interface AccountSync {
   /** Sends all pending edits and reloads the cached data. It never rejects: a failure schedules a retry. */
   refreshAccount: () => Promise<void>;
   stop: () => void;
+}
+
+/** The server can be ahead of the installed app, whose engine has no values for a newer year. */
+function isYearKnown({ year }: { year: number }): boolean {
+  return year in YEAR_TABLE;
 }
 
 export function createAccountSync(
@@ -59,8 +65,8 @@ export function createAccountSync(
 
   async function reloadCachedData(): Promise<void> {
     const [taxReturns, deadlines] = await Promise.all([fetchTaxReturns(client), fetchDeadlines(client)]);
-    taxReturns.forEach((taxReturn) => storeServerCopy(store, taxReturn));
-    store.setState({ deadlines });
+    taxReturns.filter(isYearKnown).forEach((taxReturn) => storeServerCopy(store, taxReturn));
+    store.setState({ deadlines: deadlines.filter(isYearKnown), needsUpdate: !deadlines.every(isYearKnown) });
   }
 
   async function refreshAccount(): Promise<void> {

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 
+import type { DeviceServices } from "@/lib/device/types";
 import { createAccountStore, getAccountStorageName, type AccountStore } from "@/lib/store/accountStore";
 import { createEncryptedStorage } from "@/lib/store/encryptedStorage";
 import type { AppEnvironment } from "@/lib/store/environment";
@@ -13,6 +14,11 @@ export interface Account {
   close: () => Promise<void>;
   /** Closes the account and removes its data and key from the device. */
   erase: () => Promise<void>;
+}
+
+export async function eraseAccountData(services: DeviceServices, userId: string): Promise<void> {
+  await createEncryptedStorage(services, () => undefined).removeItem(getAccountStorageName(userId));
+  services.deleteSharedFiles();
 }
 
 /** Loads the user's data from the device, and keeps it in sync whenever the network or the app comes back. */
@@ -47,7 +53,7 @@ export async function openAccount(
 
   async function erase(): Promise<void> {
     await close();
-    await storage.removeItem(getAccountStorageName(userId));
+    await eraseAccountData(services, userId);
   }
 
   return { store, sync, close, erase };

@@ -18,7 +18,6 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
       surface: palette.surface,
       onSurface: palette.text,
       outlineVariant: palette.divider,
-      backdrop: palette.scrim,
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 const SHARED_COLORS = {
   accent: "#D9AE4B",
@@ -87,6 +87,7 @@ export const FONTS = {
   semiBold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
   extraBold: "Inter_800ExtraBold",
+  monospace: Platform.select({ ios: "Menlo", default: "monospace" }),
 };
 
 export const TEXT_STYLES = {
@@ -101,6 +102,8 @@ export const TEXT_STYLES = {
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },
+  // Inter draws 4x9 as 4×9, and React Native cannot turn that off.
+  code: { fontFamily: FONTS.monospace, fontWeight: "bold", fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 

@@ -50,3 +50,8 @@ it("retracts the declaration of a further employer when that employer is removed
   const edited = applyEdits(answers, createRemovalEdits(collection, "item2", answers)).answers;
   expect(edited.household?.circumstances).toEqual([]);
 });
+
+it("resumes at an answer that blocks the return", () => {
+  const answers = setAnswer(deleteAnswer(createSampleAnswers(), "address"), "household.maritalStatus", "married");
+  expect(findResumeStep(listSteps(answers), "address", answers)?.key).toBe("maritalStatus");
+});

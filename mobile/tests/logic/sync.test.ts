@@ -29,6 +29,7 @@ async function openReturn() {
     filer,
     taxReturn,
     client,
+    store,
     getCached: () => store.getState().returnsById[id],
     getServerAnswers: async () => (await filer.getReturn(id)).answers,
     sendEdits(edits: Edit[]) {
@@ -109,3 +110,13 @@ it.each([{ isOffline: true }, { forcedStatusCode: 500 }, { forcedStatusCode: 403
     expect(getCached().pendingEdits).toEqual([HOME_OFFICE_EDIT]);
   },
 );
+
+it("leaves out a tax year that the app's engine does not know", async () => {
+  const { client, taxReturn, store } = await openReturn();
+  jest.spyOn(client, "get").mockResolvedValue([{ ...taxReturn, id: "future", year: 2099 }]);
+
+  await sync.refreshAccount();
+
+  expect(store.getState()).toMatchObject({ deadlines: [], needsUpdate: true });
+  expect(store.getState().returnsById).not.toHaveProperty("future");
+});

@@ -1,7 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { getAccountStorageName } from "@/lib/store/accountStore";
+
 import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { createDevice } from "../support/device";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -72,7 +75,7 @@ it("removes all data from the device at sign-out", async () => {
   await selectOption("tab", "Settings");
   await pressButton("Sign out");
   await screen.findByLabelText("Email");
-  expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]);
+  await waitFor(() => expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]));
 });
 
 it("warns before a sign-out that would discard unsynced answers", async () => {
@@ -93,4 +96,27 @@ it("switches the language in Settings", async () => {
   await selectOption("tab", "Settings");
   await selectOption("radio", "Deutsch");
   expect(await screen.findByText("Abmelden")).toBeVisible();
+});
+
+it("revokes the token at sign-out", async () => {
+  const filer = await server.createFiler();
+  await renderApp(server, { filer });
+  await selectOption("tab", "Settings");
+  await pressButton("Sign out");
+  await waitFor(() => expect(filer.listReturns()).rejects.toMatchObject({ status: 401 }));
+});
+
+it("reloads the returns after the user resets unreadable device storage", async () => {
+  const filer = await server.createFiler();
+  await filer.createReturn();
+  const device = createDevice();
+  const name = getAccountStorageName(filer.session.user.id);
+  await device.services.keychain.setItem(`${name}.key`, await device.services.cipher.generateKey());
+  await device.services.storage.setItem(name, btoa("damaged ciphertext of some length"));
+  await renderApp(server, { filer, device });
+
+  await pressButton("Reset data on this phone");
+  await pressButton(/^Reset$/);
+
+  expect(await screen.findByText("Continue return")).toBeVisible();
 });

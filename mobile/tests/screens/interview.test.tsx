@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Answers } from "@/lib/api/types";
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
@@ -102,12 +102,12 @@ it("asks for a second employer when the user has declared one", async () => {
   expect(await screen.findByText("Employer 2")).toBeVisible();
 });
 
-it("discards an added item when the user backs out before answering", async () => {
+it("leaves the question unanswered when the user backs out of an added item", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.commutes"));
   await selectOption("radio", "Yes");
   await screen.findByText("Commute 1");
   await pressButton("Back");
-  expect(await screen.findByText("Did you travel to a regular workplace?")).toBeVisible();
+  expect(await screen.findByRole("radio", { name: "No" })).not.toBeChecked();
 });
 
 it("resumes with the unsynced answers after an offline restart", async () => {
@@ -129,4 +129,42 @@ it("opens an estimate line to its arithmetic", async () => {
   await pressButton("Estimated refund €599.00");
   await pressButton(/^Work expenses/);
   expect(screen.getByText("Commute, 28 km × 150 days")).toBeVisible();
+});
+
+it("flags an invalid correction in Review instead of keeping the old answer", async () => {
+  await continueReturn(createSampleAnswers());
+  await pressButton("Postcode");
+  await typeText("Postcode", "8033");
+  await pressButton("Back");
+  expect(await screen.findByText("“8033” is not valid")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Answer open questions" })).toBeVisible();
+});
+
+it("ignores the second tap of a double tap on the next page", async () => {
+  const { getReturn } = await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.workExpenses"));
+  await selectOption("radio", "Yes");
+
+  fireEvent.press(screen.getByRole("radio", { name: "Work equipment" }));
+
+  await waitFor(async () =>
+    expect(Object.values((await getReturn()).answers.taxpayer?.workExpenses ?? {})).toEqual([{}]),
+  );
+});
+
+it("deletes an item from Review", async () => {
+  const { getReturn } = await continueReturn(createSampleAnswers());
+  await pressButton("Equipment and other work expenses");
+  await pressButton("Delete Laptop");
+  await pressButton(/^Delete$/);
+  await waitFor(async () => expect((await getReturn()).answers.taxpayer?.workExpenses).toEqual({}));
+});
+
+it("shows no figure while the question about further income is put off", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "household.circumstances"));
+  expect(await screen.findByText("Needs an answer")).toBeVisible();
+});
+
+it("warns against entering the contributions of line 25 again", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.insurance"));
+  expect(await screen.findByText("€4,550.00 from line 25 already counts")).toBeOnTheScreen();
 });

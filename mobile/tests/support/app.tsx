@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/app/AppProviders";
@@ -31,12 +31,21 @@ export async function renderApp(server: TestServer, { filer, device = createDevi
   return device;
 }
 
+/** A new question page ignores touches until its transition has ended. */
+async function pressElement(role: string, options: { name: string | RegExp; disabled?: boolean }) {
+  const element = await waitFor(() => {
+    expect(screen.UNSAFE_queryAllByProps({ "aria-busy": true, pointerEvents: "none" })).toHaveLength(0);
+    return screen.getByRole(role, options);
+  });
+  fireEvent.press(element);
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+  await pressElement("button", { name, disabled: false });
 }
 
 export async function selectOption(role: "radio" | "checkbox" | "tab", name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await pressElement(role, { name });
 }
 
 export async function typeText(label: string, text: string) {

@@ -1,0 +1,9 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Has screen readers speak message whenever it appears or changes. iOS has no live regions. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
