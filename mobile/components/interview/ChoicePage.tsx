@@ -20,10 +20,10 @@ export function ChoicePage({ field, ...props }: PageProps & { field: Field }): R
   const [isAdvancing, setIsAdvancing] = useState(false);
   const [wasAnswered] = useState(answer !== undefined);
 
-  const advance = useEffectEvent(navigation.goForward);
+  const advancePage = useEffectEvent(navigation.goForward);
   useEffect(() => {
     if (!isAdvancing) return;
-    const timer = setTimeout(() => advance(), ADVANCE_DELAY_MS);
+    const timer = setTimeout(() => advancePage(), ADVANCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isAdvancing]);
 

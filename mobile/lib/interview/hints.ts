@@ -30,7 +30,7 @@ function createAllowanceHint(
   person: Person,
   parameters: YearParameters,
 ): Hint {
-  const expenseCents = sumDetails(itemizeWorkExpenses(person, "taxpayer", parameters).ordinaryDetails);
+  const expenseCents = sumDetails(itemizeWorkExpenses(person, parameters).ordinaryDetails);
   const allowanceCents = parameters.employeeAllowanceCents;
   const workDayCount =
     (person.homeOfficeDayCount ?? 0) + sumBy(Object.values(person.commutes ?? {}), (c) => c.dayCount);

@@ -16,7 +16,7 @@ export function createEncryptedStorage(
   let queue: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = queue.then(operation);
     queue = result.catch(() => undefined);
     return result;
@@ -44,11 +44,11 @@ export function createEncryptedStorage(
   }
 
   return {
-    getItem: (name) => enqueue(() => readItem(name)),
-    removeItem: (name) => enqueue(() => deleteItem(name)),
+    getItem: (name) => enqueueOperation(() => readItem(name)),
+    removeItem: (name) => enqueueOperation(() => deleteItem(name)),
     async setItem(name, value) {
       if (isClosed) return;
-      await enqueue(() => writeItem(name, value)).then(
+      await enqueueOperation(() => writeItem(name, value)).then(
         () => onWriteResult(true),
         () => onWriteResult(false),
       );

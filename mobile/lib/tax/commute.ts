@@ -13,14 +13,14 @@ export function calculateCommuteAllowance(commute: Commute, parameters: YearPara
   return dayCents * (commute.dayCount ?? 0);
 }
 
-export function itemizeCommutes(person: Person, personPath: string, parameters: YearParameters): EstimateDetail[] {
+export function itemizeCommutes(person: Person, parameters: YearParameters): EstimateDetail[] {
   let details: EstimateDetail[] = [];
   let withoutCarCents = 0;
   let ticketCents = 0;
-  for (const [itemId, commute] of Object.entries(person.commutes ?? {})) {
+  for (const commute of Object.values(person.commutes ?? {})) {
     const allowanceCents = calculateCommuteAllowance(commute, parameters);
     const values = { distanceKm: commute.distanceKm ?? 0, dayCount: commute.dayCount ?? 0 };
-    details.push(createDetail("commute", allowanceCents, values, `${personPath}.commutes.${itemId}`));
+    details.push(createDetail("commute", allowanceCents, values));
     withoutCarCents += commute.usesCar ? 0 : allowanceCents;
     ticketCents += commute.ticketCents ?? 0;
   }

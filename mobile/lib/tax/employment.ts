@@ -16,14 +16,11 @@ interface EmploymentIncome {
   progressionCents: number;
 }
 
-function itemizeWages(person: Person, personPath: string): EstimateDetail[] {
-  const details = Object.entries(person.employments ?? {}).map(([itemId, employment]) =>
-    createDetail(
-      "wage",
-      sumCents(employment.grossWageCents, employment.severancePayCents),
-      { label: employment.employerName ?? "" },
-      `${personPath}.employments.${itemId}`,
-    ),
+function itemizeWages(person: Person): EstimateDetail[] {
+  const details = Object.values(person.employments ?? {}).map((employment) =>
+    createDetail("wage", sumCents(employment.grossWageCents, employment.severancePayCents), {
+      label: employment.employerName ?? "",
+    }),
   );
   return adjustDetails(details, floorToEuro(sumDetails(details)), "rounding");
 }
@@ -44,14 +41,10 @@ function sumWageReplacement(person: Person): number {
   return floorToEuro(sumCents(person.wageReplacementCents, employerPaidCents));
 }
 
-export function calculateEmploymentIncome(
-  person: Person,
-  personPath: string,
-  parameters: YearParameters,
-): EmploymentIncome {
-  const wageDetails = itemizeWages(person, personPath);
+export function calculateEmploymentIncome(person: Person, parameters: YearParameters): EmploymentIncome {
+  const wageDetails = itemizeWages(person);
   const wageCents = sumDetails(wageDetails);
-  const { ordinaryDetails, additionalDetails } = itemizeWorkExpenses(person, personPath, parameters);
+  const { ordinaryDetails, additionalDetails } = itemizeWorkExpenses(person, parameters);
   const itemizedCents = sumDetails(ordinaryDetails);
 
   // § 9a EStG: the allowance is a minimum that cannot create a loss.

@@ -35,12 +35,9 @@ export function calculateEstimate(answers: Answers, year: number, computedAt: st
   const parameters = YEAR_TABLE[year];
   const household = answers.household ?? {};
   const isJoint = household.maritalStatus === "married";
-  const personsByPath: Record<string, Person> = { taxpayer: answers.taxpayer ?? {} };
-  if (isJoint) personsByPath.spouse = answers.spouse ?? {};
-  const persons = Object.values(personsByPath);
-  const incomes = Object.entries(personsByPath).map(([path, person]) =>
-    calculateEmploymentIncome(person, path, parameters),
-  );
+  const persons: Person[] = [answers.taxpayer ?? {}];
+  if (isJoint) persons.push(answers.spouse ?? {});
+  const incomes = persons.map((person) => calculateEmploymentIncome(person, parameters));
 
   const wageDetails = incomes.flatMap((income) => income.wageDetails);
   const expenseDetails = incomes.flatMap((income) => income.workExpenseDetails);

@@ -5,13 +5,8 @@ import { sumBy } from "./money";
 
 type DetailValues = EstimateDetail["values"];
 
-export function createDetail(
-  key: string,
-  amountCents: number,
-  values: DetailValues = {},
-  answerPath: string | null = null,
-): EstimateDetail {
-  return { key, amountCents, values, answerPath };
+export function createDetail(key: string, amountCents: number, values: DetailValues = {}): EstimateDetail {
+  return { key, amountCents, values };
 }
 
 export function sumDetails(details: EstimateDetail[]): number {

@@ -26,33 +26,32 @@ function countDepreciationMonths(purchaseDate: string, lifeYearCount: number, ye
   return Math.max(0, Math.min(12, startIndex + lifeYearCount * 12) - Math.max(0, startIndex));
 }
 
-function itemizeWorkExpense(expense: WorkExpense, answerPath: string, year: number): EstimateDetail {
+function itemizeWorkExpense(expense: WorkExpense, year: number): EstimateDetail {
   const priceCents = expense.amountCents ?? 0;
   const sharePercent = expense.workSharePercent ?? 100;
   const values = { label: expense.label ?? "", sharePercent };
   const yearCount = getUsefulLifeYearCount(expense);
   if (yearCount === null) {
     const key = sharePercent === 100 ? "workExpense" : "sharedWorkExpense";
-    return createDetail(key, ceilToEuro(ceilDivide(priceCents * sharePercent, 100)), values, answerPath);
+    return createDetail(key, ceilToEuro(ceilDivide(priceCents * sharePercent, 100)), values);
   }
   const monthCount = countDepreciationMonths(expense.purchaseDate ?? `${year}-01-01`, yearCount, year);
   const amountCents = ceilDivide(priceCents * sharePercent * monthCount, 100 * 12 * yearCount);
-  return createDetail("depreciation", ceilToEuro(amountCents), { ...values, monthCount, yearCount }, answerPath);
+  return createDetail("depreciation", ceilToEuro(amountCents), { ...values, monthCount, yearCount });
 }
 
 /** Returns the expenses that compete with the employee allowance, and those that are deducted on top of it. */
 export function itemizeWorkExpenses(
   person: Person,
-  personPath: string,
   parameters: YearParameters,
 ): { ordinaryDetails: EstimateDetail[]; additionalDetails: EstimateDetail[] } {
   const dayCount = person.homeOfficeDayCount ?? 0;
   const homeOfficeCents = calculateHomeOfficeAllowance(dayCount, parameters);
-  const homeOffice = createDetail("homeOffice", homeOfficeCents, { dayCount }, `${personPath}.homeOfficeDayCount`);
-  const ordinaryDetails = [...itemizeCommutes(person, personPath, parameters), ...dropZeroDetails([homeOffice])];
+  const homeOffice = createDetail("homeOffice", homeOfficeCents, { dayCount });
+  const ordinaryDetails = [...itemizeCommutes(person, parameters), ...dropZeroDetails([homeOffice])];
   const additionalDetails: EstimateDetail[] = [];
-  for (const [itemId, expense] of Object.entries(person.workExpenses ?? {})) {
-    const detail = itemizeWorkExpense(expense, `${personPath}.workExpenses.${itemId}`, parameters.year);
+  for (const expense of Object.values(person.workExpenses ?? {})) {
+    const detail = itemizeWorkExpense(expense, parameters.year);
     if (expense.category === "union" && parameters.isUnionFeeAdditional) additionalDetails.push(detail);
     else ordinaryDetails.push(detail);
   }

@@ -14,14 +14,14 @@ def calculate_commute_allowance(commute: Commute, parameters: YearParameters) ->
     return day_cents * (commute.day_count or 0)
 
 
-def itemize_commutes(person: Person, person_path: str, parameters: YearParameters) -> list[EstimateDetail]:
+def itemize_commutes(person: Person, parameters: YearParameters) -> list[EstimateDetail]:
     details = []
     without_car_cents = 0
     ticket_cents = 0
-    for item_id, commute in (person.commutes or {}).items():
+    for commute in (person.commutes or {}).values():
         allowance_cents = calculate_commute_allowance(commute, parameters)
         values: dict[str, int | str] = {"distanceKm": commute.distance_km or 0, "dayCount": commute.day_count or 0}
-        details.append(create_detail("commute", allowance_cents, values, f"{person_path}.commutes.{item_id}"))
+        details.append(create_detail("commute", allowance_cents, values))
         without_car_cents += 0 if commute.uses_car else allowance_cents
         ticket_cents += commute.ticket_cents or 0
 

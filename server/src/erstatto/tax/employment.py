@@ -20,15 +20,14 @@ class EmploymentIncome:
     progression_cents: int
 
 
-def itemize_wages(person: Person, person_path: str) -> list[EstimateDetail]:
+def itemize_wages(person: Person) -> list[EstimateDetail]:
     details = [
         create_detail(
             "wage",
             sum_cents(employment.gross_wage_cents, employment.severance_pay_cents),
             {"label": employment.employer_name or ""},
-            f"{person_path}.employments.{item_id}",
         )
-        for item_id, employment in (person.employments or {}).items()
+        for employment in (person.employments or {}).values()
     ]
     return adjust_details(details, floor_to_euro(sum_details(details)), "rounding")
 
@@ -51,10 +50,10 @@ def sum_wage_replacement(person: Person) -> int:
     return floor_to_euro(sum_cents(person.wage_replacement_cents, *employer_paid))
 
 
-def calculate_employment_income(person: Person, person_path: str, parameters: YearParameters) -> EmploymentIncome:
-    wage_details = itemize_wages(person, person_path)
+def calculate_employment_income(person: Person, parameters: YearParameters) -> EmploymentIncome:
+    wage_details = itemize_wages(person)
     wage_cents = sum_details(wage_details)
-    ordinary_details, additional_details = itemize_work_expenses(person, person_path, parameters)
+    ordinary_details, additional_details = itemize_work_expenses(person, parameters)
     itemized_cents = sum_details(ordinary_details)
 
     # § 9a EStG: the allowance is a minimum that cannot create a loss.

@@ -34,11 +34,10 @@ def calculate_estimate(answers: Answers, year: int, computed_at: datetime) -> Es
     parameters = YEAR_TABLE[year]
     household = answers.household or Household()
     is_joint = household.marital_status == "married"
-    persons_by_path = {"taxpayer": answers.taxpayer or Person()}
+    persons = [answers.taxpayer or Person()]
     if is_joint:
-        persons_by_path["spouse"] = answers.spouse or Person()
-    persons = list(persons_by_path.values())
-    incomes = [calculate_employment_income(person, path, parameters) for path, person in persons_by_path.items()]
+        persons.append(answers.spouse or Person())
+    incomes = [calculate_employment_income(person, parameters) for person in persons]
 
     wages = create_addition("grossIncome", "§ 19 EStG", [d for i in incomes for d in i.wage_details])
     expenses = create_deduction("workExpenses", "§§ 9, 9a EStG", [d for i in incomes for d in i.work_expense_details])

@@ -24,12 +24,11 @@ LineKey = Literal[
 
 
 class EstimateDetail(CamelModel):
-    """One term of a line. The app words it from key and values; answer_path is the answer or item behind it."""
+    """One term of a line. The app words it from key and values."""
 
     key: str
     amount_cents: int
     values: dict[str, int | str]
-    answer_path: str | None
 
 
 class EstimateLine(CamelModel):
@@ -57,10 +56,8 @@ class Estimate(CamelModel):
     lines: list[EstimateLine]
 
 
-def create_detail(
-    key: str, amount_cents: int, values: dict[str, int | str] | None = None, answer_path: str | None = None
-) -> EstimateDetail:
-    return EstimateDetail(key=key, amount_cents=amount_cents, values=values or {}, answer_path=answer_path)
+def create_detail(key: str, amount_cents: int, values: dict[str, int | str] | None = None) -> EstimateDetail:
+    return EstimateDetail(key=key, amount_cents=amount_cents, values=values or {})
 
 
 def sum_details(details: list[EstimateDetail]) -> int:

@@ -27,7 +27,7 @@ def count_depreciation_months(purchase_date: date, life_year_count: int, year: i
     return max(0, min(12, start_index + life_year_count * 12) - max(0, start_index))
 
 
-def itemize_work_expense(expense: WorkExpense, answer_path: str, year: int) -> EstimateDetail:
+def itemize_work_expense(expense: WorkExpense, year: int) -> EstimateDetail:
     price_cents = expense.amount_cents or 0
     share_percent = expense.work_share_percent or 100
     values: dict[str, int | str] = {"label": expense.label or "", "sharePercent": share_percent}
@@ -40,11 +40,11 @@ def itemize_work_expense(expense: WorkExpense, answer_path: str, year: int) -> E
         amount_cents = ceil_divide(price_cents * share_percent * month_count, 100 * 12 * life_year_count)
         key = "depreciation"
         values |= {"monthCount": month_count, "yearCount": life_year_count}
-    return create_detail(key, ceil_to_euro(amount_cents), values, answer_path)
+    return create_detail(key, ceil_to_euro(amount_cents), values)
 
 
 def itemize_work_expenses(
-    person: Person, person_path: str, parameters: YearParameters
+    person: Person, parameters: YearParameters
 ) -> tuple[list[EstimateDetail], list[EstimateDetail]]:
     """Return the expenses that compete with the employee allowance, and those that are deducted on top of it."""
     day_count = person.home_office_day_count or 0
@@ -52,12 +52,11 @@ def itemize_work_expenses(
         "homeOffice",
         calculate_home_office_allowance(day_count, parameters),
         {"dayCount": day_count},
-        f"{person_path}.homeOfficeDayCount",
     )
-    ordinary_details = itemize_commutes(person, person_path, parameters) + drop_zero_details([home_office])
+    ordinary_details = itemize_commutes(person, parameters) + drop_zero_details([home_office])
     additional_details = []
-    for item_id, expense in (person.work_expenses or {}).items():
-        detail = itemize_work_expense(expense, f"{person_path}.workExpenses.{item_id}", parameters.year)
+    for expense in (person.work_expenses or {}).values():
+        detail = itemize_work_expense(expense, parameters.year)
         if expense.category == "union" and parameters.is_union_fee_additional:
             additional_details.append(detail)
         else:
