@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
-const PREVIEW_PORT = 8790;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8790";
 
 function findChromium(): string {
   const names = ["chromium", "chromium-browser", "google-chrome"];

@@ -2,6 +2,8 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnswerDocuments } from "@/components/documents/AnswerDocuments";
+import { StatementScanOffer } from "@/components/documents/StatementScanOffer";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
 import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
 import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
@@ -70,6 +72,8 @@ export function QuestionLayout({
         />
       </Column>
       {children}
+      <StatementScanOffer view={view} navigation={navigation} />
+      <AnswerDocuments view={view} navigation={navigation} />
       <Row justify="space-between" isWrapping>
         <TextButton icon="help-circle-outline" label={t("interview.why")} onPress={() => setIsHelpVisible(true)} />
         {blockingOptions.length === 0 && isStepOpen(step, view.answers) && (

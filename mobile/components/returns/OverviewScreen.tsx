@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
 import { Badge, Button, Icon, List, ListRow, Screen, Section, type IconName } from "@/components/ui";
@@ -59,6 +60,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
       </Section>
       <Section title={t("overview.result")}>
         <List>
+          <DocumentsRow view={view} />
           <ListRow
             icon="calculator-outline"
             title={t("overview.estimate")}

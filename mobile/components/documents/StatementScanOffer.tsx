@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import type { PageProps } from "@/components/interview/QuestionLayout";
+
+export function StatementScanOffer(_props: PageProps): ReactElement | null {
+  return null;
+}
