@@ -22,6 +22,11 @@ function declareConstant(name: string, type: string, value: unknown): string {
   return `export const ${name}: ${type} = ${JSON.stringify(value)};\n\n`;
 }
 
+function describeType(value: unknown): string {
+  if (Array.isArray(value)) return `${describeType(value[0])}[]`;
+  return typeof value === "object" ? `Record<string, ${describeType(Object.values(value!)[0])}>` : typeof value;
+}
+
 async function declareTypes(specification: OpenAPI3, defaultNonNullable: boolean): Promise<string> {
   return astToString(await createTypes(specification, { defaultNonNullable }));
 }
@@ -43,14 +48,13 @@ async function generateFiles(): Promise<void> {
   await writeModule(
     "yearTable",
     dataTypesImport +
-      declareConstant("YEAR_TABLE", 'Record<number, components["schemas"]["YearParameters"]>', definitions.yearTable) +
-      declareConstant(
-        "OLD_AGE_RELIEF_BY_COHORT",
-        "Record<number, [number, number]>",
-        definitions.oldAgeReliefByCohort,
-      ) +
-      declareConstant("USEFUL_LIFE_YEAR_COUNTS", "Partial<Record<string, number>>", definitions.usefulLifeYearCounts) +
-      declareConstant("LOW_VALUE_ASSET_LIMIT_CENTS", "number", definitions.lowValueAssetLimitCents),
+      declareConstant("YEAR_TABLE", 'Record<number, components["schemas"]["YearParameters"]>', definitions.yearTable),
+  );
+  await writeModule(
+    "statutoryValues",
+    Object.entries(definitions.statutoryValues)
+      .map(([name, value]) => declareConstant(name, describeType(value), value))
+      .join(""),
   );
   await writeModule(
     "limits",

@@ -10,8 +10,8 @@ from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
-from erstatto.tax import year_table
-from erstatto.tax.answers import MAX_ITEM_COUNT
+from erstatto.tax import statutory_values, year_table
+from erstatto.tax.answers.value_types import MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.settings import create_dev_settings
 
@@ -33,9 +33,7 @@ def print_definitions() -> None:
         "dataSpecification": create_data_specification(),
         "catalog": CATALOG.model_dump(),
         "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
-        "oldAgeReliefByCohort": year_table.OLD_AGE_RELIEF_BY_COHORT,
-        "usefulLifeYearCounts": year_table.USEFUL_LIFE_YEAR_COUNTS,
-        "lowValueAssetLimitCents": year_table.LOW_VALUE_ASSET_LIMIT_CENTS,
+        "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
         "maxItemCount": MAX_ITEM_COUNT,
         "minPasswordLength": password_schema["minLength"],
         "maxPasswordLength": password_schema["maxLength"],

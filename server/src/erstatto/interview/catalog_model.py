@@ -3,54 +3,81 @@
 In a path, `*` stands for the id of the collection item that the page is shown for.
 """
 
-from typing import Any, Literal
+from typing import Literal
 
-from erstatto.tax.answers import Answers, IncomeType
+from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.camel_model import CamelModel
 
 FieldKind = Literal[
-    "money", "integer", "distance", "text", "postalCode", "date", "taxId", "iban", "choice", "multiChoice", "boolean"
+    "money", "integer", "distance", "text", "digits", "date", "taxId", "iban", "choice", "multiChoice", "boolean"
 ]
-
-ANSWERS_SCHEMA = Answers.model_json_schema()
+Unit = Literal["km", "days", "months", "years", "percent"]
+SectionId = Literal["personal", "employment", "expenses", "selfEmployment", "capital", "rental", "foreign", "identity"]
 
 
 class Condition(CamelModel):
-    """`isOneOf` tests a choice and `includes` a multiple choice against values; `isAbove` tests an amount."""
+    """`isOneOf` and `isNoneOf` test a choice and `includes` a multiple choice against values.
+
+    `isAbove` and `isAtMost` test a number against threshold. For a date, the number is the tax year less its year.
+    """
 
     path: str
-    operator: Literal["isOneOf", "includes", "isAbove"]
-    values: list[str] = []
+    operator: Literal["isOneOf", "isNoneOf", "includes", "isAbove", "isAtMost"]
+    values: list[str | bool] = []
     threshold: int = 0
 
 
 class Field(CamelModel):
     path: str
     kind: FieldKind
+    unit: Unit | None = None
     conditions: list[Condition] = []
     first_year: int | None = None
     last_year: int | None = None
+    # Shown only once it has an answer, which it gets from another page's alternative or from a screen.
+    is_optional: bool = False
     # The app stores this value when the user continues with the input left empty.
     default_value: int | None = None
     is_needed_for_estimate: bool = False
-    # An answer at this path, which normalize_answers would derive from this field, counts as answering it.
+    # An answer at this path, which the interview would derive from this field or ask after it, counts as answering it.
     derived_path: str | None = None
-    # The amount must not exceed the amount at this path.
+    # The value must not exceed the value at this path.
     limit_path: str | None = None
-    # Options that describe a case the engine cannot compute.
-    blocking_options: list[str] = []
+    # The years that the app accepts for a date, relative to the tax year.
+    earliest_year_offset: int | None = None
+    latest_year_offset: int = 0
     statement_line: str | None = None
     options: list[str] = []
+    # Options that describe a case the engine cannot compute.
+    blocking_options: list[str] = []
+    # Options that allow an estimate but count as missing for the filing.
+    provisional_options: list[str] = []
+    # An option is offered only while its condition holds.
+    option_conditions: dict[str, Condition] = {}
+    # Choosing an option also selects what its `includes` condition asks for.
+    implied_selections: dict[str, Condition] = {}
     minimum: int | None = None
     maximum: int | None = None
     max_length: int | None = None
+    pattern: str | None = None
+
+
+class Alternative(CamelModel):
+    """A way out of a page, such as "I have no tax number yet". It stores value in the optional field at path."""
+
+    path: str
+    value: str | bool
 
 
 class Page(CamelModel):
+    """id names the texts. It is unique together with person."""
+
     type: Literal["page"] = "page"
     id: str
+    person: PersonRole | None = None
     fields: list[Field]
     conditions: list[Condition] = []
+    alternative: Alternative | None = None
 
 
 class Collection(CamelModel):
@@ -58,51 +85,25 @@ class Collection(CamelModel):
 
     type: Literal["collection"] = "collection"
     id: str
+    person: PersonRole | None = None
     path: str
     pages: list[Page]
-    min_item_count: int = 0
-    # While this holds, the collection needs one item more than min_item_count.
-    extra_item_condition: Condition | None = None
+    conditions: list[Condition] = []
+    # Each of these that holds requires one item. Without any, the list page asks whether there is an item at all.
+    item_conditions: list[Condition] = []
+    # The field of an item that names it.
+    name_field: str | None = None
+    # False for further pages about the items of an earlier collection.
+    has_list: bool = True
+
+
+Entry = Page | Collection
 
 
 class Section(CamelModel):
-    id: Literal["personal", "employment", "expenses", "identity"]
-    entries: list[Page | Collection]
+    id: SectionId
+    entries: list[Entry]
 
 
 class Catalog(CamelModel):
-    supported_income_types: list[IncomeType]
     sections: list[Section]
-
-
-def unwrap_schema(schema: dict[str, Any]) -> dict[str, Any]:
-    """Return the schema of an optional field's value, following its reference."""
-    value_schema: dict[str, Any] = schema.get("anyOf", [schema])[0]
-    if "$ref" in value_schema:
-        value_schema = ANSWERS_SCHEMA["$defs"][value_schema["$ref"].rpartition("/")[2]]
-    return value_schema
-
-
-def create_field(path: str, kind: FieldKind, **attributes: Any) -> Field:
-    """Create a field whose options and limits are those of the Answers model at path, so that they exist once."""
-    schema = ANSWERS_SCHEMA
-    for segment in path.split("."):
-        is_item = segment == "*"
-        schema = unwrap_schema(
-            next(iter(schema["patternProperties"].values())) if is_item else schema["properties"][segment]
-        )
-    constraints = {
-        "options": schema.get("items", schema).get("enum", []),
-        "minimum": schema.get("minimum"),
-        "maximum": schema.get("maximum"),
-        "max_length": schema.get("maxLength"),
-    }
-    return Field(path=path, kind=kind, **(constraints | attributes))
-
-
-def require_option(path: str, *options: str) -> Condition:
-    return Condition(path=path, operator="isOneOf", values=list(options))
-
-
-def require_selection(path: str, option: str) -> Condition:
-    return Condition(path=path, operator="includes", values=[option])

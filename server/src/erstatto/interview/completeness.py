@@ -1,18 +1,17 @@
 """What still stands between the answers and an estimate or a filing."""
 
-from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Collection, Field
 from erstatto.interview.paths import get_answer, resolve_path
 from erstatto.interview.steps import Step
-from erstatto.tax.answers import AnswersDocument, IncomeType
+from erstatto.tax.answers import AnswersDocument
 
 
 def is_field_answered(field: Field, item_id: str | None, document: AnswersDocument) -> bool:
-    """An amount above the amount at its limit_path counts as unanswered."""
+    """A provisional option, and a value above the one at its limit_path, count as unanswered."""
     value = get_answer(document, resolve_path(field.path, item_id))
     if value is None and field.derived_path:
         value = get_answer(document, resolve_path(field.derived_path, item_id))
-    if value is None:
+    if value is None or value in field.provisional_options:
         return False
     limit = get_answer(document, resolve_path(field.limit_path, item_id)) if field.limit_path else None
     return limit is None or value <= limit
@@ -23,7 +22,7 @@ def list_missing_fields(steps: list[Step], document: AnswersDocument) -> list[st
     paths = []
     for step in steps:
         entry = step.entry
-        if isinstance(entry, Collection) and entry.min_item_count == 0 and get_answer(document, entry.path) is None:
+        if isinstance(entry, Collection) and not entry.item_conditions and get_answer(document, entry.path) is None:
             paths.append(entry.path)
         for field in step.visible_fields:
             if not is_field_answered(field, step.item_id, document):
@@ -31,32 +30,32 @@ def list_missing_fields(steps: list[Step], document: AnswersDocument) -> list[st
     return paths
 
 
-def is_health_cover_unknown(document: AnswersDocument) -> bool:
+def is_health_cover_unknown(person: AnswersDocument) -> bool:
     """With no health insurance on a wage statement, premiums paid directly can change the result by thousands."""
-    employments = get_answer(document, "taxpayer.employments") or {}
-    insurance = get_answer(document, "taxpayer.insurance") or {}
-    is_answered = "healthInsuranceType" in insurance or "basicHealthCents" in insurance
-    return not is_answered and any(employment.get("healthInsuranceCents") == 0 for employment in employments.values())
+    insurance = person.get("insurance", {})
+    if "healthInsuranceType" in insurance or "basicHealthCents" in insurance:
+        return False
+    employments = person.get("employments", {}).values()
+    if not employments:
+        return bool(person.get("businesses"))
+    return any(employment.get("healthInsuranceCents") == 0 for employment in employments)
 
 
-def list_estimate_gaps(steps: list[Step], document: AnswersDocument) -> list[str]:
-    """Return the paths of the missing amounts without which a figure would mislead."""
+def list_estimate_gaps(steps: list[Step], visible_document: AnswersDocument) -> list[str]:
+    """Return the paths of the missing answers without which a figure would mislead."""
     paths = [
         resolve_path(field.path, step.item_id)
         for step in steps
         for field in step.visible_fields
-        if field.is_needed_for_estimate and not is_field_answered(field, step.item_id, document)
+        if field.is_needed_for_estimate and not is_field_answered(field, step.item_id, visible_document)
     ]
-    return [*paths, "taxpayer.insurance.healthInsuranceType"] if is_health_cover_unknown(document) else paths
-
-
-def list_unsupported_income_types(income_types: list[IncomeType]) -> list[str]:
-    return [income_type for income_type in income_types if income_type not in CATALOG.supported_income_types]
+    roles = [role for role in ("taxpayer", "spouse") if is_health_cover_unknown(visible_document.get(role, {}))]
+    return paths + [f"{role}.insurance.healthInsuranceType" for role in roles]
 
 
 def list_block_reasons(steps: list[Step], document: AnswersDocument) -> list[str]:
-    """Return the selected income types and options that the engine cannot compute."""
-    reasons = list_unsupported_income_types(document.get("incomeTypes", []))
+    """Return the selected options that the engine cannot compute."""
+    reasons: list[str] = []
     for step in steps:
         for field in step.visible_fields:
             if field.blocking_options:

@@ -3,7 +3,7 @@ from datetime import datetime
 
 from erstatto.interview.completeness import list_block_reasons, list_estimate_gaps, list_missing_fields
 from erstatto.interview.normalization import drop_hidden_answers, normalize_answers
-from erstatto.interview.steps import expand_catalog
+from erstatto.interview.steps import Expansion
 from erstatto.tax.answers import Answers, dump_answers
 from erstatto.tax.estimate import calculate_estimate
 from erstatto.tax.explanation import Estimate
@@ -21,9 +21,11 @@ class Evaluation:
 def evaluate_answers(answers: Answers, year: int, computed_at: datetime) -> Evaluation:
     """There is no estimate for a blocked case, or while a declared income lacks its amount."""
     document = dump_answers(answers)
-    steps = expand_catalog(document, year)
+    expansion = Expansion(document, year)
+    drop_hidden_answers(document, expansion)
+    steps = expansion.steps
     block_reasons = list_block_reasons(steps, document)
-    visible_answers = drop_hidden_answers(answers, steps)
+    visible_answers = Answers.model_validate(document)
     normalized_answers = normalize_answers(visible_answers, year)
     has_estimate = not block_reasons and not list_estimate_gaps(steps, document)
     return Evaluation(

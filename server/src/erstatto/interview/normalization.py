@@ -1,22 +1,19 @@
 """Turns answers as typed into the input of the engine."""
 
-from erstatto.interview.catalog_model import Page
-from erstatto.interview.paths import delete_answer, resolve_path
-from erstatto.interview.steps import Step
-from erstatto.tax.answers import Answers, Commute, Employment, Person, dump_answers
+from erstatto.interview.paths import delete_answer
+from erstatto.interview.steps import Expansion
+from erstatto.tax.answers import Answers, AnswersDocument
+from erstatto.tax.answers.income import Capital, CertificateAmounts
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.work import Commute, Employment
 from erstatto.tax.money import sum_cents
 from erstatto.tax.year_table import YEAR_TABLE, ContributionRates, YearParameters
 
 
-def drop_hidden_answers(answers: Answers, steps: list[Step]) -> Answers:
-    visible_paths = {resolve_path(field.path, step.item_id) for step in steps for field in step.visible_fields}
-    document = dump_answers(answers)
-    for step in steps:
-        for field in step.entry.fields if isinstance(step.entry, Page) else []:
-            path = resolve_path(field.path, step.item_id)
-            if path not in visible_paths:
-                delete_answer(document, path)
-    return Answers.model_validate(document)
+def drop_hidden_answers(document: AnswersDocument, expansion: Expansion) -> None:
+    for path, is_excluded in expansion.is_excluded_by_path.items():
+        if is_excluded:
+            delete_answer(document, path)
 
 
 def derive_wage(employment: Employment, parameters: YearParameters) -> dict[str, int | None]:
@@ -59,13 +56,32 @@ def normalize_commute(commute: Commute) -> Commute:
     return commute.model_copy(update={"uses_car": commute.transport_mode == "car"})
 
 
+def normalize_capital(capital: Capital | None) -> Capital | None:
+    if capital is None or not capital.certificates:
+        return capital
+    certificates = capital.certificates.values()
+    totals = {name: sum_cents(*(getattr(c, name) for c in certificates)) for name in CertificateAmounts.model_fields}
+    return capital.model_copy(update=totals)
+
+
+def normalize_person(person: Person | None, parameters: YearParameters) -> Person | None:
+    if person is None:
+        return None
+    return person.model_copy(
+        update={
+            "employments": {key: normalize_employment(e, parameters) for key, e in (person.employments or {}).items()},
+            "commutes": {key: normalize_commute(commute) for key, commute in (person.commutes or {}).items()},
+            "capital": normalize_capital(person.capital),
+        }
+    )
+
+
 def normalize_answers(visible_answers: Answers, year: int) -> Answers:
-    """Derive the engine's fields from the result of drop_hidden_answers, and assume unanswered contributions."""
-    taxpayer = visible_answers.taxpayer or Person()
-    employments = {
-        item_id: normalize_employment(employment, YEAR_TABLE[year])
-        for item_id, employment in (taxpayer.employments or {}).items()
-    }
-    commutes = {item_id: normalize_commute(commute) for item_id, commute in (taxpayer.commutes or {}).items()}
-    normalized_taxpayer = taxpayer.model_copy(update={"employments": employments, "commutes": commutes})
-    return visible_answers.model_copy(update={"taxpayer": normalized_taxpayer})
+    """Derive the engine's fields from answers without hidden ones, and assume unanswered contributions."""
+    parameters = YEAR_TABLE[year]
+    return visible_answers.model_copy(
+        update={
+            "taxpayer": normalize_person(visible_answers.taxpayer, parameters),
+            "spouse": normalize_person(visible_answers.spouse, parameters),
+        }
+    )

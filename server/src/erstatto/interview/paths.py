@@ -20,4 +20,5 @@ def get_answer(document: AnswersDocument, path: str) -> Any:
 
 def delete_answer(document: AnswersDocument, path: str) -> None:
     parent_path, _, name = path.rpartition(".")
-    (get_answer(document, parent_path) or {}).pop(name, None)
+    parent = get_answer(document, parent_path) if parent_path else document
+    (parent or {}).pop(name, None)

@@ -3,68 +3,97 @@
 from dataclasses import dataclass
 
 from erstatto.interview.catalog import CATALOG
-from erstatto.interview.catalog_model import Collection, Condition, Field, Page
+from erstatto.interview.catalog_model import Collection, Condition, Entry, Field, Page
 from erstatto.interview.paths import get_answer, resolve_path
 from erstatto.tax.answers import AnswersDocument
 
 
 @dataclass(frozen=True)
 class Step:
-    """A page for one item, or the list page of a collection. A page without visible fields is hidden."""
+    """A page for one item, or the list page of a collection."""
 
-    entry: Page | Collection
+    entry: Entry
     item_id: str | None
     visible_fields: list[Field]
 
 
-def evaluate_condition(condition: Condition, item_id: str | None, document: AnswersDocument) -> bool | None:
-    """Return None while the answer that the condition tests is missing."""
-    value = get_answer(document, resolve_path(condition.path, item_id))
-    if value is None:
-        return None
-    if condition.operator == "isOneOf":
-        return value in condition.values
-    if condition.operator == "includes":
-        return any(option in value for option in condition.values)
-    return bool(value > condition.threshold)
+class Expansion:
+    """The visible steps of a document, and the paths that its answers rule out.
+
+    Conditions test earlier pages only, so one pass suffices. A stored answer at a ruled-out path satisfies no
+    condition. An undecided condition hides only what is unanswered, so that no answer is discarded without a reason.
+    """
+
+    def __init__(self, document: AnswersDocument, year: int) -> None:
+        self.document = document
+        self.year = year
+        self.steps: list[Step] = []
+        # A path that several pages ask is ruled out only if all of them are.
+        self.is_excluded_by_path: dict[str, bool] = {}
+        for section in CATALOG.sections:
+            for entry in section.entries:
+                if isinstance(entry, Page):
+                    self.add_page(entry, None)
+                else:
+                    self.add_collection(entry)
+
+    def evaluate_condition(self, condition: Condition, item_id: str | None) -> bool | None:
+        """Return None while the answer that the condition tests is missing."""
+        path = resolve_path(condition.path, item_id)
+        if self.is_excluded_by_path.get(path):
+            return condition.operator == "isNoneOf"
+        value = get_answer(self.document, path)
+        if value is None:
+            return None
+        if condition.operator == "includes":
+            return any(option in value for option in condition.values)
+        if condition.operator in ("isOneOf", "isNoneOf"):
+            return (value in condition.values) == (condition.operator == "isOneOf")
+        number = self.year - int(value[:4]) if isinstance(value, str) else value
+        return bool(number > condition.threshold) == (condition.operator == "isAbove")
+
+    def evaluate_conditions(self, conditions: list[Condition], item_id: str | None) -> bool | None:
+        result: bool | None = True
+        for condition in conditions:
+            outcome = self.evaluate_condition(condition, item_id)
+            if outcome is False:
+                return False
+            result = result and outcome
+        return result
+
+    def record_visibility(self, path: str, result: bool | None) -> bool:
+        self.is_excluded_by_path[path] = result is False and self.is_excluded_by_path.get(path, True)
+        return get_answer(self.document, path) is not None if result is None else result
+
+    def evaluate_field(self, field: Field, item_id: str | None) -> bool | None:
+        if not (field.first_year or self.year) <= self.year <= (field.last_year or self.year):
+            return False
+        if field.is_optional:
+            return get_answer(self.document, resolve_path(field.path, item_id)) is not None
+        return self.evaluate_conditions(field.conditions, item_id)
+
+    def add_page(self, page: Page, item_id: str | None) -> None:
+        page_result = self.evaluate_conditions(page.conditions, item_id)
+        visible_fields = []
+        for field in page.fields:
+            result = page_result is not False and self.evaluate_field(field, item_id) and page_result
+            if self.record_visibility(resolve_path(field.path, item_id), result):
+                visible_fields.append(field)
+        if visible_fields:
+            self.steps.append(Step(page, item_id, visible_fields))
+
+    def add_collection(self, collection: Collection) -> None:
+        if not self.record_visibility(collection.path, self.evaluate_conditions(collection.conditions, None)):
+            return
+        required_count = sum(self.evaluate_condition(c, None) is True for c in collection.item_conditions)
+        for item_id in list_item_ids(list(get_answer(self.document, collection.path) or {}), required_count):
+            for page in collection.pages:
+                self.add_page(page, item_id)
+        if collection.has_list:
+            self.steps.append(Step(collection, None, []))
 
 
-def is_field_visible(page: Page, field: Field, item_id: str | None, document: AnswersDocument, year: int) -> bool:
-    """An undecided condition hides only an unanswered field, so that no answer is discarded without a reason."""
-    if not (field.first_year or year) <= year <= (field.last_year or year):
-        return False
-    results = [evaluate_condition(condition, item_id, document) for condition in page.conditions + field.conditions]
-    if False in results:
-        return False
-    return None not in results or get_answer(document, resolve_path(field.path, item_id)) is not None
-
-
-def count_required_items(collection: Collection, document: AnswersDocument) -> int:
-    condition = collection.extra_item_condition
-    return collection.min_item_count + (1 if condition and evaluate_condition(condition, None, document) else 0)
-
-
-def list_item_ids(collection: Collection, document: AnswersDocument) -> list[str]:
+def list_item_ids(stored_ids: list[str], required_count: int) -> list[str]:
     """Return the stored ids, followed by an id for each required item that does not exist yet."""
-    stored_ids = list(get_answer(document, collection.path) or {})
-    required_count = count_required_items(collection, document)
     unused_ids = [item_id for n in range(1, required_count + 1) if (item_id := f"item{n}") not in stored_ids]
     return stored_ids + unused_ids[: max(0, required_count - len(stored_ids))]
-
-
-def expand_catalog(document: AnswersDocument, year: int) -> list[Step]:
-    """Return all steps in order, including the hidden ones."""
-
-    def create_page_step(page: Page, item_id: str | None) -> Step:
-        return Step(page, item_id, [f for f in page.fields if is_field_visible(page, f, item_id, document, year)])
-
-    steps = []
-    for section in CATALOG.sections:
-        for entry in section.entries:
-            if isinstance(entry, Page):
-                steps.append(create_page_step(entry, None))
-                continue
-            for item_id in list_item_ids(entry, document):
-                steps.extend(create_page_step(page, item_id) for page in entry.pages)
-            steps.append(Step(entry, None, []))
-    return steps

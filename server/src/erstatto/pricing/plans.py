@@ -3,8 +3,6 @@
 from dataclasses import dataclass
 from typing import Literal
 
-from erstatto.tax.answers import IncomeType
-
 PlanId = Literal["standard", "premium", "bizStandard", "bizPremium"]
 FilerType = Literal["employee", "business"]
 FeeModel = Literal["fixed", "percentOfRefund", "quoted"]
@@ -32,7 +30,7 @@ PLANS: dict[PlanId, Plan] = {
 OFFERED_PLAN_IDS: tuple[PlanId, ...] = ("standard",)
 
 
-def get_filer_type(income_types: list[IncomeType]) -> FilerType:
+def get_filer_type(income_types: list[str]) -> FilerType:
     return "business" if {"selfEmployed", "trade"} & set(income_types) else "employee"
 
 

@@ -2,14 +2,12 @@
 
 from typing import Literal, get_args
 
-from erstatto.tax.answers import IncomeType
-
 PrepayReason = Literal["lowRefund", "capital", "crypto", "rental", "selfEmployed", "trade"]
 
 LOW_REFUND_THRESHOLD_CENTS = 522_00
 
 
-def list_prepay_reasons(income_types: list[IncomeType], result_cents: int | None) -> list[PrepayReason]:
+def list_prepay_reasons(income_types: list[str], result_cents: int | None) -> list[PrepayReason]:
     """result_cents is None while there is no estimate."""
     reasons: list[PrepayReason] = [reason for reason in get_args(PrepayReason) if reason in income_types]
     if result_cents is not None and result_cents < LOW_REFUND_THRESHOLD_CENTS:

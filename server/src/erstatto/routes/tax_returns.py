@@ -29,7 +29,8 @@ def list_tax_returns() -> TaxReturnList:
 @blueprint.input(CreateReturnRequest, arg_name="body")
 @blueprint.output(TaxReturnResponse, status_code=201)
 def create_tax_return(body: CreateReturnRequest) -> TaxReturnResponse:
-    return serialize_tax_return(tax_returns.create_tax_return(get_current_filer(), body.year, body.income_types))
+    tax_return = tax_returns.create_tax_return(get_current_filer(), body.year, body.income_types, body.circumstances)
+    return serialize_tax_return(tax_return)
 
 
 @blueprint.get("/returns/<uuid:tax_return_id>")

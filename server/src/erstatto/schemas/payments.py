@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StrictInt
 from stdnum import luhn
 
 from erstatto.models.payments import PaymentMethod, PaymentState, PaymentTiming
-from erstatto.tax.answers import Text
+from erstatto.tax.answers.value_types import Text
 from erstatto.tax.camel_model import CamelModel
 from erstatto.tax.identifiers import Iban
 

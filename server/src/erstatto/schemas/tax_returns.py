@@ -2,13 +2,15 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainSerializer, RootModel, StrictInt
+from pydantic import PlainSerializer, RootModel, StrictInt
 
 from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import AnswersSummary, ReturnStatus, TimelineEventKind
 from erstatto.pricing.plans import FilerType, PlanId
 from erstatto.schemas.payments import PaymentResponse
-from erstatto.tax.answers import Answers, IncomeType, Options, dump_answers
+from erstatto.tax.answers import Answers, dump_answers
+from erstatto.tax.answers.household import Circumstance, IncomeType
+from erstatto.tax.answers.value_types import Options
 from erstatto.tax.camel_model import CamelModel
 
 NextAction = Literal[
@@ -26,7 +28,8 @@ NextAction = Literal[
 
 class CreateReturnRequest(CamelModel):
     year: StrictInt
-    income_types: Annotated[Options[IncomeType], Field(min_length=1)]
+    income_types: Options[IncomeType]
+    circumstances: Options[Circumstance] | None = None
 
 
 class SaveAnswersRequest(CamelModel):

@@ -6,7 +6,7 @@ from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models.tax_returns import AnswersSummary
 from erstatto.pricing.prepayment import list_prepay_reasons
-from erstatto.tax.answers import Answers, dump_answers
+from erstatto.tax.answers import Answers, dump_answers, list_income_types
 from erstatto.tax.filing_duty import list_filing_duty_reasons
 
 
@@ -26,8 +26,8 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
         estimate=estimate,
         missing_fields=evaluation.missing_fields,
         block_reasons=evaluation.block_reasons,
-        prepay_reasons=list_prepay_reasons(answers.income_types or [], estimate.result_cents if estimate else None),
-        filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, year),
+        prepay_reasons=list_prepay_reasons(list_income_types(answers), estimate.result_cents if estimate else None),
+        filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, evaluation.normalized_answers, year),
         filing_hash=get_dependencies().cipher.calculate_hmac(filing_data),
     )
 

@@ -7,6 +7,7 @@ from erstatto.core.errors import ApiError
 from erstatto.models.tax_returns import ReturnStatus, TaxReturn, TimelineEvent
 from erstatto.pricing.plans import PLANS, FilerType, Plan, PlanId, calculate_fee, get_filer_type, list_selectable_plans
 from erstatto.schemas.tax_returns import NextAction
+from erstatto.tax.answers import list_income_types
 from erstatto.tax.deadlines import calculate_due_date
 
 EDITABLE_STATUSES: tuple[ReturnStatus, ...] = ("draft", "ready", "inAdvisorReview", "awaitingPayment", "rejected")
@@ -28,7 +29,7 @@ def require_reviewed(tax_return: TaxReturn) -> None:
 
 
 def get_return_filer_type(tax_return: TaxReturn) -> FilerType:
-    return get_filer_type(tax_return.answers.income_types or [])
+    return get_filer_type(list_income_types(tax_return.answers))
 
 
 def is_past_deadline(tax_return: TaxReturn) -> bool:

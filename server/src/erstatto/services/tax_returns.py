@@ -7,7 +7,6 @@ from sqlalchemy.exc import IntegrityError
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
-from erstatto.interview.completeness import list_unsupported_income_types
 from erstatto.models import TaxReturn, TimelineEvent, User
 from erstatto.pricing.plans import PLANS, PlanId
 from erstatto.services.filing_data import summarize_answers
@@ -20,7 +19,8 @@ from erstatto.services.return_status import (
     require_reviewed,
     set_status,
 )
-from erstatto.tax.answers import Answers, IncomeType
+from erstatto.tax.answers import Answers
+from erstatto.tax.answers.household import Circumstance, Household, IncomeType
 from erstatto.tax.deadlines import list_open_years
 
 
@@ -34,14 +34,16 @@ def list_timeline_events(tax_return: TaxReturn) -> Sequence[TimelineEvent]:
     return db.session.scalars(statement).all()
 
 
-def create_tax_return(user: User, year: int, income_types: list[IncomeType]) -> TaxReturn:
+def create_tax_return(
+    user: User, year: int, income_types: list[IncomeType], circumstances: list[Circumstance] | None = None
+) -> TaxReturn:
     open_years = list_open_years(get_current_date())
     if year not in open_years:
         raise ApiError(422, "yearNotOpen", f"year={year} is not one of {open_years}")
-    if unsupported_types := list_unsupported_income_types(income_types):
-        raise ApiError(422, "unsupportedCase", f"incomeTypes {unsupported_types} are not supported")
 
-    answers = Answers(income_types=income_types)
+    answers = Answers(
+        income_types=income_types, household=Household(circumstances=circumstances) if circumstances else None
+    )
     tax_return = TaxReturn(
         user_id=user.id,
         year=year,

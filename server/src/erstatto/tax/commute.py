@@ -1,39 +1,60 @@
 """Entfernungspauschale, § 9 (1) no. 4 and § 9 (2) EStG."""
 
-from erstatto.tax.answers import Commute, Person
-from erstatto.tax.explanation import EstimateDetail, adjust_details, create_detail, sum_details
-from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.work import Commute
+from erstatto.tax.explanation import Details, adjust_details, create_detail, subtract_from_details, sum_details
+from erstatto.tax.money import ceil_to_euro, floor_to_euro
+from erstatto.tax.wage_lines import sum_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 
-def calculate_commute_allowance(commute: Commute, parameters: YearParameters) -> int:
+def calculate_far_distance_allowance(distance_km: int, day_count: int) -> int:
+    return max(0, distance_km - law.COMMUTE_NEAR_DISTANCE_KM) * law.COMMUTE_FAR_RATE_CENTS * day_count
+
+
+def calculate_distance_allowance(distance_km: int, day_count: int, parameters: YearParameters) -> int:
+    near_cents = min(distance_km, law.COMMUTE_NEAR_DISTANCE_KM) * parameters.commute_near_rate_cents * day_count
+    return near_cents + calculate_far_distance_allowance(distance_km, day_count)
+
+
+def get_car_distance_km(commute: Commute) -> int:
     distance_km = commute.distance_km or 0
-    near_km = min(distance_km, parameters.commute_near_distance_km)
-    far_km = distance_km - near_km
-    day_cents = near_km * parameters.commute_near_rate_cents + far_km * parameters.commute_far_rate_cents
-    return day_cents * (commute.day_count or 0)
+    return distance_km if commute.uses_car else min(distance_km, commute.car_distance_km or 0)
 
 
-def itemize_commutes(person: Person, parameters: YearParameters) -> list[EstimateDetail]:
+def may_deduct_driven_km(person: Person) -> bool:
+    """§ 9 (2) sentence 3 EStG: a degree of disability of 70, or of 50 with impaired walking."""
+    has_mark = bool({"walking", "severeWalking"} & set(person.disability_marks or []))
+    return (person.disability_degree or 0) >= (50 if has_mark else 70)
+
+
+def itemize_distance_allowances(commutes: list[Commute], has_disability: bool, parameters: YearParameters) -> Details:
+    """With park and ride, the car takes the kilometres with the higher rate, and only the rest is capped."""
     details = []
     without_car_cents = 0
-    ticket_cents = 0
-    for commute in (person.commutes or {}).values():
-        allowance_cents = calculate_commute_allowance(commute, parameters)
-        values: dict[str, int | str] = {"distanceKm": commute.distance_km or 0, "dayCount": commute.day_count or 0}
-        details.append(create_detail("commute", allowance_cents, values))
-        without_car_cents += 0 if commute.uses_car else allowance_cents
-        ticket_cents += commute.ticket_cents or 0
+    disability_cents = 0
+    for commute in commutes:
+        distance_km, day_count, car_km = commute.distance_km or 0, commute.day_count or 0, get_car_distance_km(commute)
+        allowance_cents = calculate_distance_allowance(distance_km, day_count, parameters)
+        details.append(create_detail("commute", allowance_cents, {"distanceKm": distance_km, "dayCount": day_count}))
+        remainder_cents = calculate_distance_allowance(distance_km - car_km, day_count, parameters)
+        without_car_cents += remainder_cents
+        if has_disability:
+            disability_cents += 2 * car_km * day_count * law.DRIVEN_KM_CENTS - (allowance_cents - remainder_cents)
 
-    maximum_cents = parameters.commute_maximum_without_car_cents
+    maximum_cents = law.COMMUTE_MAXIMUM_WITHOUT_CAR_CENTS
     capped_cents = sum_details(details) - max(0, without_car_cents - maximum_cents)
     details = adjust_details(details, capped_cents, "commuteCap", {"maximumCents": maximum_cents})
-    cost_cents = max(capped_cents, ticket_cents)
+    return adjust_details(details, capped_cents + disability_cents, "disabilityCommute")
+
+
+def itemize_commutes(person: Person, parameters: YearParameters) -> Details:
+    commutes = list((person.commutes or {}).values())
+    details = itemize_distance_allowances(commutes, may_deduct_driven_km(person), parameters)
+    ticket_cents = sum(commute.ticket_cents or 0 for commute in commutes)
+    cost_cents = max(sum_details(details), ticket_cents)
     details = adjust_details(details, cost_cents, "ticketExcess", {"ticketCents": ticket_cents})
     details = adjust_details(details, ceil_to_euro(cost_cents), "rounding")
-
-    subsidy_cents = sum(
-        sum_cents(employment.tax_free_commute_subsidy_cents, employment.flat_taxed_commute_subsidy_cents)
-        for employment in (person.employments or {}).values()
-    )
-    return adjust_details(details, max(0, ceil_to_euro(cost_cents) - floor_to_euro(subsidy_cents)), "commuteSubsidy")
+    subsidy_cents = sum_statement_lines(person, "tax_free_commute_subsidy_cents", "flat_taxed_commute_subsidy_cents")
+    return subtract_from_details(details, floor_to_euro(subsidy_cents), "commuteSubsidy")

@@ -1,94 +1,62 @@
-"""The order of computation of § 2 EStG. mobile/lib/tax has the same modules and must agree to the cent."""
+"""The entry point of the engine. mobile/lib/tax has the same modules and must agree to the cent."""
 
 from datetime import datetime
 
-from erstatto.tax.answers import Answers, Household, Person
-from erstatto.tax.employment import calculate_employment_income
-from erstatto.tax.explanation import Estimate, EstimateDetail, EstimateLine, LineKey, adjust_details, sum_details
-from erstatto.tax.provision_expenses import itemize_provision_expenses
-from erstatto.tax.special_expenses import itemize_excess_refund, itemize_special_expenses
-from erstatto.tax.surcharges import itemize_church_tax, itemize_soli
-from erstatto.tax.tariff import itemize_income_tax
-from erstatto.tax.withholding import itemize_withholding
+from erstatto.tax.answers import Answers
+from erstatto.tax.answers.income import Losses
+from erstatto.tax.answers.person import PersonRole
+from erstatto.tax.assessment import assess_unit
+from erstatto.tax.business import calculate_trade_tax, list_trades
+from erstatto.tax.explanation import DetailsByLine, Estimate, LineKey, assign_details, sum_details
+from erstatto.tax.lines import (
+    INCOME_TAX_LINES,
+    TAXABLE_INCOME_LINES,
+    TOTAL_INCOME_LINES,
+    calculate_result,
+    list_lines,
+    sum_lines,
+)
+from erstatto.tax.losses import calculate_loss, list_remaining_losses
+from erstatto.tax.tax_unit import list_persons, list_tax_units
 from erstatto.tax.year_table import YEAR_TABLE
-
-
-def create_addition(key: LineKey, statute: str, details: list[EstimateDetail]) -> EstimateLine:
-    return EstimateLine(key=key, amount_cents=sum_details(details), statute=statute, details=details)
-
-
-def create_deduction(key: LineKey, statute: str, details: list[EstimateDetail]) -> EstimateLine:
-    return EstimateLine(key=key, amount_cents=-sum_details(details), statute=statute, details=details)
-
-
-def create_total(key: LineKey, amount_cents: int) -> EstimateLine:
-    return EstimateLine(key=key, amount_cents=amount_cents, statute=None, details=[])
-
-
-def sum_lines(lines: list[EstimateLine]) -> int:
-    return sum(line.amount_cents for line in lines)
 
 
 def calculate_estimate(answers: Answers, year: int, computed_at: datetime) -> Estimate:
     """Compute the return from normalized answers. An absent field counts as zero or as the ordinary case."""
-    parameters = YEAR_TABLE[year]
-    household = answers.household or Household()
-    is_joint = household.marital_status == "married"
-    persons = [answers.taxpayer or Person()]
-    if is_joint:
-        persons.append(answers.spouse or Person())
-    incomes = [calculate_employment_income(person, parameters) for person in persons]
+    details: DetailsByLine = {}
+    remaining_losses: dict[PersonRole, Losses] = {}
+    individual_results_cents: dict[PersonRole, int] = {}
+    loss_cents = trade_tax_cents = 0
+    for unit in list_tax_units(answers, YEAR_TABLE[year]):
+        assessment = assess_unit(unit)
+        role, incomes_cents = unit.individual_role, assessment.base.incomes_cents
+        for key, line_details in assessment.details.items():
+            details[key] = details.get(key, []) + (assign_details(line_details, role) if role else line_details)
+        if role:
+            individual_results_cents[role] = calculate_result(assessment.details)
+        remaining_losses |= list_remaining_losses(unit, incomes_cents, sum_details(assessment.details["lossDeduction"]))
+        loss_cents += calculate_loss(incomes_cents)
+        trade_tax_cents += sum(calculate_trade_tax(t) for person in list_persons(unit) for t in list_trades(person))
 
-    wages = create_addition("grossIncome", "§ 19 EStG", [d for i in incomes for d in i.wage_details])
-    expenses = create_deduction("workExpenses", "§§ 9, 9a EStG", [d for i in incomes for d in i.work_expense_details])
-    relief = create_deduction("oldAgeRelief", "§ 24a EStG", [d for i in incomes for d in i.old_age_relief_details])
-    provisions = create_deduction("provisionExpenses", "§ 10 EStG", itemize_provision_expenses(persons, parameters))
-    income_lines = [
-        wages,
-        expenses,
-        relief,
-        provisions,
-        create_deduction("specialExpenses", "§§ 10, 10c EStG", itemize_special_expenses(persons, parameters)),
-        create_addition("excessRefund", "§ 10 Abs. 4b EStG", itemize_excess_refund(persons)),
-    ]
-    unused_details = adjust_details([], max(0, -sum_lines(income_lines)), "unusedDeductions")
-    income_lines.append(create_addition("unusedDeductions", "§ 2 EStG", unused_details))
-    taxable_income_cents = sum_lines(income_lines)
-
-    severance_cents = sum(income.severance_cents for income in incomes)
-    progression_cents = sum(income.progression_cents for income in incomes)
-    tariff = itemize_income_tax(taxable_income_cents, severance_cents, progression_cents, is_joint, parameters.tariff)
-    income_tax_cents = sum_details(tariff)
-    soli = itemize_soli(income_tax_cents, is_joint, parameters)
-    incomes_cents = [income.income_cents for income in incomes]
-    church_tax = itemize_church_tax(income_tax_cents, persons, incomes_cents, household.federal_state, parameters)
-    tax_lines = [
-        create_addition("incomeTax", "§ 32a EStG", tariff),
-        create_addition("soli", "§§ 3, 4 SolzG", soli),
-        create_addition("churchTax", "§ 51a EStG", church_tax),
-    ]
-    withheld = create_addition("withheld", "§ 36 EStG", itemize_withholding(persons))
-    result_cents = withheld.amount_cents - sum_lines(tax_lines)
+    def sum_line(key: LineKey) -> int:
+        return sum_details(details[key])
 
     return Estimate(
-        total_income_cents=sum_lines([wages, expenses, relief]),
-        work_expense_cents=sum_details(expenses.details),
-        provision_expense_cents=sum_details(provisions.details),
-        extraordinary_burden_cents=0,
-        taxable_income_cents=taxable_income_cents,
-        tariff_tax_cents=income_tax_cents,
-        income_tax_cents=income_tax_cents,
-        soli_cents=sum_details(soli),
-        church_tax_cents=sum_details(church_tax),
-        withheld_cents=withheld.amount_cents,
-        result_cents=result_cents,
+        total_income_cents=sum_lines(details, TOTAL_INCOME_LINES),
+        work_expense_cents=sum_line("workExpenses"),
+        provision_expense_cents=sum_line("provisionExpenses"),
+        extraordinary_burden_cents=sum_line("extraordinaryBurdens"),
+        taxable_income_cents=sum_lines(details, TAXABLE_INCOME_LINES),
+        tariff_tax_cents=sum_line("incomeTax"),
+        income_tax_cents=sum_lines(details, INCOME_TAX_LINES),
+        soli_cents=sum_line("soli"),
+        church_tax_cents=sum_line("churchTax"),
+        withheld_cents=sum_line("withheld"),
+        result_cents=calculate_result(details),
         computed_at=computed_at,
-        lines=[
-            *(line for line in income_lines if line.details),
-            create_total("taxableIncome", taxable_income_cents),
-            *(line for line in tax_lines if line.details),
-            create_total("taxDue", sum_lines(tax_lines)),
-            withheld,
-            create_total("result", result_cents),
-        ],
+        lines=list_lines(details),
+        trade_tax_cents=trade_tax_cents,
+        loss_cents=loss_cents,
+        remaining_losses=remaining_losses,
+        individual_results_cents=individual_results_cents,
     )

@@ -3,36 +3,55 @@
 from datetime import datetime
 from typing import Literal
 
+from erstatto.tax.answers.income import Losses
+from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.camel_model import CamelModel
 
 LineKey = Literal[
     "grossIncome",
     "workExpenses",
+    "businessIncome",
+    "rentalIncome",
+    "cryptoIncome",
+    "sideIncome",
+    "capitalIncome",
     "oldAgeRelief",
+    "singleParentRelief",
+    "lossTransfer",
+    "lossDeduction",
     "provisionExpenses",
+    "riester",
     "specialExpenses",
+    "extraordinaryBurdens",
     "excessRefund",
+    "childAllowances",
+    "hardshipAdjustment",
     "unusedDeductions",
     "taxableIncome",
     "incomeTax",
+    "taxCredits",
+    "capitalTax",
+    "benefitOffset",
     "soli",
     "churchTax",
     "taxDue",
     "withheld",
+    "mobilityPremium",
     "result",
 ]
+DetailValues = dict[str, int | str]
 
 
 class EstimateDetail(CamelModel):
-    """One term of a line. The app words it from key and values."""
+    """One term of a line. The app words it from key and values. For spouses, values["person"] names whose it is."""
 
     key: str
     amount_cents: int
-    values: dict[str, int | str]
+    values: DetailValues
 
 
 class EstimateLine(CamelModel):
-    """amount_cents is negative for a deduction. Totals have no statute and no details."""
+    """amount_cents is the sum of the details, negated for a deduction. Totals have no statute and no details."""
 
     key: LineKey
     amount_cents: int
@@ -41,6 +60,8 @@ class EstimateLine(CamelModel):
 
 
 class Estimate(CamelModel):
+    """With individual assessment, each amount is the sum of both spouses' returns."""
+
     total_income_cents: int
     work_expense_cents: int
     provision_expense_cents: int
@@ -54,23 +75,53 @@ class Estimate(CamelModel):
     result_cents: int
     computed_at: datetime
     lines: list[EstimateLine]
+    # Levied by the municipality, and not part of result_cents.
+    trade_tax_cents: int = 0
+    # The year's own loss that moves to other years, § 10d EStG.
+    loss_cents: int = 0
+    # The balances at the end of the year, before any carry-back.
+    remaining_losses: dict[PersonRole, Losses] = {}
+    # Empty unless spouses are assessed individually.
+    individual_results_cents: dict[PersonRole, int] = {}
 
 
-def create_detail(key: str, amount_cents: int, values: dict[str, int | str] | None = None) -> EstimateDetail:
+Details = list[EstimateDetail]
+DetailsByLine = dict[LineKey, Details]
+
+
+def create_detail(key: str, amount_cents: int, values: DetailValues | None = None) -> EstimateDetail:
     return EstimateDetail(key=key, amount_cents=amount_cents, values=values or {})
 
 
-def sum_details(details: list[EstimateDetail]) -> int:
+def sum_details(details: Details) -> int:
     return sum(detail.amount_cents for detail in details)
 
 
-def drop_zero_details(details: list[EstimateDetail]) -> list[EstimateDetail]:
+def drop_zero_details(details: Details) -> Details:
     return [detail for detail in details if detail.amount_cents != 0]
 
 
-def adjust_details(
-    details: list[EstimateDetail], target_cents: int, key: str, values: dict[str, int | str] | None = None
-) -> list[EstimateDetail]:
+def adjust_details(details: Details, target_cents: int, key: str, values: DetailValues | None = None) -> Details:
     """Append the detail that brings the sum to target_cents (a cap, minimum or rounding), unless it would be zero."""
     difference_cents = target_cents - sum_details(details)
     return [*details, create_detail(key, difference_cents, values)] if difference_cents else details
+
+
+def cap_details(details: Details, maximum_cents: int, key: str) -> Details:
+    return adjust_details(details, min(sum_details(details), maximum_cents), key, {"maximumCents": maximum_cents})
+
+
+def subtract_from_details(details: Details, amount_cents: int, key: str) -> Details:
+    """Append a reduction of amount_cents that takes the sum down to zero at most."""
+    return adjust_details(details, max(0, sum_details(details) - amount_cents), key)
+
+
+def assign_details(details: Details, role: PersonRole) -> Details:
+    return [create_detail(detail.key, detail.amount_cents, detail.values | {"person": role}) for detail in details]
+
+
+def join_details(details_by_role: dict[PersonRole, Details]) -> Details:
+    """Concatenate the details of one or two persons. With two, each detail names its person."""
+    if len(details_by_role) == 1:
+        return next(iter(details_by_role.values()))
+    return [detail for role, details in details_by_role.items() for detail in assign_details(details, role)]

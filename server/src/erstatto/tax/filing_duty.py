@@ -1,46 +1,126 @@
-"""Pflichtveranlagung, § 46 (2) EStG."""
+"""Pflichtveranlagung, §§ 25, 32d (3), 46 (2) and 51a (2d) EStG and § 56 EStDV."""
 
 from typing import Literal
 
-from erstatto.tax.answers import Answers, Household, Insurance, Person
-from erstatto.tax.employment import sum_wage_replacement
-from erstatto.tax.money import sum_cents
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers import Answers
+from erstatto.tax.answers.income import Capital, Losses
+from erstatto.tax.answers.person import Insurance, Person
+from erstatto.tax.answers.work import Employment
+from erstatto.tax.assessment import sum_progression_income
+from erstatto.tax.explanation import sum_details
+from erstatto.tax.lines import TOTAL_INCOME_LINES, sum_lines
+from erstatto.tax.provision_expenses import itemize_insurance
+from erstatto.tax.surcharges import is_church_member
+from erstatto.tax.tax_unit import TaxUnit, list_persons, list_tax_units
+from erstatto.tax.taxable_income import calculate_income_base
+from erstatto.tax.wage_lines import list_employments
 from erstatto.tax.year_table import YEAR_TABLE
 
 FilingDutyReason = Literal[
+    "otherIncome",
     "wageReplacement",
     "simultaneousEmployers",
+    "payrollInsuranceExcess",
     "healthRefund",
-    "severanceTaxedAtReducedRate",
+    "spouseTaxClasses",
     "withholdingAllowance",
+    "severanceTaxedAtReducedRate",
     "capitalLetterS",
+    "untaxedCapitalIncome",
+    "capitalChurchTax",
+    "incomeWithoutWage",
+    "business",
+    "carriedLoss",
     "requestedByTaxOffice",
 ]
 
 
-def list_filing_duty_reasons(answers: Answers, year: int) -> list[FilingDutyReason]:
-    """answers must hold the wage statement lines as printed: line 10 matters whether or not § 34 EStG applies."""
-    parameters = YEAR_TABLE[year]
-    taxpayer = answers.taxpayer or Person()
-    employments = (taxpayer.employments or {}).values()
-    triggers = (answers.household or Household()).filing_duty_triggers or []
-    wage_cents = sum_cents(*(e.printed_gross_wage_cents or e.gross_wage_cents for e in employments))
-    wage_threshold_cents = (
-        parameters.tariff.basic_allowance_euro * 100
-        + parameters.employee_allowance_cents
-        + parameters.special_expense_allowance_cents
+def calculate_payroll_insurance_minimum(employment: Employment) -> int:
+    """Mindestvorsorgepauschale, § 39b (2) sentence 5 no. 3 EStG until 2025."""
+    is_class_three = employment.tax_class == "III"
+    maximum_cents = (
+        law.CLASS_THREE_PAYROLL_INSURANCE_CENTS if is_class_three else law.SUBSIDIZED_INSURANCE_MAXIMUM_CENTS
     )
-    refund_cents = (taxpayer.insurance or Insurance()).health_refund_cents or 0
+    return min((employment.gross_wage_cents or 0) * law.PAYROLL_INSURANCE_PERCENT // 100, maximum_cents)
+
+
+def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
+    """§ 46 (2) EStG, for returns with wages."""
+    parameters, persons = unit.parameters, list_persons(unit)
+    employments = [employment for person in persons for employment in list_employments(person)]
+    tax_classes = {employment.tax_class for employment in employments}
+    triggers = unit.household.filing_duty_triggers or []
+    wages_cents = [income.employment.wage_cents for income in unit.incomes]
+    person_threshold_cents = parameters.tariff.basic_allowance_euro * 100 + law.SPECIAL_EXPENSE_ALLOWANCE_CENTS
+    is_wage_high = sum(wages_cents) > len(persons) * person_threshold_cents + law.EMPLOYEE_ALLOWANCE_CENTS
+    other_cents = sum(sum(income.non_wage_amounts_cents) for income in unit.incomes)
     refund_threshold_cents = parameters.health_refund_filing_threshold_cents
-    is_refund_large = refund_threshold_cents is not None and refund_cents > refund_threshold_cents
-    conditions: dict[FilingDutyReason, bool] = {
-        "wageReplacement": sum_wage_replacement(taxpayer) > parameters.progression_filing_threshold_cents,  # no. 1
-        "simultaneousEmployers": any(employment.tax_class == "VI" for employment in employments),  # no. 2
-        "healthRefund": is_refund_large and wage_cents > wage_threshold_cents,  # no. 3
-        "withholdingAllowance": "withholdingAllowance" in triggers and wage_cents > wage_threshold_cents,  # no. 4
-        "severanceTaxedAtReducedRate": not parameters.is_severance_in_gross_wage_line  # no. 5
-        and any(employment.severance_pay_cents for employment in employments),
+    if refund_threshold_cents is None:
+        assumed_cents = sum(map(calculate_payroll_insurance_minimum, employments))
+        has_payroll_excess, has_refund = assumed_cents > sum_details(itemize_insurance(unit)[0]), False
+    else:
+        refund_cents = sum((person.insurance or Insurance()).health_refund_cents or 0 for person in persons)
+        has_payroll_excess, has_refund = False, refund_cents > refund_threshold_cents
+    return {
+        "otherIncome": other_cents > law.HARDSHIP_THRESHOLD_CENTS,  # no. 1
+        "wageReplacement": sum_progression_income(unit) > law.HARDSHIP_THRESHOLD_CENTS,  # no. 1
+        "simultaneousEmployers": "VI" in tax_classes,  # no. 2
+        "payrollInsuranceExcess": has_payroll_excess and is_wage_high,  # no. 3
+        "healthRefund": has_refund and is_wage_high,  # no. 3
+        "spouseTaxClasses": bool(tax_classes & {"V", "IVWithFactor"}),  # no. 3a
+        "withholdingAllowance": "withholdingAllowance" in triggers and is_wage_high,  # no. 4
         "capitalLetterS": "capitalLetterS" in triggers,  # no. 5a
-        "requestedByTaxOffice": "requestedByTaxOffice" in triggers,  # § 149 (1) AO
     }
-    return [reason for reason, is_met in conditions.items() if is_met]
+
+
+def has_unwithheld_church_tax(person: Person) -> bool:
+    capital = person.capital or Capital()
+    return is_church_member(person) and bool(capital.withheld_tax_cents) and not capital.withheld_church_tax_cents
+
+
+def has_foreign_account_income(person: Person) -> bool:
+    capital = person.capital or Capital()
+    return bool(capital.funds) or (capital.broker is not None and any(dict(capital.broker).values()))
+
+
+def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
+    persons = list_persons(unit)
+    conditions: dict[FilingDutyReason, bool]
+    if any(income.employment.wage_cents for income in unit.incomes):
+        conditions = list_wage_conditions(unit)
+    else:
+        total_cents = sum_lines(calculate_income_base(unit, is_capital_in_tariff=False).details, TOTAL_INCOME_LINES)
+        conditions = {
+            "incomeWithoutWage": total_cents > unit.parameters.tariff.basic_allowance_euro * 100 * len(persons),
+            # § 60 (4) EStDV: the income-surplus statement is due whatever the profit is.
+            "business": any(person.businesses for person in persons),
+        }
+    return conditions | {
+        "untaxedCapitalIncome": any(map(has_foreign_account_income, persons)),
+        "capitalChurchTax": any(map(has_unwithheld_church_tax, persons)),
+        "carriedLoss": any(any(dict(person.carried_losses or Losses()).values()) for person in persons),
+        "requestedByTaxOffice": "requestedByTaxOffice" in (unit.household.filing_duty_triggers or []),  # § 149 (1) AO
+    }
+
+
+def has_reduced_rate_severance(visible_answers: Answers, year: int) -> bool:
+    """§ 46 (2) no. 5 EStG. Line 10 as printed matters, whether or not § 34 EStG applies in the end."""
+    persons = [person for person in (visible_answers.taxpayer, visible_answers.spouse) if person]
+    return not YEAR_TABLE[year].is_severance_in_gross_wage_line and any(
+        employment.severance_pay_cents for person in persons for employment in list_employments(person)
+    )
+
+
+def list_filing_duty_reasons(
+    visible_answers: Answers, normalized_answers: Answers, year: int
+) -> list[FilingDutyReason]:
+    reasons = [
+        reason
+        for unit in list_tax_units(normalized_answers, YEAR_TABLE[year])
+        for reason, is_met in list_unit_conditions(unit).items()
+        if is_met
+    ]
+    if has_reduced_rate_severance(visible_answers, year):
+        reasons.append("severanceTaxedAtReducedRate")
+    return list(dict.fromkeys(reasons))

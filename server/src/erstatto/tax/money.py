@@ -16,3 +16,16 @@ def ceil_to_euro(cents: int) -> int:
 def sum_cents(*amounts_cents: int | None) -> int:
     """Add amounts, counting unanswered ones as zero."""
     return sum(filter(None, amounts_cents))
+
+
+def calculate_percent_up(cents: int, percent: int) -> int:
+    """Return percent of cents, rounded up to whole euros."""
+    return ceil_to_euro(ceil_divide(cents * percent, 100))
+
+
+def allocate_euros(total_cents: int, weights: list[int]) -> list[int]:
+    """Divide whole euros between one or two persons in proportion to weights. The parts add up to total_cents."""
+    if len(weights) == 1:
+        return [total_cents]
+    first_cents = floor_to_euro(total_cents * weights[0] // sum(weights)) if weights[0] else 0
+    return [first_cents, total_cents - first_cents]

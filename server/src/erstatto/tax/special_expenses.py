@@ -1,30 +1,106 @@
-"""Sonderausgaben other than provision expenses, §§ 10 and 10c EStG."""
+"""Sonderausgaben other than provision expenses, §§ 10, 10b and 10c EStG."""
 
-from erstatto.tax.answers import Person
-from erstatto.tax.explanation import EstimateDetail, adjust_details, create_detail, drop_zero_details, sum_details
-from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
-from erstatto.tax.withholding import sum_withheld_church_tax
-from erstatto.tax.year_table import YearParameters
+from erstatto.tax import statutory_values as law
+from erstatto.tax.business import list_businesses
+from erstatto.tax.children import ChildClaim
+from erstatto.tax.education import itemize_first_education
+from erstatto.tax.explanation import (
+    Details,
+    DetailValues,
+    adjust_details,
+    cap_details,
+    create_detail,
+    drop_zero_details,
+    sum_details,
+)
+from erstatto.tax.money import calculate_percent_up, ceil_divide, ceil_to_euro, floor_to_euro, sum_cents
+from erstatto.tax.tax_unit import (
+    TaxUnit,
+    calculate_child_cost_share,
+    calculate_cost_share,
+    calculate_share,
+    itemize_by_person,
+    list_persons,
+)
+from erstatto.tax.withholding import sum_capital_field, sum_withheld_church_tax
 
 
-def calculate_church_tax_flows(persons: list[Person]) -> tuple[int, int]:
-    """Return the church tax paid and the church tax refunded in the calendar year, § 10 (1) no. 4 EStG."""
-    paid_cents = sum_cents(sum_withheld_church_tax(persons), *(person.church_tax_arrears_cents for person in persons))
+def calculate_church_tax_flows(unit: TaxUnit, is_capital_in_tariff: bool) -> tuple[int, int]:
+    """Return the church tax paid and refunded in the calendar year, § 10 (1) no. 4 EStG.
+
+    Church tax on flat-taxed capital income does not count.
+    """
+    persons = list_persons(unit)
+    paid_cents = sum_cents(
+        sum_withheld_church_tax(persons),
+        sum_capital_field(persons, "withheld_church_tax_cents") if is_capital_in_tariff else 0,
+        calculate_share(unit, unit.advance_payments.church_tax_cents, unit.shares.advance_payment_percent),
+        *(person.church_tax_arrears_cents for person in persons),
+    )
     refund_cents = sum_cents(*(person.church_tax_refund_cents for person in persons))
     return ceil_to_euro(paid_cents), floor_to_euro(refund_cents)
 
 
-def itemize_special_expenses(persons: list[Person], parameters: YearParameters) -> list[EstimateDetail]:
-    paid_cents, refund_cents = calculate_church_tax_flows(persons)
-    details = drop_zero_details(
-        [create_detail("churchTaxPaid", paid_cents), create_detail("churchTaxRefund", -min(refund_cents, paid_cents))]
+def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
+    """Childcare and school fees, § 10 (1) nos. 5 and 9 EStG. Each cap applies per child, not per parent."""
+    child, parameters = claim.child, unit.parameters
+    details = []
+    if child.childcare_cents and child.birth_date:
+        numerator, denominator = parameters.childcare_fraction
+        maximum_cents = parameters.childcare_maximum_cents
+        cents = min(ceil_divide(child.childcare_cents * numerator, denominator), maximum_cents)
+        values: DetailValues = {
+            "label": claim.label,
+            "paidCents": child.childcare_cents,
+            "fraction": f"{numerator}/{denominator}",
+            "maximumCents": maximum_cents,
+        }
+        if parameters.year - child.birth_date.year <= law.CHILDCARE_AGE_LIMIT or child.disability_degree:
+            details.append(create_detail("childcare", calculate_child_cost_share(unit, claim, cents), values))
+        else:
+            details.append(create_detail("childcareAboveAge", 0, {"label": claim.label}))
+    if child.school_fee_cents:
+        cents = min(calculate_percent_up(child.school_fee_cents, law.SCHOOL_FEE_PERCENT), law.SCHOOL_FEE_MAXIMUM_CENTS)
+        values = {"label": claim.label, "paidCents": child.school_fee_cents}
+        details.append(create_detail("schoolFees", calculate_child_cost_share(unit, claim, cents), values))
+    return details
+
+
+def split_party_donations(unit: TaxUnit) -> tuple[int, int]:
+    """Return the amount that earns the credit of § 34g EStG, and the amount above it that § 10b (2) deducts."""
+    paid_cents = calculate_cost_share(unit, unit.deductions.party_donation_cents, unit.shares.donation_percent)
+    tier_cents = unit.parameters.party_donation_tier_cents * len(unit.incomes)
+    return min(paid_cents, tier_cents), min(max(0, paid_cents - tier_cents), tier_cents)
+
+
+def itemize_donations(unit: TaxUnit, total_income_cents: int) -> Details:
+    """§ 10b EStG."""
+    paid_cents = calculate_cost_share(unit, unit.deductions.donation_cents, unit.shares.donation_percent)
+    revenue_cents = sum(b.revenue_cents or 0 for person in list_persons(unit) for b in list_businesses(person))
+    maximum_cents = max(
+        calculate_percent_up(max(0, total_income_cents), law.DONATION_INCOME_PERCENT),
+        ceil_to_euro(revenue_cents * law.DONATION_REVENUE_BASIS_POINTS // 10_000),
     )
-    allowance_cents = parameters.special_expense_allowance_cents * len(persons)
-    deductible_cents = max(sum_details(details), allowance_cents)
-    return adjust_details(details, deductible_cents, "specialExpenseAllowance", {"allowanceCents": allowance_cents})
+    details = cap_details([create_detail("donations", paid_cents)], maximum_cents, "donationCap")
+    return drop_zero_details([*details, create_detail("partyDonations", split_party_donations(unit)[1])])
 
 
-def itemize_excess_refund(persons: list[Person]) -> list[EstimateDetail]:
-    """Erstattungsüberhang, § 10 (4b) EStG: a refund above the church tax paid is added to income."""
-    paid_cents, refund_cents = calculate_church_tax_flows(persons)
-    return drop_zero_details([create_detail("excessChurchTaxRefund", max(0, refund_cents - paid_cents))])
+def itemize_special_expenses(unit: TaxUnit, total_income_cents: int, is_capital_in_tariff: bool) -> tuple[Details, int]:
+    """Also return the church tax refund that exceeds the church tax paid, § 10 (4b) EStG."""
+    paid_cents, refund_cents = calculate_church_tax_flows(unit, is_capital_in_tariff)
+    church_details = [
+        create_detail("churchTaxPaid", paid_cents),
+        create_detail("churchTaxRefund", -min(refund_cents, paid_cents)),
+    ]
+    details = [
+        *drop_zero_details(church_details),
+        *(detail for claim in unit.child_claims for detail in itemize_child_costs(claim, unit)),
+        *itemize_by_person(unit, lambda income: itemize_first_education(income.person, unit.parameters)),
+        *itemize_donations(unit, total_income_cents),
+    ]
+    allowance_cents = law.SPECIAL_EXPENSE_ALLOWANCE_CENTS * len(unit.incomes)
+    key = "belowSpecialExpenseAllowance" if details else "specialExpenseAllowance"
+    details = adjust_details(
+        details, max(sum_details(details), allowance_cents), key, {"allowanceCents": allowance_cents}
+    )
+    return details, max(0, refund_cents - paid_cents)

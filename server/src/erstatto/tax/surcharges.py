@@ -1,64 +1,100 @@
 """Solidarity surcharge and church tax. Both are truncated to the cent."""
 
-from erstatto.tax.answers import FederalState, Person
-from erstatto.tax.explanation import EstimateDetail, adjust_details, create_detail
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.person import Person
+from erstatto.tax.explanation import (
+    Details,
+    DetailValues,
+    adjust_details,
+    create_detail,
+    drop_zero_details,
+    join_details,
+    sum_details,
+)
 from erstatto.tax.tariff import calculate_basic_tax_euro
-from erstatto.tax.year_table import YearParameters
+from erstatto.tax.tax_unit import TaxUnit, list_persons
 
 
-def itemize_soli(income_tax_cents: int, is_joint: bool, parameters: YearParameters) -> list[EstimateDetail]:
-    """Solidaritätszuschlag, §§ 3 and 4 SolzG."""
-    threshold_cents = parameters.soli_threshold_cents * (2 if is_joint else 1)
-    if income_tax_cents <= threshold_cents:
-        return [create_detail("soliExempt", 0, {"thresholdCents": threshold_cents})]
-    full_cents = income_tax_cents * parameters.soli_basis_points // 10_000
-    mitigated_cents = (income_tax_cents - threshold_cents) * parameters.soli_mitigation_basis_points // 10_000
-    details = [create_detail("soli", full_cents, {"baseCents": income_tax_cents})]
-    return adjust_details(
-        details, min(full_cents, mitigated_cents), "soliMitigation", {"thresholdCents": threshold_cents}
-    )
+def itemize_soli(unit: TaxUnit, base_cents: int, flat_tax_cents: int) -> Details:
+    """Solidaritätszuschlag, §§ 3 and 4 SolzG. The threshold does not apply to the flat tax on capital income."""
+    threshold_cents = unit.parameters.soli_threshold_cents * (2 if unit.has_splitting else 1)
+    values: DetailValues = {"thresholdCents": threshold_cents}
+    flat_cents = flat_tax_cents * law.SOLI_BASIS_POINTS // 10_000
+    flat_details = drop_zero_details([create_detail("capitalSoli", flat_cents, {"baseCents": flat_tax_cents})])
+    if base_cents <= threshold_cents:
+        return [create_detail("soliExempt", 0, values), *flat_details]
+    full_cents = base_cents * law.SOLI_BASIS_POINTS // 10_000
+    mitigated_cents = (base_cents - threshold_cents) * law.SOLI_MITIGATION_BASIS_POINTS // 10_000
+    details = [create_detail("soli", full_cents, {"baseCents": base_cents})]
+    return adjust_details(details, min(full_cents, mitigated_cents), "soliMitigation", values) + flat_details
 
 
 def is_church_member(person: Person) -> bool:
     return person.religion not in (None, "none")
 
 
-def list_church_tax_weights(
-    persons: list[Person], incomes_cents: list[int], state: FederalState | None, parameters: YearParameters
-) -> list[int]:
+def get_church_tax_percent(unit: TaxUnit) -> int:
+    return law.REDUCED_CHURCH_TAX_PERCENT if unit.household.federal_state in ("BW", "BY") else law.CHURCH_TAX_PERCENT
+
+
+def count_church_months(person: Person) -> int:
+    return (person.church_month_count or 12) if is_church_member(person) else 0
+
+
+def list_church_tax_weights(unit: TaxUnit, incomes_cents: list[int]) -> list[int]:
     """Return each person's weight in the church tax base.
 
     Members share it equally. With one member, spouses share it by their basic-tariff tax, in Bavaria by income.
     """
-    if all(is_church_member(person) for person in persons):
-        return [1] * len(persons)
+    if all(is_church_member(person) for person in list_persons(unit)):
+        return [1] * len(incomes_cents)
     incomes_euro = [max(0, income_cents // 100) for income_cents in incomes_cents]
-    if state == "BY":
-        return incomes_euro
-    return [calculate_basic_tax_euro(income_euro, parameters.tariff) for income_euro in incomes_euro]
+    taxes_euro = [calculate_basic_tax_euro(income_euro, unit.parameters.tariff) for income_euro in incomes_euro]
+    return incomes_euro if unit.household.federal_state == "BY" or not any(taxes_euro) else taxes_euro
+
+
+def get_church_levy(unit: TaxUnit, person: Person, taxable_income_cents: int) -> int:
+    """Besonderes Kirchgeld: the minimum that a member owes on the joint income if the spouse is no member."""
+    exempt_states = law.STATES_WITHOUT_CHURCH_LEVY.get(str(person.religion))
+    if exempt_states is None or unit.household.federal_state in exempt_states:
+        return 0
+    if all(is_church_member(other) for other in list_persons(unit)):
+        return 0
+    excess_euro = taxable_income_cents // 100 - unit.parameters.church_levy_start_euro
+    return 100 * max((levy for bound, levy in law.CHURCH_LEVY_STEPS_EURO if excess_euro >= bound), default=0)
+
+
+def itemize_member_tax(
+    unit: TaxUnit, person: Person, base_cents: int, own_income_cents: int, taxable_income_cents: int
+) -> Details:
+    percent, month_count = get_church_tax_percent(unit), count_church_months(person)
+    annual_cents = base_cents * percent // 100
+    details = [create_detail("churchTax", annual_cents, {"baseCents": base_cents, "percent": percent})]
+    cap_basis_points = law.CHURCH_TAX_CAP_BASIS_POINTS.get(str(unit.household.federal_state))
+    if cap_basis_points and person.religion != "otherTaxing":
+        annual_cents = min(annual_cents, own_income_cents * cap_basis_points // 10_000)
+        details = adjust_details(details, annual_cents, "churchTaxCap", {"basisPoints": cap_basis_points})
+    annual_cents = max(annual_cents, get_church_levy(unit, person, taxable_income_cents))
+    details = adjust_details(details, annual_cents, "churchLevy", {"levyCents": annual_cents})
+    return adjust_details(
+        details, sum_details(details) * month_count // 12, "partYearChurchTax", {"monthCount": month_count}
+    )
 
 
 def itemize_church_tax(
-    income_tax_cents: int,
-    persons: list[Person],
-    incomes_cents: list[int],
-    state: FederalState | None,
-    parameters: YearParameters,
-) -> list[EstimateDetail]:
-    """Kirchensteuer, § 51a EStG and state law: one twelfth for each month of membership."""
-    percent = parameters.reduced_church_tax_percent if state in ("BW", "BY") else parameters.church_tax_percent
-    weights = list_church_tax_weights(persons, incomes_cents, state, parameters)
-    details = []
-    for person, weight in zip(persons, weights, strict=True):
-        if not is_church_member(person):
-            continue
-        base_cents = income_tax_cents * weight // sum(weights) if weight else 0
-        month_count = person.church_month_count or 12
-        details.append(
-            create_detail(
-                "churchTax" if month_count == 12 else "partYearChurchTax",
-                base_cents * percent * month_count // (100 * 12),
-                {"baseCents": base_cents, "percent": percent, "monthCount": month_count},
-            )
-        )
-    return details
+    unit: TaxUnit, base_cents: int, taxable_income_cents: int, incomes_cents: list[int], flat_taxes_cents: list[int]
+) -> Details:
+    """Kirchensteuer, § 51a EStG and state law. base_cents and taxable_income_cents are after all child allowances."""
+    weights = list_church_tax_weights(unit, incomes_cents)
+    details_by_role = {}
+    for income, weight, flat_tax_cents in zip(unit.incomes, weights, flat_taxes_cents, strict=True):
+        person = income.person
+        details: Details = []
+        if is_church_member(person):
+            own_base_cents = base_cents * weight // sum(weights) if weight else 0
+            own_income_cents = taxable_income_cents * weight // sum(weights) if weight else 0
+            flat_cents = flat_tax_cents * get_church_tax_percent(unit) * count_church_months(person) // (100 * 12)
+            details = itemize_member_tax(unit, person, own_base_cents, own_income_cents, taxable_income_cents)
+            details += drop_zero_details([create_detail("capitalChurchTax", flat_cents, {"baseCents": flat_tax_cents})])
+        details_by_role[income.role] = details
+    return join_details(details_by_role)

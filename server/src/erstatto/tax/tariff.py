@@ -1,6 +1,6 @@
 """The income tax tariff with splitting, the progression clause and the one-fifth rule."""
 
-from erstatto.tax.explanation import EstimateDetail, adjust_details, create_detail
+from erstatto.tax.explanation import Details, adjust_details, create_detail
 from erstatto.tax.year_table import Tariff
 
 # § 32a measures income above a zone's lower bound in units of 10,000 euros.
@@ -31,53 +31,57 @@ def calculate_basic_tax_euro(income_euro: int, tariff: Tariff) -> int:
     return (tariff.zone5_rate_percent * income_euro - tariff.zone5_subtrahend_cents) // 100
 
 
-def calculate_tariff_tax_euro(income_euro: int, is_joint: bool, tariff: Tariff) -> int:
+def calculate_tariff_tax_euro(income_euro: int, has_splitting: bool, tariff: Tariff) -> int:
     """§ 32a (5) EStG: splitting doubles the tax on half the income, rounded down."""
-    if is_joint:
+    if has_splitting:
         return 2 * calculate_basic_tax_euro(income_euro // 2, tariff)
     return calculate_basic_tax_euro(income_euro, tariff)
 
 
-def calculate_progression_tax_euro(income_euro: int, progression_euro: int, is_joint: bool, tariff: Tariff) -> int:
+def calculate_progression_tax_euro(income_euro: int, progression_euro: int, has_splitting: bool, tariff: Tariff) -> int:
     """Progressionsvorbehalt, § 32b EStG. The rate is truncated to four decimals of a percent (H 32b EStH)."""
     if progression_euro == 0:
-        return calculate_tariff_tax_euro(income_euro, is_joint, tariff)
+        return calculate_tariff_tax_euro(income_euro, has_splitting, tariff)
     rate_base_euro = income_euro + progression_euro
     if rate_base_euro <= 0:
         return 0
-    rate = calculate_tariff_tax_euro(rate_base_euro, is_joint, tariff) * RATE_SCALE // rate_base_euro
+    rate = calculate_tariff_tax_euro(rate_base_euro, has_splitting, tariff) * RATE_SCALE // rate_base_euro
     return income_euro * rate // RATE_SCALE
 
 
 def calculate_one_fifth_tax_euro(
-    income_euro: int, severance_euro: int, progression_euro: int, is_joint: bool, tariff: Tariff
+    income_euro: int, severance_euro: int, progression_euro: int, has_splitting: bool, tariff: Tariff
 ) -> int:
     """Fünftelregelung, § 34 (1) EStG and H 34.2 EStH. income_euro includes severance_euro."""
     remainder_euro = income_euro - severance_euro
     if remainder_euro < 0:
         if progression_euro > 0:
             progression_euro = max(0, progression_euro + remainder_euro)
-        return 5 * calculate_progression_tax_euro(income_euro // 5, progression_euro, is_joint, tariff)
-    remainder_tax_euro = calculate_progression_tax_euro(remainder_euro, progression_euro, is_joint, tariff)
+        return 5 * calculate_progression_tax_euro(income_euro // 5, progression_euro, has_splitting, tariff)
+    remainder_tax_euro = calculate_progression_tax_euro(remainder_euro, progression_euro, has_splitting, tariff)
     raised_income_euro = remainder_euro + severance_euro // 5
-    raised_tax_euro = calculate_progression_tax_euro(raised_income_euro, progression_euro, is_joint, tariff)
+    raised_tax_euro = calculate_progression_tax_euro(raised_income_euro, progression_euro, has_splitting, tariff)
     return remainder_tax_euro + 5 * (raised_tax_euro - remainder_tax_euro)
 
 
 def itemize_income_tax(
-    taxable_income_cents: int, severance_cents: int, progression_cents: int, is_joint: bool, tariff: Tariff
-) -> list[EstimateDetail]:
+    taxable_income_cents: int, severance_cents: int, progression_cents: int, has_splitting: bool, tariff: Tariff
+) -> Details:
     """All amounts are whole euros, given in cents."""
     income_euro = taxable_income_cents // 100
     progression_euro = progression_cents // 100
-    tariff_euro = calculate_tariff_tax_euro(income_euro, is_joint, tariff)
-    with_progression_euro = calculate_progression_tax_euro(income_euro, progression_euro, is_joint, tariff)
-    final_euro = calculate_one_fifth_tax_euro(income_euro, severance_cents // 100, progression_euro, is_joint, tariff)
+    tariff_euro = calculate_tariff_tax_euro(income_euro, has_splitting, tariff)
+    with_progression_euro = calculate_progression_tax_euro(income_euro, progression_euro, has_splitting, tariff)
+    final_euro = calculate_one_fifth_tax_euro(
+        income_euro, severance_cents // 100, progression_euro, has_splitting, tariff
+    )
 
-    allowance_cents = tariff.basic_allowance_euro * (200 if is_joint else 100)
+    allowance_cents = tariff.basic_allowance_euro * (200 if has_splitting else 100)
     details = [
         create_detail(
-            "tariff", tariff_euro * 100, {"incomeCents": taxable_income_cents, "allowanceCents": allowance_cents}
+            "splittingTariff" if has_splitting else "tariff",
+            tariff_euro * 100,
+            {"incomeCents": taxable_income_cents, "allowanceCents": allowance_cents},
         )
     ]
     details = adjust_details(details, with_progression_euro * 100, "progression", {"benefitCents": progression_cents})

@@ -1,26 +1,38 @@
-"""Taxes already withheld from wages, § 36 (2) no. 2 EStG."""
+"""Taxes already paid for the year, § 36 (2) EStG."""
 
-from erstatto.tax.answers import Employment, Person
-from erstatto.tax.explanation import EstimateDetail, adjust_details, create_detail, drop_zero_details
+from erstatto.tax.answers.person import Person
+from erstatto.tax.explanation import Details, adjust_details, create_detail, drop_zero_details
 from erstatto.tax.money import ceil_to_euro, sum_cents
+from erstatto.tax.tax_unit import TaxUnit, calculate_share, list_persons
+from erstatto.tax.wage_lines import sum_statement_lines
 
 
-def list_employments(persons: list[Person]) -> list[Employment]:
-    return [employment for person in persons for employment in (person.employments or {}).values()]
+def sum_withheld(persons: list[Person], *field_names: str) -> int:
+    return sum(sum_statement_lines(person, *field_names) for person in persons)
 
 
 def sum_withheld_church_tax(persons: list[Person]) -> int:
-    return sum(sum_cents(e.church_tax_cents, e.severance_church_tax_cents) for e in list_employments(persons))
+    return sum_withheld(persons, "church_tax_cents", "spouse_church_tax_cents", "severance_church_tax_cents")
 
 
-def itemize_withholding(persons: list[Person]) -> list[EstimateDetail]:
-    """§ 36 (3) EStG rounds the summed wage tax up to whole euros. The surcharges are credited to the cent."""
-    employments = list_employments(persons)
-    wage_tax_cents = sum(sum_cents(e.wage_tax_cents, e.severance_wage_tax_cents) for e in employments)
-    soli_cents = sum(sum_cents(e.soli_cents, e.severance_soli_cents) for e in employments)
-    wage_tax = create_detail("withheldWageTax", wage_tax_cents)
-    surcharges = [
-        create_detail("withheldSoli", soli_cents),
-        create_detail("withheldChurchTax", sum_withheld_church_tax(persons)),
-    ]
-    return adjust_details([wage_tax], ceil_to_euro(wage_tax_cents), "rounding") + drop_zero_details(surcharges)
+def sum_capital_field(persons: list[Person], field_name: str) -> int:
+    return sum(getattr(person.capital, field_name) or 0 for person in persons if person.capital)
+
+
+def itemize_withholding(unit: TaxUnit) -> Details:
+    """§ 36 (3) EStG rounds the sums of wage tax and of capital gains tax up. Surcharges are credited to the cent."""
+    persons, advance = list_persons(unit), unit.advance_payments
+    wage_tax_cents = sum_withheld(persons, "wage_tax_cents", "severance_wage_tax_cents")
+    capital_tax_cents = sum_capital_field(persons, "withheld_tax_cents")
+    soli_cents = sum_withheld(persons, "soli_cents", "severance_soli_cents")
+    church_tax_cents = sum_withheld_church_tax(persons) + sum_capital_field(persons, "withheld_church_tax_cents")
+    advance_cents = sum_cents(advance.income_tax_cents, advance.soli_cents, advance.church_tax_cents)
+    taxes = [create_detail("withheldWageTax", wage_tax_cents), create_detail("withheldCapitalTax", capital_tax_cents)]
+    return drop_zero_details(
+        [
+            *adjust_details(taxes, ceil_to_euro(wage_tax_cents) + ceil_to_euro(capital_tax_cents), "rounding"),
+            create_detail("withheldSoli", soli_cents + sum_capital_field(persons, "withheld_soli_cents")),
+            create_detail("withheldChurchTax", church_tax_cents),
+            create_detail("advancePayments", calculate_share(unit, advance_cents, unit.shares.advance_payment_percent)),
+        ]
+    )

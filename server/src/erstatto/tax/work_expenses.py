@@ -2,23 +2,27 @@
 
 from datetime import date
 
-from erstatto.tax.answers import Person, WorkExpense
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.work import WorkExpense
 from erstatto.tax.commute import itemize_commutes
-from erstatto.tax.explanation import EstimateDetail, create_detail, drop_zero_details
+from erstatto.tax.education import itemize_further_education
+from erstatto.tax.explanation import Details, DetailValues, EstimateDetail, create_detail, drop_zero_details
 from erstatto.tax.money import ceil_divide, ceil_to_euro
-from erstatto.tax.year_table import LOW_VALUE_ASSET_LIMIT_CENTS, USEFUL_LIFE_YEAR_COUNTS, YearParameters
+from erstatto.tax.travel import itemize_business_trips, itemize_double_household, itemize_work_move
+from erstatto.tax.year_table import YearParameters
 
 
-def calculate_home_office_allowance(day_count: int, parameters: YearParameters) -> int:
+def calculate_home_office_allowance(day_count: int) -> int:
     """Tagespauschale, § 4 (5) no. 6c EStG."""
-    return min(day_count * parameters.home_office_day_rate_cents, parameters.home_office_maximum_cents)
+    return min(day_count, law.HOME_OFFICE_MAXIMUM_DAY_COUNT) * law.HOME_OFFICE_DAY_CENTS
 
 
 def get_useful_life_year_count(expense: WorkExpense) -> int | None:
     """Return None for an expense that is deductible at once. § 6 (2) EStG tests the full price, not the work share."""
-    if expense.equipment_kind in (None, "computer") or (expense.amount_cents or 0) <= LOW_VALUE_ASSET_LIMIT_CENTS:
+    if expense.equipment_kind in (None, "computer") or (expense.amount_cents or 0) <= law.LOW_VALUE_ASSET_LIMIT_CENTS:
         return None
-    return USEFUL_LIFE_YEAR_COUNTS.get(str(expense.equipment_kind), expense.useful_life_year_count)
+    return law.USEFUL_LIFE_YEAR_COUNTS.get(str(expense.equipment_kind), expense.useful_life_year_count)
 
 
 def count_depreciation_months(purchase_date: date, life_year_count: int, year: int) -> int:
@@ -30,7 +34,7 @@ def count_depreciation_months(purchase_date: date, life_year_count: int, year: i
 def itemize_work_expense(expense: WorkExpense, year: int) -> EstimateDetail:
     price_cents = expense.amount_cents or 0
     share_percent = expense.work_share_percent or 100
-    values: dict[str, int | str] = {"label": expense.label or "", "sharePercent": share_percent}
+    values: DetailValues = {"label": expense.label or "", "sharePercent": share_percent}
     life_year_count = get_useful_life_year_count(expense)
     if life_year_count is None:
         amount_cents = ceil_divide(price_cents * share_percent, 100)
@@ -43,17 +47,18 @@ def itemize_work_expense(expense: WorkExpense, year: int) -> EstimateDetail:
     return create_detail(key, ceil_to_euro(amount_cents), values)
 
 
-def itemize_work_expenses(
-    person: Person, parameters: YearParameters
-) -> tuple[list[EstimateDetail], list[EstimateDetail]]:
+def itemize_work_expenses(person: Person, parameters: YearParameters) -> tuple[Details, Details]:
     """Return the expenses that compete with the employee allowance, and those that are deducted on top of it."""
     day_count = person.home_office_day_count or 0
-    home_office = create_detail(
-        "homeOffice",
-        calculate_home_office_allowance(day_count, parameters),
-        {"dayCount": day_count},
-    )
-    ordinary_details = itemize_commutes(person, parameters) + drop_zero_details([home_office])
+    home_office = create_detail("homeOffice", calculate_home_office_allowance(day_count), {"dayCount": day_count})
+    ordinary_details = [
+        *itemize_commutes(person, parameters),
+        *drop_zero_details([home_office]),
+        *itemize_business_trips(person, parameters),
+        *itemize_double_household(person, parameters),
+        *itemize_work_move(person),
+        *itemize_further_education(person, parameters),
+    ]
     additional_details = []
     for expense in (person.work_expenses or {}).values():
         detail = itemize_work_expense(expense, parameters.year)

@@ -33,45 +33,31 @@ class ContributionRates(CamelModel):
 
 
 class YearParameters(CamelModel):
+    """The values that have changed between the supported years. statutory_values.py holds the others."""
+
     year: int
     tariff: Tariff
     soli_threshold_cents: int  # § 3 (3) SolzG
-    soli_basis_points: int = 550  # § 4 SolzG
-    soli_mitigation_basis_points: int = 1190  # § 4 SolzG
-    church_tax_percent: int = 9  # state law
-    reduced_church_tax_percent: int = 8  # state law of BW and BY
-    employee_allowance_cents: int = 1_230_00  # § 9a
+    church_levy_start_euro: int = 50_000  # resolutions of the churches
     is_union_fee_additional: bool = False  # § 9a
     commute_near_rate_cents: int = 30  # § 9 (1) no. 4
-    commute_far_rate_cents: int = 38  # § 9 (1) no. 4
-    commute_near_distance_km: int = 20  # § 9 (1) no. 4
-    commute_maximum_without_car_cents: int = 4_500_00  # § 9 (1) no. 4
-    home_office_day_rate_cents: int = 6_00  # § 4 (5) no. 6c
-    home_office_maximum_cents: int = 1_260_00  # § 4 (5) no. 6c
+    vehicle_night_cents: int = 9_00  # § 9 (1) no. 5b
     pension_maximum_cents: int  # § 10 (3)
-    sick_pay_reduction_percent: int = 4  # § 10 (1) no. 3
-    insurance_maximum_cents: int = 1_900_00  # § 10 (4), with an employer's share or family insurance
-    special_expense_allowance_cents: int = 36_00  # § 10c
-    progression_filing_threshold_cents: int = 410_00  # § 46 (2) no. 1
+    civil_servant_ceiling_cents: int  # § 10 (3) sentence 3: the contribution ceiling, East until 2024
+    childcare_fraction: tuple[int, int] = (4, 5)  # § 10 (1) no. 5
+    childcare_maximum_cents: int = 4_800_00  # § 10 (1) no. 5
+    party_donation_tier_cents: int = 1_650_00  # §§ 10b (2), 34g: the amount of each of the two tiers
+    loss_deduction_excess_percent: int = 70  # § 10d (2)
+    child_allowance_cents: int  # § 32 (6), per parent
+    child_benefit_month_cents: int  # § 66
+    crypto_threshold_cents: int = 1_000_00  # § 23 (3)
+    instructor_allowance_cents: int = 3_000_00  # § 3 no. 26
+    volunteer_allowance_cents: int = 840_00  # § 3 no. 26a
+    fund_base_rate_basis_points: int  # § 18 (4) InvStG: the Basiszins of the previous year, at least zero
     health_refund_filing_threshold_cents: int | None = None  # § 46 (2) no. 3
     is_severance_in_gross_wage_line: bool  # layout of the wage statement, § 41b
     contribution_rates: ContributionRates
 
-
-# § 6 (2): 800 euros net, here with 19% VAT.
-LOW_VALUE_ASSET_LIMIT_CENTS = 952_00
-
-# AfA table of the Ministry of Finance. Computers are deductible at once (its letter of 22 February 2022).
-USEFUL_LIFE_YEAR_COUNTS = {"phone": 5, "furniture": 13}
-
-# § 24a: (rate in basis points, maximum in euros) by the year that follows the 64th birthday.
-OLD_AGE_RELIEF_BY_COHORT = {
-    2005: (4000, 1900), 2006: (3840, 1824), 2007: (3680, 1748), 2008: (3520, 1672), 2009: (3360, 1596),
-    2010: (3200, 1520), 2011: (3040, 1444), 2012: (2880, 1368), 2013: (2720, 1292), 2014: (2560, 1216),
-    2015: (2400, 1140), 2016: (2240, 1064), 2017: (2080, 988), 2018: (1920, 912), 2019: (1760, 836),
-    2020: (1600, 760), 2021: (1520, 722), 2022: (1440, 684), 2023: (1400, 665), 2024: (1360, 646),
-    2025: (1320, 627), 2026: (1280, 608),
-}  # fmt: skip
 
 YEAR_TABLE = {
     2023: YearParameters(
@@ -87,7 +73,17 @@ YEAR_TABLE = {
             zone5_subtrahend_cents=18_307_73,
         ),
         soli_threshold_cents=17_543_00,
+        church_levy_start_euro=40_000,
+        vehicle_night_cents=8_00,
         pension_maximum_cents=26_528_00,
+        civil_servant_ceiling_cents=85_200_00,
+        childcare_fraction=(2, 3),
+        childcare_maximum_cents=4_000_00,
+        loss_deduction_excess_percent=60,
+        child_allowance_cents=3_012_00,
+        child_benefit_month_cents=250_00,
+        crypto_threshold_cents=600_00,
+        fund_base_rate_basis_points=0,
         is_severance_in_gross_wage_line=False,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=87_600_00,
@@ -109,7 +105,14 @@ YEAR_TABLE = {
             zone5_subtrahend_cents=18_971_06,
         ),
         soli_threshold_cents=18_130_00,
+        church_levy_start_euro=40_000,
         pension_maximum_cents=27_566_00,
+        civil_servant_ceiling_cents=89_400_00,
+        childcare_fraction=(2, 3),
+        childcare_maximum_cents=4_000_00,
+        child_allowance_cents=3_306_00,
+        child_benefit_month_cents=250_00,
+        fund_base_rate_basis_points=255,
         is_severance_in_gross_wage_line=False,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=90_600_00,
@@ -132,6 +135,10 @@ YEAR_TABLE = {
         ),
         soli_threshold_cents=19_950_00,
         pension_maximum_cents=29_344_00,
+        civil_servant_ceiling_cents=96_600_00,
+        child_allowance_cents=3_336_00,
+        child_benefit_month_cents=255_00,
+        fund_base_rate_basis_points=229,
         is_severance_in_gross_wage_line=True,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=96_600_00,
@@ -157,6 +164,13 @@ YEAR_TABLE = {
         commute_near_rate_cents=38,
         health_refund_filing_threshold_cents=410_00,
         pension_maximum_cents=30_826_00,
+        civil_servant_ceiling_cents=101_400_00,
+        party_donation_tier_cents=3_300_00,
+        child_allowance_cents=3_414_00,
+        child_benefit_month_cents=259_00,
+        instructor_allowance_cents=3_300_00,
+        volunteer_allowance_cents=960_00,
+        fund_base_rate_basis_points=253,
         is_severance_in_gross_wage_line=True,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=101_400_00,

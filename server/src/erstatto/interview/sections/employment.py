@@ -1,177 +1,169 @@
+"""Wage statements, mini-jobs and benefits paid instead of wage."""
+
 from typing import Any
 
-from erstatto.interview.catalog_model import (
-    Collection,
-    Field,
-    Page,
-    Section,
+from erstatto.interview.builders import (
+    IS_MARRIED,
+    PersonPaths,
+    create_amount,
     create_field,
+    create_income_amount,
+    create_page,
+    require_at_most,
     require_option,
     require_selection,
 )
-from erstatto.interview.sections.personal import IS_CHURCH_MEMBER
-
-EMPLOYMENT = "taxpayer.employments.*"
-INSURANCE = "taxpayer.insurance"
-GROSS_WAGE_PATH = f"{EMPLOYMENT}.printedGrossWageCents"
-SEVERANCE_PATH = f"{EMPLOYMENT}.severancePayCents"
+from erstatto.interview.catalog_model import Alternative, Collection, Condition, Entry, Field, Page
 
 
-def create_line_field(line: str, name: str, **attributes: Any) -> Field:
-    return create_field(f"{EMPLOYMENT}.{name}", "money", statement_line=line, **attributes)
+def require_church_member(person: PersonPaths) -> Condition:
+    return require_option(f"{person.role}.religion", "catholic", "protestant", "otherTaxing")
 
 
-def create_further_line_page(page_id: str, option: str, fields: list[Field]) -> Page:
-    return Page(id=page_id, fields=fields, conditions=[require_selection(f"{EMPLOYMENT}.furtherLines", option)])
+def create_main_pages(person: PersonPaths, employment: str) -> list[Page]:
+    gross_wage = f"{employment}.printedGrossWageCents"
+    use_payslip = Alternative(path=f"{employment}.source", value="payslip")
 
+    def create_line(line: str, name: str, **attributes: Any) -> Field:
+        return create_field(f"{employment}.{name}", "money", statement_line=line, limit_path=gross_wage, **attributes)
 
-WAGE_STATEMENT_PAGES = [
-    Page(id="employerName", fields=[create_field(f"{EMPLOYMENT}.employerName", "text")]),
-    Page(
-        id="grossWage",
-        fields=[
-            create_line_field(
-                "3", "printedGrossWageCents", is_needed_for_estimate=True, derived_path=f"{EMPLOYMENT}.grossWageCents"
-            )
-        ],
-    ),
-    Page(
-        id="withheldTaxes",
-        fields=[
-            create_line_field("4", "wageTaxCents", is_needed_for_estimate=True, limit_path=GROSS_WAGE_PATH),
-            create_line_field("5", "soliCents", default_value=0, limit_path=GROSS_WAGE_PATH),
-            create_line_field(
-                "6",
-                "churchTaxCents",
-                conditions=[IS_CHURCH_MEMBER],
-                is_needed_for_estimate=True,
-                limit_path=GROSS_WAGE_PATH,
-            ),
-        ],
-    ),
-    Page(
-        id="pensionContributions",
-        fields=[
-            create_line_field("22a", "pensionEmployerCents", limit_path=GROSS_WAGE_PATH),
-            create_line_field("23a", "pensionEmployeeCents", limit_path=GROSS_WAGE_PATH),
-        ],
-    ),
-    Page(
-        id="healthContributions",
-        fields=[
-            create_line_field("25", "healthInsuranceCents", limit_path=GROSS_WAGE_PATH),
-            create_line_field("26", "careInsuranceCents", limit_path=GROSS_WAGE_PATH),
-            create_line_field("27", "unemploymentInsuranceCents", limit_path=GROSS_WAGE_PATH),
-        ],
-    ),
-    # Class II implies a child, and III to V a spouse.
-    Page(
-        id="taxClass",
-        fields=[create_field(f"{EMPLOYMENT}.taxClass", "choice", blocking_options=["II", "III", "IV", "V"])],
-    ),
-    Page(
-        id="furtherLines",
-        fields=[
+    return [
+        create_page("employerName", create_field(f"{employment}.employerName", "text"), alternative=use_payslip),
+        create_page(
+            "grossWage",
+            create_income_amount(gross_wage, statement_line="3", derived_path=f"{employment}.grossWageCents"),
+            alternative=use_payslip,
+        ),
+        create_page(
+            "withheldTaxes",
+            create_line("4", "wageTaxCents", is_needed_for_estimate=True),
+            create_line("5", "soliCents", default_value=0),
+            create_line("6", "churchTaxCents", conditions=[require_church_member(person)], is_needed_for_estimate=True),
+        ),
+        create_page(
+            "pensionContributions",
+            create_line("22a", "pensionEmployerCents"),
+            create_line("23a", "pensionEmployeeCents"),
+        ),
+        create_page(
+            "civilServant",
+            create_field(f"{employment}.isCivilServant", "boolean"),
+            when=[require_at_most(f"{employment}.pensionEmployerCents", 0)],
+        ),
+        create_page(
+            "healthContributions",
+            create_line("25", "healthInsuranceCents"),
+            create_line("26", "careInsuranceCents"),
+            create_line("27", "unemploymentInsuranceCents"),
+        ),
+        create_page("taxClass", create_field(f"{employment}.taxClass", "choice")),
+        create_page(
+            "furtherLines",
             create_field(
-                f"{EMPLOYMENT}.furtherLines", "multiChoice", blocking_options=["pensionPayments", "exemptForeignWage"]
-            )
-        ],
-    ),
-    create_further_line_page(
-        "separateSeverance",
-        "severance",
-        [
-            create_line_field("10", "severancePayCents", last_year=2024, default_value=0, is_needed_for_estimate=True),
-            create_line_field(
-                "11", "severanceWageTaxCents", last_year=2024, default_value=0, limit_path=SEVERANCE_PATH
+                f"{employment}.furtherLines",
+                "multiChoice",
+                blocking_options=["pensionPayments"],
+                option_conditions={"spouseChurchTax": IS_MARRIED},
             ),
-            create_line_field("12", "severanceSoliCents", last_year=2024, default_value=0, limit_path=SEVERANCE_PATH),
-            create_line_field(
-                "13", "severanceChurchTaxCents", last_year=2024, default_value=0, conditions=[IS_CHURCH_MEMBER]
-            ),
-            create_line_field(
-                "19", "includedSeveranceCents", last_year=2024, default_value=0, limit_path=GROSS_WAGE_PATH
-            ),
-        ],
-    ),
-    create_further_line_page(
-        "severance",
-        "severance",
-        [
-            create_line_field(
-                "10", "severancePayCents", first_year=2025, is_needed_for_estimate=True, limit_path=GROSS_WAGE_PATH
-            )
-        ],
-    ),
-    create_further_line_page(
-        "severanceConcentration", "severance", [create_field(f"{EMPLOYMENT}.isSeveranceConcentrated", "boolean")]
-    ),
-    create_further_line_page(
-        "employerWageReplacement",
-        "wageReplacement",
-        [create_line_field("15", "wageReplacementCents", is_needed_for_estimate=True)],
-    ),
-    create_further_line_page(
-        "commuteSubsidy",
-        "commuteSubsidy",
-        [
-            create_line_field("17", "taxFreeCommuteSubsidyCents", default_value=0),
-            create_line_field("18", "flatTaxedCommuteSubsidyCents", default_value=0),
-        ],
-    ),
-    create_further_line_page(
-        "professionalPension",
-        "professionalPension",
-        [
-            create_line_field("22b", "professionalPensionEmployerCents", default_value=0),
-            create_line_field("23b", "professionalPensionEmployeeCents", default_value=0),
-        ],
-    ),
-    create_further_line_page(
-        "healthSubsidy",
-        "healthSubsidy",
-        [
-            create_line_field("24a", "statutoryHealthSubsidyCents", default_value=0),
-            create_line_field("24b", "privateHealthSubsidyCents", default_value=0),
-            create_line_field("24c", "careSubsidyCents", default_value=0),
-        ],
-    ),
-]
+        ),
+    ]
 
-EMPLOYMENT_SECTION = Section(
-    id="employment",
-    entries=[
-        Page(
-            id="wageReplacement",
-            fields=[create_field("taxpayer.wageReplacementCents", "money", minimum=0, is_needed_for_estimate=True)],
-            conditions=[require_selection("household.circumstances", "wageReplacement")],
+
+def create_further_line_pages(person: PersonPaths, employment: str) -> list[Page]:
+    gross_wage, severance = f"{employment}.printedGrossWageCents", f"{employment}.severancePayCents"
+
+    def create_line(line: str, name: str, **attributes: Any) -> Field:
+        return create_amount(f"{employment}.{name}", statement_line=line, **attributes)
+
+    def create_line_page(page_id: str, option: str, *fields: Field) -> Page:
+        return create_page(page_id, *fields, when=[require_selection(f"{employment}.furtherLines", option)])
+
+    return [
+        create_line_page(
+            "spouseChurchTax", "spouseChurchTax", create_line("7", "spouseChurchTaxCents", limit_path=gross_wage)
+        ),
+        create_line_page(
+            "separateSeverance",
+            "severance",
+            create_line("10", "severancePayCents", last_year=2024, is_needed_for_estimate=True),
+            create_line("11", "severanceWageTaxCents", last_year=2024, limit_path=severance),
+            create_line("12", "severanceSoliCents", last_year=2024, limit_path=severance),
+            create_line("13", "severanceChurchTaxCents", last_year=2024, conditions=[require_church_member(person)]),
+            create_line("19", "includedSeveranceCents", last_year=2024, limit_path=gross_wage),
+        ),
+        create_line_page(
+            "severance",
+            "severance",
+            create_income_amount(severance, statement_line="10", first_year=2025, limit_path=gross_wage),
+        ),
+        create_line_page(
+            "severanceConcentration", "severance", create_field(f"{employment}.isSeveranceConcentrated", "boolean")
+        ),
+        create_line_page(
+            "employerWageReplacement",
+            "wageReplacement",
+            create_income_amount(f"{employment}.wageReplacementCents", statement_line="15"),
+        ),
+        create_line_page(
+            "exemptForeignWage",
+            "exemptForeignWage",
+            create_line("16a", "treatyExemptWageCents", is_needed_for_estimate=True),
+            create_line("16b", "decreeExemptWageCents"),
+        ),
+        create_line_page(
+            "commuteSubsidy",
+            "commuteSubsidy",
+            create_line("17", "taxFreeCommuteSubsidyCents"),
+            create_line("18", "flatTaxedCommuteSubsidyCents"),
+        ),
+        create_line_page(
+            "travelSubsidy",
+            "travelSubsidy",
+            create_line("20", "mealSubsidyCents"),
+            create_line("21", "doubleHouseholdSubsidyCents"),
+        ),
+        create_line_page(
+            "professionalPension",
+            "professionalPension",
+            create_line("22b", "professionalPensionEmployerCents"),
+            create_line("23b", "professionalPensionEmployeeCents"),
+        ),
+        create_line_page(
+            "healthSubsidy",
+            "healthSubsidy",
+            create_line("24a", "statutoryHealthSubsidyCents"),
+            create_line("24b", "privateHealthSubsidyCents"),
+            create_line("24c", "careSubsidyCents"),
+        ),
+    ]
+
+
+def create_employment_entries(person: PersonPaths) -> list[Entry]:
+    employment = f"{person.role}.employments.*"
+    has_job = require_selection(person.income_types, "employment")
+    source = create_field(f"{employment}.source", "choice", is_optional=True, provisional_options=["payslip"])
+    return [
+        create_page(
+            "wageReplacement",
+            create_income_amount(f"{person.role}.wageReplacementCents", minimum=0),
+            create_amount(f"{person.role}.repaidWageReplacementCents"),
+            when=[require_selection(person.circumstances, "wageReplacement")],
+        ),
+        create_page(
+            "miniJob",
+            create_field(f"{person.role}.miniJobTaxation", "choice", implied_selections={"wageStatement": has_job}),
+            when=[require_selection(person.circumstances, "miniJob")],
         ),
         Collection(
             id="employments",
-            path="taxpayer.employments",
-            pages=WAGE_STATEMENT_PAGES,
-            min_item_count=1,
-            extra_item_condition=require_selection("household.circumstances", "furtherEmployers"),
-        ),
-        Page(id="healthInsuranceType", fields=[create_field(f"{INSURANCE}.healthInsuranceType", "choice")]),
-        Page(
-            id="healthPremiums",
-            fields=[
-                create_field(f"{INSURANCE}.basicHealthCents", "money", is_needed_for_estimate=True),
-                create_field(f"{INSURANCE}.careCents", "money"),
-                create_field(
-                    f"{INSURANCE}.healthRefundCents",
-                    "money",
-                    default_value=0,
-                    limit_path=f"{INSURANCE}.basicHealthCents",
-                ),
+            path=f"{person.role}.employments",
+            pages=[
+                *create_main_pages(person, employment),
+                *create_further_line_pages(person, employment),
+                create_page("statementSource", source),
             ],
-            conditions=[
-                require_option(
-                    f"{INSURANCE}.healthInsuranceType", "private", "statutoryWithSickPay", "statutoryWithoutSickPay"
-                )
-            ],
+            conditions=[has_job],
+            item_conditions=[has_job, require_selection(person.circumstances, "furtherEmployers")],
+            name_field="employerName",
         ),
-        Page(id="filingDuty", fields=[create_field("household.filingDutyTriggers", "multiChoice")]),
-    ],
-)
+    ]

@@ -1,28 +1,115 @@
-"""Personal details that only the filing needs. They come last, after the user has seen the estimate."""
+"""Choices and details that only the filing needs. They come last, after the user has seen the estimate."""
 
-from erstatto.interview.catalog_model import Page, Section, create_field
-
-IDENTITY_SECTION = Section(
-    id="identity",
-    entries=[
-        Page(
-            id="name",
-            fields=[
-                create_field("taxpayer.firstName", "text"),
-                create_field("taxpayer.lastName", "text"),
-                create_field("taxpayer.birthDate", "date"),
-            ],
-        ),
-        Page(
-            id="address",
-            fields=[
-                create_field("address.street", "text"),
-                create_field("address.houseNumber", "text"),
-                create_field("address.postalCode", "postalCode"),
-                create_field("address.city", "text"),
-            ],
-        ),
-        Page(id="taxId", fields=[create_field("taxpayer.taxId", "taxId")]),
-        Page(id="iban", fields=[create_field("bankAccount.iban", "iban")]),
-    ],
+from erstatto.interview.builders import (
+    IS_MARRIED,
+    TAXPAYER,
+    PersonPaths,
+    create_count,
+    create_field,
+    create_page,
+    exclude_option,
+    repeat_per_person,
+    require_above,
+    require_option,
+    require_selection,
 )
+from erstatto.interview.catalog_model import Alternative, Collection, Entry
+from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILDREN
+from erstatto.interview.sections.deductions import DEDUCTION_FILING_DETAILS, require_topic
+
+HAS_LEFT = require_option("household.borderMove", "left")
+HAS_ACCOUNT = exclude_option("bankAccount.hasAccount", False)
+SHARE_CONDITIONS = {
+    "childCostPercent": HAS_CHILDREN,
+    "householdServicePercent": require_topic("householdServices"),
+    "donationPercent": require_topic("donations"),
+    "medicalPercent": require_topic("medical"),
+    "carePercent": require_topic("care"),
+    "maintenancePercent": require_topic("maintenance"),
+    "advancePaymentPercent": require_topic("advanceTaxPayments"),
+}
+
+CHOICE_ENTRIES: list[Entry] = [
+    create_page("assessmentType", create_field("household.assessmentType", "choice"), when=[IS_MARRIED]),
+    create_page(
+        "taxpayerShares",
+        *(
+            create_count(f"taxpayerShares.{name}", "percent", default_value=50, conditions=[condition])
+            for name, condition in SHARE_CONDITIONS.items()
+        ),
+        when=[require_option("household.assessmentType", "individual")],
+    ),
+    create_page("lossCarryBack", create_field("household.waivesLossCarryBack", "boolean", is_optional=True)),
+    create_page("filingDuty", create_field("household.filingDutyTriggers", "multiChoice")),
+]
+
+
+def create_person_entries(person: PersonPaths) -> list[Entry]:
+    role = person.role
+    # The spouse's first name is asked at the start, since the questions use it.
+    first_name = [create_field(f"{role}.firstName", "text")] if person is TAXPAYER else []
+    return [
+        create_page(
+            "name",
+            *first_name,
+            create_field(f"{role}.lastName", "text"),
+            create_field(f"{role}.birthDate", "date"),
+            create_field(f"{role}.birthCity", "text"),
+            create_field(f"{role}.nationality", "text"),
+        ),
+        create_page("taxId", create_field(f"{role}.taxId", "taxId")),
+        Collection(
+            id="commutes",
+            path=f"{role}.commutes",
+            conditions=[require_selection(person.income_types, "employment")],
+            has_list=False,
+            pages=[create_page("workplace", create_field(f"{role}.commutes.*.workplaceAddress", "text"))],
+        ),
+        create_page(
+            "otherDesk",
+            create_field(f"{role}.hasOtherDesk", "boolean"),
+            when=[require_above(f"{role}.homeOfficeDayCount", 0)],
+        ),
+    ]
+
+
+IDENTITY_ENTRIES: list[Entry] = [
+    *CHOICE_ENTRIES,
+    *repeat_per_person(create_person_entries),
+    create_page(
+        "separationDate",
+        create_field("household.maritalStatusDate", "date"),
+        when=[require_option("household.maritalStatus", "separated", "divorced")],
+    ),
+    CHILD_FILING_DETAILS,
+    *DEDUCTION_FILING_DETAILS,
+    create_page(
+        "address",
+        create_field("address.street", "text"),
+        create_field("address.houseNumber", "text"),
+        create_field("address.postalCode", "digits", conditions=[exclude_option("household.borderMove", "left")]),
+        create_field("address.foreignPostalCode", "text", conditions=[HAS_LEFT]),
+        create_field("address.city", "text"),
+        create_field("address.country", "text", conditions=[HAS_LEFT]),
+    ),
+    create_page("hasTaxNumber", create_field("taxOffice.hasTaxNumber", "boolean", is_optional=True)),
+    create_page(
+        "taxNumber",
+        create_field("taxOffice.taxNumber", "digits"),
+        when=[exclude_option("taxOffice.hasTaxNumber", False)],
+        alternative=Alternative(path="taxOffice.hasTaxNumber", value=False),
+    ),
+    create_page(
+        "officeNumber",
+        create_field("taxOffice.officeNumber", "digits"),
+        when=[require_option("taxOffice.hasTaxNumber", False)],
+    ),
+    create_page("hasAccount", create_field("bankAccount.hasAccount", "boolean", is_optional=True)),
+    create_page(
+        "iban",
+        create_field("bankAccount.iban", "iban"),
+        when=[HAS_ACCOUNT],
+        alternative=Alternative(path="bankAccount.hasAccount", value=False),
+    ),
+    create_page("accountHolder", create_field("bankAccount.holder", "choice"), when=[HAS_ACCOUNT, IS_MARRIED]),
+]

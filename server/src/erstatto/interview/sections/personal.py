@@ -1,23 +1,67 @@
-from erstatto.interview.catalog_model import Page, Section, create_field, require_option
+"""Who the return is for. These pages come before the first estimate, so a single person sees only four."""
 
-IS_CHURCH_MEMBER = require_option("taxpayer.religion", "catholic", "protestant", "otherTaxing")
+from typing import get_args
 
-PERSONAL_SECTION = Section(
-    id="personal",
-    entries=[
-        Page(
-            id="maritalStatus",
-            fields=[create_field("household.maritalStatus", "choice", blocking_options=["married", "widowed"])],
-        ),
-        Page(id="federalState", fields=[create_field("household.federalState", "choice")]),
-        Page(id="religion", fields=[create_field("taxpayer.religion", "choice")]),
-        Page(
-            id="circumstances",
-            fields=[
-                create_field(
-                    "household.circumstances", "multiChoice", blocking_options=["children", "movedAcrossBorder"]
-                )
-            ],
-        ),
-    ],
+from erstatto.interview.builders import (
+    IS_MARRIED,
+    SPOUSE,
+    TAXPAYER,
+    PersonPaths,
+    assign_entries,
+    create_field,
+    create_page,
+    require_option,
+    require_selection,
 )
+from erstatto.interview.catalog_model import Entry, Page
+from erstatto.interview.sections.children import CHILD_ENTRIES
+from erstatto.tax.answers.household import UnsupportedIncomeType
+
+MARITAL_STATUS = "household.maritalStatus"
+MARITAL_STATUS_DATE = "household.maritalStatusDate"
+HAS_MOVED = require_selection(TAXPAYER.circumstances, "movedAcrossBorder")
+
+
+def create_circumstances_page(person: PersonPaths) -> Page:
+    has_job = require_selection(person.income_types, "employment")
+    return create_page(
+        "circumstances",
+        create_field(person.circumstances, "multiChoice", option_conditions={"furtherEmployers": has_job}),
+    )
+
+
+SPOUSE_ENTRIES: list[Entry] = [
+    create_page("spouseName", create_field("spouse.firstName", "text")),
+    create_page("religion", create_field("spouse.religion", "choice")),
+    create_page(
+        "incomeTypes",
+        create_field(SPOUSE.income_types, "multiChoice", blocking_options=list(get_args(UnsupportedIncomeType))),
+    ),
+    create_circumstances_page(SPOUSE),
+]
+
+PERSONAL_ENTRIES: list[Entry] = [
+    # Eligibility answers this page.
+    *assign_entries(TAXPAYER, [create_page("incomeTypes", create_field(TAXPAYER.income_types, "multiChoice"))]),
+    create_page("maritalStatus", create_field(MARITAL_STATUS, "choice")),
+    create_page("marriageDate", create_field(MARITAL_STATUS_DATE, "date"), when=[IS_MARRIED]),
+    create_page(
+        "widowedDate",
+        create_field(MARITAL_STATUS_DATE, "date", latest_year_offset=-1, is_needed_for_estimate=True),
+        when=[require_option(MARITAL_STATUS, "widowed")],
+    ),
+    create_page("federalState", create_field("household.federalState", "choice")),
+    *assign_entries(
+        TAXPAYER,
+        [
+            create_page("religion", create_field("taxpayer.religion", "choice")),
+            create_circumstances_page(TAXPAYER),
+        ],
+    ),
+    create_page("borderMove", create_field("household.borderMove", "choice"), when=[HAS_MOVED]),
+    create_page(
+        "borderMoveDate", create_field("household.borderMoveDate", "date", earliest_year_offset=0), when=[HAS_MOVED]
+    ),
+    *assign_entries(SPOUSE, SPOUSE_ENTRIES),
+    *CHILD_ENTRIES,
+]

@@ -1,0 +1,106 @@
+from erstatto.interview.builders import (
+    IS_MARRIED,
+    TAXPAYER,
+    create_count,
+    create_field,
+    create_page,
+    create_required_collection,
+    exclude_option,
+    require_above,
+    require_at_most,
+    require_option,
+    require_selection,
+)
+from erstatto.interview.catalog_model import Collection, Condition, Entry
+
+CHILD = "children.*"
+HAS_CHILDREN = require_selection(TAXPAYER.circumstances, "children")
+HAS_OTHER_PARENT = exclude_option(f"{CHILD}.parentage", "both")
+IS_SINGLE_PARENT = "household.isSingleParent"
+
+
+def require_child_topic(topic: str) -> list[Condition]:
+    return [require_selection(f"{CHILD}.topics", topic)]
+
+
+CHILD_PAGES = [
+    create_page(
+        "childName",
+        create_field(f"{CHILD}.firstName", "text"),
+        create_field(f"{CHILD}.birthDate", "date", is_needed_for_estimate=True),
+    ),
+    create_page("parentage", create_field(f"{CHILD}.parentage", "choice"), when=[IS_MARRIED]),
+    create_page("otherParent", create_field(f"{CHILD}.otherParent", "choice"), when=[HAS_OTHER_PARENT]),
+    create_page("childHousehold", create_field(f"{CHILD}.livesInHousehold", "boolean"), when=[HAS_OTHER_PARENT]),
+    create_page(
+        "adultChild", create_field(f"{CHILD}.adultStatus", "choice"), when=[require_above(f"{CHILD}.birthDate", 17)]
+    ),
+    create_page(
+        "adultChildMonths",
+        create_count(f"{CHILD}.statusStartMonth", default_value=1, limit_path=f"{CHILD}.statusEndMonth"),
+        create_count(f"{CHILD}.statusEndMonth", default_value=12),
+        when=[require_option(f"{CHILD}.adultStatus", "training", "trainingAway", "jobSeeking", "disabled")],
+    ),
+    create_page("childTopics", create_field(f"{CHILD}.topics", "multiChoice")),
+    create_page(
+        "childcare",
+        create_field(f"{CHILD}.childcareCents", "money"),
+        create_field(f"{CHILD}.childcareProvider", "text"),
+        when=require_child_topic("childcare"),
+    ),
+    create_page(
+        "schoolFees",
+        create_field(f"{CHILD}.schoolFeeCents", "money"),
+        create_field(f"{CHILD}.schoolName", "text"),
+        when=require_child_topic("schoolFees"),
+    ),
+    create_page(
+        "childHealth",
+        create_field(f"{CHILD}.healthInsuranceCents", "money"),
+        when=require_child_topic("healthInsurance"),
+    ),
+    create_page(
+        "childDisability", create_field(f"{CHILD}.disabilityDegree", "integer"), when=require_child_topic("disability")
+    ),
+    create_page(
+        "childHelpless", create_field(f"{CHILD}.isHelpless", "boolean"), when=require_child_topic("disability")
+    ),
+]
+
+CHILD_ENTRIES: list[Entry] = [
+    create_required_collection("children", "children", HAS_CHILDREN, CHILD_PAGES, name_field="firstName"),
+    create_page(
+        "singleParent",
+        create_field(IS_SINGLE_PARENT, "boolean"),
+        when=[HAS_CHILDREN, exclude_option("household.maritalStatus", "married")],
+    ),
+    create_page(
+        "singleParentBeforeMarriage",
+        create_field(IS_SINGLE_PARENT, "boolean"),
+        when=[HAS_CHILDREN, IS_MARRIED, require_at_most("household.maritalStatusDate", 0)],
+    ),
+    create_page(
+        "singleParentMonths",
+        create_count("household.singleParentStartMonth", default_value=1, limit_path="household.singleParentEndMonth"),
+        create_count("household.singleParentEndMonth", default_value=12),
+        when=[require_option(IS_SINGLE_PARENT, True)],
+    ),
+]
+
+CHILD_FILING_DETAILS = Collection(
+    id="children",
+    path="children",
+    conditions=[HAS_CHILDREN],
+    name_field="firstName",
+    has_list=False,
+    pages=[
+        create_page(
+            "childDetails",
+            create_field(f"{CHILD}.lastName", "text"),
+            create_field(f"{CHILD}.taxId", "taxId"),
+            create_field(f"{CHILD}.benefitsOffice", "text"),
+            create_field(f"{CHILD}.otherParentName", "text", conditions=[HAS_OTHER_PARENT]),
+        ),
+        create_page("childRelationship", create_field(f"{CHILD}.relationship", "choice")),
+    ],
+)

@@ -1,0 +1,109 @@
+"""Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG)."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.household import Child, Household
+from erstatto.tax.answers.person import PersonRole
+from erstatto.tax.explanation import Details, create_detail
+from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro
+from erstatto.tax.year_table import YearParameters
+
+
+@dataclass(frozen=True)
+class ChildClaim:
+    """A child in one return. half_count is 1 for one parent's half of the child's amounts, and 2 for both halves."""
+
+    child: Child
+    label: str
+    months: list[int]
+    adult_month_count: int
+    half_count: int
+    annual_allowance_cents: int
+    allowance_cents: int
+    benefit_cents: int
+
+
+def list_resident_months(household: Household) -> range:
+    move_date = household.border_move_date
+    if move_date is None or household.border_move is None:
+        return range(1, 13)
+    return range(move_date.month, 13) if household.border_move == "arrived" else range(1, move_date.month + 1)
+
+
+def is_younger_at_month_start(birth_date: date, age: int, year: int, month: int) -> bool:
+    """A child born on the first of a month completes each year on the day before."""
+    return (year, month, 1) < (birth_date.year + age, birth_date.month, birth_date.day)
+
+
+def is_eligible_in_month(child: Child, birth_date: date, year: int, month: int) -> bool:
+    if (year, month) < (birth_date.year, birth_date.month):
+        return False
+    if is_younger_at_month_start(birth_date, law.CHILD_AGE_LIMITS["none"], year, month):
+        return True
+    if not (child.status_start_month or 1) <= month <= (child.status_end_month or 12):
+        return False
+    status = child.adult_status or "none"
+    return status == "disabled" or is_younger_at_month_start(birth_date, law.CHILD_AGE_LIMITS[status], year, month)
+
+
+def count_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tuple[int, int]:
+    """Return the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance."""
+    if is_married and child.parentage in (None, "both"):
+        return len(roles), len(roles)
+    if is_married and child.parentage not in roles:
+        return 0, 0
+    if child.other_parent == "absent":
+        return 2, 2
+    return (1, 2) if child.other_parent == "careAllowanceTransferred" else (1, 1)
+
+
+def create_child_claim(
+    child: Child, household: Household, roles: list[PersonRole], parameters: YearParameters
+) -> ChildClaim | None:
+    """Return None for a child that does not count in this return."""
+    birth_date, year = child.birth_date, parameters.year
+    half_count, care_half_count = count_halves(child, roles, household.marital_status == "married")
+    if birth_date is None or half_count == 0:
+        return None
+    months = [m for m in list_resident_months(household) if is_eligible_in_month(child, birth_date, year, m)]
+    if not months:
+        return None
+    annual_cents = half_count * parameters.child_allowance_cents + care_half_count * law.CHILD_CARE_ALLOWANCE_CENTS
+    return ChildClaim(
+        child=child,
+        label=child.first_name or "",
+        months=months,
+        # R 33a.2 EStR: the month of the 18th birthday counts.
+        adult_month_count=sum((year, month) >= (birth_date.year + 18, birth_date.month) for month in months),
+        half_count=half_count,
+        annual_allowance_cents=annual_cents,
+        allowance_cents=ceil_to_euro(ceil_divide(annual_cents * len(months), 12)),
+        benefit_cents=floor_to_euro(parameters.child_benefit_month_cents * len(months) * half_count // 2),
+    )
+
+
+def list_child_claims(
+    children: list[Child], household: Household, roles: list[PersonRole], parameters: YearParameters
+) -> list[ChildClaim]:
+    """The oldest child comes first. Of twins, the one with the larger claim does."""
+    claims = [claim for child in children if (claim := create_child_claim(child, household, roles, parameters))]
+    return sorted(claims, key=lambda claim: (str(claim.child.birth_date), -claim.allowance_cents, claim.benefit_cents))
+
+
+def itemize_single_parent_relief(household: Household, claims: list[ChildClaim]) -> Details:
+    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home."""
+    if not household.is_single_parent:
+        return []
+    end_month = household.single_parent_end_month or 12
+    if household.marital_status == "married" and household.marital_status_date:
+        end_month = min(end_month, household.marital_status_date.month)
+    resident_claims = [claim for claim in claims if claim.child.lives_in_household is not False]
+    annual_amounts_cents = []
+    for month in range(household.single_parent_start_month or 1, end_month + 1):
+        if child_count := sum(month in claim.months for claim in resident_claims):
+            further_cents = (child_count - 1) * law.FURTHER_CHILD_RELIEF_CENTS
+            annual_amounts_cents.append(law.SINGLE_PARENT_RELIEF_CENTS + further_cents)
+    amount_cents = ceil_to_euro(ceil_divide(sum(annual_amounts_cents), 12))
+    return [create_detail("singleParentRelief", amount_cents, {"monthCount": len(annual_amounts_cents)})]

@@ -1,0 +1,43 @@
+"""The costs of studies: work expenses after a first training, otherwise special expenses (§ 9 (6) EStG)."""
+
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.work import Commute, Education
+from erstatto.tax.commute import itemize_distance_allowances
+from erstatto.tax.explanation import Details, cap_details, create_detail, drop_zero_details, sum_details
+from erstatto.tax.money import ceil_to_euro
+from erstatto.tax.year_table import YearParameters
+
+
+def itemize_education_costs(education: Education, person: Person, parameters: YearParameters) -> Details:
+    """Days of study at home get what the job has left of the home office maximum."""
+    distance_km, day_count = education.distance_km or 0, education.day_count or 0
+    route = Commute(distance_km=distance_km, day_count=day_count, uses_car=education.uses_car)
+    travel_cents = ceil_to_euro(sum_details(itemize_distance_allowances([route], False, parameters)))
+    unused_day_count = max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.home_office_day_count or 0))
+    home_day_count = min(education.home_day_count or 0, unused_day_count)
+    return drop_zero_details(
+        [
+            create_detail("educationFees", ceil_to_euro(education.fee_cents or 0)),
+            create_detail("educationMaterials", ceil_to_euro(education.material_cents or 0)),
+            create_detail("educationTravel", travel_cents, {"distanceKm": distance_km, "dayCount": day_count}),
+            create_detail("homeStudy", home_day_count * law.HOME_OFFICE_DAY_CENTS, {"dayCount": home_day_count}),
+            create_detail("educationOther", ceil_to_euro(education.other_cents or 0)),
+        ]
+    )
+
+
+def itemize_further_education(person: Person, parameters: YearParameters) -> Details:
+    education = person.education
+    if education is None or education.stage not in ("further", "withinEmployment"):
+        return []
+    return itemize_education_costs(education, person, parameters)
+
+
+def itemize_first_education(person: Person, parameters: YearParameters) -> Details:
+    """Erstausbildung, § 10 (1) no. 7 EStG."""
+    education = person.education
+    if education is None or education.stage != "first":
+        return []
+    details = itemize_education_costs(education, person, parameters)
+    return cap_details(details, law.FIRST_EDUCATION_MAXIMUM_CENTS, "firstEducationCap")

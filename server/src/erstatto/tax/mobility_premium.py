@@ -1,0 +1,34 @@
+"""Mobilitätsprämie, §§ 101 and 105 EStG: for long commutes whose allowance saves no tax."""
+
+from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.work import DoubleHousehold, Education
+from erstatto.tax.commute import calculate_far_distance_allowance, itemize_commutes
+from erstatto.tax.explanation import Details, create_detail, sum_details
+from erstatto.tax.person_income import PersonIncome
+from erstatto.tax.tax_unit import TaxUnit
+from erstatto.tax.year_table import YearParameters
+
+
+def calculate_eligible_allowance(income: PersonIncome, parameters: YearParameters) -> int:
+    """The allowance from the 21st kilometre, as far as the work expenses exceed the employee allowance."""
+    person = income.person
+    commutes = (person.commutes or {}).values()
+    commute_cents = sum(calculate_far_distance_allowance(c.distance_km or 0, c.day_count or 0) for c in commutes)
+    far_cents = min(commute_cents, sum_details(itemize_commutes(person, parameters)))
+    second_home, education = person.double_household or DoubleHousehold(), person.education or Education()
+    if second_home.has_main_household is not False:
+        far_cents += calculate_far_distance_allowance(second_home.distance_km or 0, second_home.trip_count or 0)
+    if education.stage in ("further", "withinEmployment"):
+        far_cents += calculate_far_distance_allowance(education.distance_km or 0, education.day_count or 0)
+    return max(0, min(far_cents, sum_details(income.employment.work_expense_details) - law.EMPLOYEE_ALLOWANCE_CENTS))
+
+
+def itemize_mobility_premium(unit: TaxUnit, taxable_income_cents: int) -> Details:
+    shortfall_cents = unit.parameters.tariff.basic_allowance_euro * 100 * len(unit.incomes) - taxable_income_cents
+    if shortfall_cents <= 0:
+        return []
+    base_cents = min(shortfall_cents, sum(calculate_eligible_allowance(i, unit.parameters) for i in unit.incomes))
+    premium_cents = base_cents * law.MOBILITY_PREMIUM_PERCENT // 100
+    if premium_cents < law.MOBILITY_PREMIUM_MINIMUM_CENTS:
+        return []
+    return [create_detail("mobilityPremium", premium_cents, {"baseCents": base_cents})]

@@ -1,0 +1,141 @@
+"""Statutory values that hold in all years of YEAR_TABLE. Sections are EStG unless another act is named.
+
+The app receives every constant of this module under the same name.
+"""
+
+# Surcharges: § 4 SolzG and state law.
+SOLI_BASIS_POINTS = 550
+SOLI_MITIGATION_BASIS_POINTS = 1190
+CHURCH_TAX_PERCENT = 9
+REDUCED_CHURCH_TAX_PERCENT = 8  # BW and BY
+# Kappung: the share of taxable income at which the two large churches cap their tax without an application.
+CHURCH_TAX_CAP_BASIS_POINTS = {
+    "BE": 300, "BB": 300, "MV": 300, "HH": 300, "SH": 300, "HB": 350, "NI": 350, "SN": 350, "ST": 350, "TH": 350,
+}  # fmt: skip
+# Besonderes Kirchgeld: (income above the year's first step, levy) in euros, and the states without it.
+CHURCH_LEVY_STEPS_EURO = [
+    [0, 96], [7_500, 156], [20_000, 276], [32_500, 396], [45_000, 540], [57_500, 696], [70_000, 840],
+    [95_000, 1_200], [120_000, 1_560], [145_000, 1_860], [170_000, 2_220], [220_000, 2_940], [270_000, 3_600],
+]  # fmt: skip
+STATES_WITHOUT_CHURCH_LEVY = {"catholic": ["BY", "BW", "NW"], "protestant": ["BY"]}
+
+# Work expenses: §§ 4 (5), 9, 9a.
+EMPLOYEE_ALLOWANCE_CENTS = 1_230_00
+COMMUTE_FAR_RATE_CENTS = 38
+COMMUTE_NEAR_DISTANCE_KM = 20
+COMMUTE_MAXIMUM_WITHOUT_CAR_CENTS = 4_500_00
+DRIVEN_KM_CENTS = 30
+HOME_OFFICE_DAY_CENTS = 6_00
+HOME_OFFICE_MAXIMUM_DAY_COUNT = 210
+FULL_PER_DIEM_CENTS = 28_00
+PARTIAL_PER_DIEM_CENTS = 14_00
+BREAKFAST_REDUCTION_CENTS = 5_60
+MEAL_REDUCTION_CENTS = 11_20
+SECOND_HOME_MONTH_MAXIMUM_CENTS = 1_000_00
+# § 6 (2): 800 euros net, here with 19% VAT.
+LOW_VALUE_ASSET_LIMIT_CENTS = 952_00
+# AfA table of the Ministry of Finance. Computers are deductible at once (its letter of 22 February 2022).
+USEFUL_LIFE_YEAR_COUNTS = {"phone": 5, "furniture": 13}
+# § 10 BUKG, by the day before loading: the mover, each further person, and a mover without an own dwelling.
+MOVING_RATE_CHANGE_DATE = "2024-03-01"
+EARLIER_MOVING_RATES_CENTS = [886_00, 590_00, 177_00]
+MOVING_RATES_CENTS = [964_00, 643_00, 193_00]
+# §§ 101, 105.
+MOBILITY_PREMIUM_PERCENT = 14
+MOBILITY_PREMIUM_MINIMUM_CENTS = 10_00
+
+# Other income: §§ 7 (4), 20, 21, 22, 32d, 46 (3).
+SAVER_ALLOWANCE_CENTS = 1_000_00
+TREATY_DIVIDEND_TAX_PERCENT = 15
+FUND_EXEMPTION_PERCENTS = {"equity": 30, "mixed": 15, "property": 60, "foreignProperty": 80, "other": 0}  # § 20 InvStG
+FUND_BASE_YIELD_PERCENT = 70  # § 18 InvStG
+SERVICE_THRESHOLD_CENTS = 256_00
+HARDSHIP_THRESHOLD_CENTS = 410_00
+# (first year of completion, basis points), latest first.
+BUILDING_DEPRECIATION_RATES = [[2023, 300], [1925, 200], [0, 250]]
+FULL_DEDUCTION_RENT_PERCENT = 66
+FORECAST_RENT_PERCENT = 50
+ACQUISITION_REPAIR_PERCENT = 15  # § 6 (1) no. 1a
+VAT_PERCENT = 19  # § 12 UStG
+
+# Trade tax: § 11 GewStG and § 35.
+TRADE_TAX_ALLOWANCE_CENTS = 24_500_00
+TRADE_TAX_BASE_BASIS_POINTS = 350
+TRADE_TAX_CREDIT_FACTOR = 4
+
+# § 24a: (rate in basis points, maximum in euros) by the year that follows the 64th birthday.
+OLD_AGE_RELIEF_BY_COHORT = {
+    2005: [4000, 1900], 2006: [3840, 1824], 2007: [3680, 1748], 2008: [3520, 1672], 2009: [3360, 1596],
+    2010: [3200, 1520], 2011: [3040, 1444], 2012: [2880, 1368], 2013: [2720, 1292], 2014: [2560, 1216],
+    2015: [2400, 1140], 2016: [2240, 1064], 2017: [2080, 988], 2018: [1920, 912], 2019: [1760, 836],
+    2020: [1600, 760], 2021: [1520, 722], 2022: [1440, 684], 2023: [1400, 665], 2024: [1360, 646],
+    2025: [1320, 627], 2026: [1280, 608],
+}  # fmt: skip
+
+# Special expenses: §§ 10 to 10d, 84 to 86.
+PENSION_CONTRIBUTION_BASIS_POINTS = 1860
+SICK_PAY_REDUCTION_PERCENT = 4
+SUBSIDIZED_INSURANCE_MAXIMUM_CENTS = 1_900_00
+INSURANCE_MAXIMUM_CENTS = 2_800_00
+SPECIAL_EXPENSE_ALLOWANCE_CENTS = 36_00
+FIRST_EDUCATION_MAXIMUM_CENTS = 6_000_00
+DONATION_INCOME_PERCENT = 20
+DONATION_REVENUE_BASIS_POINTS = 40
+CHILDCARE_AGE_LIMIT = 14
+SCHOOL_FEE_PERCENT = 30
+SCHOOL_FEE_MAXIMUM_CENTS = 5_000_00
+UNRESTRICTED_LOSS_DEDUCTION_CENTS = 1_000_000_00
+RIESTER_MAXIMUM_CENTS = 2_100_00
+RIESTER_BASIC_SUBSIDY_CENTS = 175_00
+RIESTER_OLDER_CHILD_SUBSIDY_CENTS = 185_00
+RIESTER_YOUNGER_CHILD_SUBSIDY_CENTS = 300_00
+RIESTER_MINIMUM_PERCENT = 4
+RIESTER_MINIMUM_CENTS = 60_00
+
+# Children: §§ 24b, 32, 33a (2).
+CHILD_CARE_ALLOWANCE_CENTS = 1_464_00  # per parent
+CHILD_AGE_LIMITS = {"none": 18, "jobSeeking": 21, "training": 25, "trainingAway": 25}
+SINGLE_PARENT_RELIEF_CENTS = 4_260_00
+FURTHER_CHILD_RELIEF_CENTS = 240_00
+EDUCATION_ALLOWANCE_CENTS = 1_200_00
+
+# Extraordinary burdens: §§ 33 to 33b.
+REASONABLE_BURDEN_BOUNDS_CENTS = [15_340_00, 51_130_00]
+REASONABLE_BURDEN_PERCENTS = {
+    "basic": [5, 6, 7],
+    "splitting": [4, 5, 6],
+    "children": [2, 3, 4],
+    "manyChildren": [1, 1, 2],
+}
+DISABILITY_ALLOWANCES_CENTS = {
+    20: 384_00, 30: 620_00, 40: 860_00, 50: 1_140_00, 60: 1_440_00, 70: 1_780_00, 80: 2_120_00, 90: 2_460_00,
+    100: 2_840_00,
+}  # fmt: skip
+HELPLESS_ALLOWANCE_CENTS = 7_400_00
+DISABILITY_TRAVEL_CENTS = 900_00
+SEVERE_DISABILITY_TRAVEL_CENTS = 4_500_00
+CARE_ALLOWANCES_CENTS = {"two": 600_00, "three": 1_100_00, "fourOrFive": 1_800_00}
+MAINTENANCE_INCOME_ALLOWANCE_CENTS = 624_00
+MAINTENANCE_BENEFIT_ALLOWANCE_CENTS = 180_00
+# Ländergruppeneinteilung of the Ministry of Finance.
+MAINTENANCE_COUNTRY_PERCENTS = {
+    "household": 100,
+    "germany": 100,
+    "group1": 100,
+    "group2": 75,
+    "group3": 50,
+    "group4": 25,
+}
+
+# § 35a.
+HOUSEHOLD_CREDIT_PERCENT = 20
+HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS = 510_00
+HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS = 4_000_00
+CRAFTSMAN_CREDIT_MAXIMUM_CENTS = 1_200_00
+
+# § 39b (2) sentence 5 no. 3, until 2025: the minimum that payroll assumes for health and care insurance.
+PAYROLL_INSURANCE_PERCENT = 12
+CLASS_THREE_PAYROLL_INSURANCE_CENTS = 3_000_00
+
+# § 37 (5).
+ADVANCE_PAYMENT_MINIMUM_CENTS = 400_00

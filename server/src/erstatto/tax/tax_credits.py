@@ -1,0 +1,61 @@
+"""Steuerermäßigungen in the order of R 2 (2) EStR. Each stops at a tax of zero."""
+
+from erstatto.tax import statutory_values as law
+from erstatto.tax.business import calculate_creditable_trade_tax, list_trades
+from erstatto.tax.explanation import (
+    Details,
+    DetailValues,
+    adjust_details,
+    create_detail,
+    drop_zero_details,
+    sum_details,
+)
+from erstatto.tax.money import calculate_percent_up, ceil_divide, ceil_to_euro
+from erstatto.tax.special_expenses import split_party_donations
+from erstatto.tax.tax_unit import TaxUnit, calculate_cost_share, list_persons
+from erstatto.tax.taxable_income import IncomeBase
+
+
+def itemize_trade_tax_credit(unit: TaxUnit, base: IncomeBase, tax_cents: int) -> Details:
+    """§ 35 EStG: at most the part of tax_cents that falls on the positive trade income."""
+    creditable_cents = sum(calculate_creditable_trade_tax(t) for p in list_persons(unit) for t in list_trades(p))
+    if creditable_cents == 0:
+        return []
+    amounts_cents = [cents for i in unit.incomes for cents in (i.employment.income_cents, *i.non_wage_amounts_cents)]
+    positive_cents = sum(max(0, cents) for cents in amounts_cents + base.capital_amounts_cents)
+    trade_cents = sum(max(0, income.trade_cents) for income in unit.incomes)
+    maximum_cents = ceil_to_euro(tax_cents * trade_cents // positive_cents) if trade_cents else 0
+    details = [create_detail("tradeTaxCredit", ceil_to_euro(creditable_cents))]
+    return adjust_details(details, min(sum_details(details), maximum_cents), "tradeTaxCreditCap")
+
+
+def itemize_household_credits(unit: TaxUnit) -> Details:
+    """§ 35a EStG. The caps apply per household, so individually assessed spouses divide the credit."""
+    deductions = unit.deductions
+    rows = [
+        ("householdMiniJob", deductions.household_mini_job_cents, law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS),
+        ("householdServices", deductions.household_service_cents, law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS),
+        ("craftsmen", deductions.craftsman_labor_cents, law.CRAFTSMAN_CREDIT_MAXIMUM_CENTS),
+    ]
+    details = []
+    for key, paid_cents, maximum_cents in rows:
+        if paid_cents:
+            cents = min(calculate_percent_up(ceil_to_euro(paid_cents), law.HOUSEHOLD_CREDIT_PERCENT), maximum_cents)
+            values: DetailValues = {"paidCents": paid_cents, "maximumCents": maximum_cents}
+            share_cents = calculate_cost_share(unit, cents, unit.shares.household_service_percent)
+            details.append(create_detail(key, share_cents, values))
+    return details
+
+
+def itemize_tax_credits(
+    unit: TaxUnit, base: IncomeBase, tariff_tax_cents: int, foreign_credit_cents: int, has_trade_credit: bool
+) -> Details:
+    """The base of the church tax is computed without the trade tax credit, § 51a (2) EStG."""
+    party_cents = split_party_donations(unit)[0]
+    details = [
+        *drop_zero_details([create_detail("foreignTaxCredit", foreign_credit_cents)]),
+        *(itemize_trade_tax_credit(unit, base, tariff_tax_cents - foreign_credit_cents) if has_trade_credit else []),
+        *drop_zero_details([create_detail("partyCredit", ceil_to_euro(ceil_divide(party_cents, 2)))]),
+        *itemize_household_credits(unit),
+    ]
+    return adjust_details(details, min(sum_details(details), tariff_tax_cents), "creditsAboveTax")
