@@ -24,9 +24,27 @@ def create_document(employment=None, household=None, **taxpayer):
     }
 
 
+def create_earner(wage_cents, **person):
+    return {"employments": {"job": {"grossWageCents": wage_cents}}, **person}
+
+
+def create_couple_document(taxpayer, spouse, **household):
+    return {"household": {"maritalStatus": "married", **household}, "taxpayer": taxpayer, "spouse": spouse}
+
+
+def create_items(*items):
+    return {f"item{index}": item for index, item in enumerate(items)}
+
+
 def calculate_document(document, year=2025):
     return calculate_estimate(Answers.model_validate(document), year, NOW)
 
 
 def evaluate_document(document, year=2025):
     return evaluate_answers(Answers.model_validate(document), year, NOW)
+
+
+def calculate_line(key, document, year=2025):
+    """Return the amount of the estimate's line `key`, positive also for a deduction, and 0 for an absent line."""
+    lines = calculate_document(document, year).lines
+    return sum(detail.amount_cents for line in lines if line.key == key for detail in line.details)

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.factories import calculate_document, create_document
+from tests.factories import calculate_document, create_couple_document, create_document, create_earner, create_items
 
 WAGE = {"grossWageCents": 41_266_00}
 
@@ -41,3 +41,90 @@ def test_member_with_non_member_spouse_pays_on_own_share():
     document = create_document(WAGE, {"maritalStatus": "married", "federalState": "NW"}, religion="catholic")
     document["spouse"] = {"employments": {"job": WAGE}}
     assert calculate_document(document).church_tax_cents == 658_80
+
+
+def calculate_couple_church_tax(taxpayer, spouse, state, year=2025, **household):
+    document = create_couple_document(taxpayer, spouse, federalState=state, **household)
+    return calculate_document(document, year).church_tax_cents
+
+
+def test_base_is_tax_after_child_allowances():
+    # MarcelLehmann/Lohnsteuer#7: 60,000 - 1,266 - (5,580 + 4,200 + 1,080) - 9,600 = 38,274, and 6,774 × 9%.
+    lines = {"pensionEmployeeCents": 5_580_00, "healthInsuranceCents": 4_375_00, "careInsuranceCents": 1_080_00}
+    document = create_document({"grossWageCents": 60_000_00, **lines}, religion="catholic")
+    document["children"] = create_items({"birthDate": "2015-05-05", "otherParent": "absent"})
+    assert calculate_document(document).church_tax_cents == 609_66
+
+
+def test_base_has_child_allowances_although_kindergeld_is_better():
+    # The tax on 40,000 - 4,800 is 5,828, which saves 1,492 and so less than 1,530.
+    document = create_document(WAGE, religion="catholic") | {"children": create_items({"birthDate": "2015-05-05"})}
+    estimate = calculate_document(document)
+    assert (estimate.income_tax_cents, estimate.church_tax_cents) == (7_320_00, 524_52)
+
+
+def test_household_credit_lowers_base():
+    # (7,320 - 1,000) × 9%.
+    document = create_document(WAGE, religion="catholic") | {"deductions": {"craftsmanLaborCents": 5_000_00}}
+    assert calculate_document(document).church_tax_cents == 568_80
+
+
+def test_members_of_two_churches_pay_on_whole_base():
+    # 14,640 × 9%.
+    taxpayer, spouse = create_earner(61_266_00, religion="catholic"), create_earner(21_266_00, religion="protestant")
+    assert calculate_couple_church_tax(taxpayer, spouse, "NW") == 1_317_60
+
+
+@pytest.mark.parametrize(("state", "expected_cents"), [("NW", 1_182_53), ("BY", 878_13)])
+def test_only_member_pays_by_tax_ratio_or_in_bavaria_by_income_ratio(state, expected_cents):
+    # Incomes of 60,036 and 20,036, with basic-tariff taxes of 14,429 and 1,648, and a joint tax of 14,640.
+    # NW: 14,640 × 14,429 / 16,077 × 9%. BY: 14,640 × 60,036 / 80,072 × 8%.
+    taxpayer, spouse = create_earner(61_266_00, religion="catholic"), create_earner(21_266_00)
+    assert calculate_couple_church_tax(taxpayer, spouse, state) == expected_cents
+
+
+def test_sole_earner_who_leaves_church_pays_for_months_of_membership():
+    # Art. 9 BayKirchStG: the spouse has no income and so no share, and Bavaria has no Kirchgeld. 14,640 × 8% × 3/12.
+    taxpayer = create_earner(81_302_00, religion="catholic", churchMonthCount=3)
+    assert calculate_couple_church_tax(taxpayer, {"religion": "catholic"}, "BY") == 292_80
+
+
+def test_sole_earner_pays_in_full_when_spouse_leaves_church():
+    # Both are members for 3 months, and the earner's share is 100% for the other 9. 14,640 × 9%.
+    spouse = {"religion": "catholic", "churchMonthCount": 3}
+    assert calculate_couple_church_tax(create_earner(81_302_00, religion="catholic"), spouse, "NW") == 1_317_60
+
+
+@pytest.mark.parametrize(
+    ("year", "taxable_cents", "expected_cents"),
+    [
+        (2024, 39_999_00, 0),
+        (2024, 40_000_00, 96_00),
+        (2024, 310_000_00, 3_600_00),
+        (2025, 49_999_00, 0),
+        (2025, 50_000_00, 96_00),
+        (2025, 82_499_00, 276_00),
+        (2025, 82_500_00, 396_00),
+        (2026, 195_000_00, 1_860_00),
+    ],
+)
+def test_member_without_income_owes_kirchgeld_by_joint_income(year, taxable_cents, expected_cents):
+    earner = create_earner(taxable_cents + 1_302_00)
+    assert calculate_couple_church_tax({"religion": "protestant"}, earner, "NW", year) == expected_cents
+
+
+@pytest.mark.parametrize(("religion", "state"), [("protestant", "BY"), ("catholic", "NW"), ("catholic", "BW")])
+def test_some_churches_levy_no_kirchgeld(religion, state):
+    assert calculate_couple_church_tax({"religion": religion}, create_earner(101_302_00), state) == 0
+
+
+def test_individual_assessment_has_no_kirchgeld():
+    earner = create_earner(101_302_00)
+    assert calculate_couple_church_tax({"religion": "protestant"}, earner, "NW", assessmentType="individual") == 0
+
+
+@pytest.mark.parametrize(("state", "expected_cents"), [("BE", 6_000_00), ("SN", 6_577_92), ("NW", 6_577_92)])
+def test_cap_is_share_of_taxable_income(state, expected_cents):
+    # The tax on 200,000 is 73,088. Berlin caps at 3%, Saxony at 3.5%, and NW only on application.
+    document = create_document({"grossWageCents": 201_266_00}, {"federalState": state}, religion="protestant")
+    assert calculate_document(document).church_tax_cents == expected_cents

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from erstatto.tax.tariff import calculate_one_fifth_tax_euro, calculate_tariff_tax_euro
@@ -37,8 +37,22 @@ def test_line_15_counts_as_wage_replacement():
     assert calculate_document(document).income_tax_cents == 5_280_00
 
 
-@given(st.sampled_from(list(YEAR_TABLE)), st.integers(0, 400_000), st.booleans())
-def test_tariff_never_falls_as_income_rises(year, income_euro, is_joint):
+def test_coefficients_are_those_of_statute():
+    # ttsim-dev/gettsim#1210: derived coefficients give 13,785.
+    assert calculate_tariff_tax_euro(58_832, False, YEAR_TABLE[2026].tariff) == 13_784
+
+
+@settings(derandomize=True, max_examples=500)
+@given(st.sampled_from(list(YEAR_TABLE)), st.integers(0, 700_000), st.integers(1, 1_000), st.booleans())
+def test_tariff_never_falls_as_income_rises(year, income_euro, increase_euro, is_joint):
     tariff = YEAR_TABLE[year].tariff
     lower_euro = calculate_tariff_tax_euro(income_euro, is_joint, tariff)
-    assert calculate_tariff_tax_euro(income_euro + 1, is_joint, tariff) >= lower_euro
+    assert calculate_tariff_tax_euro(income_euro + increase_euro, is_joint, tariff) >= lower_euro
+
+
+@pytest.mark.parametrize("year", list(YEAR_TABLE))
+def test_tariff_never_falls_at_zone_bounds(year):
+    tariff = YEAR_TABLE[year].tariff
+    bounds_euro = tariff.basic_allowance_euro, tariff.zone2_bound_euro, tariff.zone3_bound_euro, tariff.zone4_bound_euro
+    taxes_euro = [calculate_tariff_tax_euro(bound + step, False, tariff) for bound in bounds_euro for step in (0, 1)]
+    assert taxes_euro == sorted(taxes_euro)

@@ -1,5 +1,7 @@
 """Expected values follow from §§ 7, 9 and 9a EStG by the arithmetic in each comment."""
 
+import pytest
+
 from tests.factories import calculate_document, create_document
 
 # 30 km × 220 days in 2025: (20 × 0.30 + 10 × 0.38) × 220 = 2,156.
@@ -90,3 +92,35 @@ def test_low_value_limit_applies_before_work_share():
     # 1,200 / 5 years × 50% = 120, although half the price is below 952.
     expense = {"amountCents": 1_200_00, "equipmentKind": "phone", "purchaseDate": "2025-01-02", "workSharePercent": 50}
     assert calculate_equipment_cents(**expense) == 120_00
+
+
+@pytest.mark.parametrize(("distance_km", "expected_cents"), [(70, 5_500_00), (100, 7_008_00)])
+def test_park_and_ride_caps_only_part_without_car(distance_km, expected_cents):
+    # 30 km by car: 30 × 0.38 × 220 = 2,508. The other 40 km give 2,992, and 70 km give 5,500, capped at 4,500.
+    commute = {"distanceKm": distance_km, "carDistanceKm": 30, "dayCount": 220}
+    assert calculate_work_expense_cents(commutes={"c": commute}) == expected_cents
+
+
+def test_cap_without_car_applies_once_for_all_commutes():
+    half_year = LONG_COMMUTE | {"dayCount": 110}
+    assert calculate_work_expense_cents(commutes={"a": half_year, "b": half_year}) == 4_500_00
+
+
+@pytest.mark.parametrize(
+    ("degree", "marks", "expected_cents"),
+    [(60, [], 2_156_00), (70, [], 3_960_00), (40, ["walking"], 2_156_00), (50, ["walking"], 3_960_00)],
+)
+def test_disabled_commuter_deducts_kilometres_driven(degree, marks, expected_cents):
+    # 2 × 30 km × 0.30 × 220.
+    taxpayer = {"disabilityDegree": degree, "disabilityMarks": marks, "commutes": {"c": COMMUTE}}
+    assert calculate_work_expense_cents(**taxpayer) == expected_cents
+
+
+@pytest.mark.parametrize(("ticket_cents", "expected_cents"), [(2_880_00, 5_922_00), (5_000_00, 7_244_00)])
+def test_disabled_commuter_takes_either_allowance_or_actual_costs(ticket_cents, expected_cents):
+    # BMF letter of 18 November 2021, example 12, at the rates of 2025. BFH VI R 77/06 forbids a combination.
+    # Allowance: 17 × 0.38 × 220 + 4,500 = 5,921.20.
+    # Actual costs: 2 × 17 × 0.30 × 220 = 2,244, and the tickets.
+    commute = {"distanceKm": 99, "carDistanceKm": 17, "dayCount": 220, "ticketCents": ticket_cents}
+    actual_cents = calculate_work_expense_cents(disabilityDegree=90, commutes={"c": commute})
+    assert actual_cents == expected_cents

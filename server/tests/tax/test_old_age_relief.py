@@ -1,0 +1,29 @@
+"""§ 24a EStG. A person born in June 1958 belongs to the cohort of 2023: 14%, at most 665."""
+
+import pytest
+
+from tests.factories import calculate_line, create_couple_document, create_earner, create_items
+
+BIRTH_DATE = "1958-06-30"
+
+
+def calculate_relief(person, year=2025):
+    return calculate_line("oldAgeRelief", {"taxpayer": person | {"birthDate": BIRTH_DATE}}, year)
+
+
+def test_tax_free_wage_earns_no_relief():
+    # ttsim-dev/gettsim#1223: 24,000 are exempt as Aktivrente, so line 3 of the wage statement is zero.
+    assert calculate_relief(create_earner(0), 2026) == 0
+
+
+@pytest.mark.parametrize(
+    ("rental", "expected_cents"), [({}, 420_00), ({"rentCents": 1_001_00}, 561_00), ({"repairCents": 900_00}, 420_00)]
+)
+def test_base_is_gross_wage_and_positive_other_income(rental, expected_cents):
+    # 14% of 3,000, or of 4,001 and rounded up.
+    assert calculate_relief(create_earner(3_000_00, rentals=create_items(rental))) == expected_cents
+
+
+def test_relief_is_per_spouse():
+    document = create_couple_document(create_earner(50_000_00, birthDate=BIRTH_DATE), {"birthDate": BIRTH_DATE})
+    assert calculate_line("oldAgeRelief", document) == 665_00

@@ -1,0 +1,48 @@
+"""§§ 2 (7) and 32b EStG. In 2025, the tax on 50,000 is 10,691, a rate of 21.3820%."""
+
+import pytest
+
+from tests.factories import calculate_document, calculate_line, create_document, create_items
+
+WAGE = {"grossWageCents": 41_266_00}
+
+
+@pytest.mark.parametrize(
+    ("lines", "taxpayer"),
+    [
+        ({"treatyExemptWageCents": 10_000_00}, {}),
+        ({"decreeExemptWageCents": 10_000_00}, {}),
+        ({}, {"foreign": {"exemptIncomeCents": 10_000_00}}),
+        ({}, {"foreign": {"nonResidentIncomeCents": 10_000_00}}),
+        ({}, {"wageReplacementCents": 12_000_00, "repaidWageReplacementCents": 2_000_00}),
+    ],
+)
+def test_exempt_income_raises_rate(lines, taxpayer):
+    # 40,000 × 21.3820%.
+    assert calculate_document(create_document(WAGE | lines, **taxpayer)).income_tax_cents == 8_552_00
+
+
+def test_repaid_benefits_lower_rate():
+    # The tax on 30,000 is 4,303, and 40,000 × 14.3433% = 5,737.32.
+    assert calculate_document(create_document(WAGE, repaidWageReplacementCents=10_000_00)).income_tax_cents == 5_737_00
+
+
+def test_unused_employee_allowance_reduces_exempt_wage():
+    # 40,000 at the rate of 40,000 + 11,230 - 1,230.
+    taxpayer = {"rentals": create_items({"rentCents": 40_036_00}), "foreign": {"exemptIncomeCents": 11_230_00}}
+    assert calculate_document({"taxpayer": taxpayer}).income_tax_cents == 8_552_00
+
+
+def test_moving_year_taxes_income_below_basic_allowance_at_full_year_rate():
+    # 10,000 × 21.3820%. The employee allowance is not prorated.
+    household = {"borderMove": "arrived", "borderMoveDate": "2025-10-01"}
+    document = create_document({"grossWageCents": 11_266_00}, household, foreign={"nonResidentIncomeCents": 40_000_00})
+    assert calculate_document(document).income_tax_cents == 2_138_00
+
+
+@pytest.mark.parametrize(("border_move", "month_count"), [("arrived", 3), ("left", 10)])
+def test_child_counts_only_in_months_of_residence(border_move, month_count):
+    household = {"borderMove": border_move, "borderMoveDate": "2025-10-15"}
+    document = create_document({"grossWageCents": 150_000_00}, household)
+    document["children"] = create_items({"birthDate": "2015-05-05"})
+    assert calculate_line("childAllowances", document) == 400_00 * month_count
