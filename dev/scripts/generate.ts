@@ -2,6 +2,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdir, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { isDeepStrictEqual } from "node:util";
 
 import createTypes, { astToString, type OpenAPI3 } from "openapi-typescript";
 import { format, resolveConfig } from "prettier";
@@ -20,6 +21,18 @@ function writeModule(name: string, content: string): Promise<void> {
 
 function declareConstant(name: string, type: string, value: unknown): string {
   return `export const ${name}: ${type} = ${JSON.stringify(value)};\n\n`;
+}
+
+/** Each field spreads the defaults and lists only what differs, which makes the module a third of the size. */
+function declareCatalog(catalog: object, fieldDefaults: Record<string, unknown>): string {
+  function omitDefault(this: object, key: string, value: unknown): unknown {
+    return "kind" in this && isDeepStrictEqual(value, fieldDefaults[key]) ? undefined : value;
+  }
+  const literal = JSON.stringify(catalog, omitDefault).replace(/{(?="path":"[^"]*","kind")/g, "{...FIELD_DEFAULTS,");
+  return (
+    `const FIELD_DEFAULTS = ${JSON.stringify(fieldDefaults)};\n\n` +
+    `export const CATALOG: components["schemas"]["Catalog"] = ${literal};\n`
+  );
 }
 
 function describeType(value: unknown): string {
@@ -41,10 +54,7 @@ async function generateFiles(): Promise<void> {
   await writeFormatted("server/openapi.json", JSON.stringify(definitions.apiSpecification));
   await writeModule("apiTypes", await declareTypes(definitions.apiSpecification, false));
   await writeModule("dataTypes", await declareTypes(definitions.dataSpecification, true));
-  await writeModule(
-    "catalog",
-    dataTypesImport + declareConstant("CATALOG", 'components["schemas"]["Catalog"]', definitions.catalog),
-  );
+  await writeModule("catalog", dataTypesImport + declareCatalog(definitions.catalog, definitions.fieldDefaults));
   await writeModule(
     "yearTable",
     dataTypesImport +

@@ -7,7 +7,7 @@ from pydantic.json_schema import models_json_schema
 
 from erstatto.app import create_app
 from erstatto.interview.catalog import CATALOG
-from erstatto.interview.catalog_model import Catalog
+from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
 from erstatto.tax import statutory_values, year_table
@@ -32,6 +32,7 @@ def print_definitions() -> None:
         "apiSpecification": create_specification(app),
         "dataSpecification": create_data_specification(),
         "catalog": CATALOG.model_dump(),
+        "fieldDefaults": Field(path="", kind="text").model_dump(exclude={"path", "kind"}),
         "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
         "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
         "maxItemCount": MAX_ITEM_COUNT,

@@ -5,16 +5,14 @@ import { useTranslation } from "react-i18next";
 import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { BlockMessage, ExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Button, ChoiceTile, EmptyState, Grid, Heading, ScreenBody, SegmentedControl } from "@/components/ui";
+import { Button, ChoiceTile, EmptyState, Grid, Heading, ScreenBody, Section, SegmentedControl } from "@/components/ui";
 import { createTaxReturn } from "@/lib/api/taxReturns";
-import type { IncomeType } from "@/lib/api/types";
 import { useReturnViews } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
-import { listUnsupportedIncomeTypes } from "@/lib/interview/completeness";
 import { toggleOption } from "@/lib/interview/options";
 import { getReturnPath } from "@/lib/returns/routes";
 
-import { SITUATION_ICONS, SITUATIONS, type Situation } from "./situations";
+import { createReturnRequest, listBlockingSituations, SITUATION_GROUPS } from "./situations";
 
 export function EligibilityForm({ years }: { years: number[] }): ReactElement {
   const { t } = useTranslation();
@@ -22,10 +20,10 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
   const views = useReturnViews();
   const unusedYears = years.filter((candidate) => !views.some((view) => view.year === candidate));
   const [year, setYear] = useState(Math.max(...(unusedYears.length > 0 ? unusedYears : years)));
-  const [situations, setSituations] = useState<Situation[]>([]);
-  const blockReasons = listUnsupportedIncomeTypes(situations);
+  const [situations, setSituations] = useState<string[]>([]);
+  const blockReasons = listBlockingSituations(situations);
   const creation = useReturnAction(
-    (client) => createTaxReturn(client, { year, incomeTypes: situations as IncomeType[] }),
+    (client) => createTaxReturn(client, createReturnRequest(year, situations)),
     ({ id }) => router.replace(getReturnPath(id, "interview")),
   );
 
@@ -81,17 +79,21 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
       {yearControl}
       <UpdateNotice />
       <Heading title={question} text={t("common.tickAll")} />
-      <Grid>
-        {SITUATIONS.map((situation) => (
-          <ChoiceTile
-            key={situation}
-            label={t(`situations.${situation}`)}
-            icon={SITUATION_ICONS[situation]}
-            isSelected={situations.includes(situation)}
-            onPress={() => setSituations(toggleOption(situations, situation))}
-          />
-        ))}
-      </Grid>
+      {Object.entries(SITUATION_GROUPS).map(([groupId, icons]) => (
+        <Section key={groupId} title={t(`eligibility.groups.${groupId}`)}>
+          <Grid>
+            {Object.entries(icons).map(([situation, icon]) => (
+              <ChoiceTile
+                key={situation}
+                label={t(`situations.${situation}`)}
+                icon={icon}
+                isSelected={situations.includes(situation)}
+                onPress={() => setSituations(toggleOption(situations, situation))}
+              />
+            ))}
+          </Grid>
+        </Section>
+      ))}
     </ScreenBody>
   );
 }

@@ -1,23 +1,24 @@
+import { CIRCUMSTANCE_ICONS, INCOME_TYPE_ICONS, UNSUPPORTED_INCOME_ICONS } from "@/components/interview/optionIcons";
 import type { IconName } from "@/components/ui";
-import type { IncomeType } from "@/lib/api/types";
+import type { Schemas } from "@/lib/api/types";
 
-/** The income types, and the cases that the return has no income type for. */
-export type Situation = IncomeType | "pension" | "agriculture" | "corporation" | "partnership" | "complexForeign";
+const BLOCKING_ICONS = { ...UNSUPPORTED_INCOME_ICONS, complexForeign: "globe-outline" } as const;
 
-export const SITUATION_ICONS: Record<Situation, IconName> = {
-  employment: "briefcase-outline",
-  selfEmployed: "laptop-outline",
-  trade: "storefront-outline",
-  capital: "stats-chart-outline",
-  crypto: "logo-bitcoin",
-  rental: "key-outline",
-  foreign: "earth-outline",
-  side: "sparkles-outline",
-  agriculture: "leaf-outline",
-  corporation: "business-outline",
-  pension: "hourglass-outline",
-  partnership: "people-outline",
-  complexForeign: "airplane-outline",
+/** The tiles of Eligibility. The group ids are translation keys under `eligibility.groups`. */
+export const SITUATION_GROUPS: Record<string, Record<string, IconName>> = {
+  income: INCOME_TYPE_ICONS,
+  circumstances: { ...CIRCUMSTANCE_ICONS, children: "happy-outline", noIncome: "remove-circle-outline" },
+  rare: BLOCKING_ICONS,
 };
 
-export const SITUATIONS = Object.keys(SITUATION_ICONS) as Situation[];
+export function listBlockingSituations(situations: string[]): string[] {
+  return situations.filter((situation) => situation in BLOCKING_ICONS);
+}
+
+export function createReturnRequest(year: number, situations: string[]): Schemas["CreateReturnRequest"] {
+  return {
+    year,
+    incomeTypes: situations.filter((situation) => situation in INCOME_TYPE_ICONS),
+    circumstances: situations.filter((situation) => situation in CIRCUMSTANCE_ICONS || situation === "children"),
+  } as Schemas["CreateReturnRequest"];
+}

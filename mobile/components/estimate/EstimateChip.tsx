@@ -5,7 +5,7 @@ import { HeaderPanel, Icon, Text, Touchable } from "@/components/ui";
 import { useCountingValue } from "@/lib/hooks/useCountingValue";
 import { useText } from "@/lib/hooks/useText";
 import { formatShortMoney } from "@/lib/i18n/format";
-import { describeMissingEstimate } from "@/lib/returns/descriptions";
+import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
 
@@ -53,22 +53,20 @@ function Figure({ resultEuro }: { resultEuro: number }): ReactElement {
 export function EstimateChip({ view }: { view: ReturnView }): ReactElement {
   const { t } = useText();
   const router = useRouter();
-  const resultCents = view.estimate?.resultCents;
-  const label =
-    resultCents === undefined
-      ? describeMissingEstimate(view, "long", t)
-      : t(resultCents < 0 ? "estimate.chipLabelPayment" : "estimate.chipLabelRefund", {
-          amountCents: Math.abs(resultCents),
-        });
+  const { estimate } = view;
+  const headline = estimate && getHeadline(estimate);
+  const label = headline
+    ? t(`estimate.chipLabels.${headline.kind}`, headline)
+    : describeMissingEstimate(view, "long", t);
   return (
     <Touchable aria-label={label} onPress={() => router.push(getReturnPath(view.id, "estimate"))}>
       <HeaderPanel isCompact>
-        {resultCents === undefined ? (
-          <Text variant="captionStrong" color="onHeader">
-            {describeMissingEstimate(view, "short", t)}
-          </Text>
+        {estimate && headline?.kind !== "loss" ? (
+          <Figure resultEuro={Math.floor(estimate.resultCents / 100)} />
         ) : (
-          <Figure resultEuro={Math.floor(resultCents / 100)} />
+          <Text variant="captionStrong" color="onHeader">
+            {headline ? t("estimate.chipLoss", headline) : describeMissingEstimate(view, "short", t)}
+          </Text>
         )}
       </HeaderPanel>
     </Touchable>

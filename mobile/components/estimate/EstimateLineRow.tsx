@@ -1,38 +1,47 @@
-import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { Fragment, useState, type ReactElement } from "react";
 
-import { Column, Divider, Icon, Inset, Row, RowFrame, Text, TextButton } from "@/components/ui";
+import { Column, Divider, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
 import type { EstimateDetail, EstimateLine } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
-import { getCorrectionPath } from "@/lib/returns/routes";
-import { isLocked } from "@/lib/returns/status";
+import { getPersonName } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
+import type { PersonRole } from "@/lib/tax/types";
 
-/** The first and the last step that "Change answers" goes through for each line. */
-const STEP_RANGES: Partial<Record<EstimateLine["key"], [string, string?]>> = {
-  grossIncome: ["employments"],
-  workExpenses: ["commutes", "workExpenses"],
-  provisionExpenses: ["employments", "healthInsuranceType"],
-  specialExpenses: ["churchTaxSettlement"],
-  excessRefund: ["churchTaxSettlement"],
-  churchTax: ["religion"],
-  withheld: ["employments"],
-};
+import { LineAnswers } from "./LineAnswers";
 
 function DetailRow({ detail }: { detail: EstimateDetail }): ReactElement {
   const { t, language } = useText();
-  const label = detail.values.label || t(detail.key === "wage" ? "estimate.unnamedWage" : "estimate.unnamedExpense");
+  const { key, values } = detail;
+  const label = values.label || t([`estimate.unnamed.${key}`, "estimate.unnamed.item"]);
   return (
     <Row align="flex-start">
       <Text variant="caption" isFlexible>
-        {t(`estimate.details.${detail.key}`, { ...detail.values, label, count: Number(detail.values.dayCount ?? 0) })}
+        {t(`estimate.details.${key}`, { ...values, label, count: Number(values.dayCount ?? 0) })}
       </Text>
       <Text variant="caption" isTabular>
         {formatAmount(detail.amountCents, language)}
       </Text>
     </Row>
   );
+}
+
+/** For spouses, a heading marks where the details of one of them, or the shared ones, begin. */
+function Details({ details, view }: { details: EstimateDetail[]; view: ReturnView }): ReactElement[] {
+  const { t } = useText();
+  return details.map((detail, index) => {
+    const role = detail.values.person as PersonRole | undefined;
+    return (
+      <Fragment key={index}>
+        {role !== details[index - 1]?.values.person && (
+          <Text variant="label" color="textSecondary">
+            {role ? getPersonName(role, view, t) : t("estimate.shared")}
+          </Text>
+        )}
+        <DetailRow detail={detail} />
+      </Fragment>
+    );
+  });
 }
 
 function TotalRow({ line }: { line: EstimateLine }): ReactElement {
@@ -58,11 +67,9 @@ function TotalRow({ line }: { line: EstimateLine }): ReactElement {
 
 export function EstimateLineRow({ line, view }: { line: EstimateLine; view: ReturnView }): ReactElement {
   const { t, language } = useText();
-  const router = useRouter();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!line.statute) return <TotalRow line={line} />;
 
-  const stepRange = isLocked(view.serverCopy) ? undefined : STEP_RANGES[line.key];
   return (
     <>
       <RowFrame isCompact isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
@@ -72,9 +79,7 @@ export function EstimateLineRow({ line, view }: { line: EstimateLine; view: Retu
       </RowFrame>
       {isExpanded && (
         <Inset>
-          {line.details.map((detail, index) => (
-            <DetailRow key={index} detail={detail} />
-          ))}
+          <Details details={line.details} view={view} />
           <Divider />
           <Text variant="caption" color="textSecondary">
             {t(`estimate.lines.${line.key}.explanation`)}
@@ -83,13 +88,7 @@ export function EstimateLineRow({ line, view }: { line: EstimateLine; view: Retu
             <Text variant="captionStrong" color="textSecondary">
               {line.statute}
             </Text>
-            {stepRange && (
-              <TextButton
-                isSmall
-                label={t("estimate.changeAnswers")}
-                onPress={() => router.push(getCorrectionPath(view.id, ...stepRange))}
-              />
-            )}
+            <LineAnswers lineKey={line.key} view={view} />
           </Row>
         </Inset>
       )}

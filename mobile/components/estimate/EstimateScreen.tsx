@@ -1,60 +1,53 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
+import { AssessmentOptions } from "@/components/advice/AssessmentOptions";
+import { FilingDutyNotice, PaymentDueNotice } from "@/components/advice/FilingNotices";
+import { LossOutlook } from "@/components/advice/LossOutlook";
+import { Suggestions } from "@/components/advice/Suggestions";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import {
-  Badge,
-  Button,
-  Callout,
-  Column,
-  EmptyState,
-  Footnote,
-  HeroHeading,
-  List,
-  Row,
-  Screen,
-  Section,
-  ShareBar,
-  Text,
-} from "@/components/ui";
-import type { Estimate } from "@/lib/api/types";
+import { Badge, Button, Callout, EmptyState, Footnote, List, Screen, Section, ValueRow } from "@/components/ui";
+import { useAccount } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
-import { formatMoney } from "@/lib/i18n/format";
+import { isFromPayslip } from "@/lib/interview/hints";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { hasAssumedContributions } from "@/lib/interview/normalization";
-import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
+import { describeMissingEstimate, getPersonName } from "@/lib/returns/descriptions";
 import { getReturnPath, getStepPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
+import { PERSON_ROLES } from "@/lib/tax/types";
 
+import { EstimateHero } from "./EstimateHero";
 import { EstimateLineRow } from "./EstimateLineRow";
 
-function EstimateHero({ estimate }: { estimate: Estimate }): ReactElement {
-  const { t, language } = useText();
-  const { resultCents, withheldCents } = estimate;
-  const dueCents = withheldCents - resultCents;
+function AssessmentSection({ view }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  const { sync } = useAccount();
+  const { household } = view.visibleAnswers;
+  if (household?.maritalStatus !== "married") return null;
+  if (!isLocked(view.serverCopy)) {
+    return (
+      <Section title={t("assessment.title")}>
+        <AssessmentOptions
+          view={view}
+          selectedType={household.assessmentType ?? "joint"}
+          onSelect={(value) => sync.saveEdits(view.id, [{ type: "set", path: "household.assessmentType", value }])}
+        />
+      </Section>
+    );
+  }
+  if (household.assessmentType !== "individual") return null;
   return (
-    <>
-      <HeroHeading
-        isFigure
-        isNegative={estimate.resultCents < 0}
-        label={t(`estimate.hero.${getResultKind(estimate)}`)}
-        title={formatMoney(Math.abs(resultCents), language)}
-      />
-      <Column gap="sm">
-        {dueCents + withheldCents > 0 && (
-          <ShareBar baseValue={Math.min(dueCents, withheldCents)} highlightValue={Math.abs(resultCents)} />
-        )}
-        <Row justify="space-between" isWrapping>
-          <Text variant="caption" color="onHeaderSecondary">
-            {t("estimate.due", { dueCents })}
-          </Text>
-          <Text variant="caption" color="onHeaderSecondary">
-            {t("estimate.paid", { withheldCents })}
-          </Text>
-        </Row>
-      </Column>
-    </>
+    <List>
+      {PERSON_ROLES.map((role) => {
+        const resultCents = view.estimate?.individualResultsCents?.[role] ?? 0;
+        const value = t(`status.result.${resultCents < 0 ? "payment" : "refund"}`, {
+          amountCents: Math.abs(resultCents),
+        });
+        return <ValueRow key={role} label={getPersonName(role, view, t)} value={value} />;
+      })}
+    </List>
   );
 }
 
@@ -108,7 +101,15 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen {...header} hero={<EstimateHero estimate={estimate} />} footer={!isFiled && footer}>
-      {hasAssumedContributions(view.answers, year) && (
+      {view.steps.some((step) => isFromPayslip(step, view.answers)) && (
+        <Callout
+          tone="accent"
+          icon="time-outline"
+          title={t("estimate.provisionalTitle")}
+          text={t("estimate.provisionalText")}
+        />
+      )}
+      {hasAssumedContributions(view.visibleAnswers, year) && (
         <Callout
           tone="info"
           icon="information-circle-outline"
@@ -116,6 +117,9 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("estimate.assumedText")}
         />
       )}
+      <PaymentDueNotice view={view} />
+      <LossOutlook view={view} />
+      <AssessmentSection view={view} />
       <Section title={t("estimate.breakdown")}>
         <List isDivided={false}>
           {estimate.lines.map((line) => (
@@ -123,6 +127,16 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
           ))}
         </List>
       </Section>
+      {!!estimate.tradeTaxCents && (
+        <Callout
+          tone="info"
+          icon="storefront-outline"
+          title={t("estimate.tradeTaxTitle", { amountCents: estimate.tradeTaxCents })}
+          text={t("estimate.tradeTaxText")}
+        />
+      )}
+      <FilingDutyNotice view={view} />
+      {!isFiled && <Suggestions view={view} />}
       <Footnote text={t("estimate.disclaimer")} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { Button, Column, HeroHeading, Row, Text } from "@/components/ui";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { findResumeStep, listSections } from "@/lib/interview/navigation";
-import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
+import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
 import { getContinuationPath } from "@/lib/returns/routes";
 import { isLocked, isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
@@ -27,8 +27,8 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
         <HeroHeading
           isFigure
           isNegative={estimate.resultCents < 0}
-          label={t(`home.hero.${getResultKind(estimate)}`, { year })}
-          title={formatMoney(Math.abs(estimate.resultCents), language)}
+          label={t(`home.hero.${getHeadline(estimate).kind}`, { year })}
+          title={formatMoney(getHeadline(estimate).amountCents, language)}
         />
       ) : (
         <HeroHeading label={t("returns.title", { year })} title={describeMissingEstimate(view, "long", t)} />

@@ -5,7 +5,7 @@ import { Badge, Column, Icon, Row, RowFrame, Text } from "@/components/ui";
 import type { TaxReturn } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
-import { describeMissingEstimate, getResultKind } from "@/lib/returns/descriptions";
+import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import { isLocked, isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
@@ -48,11 +48,11 @@ export function ReturnRow({ view }: { view: ReturnView }): ReactElement {
       <Column align="flex-end" maxWidth="50%">
         {estimate && (
           <Text variant="strong" color={estimate.resultCents < 0 ? "error" : "text"} isTabular>
-            {formatMoney(Math.abs(estimate.resultCents), language)}
+            {formatMoney(getHeadline(estimate).amountCents, language)}
           </Text>
         )}
         <Text variant="caption" color="textSecondary" align="right">
-          {estimate ? t(`home.row.${getResultKind(estimate)}`) : describeMissingEstimate(view, "short", t)}
+          {estimate ? t(`home.row.${getHeadline(estimate).kind}`) : describeMissingEstimate(view, "short", t)}
         </Text>
       </Column>
       <Icon name="chevron-forward" color="textSecondary" />

@@ -18,9 +18,9 @@ import { useText } from "@/lib/hooks/useText";
 import { createRemovalEdits } from "@/lib/interview/edits";
 import { isStepOpen } from "@/lib/interview/navigation";
 import { getAnswer } from "@/lib/interview/paths";
-import { createStepKey, listItemIds } from "@/lib/interview/steps";
+import { createStepKey } from "@/lib/interview/steps";
 import type { Collection } from "@/lib/interview/types";
-import { getItemName } from "@/lib/returns/descriptions";
+import { getItemName, getPageText } from "@/lib/returns/descriptions";
 
 import { QuestionHint } from "./QuestionHint";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
@@ -32,7 +32,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
   const { sync } = useAccount();
   const { view, navigation } = props;
   const [removal, setRemoval] = useState({ itemId: "", name: "", isConfirming: false });
-  const itemIds = listItemIds(collection, view.answers);
+  const { itemIds } = navigation.step;
   const textKey = `pages.${collection.id}`;
   const hint = <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />;
 
@@ -54,7 +54,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
   }
 
   function removeItem(): void {
-    sync.saveEdits(view.id, createRemovalEdits(collection, removal.itemId, view.answers));
+    sync.saveEdits(view.id, createRemovalEdits(navigation.step, removal.itemId, view.answers, view.year));
     setRemoval({ ...removal, isConfirming: false });
   }
 
@@ -77,14 +77,12 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
             onPress={() => navigation.openStep((openStep ?? itemSteps[0]).key)}
           />
         </Column>
-        {itemIds.length > collection.minItemCount && (
-          <IconButton
-            icon="trash-outline"
-            color="textSecondary"
-            label={t("interview.removeItem", { name })}
-            onPress={() => setRemoval({ itemId, name, isConfirming: true })}
-          />
-        )}
+        <IconButton
+          icon="trash-outline"
+          color="textSecondary"
+          label={t("interview.removeItem", { name })}
+          onPress={() => setRemoval({ itemId, name, isConfirming: true })}
+        />
       </Row>
     );
   }
@@ -105,7 +103,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
   return (
     <QuestionLayout
       {...props}
-      title={t(`${textKey}.listTitle`, { year: view.year })}
+      title={getPageText(navigation.step, "listTitle", view, t)}
       footer={<Button label={t("common.continue")} onPress={navigation.goForward} />}
     >
       <List>{itemIds.map(renderItem)}</List>

@@ -6,6 +6,7 @@ import { useQuestionForm } from "@/lib/hooks/useQuestionForm";
 import { useText } from "@/lib/hooks/useText";
 import { insertDateSeparator } from "@/lib/input/dates";
 import { formatFieldInput } from "@/lib/input/fields";
+import { isFromPayslip } from "@/lib/interview/hints";
 import { getFieldName } from "@/lib/interview/paths";
 import type { Field } from "@/lib/interview/types";
 import { getFieldLabel } from "@/lib/returns/descriptions";
@@ -30,9 +31,7 @@ export function InputPage(props: PageProps): ReactElement {
 
   function getAffixes(field: Field): Partial<TextFieldProps> {
     if (field.kind === "money") return language === "de" ? { suffix: "€" } : { prefix: "€" };
-    if (field.kind === "integer" || field.kind === "distance")
-      return { suffix: t(`units.${getFieldName(field.path)}`, { count: 2 }) };
-    return {};
+    return field.unit ? { suffix: t(`interview.units.${field.unit}`, { count: 2 }) } : {};
   }
 
   function renderInput(field: Field, index: number): ReactElement {
@@ -79,7 +78,9 @@ export function InputPage(props: PageProps): ReactElement {
   return (
     <QuestionLayout {...props} onSkip={skipPage} footer={<Button label={t("common.continue")} onPress={submitPage} />}>
       <Column gap="md">{fields.map(renderInput)}</Column>
-      <StatementExcerpt fields={fields} activeField={activeField} year={view.year} />
+      {!isFromPayslip(step, view.answers) && (
+        <StatementExcerpt fields={fields} activeField={activeField} year={view.year} />
+      )}
       <QuestionHint step={step} answers={draftAnswers} year={view.year} />
     </QuestionLayout>
   );

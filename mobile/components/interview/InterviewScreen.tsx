@@ -1,12 +1,15 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CarryOverOffer, useCarryOverSources } from "@/components/advice/CarryOverOffer";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { PageTransition, ScreenFrame } from "@/components/ui";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useStepNavigation } from "@/lib/hooks/useStepNavigation";
+import { getPageText } from "@/lib/returns/descriptions";
 
+import { AssessmentPage } from "./AssessmentPage";
 import { ChoicePage } from "./ChoicePage";
 import { CollectionPage } from "./CollectionPage";
 import { InputPage } from "./InputPage";
@@ -18,6 +21,7 @@ function StepPage(props: PageProps): ReactElement {
   const { entry, visibleFields } = props.navigation.step;
   if (entry.type === "collection") return <CollectionPage {...props} collection={entry} />;
   const [field] = visibleFields;
+  if (entry.id === "assessmentType" && props.view.estimate) return <AssessmentPage {...props} field={field} />;
   if (field.kind === "choice" || field.kind === "boolean") return <ChoicePage {...props} field={field} />;
   if (field.kind === "multiChoice") return <MultiChoicePage {...props} field={field} />;
   return <InputPage {...props} />;
@@ -27,7 +31,10 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStepNavigation(view);
   const { step } = navigation;
-  useAnnouncement(t(`pages.${step.entry.id}.title`, { year: view.year }));
+  const sources = useCarryOverSources(view);
+  const [isOfferClosed, setIsOfferClosed] = useState(false);
+  const isOffering = step.key === "maritalStatus" && sources.length > 0 && !isOfferClosed;
+  useAnnouncement(isOffering ? undefined : getPageText(step, "title", view, t));
 
   return (
     <ScreenFrame
@@ -37,7 +44,11 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
       progress={<SectionProgressBar view={view} />}
     >
       <PageTransition key={step.key}>
-        <StepPage view={view} navigation={navigation} />
+        {isOffering ? (
+          <CarryOverOffer view={view} sources={sources} onClose={() => setIsOfferClosed(true)} />
+        ) : (
+          <StepPage view={view} navigation={navigation} />
+        )}
       </PageTransition>
     </ScreenFrame>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Column } from "@/components/ui";
 import { useAnswer } from "@/lib/hooks/useAnswer";
-import { toggleOption } from "@/lib/interview/options";
+import { listOfferedOptions, toggleOption } from "@/lib/interview/options";
 import type { Field } from "@/lib/interview/types";
 
 import { OptionCard } from "./OptionCard";
@@ -24,7 +24,7 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
   return (
     <QuestionLayout {...props} footer={<Button label={label} onPress={confirmSelection} />}>
       <Column gap="sm">
-        {field.options.map((option) => (
+        {listOfferedOptions(field, view.answers, view.year).map((option) => (
           <OptionCard
             key={option}
             role="checkbox"

@@ -10,9 +10,11 @@ import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } fro
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
 import { isStepOpen } from "@/lib/interview/navigation";
-import { getItemName } from "@/lib/returns/descriptions";
+import { getPageText, listStepSubjects } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
+
+import { AlternativeButton } from "./AlternativeButton";
 
 export interface PageProps {
   view: ReturnView;
@@ -40,10 +42,7 @@ export function QuestionLayout({
   const router = useRouter();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { step } = navigation;
-  const { year } = view;
-  const textKey = `pages.${step.entry.id}`;
-  const topic =
-    step.parent && step.itemId ? getItemName(step.parent, step.itemId, view, t) : t("returns.title", { year });
+  const topic = listStepSubjects(step, view, t).join(" · ") || t("returns.title", { year: view.year });
   const blockingOptions = listBlockingOptions(step, view.answers);
   const blockFooter = (
     <>
@@ -67,12 +66,13 @@ export function QuestionLayout({
           />
         </Row>
         <Heading
-          title={title ?? t(`${textKey}.title`, { year })}
-          text={title ? undefined : t(`${textKey}.hint`, { year, defaultValue: "" })}
+          title={title ?? getPageText(step, "title", view, t)}
+          text={title ? undefined : getPageText(step, "hint", view, t)}
         />
       </Column>
       {children}
       <StatementScanOffer view={view} navigation={navigation} />
+      <AlternativeButton view={view} navigation={navigation} />
       <AnswerDocuments view={view} navigation={navigation} />
       <Row justify="space-between" isWrapping>
         <TextButton icon="help-circle-outline" label={t("interview.why")} onPress={() => setIsHelpVisible(true)} />
@@ -84,7 +84,7 @@ export function QuestionLayout({
       <Sheet
         isVisible={isHelpVisible}
         title={t("interview.why")}
-        text={t(`${textKey}.help`, { year })}
+        text={getPageText(step, "help", view, t)}
         onClose={() => setIsHelpVisible(false)}
       >
         <Button label={t("common.understood")} onPress={() => setIsHelpVisible(false)} />

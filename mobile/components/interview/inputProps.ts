@@ -12,7 +12,7 @@ const PROPS_BY_KIND: Partial<Record<Field["kind"], InputProps>> = {
   integer: { inputMode: "numeric" },
   date: { inputMode: "numeric" },
   taxId: { inputMode: "numeric", autoComplete: "off" },
-  postalCode: { inputMode: "numeric", autoComplete: "postal-code" },
+  digits: { inputMode: "numeric" },
   iban: IBAN_INPUT_PROPS,
   text: { autoCapitalize: "words" },
 };
@@ -22,10 +22,14 @@ const AUTOFILL_HINTS: Partial<Record<string, InputProps["autoComplete"]>> = {
   lastName: "family-name",
   birthDate: "birthdate-full",
   street: "address-line1",
+  postalCode: "postal-code",
   city: "postal-address-locality",
 };
 
 /** The keyboard and the autofill hint of a field. */
 export function getInputProps(field: Field): InputProps {
-  return { autoComplete: AUTOFILL_HINTS[getFieldName(field.path)], ...PROPS_BY_KIND[field.kind] };
+  // The phone knows its owner's details, not those of a spouse, a child or a rented flat.
+  const isOwnDetail = /^(taxpayer|address)\.\w+$/.test(field.path);
+  const autoComplete = isOwnDetail ? AUTOFILL_HINTS[getFieldName(field.path)] : "off";
+  return { autoComplete, ...PROPS_BY_KIND[field.kind] };
 }

@@ -14,6 +14,7 @@ interface PlanCardProps {
 
 function getOutcomeKey(resultCents: number, feeCents: number): string {
   if (resultCents >= feeCents) return "plans.youKeep";
+  if (resultCents === 0) return "plans.onlyFee";
   return resultCents > 0 ? "plans.feeExceedsRefund" : "plans.totalCost";
 }
 

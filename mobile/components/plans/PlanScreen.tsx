@@ -2,6 +2,7 @@ import { Redirect, useRouter } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LossOutlook } from "@/components/advice/LossOutlook";
 import { FailureState } from "@/components/app/FailureState";
 import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
@@ -34,9 +35,10 @@ function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElem
   );
 }
 
-/** With self-paid health insurance, § 46 (2) no. 3 EStG can require a return, and the answers do not settle that. */
-function isKnownVoluntary({ filingDutyReasons, answers }: TaxReturn): boolean {
-  return filingDutyReasons.length === 0 && answers.taxpayer?.insurance?.healthInsuranceType === "none";
+/** A voluntary return is pointless if it brings neither a refund nor a loss for another year. */
+function isFilingNeedless({ filingDutyReasons, estimate }: TaxReturn): boolean {
+  const hasLoss = Object.values(estimate?.remainingLosses ?? {}).some((losses) => Object.values(losses).some(Boolean));
+  return filingDutyReasons.length === 0 && (estimate?.resultCents ?? 0) <= 0 && !hasLoss;
 }
 
 function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): ReactElement {
@@ -62,7 +64,7 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
         />
       }
     >
-      {resultCents <= 0 && isKnownVoluntary(serverCopy) && (
+      {isFilingNeedless(serverCopy) && (
         <Callout
           tone="accent"
           icon="bulb-outline"
@@ -70,6 +72,7 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
           text={t("plans.needNotFileText")}
         />
       )}
+      <LossOutlook view={view} />
       <Heading title={t("plans.title")} />
       {plans.map((plan) => (
         <PlanCard

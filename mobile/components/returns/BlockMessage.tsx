@@ -4,7 +4,7 @@ import { Button, Callout, ErrorCallout } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useText } from "@/lib/hooks/useText";
-import { listSummaryGroups } from "@/lib/returns/descriptions";
+import { listSummaryGroups } from "@/lib/returns/summary";
 import type { ReturnView } from "@/lib/returns/view";
 
 export function BlockMessage({ reasons }: { reasons: string[] }): ReactElement {

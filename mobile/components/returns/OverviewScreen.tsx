@@ -8,8 +8,9 @@ import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
 import { Badge, Button, Icon, List, ListRow, Screen, Section, type IconName } from "@/components/ui";
 import { findResumeStep, listSections, type SectionProgress } from "@/lib/interview/navigation";
 import type { SectionId } from "@/lib/interview/types";
-import { describeMissingEstimate, describeSection } from "@/lib/returns/descriptions";
+import { describeMissingEstimate } from "@/lib/returns/descriptions";
 import { getContinuationPath, getReturnPath, getStepPath } from "@/lib/returns/routes";
+import { describeSection } from "@/lib/returns/summary";
 
 import { ReturnNotices } from "./ReturnNotices";
 import type { ReturnScreenProps } from "./ReturnRoute";
@@ -18,6 +19,10 @@ const SECTION_ICONS: Record<SectionId, IconName> = {
   personal: "person-outline",
   employment: "briefcase-outline",
   expenses: "receipt-outline",
+  selfEmployment: "laptop-outline",
+  capital: "stats-chart-outline",
+  rental: "key-outline",
+  foreign: "earth-outline",
   identity: "id-card-outline",
 };
 

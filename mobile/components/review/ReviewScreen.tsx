@@ -1,19 +1,24 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
+import { LossMismatchNotice } from "@/components/advice/LossMismatchNotice";
+import { LossOutlook } from "@/components/advice/LossOutlook";
+import { Suggestions } from "@/components/advice/Suggestions";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ReturnNotices } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, Callout, Heading, List, Screen, Section, ValueRow } from "@/components/ui";
+import { Button, Callout, Heading, Screen } from "@/components/ui";
 import { confirmReview } from "@/lib/api/taxReturns";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { isStepOpen } from "@/lib/interview/navigation";
-import { listSummaryGroups } from "@/lib/returns/descriptions";
 import { getNextActionPath, getCorrectionPath } from "@/lib/returns/routes";
+import { listSummaryGroups } from "@/lib/returns/summary";
+
+import { SummaryGroups } from "./SummaryGroups";
 
 export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
@@ -54,21 +59,10 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("review.missingText")}
         />
       )}
-      {listSummaryGroups(view, language, t).map(({ title, rows }, groupIndex) => (
-        <Section key={groupIndex} title={title}>
-          <List>
-            {rows.map(({ stepKey, label, value, isMissing }) => (
-              <ValueRow
-                key={stepKey + label}
-                label={label}
-                value={value}
-                isError={isMissing}
-                onPress={() => correctStep(stepKey)}
-              />
-            ))}
-          </List>
-        </Section>
-      ))}
+      <LossMismatchNotice view={view} />
+      <LossOutlook view={view} />
+      <SummaryGroups groups={listSummaryGroups(view, language, t)} onCorrect={correctStep} />
+      <Suggestions view={view} />
     </Screen>
   );
 }

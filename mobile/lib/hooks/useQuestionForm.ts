@@ -57,9 +57,9 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
         ? t(field.kind === "money" ? "validation.amountRequired" : "validation.required")
         : undefined;
     }
-    const limitCents = getLimit(field, step.itemId, applyTexts(texts));
-    if (limitCents === undefined || (value as number) <= limitCents) return undefined;
-    return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limitCents });
+    const limit = getLimit(field, step.itemId, applyTexts(texts));
+    if (limit === undefined || (value as typeof limit) <= limit) return undefined;
+    return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limit });
   }
 
   function validateTexts(texts: Texts): Texts {

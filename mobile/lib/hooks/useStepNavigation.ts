@@ -42,8 +42,8 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
 
   function goForward(): void {
     // The answer that was just saved can reveal further steps, and view does not include it yet.
-    const { steps, answers } = createReturnView(store.getState().returnsById[view.id]);
-    const nextStep = findNextStep(steps, step.key, answers);
+    const { steps, visibleAnswers: answers } = createReturnView(store.getState().returnsById[view.id]);
+    const nextStep = findNextStep(steps, step, answers);
     const lastIndex = isCorrection ? steps.findIndex(({ key }) => key === parameters.until) : steps.length;
     if (nextStep && (steps.indexOf(nextStep) <= lastIndex || isStepOpen(nextStep, answers))) {
       openStep(nextStep.key);

@@ -5,12 +5,13 @@ import dayjs from "dayjs";
 
 export type Language = "de" | "en";
 
-function createNumberFormats(locale: string): Record<"amount" | "money" | "wholeMoney", Intl.NumberFormat> {
+function createNumberFormats(locale: string): Record<"amount" | "money" | "wholeMoney" | "percent", Intl.NumberFormat> {
   const currency = { style: "currency", currency: "EUR" } as const;
   return {
     amount: new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
     money: new Intl.NumberFormat(locale, currency),
     wholeMoney: new Intl.NumberFormat(locale, { ...currency, minimumFractionDigits: 0, maximumFractionDigits: 0 }),
+    percent: new Intl.NumberFormat(locale, { style: "percent", maximumFractionDigits: 2 }),
   };
 }
 
@@ -43,6 +44,10 @@ export function formatMoney(cents: number, language: Language): string {
 /** Omits the cents if they are zero. */
 export function formatShortMoney(cents: number, language: Language): string {
   return formatSigned(cents, NUMBER_FORMATS[language][cents % 100 === 0 ? "wholeMoney" : "money"]);
+}
+
+export function formatBasisPoints(basisPoints: number, language: Language): string {
+  return NUMBER_FORMATS[language].percent.format(basisPoints / 10_000);
 }
 
 export function formatDate(isoText: string, language: Language, style: DateStyle = "date"): string {

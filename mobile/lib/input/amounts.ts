@@ -37,6 +37,6 @@ export function parseIntegerInput(input: string): number | null {
 
 /** Only full kilometres count (§ 9 (1) no. 4 EStG), so a fraction is dropped. */
 export function parseDistanceInput(input: string): number | null {
-  const match = /^(\d+)(?:[.,]\d{0,2})?\s*(?:km)?$/i.exec(input.trim());
-  return match && Number(match[1]);
+  const cents = parseMoneyInput(input.replace(/km\s*$/i, ""));
+  return cents === null ? null : Math.floor(cents / 100);
 }

@@ -1,5 +1,6 @@
 // Converts between the text of an input and the answer of a catalog field.
 import { formatAmount, type Language } from "@/lib/i18n/format";
+import { getFieldName } from "@/lib/interview/paths";
 import type { AnswerValue, Field } from "@/lib/interview/types";
 
 import { parseDistanceInput, parseIntegerInput, parseMoneyInput } from "./amounts";
@@ -35,10 +36,22 @@ function checkRange(value: number | null, field: Field): ParsedInput {
     : createFailure("range", { minimum, maximum });
 }
 
-function parseDate(text: string, year: number): ParsedInput {
+function parseDate(text: string, field: Field, year: number): ParsedInput {
   const date = parseDateInput(text);
   if (date === null || date < MIN_DATE) return createFailure("date");
-  return date > `${year}-12-31` ? createFailure("dateAfterYear", { year }) : { value: date };
+  const latestYear = year + field.latestYearOffset;
+  const isTooLate = date > `${latestYear}-12-31`;
+  if (field.earliestYearOffset === null) {
+    return isTooLate ? createFailure("dateAfterYear", { year: latestYear }) : { value: date };
+  }
+  const isTooEarly = date < `${year + field.earliestYearOffset}-01-01`;
+  return isTooEarly || isTooLate ? createFailure("dateOutsideYear", { year }) : { value: date };
+}
+
+/** A tax number is printed with slashes or spaces. */
+function parseDigits(text: string, field: Field): ParsedInput {
+  const digits = text.replace(/[\s/.-]/g, "");
+  return new RegExp(field.pattern ?? "").test(digits) ? { value: digits } : createFailure(getFieldName(field.path));
 }
 
 export function parseTaxId(text: string): ParsedInput {
@@ -58,11 +71,11 @@ export function parseFieldInput(input: string, field: Field, year: number): Pars
     case "distance":
       return checkRange(parseDistanceInput(text), field);
     case "date":
-      return parseDate(text, year);
+      return parseDate(text, field, year);
     case "taxId":
       return parseTaxId(text);
-    case "postalCode":
-      return /^\d{5}$/.test(text) ? { value: text } : createFailure("postalCode");
+    case "digits":
+      return parseDigits(text, field);
     case "iban": {
       const iban = parseIbanInput(text);
       return iban ? { value: iban } : createFailure("iban");

@@ -2,9 +2,9 @@
 import type { Answers } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
 
-import { deleteAnswer, getAnswer, setAnswer } from "./paths";
-import { countRequiredItems, listItemIds } from "./steps";
-import type { AnswerValue, Collection, Step } from "./types";
+import { isConditionMet } from "./conditions";
+import { deleteAnswer, getAnswer, resolvePath, setAnswer } from "./paths";
+import type { AnswerValue, Collection, Condition, Field, Step } from "./types";
 
 /**
  * All edits are idempotent. `set` with null clears an answer.
@@ -60,12 +60,32 @@ export function prependItemCreation(step: Step, answers: Answers, edits: Edit[])
   return getAnswer(answers, itemPath) === undefined ? [{ type: "addItem", path: itemPath }, ...edits] : edits;
 }
 
-/** Also retracts the answer that declared an extra item, which would otherwise require the item again. */
-export function createRemovalEdits(collection: Collection, itemId: string, answers: Answers): Edit[] {
-  const edits: Edit[] = [{ type: "removeItem", path: `${collection.path}.${itemId}` }];
-  const condition = collection.extraItemCondition;
-  if (condition && listItemIds(collection, answers).length <= countRequiredItems(collection, answers)) {
-    const options = (getAnswer(answers, condition.path) ?? []) as string[];
+/** Adds options to the multiple choice at path, unless it has them. */
+export function createSelectionEdits(path: string, options: Condition["values"], answers: Answers): Edit[] {
+  const selectedOptions = (getAnswer(answers, path) ?? []) as string[];
+  const newOptions = options.map(String).filter((option) => !selectedOptions.includes(option));
+  return newOptions.length > 0 ? [{ type: "set", path, value: [...selectedOptions, ...newOptions] }] : [];
+}
+
+/** Stores a choice together with the selections that it implies. */
+export function createChoiceEdits(step: Step, field: Field, value: AnswerValue, answers: Answers): Edit[] {
+  const impliedEdits = [value].flat().flatMap((option) => {
+    const condition = field.impliedSelections[String(option)];
+    return condition ? createSelectionEdits(condition.path, condition.values, answers) : [];
+  });
+  const edit: Edit = { type: "set", path: resolvePath(field.path, step.itemId), value };
+  return prependItemCreation(step, answers, [edit, ...impliedEdits]);
+}
+
+/** Also retracts the selection that would otherwise require the item again. */
+export function createRemovalEdits(listStep: Step, itemId: string, answers: Answers, year: number): Edit[] {
+  const { path, itemConditions } = listStep.entry as Collection;
+  const edits: Edit[] = [{ type: "removeItem", path: `${path}.${itemId}` }];
+  const metConditions = itemConditions.filter((condition) => isConditionMet(condition, answers, year));
+  if (listStep.itemIds.length <= metConditions.length) {
+    const kind = getAnswer(answers, `${path}.${itemId}.kind`) as string;
+    const condition = metConditions.find(({ values }) => values.includes(kind)) ?? metConditions.at(-1)!;
+    const options = getAnswer(answers, condition.path) as string[];
     edits.push({ type: "set", path: condition.path, value: options.filter((o) => !condition.values.includes(o)) });
   }
   return edits;

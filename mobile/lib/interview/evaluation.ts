@@ -3,7 +3,7 @@ import { calculateEstimate } from "@/lib/tax/estimate";
 
 import { listBlockReasons, listEstimateGaps, listMissingFields } from "./completeness";
 import { dropHiddenAnswers, normalizeAnswers } from "./normalization";
-import { expandCatalog, isStepVisible } from "./steps";
+import { Expansion } from "./steps";
 import type { Step } from "./types";
 
 export interface Evaluation {
@@ -12,22 +12,26 @@ export interface Evaluation {
   missingFields: string[];
   estimateGaps: string[];
   blockReasons: string[];
+  visibleAnswers: Answers;
   normalizedAnswers: Answers;
   estimate: Estimate | null;
 }
 
 /** There is no estimate for a blocked case, or while a declared income lacks its amount. */
 export function evaluateAnswers(answers: Answers, year: number, computedAt: string): Evaluation {
-  const steps = expandCatalog(answers, year);
-  const blockReasons = listBlockReasons(steps, answers);
-  const estimateGaps = listEstimateGaps(steps, answers);
-  const normalizedAnswers = normalizeAnswers(dropHiddenAnswers(answers, steps), year);
+  const expansion = new Expansion(answers, year);
+  const { steps } = expansion;
+  const visibleAnswers = dropHiddenAnswers(answers, expansion);
+  const blockReasons = listBlockReasons(steps, visibleAnswers);
+  const estimateGaps = listEstimateGaps(steps, visibleAnswers);
+  const normalizedAnswers = normalizeAnswers(visibleAnswers, year);
   const hasEstimate = blockReasons.length === 0 && estimateGaps.length === 0;
   return {
-    steps: steps.filter(isStepVisible),
-    missingFields: listMissingFields(steps, answers),
+    steps,
+    missingFields: listMissingFields(steps, visibleAnswers),
     estimateGaps,
     blockReasons,
+    visibleAnswers,
     normalizedAnswers,
     estimate: hasEstimate ? calculateEstimate(normalizedAnswers, year, computedAt) : null,
   };

@@ -1,15 +1,18 @@
 // Live feedback on what an answer is worth, computed by the engine's own functions.
 import type { Answers, Person } from "@/lib/api/types";
+import { EMPLOYEE_ALLOWANCE_CENTS } from "@/lib/generated/statutoryValues";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
-import { calculateCommuteAllowance } from "@/lib/tax/commute";
+import { calculateDistanceAllowance } from "@/lib/tax/commute";
 import { sumDetails } from "@/lib/tax/explanation";
 import { sumBy } from "@/lib/tax/money";
-import { sumStatementLine } from "@/lib/tax/provisionExpenses";
+import { isWithinHoldingPeriod } from "@/lib/tax/otherIncome";
 import type { YearParameters } from "@/lib/tax/types";
+import { sumStatementLines } from "@/lib/tax/wageLines";
 import { calculateHomeOfficeAllowance, itemizeWorkExpenses } from "@/lib/tax/workExpenses";
 
 import { dropHiddenAnswers, normalizeAnswers } from "./normalization";
-import { expandCatalog } from "./steps";
+import { getAnswer } from "./paths";
+import { Expansion } from "./steps";
 import type { Step } from "./types";
 
 // A five-day week without any holiday.
@@ -31,7 +34,7 @@ function createAllowanceHint(
   parameters: YearParameters,
 ): Hint {
   const expenseCents = sumDetails(itemizeWorkExpenses(person, parameters).ordinaryDetails);
-  const allowanceCents = parameters.employeeAllowanceCents;
+  const allowanceCents = EMPLOYEE_ALLOWANCE_CENTS;
   const workDayCount =
     (person.homeOfficeDayCount ?? 0) + sumBy(Object.values(person.commutes ?? {}), (c) => c.dayCount);
   const allowanceKey = expenseCents > allowanceCents ? "aboveAllowance" : "belowAllowance";
@@ -42,7 +45,7 @@ function createAllowanceHint(
 const createCommuteHint: HintFactory = (person, parameters, itemId) => {
   const commute = person.commutes?.[itemId ?? ""];
   if (!commute?.distanceKm || !commute.dayCount) return null;
-  const amountCents = calculateCommuteAllowance(commute, parameters);
+  const amountCents = calculateDistanceAllowance(commute.distanceKm, commute.dayCount, parameters);
   return createAllowanceHint(
     "commute",
     { distanceKm: commute.distanceKm, count: commute.dayCount, amountCents },
@@ -53,7 +56,7 @@ const createCommuteHint: HintFactory = (person, parameters, itemId) => {
 
 const createHomeOfficeHint: HintFactory = (person, parameters) => {
   const count = person.homeOfficeDayCount ?? 0;
-  const amountCents = calculateHomeOfficeAllowance(count, parameters);
+  const amountCents = calculateHomeOfficeAllowance(count);
   return count > 0 ? createAllowanceHint("homeOffice", { count, amountCents }, person, parameters) : null;
 };
 
@@ -64,12 +67,12 @@ const createTotalHint: HintFactory = (person, parameters) => {
 
 /** Guards against entering the contributions of line 25 a second time. */
 function createPayrollHealthHint(person: Person): Hint | null {
-  const amountCents = sumStatementLine(person, "healthInsuranceCents");
+  const amountCents = sumStatementLines(person, "healthInsuranceCents");
   return amountCents > 0 ? { titleKey: "payrollHealth", textKey: "payrollHealthText", values: { amountCents } } : null;
 }
 
 function createHealthTypeHint(person: Person): Hint | null {
-  const isPrivate = sumStatementLine(person, "privateHealthSubsidyCents") > 0;
+  const isPrivate = sumStatementLines(person, "privateHealthSubsidyCents") > 0;
   return isPrivate
     ? { titleKey: "privateCover", textKey: "privateCoverText", values: {} }
     : createPayrollHealthHint(person);
@@ -77,9 +80,20 @@ function createHealthTypeHint(person: Person): Hint | null {
 
 function createPremiumHint(person: Person): Hint {
   const subsidyLines = ["statutoryHealthSubsidyCents", "privateHealthSubsidyCents", "careSubsidyCents"] as const;
-  const amountCents = sumBy([...subsidyLines], (line) => sumStatementLine(person, line));
+  const amountCents = sumStatementLines(person, ...subsidyLines);
   const textKey = amountCents > 0 ? "subsidyKnown" : "subsidyUnknown";
   return createPayrollHealthHint(person) ?? { titleKey: "subsidy", textKey, values: { amountCents } };
+}
+
+const createHoldingPeriodHint: HintFactory = (person, _parameters, itemId) => {
+  const sale = person.crypto?.sales?.[itemId ?? ""];
+  return sale && !isWithinHoldingPeriod(sale)
+    ? { titleKey: "exemptSale", textKey: "exemptSaleText", values: {} }
+    : null;
+};
+
+export function isFromPayslip({ parent, itemId }: Step, answers: Answers): boolean {
+  return !!parent && getAnswer(answers, `${parent.path}.${itemId}.source`) === "payslip";
 }
 
 const HINT_FACTORIES_BY_PAGE_ID: Partial<Record<string, HintFactory>> = {
@@ -89,16 +103,19 @@ const HINT_FACTORIES_BY_PAGE_ID: Partial<Record<string, HintFactory>> = {
   workExpenses: createTotalHint,
   healthInsuranceType: createHealthTypeHint,
   healthPremiums: createPremiumHint,
+  cryptoDates: createHoldingPeriodHint,
+  cryptoAmounts: createHoldingPeriodHint,
 };
 
 export function createHint(step: Step, answers: Answers, year: number): Hint | null {
+  if (isFromPayslip(step, answers) && step.entry.id !== "statementSource") {
+    return { titleKey: "payslip", textKey: "payslipText", values: {} };
+  }
   const createPageHint = HINT_FACTORIES_BY_PAGE_ID[step.entry.id];
   if (!createPageHint) return null;
-  const visibleAnswers = dropHiddenAnswers(answers, expandCatalog(answers, year));
+  const role = step.entry.person ?? "taxpayer";
+  const visibleAnswers = dropHiddenAnswers(answers, new Expansion(answers, year));
   // The employments are taken as typed, because a hint must not quote an assumed contribution.
-  const person = {
-    ...normalizeAnswers(visibleAnswers, year).taxpayer,
-    employments: visibleAnswers.taxpayer?.employments,
-  };
+  const person = { ...normalizeAnswers(visibleAnswers, year)[role], employments: visibleAnswers[role]?.employments };
   return createPageHint(person, YEAR_TABLE[year], step.itemId);
 }

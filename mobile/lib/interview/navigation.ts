@@ -18,23 +18,24 @@ export function isStepOpen(step: Step, answers: Answers): boolean {
 
 /** The list page of a required collection asks nothing of its own, so it does not count as progress. */
 export function listSections(steps: Step[], answers: Answers): SectionProgress[] {
-  const questionSteps = steps.filter(({ entry }) => entry.type === "page" || entry.minItemCount === 0);
+  const questionSteps = steps.filter(({ entry }) => entry.type === "page" || entry.itemConditions.length === 0);
   return [...new Set(steps.map((step) => step.sectionId))].map((id) => {
     const sectionSteps = questionSteps.filter((step) => step.sectionId === id);
     return { id, steps: sectionSteps, openSteps: sectionSteps.filter((step) => isStepOpen(step, answers)) };
   });
 }
 
-/** The answered pages of other items are skipped: their collection's list page leads to them. */
-export function findNextStep(steps: Step[], currentKey: string, answers: Answers): Step | undefined {
-  const index = steps.findIndex((step) => step.key === currentKey);
-  const current = steps[index];
-  return steps
-    .slice(index + 1)
-    .find(
-      (step) =>
-        !step.parent || (step.parent === current.parent && step.itemId === current.itemId) || isStepOpen(step, answers),
-    );
+/**
+ * The answered pages of other items are skipped: their collection's list page leads to them.
+ * The current step is not among steps if its own answer has just hidden it.
+ */
+export function findNextStep(steps: Step[], current: Step, answers: Answers): Step | undefined {
+  const index = steps.findIndex((step) => step.key === current.key);
+  const laterSteps = index < 0 ? steps.filter((step) => step.entryIndex > current.entryIndex) : steps.slice(index + 1);
+  return laterSteps.find(
+    (step) =>
+      !step.parent || (step.parent === current.parent && step.itemId === current.itemId) || isStepOpen(step, answers),
+  );
 }
 
 export function findPreviousStep(steps: Step[], currentKey: string): Step | undefined {

@@ -1,20 +1,32 @@
 // Turns answers as typed into the input of the engine.
-import type { Answers, Commute, Employment } from "@/lib/api/types";
+import type { Answers, Commute, Employment, Person, Schemas } from "@/lib/api/types";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
-import { floorDivide, sumCents } from "@/lib/tax/money";
-import type { ContributionRates, YearParameters } from "@/lib/tax/types";
+import { floorDivide, sumBy, sumCents } from "@/lib/tax/money";
+import { PERSON_ROLES, type ContributionRates, type YearParameters } from "@/lib/tax/types";
+import { listEmployments } from "@/lib/tax/wageLines";
 
-import { deleteAnswer, resolvePath } from "./paths";
-import type { Step } from "./types";
+import { deleteAnswer } from "./paths";
+import type { Expansion } from "./steps";
 
-export function dropHiddenAnswers(answers: Answers, steps: Step[]): Answers {
-  const visiblePaths = new Set(
-    steps.flatMap((step) => step.visibleFields.map((f) => resolvePath(f.path, step.itemId))),
-  );
-  return steps
-    .flatMap(({ entry, itemId }) => (entry.type === "page" ? entry.fields.map((f) => resolvePath(f.path, itemId)) : []))
-    .filter((path) => !visiblePaths.has(path))
-    .reduce(deleteAnswer, answers);
+const CERTIFICATE_AMOUNTS = [
+  "incomeCents",
+  "shareGainCents",
+  "otherLossCents",
+  "shareLossCents",
+  "usedAllowanceCents",
+  "withheldTaxCents",
+  "withheldSoliCents",
+  "withheldChurchTaxCents",
+  "creditedForeignTaxCents",
+  "creditableForeignTaxCents",
+] as const;
+
+export function dropHiddenAnswers(answers: Answers, expansion: Expansion): Answers {
+  let visibleAnswers = answers;
+  expansion.isExcludedByPath.forEach((isExcluded, path) => {
+    if (isExcluded) visibleAnswers = deleteAnswer(visibleAnswers, path);
+  });
+  return visibleAnswers;
 }
 
 /** Splits the printed lines 3, 10 and 19 into ordinary wage and the pay that falls under § 34 EStG. */
@@ -45,8 +57,8 @@ function assumeContributions(employment: Employment, rates: ContributionRates): 
   );
 }
 
-export function hasAssumedContributions(answers: Answers, year: number): boolean {
-  return Object.values(answers.taxpayer?.employments ?? {}).some(
+export function hasAssumedContributions(visibleAnswers: Answers, year: number): boolean {
+  return PERSON_ROLES.flatMap((role) => listEmployments(visibleAnswers[role] ?? {})).some(
     (employment) => Object.keys(assumeContributions(employment, YEAR_TABLE[year].contributionRates)).length > 0,
   );
 }
@@ -64,10 +76,28 @@ function mapItems<Item>(items: Record<string, Item>, transform: (item: Item) => 
   return Object.fromEntries(Object.entries(items).map(([itemId, item]) => [itemId, transform(item)]));
 }
 
-/** Derives the engine's fields from the result of dropHiddenAnswers, and assumes unanswered contributions. */
+function normalizeCapital(capital: Schemas["Capital"]): Schemas["Capital"] {
+  const certificates = Object.values(capital.certificates ?? {});
+  if (certificates.length === 0) return capital;
+  const totals = CERTIFICATE_AMOUNTS.map((name) => [name, sumBy(certificates, (certificate) => certificate[name])]);
+  return { ...capital, ...Object.fromEntries(totals) };
+}
+
+function normalizePerson(person: Person, parameters: YearParameters): Person {
+  return {
+    ...person,
+    employments: mapItems(person.employments ?? {}, (employment) => normalizeEmployment(employment, parameters)),
+    commutes: mapItems(person.commutes ?? {}, normalizeCommute),
+    capital: person.capital && normalizeCapital(person.capital),
+  };
+}
+
+/** Derives the engine's fields from answers without hidden ones, and assumes unanswered contributions. */
 export function normalizeAnswers(visibleAnswers: Answers, year: number): Answers {
-  const taxpayer = visibleAnswers.taxpayer ?? {};
-  const employments = mapItems(taxpayer.employments ?? {}, (item) => normalizeEmployment(item, YEAR_TABLE[year]));
-  const commutes = mapItems(taxpayer.commutes ?? {}, normalizeCommute);
-  return { ...visibleAnswers, taxpayer: { ...taxpayer, employments, commutes } };
+  const { taxpayer, spouse } = visibleAnswers;
+  return {
+    ...visibleAnswers,
+    taxpayer: taxpayer && normalizePerson(taxpayer, YEAR_TABLE[year]),
+    spouse: spouse && normalizePerson(spouse, YEAR_TABLE[year]),
+  };
 }

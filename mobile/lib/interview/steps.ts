@@ -2,71 +2,98 @@
 import type { Answers } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
 
+import { testValue } from "./conditions";
 import { getAnswer, resolvePath } from "./paths";
-import type { Collection, Condition, Field, Page, SectionId, Step } from "./types";
+import type { Collection, Condition, Field, Page, Step } from "./types";
 
-/** Returns null while the answer that the condition tests is missing. */
-function evaluateCondition(condition: Condition, itemId: string | null, answers: Answers): boolean | null {
-  const value = getAnswer(answers, resolvePath(condition.path, itemId));
-  if (value === undefined) return null;
-  if (condition.operator === "isOneOf") return condition.values.includes(value as string);
-  if (condition.operator === "includes") return condition.values.some((option) => (value as string[]).includes(option));
-  return (value as number) > condition.threshold;
-}
+type StepContext = Pick<Step, "sectionId" | "entryIndex" | "parent" | "itemIds">;
 
-/** An undecided condition hides only an unanswered field, so that no answer is discarded without a reason. */
-function isFieldVisible(page: Page, field: Field, itemId: string | null, answers: Answers, year: number): boolean {
-  if (year < (field.firstYear ?? year) || year > (field.lastYear ?? year)) return false;
-  const results = [...page.conditions, ...field.conditions].map((c) => evaluateCondition(c, itemId, answers));
-  if (results.includes(false)) return false;
-  return !results.includes(null) || getAnswer(answers, resolvePath(field.path, itemId)) !== undefined;
-}
+const ENTRIES = CATALOG.sections.flatMap(({ id, entries }) => entries.map((entry) => ({ sectionId: id, entry })));
 
-export function countRequiredItems(collection: Collection, answers: Answers): number {
-  const condition = collection.extraItemCondition;
-  return collection.minItemCount + (condition && evaluateCondition(condition, null, answers) ? 1 : 0);
+export function createStepKey(entry: Page | Collection, itemId: string | null): string {
+  return (entry.person === "spouse" ? "spouse-" : "") + (itemId ? `${entry.id}.${itemId}` : entry.id);
 }
 
 /** Returns the stored ids, followed by an id for each required item that does not exist yet. */
-export function listItemIds(collection: Collection, answers: Answers): string[] {
-  const storedIds = Object.keys(getAnswer(answers, collection.path) ?? {});
-  const requiredCount = countRequiredItems(collection, answers);
+function listItemIds(storedIds: string[], requiredCount: number): string[] {
   const unusedIds = Array.from({ length: requiredCount }, (_, index) => `item${index + 1}`).filter(
     (itemId) => !storedIds.includes(itemId),
   );
   return [...storedIds, ...unusedIds.slice(0, Math.max(0, requiredCount - storedIds.length))];
 }
 
-export function createStepKey(entry: Page | Collection, itemId: string | null): string {
-  return itemId ? `${entry.id}.${itemId}` : entry.id;
-}
+/**
+ * The visible steps of the answers, and the paths that the answers rule out.
+ *
+ * Conditions test earlier pages only, so one pass suffices. A stored answer at a ruled-out path satisfies no
+ * condition. An undecided condition hides only what is unanswered, so that no answer is discarded without a reason.
+ */
+export class Expansion {
+  readonly steps: Step[] = [];
+  /** A path that several pages ask is ruled out only if all of them are. */
+  readonly isExcludedByPath = new Map<string, boolean>();
 
-/** Returns all steps in order, including the hidden ones. */
-export function expandCatalog(answers: Answers, year: number): Step[] {
-  function createStep(
-    sectionId: SectionId,
-    entry: Page | Collection,
-    parent: Collection | null,
-    itemId: string | null,
-  ): Step {
-    const visibleFields =
-      entry.type === "page" ? entry.fields.filter((field) => isFieldVisible(entry, field, itemId, answers, year)) : [];
-    return { key: createStepKey(entry, itemId), sectionId, entry, parent, itemId, visibleFields };
+  constructor(
+    private readonly answers: Answers,
+    private readonly year: number,
+  ) {
+    ENTRIES.forEach(({ sectionId, entry }, entryIndex) => {
+      const context = { sectionId, entryIndex, parent: null, itemIds: [] };
+      if (entry.type === "page") this.addPage(entry, null, context);
+      else this.addCollection(entry, context);
+    });
   }
 
-  return CATALOG.sections.flatMap((section) =>
-    section.entries.flatMap((entry) => {
-      const itemSteps =
-        entry.type === "collection"
-          ? listItemIds(entry, answers).flatMap((id) =>
-              entry.pages.map((page) => createStep(section.id, page, entry, id)),
-            )
-          : [];
-      return [...itemSteps, createStep(section.id, entry, null, null)];
-    }),
-  );
-}
+  /** Returns null while the answer that the condition tests is missing. */
+  private evaluateCondition(condition: Condition, itemId: string | null): boolean | null {
+    const path = resolvePath(condition.path, itemId);
+    if (this.isExcludedByPath.get(path)) return condition.operator === "isNoneOf";
+    const value = getAnswer(this.answers, path);
+    return value === undefined ? null : testValue(condition, value, this.year);
+  }
 
-export function isStepVisible(step: Step): boolean {
-  return step.entry.type === "collection" || step.visibleFields.length > 0;
+  private evaluateConditions(conditions: Condition[], itemId: string | null): boolean | null {
+    let result: boolean | null = true;
+    for (const condition of conditions) {
+      const outcome = this.evaluateCondition(condition, itemId);
+      if (outcome === false) return false;
+      result &&= outcome;
+    }
+    return result;
+  }
+
+  private recordVisibility(path: string, result: boolean | null): boolean {
+    this.isExcludedByPath.set(path, result === false && (this.isExcludedByPath.get(path) ?? true));
+    return result ?? getAnswer(this.answers, path) !== undefined;
+  }
+
+  private evaluateField(field: Field, itemId: string | null): boolean | null {
+    if (this.year < (field.firstYear ?? this.year) || this.year > (field.lastYear ?? this.year)) return false;
+    if (field.isOptional) return getAnswer(this.answers, resolvePath(field.path, itemId)) !== undefined;
+    return this.evaluateConditions(field.conditions, itemId);
+  }
+
+  private addPage(page: Page, itemId: string | null, context: StepContext): void {
+    const pageResult = this.evaluateConditions(page.conditions, itemId);
+    const visibleFields = page.fields.filter((field) => {
+      const result = pageResult !== false && this.evaluateField(field, itemId) && pageResult;
+      return this.recordVisibility(resolvePath(field.path, itemId), result);
+    });
+    if (visibleFields.length > 0) {
+      this.steps.push({ ...context, key: createStepKey(page, itemId), entry: page, itemId, visibleFields });
+    }
+  }
+
+  private addCollection(collection: Collection, context: StepContext): void {
+    if (!this.recordVisibility(collection.path, this.evaluateConditions(collection.conditions, null))) return;
+    const requiredCount = collection.itemConditions.filter((c) => this.evaluateCondition(c, null)).length;
+    const itemIds = listItemIds(Object.keys(getAnswer(this.answers, collection.path) ?? {}), requiredCount);
+    for (const itemId of itemIds) {
+      for (const page of collection.pages) this.addPage(page, itemId, { ...context, parent: collection, itemIds });
+    }
+    if (collection.hasList) {
+      const key = createStepKey(collection, null);
+      this.steps.push({ ...context, key, entry: collection, itemId: null, itemIds, visibleFields: [] });
+    }
+  }
 }

@@ -8,13 +8,17 @@ export type SectionId = components["schemas"]["Section"]["id"];
 
 export type AnswerValue = string | number | boolean | string[];
 
-/** A page for one item, or the list page of a collection. A page without visible fields is hidden. */
+/** A page for one item, or the list page of a collection. */
 export interface Step {
   key: string;
   sectionId: SectionId;
   entry: Page | Collection;
+  /** The position in the catalog of the entry, or of its parent. */
+  entryIndex: number;
   /** The collection that a repeated page belongs to. */
   parent: Collection | null;
   itemId: string | null;
+  /** All items of the step's collection, including required ones that are not stored yet. */
+  itemIds: string[];
   visibleFields: Field[];
 }

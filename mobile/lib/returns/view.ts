@@ -6,7 +6,13 @@ import type { CachedReturn } from "@/lib/store/accountStore";
 import { isLocked } from "./status";
 
 // The questions that reveal further income or an unsupported case. No figure is shown while one is put off.
-const SCOPE_PATHS = ["household.maritalStatus", "household.circumstances"];
+const SCOPE_PATHS = [
+  "household.maritalStatus",
+  "household.circumstances",
+  "household.spouseIncomeTypes",
+  "household.spouseCircumstances",
+  "household.isSingleParent",
+];
 
 /** A return as the user sees it: the server's copy with the pending edits applied, evaluated on the device. */
 export interface ReturnView extends CachedReturn, Evaluation {

@@ -1,39 +1,64 @@
 // Entfernungspauschale, § 9 (1) no. 4 and § 9 (2) EStG.
-import type { Commute, EstimateDetail, Person } from "@/lib/api/types";
+import type { Commute, Person } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
 
-import { adjustDetails, createDetail, sumDetails } from "./explanation";
-import { ceilToEuro, floorToEuro, sumBy, sumCents } from "./money";
-import type { YearParameters } from "./types";
+import { adjustDetails, createDetail, subtractFromDetails, sumDetails } from "./explanation";
+import { ceilToEuro, floorToEuro, sumBy } from "./money";
+import type { Details, YearParameters } from "./types";
+import { sumStatementLines } from "./wageLines";
 
-export function calculateCommuteAllowance(commute: Commute, parameters: YearParameters): number {
-  const distanceKm = commute.distanceKm ?? 0;
-  const nearKm = Math.min(distanceKm, parameters.commuteNearDistanceKm);
-  const farKm = distanceKm - nearKm;
-  const dayCents = nearKm * parameters.commuteNearRateCents + farKm * parameters.commuteFarRateCents;
-  return dayCents * (commute.dayCount ?? 0);
+export function calculateFarDistanceAllowance(distanceKm: number, dayCount: number): number {
+  return Math.max(0, distanceKm - law.COMMUTE_NEAR_DISTANCE_KM) * law.COMMUTE_FAR_RATE_CENTS * dayCount;
 }
 
-export function itemizeCommutes(person: Person, parameters: YearParameters): EstimateDetail[] {
-  let details: EstimateDetail[] = [];
+export function calculateDistanceAllowance(distanceKm: number, dayCount: number, parameters: YearParameters): number {
+  const nearCents = Math.min(distanceKm, law.COMMUTE_NEAR_DISTANCE_KM) * parameters.commuteNearRateCents * dayCount;
+  return nearCents + calculateFarDistanceAllowance(distanceKm, dayCount);
+}
+
+function getCarDistanceKm(commute: Commute): number {
+  const distanceKm = commute.distanceKm ?? 0;
+  return commute.usesCar ? distanceKm : Math.min(distanceKm, commute.carDistanceKm ?? 0);
+}
+
+/** § 9 (2) sentence 3 EStG: a degree of disability of 70, or of 50 with impaired walking. */
+function mayDeductDrivenKm(person: Person): boolean {
+  const hasMark = person.disabilityMarks?.some((mark) => mark === "walking" || mark === "severeWalking");
+  return (person.disabilityDegree ?? 0) >= (hasMark ? 50 : 70);
+}
+
+/** With park and ride, the car takes the kilometres with the higher rate, and only the rest is capped. */
+export function itemizeDistanceAllowances(
+  commutes: Commute[],
+  hasDisability: boolean,
+  parameters: YearParameters,
+): Details {
+  const details: Details = [];
   let withoutCarCents = 0;
-  let ticketCents = 0;
-  for (const commute of Object.values(person.commutes ?? {})) {
-    const allowanceCents = calculateCommuteAllowance(commute, parameters);
-    const values = { distanceKm: commute.distanceKm ?? 0, dayCount: commute.dayCount ?? 0 };
-    details.push(createDetail("commute", allowanceCents, values));
-    withoutCarCents += commute.usesCar ? 0 : allowanceCents;
-    ticketCents += commute.ticketCents ?? 0;
+  let disabilityCents = 0;
+  for (const commute of commutes) {
+    const [distanceKm, dayCount, carKm] = [commute.distanceKm ?? 0, commute.dayCount ?? 0, getCarDistanceKm(commute)];
+    const allowanceCents = calculateDistanceAllowance(distanceKm, dayCount, parameters);
+    details.push(createDetail("commute", allowanceCents, { distanceKm, dayCount }));
+    const remainderCents = calculateDistanceAllowance(distanceKm - carKm, dayCount, parameters);
+    withoutCarCents += remainderCents;
+    if (hasDisability)
+      disabilityCents += 2 * carKm * dayCount * law.DRIVEN_KM_CENTS - (allowanceCents - remainderCents);
   }
 
-  const maximumCents = parameters.commuteMaximumWithoutCarCents;
+  const maximumCents = law.COMMUTE_MAXIMUM_WITHOUT_CAR_CENTS;
   const cappedCents = sumDetails(details) - Math.max(0, withoutCarCents - maximumCents);
-  details = adjustDetails(details, cappedCents, "commuteCap", { maximumCents });
-  const costCents = Math.max(cappedCents, ticketCents);
+  const cappedDetails = adjustDetails(details, cappedCents, "commuteCap", { maximumCents });
+  return adjustDetails(cappedDetails, cappedCents + disabilityCents, "disabilityCommute");
+}
+
+export function itemizeCommutes(person: Person, parameters: YearParameters): Details {
+  const commutes = Object.values(person.commutes ?? {});
+  let details = itemizeDistanceAllowances(commutes, mayDeductDrivenKm(person), parameters);
+  const ticketCents = sumBy(commutes, (commute) => commute.ticketCents);
+  const costCents = Math.max(sumDetails(details), ticketCents);
   details = adjustDetails(details, costCents, "ticketExcess", { ticketCents });
   details = adjustDetails(details, ceilToEuro(costCents), "rounding");
-
-  const subsidyCents = sumBy(Object.values(person.employments ?? {}), (employment) =>
-    sumCents(employment.taxFreeCommuteSubsidyCents, employment.flatTaxedCommuteSubsidyCents),
-  );
-  return adjustDetails(details, Math.max(0, ceilToEuro(costCents) - floorToEuro(subsidyCents)), "commuteSubsidy");
+  const subsidyCents = sumStatementLines(person, "taxFreeCommuteSubsidyCents", "flatTaxedCommuteSubsidyCents");
+  return subtractFromDetails(details, floorToEuro(subsidyCents), "commuteSubsidy");
 }

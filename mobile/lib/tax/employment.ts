@@ -1,44 +1,42 @@
 // Income from employment of one person, § 19 EStG.
-import type { EstimateDetail, Person } from "@/lib/api/types";
-import { OLD_AGE_RELIEF_BY_COHORT } from "@/lib/generated/yearTable";
+import type { Person } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, sumDetails } from "./explanation";
-import { ceilDivide, ceilToEuro, floorToEuro, sumBy, sumCents } from "./money";
-import type { YearParameters } from "./types";
+import { ceilToEuro, floorToEuro, sumCents } from "./money";
+import type { Details, YearParameters } from "./types";
+import { listEmployments, sumStatementLines } from "./wageLines";
 import { itemizeWorkExpenses } from "./workExpenses";
 
-interface EmploymentIncome {
-  wageDetails: EstimateDetail[];
-  workExpenseDetails: EstimateDetail[];
-  oldAgeReliefDetails: EstimateDetail[];
+export interface EmploymentIncome {
+  wageDetails: Details;
+  workExpenseDetails: Details;
+  wageCents: number;
   incomeCents: number;
   severanceCents: number;
   progressionCents: number;
 }
 
-function itemizeWages(person: Person): EstimateDetail[] {
-  const details = Object.values(person.employments ?? {}).map((employment) =>
-    createDetail("wage", sumCents(employment.grossWageCents, employment.severancePayCents), {
-      label: employment.employerName ?? "",
-    }),
+function itemizeWages(person: Person): Details {
+  const details = listEmployments(person).map(({ grossWageCents, severancePayCents, employerName }) =>
+    createDetail("wage", sumCents(grossWageCents, severancePayCents), { label: employerName ?? "" }),
   );
   return adjustDetails(details, floorToEuro(sumDetails(details)), "rounding");
 }
 
-/** Altersentlastungsbetrag, § 24a EStG. A person born on 1 January completes each year on 31 December. */
-function itemizeOldAgeRelief(birthDate: Person["birthDate"], wageCents: number, year: number): EstimateDetail[] {
-  if (!birthDate) return [];
-  const cohort = Number(birthDate.slice(0, 4)) + (birthDate.endsWith("-01-01") ? 64 : 65);
-  if (cohort > year) return [];
-  const [basisPoints, maximumEuro] = OLD_AGE_RELIEF_BY_COHORT[Math.max(cohort, 2005)];
-  const reliefCents = Math.min(maximumEuro * 100, ceilToEuro(ceilDivide(wageCents * basisPoints, 10_000)));
-  return [createDetail("oldAgeRelief", reliefCents, { maximumCents: maximumEuro * 100 })];
-}
-
-/** Lohnersatzleistungen, § 32b (1) no. 1 EStG, from agencies and from line 15 of each wage statement. */
-function sumWageReplacement(person: Person): number {
-  const employerPaidCents = sumBy(Object.values(person.employments ?? {}), (e) => e.wageReplacementCents);
-  return floorToEuro(sumCents(person.wageReplacementCents, employerPaidCents));
+/** § 32b (1) and (2) EStG. The employee allowance that the wage left unused reduces benefits and exempt wage. */
+function calculateProgressionIncome(person: Person, unusedAllowanceCents: number): number {
+  const foreign = person.foreign ?? {};
+  const statementCents = sumStatementLines(
+    person,
+    "wageReplacementCents",
+    "treatyExemptWageCents",
+    "decreeExemptWageCents",
+  );
+  let cents = floorToEuro(sumCents(person.wageReplacementCents, foreign.exemptIncomeCents, statementCents));
+  cents -= ceilToEuro(person.repaidWageReplacementCents ?? 0);
+  if (cents > 0) cents = Math.max(0, cents - unusedAllowanceCents);
+  return cents + floorToEuro(foreign.nonResidentIncomeCents ?? 0);
 }
 
 export function calculateEmploymentIncome(person: Person, parameters: YearParameters): EmploymentIncome {
@@ -48,29 +46,24 @@ export function calculateEmploymentIncome(person: Person, parameters: YearParame
   const itemizedCents = sumDetails(ordinaryDetails);
 
   // § 9a EStG: the allowance is a minimum that cannot create a loss.
-  const fullAllowanceCents = parameters.employeeAllowanceCents;
-  const allowanceCents = Math.min(fullAllowanceCents, wageCents);
+  const allowanceCents = Math.min(law.EMPLOYEE_ALLOWANCE_CENTS, wageCents);
+  const deductedCents = Math.max(itemizedCents, allowanceCents);
+  const key = itemizedCents ? "belowEmployeeAllowance" : "employeeAllowance";
   const workExpenseDetails = [
-    ...adjustDetails(ordinaryDetails, Math.max(itemizedCents, allowanceCents), "employeeAllowance", { allowanceCents }),
+    ...adjustDetails(ordinaryDetails, deductedCents, key, { allowanceCents }),
     ...additionalDetails,
   ];
 
   // BFH XI R 63/97: the allowance reduces ordinary wage first, and severance only with its remainder.
-  let severanceCents = floorToEuro(sumBy(Object.values(person.employments ?? {}), (e) => e.severancePayCents));
+  let severanceCents = floorToEuro(sumStatementLines(person, "severancePayCents"));
   if (itemizedCents < allowanceCents) severanceCents = Math.min(severanceCents, wageCents - allowanceCents);
-
-  // § 32b (2) no. 1 EStG: the part of the allowance that the wage left unused reduces the benefits.
-  let progressionCents = sumWageReplacement(person);
-  if (progressionCents > 0 && itemizedCents <= fullAllowanceCents) {
-    progressionCents = Math.max(0, progressionCents - (fullAllowanceCents - allowanceCents));
-  }
 
   return {
     wageDetails,
     workExpenseDetails,
-    oldAgeReliefDetails: itemizeOldAgeRelief(person.birthDate, wageCents, parameters.year),
+    wageCents,
     incomeCents: wageCents - sumDetails(workExpenseDetails),
     severanceCents,
-    progressionCents,
+    progressionCents: calculateProgressionIncome(person, Math.max(0, law.EMPLOYEE_ALLOWANCE_CENTS - deductedCents)),
   };
 }

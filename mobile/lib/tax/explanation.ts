@@ -2,28 +2,42 @@
 import type { EstimateDetail } from "@/lib/api/types";
 
 import { sumBy } from "./money";
-
-type DetailValues = EstimateDetail["values"];
+import type { Details, DetailValues, PersonRole } from "./types";
 
 export function createDetail(key: string, amountCents: number, values: DetailValues = {}): EstimateDetail {
-  return { key, amountCents, values };
+  // Adding zero turns the negative zero of unary minus into zero.
+  return { key, amountCents: amountCents + 0, values };
 }
 
-export function sumDetails(details: EstimateDetail[]): number {
+export function sumDetails(details: Details): number {
   return sumBy(details, (detail) => detail.amountCents);
 }
 
-export function dropZeroDetails(details: EstimateDetail[]): EstimateDetail[] {
+export function dropZeroDetails(details: Details): Details {
   return details.filter((detail) => detail.amountCents !== 0);
 }
 
 /** Appends the detail that brings the sum to targetCents (a cap, minimum or rounding), unless it would be zero. */
-export function adjustDetails(
-  details: EstimateDetail[],
-  targetCents: number,
-  key: string,
-  values?: DetailValues,
-): EstimateDetail[] {
+export function adjustDetails(details: Details, targetCents: number, key: string, values?: DetailValues): Details {
   const differenceCents = targetCents - sumDetails(details);
   return differenceCents === 0 ? details : [...details, createDetail(key, differenceCents, values)];
+}
+
+export function capDetails(details: Details, maximumCents: number, key: string): Details {
+  return adjustDetails(details, Math.min(sumDetails(details), maximumCents), key, { maximumCents });
+}
+
+/** Appends a reduction of amountCents that takes the sum down to zero at most. */
+export function subtractFromDetails(details: Details, amountCents: number, key: string): Details {
+  return adjustDetails(details, Math.max(0, sumDetails(details) - amountCents), key);
+}
+
+export function assignDetails(details: Details, role: PersonRole): Details {
+  return details.map(({ key, amountCents, values }) => createDetail(key, amountCents, { ...values, person: role }));
+}
+
+/** Concatenates the details of the taxpayer and the spouse, each naming its person, or returns those of one. */
+export function joinDetails(detailsByPerson: Details[]): Details {
+  const [first, second] = detailsByPerson;
+  return second ? [...assignDetails(first, "taxpayer"), ...assignDetails(second, "spouse")] : first;
 }

@@ -9,9 +9,10 @@ export function ceilDivide(dividend: number, divisor: number): number {
   return floorDivide(dividend + divisor - 1, divisor);
 }
 
-/** For non-negative operands whose product can exceed 2^53. */
+/** Rounds down. For a product that can exceed 2^53, and a positive divisor. */
 export function multiplyAndDivide(factor: number, multiplier: number, divisor: number): number {
-  return Number((BigInt(factor) * BigInt(multiplier)) / BigInt(divisor));
+  const product = BigInt(factor) * BigInt(multiplier);
+  return Number(product / BigInt(divisor)) - (product % BigInt(divisor) < 0 ? 1 : 0);
 }
 
 export function floorToEuro(cents: number): number {
@@ -24,9 +25,21 @@ export function ceilToEuro(cents: number): number {
 
 /** Adds amounts, counting unanswered ones as zero. */
 export function sumCents(...amountsCents: (number | null | undefined)[]): number {
-  return amountsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0);
+  return sumBy(amountsCents, (cents) => cents);
 }
 
 export function sumBy<Item>(items: Item[], getCents: (item: Item) => number | null | undefined): number {
   return items.reduce((sum, item) => sum + (getCents(item) ?? 0), 0);
+}
+
+/** Returns percent of cents, rounded up to whole euros. */
+export function calculatePercentUp(cents: number, percent: number): number {
+  return ceilToEuro(ceilDivide(cents * percent, 100));
+}
+
+/** Divides whole euros between one or two persons in proportion to weights. The parts add up to totalCents. */
+export function allocateEuros(totalCents: number, weights: number[]): number[] {
+  if (weights.length === 1) return [totalCents];
+  const firstCents = weights[0] ? floorToEuro(multiplyAndDivide(totalCents, weights[0], sumCents(...weights))) : 0;
+  return [firstCents, totalCents - firstCents];
 }

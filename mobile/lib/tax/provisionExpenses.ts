@@ -1,81 +1,112 @@
 // Vorsorgeaufwendungen, § 10 (1) nos. 2, 3 and 3a EStG.
 // Notices work in whole euros: each person's contributions are rounded up, and subsidies and reductions down.
-import type { Employment, EstimateDetail, Person } from "@/lib/api/types";
+import type { Person } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
-import { ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
-import type { YearParameters } from "./types";
+import { ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
+import { calculateChildCostShare, listPersons, type TaxUnit } from "./taxUnit";
+import type { Details, YearParameters } from "./types";
+import { listEmployments, sumStatementLines, type StatementAmount } from "./wageLines";
 
-type StatementLineName = Extract<keyof Employment, `${string}Cents`>;
-
-/** One person's contributions after subsidies and refunds. */
+/** One person's health and other contributions after subsidies. */
 interface Contributions {
-  ownPensionCents: number;
-  employerPensionCents: number;
   healthCents: number;
+  refundCents: number;
   sickPayReductionCents: number;
   careCents: number;
   otherCents: number;
+  maximumCents: number;
 }
 
-export function sumStatementLine(person: Person, fieldName: StatementLineName): number {
-  return sumBy(Object.values(person.employments ?? {}), (employment) => employment[fieldName]);
+function sumPaid(person: Person, ...fieldNames: StatementAmount[]): number {
+  return sumBy(fieldNames, (name) => ceilToEuro(sumStatementLines(person, name)));
 }
 
-function calculateContributions(person: Person, parameters: YearParameters): Contributions {
-  const sumPaid = (fieldName: StatementLineName): number => ceilToEuro(sumStatementLine(person, fieldName));
-  const sumReceived = (fieldName: StatementLineName): number => floorToEuro(sumStatementLine(person, fieldName));
-
-  const insurance = person.insurance ?? {};
-  const directHealthCents = ceilToEuro(insurance.basicHealthCents ?? 0) - floorToEuro(insurance.healthRefundCents ?? 0);
-  const payrollHealthCents = sumPaid("healthInsuranceCents") - sumReceived("statutoryHealthSubsidyCents");
-  const healthCents = Math.max(0, payrollHealthCents + directHealthCents - sumReceived("privateHealthSubsidyCents"));
-  let withSickPayCents = payrollHealthCents;
-  if (insurance.healthInsuranceType === "statutoryWithSickPay") withSickPayCents += directHealthCents;
-  withSickPayCents = Math.max(0, Math.min(withSickPayCents, healthCents));
-  const careCents = sumPaid("careInsuranceCents") + ceilToEuro(insurance.careCents ?? 0);
-
-  return {
-    ownPensionCents:
-      sumPaid("pensionEmployeeCents") +
-      sumPaid("professionalPensionEmployeeCents") +
-      ceilToEuro(insurance.basicPensionCents ?? 0),
-    employerPensionCents: sumReceived("pensionEmployerCents") + sumReceived("professionalPensionEmployerCents"),
-    healthCents,
-    sickPayReductionCents: floorToEuro(floorDivide(withSickPayCents * parameters.sickPayReductionPercent, 100)),
-    careCents: Math.max(0, careCents - sumReceived("careSubsidyCents")),
-    otherCents: sumPaid("unemploymentInsuranceCents") + ceilToEuro(insurance.otherInsuranceCents ?? 0),
-  };
+function sumReceived(person: Person, ...fieldNames: StatementAmount[]): number {
+  return sumBy(fieldNames, (name) => floorToEuro(sumStatementLines(person, name)));
 }
 
-/** § 10 (3) EStG: the employer's share counts against the maximum but is not deductible. */
-function itemizePension(contributions: Contributions[], parameters: YearParameters): EstimateDetail[] {
-  const ownCents = sumBy(contributions, (entry) => entry.ownPensionCents);
-  const employerCents = sumBy(contributions, (entry) => entry.employerPensionCents);
-  const maximumCents = parameters.pensionMaximumCents * contributions.length;
-  const deductibleCents = Math.max(0, Math.min(ownCents, maximumCents - employerCents));
-  const details = dropZeroDetails([createDetail("pension", ownCents)]);
+/** § 10 (3) EStG: a civil servant's maximum is reduced by the contribution that the pay would have borne. */
+function calculatePensionMaximum(person: Person, parameters: YearParameters): number {
+  const employments = listEmployments(person).filter((employment) => employment.isCivilServant);
+  const payCents = sumBy(employments, (employment) =>
+    sumCents(employment.grossWageCents, employment.severancePayCents),
+  );
+  const baseCents = Math.min(payCents, parameters.civilServantCeilingCents);
+  return (
+    parameters.pensionMaximumCents - floorToEuro(floorDivide(baseCents * law.PENSION_CONTRIBUTION_BASIS_POINTS, 10_000))
+  );
+}
+
+/** The employer's share counts against the maximum but is not deductible. */
+export function itemizePension(persons: Person[], parameters: YearParameters): Details {
+  let [payrollCents, directCents, employerCents, maximumCents] = [0, 0, 0, 0];
+  for (const person of persons) {
+    payrollCents += sumPaid(person, "pensionEmployeeCents", "professionalPensionEmployeeCents");
+    directCents += ceilToEuro(person.insurance?.basicPensionCents ?? 0);
+    directCents += ceilToEuro(person.insurance?.voluntaryPensionCents ?? 0);
+    employerCents += sumReceived(person, "pensionEmployerCents", "professionalPensionEmployerCents");
+    maximumCents += calculatePensionMaximum(person, parameters);
+  }
+  const deductibleCents = Math.max(0, Math.min(payrollCents + directCents, maximumCents - employerCents));
+  const details = dropZeroDetails([createDetail("pension", payrollCents), createDetail("ownPension", directCents)]);
   return adjustDetails(details, deductibleCents, "pensionCap", { maximumCents });
 }
 
-/** § 10 (4) EStG: basic health and care cover has no cap, and other insurance fills what it leaves of the cap. */
-function itemizeInsurance(contributions: Contributions[], parameters: YearParameters): EstimateDetail[] {
-  const reductionCents = sumBy(contributions, (entry) => entry.sickPayReductionCents);
-  const healthCents = sumBy(contributions, (entry) => entry.healthCents);
-  const careCents = sumBy(contributions, (entry) => entry.careCents);
-  const details = dropZeroDetails([
-    createDetail("health", healthCents),
-    createDetail("sickPayReduction", -reductionCents),
-    createDetail("care", careCents),
-  ]);
-  const otherCents = reductionCents + sumBy(contributions, (entry) => entry.otherCents);
-  if (otherCents === 0) return details;
-  const maximumCents = parameters.insuranceMaximumCents * contributions.length;
-  const deductibleCents = Math.min(otherCents, Math.max(0, maximumCents - sumDetails(details)));
-  return [...details, createDetail("otherInsurance", deductibleCents, { paidCents: otherCents, maximumCents })];
+/** § 10 (4) EStG: only a person who pays for health cover alone has the higher cap. */
+function getInsuranceMaximum(person: Person): number {
+  const isSubsidized =
+    !person.insurance?.basicHealthCents ||
+    person.insurance.healthInsuranceType === "privateWithAid" ||
+    sumStatementLines(person, "healthInsuranceCents", "statutoryHealthSubsidyCents", "privateHealthSubsidyCents") > 0 ||
+    listEmployments(person).some((employment) => employment.isCivilServant);
+  return isSubsidized ? law.SUBSIDIZED_INSURANCE_MAXIMUM_CENTS : law.INSURANCE_MAXIMUM_CENTS;
 }
 
-export function itemizeProvisionExpenses(persons: Person[], parameters: YearParameters): EstimateDetail[] {
-  const contributions = persons.map((person) => calculateContributions(person, parameters));
-  return [...itemizePension(contributions, parameters), ...itemizeInsurance(contributions, parameters)];
+function calculateContributions(person: Person): Contributions {
+  const insurance = person.insurance ?? {};
+  const directCents = ceilToEuro(insurance.basicHealthCents ?? 0);
+  const refundCents = floorToEuro(insurance.healthRefundCents ?? 0);
+  const payrollCents = sumPaid(person, "healthInsuranceCents") - sumReceived(person, "statutoryHealthSubsidyCents");
+  const healthCents = Math.max(0, payrollCents + directCents - sumReceived(person, "privateHealthSubsidyCents"));
+  let withSickPayCents = payrollCents + (insurance.healthInsuranceType === "statutoryWithSickPay" ? directCents : 0);
+  withSickPayCents = Math.max(0, Math.min(withSickPayCents, healthCents - refundCents));
+  const careCents = sumPaid(person, "careInsuranceCents") + ceilToEuro(insurance.careCents ?? 0);
+  return {
+    healthCents,
+    refundCents,
+    sickPayReductionCents: floorToEuro(floorDivide(withSickPayCents * law.SICK_PAY_REDUCTION_PERCENT, 100)),
+    careCents: Math.max(0, careCents - sumReceived(person, "careSubsidyCents")),
+    otherCents: sumPaid(person, "unemploymentInsuranceCents") + ceilToEuro(insurance.otherInsuranceCents ?? 0),
+    maximumCents: getInsuranceMaximum(person),
+  };
+}
+
+/**
+ * § 10 (4) EStG: basic cover has no cap, and other insurance fills what it leaves of the cap.
+ * Also returns the part of the refunds that exceeds the basic premiums, § 10 (4b) EStG.
+ */
+export function itemizeInsurance(unit: TaxUnit): [Details, number] {
+  const contributions = listPersons(unit).map(calculateContributions);
+  const sumField = (name: keyof Contributions): number => sumBy(contributions, (entry) => entry[name]);
+  const reductionCents = sumField("sickPayReductionCents");
+  const childCents = sumBy(unit.childClaims, (claim) =>
+    calculateChildCostShare(unit, claim, claim.child.healthInsuranceCents ?? 0),
+  );
+  let details = dropZeroDetails([
+    createDetail("health", sumField("healthCents")),
+    createDetail("sickPayReduction", -reductionCents),
+    createDetail("care", sumField("careCents")),
+    createDetail("childHealth", childCents),
+  ]);
+  const netCents = sumDetails(details) - sumField("refundCents");
+  details = adjustDetails(details, Math.max(0, netCents), "healthRefund");
+  const paidCents = reductionCents + sumField("otherCents");
+  if (paidCents) {
+    const maximumCents = sumField("maximumCents");
+    const deductibleCents = Math.min(paidCents, Math.max(0, maximumCents - sumDetails(details)));
+    details = [...details, createDetail("otherInsurance", deductibleCents, { paidCents, maximumCents })];
+  }
+  return [details, Math.max(0, -netCents)];
 }

@@ -1,32 +1,102 @@
-// Sonderausgaben other than provision expenses, §§ 10 and 10c EStG.
-import type { EstimateDetail, Person } from "@/lib/api/types";
+// Sonderausgaben other than provision expenses, §§ 10, 10b and 10c EStG.
+import * as law from "@/lib/generated/statutoryValues";
 
-import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
-import { ceilToEuro, floorToEuro, sumBy } from "./money";
-import type { YearParameters } from "./types";
+import { listBusinesses } from "./business";
+import type { ChildClaim } from "./children";
+import { getYear } from "./dates";
+import { itemizeFirstEducation } from "./education";
+import { adjustDetails, capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { calculatePercentUp, ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
+import {
+  calculateChildCostShare,
+  calculateCostShare,
+  calculateShare,
+  itemizeByPerson,
+  listPersons,
+  type TaxUnit,
+} from "./taxUnit";
+import type { Details } from "./types";
 import { sumWithheldChurchTax } from "./withholding";
 
-/** The church tax paid and the church tax refunded in the calendar year, § 10 (1) no. 4 EStG. */
-function calculateChurchTaxFlows(persons: Person[]): { paidCents: number; refundCents: number } {
-  return {
-    paidCents: ceilToEuro(sumWithheldChurchTax(persons) + sumBy(persons, (person) => person.churchTaxArrearsCents)),
-    refundCents: floorToEuro(sumBy(persons, (person) => person.churchTaxRefundCents)),
-  };
+/**
+ * Returns the church tax paid and refunded in the calendar year, § 10 (1) no. 4 EStG.
+ * Church tax on flat-taxed capital income does not count.
+ */
+function calculateChurchTaxFlows(unit: TaxUnit, isCapitalInTariff: boolean): [number, number] {
+  const persons = listPersons(unit);
+  const paidCents = sumCents(
+    sumWithheldChurchTax(persons),
+    isCapitalInTariff ? sumBy(persons, (person) => person.capital?.withheldChurchTaxCents) : 0,
+    calculateShare(unit, unit.advancePayments.churchTaxCents, unit.shares.advancePaymentPercent),
+    sumBy(persons, (person) => person.churchTaxArrearsCents),
+  );
+  return [ceilToEuro(paidCents), floorToEuro(sumBy(persons, (person) => person.churchTaxRefundCents))];
 }
 
-export function itemizeSpecialExpenses(persons: Person[], parameters: YearParameters): EstimateDetail[] {
-  const { paidCents, refundCents } = calculateChurchTaxFlows(persons);
-  const details = dropZeroDetails([
+/** Childcare and school fees, § 10 (1) nos. 5 and 9 EStG. Each cap applies per child, not per parent. */
+function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
+  const { child, label } = claim;
+  const { childcareFraction, childcareMaximumCents: maximumCents, year } = unit.parameters;
+  const details: Details = [];
+  if (child.childcareCents && child.birthDate) {
+    const [numerator, denominator] = childcareFraction;
+    const cents = Math.min(ceilDivide(child.childcareCents * numerator, denominator), maximumCents);
+    const values = { label, paidCents: child.childcareCents, fraction: `${numerator}/${denominator}`, maximumCents };
+    if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
+      details.push(createDetail("childcare", calculateChildCostShare(unit, claim, cents), values));
+    } else {
+      details.push(createDetail("childcareAboveAge", 0, { label }));
+    }
+  }
+  if (child.schoolFeeCents) {
+    const cents = Math.min(
+      calculatePercentUp(child.schoolFeeCents, law.SCHOOL_FEE_PERCENT),
+      law.SCHOOL_FEE_MAXIMUM_CENTS,
+    );
+    const values = { label, paidCents: child.schoolFeeCents };
+    details.push(createDetail("schoolFees", calculateChildCostShare(unit, claim, cents), values));
+  }
+  return details;
+}
+
+/** Returns the amount that earns the credit of § 34g EStG, and the amount above it that § 10b (2) deducts. */
+export function splitPartyDonations(unit: TaxUnit): [number, number] {
+  const paidCents = calculateCostShare(unit, unit.deductions.partyDonationCents, unit.shares.donationPercent);
+  const tierCents = unit.parameters.partyDonationTierCents * unit.incomes.length;
+  return [Math.min(paidCents, tierCents), Math.min(Math.max(0, paidCents - tierCents), tierCents)];
+}
+
+/** § 10b EStG. */
+function itemizeDonations(unit: TaxUnit, totalIncomeCents: number): Details {
+  const paidCents = calculateCostShare(unit, unit.deductions.donationCents, unit.shares.donationPercent);
+  const revenueCents = sumBy(listPersons(unit).flatMap(listBusinesses), (business) => business.revenueCents);
+  const maximumCents = Math.max(
+    calculatePercentUp(Math.max(0, totalIncomeCents), law.DONATION_INCOME_PERCENT),
+    ceilToEuro(floorDivide(revenueCents * law.DONATION_REVENUE_BASIS_POINTS, 10_000)),
+  );
+  const details = capDetails([createDetail("donations", paidCents)], maximumCents, "donationCap");
+  return dropZeroDetails([...details, createDetail("partyDonations", splitPartyDonations(unit)[1])]);
+}
+
+/** Also returns the church tax refund that exceeds the church tax paid, § 10 (4b) EStG. */
+export function itemizeSpecialExpenses(
+  unit: TaxUnit,
+  totalIncomeCents: number,
+  isCapitalInTariff: boolean,
+): [Details, number] {
+  const [paidCents, refundCents] = calculateChurchTaxFlows(unit, isCapitalInTariff);
+  const churchDetails = [
     createDetail("churchTaxPaid", paidCents),
     createDetail("churchTaxRefund", -Math.min(refundCents, paidCents)),
-  ]);
-  const allowanceCents = parameters.specialExpenseAllowanceCents * persons.length;
+  ];
+  const details = [
+    ...dropZeroDetails(churchDetails),
+    ...unit.childClaims.flatMap((claim) => itemizeChildCosts(claim, unit)),
+    ...itemizeByPerson(unit, (income) => itemizeFirstEducation(income.person, unit.parameters)),
+    ...itemizeDonations(unit, totalIncomeCents),
+  ];
+  const allowanceCents = law.SPECIAL_EXPENSE_ALLOWANCE_CENTS * unit.incomes.length;
+  const key = details.length > 0 ? "belowSpecialExpenseAllowance" : "specialExpenseAllowance";
   const deductibleCents = Math.max(sumDetails(details), allowanceCents);
-  return adjustDetails(details, deductibleCents, "specialExpenseAllowance", { allowanceCents });
-}
-
-/** Erstattungsüberhang, § 10 (4b) EStG: a refund above the church tax paid is added to income. */
-export function itemizeExcessRefund(persons: Person[]): EstimateDetail[] {
-  const { paidCents, refundCents } = calculateChurchTaxFlows(persons);
-  return dropZeroDetails([createDetail("excessChurchTaxRefund", Math.max(0, refundCents - paidCents))]);
+  return [adjustDetails(details, deductibleCents, key, { allowanceCents }), Math.max(0, refundCents - paidCents)];
 }

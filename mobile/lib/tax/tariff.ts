@@ -1,8 +1,6 @@
-import type { EstimateDetail } from "@/lib/api/types";
-
 import { adjustDetails, createDetail } from "./explanation";
 import { floorDivide } from "./money";
-import type { Tariff } from "./types";
+import type { Details, Tariff } from "./types";
 
 // § 32a measures income above a zone's lower bound in units of 10,000 euros.
 const ZONE_UNIT_EURO = 10_000;
@@ -42,8 +40,8 @@ export function calculateBasicTaxEuro(incomeEuro: number, tariff: Tariff): numbe
 }
 
 /** § 32a (5) EStG: splitting doubles the tax on half the income, rounded down. */
-function calculateTariffTaxEuro(incomeEuro: number, isJoint: boolean, tariff: Tariff): number {
-  if (isJoint) return 2 * calculateBasicTaxEuro(floorDivide(incomeEuro, 2), tariff);
+function calculateTariffTaxEuro(incomeEuro: number, hasSplitting: boolean, tariff: Tariff): number {
+  if (hasSplitting) return 2 * calculateBasicTaxEuro(floorDivide(incomeEuro, 2), tariff);
   return calculateBasicTaxEuro(incomeEuro, tariff);
 }
 
@@ -51,32 +49,32 @@ function calculateTariffTaxEuro(incomeEuro: number, isJoint: boolean, tariff: Ta
 function calculateProgressionTaxEuro(
   incomeEuro: number,
   progressionEuro: number,
-  isJoint: boolean,
+  hasSplitting: boolean,
   tariff: Tariff,
 ): number {
-  if (progressionEuro === 0) return calculateTariffTaxEuro(incomeEuro, isJoint, tariff);
+  if (progressionEuro === 0) return calculateTariffTaxEuro(incomeEuro, hasSplitting, tariff);
   const rateBaseEuro = incomeEuro + progressionEuro;
   if (rateBaseEuro <= 0) return 0;
-  const rate = floorDivide(calculateTariffTaxEuro(rateBaseEuro, isJoint, tariff) * RATE_SCALE, rateBaseEuro);
+  const rate = floorDivide(calculateTariffTaxEuro(rateBaseEuro, hasSplitting, tariff) * RATE_SCALE, rateBaseEuro);
   return floorDivide(incomeEuro * rate, RATE_SCALE);
 }
 
 /** Fünftelregelung, § 34 (1) EStG and H 34.2 EStH. incomeEuro includes severanceEuro. */
-function calculateOneFifthTaxEuro(
+export function calculateOneFifthTaxEuro(
   incomeEuro: number,
   severanceEuro: number,
   progressionEuro: number,
-  isJoint: boolean,
+  hasSplitting: boolean,
   tariff: Tariff,
 ): number {
   const remainderEuro = incomeEuro - severanceEuro;
   if (remainderEuro < 0) {
     const reducedEuro = progressionEuro > 0 ? Math.max(0, progressionEuro + remainderEuro) : progressionEuro;
-    return 5 * calculateProgressionTaxEuro(floorDivide(incomeEuro, 5), reducedEuro, isJoint, tariff);
+    return 5 * calculateProgressionTaxEuro(floorDivide(incomeEuro, 5), reducedEuro, hasSplitting, tariff);
   }
-  const remainderTaxEuro = calculateProgressionTaxEuro(remainderEuro, progressionEuro, isJoint, tariff);
+  const remainderTaxEuro = calculateProgressionTaxEuro(remainderEuro, progressionEuro, hasSplitting, tariff);
   const raisedIncomeEuro = remainderEuro + floorDivide(severanceEuro, 5);
-  const raisedTaxEuro = calculateProgressionTaxEuro(raisedIncomeEuro, progressionEuro, isJoint, tariff);
+  const raisedTaxEuro = calculateProgressionTaxEuro(raisedIncomeEuro, progressionEuro, hasSplitting, tariff);
   return remainderTaxEuro + 5 * (raisedTaxEuro - remainderTaxEuro);
 }
 
@@ -85,18 +83,19 @@ export function itemizeIncomeTax(
   taxableIncomeCents: number,
   severanceCents: number,
   progressionCents: number,
-  isJoint: boolean,
+  hasSplitting: boolean,
   tariff: Tariff,
-): EstimateDetail[] {
+): Details {
   const incomeEuro = floorDivide(taxableIncomeCents, 100);
   const progressionEuro = floorDivide(progressionCents, 100);
   const severanceEuro = floorDivide(severanceCents, 100);
-  const tariffEuro = calculateTariffTaxEuro(incomeEuro, isJoint, tariff);
-  const withProgressionEuro = calculateProgressionTaxEuro(incomeEuro, progressionEuro, isJoint, tariff);
-  const finalEuro = calculateOneFifthTaxEuro(incomeEuro, severanceEuro, progressionEuro, isJoint, tariff);
+  const tariffEuro = calculateTariffTaxEuro(incomeEuro, hasSplitting, tariff);
+  const withProgressionEuro = calculateProgressionTaxEuro(incomeEuro, progressionEuro, hasSplitting, tariff);
+  const finalEuro = calculateOneFifthTaxEuro(incomeEuro, severanceEuro, progressionEuro, hasSplitting, tariff);
 
-  const allowanceCents = tariff.basicAllowanceEuro * (isJoint ? 200 : 100);
-  let details = [createDetail("tariff", tariffEuro * 100, { incomeCents: taxableIncomeCents, allowanceCents })];
+  const allowanceCents = tariff.basicAllowanceEuro * (hasSplitting ? 200 : 100);
+  const key = hasSplitting ? "splittingTariff" : "tariff";
+  let details = [createDetail(key, tariffEuro * 100, { incomeCents: taxableIncomeCents, allowanceCents })];
   details = adjustDetails(details, withProgressionEuro * 100, "progression", { benefitCents: progressionCents });
   return adjustDetails(details, finalEuro * 100, "oneFifthRule", { severanceCents });
 }

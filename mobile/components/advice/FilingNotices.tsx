@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { Callout, Text } from "@/components/ui";
+import { listPaymentReasons } from "@/lib/advice/paymentReasons";
+import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
+import { useAccountState } from "@/lib/hooks/useAccount";
+import { useText } from "@/lib/hooks/useText";
+import { isLocked, isTooLateToFile } from "@/lib/returns/status";
+
+function Reasons({ texts }: { texts: string[] }): ReactElement[] {
+  return texts.map((text) => (
+    <Text key={text} variant="caption">
+      • {text}
+    </Text>
+  ));
+}
+
+/** Whether the user must file, why, and by when. The server decides it, so offline it is as of the last sync. */
+export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  const { serverCopy, year } = view;
+  const reasons = serverCopy.filingDutyReasons;
+  const kind = reasons.length > 0 ? "selfFiled" : "voluntary";
+  const deadline = useAccountState((state) => state.deadlines?.find((d) => d.year === year && d.kind === kind));
+  if (!deadline || isLocked(serverCopy)) return null;
+
+  if (reasons.length === 0) {
+    const isSettled = view.missingFields.length === 0 && view.pendingEdits.length === 0;
+    const title = t(isSettled ? "filingDuty.voluntaryTitle" : "filingDuty.openTitle");
+    return (
+      <Callout
+        tone="success"
+        icon="calendar-outline"
+        title={title}
+        text={t("filingDuty.voluntaryText", { ...deadline })}
+      />
+    );
+  }
+  const isLate = isTooLateToFile(serverCopy);
+  return (
+    <Callout
+      tone={isLate ? "error" : "info"}
+      icon="calendar-outline"
+      title={t(isLate ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { ...deadline })}
+      text={t("filingDuty.because")}
+    >
+      <Reasons texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
+    </Callout>
+  );
+}
+
+export function PaymentDueNotice({ view }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  const { estimate } = view;
+  if (!estimate || estimate.resultCents >= 0) return null;
+  const mayLeadToAdvancePayments = -estimate.resultCents >= ADVANCE_PAYMENT_MINIMUM_CENTS;
+  return (
+    <Callout tone="accent" icon="help-circle-outline" title={t("paymentDue.title")}>
+      <Reasons
+        texts={listPaymentReasons(estimate, view.visibleAnswers).map((reason) => t(`paymentDue.reasons.${reason}`))}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t("paymentDue.timing")}{" "}
+        {t(mayLeadToAdvancePayments ? "paymentDue.advancePayments" : "paymentDue.noAdvancePayments", {
+          minimumCents: ADVANCE_PAYMENT_MINIMUM_CENTS,
+        })}
+      </Text>
+    </Callout>
+  );
+}

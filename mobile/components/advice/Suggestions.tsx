@@ -1,0 +1,44 @@
+import { useRouter } from "expo-router";
+import { useMemo, type ReactElement } from "react";
+
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { Footnote, List, ListRow, Section, Text } from "@/components/ui";
+import { listSuggestions, type Suggestion } from "@/lib/advice/suggestions";
+import { useText } from "@/lib/hooks/useText";
+import { formatShortMoney } from "@/lib/i18n/format";
+import { findStepByPath } from "@/lib/interview/navigation";
+import { getPersonName } from "@/lib/returns/descriptions";
+import { getCorrectionPath } from "@/lib/returns/routes";
+import { floorToEuro } from "@/lib/tax/money";
+
+export function Suggestions({ view }: ReturnScreenProps): ReactElement | null {
+  const { t, language } = useText();
+  const router = useRouter();
+  const suggestions = useMemo(() => (view.estimate ? listSuggestions(view) : []), [view]);
+  if (suggestions.length === 0) return null;
+
+  function renderSuggestion({ id, person, values, questionPath, gainCents }: Suggestion): ReactElement {
+    const step = findStepByPath(view.steps, questionPath);
+    const title = t(`suggestions.${id}.title`);
+    return (
+      <ListRow
+        key={`${id} ${person}`}
+        title={person === "spouse" ? `${getPersonName(person, view, t)}: ${title}` : title}
+        description={t(`suggestions.${id}.example`, values)}
+        trailing={
+          <Text variant="strong" color="success" isTabular>
+            +{formatShortMoney(floorToEuro(gainCents), language)}
+          </Text>
+        }
+        onPress={step && (() => router.push(getCorrectionPath(view.id, step.key)))}
+      />
+    );
+  }
+
+  return (
+    <Section title={t("suggestions.title")}>
+      <List>{suggestions.map(renderSuggestion)}</List>
+      <Footnote text={t("suggestions.note")} />
+    </Section>
+  );
+}

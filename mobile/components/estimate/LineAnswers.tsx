@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { SummaryGroups } from "@/components/review/SummaryGroups";
+import { Button, Sheet, TextButton } from "@/components/ui";
+import { useText } from "@/lib/hooks/useText";
+import { listSourceSteps } from "@/lib/returns/lineSources";
+import { getCorrectionPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
+import { listSummaryGroups } from "@/lib/returns/summary";
+import type { ReturnView } from "@/lib/returns/view";
+import type { LineKey } from "@/lib/tax/types";
+
+/** Opens the answers behind a line. Each leads to its question until the return is filed. */
+export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnView }): ReactElement | null {
+  const { t, language } = useText();
+  const router = useRouter();
+  const [isVisible, setIsVisible] = useState(false);
+  const groups = listSummaryGroups(view, language, t, listSourceSteps(lineKey, view.steps));
+  if (groups.length === 0) return null;
+  const isEditable = !isLocked(view.serverCopy);
+
+  function correctStep(stepKey: string): void {
+    setIsVisible(false);
+    router.push(getCorrectionPath(view.id, stepKey));
+  }
+
+  return (
+    <>
+      <TextButton isSmall label={t("estimate.showAnswers")} onPress={() => setIsVisible(true)} />
+      <Sheet
+        isVisible={isVisible}
+        title={t(`estimate.lines.${lineKey}.label`)}
+        text={t(isEditable ? "estimate.answersText" : "estimate.filedAnswersText")}
+        onClose={() => setIsVisible(false)}
+      >
+        <SummaryGroups groups={groups} onCorrect={isEditable ? correctStep : undefined} />
+        <Button variant="secondary" label={t("common.close")} onPress={() => setIsVisible(false)} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import advice from "./advice.json";
+import common from "./common.json";
+import documents from "./documents.json";
+import estimate from "./estimate.json";
+import filing from "./filing.json";
+import interview from "./interview.json";
+import employment from "./pages/employment.json";
+import expenses from "./pages/expenses.json";
+import identity from "./pages/identity.json";
+import income from "./pages/income.json";
+import personal from "./pages/personal.json";
+
+export const TEXTS = {
+  ...common,
+  ...interview,
+  ...estimate,
+  ...advice,
+  ...filing,
+  ...documents,
+  pages: { ...personal, ...employment, ...expenses, ...income, ...identity },
+};

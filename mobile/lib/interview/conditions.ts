@@ -1,0 +1,19 @@
+import type { Answers } from "@/lib/api/types";
+import { getYear } from "@/lib/tax/dates";
+
+import { getAnswer } from "./paths";
+import type { Condition } from "./types";
+
+export function testValue({ operator, values, threshold }: Condition, value: unknown, year: number): boolean {
+  if (operator === "includes") return values.some((option) => (value as unknown[]).includes(option));
+  if (operator === "isOneOf" || operator === "isNoneOf")
+    return values.includes(value as string) === (operator === "isOneOf");
+  const number = typeof value === "string" ? year - getYear(value) : (value as number);
+  return number > threshold === (operator === "isAbove");
+}
+
+/** For a condition outside any item. An unanswered path does not meet it. */
+export function isConditionMet(condition: Condition, answers: Answers, year: number): boolean {
+  const value = getAnswer(answers, condition.path);
+  return value !== undefined && testValue(condition, value, year);
+}

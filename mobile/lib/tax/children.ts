@@ -1,0 +1,115 @@
+// Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG).
+import * as law from "@/lib/generated/statutoryValues";
+
+import { countMonthsFromYearStart, getMonth } from "./dates";
+import { createDetail } from "./explanation";
+import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumCents } from "./money";
+import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
+
+const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+/** A child in one return. halfCount is 1 for one parent's half of the child's amounts, and 2 for both halves. */
+export interface ChildClaim {
+  child: Child;
+  label: string;
+  months: number[];
+  adultMonthCount: number;
+  halfCount: number;
+  annualAllowanceCents: number;
+  allowanceCents: number;
+  benefitCents: number;
+}
+
+function listResidentMonths({ borderMove, borderMoveDate }: Household): number[] {
+  if (!borderMove || !borderMoveDate) return MONTHS;
+  const moveMonth = getMonth(borderMoveDate);
+  return borderMove === "arrived" ? MONTHS.slice(moveMonth - 1) : MONTHS.slice(0, moveMonth);
+}
+
+/** The month of the tax year that holds the birthday of the given age. It can be below 1 or above 12. */
+function getBirthdayMonth(birthDate: string, age: number, year: number): number {
+  return countMonthsFromYearStart(birthDate, year) + 12 * age + 1;
+}
+
+/** A child born on the first of a month completes each year on the day before. */
+function getLastYoungerMonth(birthDate: string, age: number, year: number): number {
+  return getBirthdayMonth(birthDate, age, year) - (birthDate.endsWith("-01") ? 1 : 0);
+}
+
+function listEligibleMonths(child: Child, birthDate: string, household: Household, year: number): number[] {
+  const status = child.adultStatus ?? "none";
+  const birthMonth = getBirthdayMonth(birthDate, 0, year);
+  const lastMinorMonth = getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
+  const lastAgeMonth = status === "disabled" ? 12 : getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS[status], year);
+  const [startMonth, endMonth] = [child.statusStartMonth ?? 1, Math.min(child.statusEndMonth ?? 12, lastAgeMonth)];
+  return listResidentMonths(household).filter(
+    (month) => month >= birthMonth && (month <= lastMinorMonth || (startMonth <= month && month <= endMonth)),
+  );
+}
+
+/** Returns the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance. */
+function countHalves(child: Child, roles: PersonRole[], isMarried: boolean): [number, number] {
+  const parentage = child.parentage ?? "both";
+  if (isMarried && parentage === "both") return [roles.length, roles.length];
+  if (isMarried && !roles.some((role) => role === parentage)) return [0, 0];
+  if (child.otherParent === "absent") return [2, 2];
+  return child.otherParent === "careAllowanceTransferred" ? [1, 2] : [1, 1];
+}
+
+/** Returns null for a child that does not count in this return. */
+function createChildClaim(
+  child: Child,
+  household: Household,
+  roles: PersonRole[],
+  parameters: YearParameters,
+): ChildClaim | null {
+  const [halfCount, careHalfCount] = countHalves(child, roles, household.maritalStatus === "married");
+  if (!child.birthDate || halfCount === 0) return null;
+  const months = listEligibleMonths(child, child.birthDate, household, parameters.year);
+  if (months.length === 0) return null;
+  const annualCents = halfCount * parameters.childAllowanceCents + careHalfCount * law.CHILD_CARE_ALLOWANCE_CENTS;
+  // R 33a.2 EStR: the month of the 18th birthday counts.
+  const firstAdultMonth = getBirthdayMonth(child.birthDate, law.CHILD_AGE_LIMITS.none, parameters.year);
+  return {
+    child,
+    label: child.firstName ?? "",
+    months,
+    adultMonthCount: months.filter((month) => month >= firstAdultMonth).length,
+    halfCount,
+    annualAllowanceCents: annualCents,
+    allowanceCents: ceilToEuro(ceilDivide(annualCents * months.length, 12)),
+    benefitCents: floorToEuro(floorDivide(parameters.childBenefitMonthCents * months.length * halfCount, 2)),
+  };
+}
+
+/** The oldest child comes first. Of twins, the one with the larger claim does. */
+export function listChildClaims(
+  children: Child[],
+  household: Household,
+  roles: PersonRole[],
+  parameters: YearParameters,
+): ChildClaim[] {
+  const getBirthTime = (claim: ChildClaim): number => Date.parse(claim.child.birthDate ?? "");
+  return children
+    .flatMap((child) => createChildClaim(child, household, roles, parameters) ?? [])
+    .sort(
+      (a, b) =>
+        getBirthTime(a) - getBirthTime(b) || b.allowanceCents - a.allowanceCents || a.benefitCents - b.benefitCents,
+    );
+}
+
+/** Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home. */
+export function itemizeSingleParentRelief(household: Household, claims: ChildClaim[]): Details {
+  if (!household.isSingleParent) return [];
+  let endMonth = household.singleParentEndMonth ?? 12;
+  if (household.maritalStatus === "married" && household.maritalStatusDate) {
+    endMonth = Math.min(endMonth, getMonth(household.maritalStatusDate));
+  }
+  const residentClaims = claims.filter((claim) => claim.child.livesInHousehold !== false);
+  const annualAmountsCents = MONTHS.slice((household.singleParentStartMonth ?? 1) - 1, endMonth)
+    .map((month) => residentClaims.filter((claim) => claim.months.includes(month)).length)
+    .filter((childCount) => childCount > 0)
+    .map((childCount) => law.SINGLE_PARENT_RELIEF_CENTS + (childCount - 1) * law.FURTHER_CHILD_RELIEF_CENTS);
+  const amountCents = ceilToEuro(ceilDivide(sumCents(...annualAmountsCents), 12));
+  return [createDetail("singleParentRelief", amountCents, { monthCount: annualAmountsCents.length })];
+}

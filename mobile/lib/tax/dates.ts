@@ -1,0 +1,14 @@
+// Dates are ISO texts, which sort like the dates they name.
+
+export function getYear(isoDate: string): number {
+  return Number(isoDate.slice(0, 4));
+}
+
+export function getMonth(isoDate: string): number {
+  return Number(isoDate.slice(5, 7));
+}
+
+/** The months from January of year to the month of isoDate. Negative for an earlier date. */
+export function countMonthsFromYearStart(isoDate: string, year: number): number {
+  return (getYear(isoDate) - year) * 12 + getMonth(isoDate) - 1;
+}

@@ -1,0 +1,38 @@
+// The costs of studies: work expenses after a first training, otherwise special expenses (§ 9 (6) EStG).
+import type { Person, Schemas } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
+
+import { itemizeDistanceAllowances } from "./commute";
+import { capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { ceilToEuro } from "./money";
+import type { Details, YearParameters } from "./types";
+
+/** Days of study at home get what the job has left of the home office maximum. */
+function itemizeEducationCosts(education: Schemas["Education"], person: Person, parameters: YearParameters): Details {
+  const [distanceKm, dayCount] = [education.distanceKm ?? 0, education.dayCount ?? 0];
+  const route = { distanceKm, dayCount, usesCar: education.usesCar };
+  const travelCents = ceilToEuro(sumDetails(itemizeDistanceAllowances([route], false, parameters)));
+  const unusedDayCount = Math.max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.homeOfficeDayCount ?? 0));
+  const homeDayCount = Math.min(education.homeDayCount ?? 0, unusedDayCount);
+  return dropZeroDetails([
+    createDetail("educationFees", ceilToEuro(education.feeCents ?? 0)),
+    createDetail("educationMaterials", ceilToEuro(education.materialCents ?? 0)),
+    createDetail("educationTravel", travelCents, { distanceKm, dayCount }),
+    createDetail("homeStudy", homeDayCount * law.HOME_OFFICE_DAY_CENTS, { dayCount: homeDayCount }),
+    createDetail("educationOther", ceilToEuro(education.otherCents ?? 0)),
+  ]);
+}
+
+export function itemizeFurtherEducation(person: Person, parameters: YearParameters): Details {
+  const { education } = person;
+  if (education?.stage !== "further" && education?.stage !== "withinEmployment") return [];
+  return itemizeEducationCosts(education, person, parameters);
+}
+
+/** Erstausbildung, § 10 (1) no. 7 EStG. */
+export function itemizeFirstEducation(person: Person, parameters: YearParameters): Details {
+  const { education } = person;
+  if (education?.stage !== "first") return [];
+  const details = itemizeEducationCosts(education, person, parameters);
+  return capDetails(details, law.FIRST_EDUCATION_MAXIMUM_CENTS, "firstEducationCap");
+}

@@ -1,0 +1,102 @@
+// Crypto sales (§ 23 EStG), occasional services (§ 22 no. 3) and part-time work for charities (§ 3 nos. 26, 26a).
+import type { Person, Schemas } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
+
+import { getYear } from "./dates";
+import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { ceilToEuro, floorToEuro } from "./money";
+import type { Details, YearParameters } from "./types";
+
+/** Income whose losses offset only income of the same kind. */
+export interface RestrictedIncome {
+  details: Details;
+  remainingLossCents: number;
+}
+
+/** A sale on the anniversary of the purchase is still taxable, whatever the number of days is. */
+export function isWithinHoldingPeriod({ purchaseDate, saleDate }: Schemas["CryptoSale"]): boolean {
+  if (!purchaseDate || !saleDate) return true;
+  const yearCount = getYear(saleDate) - getYear(purchaseDate);
+  return yearCount < 1 || (yearCount === 1 && saleDate.slice(5) <= purchaseDate.slice(5));
+}
+
+/** The form takes each sale's proceeds, cost and fees in whole euros. */
+function itemizeCryptoSales(crypto: Schemas["Crypto"]): Details {
+  const details: Details = [];
+  let roundedCents = 0;
+  for (const sale of Object.values(crypto.sales ?? {})) {
+    const [proceedsCents, costCents, feeCents] = [sale.proceedsCents ?? 0, sale.costCents ?? 0, sale.feeCents ?? 0];
+    if (isWithinHoldingPeriod(sale)) {
+      details.push(createDetail("cryptoSale", proceedsCents - costCents - feeCents, { label: sale.label ?? "" }));
+      roundedCents += floorToEuro(proceedsCents) - ceilToEuro(costCents) - ceilToEuro(feeCents);
+    } else {
+      details.push(createDetail("exemptCryptoSale", 0, { label: sale.label ?? "" }));
+    }
+  }
+  return adjustDetails(details, roundedCents, "rounding");
+}
+
+/** Applies the Freigrenze to the year's net amount, and only then the loss of earlier years. */
+function restrictIncome(details: Details, thresholdCents: number, carriedLossCents: number): RestrictedIncome {
+  const netCents = sumDetails(details);
+  const lossCents = ceilToEuro(carriedLossCents);
+  if (netCents < 0)
+    return { details: adjustDetails(details, 0, "restrictedLoss"), remainingLossCents: lossCents - netCents };
+  if (netCents < thresholdCents) {
+    return { details: adjustDetails(details, 0, "belowThreshold", { thresholdCents }), remainingLossCents: lossCents };
+  }
+  const usedCents = Math.min(netCents, lossCents);
+  return {
+    details: adjustDetails(details, netCents - usedCents, "carriedLoss"),
+    remainingLossCents: lossCents - usedCents,
+  };
+}
+
+export function calculateCryptoIncome(person: Person, parameters: YearParameters): RestrictedIncome {
+  const crypto = person.crypto ?? {};
+  const reportDetails = [
+    createDetail("cryptoGains", floorToEuro(crypto.gainCents ?? 0)),
+    createDetail("cryptoLosses", -ceilToEuro(crypto.lossCents ?? 0)),
+  ];
+  const details = [...itemizeCryptoSales(crypto), ...dropZeroDetails(reportDetails)];
+  return restrictIncome(details, parameters.cryptoThresholdCents, person.carriedLosses?.cryptoCents ?? 0);
+}
+
+/** Staking rewards share the threshold with all other occasional services. */
+export function calculateServiceIncome(person: Person): RestrictedIncome {
+  const side = person.sideIncome ?? {};
+  const details = [
+    createDetail("services", floorToEuro(side.serviceIncomeCents ?? 0)),
+    createDetail("staking", floorToEuro(person.crypto?.stakingCents ?? 0)),
+    createDetail("serviceExpenses", -ceilToEuro(side.serviceExpenseCents ?? 0)),
+  ];
+  return restrictIncome(dropZeroDetails(details), law.SERVICE_THRESHOLD_CENTS, person.carriedLosses?.serviceCents ?? 0);
+}
+
+/** Expenses count only as far as they exceed the tax-free amount. No loss is claimed. */
+function itemizeCharityWork(key: string, receiptCents: number, expenseCents: number, allowanceCents: number): Details {
+  const incomeCents = floorToEuro(receiptCents);
+  let details = dropZeroDetails([createDetail(key, incomeCents)]);
+  details = adjustDetails(details, Math.max(0, incomeCents - allowanceCents), "charityAllowance", { allowanceCents });
+  const deductibleCents = Math.max(allowanceCents, ceilToEuro(expenseCents));
+  return adjustDetails(details, Math.max(0, incomeCents - deductibleCents), "charityExpenses");
+}
+
+export function itemizeCharityIncome(person: Person, parameters: YearParameters): Details {
+  const side = person.sideIncome;
+  if (!side) return [];
+  return [
+    ...itemizeCharityWork(
+      "instructor",
+      side.instructorIncomeCents ?? 0,
+      side.instructorExpenseCents ?? 0,
+      parameters.instructorAllowanceCents,
+    ),
+    ...itemizeCharityWork(
+      "volunteer",
+      side.volunteerIncomeCents ?? 0,
+      side.volunteerExpenseCents ?? 0,
+      parameters.volunteerAllowanceCents,
+    ),
+  ];
+}

@@ -1,0 +1,58 @@
+// Steuerermäßigungen in the order of R 2 (2) EStR. Each stops at a tax of zero.
+import * as law from "@/lib/generated/statutoryValues";
+
+import { calculateCreditableTradeTax, listTrades } from "./business";
+import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { calculatePercentUp, ceilDivide, ceilToEuro, multiplyAndDivide, sumBy } from "./money";
+import { splitPartyDonations } from "./specialExpenses";
+import type { IncomeBase } from "./taxableIncome";
+import { calculateCostShare, type TaxUnit } from "./taxUnit";
+import type { Details } from "./types";
+
+/** § 35 EStG: at most the part of taxCents that falls on the positive trade income. */
+function itemizeTradeTaxCredit(unit: TaxUnit, base: IncomeBase, taxCents: number): Details {
+  const creditableCents = sumBy(unit.incomes, ({ person }) => sumBy(listTrades(person), calculateCreditableTradeTax));
+  if (creditableCents === 0) return [];
+  const amountsCents = unit.incomes.flatMap((income) => [income.employment.incomeCents, ...income.nonWageAmountsCents]);
+  const positiveCents = sumBy([...amountsCents, ...base.capitalAmountsCents], (cents) => Math.max(0, cents));
+  const tradeCents = sumBy(unit.incomes, (income) => Math.max(0, income.tradeCents));
+  const maximumCents = tradeCents ? ceilToEuro(multiplyAndDivide(taxCents, tradeCents, positiveCents)) : 0;
+  const details = [createDetail("tradeTaxCredit", ceilToEuro(creditableCents))];
+  return adjustDetails(details, Math.min(sumDetails(details), maximumCents), "tradeTaxCreditCap");
+}
+
+/** § 35a EStG. The caps apply per household, so individually assessed spouses divide the credit. */
+function itemizeHouseholdCredits(unit: TaxUnit): Details {
+  const { deductions } = unit;
+  const rows = [
+    ["householdMiniJob", deductions.householdMiniJobCents, law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS],
+    ["householdServices", deductions.householdServiceCents, law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS],
+    ["craftsmen", deductions.craftsmanLaborCents, law.CRAFTSMAN_CREDIT_MAXIMUM_CENTS],
+  ] as const;
+  const details: Details = [];
+  for (const [key, paidCents, maximumCents] of rows) {
+    if (!paidCents) continue;
+    const cents = Math.min(calculatePercentUp(ceilToEuro(paidCents), law.HOUSEHOLD_CREDIT_PERCENT), maximumCents);
+    const shareCents = calculateCostShare(unit, cents, unit.shares.householdServicePercent);
+    details.push(createDetail(key, shareCents, { paidCents, maximumCents }));
+  }
+  return details;
+}
+
+/** The base of the church tax is computed without the trade tax credit, § 51a (2) EStG. */
+export function itemizeTaxCredits(
+  unit: TaxUnit,
+  base: IncomeBase,
+  tariffTaxCents: number,
+  foreignCreditCents: number,
+  hasTradeCredit: boolean,
+): Details {
+  const [partyCents] = splitPartyDonations(unit);
+  const details = [
+    ...dropZeroDetails([createDetail("foreignTaxCredit", foreignCreditCents)]),
+    ...(hasTradeCredit ? itemizeTradeTaxCredit(unit, base, tariffTaxCents - foreignCreditCents) : []),
+    ...dropZeroDetails([createDetail("partyCredit", ceilToEuro(ceilDivide(partyCents, 2)))]),
+    ...itemizeHouseholdCredits(unit),
+  ];
+  return adjustDetails(details, Math.min(sumDetails(details), tariffTaxCents), "creditsAboveTax");
+}

@@ -1,0 +1,70 @@
+// Business trips, a double household and a move for work, § 9 (1) nos. 4a, 5 and 5b and § 9 (4a) EStG.
+import type { Person, Schemas } from "@/lib/api/types";
+import * as law from "@/lib/generated/statutoryValues";
+
+import { calculateDistanceAllowance } from "./commute";
+import { capDetails, createDetail, dropZeroDetails, subtractFromDetails } from "./explanation";
+import { ceilToEuro, floorToEuro, sumCents } from "./money";
+import type { Details, YearParameters } from "./types";
+import { sumStatementLines } from "./wageLines";
+
+function itemizePerDiems(partialDayCount: number, fullDayCount: number): Details {
+  const amountCents = partialDayCount * law.PARTIAL_PER_DIEM_CENTS + fullDayCount * law.FULL_PER_DIEM_CENTS;
+  return dropZeroDetails([createDetail("perDiems", amountCents, { partialDayCount, fullDayCount })]);
+}
+
+function itemizeTripMeals(trips: Schemas["BusinessTrips"], person: Person): Details {
+  const details = [
+    ...itemizePerDiems(sumCents(trips.partialDayCount, trips.travelDayCount), trips.fullDayCount ?? 0),
+    ...dropZeroDetails([createDetail("foreignPerDiems", ceilToEuro(trips.foreignPerDiemCents ?? 0))]),
+  ];
+  const breakfastCents = (trips.breakfastCount ?? 0) * law.BREAKFAST_REDUCTION_CENTS;
+  const mealCents = (trips.mealCount ?? 0) * law.MEAL_REDUCTION_CENTS;
+  const reducedDetails = subtractFromDetails(details, floorToEuro(breakfastCents + mealCents), "providedMeals");
+  return subtractFromDetails(reducedDetails, floorToEuro(sumStatementLines(person, "mealSubsidyCents")), "mealSubsidy");
+}
+
+export function itemizeBusinessTrips(person: Person, parameters: YearParameters): Details {
+  const trips = person.businessTrips;
+  if (!trips) return [];
+  const [distanceKm, nightCount] = [trips.drivenKm ?? 0, trips.vehicleNightCount ?? 0];
+  const details = dropZeroDetails([
+    createDetail("drivenKm", ceilToEuro(distanceKm * law.DRIVEN_KM_CENTS), { distanceKm }),
+    createDetail("tripCosts", ceilToEuro(trips.costCents ?? 0)),
+    createDetail("vehicleNights", nightCount * parameters.vehicleNightCents, { nightCount }),
+  ]);
+  return [
+    ...subtractFromDetails(details, floorToEuro(trips.reimbursedCents ?? 0), "tripReimbursement"),
+    ...itemizeTripMeals(trips, person),
+  ];
+}
+
+export function itemizeDoubleHousehold(person: Person, parameters: YearParameters): Details {
+  const household = person.doubleHousehold;
+  if (!household || household.hasMainHousehold === false) return [];
+  const [distanceKm, tripCount] = [household.distanceKm ?? 0, household.tripCount ?? 0];
+  const tripCents = ceilToEuro(calculateDistanceAllowance(distanceKm, tripCount, parameters));
+  const lodging = createDetail("secondHome", ceilToEuro(household.lodgingCents ?? 0));
+  const maximumCents = (household.monthCount ?? 12) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;
+  const details = [
+    ...capDetails([lodging], maximumCents, "secondHomeCap"),
+    createDetail("secondHomeFurniture", ceilToEuro(household.furnitureCents ?? 0)),
+    createDetail("tripsHome", tripCents, { distanceKm, tripCount }),
+    ...itemizePerDiems(household.travelDayCount ?? 0, household.fullDayCount ?? 0),
+  ];
+  const subsidyCents = floorToEuro(sumStatementLines(person, "doubleHouseholdSubsidyCents"));
+  return subtractFromDetails(dropZeroDetails(details), subsidyCents, "doubleHouseholdSubsidy");
+}
+
+/** Umzugskostenpauschale, § 10 BUKG. The day before loading decides the rates. */
+export function itemizeWorkMove(person: Person): Details {
+  const move = person.workMove;
+  if (!move?.loadingDate) return [];
+  const isEarlier = move.loadingDate <= law.MOVING_RATE_CHANGE_DATE;
+  const [moverCents, furtherCents, reducedCents] = isEarlier ? law.EARLIER_MOVING_RATES_CENTS : law.MOVING_RATES_CENTS;
+  const fullCents = moverCents + (move.furtherPersonCount ?? 0) * furtherCents;
+  return dropZeroDetails([
+    createDetail("movingAllowance", move.hasOwnDwelling === false ? reducedCents : fullCents),
+    createDetail("movingCosts", ceilToEuro(move.costCents ?? 0)),
+  ]);
+}
