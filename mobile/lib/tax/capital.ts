@@ -92,15 +92,18 @@ export function calculateCapitalIncomes(persons: Person[], parameters: YearParam
   const alone = receipts.map((own) => offsetLosses([own]));
   const pooled = offsetLosses(receipts);
 
-  function allocatePooled(name: keyof LossOffset): number[] {
+  function allocatePooled(name: keyof LossOffset, fallbackWeights?: number[]): number[] {
     const weights = alone.map((offset) => offset[name]);
-    return allocateEuros(pooled[name], weights);
+    return allocateEuros(pooled[name], weights.some(Boolean) ? weights : (fallbackWeights ?? weights));
   }
 
+  // Pooling can leave a loss that neither would have had left alone. It stays with whoever bore that kind of loss.
+  const shareWeights = receipts.map((own) => own.carriedShareCents + Math.max(0, -own.shareCents));
+  const otherWeights = receipts.map((own) => own.carriedOtherCents + Math.max(0, -own.otherCents));
   const currentCents = allocatePooled("afterCurrentLossesCents");
   const netCents = allocatePooled("afterCarriedLossesCents");
-  const shareLossesCents = allocatePooled("remainingShareLossCents");
-  const otherLossesCents = allocatePooled("remainingOtherLossCents");
+  const shareLossesCents = allocatePooled("remainingShareLossCents", shareWeights);
+  const otherLossesCents = allocatePooled("remainingOtherLossCents", otherWeights);
   const allowancesCents = allocateSaverAllowance(netCents);
   return receipts.map((own, index) => {
     let details = adjustDetails(own.details, alone[index].afterCurrentLossesCents, "restrictedLoss");

@@ -36,15 +36,11 @@ function getLastYoungerMonth(birthDate: string, age: number, year: number): numb
   return getBirthdayMonth(birthDate, age, year) - (birthDate.endsWith("-01") ? 1 : 0);
 }
 
-function listEligibleMonths(child: Child, birthDate: string, household: Household, year: number): number[] {
+/** Whether the training, job search or disability makes the child count in this month. */
+function isStatusMonth(child: Child, birthDate: string, year: number, month: number): boolean {
   const status = child.adultStatus ?? "none";
-  const birthMonth = getBirthdayMonth(birthDate, 0, year);
-  const lastMinorMonth = getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
   const lastAgeMonth = status === "disabled" ? 12 : getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS[status], year);
-  const [startMonth, endMonth] = [child.statusStartMonth ?? 1, Math.min(child.statusEndMonth ?? 12, lastAgeMonth)];
-  return listResidentMonths(household).filter(
-    (month) => month >= birthMonth && (month <= lastMinorMonth || (startMonth <= month && month <= endMonth)),
-  );
+  return (child.statusStartMonth ?? 1) <= month && month <= Math.min(child.statusEndMonth ?? 12, lastAgeMonth);
 }
 
 /** Returns the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance. */
@@ -64,20 +60,28 @@ function createChildClaim(
   parameters: YearParameters,
 ): ChildClaim | null {
   const [halfCount, careHalfCount] = countHalves(child, roles, household.maritalStatus === "married");
-  if (!child.birthDate || halfCount === 0) return null;
-  const months = listEligibleMonths(child, child.birthDate, household, parameters.year);
+  const [{ birthDate }, { year }] = [child, parameters];
+  if (!birthDate || halfCount === 0) return null;
+  const birthMonth = getBirthdayMonth(birthDate, 0, year);
+  const lastMinorMonth = getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
+  const livingMonths = listResidentMonths(household).filter((month) => month >= birthMonth);
+  const statusMonths = livingMonths.filter((month) => isStatusMonth(child, birthDate, year, month));
+  const months = livingMonths.filter((month) => month <= lastMinorMonth || statusMonths.includes(month));
   if (months.length === 0) return null;
-  const annualCents = halfCount * parameters.childAllowanceCents + careHalfCount * law.CHILD_CARE_ALLOWANCE_CENTS;
+  const ownCents = halfCount * (parameters.childAllowanceCents + law.CHILD_CARE_ALLOWANCE_CENTS);
+  // § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
+  const minorMonthCount = months.filter((month) => month <= lastMinorMonth).length;
+  const transferredCents = minorMonthCount ? (careHalfCount - halfCount) * law.CHILD_CARE_ALLOWANCE_CENTS : 0;
   // R 33a.2 EStR: the month of the 18th birthday counts.
-  const firstAdultMonth = getBirthdayMonth(child.birthDate, law.CHILD_AGE_LIMITS.none, parameters.year);
+  const firstAdultMonth = getBirthdayMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
   return {
     child,
     label: child.firstName ?? "",
     months,
-    adultMonthCount: months.filter((month) => month >= firstAdultMonth).length,
+    adultMonthCount: statusMonths.filter((month) => month >= firstAdultMonth).length,
     halfCount,
-    annualAllowanceCents: annualCents,
-    allowanceCents: ceilToEuro(ceilDivide(annualCents * months.length, 12)),
+    annualAllowanceCents: ownCents + transferredCents,
+    allowanceCents: ceilToEuro(ceilDivide(ownCents * months.length + transferredCents * minorMonthCount, 12)),
     benefitCents: floorToEuro(floorDivide(parameters.childBenefitMonthCents * months.length * halfCount, 2)),
   };
 }
@@ -98,18 +102,28 @@ export function listChildClaims(
     );
 }
 
-/** Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home. */
-export function itemizeSingleParentRelief(household: Household, claims: ChildClaim[]): Details {
+/**
+ * Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home.
+ * role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
+ */
+export function itemizeSingleParentRelief(
+  household: Household,
+  claims: ChildClaim[],
+  role: PersonRole | null,
+): Details {
   if (!household.isSingleParent) return [];
   let endMonth = household.singleParentEndMonth ?? 12;
   if (household.maritalStatus === "married" && household.maritalStatusDate) {
     endMonth = Math.min(endMonth, getMonth(household.maritalStatusDate));
   }
-  const residentClaims = claims.filter((claim) => claim.child.livesInHousehold !== false);
+  const residentClaims = claims.filter(
+    ({ child }) => child.livesInHousehold !== false && (role !== "spouse" || child.parentage === "spouse"),
+  );
   const annualAmountsCents = MONTHS.slice((household.singleParentStartMonth ?? 1) - 1, endMonth)
     .map((month) => residentClaims.filter((claim) => claim.months.includes(month)).length)
     .filter((childCount) => childCount > 0)
     .map((childCount) => law.SINGLE_PARENT_RELIEF_CENTS + (childCount - 1) * law.FURTHER_CHILD_RELIEF_CENTS);
+  if (role && annualAmountsCents.length === 0) return [];
   const amountCents = ceilToEuro(ceilDivide(sumCents(...annualAmountsCents), 12));
   return [createDetail("singleParentRelief", amountCents, { monthCount: annualAmountsCents.length })];
 }

@@ -28,36 +28,37 @@ function mayDeductDrivenKm(person: Person): boolean {
 }
 
 /** With park and ride, the car takes the kilometres with the higher rate, and only the rest is capped. */
-export function itemizeDistanceAllowances(
-  commutes: Commute[],
-  hasDisability: boolean,
-  parameters: YearParameters,
-): Details {
+export function itemizeDistanceAllowances(commutes: Commute[], parameters: YearParameters): Details {
   const details: Details = [];
   let withoutCarCents = 0;
-  let disabilityCents = 0;
   for (const commute of commutes) {
-    const [distanceKm, dayCount, carKm] = [commute.distanceKm ?? 0, commute.dayCount ?? 0, getCarDistanceKm(commute)];
+    const [distanceKm, dayCount] = [commute.distanceKm ?? 0, commute.dayCount ?? 0];
     const allowanceCents = calculateDistanceAllowance(distanceKm, dayCount, parameters);
     details.push(createDetail("commute", allowanceCents, { distanceKm, dayCount }));
-    const remainderCents = calculateDistanceAllowance(distanceKm - carKm, dayCount, parameters);
-    withoutCarCents += remainderCents;
-    if (hasDisability)
-      disabilityCents += 2 * carKm * dayCount * law.DRIVEN_KM_CENTS - (allowanceCents - remainderCents);
+    withoutCarCents += calculateDistanceAllowance(distanceKm - getCarDistanceKm(commute), dayCount, parameters);
   }
 
   const maximumCents = law.COMMUTE_MAXIMUM_WITHOUT_CAR_CENTS;
   const cappedCents = sumDetails(details) - Math.max(0, withoutCarCents - maximumCents);
-  const cappedDetails = adjustDetails(details, cappedCents, "commuteCap", { maximumCents });
-  return adjustDetails(cappedDetails, cappedCents + disabilityCents, "disabilityCommute");
+  return adjustDetails(details, cappedCents, "commuteCap", { maximumCents });
 }
 
+/** The rate for business trips, there and back. */
+export function calculateDrivingCost(commute: Commute): number {
+  return 2 * getCarDistanceKm(commute) * (commute.dayCount ?? 0) * law.DRIVEN_KM_CENTS;
+}
+
+/** Actual costs replace the allowance only as a whole (BFH VI R 77/06). */
 export function itemizeCommutes(person: Person, parameters: YearParameters): Details {
   const commutes = Object.values(person.commutes ?? {});
-  let details = itemizeDistanceAllowances(commutes, mayDeductDrivenKm(person), parameters);
+  let details = itemizeDistanceAllowances(commutes, parameters);
   const ticketCents = sumBy(commutes, (commute) => commute.ticketCents);
-  const costCents = Math.max(sumDetails(details), ticketCents);
+  let costCents = Math.max(sumDetails(details), ticketCents);
   details = adjustDetails(details, costCents, "ticketExcess", { ticketCents });
+  if (mayDeductDrivenKm(person)) {
+    costCents = Math.max(costCents, ticketCents + sumBy(commutes, calculateDrivingCost));
+    details = adjustDetails(details, costCents, "disabilityCommute");
+  }
   details = adjustDetails(details, ceilToEuro(costCents), "rounding");
   const subsidyCents = sumStatementLines(person, "taxFreeCommuteSubsidyCents", "flatTaxedCommuteSubsidyCents");
   return subtractFromDetails(details, floorToEuro(subsidyCents), "commuteSubsidy");

@@ -2,7 +2,7 @@
 import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
-import { itemizeDistanceAllowances } from "./commute";
+import { calculateDrivingCost, itemizeDistanceAllowances } from "./commute";
 import { capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
 import { ceilToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
@@ -11,7 +11,12 @@ import type { Details, YearParameters } from "./types";
 function itemizeEducationCosts(education: Schemas["Education"], person: Person, parameters: YearParameters): Details {
   const [distanceKm, dayCount] = [education.distanceKm ?? 0, education.dayCount ?? 0];
   const route = { distanceKm, dayCount, usesCar: education.usesCar };
-  const travelCents = ceilToEuro(sumDetails(itemizeDistanceAllowances([route], false, parameters)));
+  // § 9 (4) sentence 8 EStG: within an employment, the school is no first workplace, so the way is a business trip.
+  const travelCents = ceilToEuro(
+    education.stage === "withinEmployment"
+      ? calculateDrivingCost(route)
+      : sumDetails(itemizeDistanceAllowances([route], parameters)),
+  );
   const unusedDayCount = Math.max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.homeOfficeDayCount ?? 0));
   const homeDayCount = Math.min(education.homeDayCount ?? 0, unusedDayCount);
   return dropZeroDetails([

@@ -12,6 +12,7 @@ export interface EmploymentIncome {
   wageDetails: Details;
   workExpenseDetails: Details;
   wageCents: number;
+  actualExpenseCents: number;
   incomeCents: number;
   severanceCents: number;
   progressionCents: number;
@@ -62,6 +63,7 @@ export function calculateEmploymentIncome(person: Person, parameters: YearParame
     wageDetails,
     workExpenseDetails,
     wageCents,
+    actualExpenseCents: itemizedCents + sumDetails(additionalDetails),
     incomeCents: wageCents - sumDetails(workExpenseDetails),
     severanceCents,
     progressionCents: calculateProgressionIncome(person, Math.max(0, law.EMPLOYEE_ALLOWANCE_CENTS - deductedCents)),

@@ -17,10 +17,10 @@ function calculateEligibleAllowance({ person, employment }: PersonIncome, parame
   if (secondHome.hasMainHousehold !== false) {
     farCents += calculateFarDistanceAllowance(secondHome.distanceKm ?? 0, secondHome.tripCount ?? 0);
   }
-  if (education.stage === "further" || education.stage === "withinEmployment") {
+  if (education.stage === "further") {
     farCents += calculateFarDistanceAllowance(education.distanceKm ?? 0, education.dayCount ?? 0);
   }
-  return Math.max(0, Math.min(farCents, sumDetails(employment.workExpenseDetails) - law.EMPLOYEE_ALLOWANCE_CENTS));
+  return Math.max(0, Math.min(farCents, employment.actualExpenseCents - law.EMPLOYEE_ALLOWANCE_CENTS));
 }
 
 export function itemizeMobilityPremium({ incomes, parameters }: TaxUnit, taxableIncomeCents: number): Details {

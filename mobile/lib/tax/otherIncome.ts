@@ -1,5 +1,5 @@
 // Crypto sales (§ 23 EStG), occasional services (§ 22 no. 3) and part-time work for charities (§ 3 nos. 26, 26a).
-import type { Person, Schemas } from "@/lib/api/types";
+import type { EstimateDetail, Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { getYear } from "./dates";
@@ -20,20 +20,10 @@ export function isWithinHoldingPeriod({ purchaseDate, saleDate }: Schemas["Crypt
   return yearCount < 1 || (yearCount === 1 && saleDate.slice(5) <= purchaseDate.slice(5));
 }
 
-/** The form takes each sale's proceeds, cost and fees in whole euros. */
-function itemizeCryptoSales(crypto: Schemas["Crypto"]): Details {
-  const details: Details = [];
-  let roundedCents = 0;
-  for (const sale of Object.values(crypto.sales ?? {})) {
-    const [proceedsCents, costCents, feeCents] = [sale.proceedsCents ?? 0, sale.costCents ?? 0, sale.feeCents ?? 0];
-    if (isWithinHoldingPeriod(sale)) {
-      details.push(createDetail("cryptoSale", proceedsCents - costCents - feeCents, { label: sale.label ?? "" }));
-      roundedCents += floorToEuro(proceedsCents) - ceilToEuro(costCents) - ceilToEuro(feeCents);
-    } else {
-      details.push(createDetail("exemptCryptoSale", 0, { label: sale.label ?? "" }));
-    }
-  }
-  return adjustDetails(details, roundedCents, "rounding");
+function itemizeCryptoSale(sale: Schemas["CryptoSale"]): EstimateDetail {
+  const values = { label: sale.label ?? "" };
+  if (!isWithinHoldingPeriod(sale)) return createDetail("exemptCryptoSale", 0, values);
+  return createDetail("cryptoSale", (sale.proceedsCents ?? 0) - (sale.costCents ?? 0) - (sale.feeCents ?? 0), values);
 }
 
 /** Applies the Freigrenze to the year's net amount, and only then the loss of earlier years. */
@@ -52,13 +42,23 @@ function restrictIncome(details: Details, thresholdCents: number, carriedLossCen
   };
 }
 
+/** § 26b EStG: in a joint return, each spouse's remaining loss offsets the other's income of the same kind. */
+export function offsetSpouseLosses(own: RestrictedIncome, partner: RestrictedIncome): RestrictedIncome {
+  const incomeCents = Math.max(0, sumDetails(own.details) - partner.remainingLossCents);
+  return {
+    details: adjustDetails(own.details, incomeCents, "spouseLossOffset"),
+    remainingLossCents: Math.max(0, own.remainingLossCents - sumDetails(partner.details)),
+  };
+}
+
 export function calculateCryptoIncome(person: Person, parameters: YearParameters): RestrictedIncome {
   const crypto = person.crypto ?? {};
   const reportDetails = [
-    createDetail("cryptoGains", floorToEuro(crypto.gainCents ?? 0)),
-    createDetail("cryptoLosses", -ceilToEuro(crypto.lossCents ?? 0)),
+    createDetail("cryptoGains", crypto.gainCents ?? 0),
+    createDetail("cryptoLosses", -(crypto.lossCents ?? 0)),
   ];
-  const details = [...itemizeCryptoSales(crypto), ...dropZeroDetails(reportDetails)];
+  let details = [...Object.values(crypto.sales ?? {}).map(itemizeCryptoSale), ...dropZeroDetails(reportDetails)];
+  details = adjustDetails(details, floorToEuro(sumDetails(details)), "rounding");
   return restrictIncome(details, parameters.cryptoThresholdCents, person.carriedLosses?.cryptoCents ?? 0);
 }
 

@@ -11,6 +11,7 @@ import {
   calculateCryptoIncome,
   calculateServiceIncome,
   itemizeCharityIncome,
+  offsetSpouseLosses,
   type RestrictedIncome,
 } from "./otherIncome";
 import { itemizeRentals } from "./rental";
@@ -36,13 +37,18 @@ export function calculatePersonIncome(
   role: PersonRole,
   person: Person,
   partner: Person | null,
+  isJoint: boolean,
   parameters: YearParameters,
 ): PersonIncome {
   const businessDetails = itemizeBusinesses(person);
   const rentalDetails = itemizeRentals(person, partner, parameters.year);
   const charityDetails = itemizeCharityIncome(person, parameters);
-  const crypto = calculateCryptoIncome(person, parameters);
-  const services = calculateServiceIncome(person);
+  let crypto = calculateCryptoIncome(person, parameters);
+  let services = calculateServiceIncome(person);
+  if (partner && isJoint) {
+    crypto = offsetSpouseLosses(crypto, calculateCryptoIncome(partner, parameters));
+    services = offsetSpouseLosses(services, calculateServiceIncome(partner));
+  }
   const tradeCents = sumBy(listTrades(person), calculateProfit);
   return {
     role,

@@ -9,9 +9,12 @@ import type { Details } from "./types";
 
 type Rental = Schemas["Rental"];
 
-/** § 6 (1) no. 1a EStG: net repairs above 15% of the building cost within three years of the purchase. */
+/**
+ * § 6 (1) no. 1a EStG: net repairs above 15% of the building cost within three years of the purchase.
+ * The three years reach into the fourth calendar year, all of which counts here.
+ */
 function isRepairCapitalized(rental: Rental, year: number): boolean {
-  if (!rental.purchaseDate || !rental.buildingCostCents || year - getYear(rental.purchaseDate) > 2) return false;
+  if (!rental.purchaseDate || !rental.buildingCostCents || year - getYear(rental.purchaseDate) > 3) return false;
   const limitCents = floorDivide(
     rental.buildingCostCents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.VAT_PERCENT),
     10_000,
@@ -19,13 +22,13 @@ function isRepairCapitalized(rental: Rental, year: number): boolean {
   return (rental.repairCents ?? 0) > limitCents;
 }
 
-/** § 7 (4) EStG: straight-line from the month of purchase, until the cost is used up. */
+/** § 7 (4) EStG: straight-line from the purchase or the later completion, until the cost is used up. */
 function itemizeBuildingDepreciation(rental: Rental, baseCents: number, year: number): Details {
   const { purchaseDate, completionYear } = rental;
   if (!purchaseDate || !completionYear)
     return [createDetail("knownDepreciation", -ceilToEuro(rental.depreciationCents ?? 0))];
   const [[, basisPoints]] = law.BUILDING_DEPRECIATION_RATES.filter(([sinceYear]) => completionYear >= sinceYear);
-  const startIndex = countMonthsFromYearStart(purchaseDate, year);
+  const startIndex = Math.max(countMonthsFromYearStart(purchaseDate, year), (completionYear - year) * 12);
   const endIndex = startIndex + floorDivide(12 * 10_000, basisPoints);
   const monthCount = Math.max(0, Math.min(12, endIndex) - Math.max(0, startIndex));
   const amountCents = ceilToEuro(ceilDivide(baseCents * basisPoints * monthCount, 12 * 10_000));

@@ -42,7 +42,9 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
     const [numerator, denominator] = childcareFraction;
     const cents = Math.min(ceilDivide(child.childcareCents * numerator, denominator), maximumCents);
     const values = { label, paidCents: child.childcareCents, fraction: `${numerator}/${denominator}`, maximumCents };
-    if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
+    if (child.livesInHousehold === false) {
+      details.push(createDetail("childcareOutsideHousehold", 0, { label }));
+    } else if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
       details.push(createDetail("childcare", calculateChildCostShare(unit, claim, cents), values));
     } else {
       details.push(createDetail("childcareAboveAge", 0, { label }));

@@ -36,47 +36,57 @@ export function countChurchMonths(person: Person): number {
   return isChurchMember(person) ? (person.churchMonthCount ?? 12) : 0;
 }
 
-/**
- * Returns each person's weight in the church tax base.
- * Members share it equally. With one member, spouses share it by their basic-tariff tax, in Bavaria by income.
- */
-function listChurchTaxWeights(unit: TaxUnit, incomesCents: number[]): number[] {
-  if (listPersons(unit).every(isChurchMember)) return incomesCents.map(() => 1);
+/** With one member, spouses share the base by their basic-tariff tax, in Bavaria by income. */
+function listMixedFaithWeights(unit: TaxUnit, incomesCents: number[]): number[] {
   const incomesEuro = incomesCents.map((incomeCents) => Math.max(0, floorDivide(incomeCents, 100)));
   const taxesEuro = incomesEuro.map((incomeEuro) => calculateBasicTaxEuro(incomeEuro, unit.parameters.tariff));
   return unit.household.federalState === "BY" || !taxesEuro.some(Boolean) ? incomesEuro : taxesEuro;
 }
 
-/** Besonderes Kirchgeld: the minimum that a member owes on the joint income if the spouse is no member. */
+/** Besonderes Kirchgeld: the minimum that a member owes on the joint income while the spouse is no member. */
 function getChurchLevy(unit: TaxUnit, person: Person, taxableIncomeCents: number): number {
   const exemptStates = law.STATES_WITHOUT_CHURCH_LEVY[String(person.religion)];
   if (!exemptStates || exemptStates.includes(String(unit.household.federalState))) return 0;
-  if (listPersons(unit).every(isChurchMember)) return 0;
   const excessEuro = floorDivide(taxableIncomeCents, 100) - unit.parameters.churchLevyStartEuro;
   return 100 * Math.max(...law.CHURCH_LEVY_STEPS_EURO.map(([bound, levy]) => (excessEuro >= bound ? levy : 0)));
 }
 
-function itemizeMemberTax(
+/** The months in which a member bears weight / totalWeight of the base, and owes at least levyCents a year. */
+interface MembershipPeriod {
+  monthCount: number;
+  weight: number;
+  totalWeight: number;
+  levyCents: number;
+}
+
+function itemizePeriodTax(
   unit: TaxUnit,
   person: Person,
+  period: MembershipPeriod,
   baseCents: number,
-  ownIncomeCents: number,
   taxableIncomeCents: number,
 ): Details {
-  const [percent, monthCount] = [getChurchTaxPercent(unit), countChurchMonths(person)];
-  let annualCents = floorDivide(baseCents * percent, 100);
-  let details = [createDetail("churchTax", annualCents, { baseCents, percent })];
+  const { monthCount, weight } = period;
+  if (monthCount === 0) return [];
+  const [percent, divisor] = [getChurchTaxPercent(unit), Math.max(1, period.totalWeight)];
+  const ownBaseCents = multiplyAndDivide(baseCents, weight, divisor);
+  let annualCents = floorDivide(ownBaseCents * percent, 100);
+  let details = [createDetail("churchTax", annualCents, { baseCents: ownBaseCents, percent })];
   const basisPoints = law.CHURCH_TAX_CAP_BASIS_POINTS[String(unit.household.federalState)];
   if (basisPoints && person.religion !== "otherTaxing") {
+    const ownIncomeCents = multiplyAndDivide(taxableIncomeCents, weight, divisor);
     annualCents = Math.min(annualCents, floorDivide(ownIncomeCents * basisPoints, 10_000));
     details = adjustDetails(details, annualCents, "churchTaxCap", { basisPoints });
   }
-  annualCents = Math.max(annualCents, getChurchLevy(unit, person, taxableIncomeCents));
+  annualCents = Math.max(annualCents, period.levyCents);
   details = adjustDetails(details, annualCents, "churchLevy", { levyCents: annualCents });
   return adjustDetails(details, floorDivide(annualCents * monthCount, 12), "partYearChurchTax", { monthCount });
 }
 
-/** Kirchensteuer, § 51a EStG and state law. baseCents and taxableIncomeCents are after all child allowances. */
+/**
+ * Kirchensteuer, § 51a EStG and state law. baseCents and taxableIncomeCents are after all child allowances.
+ * Spouses share the base equally while both are members. The shorter membership is taken to lie within the longer.
+ */
 export function itemizeChurchTax(
   unit: TaxUnit,
   baseCents: number,
@@ -84,23 +94,22 @@ export function itemizeChurchTax(
   incomesCents: number[],
   flatTaxesCents: number[],
 ): Details {
-  const weights = listChurchTaxWeights(unit, incomesCents);
+  const sharedMonthCount = Math.min(...listPersons(unit).map(countChurchMonths));
+  const weights = listMixedFaithWeights(unit, incomesCents);
   return itemizeByPerson(unit, ({ person }, index) => {
-    if (!isChurchMember(person)) return [];
-    const calculateOwnPart = (cents: number): number =>
-      weights[index] ? multiplyAndDivide(cents, weights[index], sumCents(...weights)) : 0;
-    const flatCents = floorDivide(
-      flatTaxesCents[index] * getChurchTaxPercent(unit) * countChurchMonths(person),
-      100 * 12,
-    );
+    const monthCount = countChurchMonths(person);
+    const levyCents = getChurchLevy(unit, person, taxableIncomeCents);
+    const shared = { monthCount: sharedMonthCount, weight: 1, totalWeight: weights.length, levyCents: 0 };
+    const sole = {
+      monthCount: monthCount - sharedMonthCount,
+      weight: weights[index],
+      totalWeight: sumCents(...weights),
+      levyCents,
+    };
+    const flatCents = floorDivide(flatTaxesCents[index] * getChurchTaxPercent(unit) * monthCount, 100 * 12);
     return [
-      ...itemizeMemberTax(
-        unit,
-        person,
-        calculateOwnPart(baseCents),
-        calculateOwnPart(taxableIncomeCents),
-        taxableIncomeCents,
-      ),
+      ...itemizePeriodTax(unit, person, shared, baseCents, taxableIncomeCents),
+      ...itemizePeriodTax(unit, person, sole, baseCents, taxableIncomeCents),
       ...dropZeroDetails([createDetail("capitalChurchTax", flatCents, { baseCents: flatTaxesCents[index] })]),
     ];
   });

@@ -59,11 +59,11 @@ function hasWidowedSplitting({ maritalStatus, maritalStatusDate }: Household, ye
 function listPersonIncomes(answers: Answers, parameters: YearParameters): PersonIncome[] {
   const taxpayer = answers.taxpayer ?? {};
   if (answers.household?.maritalStatus !== "married")
-    return [calculatePersonIncome("taxpayer", taxpayer, null, parameters)];
-  const spouse = answers.spouse ?? {};
+    return [calculatePersonIncome("taxpayer", taxpayer, null, false, parameters)];
+  const [spouse, isJoint] = [answers.spouse ?? {}, answers.household.assessmentType !== "individual"];
   return [
-    calculatePersonIncome("taxpayer", taxpayer, spouse, parameters),
-    calculatePersonIncome("spouse", spouse, taxpayer, parameters),
+    calculatePersonIncome("taxpayer", taxpayer, spouse, isJoint, parameters),
+    calculatePersonIncome("spouse", spouse, taxpayer, isJoint, parameters),
   ];
 }
 

@@ -45,7 +45,7 @@ export function calculateIncomeBase(unit: TaxUnit, isCapitalInTariff: boolean): 
     sideIncome: itemizeByPerson(unit, (income) => [...income.services.details, ...income.charityDetails]),
     capitalIncome: isCapitalInTariff ? joinDetails(unit.capitalIncomes.map((capital) => capital.details)) : [],
     oldAgeRelief: itemizeOldAgeRelief(unit, capitalAmountsCents),
-    singleParentRelief: itemizeSingleParentRelief(unit.household, unit.childClaims),
+    singleParentRelief: itemizeSingleParentRelief(unit.household, unit.childClaims, unit.individualRole),
   };
   const totalIncomeCents = sumLines(details, TOTAL_INCOME_LINES);
 

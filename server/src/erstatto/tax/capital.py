@@ -18,6 +18,8 @@ class CapitalReceipts:
     details: Details
     share_cents: int
     other_cents: int
+    carried_share_cents: int
+    carried_other_cents: int
     foreign_tax_cents: int
 
 
@@ -55,7 +57,15 @@ def calculate_capital_receipts(person: Person, parameters: YearParameters) -> Ca
         capital.creditable_foreign_tax_cents,
         min(broker.dividend_tax_cents or 0, treaty_maximum_cents),
     )
-    return CapitalReceipts(details, share_cents, sum_details(details) - share_cents, foreign_tax_cents)
+    carried = person.carried_losses or Losses()
+    return CapitalReceipts(
+        details=details,
+        share_cents=share_cents,
+        other_cents=sum_details(details) - share_cents,
+        carried_share_cents=ceil_to_euro(carried.share_cents or 0),
+        carried_other_cents=ceil_to_euro(carried.capital_cents or 0),
+        foreign_tax_cents=foreign_tax_cents,
+    )
 
 
 @dataclass(frozen=True)
@@ -66,9 +76,12 @@ class LossOffset:
     remaining_other_loss_cents: int
 
 
-def offset_losses(share_cents: int, other_cents: int, carried_share_cents: int, carried_other_cents: int) -> LossOffset:
+def offset_losses(receipts: list[CapitalReceipts]) -> LossOffset:
     """§ 20 (6) EStG: share losses offset share gains only, and this year's losses go before carried ones."""
-    net_cents = max(0, share_cents) + other_cents
+    share_cents = sum(own.share_cents for own in receipts)
+    carried_share_cents = sum(own.carried_share_cents for own in receipts)
+    carried_other_cents = sum(own.carried_other_cents for own in receipts)
+    net_cents = max(0, share_cents) + sum(own.other_cents for own in receipts)
     income_cents = max(0, net_cents)
     used_share_cents = min(carried_share_cents, max(0, share_cents), income_cents)
     used_other_cents = min(carried_other_cents, income_cents - used_share_cents)
@@ -89,26 +102,20 @@ def allocate_saver_allowance(incomes_cents: list[int]) -> list[int]:
 def calculate_capital_incomes(persons: list[Person], parameters: YearParameters) -> list[CapitalIncome]:
     """Losses are offset for all persons together. The outcome is divided as each person alone would have fared."""
     receipts = [calculate_capital_receipts(person, parameters) for person in persons]
-    carried = [person.carried_losses or Losses() for person in persons]
-    rows = [
-        (
-            own.share_cents,
-            own.other_cents,
-            ceil_to_euro(losses.share_cents or 0),
-            ceil_to_euro(losses.capital_cents or 0),
-        )
-        for own, losses in zip(receipts, carried, strict=True)
-    ]
-    alone = [offset_losses(*row) for row in rows]
-    pooled = offset_losses(*(sum(column) for column in zip(*rows, strict=True)))
+    alone = [offset_losses([own]) for own in receipts]
+    pooled = offset_losses(receipts)
 
-    def allocate_pooled(name: str) -> list[int]:
-        return allocate_euros(getattr(pooled, name), [getattr(offset, name) for offset in alone])
+    def allocate_pooled(name: str, fallback_weights: list[int] | None = None) -> list[int]:
+        weights = [getattr(offset, name) for offset in alone]
+        return allocate_euros(getattr(pooled, name), weights if any(weights) else fallback_weights or weights)
 
+    # Pooling can leave a loss that neither would have had left alone. It stays with whoever bore that kind of loss.
+    share_weights = [own.carried_share_cents + max(0, -own.share_cents) for own in receipts]
+    other_weights = [own.carried_other_cents + max(0, -own.other_cents) for own in receipts]
     current_cents = allocate_pooled("after_current_losses_cents")
     net_cents = allocate_pooled("after_carried_losses_cents")
-    share_losses_cents = allocate_pooled("remaining_share_loss_cents")
-    other_losses_cents = allocate_pooled("remaining_other_loss_cents")
+    share_losses_cents = allocate_pooled("remaining_share_loss_cents", share_weights)
+    other_losses_cents = allocate_pooled("remaining_other_loss_cents", other_weights)
     allowances_cents = allocate_saver_allowance(net_cents)
     incomes = []
     for index, own in enumerate(receipts):

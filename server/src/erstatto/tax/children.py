@@ -32,20 +32,23 @@ def list_resident_months(household: Household) -> range:
     return range(move_date.month, 13) if household.border_move == "arrived" else range(1, move_date.month + 1)
 
 
-def is_younger_at_month_start(birth_date: date, age: int, year: int, month: int) -> bool:
+def get_birthday_month(birth_date: date, age: int, year: int) -> int:
+    """The month of the tax year that holds the birthday of the given age. It can be below 1 or above 12."""
+    return (birth_date.year + age - year) * 12 + birth_date.month
+
+
+def get_last_younger_month(birth_date: date, age: int, year: int) -> int:
     """A child born on the first of a month completes each year on the day before."""
-    return (year, month, 1) < (birth_date.year + age, birth_date.month, birth_date.day)
+    return get_birthday_month(birth_date, age, year) - (1 if birth_date.day == 1 else 0)
 
 
-def is_eligible_in_month(child: Child, birth_date: date, year: int, month: int) -> bool:
-    if (year, month) < (birth_date.year, birth_date.month):
-        return False
-    if is_younger_at_month_start(birth_date, law.CHILD_AGE_LIMITS["none"], year, month):
-        return True
-    if not (child.status_start_month or 1) <= month <= (child.status_end_month or 12):
-        return False
+def is_status_month(child: Child, birth_date: date, year: int, month: int) -> bool:
+    """Whether the training, job search or disability makes the child count in this month."""
     status = child.adult_status or "none"
-    return status == "disabled" or is_younger_at_month_start(birth_date, law.CHILD_AGE_LIMITS[status], year, month)
+    last_age_month = (
+        12 if status == "disabled" else get_last_younger_month(birth_date, law.CHILD_AGE_LIMITS[status], year)
+    )
+    return (child.status_start_month or 1) <= month <= min(child.status_end_month or 12, last_age_month)
 
 
 def count_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tuple[int, int]:
@@ -67,19 +70,26 @@ def create_child_claim(
     half_count, care_half_count = count_halves(child, roles, household.marital_status == "married")
     if birth_date is None or half_count == 0:
         return None
-    months = [m for m in list_resident_months(household) if is_eligible_in_month(child, birth_date, year, m)]
+    last_minor_month = get_last_younger_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
+    living_months = [m for m in list_resident_months(household) if m >= get_birthday_month(birth_date, 0, year)]
+    status_months = [m for m in living_months if is_status_month(child, birth_date, year, m)]
+    months = [m for m in living_months if m <= last_minor_month or m in status_months]
     if not months:
         return None
-    annual_cents = half_count * parameters.child_allowance_cents + care_half_count * law.CHILD_CARE_ALLOWANCE_CENTS
+    own_cents = half_count * (parameters.child_allowance_cents + law.CHILD_CARE_ALLOWANCE_CENTS)
+    # § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
+    minor_month_count = sum(month <= last_minor_month for month in months)
+    transferred_cents = (care_half_count - half_count) * law.CHILD_CARE_ALLOWANCE_CENTS if minor_month_count else 0
+    # R 33a.2 EStR: the month of the 18th birthday counts.
+    first_adult_month = get_birthday_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
     return ChildClaim(
         child=child,
         label=child.first_name or "",
         months=months,
-        # R 33a.2 EStR: the month of the 18th birthday counts.
-        adult_month_count=sum((year, month) >= (birth_date.year + 18, birth_date.month) for month in months),
+        adult_month_count=sum(month >= first_adult_month for month in status_months),
         half_count=half_count,
-        annual_allowance_cents=annual_cents,
-        allowance_cents=ceil_to_euro(ceil_divide(annual_cents * len(months), 12)),
+        annual_allowance_cents=own_cents + transferred_cents,
+        allowance_cents=ceil_to_euro(ceil_divide(own_cents * len(months) + transferred_cents * minor_month_count, 12)),
         benefit_cents=floor_to_euro(parameters.child_benefit_month_cents * len(months) * half_count // 2),
     )
 
@@ -92,18 +102,27 @@ def list_child_claims(
     return sorted(claims, key=lambda claim: (str(claim.child.birth_date), -claim.allowance_cents, claim.benefit_cents))
 
 
-def itemize_single_parent_relief(household: Household, claims: list[ChildClaim]) -> Details:
-    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home."""
+def itemize_single_parent_relief(household: Household, claims: list[ChildClaim], role: PersonRole | None) -> Details:
+    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home.
+
+    role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
+    """
     if not household.is_single_parent:
         return []
     end_month = household.single_parent_end_month or 12
     if household.marital_status == "married" and household.marital_status_date:
         end_month = min(end_month, household.marital_status_date.month)
-    resident_claims = [claim for claim in claims if claim.child.lives_in_household is not False]
+    resident_claims = [
+        claim
+        for claim in claims
+        if claim.child.lives_in_household is not False and (role != "spouse" or claim.child.parentage == "spouse")
+    ]
     annual_amounts_cents = []
     for month in range(household.single_parent_start_month or 1, end_month + 1):
         if child_count := sum(month in claim.months for claim in resident_claims):
             further_cents = (child_count - 1) * law.FURTHER_CHILD_RELIEF_CENTS
             annual_amounts_cents.append(law.SINGLE_PARENT_RELIEF_CENTS + further_cents)
+    if role and not annual_amounts_cents:
+        return []
     amount_cents = ceil_to_euro(ceil_divide(sum(annual_amounts_cents), 12))
     return [create_detail("singleParentRelief", amount_cents, {"monthCount": len(annual_amounts_cents)})]

@@ -29,32 +29,38 @@ def may_deduct_driven_km(person: Person) -> bool:
     return (person.disability_degree or 0) >= (50 if has_mark else 70)
 
 
-def itemize_distance_allowances(commutes: list[Commute], has_disability: bool, parameters: YearParameters) -> Details:
+def itemize_distance_allowances(commutes: list[Commute], parameters: YearParameters) -> Details:
     """With park and ride, the car takes the kilometres with the higher rate, and only the rest is capped."""
     details = []
     without_car_cents = 0
-    disability_cents = 0
     for commute in commutes:
-        distance_km, day_count, car_km = commute.distance_km or 0, commute.day_count or 0, get_car_distance_km(commute)
+        distance_km, day_count = commute.distance_km or 0, commute.day_count or 0
         allowance_cents = calculate_distance_allowance(distance_km, day_count, parameters)
         details.append(create_detail("commute", allowance_cents, {"distanceKm": distance_km, "dayCount": day_count}))
-        remainder_cents = calculate_distance_allowance(distance_km - car_km, day_count, parameters)
-        without_car_cents += remainder_cents
-        if has_disability:
-            disability_cents += 2 * car_km * day_count * law.DRIVEN_KM_CENTS - (allowance_cents - remainder_cents)
+        without_car_cents += calculate_distance_allowance(
+            distance_km - get_car_distance_km(commute), day_count, parameters
+        )
 
     maximum_cents = law.COMMUTE_MAXIMUM_WITHOUT_CAR_CENTS
     capped_cents = sum_details(details) - max(0, without_car_cents - maximum_cents)
-    details = adjust_details(details, capped_cents, "commuteCap", {"maximumCents": maximum_cents})
-    return adjust_details(details, capped_cents + disability_cents, "disabilityCommute")
+    return adjust_details(details, capped_cents, "commuteCap", {"maximumCents": maximum_cents})
+
+
+def calculate_driving_cost(commute: Commute) -> int:
+    """The rate for business trips, there and back."""
+    return 2 * get_car_distance_km(commute) * (commute.day_count or 0) * law.DRIVEN_KM_CENTS
 
 
 def itemize_commutes(person: Person, parameters: YearParameters) -> Details:
+    """Actual costs replace the allowance only as a whole (BFH VI R 77/06)."""
     commutes = list((person.commutes or {}).values())
-    details = itemize_distance_allowances(commutes, may_deduct_driven_km(person), parameters)
+    details = itemize_distance_allowances(commutes, parameters)
     ticket_cents = sum(commute.ticket_cents or 0 for commute in commutes)
     cost_cents = max(sum_details(details), ticket_cents)
     details = adjust_details(details, cost_cents, "ticketExcess", {"ticketCents": ticket_cents})
+    if may_deduct_driven_km(person):
+        cost_cents = max(cost_cents, ticket_cents + sum(map(calculate_driving_cost, commutes)))
+        details = adjust_details(details, cost_cents, "disabilityCommute")
     details = adjust_details(details, ceil_to_euro(cost_cents), "rounding")
     subsidy_cents = sum_statement_lines(person, "tax_free_commute_subsidy_cents", "flat_taxed_commute_subsidy_cents")
     return subtract_from_details(details, floor_to_euro(subsidy_cents), "commuteSubsidy")

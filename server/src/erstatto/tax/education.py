@@ -3,7 +3,7 @@
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.work import Commute, Education
-from erstatto.tax.commute import itemize_distance_allowances
+from erstatto.tax.commute import calculate_driving_cost, itemize_distance_allowances
 from erstatto.tax.explanation import Details, cap_details, create_detail, drop_zero_details, sum_details
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.year_table import YearParameters
@@ -13,7 +13,11 @@ def itemize_education_costs(education: Education, person: Person, parameters: Ye
     """Days of study at home get what the job has left of the home office maximum."""
     distance_km, day_count = education.distance_km or 0, education.day_count or 0
     route = Commute(distance_km=distance_km, day_count=day_count, uses_car=education.uses_car)
-    travel_cents = ceil_to_euro(sum_details(itemize_distance_allowances([route], False, parameters)))
+    # § 9 (4) sentence 8 EStG: within an employment, the school is no first workplace, so the way is a business trip.
+    if education.stage == "withinEmployment":
+        travel_cents = ceil_to_euro(calculate_driving_cost(route))
+    else:
+        travel_cents = ceil_to_euro(sum_details(itemize_distance_allowances([route], parameters)))
     unused_day_count = max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.home_office_day_count or 0))
     home_day_count = min(education.home_day_count or 0, unused_day_count)
     return drop_zero_details(

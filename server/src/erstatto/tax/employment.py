@@ -17,6 +17,7 @@ class EmploymentIncome:
     wage_details: Details
     work_expense_details: Details
     wage_cents: int
+    actual_expense_cents: int
     income_cents: int
     severance_cents: int
     progression_cents: int
@@ -71,6 +72,7 @@ def calculate_employment_income(person: Person, parameters: YearParameters) -> E
         wage_details=wage_details,
         work_expense_details=work_expense_details,
         wage_cents=wage_cents,
+        actual_expense_cents=itemized_cents + sum_details(additional_details),
         income_cents=wage_cents - sum_details(work_expense_details),
         severance_cents=severance_cents,
         progression_cents=calculate_progression_income(person, max(0, law.EMPLOYEE_ALLOWANCE_CENTS - deducted_cents)),

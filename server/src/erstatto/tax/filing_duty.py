@@ -6,10 +6,11 @@ from erstatto.tax import statutory_values as law
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.income import Capital, Losses
 from erstatto.tax.answers.person import Insurance, Person
-from erstatto.tax.answers.work import Employment
 from erstatto.tax.assessment import sum_progression_income
+from erstatto.tax.capital import CapitalIncome
 from erstatto.tax.explanation import sum_details
 from erstatto.tax.lines import TOTAL_INCOME_LINES, sum_lines
+from erstatto.tax.person_income import PersonIncome, sum_income_beside_wage
 from erstatto.tax.provision_expenses import itemize_insurance
 from erstatto.tax.surcharges import is_church_member
 from erstatto.tax.tax_unit import TaxUnit, list_persons, list_tax_units
@@ -36,13 +37,24 @@ FilingDutyReason = Literal[
 ]
 
 
-def calculate_payroll_insurance_minimum(employment: Employment) -> int:
-    """Mindestvorsorgepauschale, § 39b (2) sentence 5 no. 3 EStG until 2025."""
-    is_class_three = employment.tax_class == "III"
+FOREIGN_RECEIPT_KEYS = {
+    "brokerInterest",
+    "brokerDividends",
+    "brokerShareGains",
+    "brokerOtherGains",
+    "fundDistributions",
+    "fundAdvance",
+    "fundSale",
+}
+
+
+def calculate_payroll_insurance_minimum(income: PersonIncome) -> int:
+    """Mindestvorsorgepauschale, § 39b (2) sentence 5 no. 3 EStG until 2025. Consecutive jobs share the maximum."""
+    is_class_three = any(employment.tax_class == "III" for employment in list_employments(income.person))
     maximum_cents = (
         law.CLASS_THREE_PAYROLL_INSURANCE_CENTS if is_class_three else law.SUBSIDIZED_INSURANCE_MAXIMUM_CENTS
     )
-    return min((employment.gross_wage_cents or 0) * law.PAYROLL_INSURANCE_PERCENT // 100, maximum_cents)
+    return min(income.employment.wage_cents * law.PAYROLL_INSURANCE_PERCENT // 100, maximum_cents)
 
 
 def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
@@ -54,10 +66,10 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
     wages_cents = [income.employment.wage_cents for income in unit.incomes]
     person_threshold_cents = parameters.tariff.basic_allowance_euro * 100 + law.SPECIAL_EXPENSE_ALLOWANCE_CENTS
     is_wage_high = sum(wages_cents) > len(persons) * person_threshold_cents + law.EMPLOYEE_ALLOWANCE_CENTS
-    other_cents = sum(sum(income.non_wage_amounts_cents) for income in unit.incomes)
+    other_cents = sum_income_beside_wage(unit.incomes, parameters.year)
     refund_threshold_cents = parameters.health_refund_filing_threshold_cents
     if refund_threshold_cents is None:
-        assumed_cents = sum(map(calculate_payroll_insurance_minimum, employments))
+        assumed_cents = sum(map(calculate_payroll_insurance_minimum, unit.incomes))
         has_payroll_excess, has_refund = assumed_cents > sum_details(itemize_insurance(unit)[0]), False
     else:
         refund_cents = sum((person.insurance or Insurance()).health_refund_cents or 0 for person in persons)
@@ -68,7 +80,7 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
         "simultaneousEmployers": "VI" in tax_classes,  # no. 2
         "payrollInsuranceExcess": has_payroll_excess and is_wage_high,  # no. 3
         "healthRefund": has_refund and is_wage_high,  # no. 3
-        "spouseTaxClasses": bool(tax_classes & {"V", "IVWithFactor"}),  # no. 3a
+        "spouseTaxClasses": bool(tax_classes & {"V", "IVWithFactor"}) and all(wages_cents),  # no. 3a
         "withholdingAllowance": "withholdingAllowance" in triggers and is_wage_high,  # no. 4
         "capitalLetterS": "capitalLetterS" in triggers,  # no. 5a
     }
@@ -79,9 +91,8 @@ def has_unwithheld_church_tax(person: Person) -> bool:
     return is_church_member(person) and bool(capital.withheld_tax_cents) and not capital.withheld_church_tax_cents
 
 
-def has_foreign_account_income(person: Person) -> bool:
-    capital = person.capital or Capital()
-    return bool(capital.funds) or (capital.broker is not None and any(dict(capital.broker).values()))
+def has_foreign_account_income(capital: CapitalIncome) -> bool:
+    return any(detail.key in FOREIGN_RECEIPT_KEYS and detail.amount_cents > 0 for detail in capital.details)
 
 
 def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
@@ -97,7 +108,7 @@ def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
             "business": any(person.businesses for person in persons),
         }
     return conditions | {
-        "untaxedCapitalIncome": any(map(has_foreign_account_income, persons)),
+        "untaxedCapitalIncome": any(map(has_foreign_account_income, unit.capital_incomes)),
         "capitalChurchTax": any(map(has_unwithheld_church_tax, persons)),
         "carriedLoss": any(any(dict(person.carried_losses or Losses()).values()) for person in persons),
         "requestedByTaxOffice": "requestedByTaxOffice" in (unit.household.filing_duty_triggers or []),  # § 149 (1) AO

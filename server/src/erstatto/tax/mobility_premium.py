@@ -18,9 +18,9 @@ def calculate_eligible_allowance(income: PersonIncome, parameters: YearParameter
     second_home, education = person.double_household or DoubleHousehold(), person.education or Education()
     if second_home.has_main_household is not False:
         far_cents += calculate_far_distance_allowance(second_home.distance_km or 0, second_home.trip_count or 0)
-    if education.stage in ("further", "withinEmployment"):
+    if education.stage == "further":
         far_cents += calculate_far_distance_allowance(education.distance_km or 0, education.day_count or 0)
-    return max(0, min(far_cents, sum_details(income.employment.work_expense_details) - law.EMPLOYEE_ALLOWANCE_CENTS))
+    return max(0, min(far_cents, income.employment.actual_expense_cents - law.EMPLOYEE_ALLOWANCE_CENTS))
 
 
 def itemize_mobility_premium(unit: TaxUnit, taxable_income_cents: int) -> Details:

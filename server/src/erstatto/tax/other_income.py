@@ -5,7 +5,14 @@ from dataclasses import dataclass
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.income import Crypto, CryptoSale, Losses, SideIncome
 from erstatto.tax.answers.person import Person
-from erstatto.tax.explanation import Details, adjust_details, create_detail, drop_zero_details, sum_details
+from erstatto.tax.explanation import (
+    Details,
+    EstimateDetail,
+    adjust_details,
+    create_detail,
+    drop_zero_details,
+    sum_details,
+)
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.year_table import YearParameters
 
@@ -26,19 +33,11 @@ def is_within_holding_period(sale: CryptoSale) -> bool:
     return (sold.year, sold.month, sold.day) <= (bought.year + 1, bought.month, bought.day)
 
 
-def itemize_crypto_sales(crypto: Crypto) -> Details:
-    """The form takes each sale's proceeds, cost and fees in whole euros."""
-    details = []
-    rounded_cents = 0
-    for sale in (crypto.sales or {}).values():
-        proceeds_cents, cost_cents, fee_cents = sale.proceeds_cents or 0, sale.cost_cents or 0, sale.fee_cents or 0
-        gain_cents = proceeds_cents - cost_cents - fee_cents
-        if is_within_holding_period(sale):
-            details.append(create_detail("cryptoSale", gain_cents, {"label": sale.label or ""}))
-            rounded_cents += floor_to_euro(proceeds_cents) - ceil_to_euro(cost_cents) - ceil_to_euro(fee_cents)
-        else:
-            details.append(create_detail("exemptCryptoSale", 0, {"label": sale.label or ""}))
-    return adjust_details(details, rounded_cents, "rounding")
+def itemize_crypto_sale(sale: CryptoSale) -> EstimateDetail:
+    if not is_within_holding_period(sale):
+        return create_detail("exemptCryptoSale", 0, {"label": sale.label or ""})
+    gain_cents = (sale.proceeds_cents or 0) - (sale.cost_cents or 0) - (sale.fee_cents or 0)
+    return create_detail("cryptoSale", gain_cents, {"label": sale.label or ""})
 
 
 def restrict_income(details: Details, threshold_cents: int, carried_loss_cents: int) -> RestrictedIncome:
@@ -56,13 +55,21 @@ def restrict_income(details: Details, threshold_cents: int, carried_loss_cents: 
     )
 
 
+def offset_spouse_losses(own: RestrictedIncome, partner: RestrictedIncome) -> RestrictedIncome:
+    """§ 26b EStG: in a joint return, each spouse's remaining loss offsets the other's income of the same kind."""
+    income_cents = max(0, sum_details(own.details) - partner.remaining_loss_cents)
+    remaining_cents = max(0, own.remaining_loss_cents - sum_details(partner.details))
+    return RestrictedIncome(adjust_details(own.details, income_cents, "spouseLossOffset"), remaining_cents)
+
+
 def calculate_crypto_income(person: Person, parameters: YearParameters) -> RestrictedIncome:
     crypto = person.crypto or Crypto()
     report_details = [
-        create_detail("cryptoGains", floor_to_euro(crypto.gain_cents or 0)),
-        create_detail("cryptoLosses", -ceil_to_euro(crypto.loss_cents or 0)),
+        create_detail("cryptoGains", crypto.gain_cents or 0),
+        create_detail("cryptoLosses", -(crypto.loss_cents or 0)),
     ]
-    details = itemize_crypto_sales(crypto) + drop_zero_details(report_details)
+    details = [*map(itemize_crypto_sale, (crypto.sales or {}).values()), *drop_zero_details(report_details)]
+    details = adjust_details(details, floor_to_euro(sum_details(details)), "rounding")
     carried_loss_cents = (person.carried_losses or Losses()).crypto_cents or 0
     return restrict_income(details, parameters.crypto_threshold_cents, carried_loss_cents)
 

@@ -13,6 +13,7 @@ from erstatto.tax.other_income import (
     calculate_crypto_income,
     calculate_service_income,
     itemize_charity_income,
+    offset_spouse_losses,
 )
 from erstatto.tax.rental import itemize_rentals
 from erstatto.tax.riester import RiesterClaim, calculate_riester_claim
@@ -36,13 +37,16 @@ class PersonIncome:
 
 
 def calculate_person_income(
-    role: PersonRole, person: Person, partner: Person | None, parameters: YearParameters
+    role: PersonRole, person: Person, partner: Person | None, is_joint: bool, parameters: YearParameters
 ) -> PersonIncome:
     business_details = itemize_businesses(person)
     rental_details = itemize_rentals(person, partner, parameters.year)
     charity_details = itemize_charity_income(person, parameters)
     crypto = calculate_crypto_income(person, parameters)
     services = calculate_service_income(person)
+    if partner and is_joint:
+        crypto = offset_spouse_losses(crypto, calculate_crypto_income(partner, parameters))
+        services = offset_spouse_losses(services, calculate_service_income(partner))
     trade_cents = sum(calculate_profit(trade) for trade in list_trades(person))
     return PersonIncome(
         role=role,
@@ -82,14 +86,20 @@ def calculate_old_age_relief(income: PersonIncome, non_wage_cents: int, year: in
     return min(maximum_euro * 100, ceil_to_euro(ceil_divide(base_cents * basis_points, 10_000)))
 
 
+def sum_income_beside_wage(incomes: list[PersonIncome], year: int) -> int:
+    """§ 46 (2) no. 1 and (3) EStG: the other income, less the old-age relief that falls on it."""
+    total_cents = 0
+    for income in incomes:
+        own_cents = sum(income.non_wage_amounts_cents)
+        relief_cents = calculate_old_age_relief(income, own_cents, year) - calculate_old_age_relief(income, 0, year)
+        total_cents += own_cents - relief_cents
+    return total_cents
+
+
 def itemize_hardship_adjustment(incomes: list[PersonIncome], year: int) -> Details:
     """Härteausgleich, § 46 (3) EStG and § 70 EStDV. The limits do not double for spouses."""
     if not any(income.employment.wage_cents for income in incomes):
         return []
-    side_cents = 0
-    for income in incomes:
-        own_cents = sum(income.non_wage_amounts_cents)
-        relief_cents = calculate_old_age_relief(income, own_cents, year) - calculate_old_age_relief(income, 0, year)
-        side_cents += own_cents - relief_cents
+    side_cents = sum_income_beside_wage(incomes, year)
     amount_cents = max(0, min(side_cents, 2 * law.HARDSHIP_THRESHOLD_CENTS - side_cents))
     return drop_zero_details([create_detail("hardshipAdjustment", amount_cents, {"incomeCents": side_cents})])

@@ -15,19 +15,23 @@ from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro, sum_cen
 
 
 def is_repair_capitalized(rental: Rental, year: int) -> bool:
-    """§ 6 (1) no. 1a EStG: net repairs above 15% of the building cost within three years of the purchase."""
-    if rental.purchase_date is None or not rental.building_cost_cents or year - rental.purchase_date.year > 2:
+    """§ 6 (1) no. 1a EStG: net repairs above 15% of the building cost within three years of the purchase.
+
+    The three years reach into the fourth calendar year, all of which counts here.
+    """
+    if rental.purchase_date is None or not rental.building_cost_cents or year - rental.purchase_date.year > 3:
         return False
     limit_cents = rental.building_cost_cents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.VAT_PERCENT) // 10_000
     return (rental.repair_cents or 0) > limit_cents
 
 
 def itemize_building_depreciation(rental: Rental, base_cents: int, year: int) -> Details:
-    """§ 7 (4) EStG: straight-line from the month of purchase, until the cost is used up."""
+    """§ 7 (4) EStG: straight-line from the purchase or the later completion, until the cost is used up."""
     if rental.purchase_date is None or rental.completion_year is None:
         return [create_detail("knownDepreciation", -ceil_to_euro(rental.depreciation_cents or 0))]
     basis_points = next(rate for since, rate in law.BUILDING_DEPRECIATION_RATES if rental.completion_year >= since)
-    start_index = (rental.purchase_date.year - year) * 12 + rental.purchase_date.month - 1
+    purchase_index = (rental.purchase_date.year - year) * 12 + rental.purchase_date.month - 1
+    start_index = max(purchase_index, (rental.completion_year - year) * 12)
     month_count = max(0, min(12, start_index + 12 * 10_000 // basis_points) - max(0, start_index))
     amount_cents = ceil_to_euro(ceil_divide(base_cents * basis_points * month_count, 12 * 10_000))
     values: DetailValues = {"baseCents": base_cents, "basisPoints": basis_points, "monthCount": month_count}

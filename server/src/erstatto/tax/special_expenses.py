@@ -55,7 +55,9 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
             "fraction": f"{numerator}/{denominator}",
             "maximumCents": maximum_cents,
         }
-        if parameters.year - child.birth_date.year <= law.CHILDCARE_AGE_LIMIT or child.disability_degree:
+        if child.lives_in_household is False:
+            details.append(create_detail("childcareOutsideHousehold", 0, {"label": claim.label}))
+        elif parameters.year - child.birth_date.year <= law.CHILDCARE_AGE_LIMIT or child.disability_degree:
             details.append(create_detail("childcare", calculate_child_cost_share(unit, claim, cents), values))
         else:
             details.append(create_detail("childcareAboveAge", 0, {"label": claim.label}))

@@ -1,5 +1,7 @@
 """Solidarity surcharge and church tax. Both are truncated to the cent."""
 
+from dataclasses import dataclass
+
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
 from erstatto.tax.explanation import (
@@ -9,7 +11,6 @@ from erstatto.tax.explanation import (
     create_detail,
     drop_zero_details,
     join_details,
-    sum_details,
 )
 from erstatto.tax.tariff import calculate_basic_tax_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
@@ -41,60 +42,71 @@ def count_church_months(person: Person) -> int:
     return (person.church_month_count or 12) if is_church_member(person) else 0
 
 
-def list_church_tax_weights(unit: TaxUnit, incomes_cents: list[int]) -> list[int]:
-    """Return each person's weight in the church tax base.
-
-    Members share it equally. With one member, spouses share it by their basic-tariff tax, in Bavaria by income.
-    """
-    if all(is_church_member(person) for person in list_persons(unit)):
-        return [1] * len(incomes_cents)
+def list_mixed_faith_weights(unit: TaxUnit, incomes_cents: list[int]) -> list[int]:
+    """With one member, spouses share the base by their basic-tariff tax, in Bavaria by income."""
     incomes_euro = [max(0, income_cents // 100) for income_cents in incomes_cents]
     taxes_euro = [calculate_basic_tax_euro(income_euro, unit.parameters.tariff) for income_euro in incomes_euro]
     return incomes_euro if unit.household.federal_state == "BY" or not any(taxes_euro) else taxes_euro
 
 
 def get_church_levy(unit: TaxUnit, person: Person, taxable_income_cents: int) -> int:
-    """Besonderes Kirchgeld: the minimum that a member owes on the joint income if the spouse is no member."""
+    """Besonderes Kirchgeld: the minimum that a member owes on the joint income while the spouse is no member."""
     exempt_states = law.STATES_WITHOUT_CHURCH_LEVY.get(str(person.religion))
     if exempt_states is None or unit.household.federal_state in exempt_states:
-        return 0
-    if all(is_church_member(other) for other in list_persons(unit)):
         return 0
     excess_euro = taxable_income_cents // 100 - unit.parameters.church_levy_start_euro
     return 100 * max((levy for bound, levy in law.CHURCH_LEVY_STEPS_EURO if excess_euro >= bound), default=0)
 
 
-def itemize_member_tax(
-    unit: TaxUnit, person: Person, base_cents: int, own_income_cents: int, taxable_income_cents: int
+@dataclass(frozen=True)
+class MembershipPeriod:
+    """The months in which a member bears weight / total_weight of the base, and owes at least levy_cents a year."""
+
+    month_count: int
+    weight: int
+    total_weight: int
+    levy_cents: int
+
+
+def itemize_period_tax(
+    unit: TaxUnit, person: Person, period: MembershipPeriod, base_cents: int, taxable_income_cents: int
 ) -> Details:
-    percent, month_count = get_church_tax_percent(unit), count_church_months(person)
-    annual_cents = base_cents * percent // 100
-    details = [create_detail("churchTax", annual_cents, {"baseCents": base_cents, "percent": percent})]
+    if period.month_count == 0:
+        return []
+    percent, divisor = get_church_tax_percent(unit), max(1, period.total_weight)
+    own_base_cents = base_cents * period.weight // divisor
+    annual_cents = own_base_cents * percent // 100
+    details = [create_detail("churchTax", annual_cents, {"baseCents": own_base_cents, "percent": percent})]
     cap_basis_points = law.CHURCH_TAX_CAP_BASIS_POINTS.get(str(unit.household.federal_state))
     if cap_basis_points and person.religion != "otherTaxing":
+        own_income_cents = taxable_income_cents * period.weight // divisor
         annual_cents = min(annual_cents, own_income_cents * cap_basis_points // 10_000)
         details = adjust_details(details, annual_cents, "churchTaxCap", {"basisPoints": cap_basis_points})
-    annual_cents = max(annual_cents, get_church_levy(unit, person, taxable_income_cents))
+    annual_cents = max(annual_cents, period.levy_cents)
     details = adjust_details(details, annual_cents, "churchLevy", {"levyCents": annual_cents})
-    return adjust_details(
-        details, sum_details(details) * month_count // 12, "partYearChurchTax", {"monthCount": month_count}
-    )
+    period_cents = annual_cents * period.month_count // 12
+    return adjust_details(details, period_cents, "partYearChurchTax", {"monthCount": period.month_count})
 
 
 def itemize_church_tax(
     unit: TaxUnit, base_cents: int, taxable_income_cents: int, incomes_cents: list[int], flat_taxes_cents: list[int]
 ) -> Details:
-    """Kirchensteuer, § 51a EStG and state law. base_cents and taxable_income_cents are after all child allowances."""
-    weights = list_church_tax_weights(unit, incomes_cents)
+    """Kirchensteuer, § 51a EStG and state law. base_cents and taxable_income_cents are after all child allowances.
+
+    Spouses share the base equally while both are members. The shorter membership is taken to lie within the longer.
+    """
+    shared_month_count = min(map(count_church_months, list_persons(unit)))
+    weights = list_mixed_faith_weights(unit, incomes_cents)
     details_by_role = {}
     for income, weight, flat_tax_cents in zip(unit.incomes, weights, flat_taxes_cents, strict=True):
-        person = income.person
-        details: Details = []
-        if is_church_member(person):
-            own_base_cents = base_cents * weight // sum(weights) if weight else 0
-            own_income_cents = taxable_income_cents * weight // sum(weights) if weight else 0
-            flat_cents = flat_tax_cents * get_church_tax_percent(unit) * count_church_months(person) // (100 * 12)
-            details = itemize_member_tax(unit, person, own_base_cents, own_income_cents, taxable_income_cents)
-            details += drop_zero_details([create_detail("capitalChurchTax", flat_cents, {"baseCents": flat_tax_cents})])
-        details_by_role[income.role] = details
+        person, month_count = income.person, count_church_months(income.person)
+        levy_cents = get_church_levy(unit, person, taxable_income_cents)
+        shared = MembershipPeriod(shared_month_count, 1, len(weights), 0)
+        sole = MembershipPeriod(month_count - shared_month_count, weight, sum(weights), levy_cents)
+        flat_cents = flat_tax_cents * get_church_tax_percent(unit) * month_count // (100 * 12)
+        details_by_role[income.role] = [
+            *itemize_period_tax(unit, person, shared, base_cents, taxable_income_cents),
+            *itemize_period_tax(unit, person, sole, base_cents, taxable_income_cents),
+            *drop_zero_details([create_detail("capitalChurchTax", flat_cents, {"baseCents": flat_tax_cents})]),
+        ]
     return join_details(details_by_role)

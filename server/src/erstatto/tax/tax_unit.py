@@ -63,13 +63,13 @@ def has_widowed_splitting(household: Household, year: int) -> bool:
 
 
 def list_person_incomes(answers: Answers, parameters: YearParameters) -> list[PersonIncome]:
-    taxpayer = answers.taxpayer or Person()
-    if (answers.household or Household()).marital_status != "married":
-        return [calculate_person_income("taxpayer", taxpayer, None, parameters)]
-    spouse = answers.spouse or Person()
+    taxpayer, household = answers.taxpayer or Person(), answers.household or Household()
+    if household.marital_status != "married":
+        return [calculate_person_income("taxpayer", taxpayer, None, False, parameters)]
+    spouse, is_joint = answers.spouse or Person(), household.assessment_type != "individual"
     return [
-        calculate_person_income("taxpayer", taxpayer, spouse, parameters),
-        calculate_person_income("spouse", spouse, taxpayer, parameters),
+        calculate_person_income("taxpayer", taxpayer, spouse, is_joint, parameters),
+        calculate_person_income("spouse", spouse, taxpayer, is_joint, parameters),
     ]
 
 

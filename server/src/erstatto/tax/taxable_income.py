@@ -52,7 +52,7 @@ def calculate_income_base(unit: TaxUnit, is_capital_in_tariff: bool) -> IncomeBa
         "sideIncome": itemize_by_person(unit, lambda income: income.services.details + income.charity_details),
         "capitalIncome": itemize_capital_income(unit) if is_capital_in_tariff else [],
         "oldAgeRelief": itemize_old_age_relief(unit, capital_amounts_cents),
-        "singleParentRelief": itemize_single_parent_relief(unit.household, unit.child_claims),
+        "singleParentRelief": itemize_single_parent_relief(unit.household, unit.child_claims, unit.individual_role),
     }
     total_income_cents = sum_lines(details, TOTAL_INCOME_LINES)
 

@@ -8,6 +8,7 @@ from erstatto.interview.builders import (
     create_count,
     create_field,
     create_page,
+    exclude_option,
     require_above,
     require_option,
     require_selection,
@@ -95,7 +96,18 @@ def create_education_pages(person: PersonPaths) -> list[Entry]:
         create_page(
             "educationCar",
             create_field(f"{education}.usesCar", "boolean"),
-            when=[require_above(f"{education}.distanceKm", UNCAPPED_DISTANCE_KM)],
+            when=[
+                exclude_option(f"{education}.stage", "withinEmployment"),
+                require_above(f"{education}.distanceKm", UNCAPPED_DISTANCE_KM),
+            ],
+        ),
+        create_page(
+            "trainingCar",
+            create_field(f"{education}.usesCar", "boolean"),
+            when=[
+                require_option(f"{education}.stage", "withinEmployment"),
+                require_above(f"{education}.distanceKm", 0),
+            ],
         ),
     ]
 
