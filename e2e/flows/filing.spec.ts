@@ -1,15 +1,14 @@
 import { randomUUID } from "node:crypto";
 
+import { RECEIPT_PATTERN } from "../support/AppDriver";
 import { expect, test } from "../support/fixtures";
 import { answerInterview, startReturn } from "../support/interview";
-
-const RECEIPT_PATTERN = /^et008[0-9a-z]{27}$/;
 
 test("an employee signs up, pays by card and gets a filing receipt", async ({ app }) => {
   await app.signUp(`${randomUUID()}@example.org`);
   await startReturn(app);
   await answerInterview(app, "7.091,00");
-  await expect(app.getButton("estimate.chipLabelRefund", { amountCents: 400_00 })).toBeVisible();
+  await expect(app.getButton("estimate.chipLabels.refund", { amountCents: 400_00 })).toBeVisible();
 
   await app.pressButton("review.confirm");
   await app.pressButton("plans.continueWith", { name: "Standard" });

@@ -1,236 +1,158 @@
-// Writes screenshots/<variant>/<name>.png. Select variants with --grep, for example --grep de-dark.
 import { randomUUID } from "node:crypto";
-import { join } from "node:path";
 
-import { CATALOG } from "@/lib/generated/catalog";
 import { setAnswer } from "@/lib/interview/paths";
 
 import { createSampleAnswers } from "../../dev/testing/testServer";
-import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { answerPersonalSection, answerWageAndTax } from "../support/interview";
+import { describeVariants } from "../support/screenshots";
 
-const VARIANTS = [
-  {
-    name: "en-light-390",
-    locale: "en-GB",
-    colorScheme: "light",
-    viewport: { width: 390, height: 844 },
-    insets: { top: 47, bottom: 34 },
-  },
-  {
-    name: "de-dark-390",
-    locale: "de-DE",
-    colorScheme: "dark",
-    viewport: { width: 390, height: 844 },
-    insets: { top: 47, bottom: 34 },
-  },
-  {
-    name: "de-light-320",
-    locale: "de-DE",
-    colorScheme: "light",
-    viewport: { width: 320, height: 568 },
-    insets: { top: 20, bottom: 0 },
-  },
-] as const;
-const ANIMATION_DURATION_MS = 600;
-
-/** Answers that make every conditional page of 2026 visible. */
-const CONDITIONAL_ANSWERS = {
-  "household.circumstances": ["wageReplacement"],
-  "taxpayer.wageReplacementCents": 400_00,
-  "taxpayer.religion": "catholic",
-  "taxpayer.employments.item1.churchTaxCents": 656_10,
-  "taxpayer.insurance.basicHealthCents": 4_200_00,
-  "taxpayer.employments.item1.furtherLines": [
-    "severance",
-    "wageReplacement",
-    "commuteSubsidy",
-    "professionalPension",
-    "healthSubsidy",
-  ],
-  "taxpayer.employments.item1.severancePayCents": 5_000_00,
-  "taxpayer.employments.item1.wageReplacementCents": 0,
-  "taxpayer.commutes.commute1.transportMode": "publicTransport",
-  "taxpayer.workExpenses.laptop.equipmentKind": "other",
-  "taxpayer.insurance.healthInsuranceType": "private",
-};
-
-for (const { name: variantName, insets, ...options } of VARIANTS) {
-  test.describe(variantName, () => {
-    test.use(options);
-
-    test.beforeEach(async ({ page }) => {
-      const session = await page.context().newCDPSession(page);
-      await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    });
-
-    async function captureScreen({ page }: AppDriver, name: string): Promise<void> {
-      await page.mouse.move(0, 0);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: join(__dirname, "../../screenshots", variantName, `${name}.png`) });
-    }
-
-    test("first use", async ({ app, page }) => {
-      await page.goto("/");
-      await app.expectText("welcome.free");
-      await captureScreen(app, "welcome");
-      await app.pressButton("welcome.switchToSignUp");
-      await app.pressButton("welcome.signUp");
-      await captureScreen(app, "welcome-errors");
-      await app.signUp(`${randomUUID()}@example.org`);
-      await app.selectOption("checkbox", "situations.employment");
-      await captureScreen(app, "eligibility");
-      await app.selectOption("checkbox", "situations.corporation");
-      await captureScreen(app, "eligibility-blocked");
-      await app.pressButton("common.back");
-      await captureScreen(app, "home-empty");
-      await app.pressButton("home.startReturn");
-      await app.selectOption("checkbox", "situations.employment");
-      await app.pressButton("eligibility.start", { year: 2026 });
-      await app.answerChoice("maritalStatus", "married");
-      await captureScreen(app, "interview-blocked");
-      await app.pressButton("common.back");
-      await captureScreen(app, "home-blocked");
-      await app.pressButton("home.continueReturn");
-      await answerPersonalSection(app);
-      await app.answerInputs("employerName", { employerName: "Nordlicht GmbH" });
-      await app.answerInputs("grossWage", { printedGrossWageCents: "52.0oo" });
-      await captureScreen(app, "interview-error");
-      await app.pressButton("estimateGaps.printedGrossWageCents.long");
-      await captureScreen(app, "estimate-missing");
-      await app.pressButton("common.back");
-      await app.pressButton("common.back");
-      await answerWageAndTax(app, "6000");
-      await app.pressButton("interview.why");
-      await captureScreen(app, "interview-help");
-      await app.pressButton("common.understood");
-      await app.pressButton("interview.overview");
-      await captureScreen(app, "overview-started");
-      await app.pressButton("overview.estimate");
-      await captureScreen(app, "estimate-payment");
-      await app.pressButton("common.back");
-      await app.pressButton("review.open");
-      await captureScreen(app, "review-missing");
-    });
-
-    test("seeded filer", async ({ app, page }) => {
-      await app.signIn("filer@example.org", "erstatto-filer");
-      await app.expectText("home.returns");
-      await captureScreen(app, "home");
-      await app.pressButton("statuses.draft");
-      await captureScreen(app, "overview");
-      await app.pressButton("overview.estimate");
-      await app.pressButton("estimate.lines.workExpenses.label");
-      await captureScreen(app, "estimate");
-      await page.goto(page.url().replace("estimate", "interview?step=grossWage.item1"));
-      await app.expectQuestion("grossWage");
-      await captureScreen(app, "interview");
-      await page.goto("/");
-      await app.pressButton("statuses.submitted");
-      await captureScreen(app, "status");
-      await page.goto("/eligibility");
-      await page.getByRole("radio", { name: "2026" }).click();
-      await captureScreen(app, "eligibility-existing");
-      await page.goto("/settings");
-      await captureScreen(app, "settings");
-      await app.pressButton("settings.signOut");
-      await app.expectText("welcome.free");
-      await app.signIn("advisor@example.org", "erstatto-advisor");
-      await captureScreen(app, "staff");
-    });
-
-    test("questions", async ({ app, page, server }) => {
-      const filer = await server.createFiler();
-      const answers = Object.entries(CONDITIONAL_ANSWERS).reduce(
-        (all, [path, value]) => setAnswer(all, path, value),
-        createSampleAnswers(),
-      );
-      const { id } = await filer.createReturn(answers);
-      const itemIds = { employments: "item1", commutes: "commute1", workExpenses: "laptop" };
-      const stepKeys = CATALOG.sections
-        .flatMap((section) => section.entries)
-        .flatMap((entry) => [...(entry.pages ?? []).map((itemPage) => `${itemPage.id}.${itemIds[entry.id]}`), entry.id])
-        .filter((key) => !key.startsWith("separateSeverance"));
-      await app.signIn(filer.session.user.email);
-      await app.expectText("home.returns");
-      for (const [index, key] of stepKeys.entries()) {
-        await page.goto(`/returns/${id}/interview?step=${key}`);
-        await app.expectText("interview.why");
-        await captureScreen(app, `question-${String(index).padStart(2, "0")}-${key.split(".")[0]}`);
-      }
-    });
-
-    test("payment and filing", async ({ app, server }) => {
-      const filer = await server.createFiler();
-      await filer.createReturn(createSampleAnswers(400_00));
-      await app.signIn(filer.session.user.email);
-      await app.pressButton("home.continueReturn");
-      await captureScreen(app, "review");
-      await app.pressButton("review.confirm");
-      await captureScreen(app, "plan");
-      await app.pressButton("plans.continueWith", { name: "Standard" });
-      await app.pressButton("payment.order");
-      await captureScreen(app, "payment-errors");
-      await app.fillCard();
-      await captureScreen(app, "payment-card");
-      await server.setSwitches({ paymentOutcome: "failed" });
-      await app.pressButton("payment.order");
-      await app.expectText("payment.failedTitle");
-      await app.selectOption("radio", "payment.methods.sepa");
-      await app.selectOption("checkbox", "payment.mandate");
-      await captureScreen(app, "payment-failed");
-      await server.setSwitches({ paymentOutcome: "pending" });
-      await app.pressButton("payment.order");
-      await captureScreen(app, "payment-pending");
-      await server.setSwitches({ filingOutcome: "rejected" });
-      await app.expectText("payment.paidTitle");
-      await captureScreen(app, "payment-paid");
-      await app.pressButton("payment.toSubmit");
-      await app.getInput("pages.taxId.fields.taxId").fill("8609574271");
-      await captureScreen(app, "submit-invalid");
-      await app.getInput("pages.taxId.fields.taxId").fill("86095742719");
-      await app.selectOption("checkbox", "submit.consent");
-      await captureScreen(app, "submit");
-      await app.pressButton("submit.send");
-      await app.expectText("status.rejectionTitle");
-      await captureScreen(app, "status-rejected");
-      await app.pressButton("status.edit");
-      await app.pressButton("review.confirm");
-      await server.setSwitches({ filingOutcome: "timeout" });
-      await app.submitReturn();
-      await app.expectText("status.unknownText");
-      await captureScreen(app, "status-unknown");
-      await server.setSwitches({});
-      await app.expectText("status.receipt");
-      await captureScreen(app, "status-submitted");
-    });
-
-    test("offline, loading and late", async ({ app, page, server }) => {
-      const filer = await server.createFiler();
-      const { id } = await filer.createPlannedReturn(-250_00);
-      const lateReturn = await filer.createReturn(
-        setAnswer(createSampleAnswers(), "household.filingDutyTriggers", ["capitalLetterS"]),
-        2025,
-      );
-      await app.signIn(filer.session.user.email);
-      await app.expectText("home.returns");
-      await page.goto(`/returns/${lateReturn.id}/plan`);
-      await app.expectText("plans.emptyTitle");
-      await captureScreen(app, "plan-past-deadline");
-      await server.setSwitches({ responseDelayMs: 2_500 });
-      await page.goto(`/returns/${id}/plan`);
-      await captureScreen(app, "plan-loading");
-      await app.expectText("plans.title");
-      await captureScreen(app, "plan-payment-due");
-      await server.setSwitches({ forcedStatusCode: 500 });
-      await page.reload();
-      await captureScreen(app, "plan-error");
-      await server.setSwitches({ isOffline: true });
-      await page.goto("/");
-      await captureScreen(app, "home-offline");
-      await app.pressButton("home.continueReturn");
-      await captureScreen(app, "payment-offline");
-    });
+describeVariants((captureScreen) => {
+  test("first use", async ({ app, page }) => {
+    await page.goto("/");
+    await app.expectText("welcome.free");
+    await captureScreen(app, "welcome");
+    await app.pressButton("welcome.switchToSignUp");
+    await app.pressButton("welcome.signUp");
+    await captureScreen(app, "welcome-errors");
+    await app.signUp(`${randomUUID()}@example.org`);
+    await app.selectOption("checkbox", "situations.employment");
+    await captureScreen(app, "eligibility");
+    await app.selectOption("checkbox", "situations.corporation");
+    await captureScreen(app, "eligibility-blocked");
+    await app.pressButton("common.back");
+    await captureScreen(app, "home-empty");
+    await app.pressButton("home.startReturn");
+    await app.selectOption("checkbox", "situations.employment");
+    await app.pressButton("eligibility.start", { year: 2026 });
+    await answerPersonalSection(app);
+    await app.answerInputs("employerName", { employerName: "Nordlicht GmbH" });
+    await app.answerInputs("grossWage", { printedGrossWageCents: "52.0oo" });
+    await captureScreen(app, "interview-error");
+    await app.pressButton("estimateGaps.printedGrossWageCents.long");
+    await captureScreen(app, "estimate-missing");
+    await app.pressButton("common.back");
+    await app.pressButton("common.back");
+    await answerWageAndTax(app, "6000");
+    await app.pressButton("interview.why");
+    await captureScreen(app, "interview-help");
+    await app.pressButton("common.understood");
+    await app.pressButton("interview.overview");
+    await captureScreen(app, "overview-started");
+    await app.pressButton("overview.estimate");
+    await captureScreen(app, "estimate-payment");
+    await app.pressButton("common.back");
+    await app.pressButton("review.open");
+    await captureScreen(app, "review-missing");
   });
-}
+
+  test("blocked return", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    await filer.createReturn(
+      setAnswer(createSampleAnswers(), "taxpayer.employments.item1.furtherLines", ["pensionPayments"]),
+    );
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await captureScreen(app, "home-blocked");
+    await app.pressButton("home.continueReturn");
+    await captureScreen(app, "interview-blocked");
+  });
+
+  test("seeded filer", async ({ app, page }) => {
+    await app.signIn("filer@example.org", "erstatto-filer");
+    await app.expectText("home.returns");
+    await captureScreen(app, "home");
+    await app.pressButton("statuses.draft");
+    await captureScreen(app, "overview");
+    await app.pressButton("overview.estimate");
+    await app.pressButton("estimate.lines.workExpenses.label");
+    await captureScreen(app, "estimate");
+    await page.goto(page.url().replace("estimate", "interview?step=grossWage.item1"));
+    await app.expectQuestion("grossWage");
+    await captureScreen(app, "interview");
+    await page.goto("/");
+    await app.pressButton("statuses.submitted");
+    await captureScreen(app, "status");
+    await page.goto("/eligibility");
+    await page.getByRole("radio", { name: "2026" }).click();
+    await captureScreen(app, "eligibility-existing");
+    await page.goto("/settings");
+    await captureScreen(app, "settings");
+    await app.pressButton("settings.signOut");
+    await app.expectText("welcome.free");
+    await app.signIn("advisor@example.org", "erstatto-advisor");
+    await captureScreen(app, "staff");
+  });
+
+  test("payment and filing", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    await filer.createReturn(createSampleAnswers(400_00));
+    await app.signIn(filer.session.user.email);
+    await app.pressButton("home.continueReturn");
+    await captureScreen(app, "review");
+    await app.pressButton("review.confirm");
+    await captureScreen(app, "plan");
+    await app.pressButton("plans.continueWith", { name: "Standard" });
+    await app.pressButton("payment.order");
+    await captureScreen(app, "payment-errors");
+    await app.fillCard();
+    await captureScreen(app, "payment-card");
+    await server.setSwitches({ paymentOutcome: "failed" });
+    await app.pressButton("payment.order");
+    await app.expectText("payment.failedTitle");
+    await app.selectOption("radio", "payment.methods.sepa");
+    await app.selectOption("checkbox", "payment.mandate");
+    await captureScreen(app, "payment-failed");
+    await server.setSwitches({ paymentOutcome: "pending" });
+    await app.pressButton("payment.order");
+    await captureScreen(app, "payment-pending");
+    await server.setSwitches({ filingOutcome: "rejected" });
+    await app.expectText("payment.paidTitle");
+    await captureScreen(app, "payment-paid");
+    await app.pressButton("payment.toSubmit");
+    await app.getInput("pages.taxId.fields.taxId").fill("8609574271");
+    await captureScreen(app, "submit-invalid");
+    await app.getInput("pages.taxId.fields.taxId").fill("86095742719");
+    await app.selectOption("checkbox", "submit.consent");
+    await captureScreen(app, "submit");
+    await app.pressButton("submit.send");
+    await app.expectText("status.rejectionTitle");
+    await captureScreen(app, "status-rejected");
+    await app.pressButton("status.edit");
+    await app.pressButton("review.confirm");
+    await server.setSwitches({ filingOutcome: "timeout" });
+    await app.submitReturn();
+    await app.expectText("status.unknownText");
+    await captureScreen(app, "status-unknown");
+    await server.setSwitches({});
+    await app.expectText("status.receipt");
+    await captureScreen(app, "status-submitted");
+  });
+
+  test("offline, loading and late", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createPlannedReturn(-250_00);
+    const lateReturn = await filer.createReturn(
+      setAnswer(createSampleAnswers(), "household.filingDutyTriggers", ["capitalLetterS"]),
+      2025,
+    );
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${lateReturn.id}/plan`);
+    await app.expectText("plans.emptyTitle");
+    await captureScreen(app, "plan-past-deadline");
+    await server.setSwitches({ responseDelayMs: 2_500 });
+    await page.goto(`/returns/${id}/plan`);
+    await captureScreen(app, "plan-loading");
+    await app.expectText("plans.title");
+    await captureScreen(app, "plan-payment-due");
+    await server.setSwitches({ forcedStatusCode: 500 });
+    await page.reload();
+    await captureScreen(app, "plan-error");
+    await server.setSwitches({ isOffline: true });
+    await page.goto("/");
+    await captureScreen(app, "home-offline");
+    await app.pressButton("home.continueReturn");
+    await captureScreen(app, "payment-offline");
+  });
+});

@@ -6,13 +6,15 @@ import type { Language } from "@/lib/i18n/format";
 
 import { TEST_PASSWORD } from "../../dev/testing/testServer";
 
+export const RECEIPT_PATTERN = /^et008[0-9a-z]{27}$/;
+
 /** Uses the app through its visible texts, which it looks up by translation key so that a flow runs in any language. */
 export class AppDriver {
   readonly t: TFunction;
 
   constructor(
     readonly page: Page,
-    language: Language,
+    readonly language: Language,
   ) {
     this.t = createI18n(language).t;
   }

@@ -30,7 +30,6 @@ export async function finishEmploymentSection(app: AppDriver): Promise<void> {
   await app.answerMultiChoice("furtherLines");
   await app.confirmList("employments");
   await app.answerChoice("healthInsuranceType", "none");
-  await app.answerMultiChoice("filingDuty");
 }
 
 export async function answerExpensesSection(app: AppDriver): Promise<void> {
@@ -44,14 +43,24 @@ export async function answerExpensesSection(app: AppDriver): Promise<void> {
   await app.answerInputs("expenseAmount", { label: "Laptop", amountCents: "1149" });
   await app.answerChoice("equipmentKind", "computer");
   await app.confirmList("workExpenses");
-  await app.answerInputs("otherInsurance");
-  await app.answerInputs("churchTaxSettlement");
+  await app.answerMultiChoice("topics");
 }
 
 export async function answerIdentitySection(app: AppDriver): Promise<void> {
-  await app.answerInputs("name", { firstName: "Erika", lastName: "Mustermann", birthDate: "1.2.1990" });
-  await app.answerInputs("address", { street: "Heidestraße", houseNumber: "17", postalCode: "20095", city: "Hamburg" });
+  await app.answerMultiChoice("filingDuty");
+  await app.answerInputs("name", {
+    firstName: "Erika",
+    lastName: "Mustermann",
+    birthDate: "1.2.1990",
+    birthCity: "Berlin",
+    nationality: "deutsch",
+  });
   await app.answerInputs("taxId", { taxId: "86 095 742 719" });
+  await app.answerInputs("workplace", { workplaceAddress: "Hafenstraße 1, 21079 Hamburg" });
+  await app.expectQuestion("otherDesk");
+  await app.selectOption("radio", "common.yes");
+  await app.answerInputs("address", { street: "Heidestraße", houseNumber: "17", postalCode: "20095", city: "Hamburg" });
+  await app.answerInputs("taxNumber", { taxNumber: "02/815/08156" });
   await app.answerInputs("iban", { iban: "de89 3704 0044 0532 0130 00" });
 }
 

@@ -27,11 +27,7 @@ def seed_returns(user: User) -> None:
     *_, filed_year, unpaid_year, draft_year = list_open_years(get_current_date())
 
     draft_answers = load_sample_answers()
-    del (
-        draft_answers["address"],
-        draft_answers["bankAccount"],
-        draft_answers["taxpayer"]["insurance"]["otherInsuranceCents"],
-    )
+    del draft_answers["address"], draft_answers["bankAccount"], draft_answers["household"]["topics"]
     create_return(user, draft_year, draft_answers)
 
     low_refund_answers = load_sample_answers()

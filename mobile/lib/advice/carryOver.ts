@@ -116,7 +116,7 @@ export function createLossCorrectionEdits(role: PersonRole, view: ReturnView, vi
 export function listCarryOverGroups(view: ReturnView, source: ReturnView, views: ReturnView[]): CarryOverGroup[] {
   const { isExcludedByPath } = new Expansion(view.answers, view.year);
   const steps = listApplicableSteps(source, view.year).filter(
-    ({ parent }) => !parent?.person || !isExcludedByPath.get(parent.path),
+    ({ parent }) => parent?.person !== "taxpayer" || !isExcludedByPath.get(parent.path),
   );
   const groups = Object.entries(STABLE_PAGE_IDS).map(([id, pageIds]) => ({
     id: id as CarryOverGroupId,

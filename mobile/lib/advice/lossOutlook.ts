@@ -66,7 +66,7 @@ export function findLossSource(view: ReturnView, views: ReturnView[]): ReturnVie
 
 /** Returns the balances that source leaves to later years, after its loss has gone back to the user's earlier ones. */
 export function calculateCarriedLosses(source: ReturnView, views: ReturnView[]): Record<PersonRole, Losses> {
-  const [taxpayer, spouse] = PERSON_ROLES.map((role) => source.estimate?.remainingLosses?.[role] ?? {});
+  const [taxpayer, spouse] = PERSON_ROLES.map((role): Losses => source.estimate?.remainingLosses?.[role] ?? {});
   const carriedBackCents = listLossUses(source, views)
     .filter(({ year }) => year < source.year)
     .reduce((sum, { usedCents }) => sum + usedCents, 0);

@@ -16,12 +16,12 @@ import {
 import { calculateLoss, listRemainingLosses } from "./losses";
 import { sumBy } from "./money";
 import { listPersons, listTaxUnits } from "./taxUnit";
-import type { Details, DetailsByLine, LineKey, Losses } from "./types";
+import type { Details, DetailsByLine, LineKey, LossBalances } from "./types";
 
 /** Computes the return from normalized answers. An absent field counts as zero or as the ordinary case. */
 export function calculateEstimate(answers: Answers, year: number, computedAt: string): Estimate {
   const details: DetailsByLine = {};
-  const remainingLosses: Record<string, Losses> = {};
+  const remainingLosses: Record<string, LossBalances> = {};
   const individualResultsCents: Record<string, number> = {};
   let [lossCents, tradeTaxCents] = [0, 0];
   for (const unit of listTaxUnits(answers, YEAR_TABLE[year])) {

@@ -4,7 +4,7 @@ import * as law from "@/lib/generated/statutoryValues";
 import { adjustDetails, createDetail, dropZeroDetails } from "./explanation";
 import { allocateEuros, calculatePercentUp, ceilToEuro, sumCents } from "./money";
 import { listPersons, type TaxUnit } from "./taxUnit";
-import type { Details, Losses } from "./types";
+import type { Details, LossBalances } from "./types";
 
 /** R 10d (1) EStR: the negative sum of all incomes, before the reliefs of §§ 24a and 24b. */
 export function calculateLoss(incomesCents: number[]): number {
@@ -36,7 +36,7 @@ export function listRemainingLosses(
   unit: TaxUnit,
   incomesCents: number[],
   deductedCents: number,
-): Record<string, Losses> {
+): Record<string, LossBalances> {
   const carriedCents = listCarriedLosses(unit);
   const unusedCents = allocateEuros(sumCents(...carriedCents) - deductedCents, carriedCents);
   const ownLossesCents = incomesCents.map((cents) => Math.max(0, -cents));

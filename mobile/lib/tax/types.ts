@@ -15,3 +15,4 @@ export type DetailsByLine = Partial<Record<LineKey, Details>>;
 export type Household = Schemas["Household"];
 export type Child = Schemas["Child"];
 export type Losses = Schemas["Losses"];
+export type LossBalances = Schemas["LossBalances"];

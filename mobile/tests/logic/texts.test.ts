@@ -24,21 +24,16 @@ function listSignatures(node: object, prefix = ""): string[] {
   );
 }
 
-function listPageKeys({ id, fields }: Page): string[] {
-  const fieldKeys = fields.flatMap((field) => {
-    const name = getFieldName(field.path);
-    return [
-      `pages.${id}.fields.${name}`,
-      ...(field.kind === "boolean" ? ["true", "false"] : field.options).map(
-        (option) => `pages.${id}.options.${option}.label`,
-      ),
-      ...field.blockingOptions.map((option) => `block.reasons.${option}`),
-      ...(field.kind === "integer" || field.kind === "distance" ? [`units.${name}`] : []),
-      ...(field.isNeededForEstimate ? [`estimateGaps.${name}.short`, `estimateGaps.${name}.long`] : []),
-      ...(field.limitPath ? [`validation.limits.${getFieldName(field.limitPath)}`] : []),
-    ];
-  });
-  return [`pages.${id}.title`, `pages.${id}.help`, ...fieldKeys];
+function listPageKeys({ id, fields, alternative }: Page): string[] {
+  const fieldKeys = fields.flatMap((field) => [
+    `pages.${id}.fields.${getFieldName(field.path)}`,
+    ...field.options.map((option) => `pages.${id}.options.${option}.label`),
+    ...field.blockingOptions.map((option) => `block.reasons.${option}`),
+    ...(field.unit ? [`interview.units.${field.unit}`] : []),
+    ...(field.kind === "digits" ? [`validation.${getFieldName(field.path)}`] : []),
+    ...(field.limitPath ? [`validation.limits.${getFieldName(field.limitPath)}`] : []),
+  ]);
+  return [`pages.${id}.title`, `pages.${id}.help`, ...(alternative ? [`pages.${id}.alternative`] : []), ...fieldKeys];
 }
 
 it("has the same keys and placeholders in German and English", () => {
@@ -51,9 +46,23 @@ it("has the texts of every page", () => {
 });
 
 it("has the texts of every collection", () => {
-  const names = ["title", "listTitle", "help", "label", "itemName", "itemDescription", "add"];
-  const collections = ENTRIES.filter(({ type }) => type === "collection");
-  expect(listUnknownKeys(collections.flatMap(({ id }) => names.map((name) => `pages.${id}.${name}`)))).toEqual([]);
+  const keys = ENTRIES.flatMap((entry) => {
+    if (entry.type === "page" || !entry.hasList) return [];
+    const questionNames = entry.itemConditions.length === 0 ? ["title"] : [];
+    const names = [...questionNames, "listTitle", "help", "label", "itemName", "itemDescription", "add"];
+    return names.map((name) => `pages.${entry.id}.${name}`);
+  });
+  expect(listUnknownKeys(keys)).toEqual([]);
+});
+
+it("names every answer that an estimate can wait for", () => {
+  const keyChoices = CATALOG.sections.flatMap(({ id, entries }) =>
+    entries
+      .flatMap((entry) => (entry.type === "page" ? [entry] : entry.pages))
+      .flatMap((page) => page.fields.filter((field) => field.isNeededForEstimate))
+      .map((field) => [`estimateGaps.${getFieldName(field.path)}.long`, `estimateGaps.sections.${id}.long`]),
+  );
+  expect(keyChoices.filter((keys) => !i18n.exists(keys))).toEqual([]);
 });
 
 it("has a text for every code that the API sends", () => {

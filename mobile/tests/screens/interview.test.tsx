@@ -50,9 +50,9 @@ it("names the missing amount instead of showing a figure", async () => {
   expect(await screen.findByText("Needs benefits")).toBeVisible();
 });
 
-it("blocks a married filer on the page that reveals it", async () => {
-  await continueReturn();
-  await selectOption("radio", /^Married/);
+it("blocks a company pension on the page that reveals it", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.employments.item1.furtherLines"));
+  await selectOption("checkbox", /^Line 8 or 9/);
   expect(await screen.findByText("Erstatto cannot prepare this return")).toBeVisible();
 });
 
@@ -88,7 +88,7 @@ it("stores the default of an input that is left empty", async () => {
 it("refuses wage tax above the gross wage", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.employments.item1.wageTaxCents"));
   await answerInput("Wage tax (line 4)", "729000");
-  expect(await screen.findByText(/more than your gross wage of €52,000.00/)).toBeVisible();
+  expect(await screen.findByText(/more than the gross wage of €52,000.00/)).toBeVisible();
 });
 
 it("lists a question that was put off in Review", async () => {

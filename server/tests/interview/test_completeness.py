@@ -43,10 +43,16 @@ def test_empty_collection_is_answered():
 @pytest.mark.parametrize(
     ("document", "expected_reason"),
     [
-        (create_document(STATEMENT, {"maritalStatus": "married"}), "married"),
-        (create_document(STATEMENT, {"circumstances": ["children"]}), "children"),
         (create_document(STATEMENT | {"furtherLines": ["pensionPayments"]}), "pensionPayments"),
-        (create_document(STATEMENT) | {"incomeTypes": ["employment", "crypto"]}, "crypto"),
+        (create_document(STATEMENT, {"maritalStatus": "married", "spouseIncomeTypes": ["pension"]}), "pension"),
+        (
+            create_document(STATEMENT, businesses={"a": {"accounting": "doubleEntry"}}) | {"incomeTypes": ["trade"]},
+            "doubleEntry",
+        ),
+        (
+            create_document(STATEMENT, foreign={"sources": ["complexForeign"]}) | {"incomeTypes": ["foreign"]},
+            "complexForeign",
+        ),
     ],
 )
 def test_unsupported_case_is_blocked_instead_of_estimated(document, expected_reason):
@@ -58,5 +64,30 @@ def test_no_estimate_while_health_cover_outside_payroll_is_unknown():
     assert evaluate_document(create_document(STATEMENT | {"healthInsuranceCents": 0})).estimate is None
 
 
-def test_tax_class_of_married_person_is_blocked():
-    assert evaluate_document(create_document(STATEMENT | {"taxClass": "III"})).block_reasons == ["III"]
+@pytest.mark.parametrize("income_type", ["selfEmployed", "trade", "capital", "crypto", "rental", "foreign", "side"])
+def test_no_estimate_while_selected_income_type_lacks_amounts(income_type):
+    assert evaluate_document(create_document(STATEMENT) | {"incomeTypes": ["employment", income_type]}).estimate is None
+
+
+def test_no_estimate_while_wage_of_spouse_is_missing():
+    household = {"maritalStatus": "married", "spouseIncomeTypes": ["employment"]}
+    assert evaluate_document(create_document(STATEMENT, household)).estimate is None
+
+
+def test_total_stands_in_for_question_about_its_sources():
+    document = create_document(STATEMENT, crypto={"gainCents": 2_000_00}) | {"incomeTypes": ["employment", "crypto"]}
+    assert evaluate_document(document).estimate.total_income_cents == 50_000_00 - 1_230_00 + 2_000_00
+
+
+def test_return_without_income_has_estimate():
+    assert evaluate_document({"incomeTypes": []}).estimate.result_cents == 0
+
+
+def test_payslip_gives_estimate():
+    assert evaluate_document(create_document(STATEMENT | {"source": "payslip"})).estimate is not None
+
+
+def test_payslip_keeps_return_incomplete():
+    document = load_sample_answers()
+    document["taxpayer"]["employments"]["item1"]["source"] = "payslip"
+    assert evaluate_document(document).missing_fields == ["taxpayer.employments.item1.source"]

@@ -46,3 +46,19 @@ def test_unanswered_pension_contribution_is_assumed_up_to_ceiling():
 def test_contribution_answered_with_zero_is_not_assumed():
     statement = {"printedGrossWageCents": 50_000_00, "pensionEmployeeCents": 0}
     assert normalize_statement(statement).pension_employee_cents == 0
+
+
+def test_answer_behind_hidden_question_is_dropped():
+    document = create_document(capital={"sources": ["foreignBroker"], "broker": {"interestCents": 5_000_00}})
+    assert evaluate_document(document).normalized_answers.taxpayer.capital.broker.interest_cents is None
+
+
+def test_items_of_deselected_income_type_are_dropped():
+    document = create_document(rentals={"flat": {"rentCents": 5_000_00}})
+    assert evaluate_document(document).normalized_answers.taxpayer.rentals is None
+
+
+def test_certificates_are_summed():
+    certificates = {"a": {"incomeCents": 700_00}, "b": {"incomeCents": 500_50}}
+    document = create_document(capital={"certificates": certificates}) | {"incomeTypes": ["capital"]}
+    assert evaluate_document(document).normalized_answers.taxpayer.capital.income_cents == 1_200_50

@@ -3,11 +3,10 @@
 from datetime import datetime
 
 from erstatto.tax.answers import Answers
-from erstatto.tax.answers.income import Losses
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.assessment import assess_unit
 from erstatto.tax.business import calculate_trade_tax, list_trades
-from erstatto.tax.explanation import DetailsByLine, Estimate, LineKey, assign_details, sum_details
+from erstatto.tax.explanation import DetailsByLine, Estimate, LineKey, LossBalances, assign_details, sum_details
 from erstatto.tax.lines import (
     INCOME_TAX_LINES,
     TAXABLE_INCOME_LINES,
@@ -24,7 +23,7 @@ from erstatto.tax.year_table import YEAR_TABLE
 def calculate_estimate(answers: Answers, year: int, computed_at: datetime) -> Estimate:
     """Compute the return from normalized answers. An absent field counts as zero or as the ordinary case."""
     details: DetailsByLine = {}
-    remaining_losses: dict[PersonRole, Losses] = {}
+    remaining_losses: dict[PersonRole, LossBalances] = {}
     individual_results_cents: dict[PersonRole, int] = {}
     loss_cents = trade_tax_cents = 0
     for unit in list_tax_units(answers, YEAR_TABLE[year]):

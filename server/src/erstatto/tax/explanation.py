@@ -3,7 +3,6 @@
 from datetime import datetime
 from typing import Literal
 
-from erstatto.tax.answers.income import Losses
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.camel_model import CamelModel
 
@@ -59,6 +58,16 @@ class EstimateLine(CamelModel):
     details: list[EstimateDetail]
 
 
+class LossBalances(CamelModel):
+    """The fields of the answers' Losses. A sum of several losses can exceed the limit of one answer."""
+
+    general_cents: int
+    share_cents: int
+    capital_cents: int
+    crypto_cents: int
+    service_cents: int
+
+
 class Estimate(CamelModel):
     """With individual assessment, each amount is the sum of both spouses' returns."""
 
@@ -80,7 +89,7 @@ class Estimate(CamelModel):
     # The year's own loss that moves to other years, § 10d EStG.
     loss_cents: int = 0
     # The balances at the end of the year, before any carry-back.
-    remaining_losses: dict[PersonRole, Losses] = {}
+    remaining_losses: dict[PersonRole, LossBalances] = {}
     # Empty unless spouses are assessed individually.
     individual_results_cents: dict[PersonRole, int] = {}
 

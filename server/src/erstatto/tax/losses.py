@@ -3,7 +3,7 @@
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.income import Losses
 from erstatto.tax.answers.person import PersonRole
-from erstatto.tax.explanation import Details, adjust_details, create_detail, drop_zero_details
+from erstatto.tax.explanation import Details, LossBalances, adjust_details, create_detail, drop_zero_details
 from erstatto.tax.money import allocate_euros, calculate_percent_up, ceil_to_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
 
@@ -35,13 +35,15 @@ def itemize_loss_deduction(unit: TaxUnit, total_income_cents: int) -> Details:
     return adjust_details(details, min(carried_cents, unrestricted_cents + excess_cents), "remainingLoss")
 
 
-def list_remaining_losses(unit: TaxUnit, incomes_cents: list[int], deducted_cents: int) -> dict[PersonRole, Losses]:
+def list_remaining_losses(
+    unit: TaxUnit, incomes_cents: list[int], deducted_cents: int
+) -> dict[PersonRole, LossBalances]:
     """§ 62d EStDV: spouses share a new loss by their own losses, and a deduction by their balances."""
     carried_cents = list_carried_losses(unit)
     unused_cents = allocate_euros(sum(carried_cents) - deducted_cents, carried_cents)
     new_cents = allocate_euros(calculate_loss(incomes_cents), [max(0, -cents) for cents in incomes_cents])
     return {
-        income.role: Losses(
+        income.role: LossBalances(
             general_cents=unused_cents[index] + new_cents[index],
             share_cents=unit.capital_incomes[index].remaining_share_loss_cents,
             capital_cents=unit.capital_incomes[index].remaining_other_loss_cents,

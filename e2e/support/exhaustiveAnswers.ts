@@ -1,0 +1,50 @@
+// Answers that make as many pages visible as one return can, for the screenshots.
+import type { Answers } from "@/lib/api/types";
+import { evaluateAnswers } from "@/lib/interview/evaluation";
+import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview/paths";
+import type { Field } from "@/lib/interview/types";
+
+const VALUES_BY_KIND = { money: 1_200_00, distance: 40, date: "2026-03-02", boolean: true, taxId: "86095742719" };
+const VALUES_BY_NAME: Record<string, unknown> = {
+  firstName: "Max",
+  birthDate: "2006-05-14",
+  employerName: "Nordlicht GmbH",
+  printedGrossWageCents: 52_000_00,
+  pensionEmployerCents: 0,
+  revenueCents: 60_000_00,
+  parentage: "taxpayer",
+  transportMode: "parkAndRide",
+  equipmentKind: "other",
+  healthInsuranceType: "private",
+  residence: "germany",
+  assessmentType: "individual",
+  kind: "trade",
+  completionYear: 1998,
+  tradeTaxRatePercent: 470,
+  postalCode: "20095",
+  taxNumber: "0281508156",
+  officeNumber: "2202",
+  iban: "DE89370400440532013000",
+};
+
+function createValue(field: Field): unknown {
+  const options = field.options.filter((option) => !field.blockingOptions.includes(option));
+  if (field.kind === "multiChoice") return options;
+  if (field.kind === "integer") return field.defaultValue || Math.min(field.maximum ?? 0, 20);
+  return VALUES_BY_KIND[field.kind as keyof typeof VALUES_BY_KIND] ?? options[0] ?? "Muster";
+}
+
+/** Answers every open question until none is left, starting from fixedAnswers. */
+export function createExhaustiveAnswers(fixedAnswers: Answers, year = 2026): Answers {
+  const openFields = evaluateAnswers(fixedAnswers, year, "").steps.flatMap(({ visibleFields, itemId }) =>
+    visibleFields
+      .map((field) => ({ field, path: resolvePath(field.path, itemId) }))
+      .filter(({ path }) => getAnswer(fixedAnswers, path) === undefined),
+  );
+  if (openFields.length === 0) return fixedAnswers;
+  const answers = openFields.reduce(
+    (result, { field, path }) => setAnswer(result, path, VALUES_BY_NAME[getFieldName(path)] ?? createValue(field)),
+    fixedAnswers,
+  );
+  return createExhaustiveAnswers(answers, year);
+}
