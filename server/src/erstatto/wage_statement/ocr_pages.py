@@ -1,0 +1,107 @@
+"""Turns an image into positioned words, and reads phrases again in several renditions."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+
+from erstatto.wage_statement.dewarping import level_text
+from erstatto.wage_statement.images import GrayImage, measure_darkness
+from erstatto.wage_statement.segmentation import Segment, find_segments
+from erstatto.wage_statement.tesseract import OcrWord, read_text_lines
+from erstatto.wage_statement.words import Word
+
+ILLEGIBLE_TEXT = "?"
+ORIENTATION_SAMPLE_COUNT = 6
+LINE_HEIGHT_PIXELS = 48
+
+
+class Rendition(NamedTuple):
+    """One way to present a segment to Tesseract. A doubtful glyph tends to be read differently between them."""
+
+    text_height_pixels: int
+    stretch: float
+    sharpening: float
+    gamma: float
+
+
+FIRST_RENDITION = Rendition(28, 1.0, 1.0, 1.0)
+RENDITIONS = (
+    FIRST_RENDITION,
+    Rendition(24, 1.25, 0.0, 1.2),
+    Rendition(30, 1.1, 2.0, 1.4),
+    Rendition(22, 1.0, 1.5, 0.9),
+    Rendition(26, 1.4, 1.0, 1.1),
+)
+
+
+def render_segment(segment: Segment, rendition: Rendition) -> GrayImage:
+    """Return black text on white, LINE_HEIGHT_PIXELS high and as wide as the scaled segment."""
+    scale = rendition.text_height_pixels / segment.height
+    offset_y = 0.47 * LINE_HEIGHT_PIXELS - scale * (segment.center_y - segment.top - 0.5)
+    transform = np.array([[scale * rendition.stretch, 0, 0], [0, scale, offset_y]])
+    width = min(max(1, round(segment.darkness.shape[1] * scale * rendition.stretch)), 8000)
+    darkness = cv2.warpAffine(
+        segment.darkness.astype(np.float32), transform, (width, LINE_HEIGHT_PIXELS), flags=cv2.INTER_CUBIC
+    )
+    blurred = cv2.GaussianBlur(darkness, (0, 0), 0.11 * rendition.text_height_pixels)
+    darkness = darkness + rendition.sharpening * (darkness - blurred)
+    normalized = np.clip(darkness / max(float(np.percentile(darkness, 99.5)), 1) * 1.15 - 0.1, 0, 1)
+    return np.asarray(255 * (1 - normalized**rendition.gamma), np.uint8)
+
+
+def position_words(segment: Segment, ocr_words: Sequence[OcrWord]) -> list[Word]:
+    """Spread the words over the whole segment without gaps wider than a space, since it is one phrase."""
+    if not any(character.isalnum() for word in ocr_words for character in word.text):
+        return [Word(ILLEGIBLE_TEXT, segment.text_left, segment.text_right, segment.center_y, segment.height)]
+    scale = FIRST_RENDITION.text_height_pixels / segment.height * FIRST_RENDITION.stretch
+    starts = [max(segment.text_left, segment.left + word.left / scale) for word in ocr_words[1:]]
+    starts = [segment.text_left, *np.maximum.accumulate(starts).tolist()]
+    ends = [start - segment.height / 2 for start in starts[1:]] + [segment.text_right]
+    return [
+        Word(word.text, start, max(start, end), segment.center_y, segment.height)
+        for word, start, end in zip(ocr_words, starts, ends, strict=True)
+    ]
+
+
+@dataclass(frozen=True)
+class OcrPage:
+    segment_by_word: dict[Word, Segment]
+    deadline: float
+    is_exact: bool = False
+
+    @property
+    def words(self) -> list[Word]:
+        return list(self.segment_by_word)
+
+    def transcribe(self, phrases: Sequence[Sequence[Word]]) -> list[list[str]]:
+        """Read the whole segments of each phrase, side by side, once per rendition."""
+        images = []
+        for phrase in phrases:
+            segments = dict.fromkeys(self.segment_by_word[word] for word in phrase)
+            images += [np.hstack([render_segment(s, rendition) for s in segments]) for rendition in RENDITIONS]
+        texts = [" ".join(word.text for word in line) for line in read_text_lines(images, self.deadline)]
+        return [texts[start : start + len(RENDITIONS)] for start in range(0, len(texts), len(RENDITIONS))]
+
+
+def is_upside_down(segments: Sequence[Segment], deadline: float) -> bool:
+    """Compare Tesseract's confidence on the longest segments in both orientations."""
+    longest = sorted(segments, key=lambda segment: -int(segment.darkness.sum()) / segment.height**2)
+    images = [render_segment(segment, FIRST_RENDITION)[:, :600] for segment in longest[:ORIENTATION_SAMPLE_COUNT]]
+    lines = read_text_lines(images + [np.rot90(image, 2) for image in images], deadline)
+    scores = [sum(word.confidence * len(word.text) for word in line) for line in lines]
+    return sum(scores[len(images) :]) > sum(scores[: len(images)])
+
+
+def read_ocr_page(image: GrayImage, deadline: float) -> OcrPage:
+    darkness = level_text(measure_darkness(image))
+    segments = find_segments(darkness)
+    if is_upside_down(segments, deadline):
+        segments = find_segments(np.ascontiguousarray(np.rot90(darkness, 2)))
+    lines = read_text_lines([render_segment(segment, FIRST_RENDITION) for segment in segments], deadline)
+    segment_by_word = {
+        word: segment for segment, line in zip(segments, lines, strict=True) for word in position_words(segment, line)
+    }
+    return OcrPage(segment_by_word, deadline)

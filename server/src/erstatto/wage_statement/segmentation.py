@@ -1,0 +1,115 @@
+"""Cuts a levelled page into segments: runs of text on one line.
+
+Tesseract's own layout analysis drops isolated numbers without notice. Here every run of ink becomes a segment,
+so a cell without a segment is known to be empty.
+"""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from erstatto.wage_statement.images import GrayImage, Mask, find_ink
+
+# Lengths are multiples of the glyph height, which lies between the heights of small and capital letters.
+MIN_HORIZONTAL_RULE_LENGTH = 6
+MIN_VERTICAL_RULE_LENGTH = 3
+MAX_WORD_GAP = 1.5
+MIN_GLYPH_HEIGHT = 0.55
+MAX_GLYPH_HEIGHT = 4
+MIN_GLYPH_HEIGHT_PIXELS = 5
+MAX_SEGMENT_COUNT = 600
+
+
+@dataclass(frozen=True, eq=False)
+class Segment:
+    """darkness is the segment's own ink. Its top left corner is at (left, top), and the text at text_left."""
+
+    darkness: GrayImage
+    left: int
+    top: int
+    text_left: int
+    text_right: int
+    center_y: float
+    height: float
+
+
+def find_components(ink: Mask) -> tuple[NDArray[np.int32], NDArray[np.int32], NDArray[np.float64]]:
+    """Return the label image, (left, top, width, height, area) per label, and the centroid's y per label."""
+    _, labels, boxes, centroids = cv2.connectedComponentsWithStats(ink.astype(np.uint8))
+    return np.asarray(labels, np.int32), np.asarray(boxes, np.int32), np.asarray(centroids[:, 1], np.float64)
+
+
+def estimate_glyph_height(darkness: GrayImage) -> float | None:
+    _, boxes, _ = find_components(find_ink(darkness) & (darkness > 50))
+    _, _, widths, heights, areas = boxes[1:].T
+    is_glyph = (heights >= MIN_GLYPH_HEIGHT_PIXELS) & (heights < 80) & (areas > 0.25 * widths * heights)
+    is_glyph &= (widths > 0.3 * heights) & (widths < 12 * heights)
+    if is_glyph.sum() < 20:
+        return None
+    return float(np.median(np.repeat(heights[is_glyph], widths[is_glyph])))
+
+
+def create_line_kernel(length: int, angle_degrees: float) -> GrayImage:
+    radius = length // 2
+    x, y = (round(radius * function(np.radians(angle_degrees))) for function in (np.cos, np.sin))
+    kernel = np.zeros((2 * abs(y) + 1, 2 * abs(x) + 1), np.uint8)
+    cv2.line(kernel, (abs(x) - x, abs(y) - y), (abs(x) + x, abs(y) + y), 1)
+    return kernel
+
+
+def remove_rules(darkness: GrayImage, glyph_height: float) -> GrayImage:
+    """Subtract the table's lines. Perspective leaves the vertical ones slanted."""
+    kernels = [create_line_kernel(int(MIN_VERTICAL_RULE_LENGTH * glyph_height), angle) for angle in range(78, 103, 3)]
+    vertical = np.max([cv2.morphologyEx(darkness, cv2.MORPH_OPEN, kernel) for kernel in kernels], axis=0)
+    kernels = [create_line_kernel(int(MIN_HORIZONTAL_RULE_LENGTH * glyph_height), angle) for angle in (-1, 0, 1)]
+    horizontal = np.max([cv2.morphologyEx(darkness, cv2.MORPH_OPEN, kernel) for kernel in kernels], axis=0)
+    rules = cv2.dilate(np.maximum(vertical, horizontal), np.ones((3, 3), np.uint8))
+    # A pixel that is clearly darker than the rule beside it belongs to a glyph.
+    return np.where((rules > 20) & (darkness < 1.5 * rules), 0, darkness).astype(np.uint8)
+
+
+def cut_segment(
+    darkness: GrayImage, labels: NDArray[np.int32], boxes: NDArray[np.int32], members: list[int], is_glyph: Mask
+) -> Segment:
+    """Cut out the member glyphs with their punctuation, and blank the glyphs of neighboring segments."""
+    lefts, tops, widths, heights, _ = boxes[members].T
+    baseline = float(np.median(tops + heights))
+    height = max(baseline - float(np.percentile(tops, 15)), MIN_GLYPH_HEIGHT_PIXELS)
+    text_left, text_right = int(lefts.min()), int((lefts + widths).max())
+    # The margin holds a minus sign.
+    left, top = max(0, int(text_left - 1.2 * height)), max(0, int(tops.min() - 0.3 * height))
+    window = np.s_[top : int((tops + heights).max() + 0.35 * height), left : int(text_right + 1.2 * height)]
+
+    foreign = is_glyph[labels[window]] & ~np.isin(labels[window], members)
+    foreign = cv2.dilate(foreign.astype(np.uint8), np.ones((3, 3), np.uint8)) > 0
+    own_darkness = np.where(foreign, 0, darkness[window]).astype(np.uint8)
+    return Segment(own_darkness, left, top, text_left, text_right, baseline - height / 2, height)
+
+
+def find_segments(levelled_darkness: GrayImage) -> list[Segment]:
+    glyph_height = estimate_glyph_height(levelled_darkness)
+    if glyph_height is None:
+        return []
+    darkness = remove_rules(levelled_darkness, glyph_height)
+    labels, boxes, center_ys = find_components(find_ink(darkness))
+    is_glyph = (boxes[:, 3] >= MIN_GLYPH_HEIGHT * glyph_height) & (boxes[:, 3] <= MAX_GLYPH_HEIGHT * glyph_height)
+    is_glyph &= boxes[:, 4] >= glyph_height
+    is_glyph[0] = False
+
+    # Thin bars through the glyphs join within a line, but not between lines, however tightly those are set.
+    bars = np.zeros(darkness.shape, np.bool_)
+    for label in np.flatnonzero(is_glyph):
+        left, _, width, height, _ = boxes[label]
+        reach = round(MAX_WORD_GAP * glyph_height / 2)
+        thickness = max(1, round(0.2 * min(height, 1.5 * glyph_height)))
+        center_y = round(center_ys[label])
+        bars[max(0, center_y - thickness) : center_y + thickness + 1, max(0, left - reach) : left + width + reach] = 1
+    bar_labels, _, _ = find_components(bars)
+
+    members_by_bar: dict[int, list[int]] = {}
+    for label in np.flatnonzero(is_glyph):
+        members_by_bar.setdefault(bar_labels[round(center_ys[label]), boxes[label, 0]], []).append(int(label))
+    segments = [cut_segment(darkness, labels, boxes, members, is_glyph) for members in members_by_bar.values()]
+    return sorted(segments, key=lambda segment: -int(segment.darkness.max()))[:MAX_SEGMENT_COUNT]
