@@ -12,7 +12,7 @@ from erstatto.app import create_app
 from erstatto.core.clock import Clock
 from erstatto.core.database import db
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
-from erstatto_dev.settings import create_dev_settings
+from erstatto_dev.settings import IN_MEMORY_STORAGE_URL, create_dev_settings
 from erstatto_dev.switches import Switches, register_switches
 
 # Flask-SQLAlchemy turns a relative name, even :memory: in a URI, into a file. The absolute name is never opened.
@@ -28,10 +28,12 @@ IN_MEMORY_ENGINE_OPTIONS = {
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
 
 
-def create_app_with_fakes(database_url: str, clock: Clock, engine_options: dict[str, Any] | None = None) -> APIFlask:
+def create_app_with_fakes(
+    database_url: str, storage_url: str, clock: Clock, engine_options: dict[str, Any] | None = None
+) -> APIFlask:
     switches = Switches()
     app = create_app(
-        create_dev_settings(database_url),
+        create_dev_settings(database_url, storage_url),
         FakePaymentGateway(switches),
         FakeFilingGateway(switches),
         clock,
@@ -42,8 +44,8 @@ def create_app_with_fakes(database_url: str, clock: Clock, engine_options: dict[
     return app
 
 
-def create_postgres_app(database_url: str, clock: Clock) -> APIFlask:
-    app = create_app_with_fakes(database_url, clock)
+def create_postgres_app(database_url: str, storage_url: str, clock: Clock) -> APIFlask:
+    app = create_app_with_fakes(database_url, storage_url, clock)
     with app.app_context():
         upgrade()
     return app
@@ -54,7 +56,7 @@ def enable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None
 
 
 def create_in_memory_app(clock: Clock) -> APIFlask:
-    app = create_app_with_fakes(IN_MEMORY_DATABASE_URL, clock, IN_MEMORY_ENGINE_OPTIONS)
+    app = create_app_with_fakes(IN_MEMORY_DATABASE_URL, IN_MEMORY_STORAGE_URL, clock, IN_MEMORY_ENGINE_OPTIONS)
     with app.app_context():
         event.listen(db.engine, "connect", enable_foreign_keys)
         db.create_all()

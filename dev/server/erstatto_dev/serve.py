@@ -7,6 +7,8 @@ import signal
 import sys
 from contextlib import ExitStack
 from datetime import UTC, datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from threading import Thread
 
 from celery import Celery, beat
@@ -19,6 +21,8 @@ from erstatto_dev.databases import create_temporary_database, ensure_database, g
 from erstatto_dev.seed import seed_database
 
 TEST_START_TIME = datetime(2027, 1, 10, 12, tzinfo=UTC)
+# It holds one directory per database.
+STORAGE_DIRECTORY = Path(__file__).parents[3] / ".storage"
 
 
 def create_test_clock() -> Clock:
@@ -51,9 +55,12 @@ def run_server() -> None:
         if arguments.database == "memory":
             app = create_in_memory_app(clock)
         elif arguments.database == "temporary":
-            app = create_postgres_app(stack.enter_context(create_temporary_database()), clock)
+            storage_url = stack.enter_context(TemporaryDirectory())
+            app = create_postgres_app(stack.enter_context(create_temporary_database()), storage_url, clock)
         else:
-            app = create_postgres_app(ensure_database(get_database_url()), clock)
+            database_url = get_database_url()
+            storage_url = str(STORAGE_DIRECTORY / str(database_url.database))
+            app = create_postgres_app(ensure_database(database_url), storage_url, clock)
         if arguments.for_tests:
             limiter.enabled = False
             logging.getLogger("werkzeug").setLevel(logging.WARNING)

@@ -7,14 +7,16 @@ from erstatto.settings import Settings
 # Public values: they protect nothing and must never be used in production.
 ENCRYPTION_KEY = base64.urlsafe_b64encode(b"development-only-encryption-key!").decode()
 LOOKUP_KEY = "development-only-lookup-key-0123456789"
+IN_MEMORY_STORAGE_URL = "memory://erstatto"
 
 
-def create_dev_settings(database_url: str) -> Settings:
+def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_URL) -> Settings:
     return Settings(
         database_url=database_url,
         encryption_keys=[SecretStr(ENCRYPTION_KEY)],
         lookup_key=SecretStr(LOOKUP_KEY),
         broker_url="memory://",
         rate_limit_storage_url="memory://",
+        storage_url=storage_url,
         recovery_interval_seconds=3,
     )

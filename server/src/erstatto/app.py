@@ -12,9 +12,11 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import EXTENSION_NAME, Dependencies
 from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
-from erstatto.routes import accounts, deadlines, health, payments, plans, submissions, tax_returns
+from erstatto.core.storage import ObjectStorage
+from erstatto.routes import accounts, deadlines, documents, health, payments, plans, submissions, tax_returns
 from erstatto.routes.authentication import login_manager, require_login
 from erstatto.routes.errors import register_error_handlers
+from erstatto.routes.files import InMemoryRequest
 from erstatto.routes.rate_limits import limiter
 from erstatto.settings import Settings
 from erstatto.tasks.queue import create_celery
@@ -41,6 +43,7 @@ def create_app(
 ) -> APIFlask:
     app = APIFlask("erstatto", title="Erstatto API", version="0.1.0", docs_path=None, spec_path=None)
     app.json = JsonProvider(app)
+    app.request_class = InMemoryRequest
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
@@ -54,7 +57,8 @@ def create_app(
     )
     encryption_keys = [key.get_secret_value() for key in settings.encryption_keys]
     cipher = Cipher(encryption_keys, settings.lookup_key.get_secret_value())
-    app.extensions[EXTENSION_NAME] = Dependencies(cipher, clock, payment_gateway, filing_gateway)
+    storage = ObjectStorage(settings.storage_url, cipher)
+    app.extensions[EXTENSION_NAME] = Dependencies(cipher, clock, payment_gateway, filing_gateway, storage)
     app.extensions["celery"] = create_celery(app, settings)
 
     db.init_app(app)
@@ -63,6 +67,6 @@ def create_app(
     limiter.init_app(app)
     app.before_request(require_login)
     register_error_handlers(app)
-    for module in (health, accounts, deadlines, tax_returns, plans, payments, submissions):
+    for module in (health, accounts, deadlines, tax_returns, plans, payments, submissions, documents):
         app.register_blueprint(module.blueprint)
     return app

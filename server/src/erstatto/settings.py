@@ -17,6 +17,8 @@ class Settings(BaseSettings):
     lookup_key: Annotated[SecretStr, Field(min_length=32)]
     broker_url: str
     rate_limit_storage_url: str
+    # The directory or fsspec URL of the encrypted files. It must belong to this database alone.
+    storage_url: Annotated[str, Field(min_length=1)]
     trusted_proxy_count: int = 0
     recovery_interval_seconds: float = 60
 

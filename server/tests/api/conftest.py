@@ -14,6 +14,7 @@ from erstatto_dev.databases import create_temporary_database
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.settings import create_dev_settings
 from erstatto_dev.switches import Switches
+from tests.api.documents import DocumentClient
 from tests.api.filer import Filer
 from tests.factories import NOW
 
@@ -47,9 +48,15 @@ def filing_gateway(switches):
 
 
 @pytest.fixture(scope="session")
-def app(clock, payment_gateway, filing_gateway):
+def storage_directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("storage")
+
+
+@pytest.fixture(scope="session")
+def app(clock, payment_gateway, filing_gateway, storage_directory):
     with create_temporary_database() as database_url:
-        app = create_app(create_dev_settings(database_url), payment_gateway, filing_gateway, clock)
+        settings = create_dev_settings(database_url, str(storage_directory))
+        app = create_app(settings, payment_gateway, filing_gateway, clock)
         app.extensions["celery"].conf.task_always_eager = True
         with app.app_context():
             upgrade()
@@ -76,3 +83,20 @@ def client(app):
 @pytest.fixture
 def filer(app):
     return Filer(app, "filer@example.org")
+
+
+@pytest.fixture
+def list_objects(storage_directory):
+    """Empty the storage, and return the function that lists its files."""
+
+    def list_paths():
+        return [path for path in storage_directory.rglob("*") if path.is_file()]
+
+    for path in list_paths():
+        path.unlink()
+    return list_paths
+
+
+@pytest.fixture
+def documents(filer, list_objects):
+    return DocumentClient(filer, filer.create_return().json)

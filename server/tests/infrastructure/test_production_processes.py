@@ -7,13 +7,17 @@ import subprocess
 import sys
 import time
 from contextlib import ExitStack
+from io import BytesIO
 from pathlib import Path
 from urllib.request import Request, urlopen
 
 import pytest
 from cryptography.fernet import Fernet
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
 
 from erstatto_dev.databases import create_temporary_database
+from erstatto_dev.wage_statements.samples import create_sample_photo
 from tests.api.filer import CARD, PASSWORD, create_answers
 
 pytestmark = pytest.mark.infrastructure
@@ -44,7 +48,7 @@ def start_process(stack, command, environment=None):
 
 
 @pytest.fixture
-def api_url():
+def api_url(tmp_path):
     api_port, redis_port = find_free_port(), find_free_port()
     with ExitStack() as stack:
         environment = os.environ | {
@@ -54,6 +58,7 @@ def api_url():
             "LOOKUP_KEY": Fernet.generate_key().decode(),
             "BROKER_URL": f"redis://127.0.0.1:{redis_port}/0",
             "RATE_LIMIT_STORAGE_URL": f"redis://127.0.0.1:{redis_port}/1",
+            "STORAGE_URL": str(tmp_path),
             "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
             "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
         }
@@ -66,15 +71,37 @@ def api_url():
         yield f"http://127.0.0.1:{api_port}"
 
 
-def test_return_is_paid_and_filed_across_processes(api_url):
-    headers = {"Content-Type": "application/json"}
+@pytest.fixture
+def send_request(api_url):
+    """Send requests as a new filer."""
+    headers = {}
 
-    def send_request(method, path, body=None):
-        with urlopen(Request(api_url + path, body and json.dumps(body).encode(), headers, method=method)) as response:
+    def send(method, path, body=None, form=None):
+        data, content_type = body and json.dumps(body).encode(), "application/json"
+        if form:
+            boundary, data = encode_multipart(form)
+            content_type = f"multipart/form-data; boundary={boundary}"
+        with urlopen(
+            Request(api_url + path, data, headers | {"Content-Type": content_type}, method=method)
+        ) as response:
             return json.load(response)
 
-    token = send_request("POST", "/auth/signup", {"email": "filer@example.org", "password": PASSWORD})["token"]
+    token = send("POST", "/auth/signup", {"email": "filer@example.org", "password": PASSWORD})["token"]
     headers["Authorization"] = f"Bearer {token}"
+    return send
+
+
+def test_photo_is_stored_by_api_and_read_by_worker(send_request):
+    return_id = send_request("POST", "/returns", {"year": 2026, "incomeTypes": ["employment"]})["id"]
+    form = {"type": "wageStatement", "file": FileStorage(BytesIO(create_sample_photo(2026)), "photo.jpg")}
+    path = f"/documents/{send_request('POST', f'/returns/{return_id}/documents', form=form)['id']}/recognition"
+    send_request("POST", path)
+    wait_until(lambda: send_request("GET", path)["state"] not in ("queued", "running"), timeout_seconds=120)
+
+    assert send_request("GET", path)["statement"]["lines"]["3"]["amountCents"] == 52_000_00
+
+
+def test_return_is_paid_and_filed_across_processes(send_request):
     path = "/returns/" + send_request("POST", "/returns", {"year": 2026, "incomeTypes": ["employment"]})["id"]
     send_request("PUT", f"{path}/answers", {"revision": 0, "answers": create_answers(400_00)})
     filing_hash = send_request("PUT", f"{path}/plan", {"planId": "standard"})["filingHash"]

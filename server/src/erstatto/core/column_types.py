@@ -29,6 +29,17 @@ class Encrypted(TypeDecorator[Any]):
         return self._adapter.validate_json(get_dependencies().cipher.decrypt(value))
 
 
+class EncryptedBytes(TypeDecorator[bytes]):
+    impl = LargeBinary
+    cache_ok = True
+
+    def process_bind_param(self, value: bytes | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else get_dependencies().cipher.encrypt(value)
+
+    def process_result_value(self, value: bytes | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else get_dependencies().cipher.decrypt(value)
+
+
 class UtcDateTime(TypeDecorator[datetime]):
     """Stores UTC without an offset and returns aware values, whatever the connection's time zone is."""
 

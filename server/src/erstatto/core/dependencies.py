@@ -8,6 +8,7 @@ from flask import current_app
 from erstatto.core.clock import Clock, convert_to_tax_date
 from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
+from erstatto.core.storage import ObjectStorage
 
 EXTENSION_NAME = "erstatto"
 
@@ -18,6 +19,7 @@ class Dependencies:
     clock: Clock
     payment_gateway: PaymentGateway
     filing_gateway: FilingGateway
+    storage: ObjectStorage
 
 
 def get_dependencies() -> Dependencies:

@@ -10,7 +10,7 @@ from erstatto.settings import Settings
 
 logger = logging.getLogger(__name__)
 
-SESSION_CLEANUP_INTERVAL_SECONDS = 3600
+CLEANUP_INTERVAL_SECONDS = 3600
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:
@@ -21,13 +21,15 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
 
     celery: Celery = Celery(app.name, broker=settings.broker_url, task_cls=AppContextTask)
     celery.conf.update(
-        imports=["erstatto.tasks.accounts", "erstatto.tasks.payments", "erstatto.tasks.submissions"],
+        imports=[f"erstatto.tasks.{name}" for name in ("accounts", "documents", "payments", "submissions")],
         task_ignore_result=True,
         task_publish_retry=False,
         beat_schedule={
             name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
             for name, interval_seconds in {
-                "accounts.delete_expired_sessions": SESSION_CLEANUP_INTERVAL_SECONDS,
+                "accounts.delete_expired_sessions": CLEANUP_INTERVAL_SECONDS,
+                "documents.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
+                "documents.recover_recognitions": settings.recovery_interval_seconds,
                 "payments.enqueue_pending_payments": settings.recovery_interval_seconds,
                 "submissions.enqueue_open_submissions": settings.recovery_interval_seconds,
             }.items()

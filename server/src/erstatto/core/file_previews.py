@@ -1,0 +1,40 @@
+"""Renders a page of a PDF or a photo as JPEG."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from erstatto.wage_statement.pdf import open_pdf
+
+IMAGE_FORMATS = ["JPEG", "PNG", "WEBP"]
+JPEG_QUALITY = 80
+
+
+def render_pdf_page(data: bytes, page_index: int, max_side_pixels: int) -> Image.Image:
+    with open_pdf(data) as document:
+        document.init_forms()  # Otherwise the values of a filled form are not drawn.
+        page = document[page_index]
+        scale = (max_side_pixels - 0.5) / max(page.get_size())  # render rounds the size up.
+        image: Image.Image = page.render(scale=scale).to_pil().copy()
+    return image
+
+
+def render_photo(data: bytes, max_side_pixels: int) -> Image.Image:
+    """Return the photo upright, and on white where it is transparent."""
+    image: Image.Image = Image.open(BytesIO(data), formats=IMAGE_FORMATS)
+    if image.mode == "I;16":
+        # convert would clip 16-bit gray to white.
+        image = image.point(lambda value: value / 256)
+    if image.mode not in ("RGB", "L") or image.has_transparency_data:
+        image = image.convert("RGBA")
+    image.thumbnail((max_side_pixels, max_side_pixels))
+    image = ImageOps.exif_transpose(image).convert("RGBA")
+    return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image)
+
+
+def render_preview(data: bytes, mime: str, max_side_pixels: int, page_index: int = 0) -> bytes:
+    is_pdf = mime == "application/pdf"
+    image = render_pdf_page(data, page_index, max_side_pixels) if is_pdf else render_photo(data, max_side_pixels)
+    output = BytesIO()
+    image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
