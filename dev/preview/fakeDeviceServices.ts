@@ -1,45 +1,52 @@
 // Stand-ins for the phone, for the browser preview and for the screen tests.
-import type { Cipher, DeviceServices, KeyValueStorage } from "@/lib/device/types";
+import { fromByteArray, toByteArray } from "base64-js";
+
+import type { Cipher, DeviceServices, FileDirectory, KeyValueStorage } from "@/lib/device/types";
 
 const ALGORITHM = "AES-GCM";
 const NONCE_BYTE_COUNT = 12;
 
 type WebStorage = Pick<Storage, "getItem" | "setItem" | "removeItem">;
 
-function encodeBase64(bytes: Uint8Array): string {
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
-}
-
-function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
-}
-
 function importKey(key: string): Promise<CryptoKey> {
-  return crypto.subtle.importKey("raw", decodeBase64(key), ALGORITHM, false, ["encrypt", "decrypt"]);
+  return crypto.subtle.importKey("raw", toByteArray(key).slice(), ALGORITHM, false, ["encrypt", "decrypt"]);
+}
+
+async function encryptBytes(plaintext: Uint8Array, key: string): Promise<Uint8Array> {
+  const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
+  const ciphertext = await crypto.subtle.encrypt(
+    { name: ALGORITHM, iv },
+    await importKey(key),
+    new Uint8Array(plaintext),
+  );
+  const combined = new Uint8Array(NONCE_BYTE_COUNT + ciphertext.byteLength);
+  combined.set(iv);
+  combined.set(new Uint8Array(ciphertext), NONCE_BYTE_COUNT);
+  return combined;
+}
+
+async function decryptBytes(combined: Uint8Array, key: string): Promise<Uint8Array> {
+  const [iv, ciphertext] = [combined.slice(0, NONCE_BYTE_COUNT), combined.slice(NONCE_BYTE_COUNT)];
+  return new Uint8Array(await crypto.subtle.decrypt({ name: ALGORITHM, iv }, await importKey(key), ciphertext));
 }
 
 const webCryptoCipher: Cipher = {
-  generateKey: async () => encodeBase64(crypto.getRandomValues(new Uint8Array(32))),
-  async encrypt(plaintext, key) {
-    const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
-    const ciphertext = await crypto.subtle.encrypt(
-      { name: ALGORITHM, iv },
-      await importKey(key),
-      new TextEncoder().encode(plaintext),
-    );
-    return encodeBase64(Uint8Array.from([...iv, ...new Uint8Array(ciphertext)]));
-  },
-  async decrypt(ciphertext, key) {
-    const bytes = decodeBase64(ciphertext);
-    const iv = bytes.slice(0, NONCE_BYTE_COUNT);
-    const plaintext = await crypto.subtle.decrypt(
-      { name: ALGORITHM, iv },
-      await importKey(key),
-      bytes.slice(NONCE_BYTE_COUNT),
-    );
-    return new TextDecoder().decode(new Uint8Array(plaintext));
-  },
+  encryptBytes,
+  decryptBytes,
+  generateKey: async () => fromByteArray(crypto.getRandomValues(new Uint8Array(32))),
+  encrypt: async (plaintext, key) => fromByteArray(await encryptBytes(new TextEncoder().encode(plaintext), key)),
+  decrypt: async (ciphertext, key) => new TextDecoder().decode(await decryptBytes(toByteArray(ciphertext), key)),
 };
+
+function createMemoryDirectory(): FileDirectory {
+  const bytesByName = new Map<string, Uint8Array>();
+  return {
+    readFile: async (name) => bytesByName.get(name) ?? null,
+    writeFile: async (name, bytes) => void bytesByName.set(name, bytes),
+    deleteFile: async (name) => void bytesByName.delete(name),
+    listNames: async () => [...bytesByName.keys()],
+  };
+}
 
 function createPrefixedStorage(webStorage: WebStorage, prefix: string): KeyValueStorage {
   return {
@@ -50,14 +57,24 @@ function createPrefixedStorage(webStorage: WebStorage, prefix: string): KeyValue
 }
 
 export function createFakeDeviceServices(webStorage: WebStorage, overrides: Partial<DeviceServices>): DeviceServices {
+  const directoriesByName: Partial<Record<string, FileDirectory>> = {};
   return {
     keychain: createPrefixedStorage(webStorage, "keychain:"),
     storage: createPrefixedStorage(webStorage, "storage:"),
     cipher: webCryptoCipher,
+    picker: { pickFiles: async () => [], takeInterruptedPick: async () => [] },
+    openDirectory: (name) => (directoriesByName[name] ??= createMemoryDirectory()),
+    createFormFile: (bytes, mime) => ({
+      value: new Blob([new Uint8Array(bytes)], { type: mime }),
+      release: () => undefined,
+    }),
+    deleteTemporaryFiles: () => undefined,
+    openSystemSettings: async () => undefined,
     createId: () => crypto.randomUUID(),
     getLanguageCode: () => "en",
     addNetworkListener: () => () => undefined,
     shareTextFile: async () => undefined,
+    shareFile: async () => undefined,
     deleteSharedFiles: () => undefined,
     copyText: async () => undefined,
     triggerHaptic: () => undefined,

@@ -4,6 +4,7 @@ import "@expo/metro-runtime";
 import { AppRoot } from "@/components/app/AppRoot";
 import { registerRootComponent } from "expo";
 
+import { browserPicker, downloadFile, openBrowserDirectory } from "./browserFiles";
 import { createFakeDeviceServices } from "./fakeDeviceServices";
 
 const services = createFakeDeviceServices(localStorage, {
@@ -15,10 +16,10 @@ const services = createFakeDeviceServices(localStorage, {
     window.addEventListener("offline", () => listener(false), { signal: controller.signal });
     return () => controller.abort();
   },
-  async shareTextFile(fileName, content) {
-    const href = URL.createObjectURL(new Blob([content], { type: "text/plain" }));
-    Object.assign(document.createElement("a"), { href, download: fileName }).click();
-  },
+  picker: browserPicker,
+  openDirectory: openBrowserDirectory,
+  shareTextFile: async (fileName, content) => downloadFile(fileName, content, "text/plain"),
+  shareFile: async (fileName, bytes, mime) => downloadFile(fileName, new Uint8Array(bytes), mime),
 });
 
 // The end-to-end tests start their server on a free port and name it in localStorage.

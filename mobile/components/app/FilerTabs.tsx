@@ -8,6 +8,7 @@ export function FilerTabs(): ReactElement {
   const { t } = useTranslation();
   const tabs: Tab[] = [
     { name: "index", label: t("home.tab"), icon: "home-outline", activeIcon: "home" },
+    { name: "documents", label: t("documents.title"), icon: "folder-outline", activeIcon: "folder" },
     { name: "settings", label: t("settings.title"), icon: "settings-outline", activeIcon: "settings" },
   ];
   return (

@@ -16,8 +16,10 @@ import {
   SegmentedControl,
 } from "@/components/ui";
 import { useAccountState } from "@/lib/hooks/useAccount";
+import { useDocumentState } from "@/lib/hooks/useDocuments";
 import { useEnvironment, useSession } from "@/lib/hooks/useEnvironment";
 import { useSignOut } from "@/lib/hooks/useSignOut";
+import { hasUnsentChanges } from "@/lib/store/documentStore";
 
 const LANGUAGES = ["system", "de", "en"] as const;
 const THEMES = ["system", "light", "dark"] as const;
@@ -29,6 +31,9 @@ export function SettingsScreen(): ReactElement {
   const email = useSession((state) => state.session?.user.email ?? "");
   const hasPendingEdits = useAccountState((state) =>
     Object.values(state.returnsById).some((r) => r.pendingEdits.length > 0),
+  );
+  const unsentDocumentCount = useDocumentState(
+    (state) => Object.values(state.documentsById).filter(hasUnsentChanges).length,
   );
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -62,7 +67,7 @@ export function SettingsScreen(): ReactElement {
         icon="log-out-outline"
         label={t("settings.signOut")}
         isLoading={signOut.isRunning}
-        onPress={hasPendingEdits ? () => setIsConfirming(true) : signOut.run}
+        onPress={hasPendingEdits || unsentDocumentCount > 0 ? () => setIsConfirming(true) : signOut.run}
       />
       <Column isFlexible justify="flex-end" gap="xs">
         <Footnote text={t("common.notGovernment")} />
@@ -70,8 +75,13 @@ export function SettingsScreen(): ReactElement {
       </Column>
       <ConfirmationSheet
         isVisible={isConfirming}
-        title={t("settings.unsyncedTitle")}
-        text={t("settings.unsyncedText")}
+        title={t(hasPendingEdits ? "settings.unsyncedTitle" : "documents.signOut.title")}
+        text={[
+          hasPendingEdits && t("settings.unsyncedText"),
+          unsentDocumentCount > 0 && t("documents.signOut.text", { count: unsentDocumentCount }),
+        ]
+          .filter(Boolean)
+          .join(" ")}
         confirmLabel={t("settings.signOutAnyway")}
         onConfirm={signOut.run}
         onClose={() => setIsConfirming(false)}

@@ -1,9 +1,12 @@
-import { create, type AxiosError, type AxiosInstance } from "axios";
+import { AxiosError, create, type AxiosInstance } from "axios";
 
 import { ApiError } from "./errors";
 import type { Schemas } from "./types";
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const DOWNLOAD_TIMEOUT_MS = 180_000;
+// An upload may take any time on a slow network, as long as it makes progress.
+const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 export interface ClientOptions {
   baseUrl: string;
@@ -12,10 +15,20 @@ export interface ClientOptions {
   onReachabilityChange: (isReachable: boolean) => void;
 }
 
+export interface UploadOptions {
+  /** Aborted by the caller to cancel, and by the client after a timeout. */
+  controller: AbortController;
+  onProgress: (fraction: number) => void;
+}
+
 export interface Client {
   get: <Result>(path: string) => Promise<Result>;
   post: <Result>(path: string, body?: object) => Promise<Result>;
   put: <Result>(path: string, body: object) => Promise<Result>;
+  patch: <Result>(path: string, body: object) => Promise<Result>;
+  delete: (path: string) => Promise<void>;
+  download: (path: string) => Promise<Uint8Array>;
+  upload: <Result>(path: string, form: FormData, options: UploadOptions) => Promise<Result>;
 }
 
 function createAxiosInstance({
@@ -40,15 +53,45 @@ function createAxiosInstance({
       onReachabilityChange(true);
       return response;
     },
-    ({ response, config, message }: AxiosError<Partial<Schemas["ErrorResponse"]> | undefined>) => {
-      onReachabilityChange(response !== undefined);
+    ({ response, config, message, code }: AxiosError<Partial<Schemas["ErrorResponse"]> | undefined>) => {
+      if (code !== AxiosError.ERR_CANCELED) onReachabilityChange(response !== undefined);
       if (!response) throw new ApiError("unreachable", message);
       // A late 401 for an earlier token must not end the current session.
       if (response.status === 401 && config?.headers.Authorization === `Bearer ${getToken()}`) onUnauthorized();
-      throw new ApiError(response.data?.code ?? "serverError", message, response.data?.fieldErrors);
+      // A proxy's error page and the body of a download carry no code.
+      const errorCode = response.data?.code ?? (response.status === 404 ? "notFound" : "serverError");
+      throw new ApiError(errorCode, message, response.data?.fieldErrors, response.status);
     },
   );
   return instance;
+}
+
+async function uploadForm<Result>(
+  instance: AxiosInstance,
+  path: string,
+  form: FormData,
+  { controller, onProgress }: UploadOptions,
+): Promise<Result> {
+  const abortUpload = (): void => controller.abort();
+  let idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
+  let isSettled = false;
+  try {
+    const response = await instance.post(path, form, {
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress({ progress = 0 }) {
+        // axios throttles these events, so the last one can follow the response.
+        if (isSettled) return;
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
+        onProgress(progress);
+      },
+    });
+    return response.data;
+  } finally {
+    isSettled = true;
+    clearTimeout(idleTimer);
+  }
 }
 
 /** Every method rejects with an ApiError. */
@@ -58,5 +101,10 @@ export function createClient(options: ClientOptions): Client {
     get: async (path) => (await instance.get(path)).data,
     post: async (path, body) => (await instance.post(path, body)).data,
     put: async (path, body) => (await instance.put(path, body)).data,
+    patch: async (path, body) => (await instance.patch(path, body)).data,
+    delete: async (path) => void (await instance.delete(path)),
+    download: async (path) =>
+      new Uint8Array((await instance.get(path, { responseType: "arraybuffer", timeout: DOWNLOAD_TIMEOUT_MS })).data),
+    upload: (path, form, uploadOptions) => uploadForm(instance, path, form, uploadOptions),
   };
 }

@@ -7,6 +7,8 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly fieldErrors: Record<string, string[]> = {},
+    /** Undefined if there was no response. */
+    readonly statusCode?: number,
   ) {
     super(message);
     this.name = "ApiError";

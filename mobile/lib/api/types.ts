@@ -21,3 +21,10 @@ export type Payment = Schemas["PaymentResponse"];
 export type Deadline = Schemas["DeadlineResponse"];
 export type Session = Schemas["SessionResponse"];
 export type Credentials = Schemas["LoginRequest"];
+
+export type StoredDocument = Schemas["DocumentResponse"];
+export type DocumentType = StoredDocument["type"];
+export type DocumentDetails = Pick<StoredDocument, "name" | "type" | "linkedAnswer">;
+export type Recognition = Schemas["RecognitionResponse"];
+export type RecognizedStatement = Schemas["RecognizedStatement"];
+export type RecognizedLine = Schemas["RecognizedLine"];

@@ -1,14 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { toByteArray } from "base64-js";
 import { setStringAsync } from "expo-clipboard";
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, Paths } from "expo-file-system";
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+import { openSettings } from "expo-linking";
 import { getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import * as SecureStore from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
 
+import { createFormFile, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
+import { nativePicker } from "./nativePicker";
 import type { Cipher, DeviceServices, KeyValueStorage } from "./types";
 
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -19,26 +23,24 @@ const keychain: KeyValueStorage = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };
 
+async function sealBytes(plaintext: Uint8Array, key: string): Promise<AESSealedData> {
+  return aesEncryptAsync(plaintext, await AESEncryptionKey.import(key, "base64"));
+}
+
+async function decryptBytes(ciphertext: Uint8Array, key: string): Promise<Uint8Array> {
+  const sealed = AESSealedData.fromCombined(ciphertext);
+  const bytes = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, "base64"));
+  // Before Android 10, the returned buffer is longer than the plaintext by the size of the tag.
+  return bytes.subarray(0, sealed.combinedSize - sealed.ivSize - sealed.tagSize);
+}
+
 const cipher: Cipher = {
-  async generateKey() {
-    return (await AESEncryptionKey.generate()).encoded("base64");
-  },
-  async encrypt(plaintext, key) {
-    const sealed = await aesEncryptAsync(
-      new TextEncoder().encode(plaintext),
-      await AESEncryptionKey.import(key, "base64"),
-    );
-    return sealed.combined("base64");
-  },
-  async decrypt(ciphertext, key) {
-    // On Android, fromCombined takes bytes only, although its type allows base64.
-    const sealed = AESSealedData.fromCombined(
-      Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0)),
-    );
-    const bytes = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key, "base64"));
-    // Before Android 10, the returned buffer is longer than the plaintext by the size of the tag.
-    return new TextDecoder().decode(bytes.subarray(0, sealed.combinedSize - sealed.ivSize - sealed.tagSize));
-  },
+  decryptBytes,
+  generateKey: async () => (await AESEncryptionKey.generate()).encoded("base64"),
+  encryptBytes: async (plaintext, key) => (await sealBytes(plaintext, key)).combined(),
+  encrypt: async (plaintext, key) => (await sealBytes(new TextEncoder().encode(plaintext), key)).combined("base64"),
+  // On Android, fromCombined takes bytes only, although its type allows base64.
+  decrypt: async (ciphertext, key) => new TextDecoder().decode(await decryptBytes(toByteArray(ciphertext), key)),
 };
 
 // The receiving app may read a shared file after shareAsync has resolved, so the files stay until sign-out or restart.
@@ -49,17 +51,25 @@ function deleteSharedFiles(): void {
 }
 
 async function shareTextFile(fileName: string, content: string): Promise<void> {
-  const file = new File(exportDirectory, fileName);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(content);
+  const file = writeFile(exportDirectory, fileName, content);
   await shareAsync(file.uri, { mimeType: "text/plain", UTI: "public.utf8-plain-text" });
+}
+
+async function shareFile(fileName: string, bytes: Uint8Array, mime: string): Promise<void> {
+  await shareAsync(writeFile(exportDirectory, fileName, bytes).uri, { mimeType: mime });
 }
 
 export const nativeServices: DeviceServices = {
   keychain,
   storage: AsyncStorage,
   cipher,
+  picker: nativePicker,
+  openDirectory,
+  createFormFile,
+  deleteTemporaryFiles,
+  openSystemSettings: openSettings,
   shareTextFile,
+  shareFile,
   deleteSharedFiles,
   createId: randomUUID,
   getLanguageCode: () => getLocales()[0].languageCode,

@@ -9,6 +9,46 @@ export interface Cipher {
   generateKey: () => Promise<string>;
   encrypt: (plaintext: string, key: string) => Promise<string>;
   decrypt: (ciphertext: string, key: string) => Promise<string>;
+  encryptBytes: (plaintext: Uint8Array, key: string) => Promise<Uint8Array>;
+  decryptBytes: (ciphertext: Uint8Array, key: string) => Promise<Uint8Array>;
+}
+
+/** Files that survive a restart, in one flat directory. */
+export interface FileDirectory {
+  /** Resolves with null for a missing file. */
+  readFile: (name: string) => Promise<Uint8Array | null>;
+  writeFile: (name: string, bytes: Uint8Array) => Promise<void>;
+  /** A missing file is no error. */
+  deleteFile: (name: string) => Promise<void>;
+  listNames: () => Promise<string[]>;
+}
+
+export type FileSource = "camera" | "library" | "files";
+
+/** The picker's unencrypted copy of a file. */
+export interface PickedFile {
+  /** Null for a photo, whose file name means nothing to the user. */
+  name: string | null;
+  /** As the picker reports it, which need not match the content. */
+  mime: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+  /** Returns the image upright and no larger than maxSidePixels. Rejects if it cannot be decoded. */
+  encodeJpeg: (maxSidePixels: number) => Promise<Uint8Array>;
+  deleteCopy: () => void;
+}
+
+export interface FilePicker {
+  /** Resolves with no files if the user cancels. */
+  pickFiles: (source: FileSource, allowsMultiple: boolean) => Promise<PickedFile[] | "cameraDenied">;
+  /** Android can end the app while the camera is open. This returns, once, what was picked then. */
+  takeInterruptedPick: () => Promise<PickedFile[]>;
+}
+
+/** A value for FormData.append, valid until release is called. */
+export interface FormFile {
+  value: Blob;
+  release: () => void;
 }
 
 /** Everything that the app needs from the phone. The entry point hands it to AppRoot. */
@@ -16,11 +56,18 @@ export interface DeviceServices {
   keychain: KeyValueStorage;
   storage: KeyValueStorage;
   cipher: Cipher;
+  picker: FilePicker;
+  openDirectory: (name: string) => FileDirectory;
+  createFormFile: (bytes: Uint8Array, mime: string) => FormFile;
+  /** Deletes the unencrypted copies that a crash during a pick or an upload left behind. */
+  deleteTemporaryFiles: () => void;
+  openSystemSettings: () => Promise<void>;
   createId: () => string;
   getLanguageCode: () => string | null;
   /** Returns the function that removes the listener. */
   addNetworkListener: (listener: (isConnected: boolean) => void) => () => void;
   shareTextFile: (fileName: string, content: string) => Promise<void>;
+  shareFile: (fileName: string, bytes: Uint8Array, mime: string) => Promise<void>;
   deleteSharedFiles: () => void;
   copyText: (text: string) => Promise<void>;
   triggerHaptic: (kind: "selection" | "success") => void;

@@ -4,7 +4,7 @@ import { getErrorCode } from "@/lib/api/errors";
 
 import { useConnection } from "./useEnvironment";
 
-interface Request<Result> {
+export interface Request<Result> {
   result?: Result;
   errorCode?: string;
   retry: () => void;

@@ -1,0 +1,1 @@
+export { DocumentsTab as default } from "@/components/documents/DocumentsTab";

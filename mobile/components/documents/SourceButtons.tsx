@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Column, Row } from "@/components/ui";
+import type { DocumentPicker } from "@/lib/hooks/useDocumentPicker";
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
+
+export function SourceButtons({ picker }: { picker: DocumentPicker }): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const Layout = isNarrow ? Column : Row;
+  return (
+    <Layout gap="sm" align="stretch">
+      <Column isFlexible={!isNarrow}>
+        <Button
+          icon="camera-outline"
+          label={t("documents.takePhoto")}
+          isLoading={picker.activeSource === "camera"}
+          onPress={() => picker.pickFiles("camera")}
+        />
+      </Column>
+      <Column isFlexible={!isNarrow}>
+        <Button
+          variant="secondary"
+          icon="documents-outline"
+          label={t("documents.chooseFile")}
+          onPress={picker.openSheet}
+        />
+      </Column>
+    </Layout>
+  );
+}

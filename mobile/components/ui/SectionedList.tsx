@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { SectionList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles } from "@/lib/theme/theme";
+import { SIZES, SPACING } from "@/lib/theme/tokens";
+
+import { Text } from "./Text";
+
+export interface ListSection<Item> {
+  key: string;
+  title: string;
+  /** Stands opposite the title. */
+  detail?: string;
+  /** Stands below the rows. */
+  note?: string;
+  data: Item[];
+}
+
+interface SectionedListProps<Item> {
+  /** An empty section is left out. */
+  sections: ListSection<Item>[];
+  renderRow: (item: Item) => ReactElement;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** The body of a screen whose rows are too many to mount at once. It looks like a Section around a List. */
+export function SectionedList<Item extends { id: string }>(props: SectionedListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = SPACING.lg + useSafeAreaInsets().bottom;
+  return (
+    <SectionList<Item, ListSection<Item>>
+      sections={props.sections.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={props.emptyState}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.firstRow]}>{props.renderRow(item)}</View>
+      )}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <Text variant="label" color="textSecondary" role="heading">
+            {section.title}
+          </Text>
+          <Text variant="caption" color="textSecondary" isTabular>
+            {section.detail}
+          </Text>
+        </View>
+      )}
+      renderSectionFooter={({ section }) =>
+        section.note ? (
+          <View style={styles.note}>
+            <Text variant="caption" color="textSecondary">
+              {section.note}
+            </Text>
+          </View>
+        ) : null
+      }
+    />
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  content: { flexGrow: 1, width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
+  sectionHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.md,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+  row: { backgroundColor: palette.surface, borderWidth: 1, borderTopWidth: 0, borderColor: palette.divider },
+  firstRow: { borderTopWidth: 1 },
+  note: { paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,88 @@
+import { fetchDocuments } from "@/lib/api/documents";
+import type { DocumentDetails } from "@/lib/api/types";
+import {
+  createActivityStore,
+  getContentFileName,
+  getThumbnailFileName,
+  storeDocumentList,
+  updateCachedDocument,
+  type DocumentStore,
+} from "@/lib/store/documentStore";
+import type { EncryptedFiles } from "@/lib/store/encryptedFiles";
+import type { AppEnvironment } from "@/lib/store/environment";
+
+import { recoverInterruptedPick } from "./addDocuments";
+import { startDocumentQueue, type DocumentQueue } from "./documentQueue";
+import type { DocumentContext } from "./pushDocument";
+
+/** Changes and deletions show at once and reach the server through the queue. */
+export interface Documents extends DocumentContext {
+  queue: DocumentQueue;
+  refreshList: (returnId: string) => Promise<void>;
+  changeDetails: (id: string, changes: Partial<DocumentDetails>) => void;
+  retryUpload: (id: string) => void;
+  deleteDocument: (id: string) => void;
+  close: () => Promise<void>;
+}
+
+/** Removes the files that a crash left without a document. Nothing may be added or uploaded meanwhile. */
+async function deleteLeftoverFiles({ services, store, files }: DocumentContext): Promise<void> {
+  services.deleteTemporaryFiles();
+  const documents = Object.values(store.getState().documentsById).filter(({ isDeleted }) => !isDeleted);
+  const usedNames = new Set([
+    ...documents.map(({ id }) => getThumbnailFileName(id)),
+    ...documents.filter(({ uploadState }) => uploadState !== "stored").map(({ id }) => getContentFileName(id)),
+  ]);
+  await Promise.all((await files.listNames()).filter((name) => !usedNames.has(name)).map(files.deleteFile));
+}
+
+/** store must be hydrated. */
+export async function openDocuments(
+  { client, services, connectionStore }: AppEnvironment,
+  store: DocumentStore,
+  files: EncryptedFiles,
+): Promise<Documents> {
+  const context = { client, services, store, files, activityStore: createActivityStore() };
+  // A failure of either must not keep the user out of the account.
+  await recoverInterruptedPick(context).catch(() => undefined);
+  await deleteLeftoverFiles(context).catch(() => undefined);
+  const queue = startDocumentQueue(context, connectionStore);
+  let isClosed = false;
+
+  /** What fails here is removed at the next start. */
+  function deleteFiles(id: string): void {
+    void Promise.allSettled([getContentFileName(id), getThumbnailFileName(id)].map(files.deleteFile));
+  }
+
+  return {
+    ...context,
+    queue,
+    async refreshList(returnId) {
+      if (isClosed) return;
+      const earlierById = store.getState().documentsById;
+      storeDocumentList(store, returnId, await fetchDocuments(client, returnId), earlierById).forEach(deleteFiles);
+    },
+    changeDetails(id, changes) {
+      updateCachedDocument(store, id, ({ pendingChanges }) => ({
+        ...changes,
+        pendingChanges: { ...pendingChanges, ...changes },
+      }));
+    },
+    retryUpload(id) {
+      updateCachedDocument(store, id, ({ uploadState }) =>
+        uploadState === "failed" ? { uploadState: "local", errorCode: undefined } : {},
+      );
+      queue.resume();
+    },
+    deleteDocument(id) {
+      updateCachedDocument(store, id, () => ({ isDeleted: true }));
+      queue.resetDocument(id);
+      deleteFiles(id);
+    },
+    close() {
+      isClosed = true;
+      queue.stop();
+      return files.close();
+    },
+  };
+}
