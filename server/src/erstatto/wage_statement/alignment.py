@@ -57,6 +57,9 @@ def score_row(row: Row, line: FormLine) -> tuple[float, float]:
         opening_score += NEXT_LINE_COST
     if row.letter is not None:
         score += LETTER_SCORE if row.letter == line.letter else -LETTER_SCORE
+    if row.number is None and row.letter in ("b", "c"):
+        # The shared heading wraps beside the sub-lines, so only the letter shows where the next one starts.
+        opening_score += LETTER_SCORE
     return score + opening_score, score - opening_score + 0.5
 
 

@@ -8,7 +8,7 @@ import numpy as np
 from numpy.polynomial import polynomial
 from numpy.typing import NDArray
 
-from erstatto.wage_statement.images import GrayImage, find_ink
+from erstatto.wage_statement.images import GrayImage, Mask, find_ink
 
 Floats = NDArray[np.float64]
 
@@ -19,9 +19,8 @@ SLOPE_DEGREES = (2, 3)  # of the polynomial in x and in y
 MAX_LOCAL_ANGLE_DEGREES = 12
 
 
-def list_tiles(darkness: GrayImage) -> list[Floats]:
+def list_tiles(ink: Mask) -> list[Floats]:
     """Return the (x, y) of the ink pixels in each tile that has enough of them."""
-    ink = find_ink(darkness) & (darkness > 60)
     size = max(ink.shape) // TILES_PER_SIDE
     random = np.random.default_rng(0)
     tiles = []
@@ -52,6 +51,18 @@ def estimate_main_angle(tiles: list[Floats]) -> float:
     # Each tile has one vote at most, so a few strong lines in the background cannot outweigh the text.
     total = np.sum([(score - np.median(score)) / score.max() for score in scores], axis=0)
     return float(angles[np.argmax(np.convolve(total, (1, 1, 1), "same"))])
+
+
+def select_text_direction(ink: Mask, angle: float) -> float:
+    """Return angle or its perpendicular, since columns of monospaced text are as sharp as its lines.
+
+    A blur that merges the letters leaves stripes along the lines.
+    """
+    reduced = cv2.resize(ink.astype(np.float32), None, fx=0.25, fy=0.25, interpolation=cv2.INTER_AREA)
+    gradient_y, gradient_x = np.gradient(cv2.GaussianBlur(reduced, (0, 0), max(reduced.shape) / 500))
+    along = gradient_x * np.cos(angle) + gradient_y * np.sin(angle)
+    across = gradient_y * np.cos(angle) - gradient_x * np.sin(angle)
+    return angle if np.sum(across**2) >= np.sum(along**2) else angle + np.pi / 2
 
 
 def fit_slopes(tiles: list[Floats], side: float) -> Floats:
@@ -87,10 +98,11 @@ def trace_text_lines(coefficients: Floats, xs: Floats, ys: Floats) -> Floats:
 
 def level_text(darkness: GrayImage) -> GrayImage:
     """Return the inked area with horizontal text lines. The result may be upside down."""
-    tiles = list_tiles(darkness)
+    ink = find_ink(darkness) & (darkness > 40)
+    tiles = list_tiles(ink)
     if not tiles:
         return darkness
-    angle = estimate_main_angle(tiles)
+    angle = select_text_direction(ink, estimate_main_angle(tiles))
     rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
     center = np.concatenate(tiles).mean(axis=0)
     tiles = [(points - center) @ rotation for points in tiles]

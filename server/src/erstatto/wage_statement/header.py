@@ -98,7 +98,8 @@ def list_tax_class_candidates(words: Sequence[Word]) -> list[list[Word]]:
 def parse_employer_name(text: str) -> str | None:
     label = EMPLOYER_LABEL.match(text)
     is_label = label is not None and (":" in label[0] or "des " in label[0].lower() or label.end() == len(text))
-    name = ADDRESS_SEPARATOR.split(text[label.end() :] if label and is_label else text)[0].strip(" ,|")
+    name = ADDRESS_SEPARATOR.split(text[label.end() :] if label and is_label else text)[0].strip(" ,|_")
+    name = name.replace("Co.KG", "Co. KG")
     if len(re.findall(r"[^\W\d]", name)) < 2 or has_keyword(tokenize(name)[:1], "steuernummer|steuernr|stnr"):
         return None
     return name[:MAX_EMPLOYER_NAME_LENGTH]

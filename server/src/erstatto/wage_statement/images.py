@@ -16,8 +16,10 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_SIDE_PIXELS = 3000
 MIN_SIDE_PIXELS = 200
 # Wider than any stroke of text, narrower than a shaded table row.
-BACKGROUND_KERNEL_PIXELS = 15
-MIN_INK_DARKNESS = 40
+BACKGROUND_KERNEL = np.ones((15, 15), np.uint8)
+MIN_INK_DARKNESS = 35
+NOISE_DARKNESS = 6
+MAX_BLANK_VARIATION = 14
 
 
 def decode_image(data: bytes) -> GrayImage:
@@ -41,16 +43,43 @@ def decode_image(data: bytes) -> GrayImage:
 
 def measure_darkness(image: GrayImage) -> GrayImage:
     """Return how much darker each pixel is than the paper around it: 0 for paper, in light or shadow, 255 for black."""
-    kernel = np.ones((BACKGROUND_KERNEL_PIXELS, BACKGROUND_KERNEL_PIXELS), np.uint8)
-    paper = cv2.morphologyEx(cv2.GaussianBlur(image, (0, 0), 1.2), cv2.MORPH_CLOSE, kernel)
-    darkness = 255 - cv2.divide(image, paper, scale=255)
-    # On a dark table, sensor noise alone would be a large relative difference.
-    darkness[paper < 0.25 * np.percentile(paper, 95)] = 0
-    return darkness.astype(np.uint8)
+    paper = cv2.morphologyEx(cv2.GaussianBlur(image, (0, 0), 1.2), cv2.MORPH_CLOSE, BACKGROUND_KERNEL)
+    darkness = cv2.subtract(cv2.divide(cv2.subtract(paper, image), paper, scale=255), np.full_like(image, NOISE_DARKNESS))
+    return remove_surroundings(np.asarray(darkness, np.uint8), np.asarray(paper, np.uint8))
+
+
+def find_sheet(darkness: GrayImage) -> Mask:
+    """Return the convex hull of the large blank areas, which include the margins of the sheet."""
+    reduced = cv2.resize(darkness, None, fx=0.25, fy=0.25, interpolation=cv2.INTER_AREA)
+    kernel = np.ones((7, 7), np.uint8)
+    is_blank = cv2.morphologyEx(reduced, cv2.MORPH_GRADIENT, kernel) < MAX_BLANK_VARIATION
+    blank = cv2.morphologyEx(is_blank.astype(np.uint8), cv2.MORPH_OPEN, kernel)
+    contours, _ = cv2.findContours(blank, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    large_contours = [contour for contour in contours if cv2.contourArea(contour) > 0.02 * blank.size]
+    if not large_contours:
+        return np.ones(darkness.shape, np.bool_)
+    sheet = np.zeros(darkness.shape, np.uint8)
+    cv2.fillConvexPoly(sheet, 4 * cv2.convexHull(np.concatenate(large_contours)), 1)
+    return sheet > 0
+
+
+def remove_surroundings(darkness: GrayImage, paper: GrayImage) -> GrayImage:
+    """Erase the grain of the table. Dark marks on a light ground stay, in case the sheet was found too small."""
+    is_sheet = find_sheet(darkness)
+    peaks = measure_peaks(darkness)
+    is_print = is_sheet & (peaks > MIN_INK_DARKNESS)
+    if not is_print.any():
+        return darkness
+    resembles_print = (peaks > 0.8 * np.percentile(peaks[is_print], 70)) & (paper > 0.5 * np.median(paper[is_sheet]))
+    return np.where(is_sheet | resembles_print, darkness, 0).astype(np.uint8)
+
+
+def measure_peaks(darkness: GrayImage) -> GrayImage:
+    """Return the darkness of the darkest stroke near each pixel."""
+    return np.asarray(cv2.dilate(cv2.GaussianBlur(darkness, (0, 0), 0.7), BACKGROUND_KERNEL), np.uint8)
 
 
 def find_ink(darkness: GrayImage) -> Mask:
-    """Threshold against the darkest pixel nearby, so that sharp and blurred text keep their outlines."""
-    smoothed = cv2.GaussianBlur(darkness, (0, 0), 0.7)
-    peak = cv2.dilate(smoothed, np.ones((BACKGROUND_KERNEL_PIXELS, BACKGROUND_KERNEL_PIXELS), np.uint8))
-    return np.asarray((smoothed > 0.45 * peak) & (peak > MIN_INK_DARKNESS))
+    """Threshold against the darkest stroke nearby, so that sharp and blurred text keep their outlines."""
+    peaks = measure_peaks(darkness)
+    return np.asarray((cv2.GaussianBlur(darkness, (0, 0), 0.7) > 0.38 * peaks) & (peaks > MIN_INK_DARKNESS))

@@ -6,8 +6,8 @@ from itertools import pairwise
 from statistics import quantiles
 
 from erstatto.wage_statement.alignment import Entry, align_rows, is_additional_line
-from erstatto.wage_statement.amounts import parse_amount_cents, parse_trailing_amount_cents
-from erstatto.wage_statement.consensus import find_consensus
+from erstatto.wage_statement.amounts import parse_amount_cents
+from erstatto.wage_statement.consensus import find_amount_consensuses
 from erstatto.wage_statement.form import AMOUNT_KEYS, TAX_OFFICE_KEY
 from erstatto.wage_statement.header import Header, read_header
 from erstatto.wage_statement.models import RecognizedLine
@@ -48,9 +48,8 @@ def read_values(page: Page, entries: Sequence[Entry]) -> list[RecognizedLine]:
         if len(cells := list_cells(entry)) == 1 and not cells[0].is_between_rows
     }
     values = [RecognizedLine(status="unreadable" if list_cells(entry) else "empty") for entry in entries]
-    transcriptions = page.transcribe([cell.words for cell in cell_by_index.values()])
-    for index, readings in zip(cell_by_index, transcriptions, strict=True):
-        amount_cents = find_consensus(readings, parse_trailing_amount_cents)
+    transcriptions = page.transcribe([cell.words for cell in cell_by_index.values()], is_numeric=True)
+    for index, amount_cents in zip(cell_by_index, find_amount_consensuses(transcriptions), strict=True):
         if amount_cents is not None:
             values[index] = RecognizedLine(status="read", amount_cents=amount_cents)
     return values

@@ -10,12 +10,13 @@ import numpy as np
 from erstatto.wage_statement.dewarping import level_text
 from erstatto.wage_statement.images import GrayImage, measure_darkness
 from erstatto.wage_statement.segmentation import Segment, find_segments
-from erstatto.wage_statement.tesseract import OcrWord, read_text_lines
+from erstatto.wage_statement.tesseract import ENGLISH, GERMAN, OcrWord, has_language, read_text_lines
 from erstatto.wage_statement.words import Word
 
 ILLEGIBLE_TEXT = "?"
 ORIENTATION_SAMPLE_COUNT = 6
 LINE_HEIGHT_PIXELS = 48
+SEGMENT_GAP_PIXELS = 6
 
 
 class Rendition(NamedTuple):
@@ -27,13 +28,20 @@ class Rendition(NamedTuple):
     gamma: float
 
 
-FIRST_RENDITION = Rendition(28, 1.0, 1.0, 1.0)
-RENDITIONS = (
+FIRST_RENDITION = Rendition(23, 1.05, 1.5, 0.8)
+GERMAN_RENDITIONS = (
     FIRST_RENDITION,
-    Rendition(24, 1.25, 0.0, 1.2),
-    Rendition(30, 1.1, 2.0, 1.4),
-    Rendition(22, 1.0, 1.5, 0.9),
-    Rendition(26, 1.4, 1.0, 1.1),
+    Rendition(20, 1.15, 1.5, 1.0),
+    Rendition(25, 1.0, 3.0, 1.0),
+    Rendition(21, 1.0, 3.0, 0.8),
+    Rendition(26, 1.1, 2.0, 0.8),
+)
+ENGLISH_RENDITIONS = (
+    Rendition(24, 1.05, 1.5, 0.8),
+    Rendition(21, 1.15, 2.5, 1.0),
+    Rendition(26, 1.0, 3.0, 1.0),
+    Rendition(22, 1.25, 1.0, 0.8),
+    Rendition(28, 1.1, 2.0, 0.8),
 )
 
 
@@ -50,6 +58,12 @@ def render_segment(segment: Segment, rendition: Rendition) -> GrayImage:
     darkness = darkness + rendition.sharpening * (darkness - blurred)
     normalized = np.clip(darkness / max(float(np.percentile(darkness, 99.5)), 1) * 1.15 - 0.1, 0, 1)
     return np.asarray(255 * (1 - normalized**rendition.gamma), np.uint8)
+
+
+def render_phrase(segments: Sequence[Segment], rendition: Rendition) -> GrayImage:
+    """Set the segments one space apart, such as the euro and the cent column of an amount."""
+    images = [render_segment(segment, rendition) for segment in segments]
+    return np.hstack([np.pad(image, ((0, 0), (0, SEGMENT_GAP_PIXELS)), constant_values=255) for image in images])
 
 
 def position_words(segment: Segment, ocr_words: Sequence[OcrWord]) -> list[Word]:
@@ -76,21 +90,28 @@ class OcrPage:
     def words(self) -> list[Word]:
         return list(self.segment_by_word)
 
-    def transcribe(self, phrases: Sequence[Sequence[Word]]) -> list[list[str]]:
-        """Read the whole segments of each phrase, side by side, once per rendition."""
-        images = []
-        for phrase in phrases:
-            segments = dict.fromkeys(self.segment_by_word[word] for word in phrase)
-            images += [np.hstack([render_segment(s, rendition) for s in segments]) for rendition in RENDITIONS]
-        texts = [" ".join(word.text for word in line) for line in read_text_lines(images, self.deadline)]
-        return [texts[start : start + len(RENDITIONS)] for start in range(0, len(texts), len(RENDITIONS))]
+    def transcribe(self, phrases: Sequence[Sequence[Word]], is_numeric: bool = False) -> list[list[str]]:
+        """Read the whole segments of each phrase once per rendition.
+
+        The English model is a separately trained network, so it errs on other digits than the German one.
+        """
+        segment_groups = [list(dict.fromkeys(self.segment_by_word[word] for word in phrase)) for phrase in phrases]
+        renditions_by_language = [(GERMAN, GERMAN_RENDITIONS)]
+        if is_numeric:
+            renditions_by_language.append((ENGLISH if has_language(ENGLISH) else GERMAN, ENGLISH_RENDITIONS))
+        transcriptions: list[list[str]] = [[] for _ in phrases]
+        for language, renditions in renditions_by_language:
+            images = [render_phrase(segments, rendition) for segments in segment_groups for rendition in renditions]
+            for index, line in enumerate(read_text_lines(images, language, self.deadline)):
+                transcriptions[index // len(renditions)].append(" ".join(word.text for word in line))
+        return transcriptions
 
 
 def is_upside_down(segments: Sequence[Segment], deadline: float) -> bool:
     """Compare Tesseract's confidence on the longest segments in both orientations."""
     longest = sorted(segments, key=lambda segment: -int(segment.darkness.sum()) / segment.height**2)
     images = [render_segment(segment, FIRST_RENDITION)[:, :600] for segment in longest[:ORIENTATION_SAMPLE_COUNT]]
-    lines = read_text_lines(images + [np.rot90(image, 2) for image in images], deadline)
+    lines = read_text_lines(images + [np.rot90(image, 2) for image in images], GERMAN, deadline)
     scores = [sum(word.confidence * len(word.text) for word in line) for line in lines]
     return sum(scores[len(images) :]) > sum(scores[: len(images)])
 
@@ -100,7 +121,7 @@ def read_ocr_page(image: GrayImage, deadline: float) -> OcrPage:
     segments = find_segments(darkness)
     if is_upside_down(segments, deadline):
         segments = find_segments(np.ascontiguousarray(np.rot90(darkness, 2)))
-    lines = read_text_lines([render_segment(segment, FIRST_RENDITION) for segment in segments], deadline)
+    lines = read_text_lines([render_segment(segment, FIRST_RENDITION) for segment in segments], GERMAN, deadline)
     segment_by_word = {
         word: segment for segment, line in zip(segments, lines, strict=True) for word in position_words(segment, line)
     }

@@ -31,7 +31,7 @@ class TextPage:
     needs_ocr: bool = False
     is_exact: bool = True
 
-    def transcribe(self, phrases: Sequence[Sequence[Word]]) -> list[list[str]]:
+    def transcribe(self, phrases: Sequence[Sequence[Word]], is_numeric: bool = False) -> list[list[str]]:
         return [[join_words(phrase)] for phrase in phrases]
 
 

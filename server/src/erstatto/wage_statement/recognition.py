@@ -13,7 +13,7 @@ from erstatto.wage_statement.models import RecognizedStatement
 from erstatto.wage_statement.ocr_pages import read_ocr_page
 from erstatto.wage_statement.pdf_pages import read_text_pages, render_page
 from erstatto.wage_statement.plausibility import check_plausibility
-from erstatto.wage_statement.tesseract import LANGUAGE, is_ocr_available
+from erstatto.wage_statement.tesseract import GERMAN, is_ocr_available
 from erstatto.wage_statement.words import Page
 
 __all__ = ["is_ocr_available", "recognize_statement"]
@@ -29,7 +29,7 @@ def recognize_pages(pages: Iterable[Page], is_exact: bool) -> RecognizedStatemen
 
 def recognize_images(images: Iterable[GrayImage]) -> RecognizedStatement | None:
     if not is_ocr_available():
-        raise OcrUnavailableError(f"tesseract with the language {LANGUAGE} is not installed")
+        raise OcrUnavailableError(f"tesseract with the language {GERMAN} is not installed")
     deadline = time.monotonic() + OCR_TIMEOUT_SECONDS
     return recognize_pages((read_ocr_page(image, deadline) for image in images), is_exact=False)
 

@@ -4,6 +4,7 @@ Tesseract's own layout analysis drops isolated numbers without notice. Here ever
 so a cell without a segment is known to be empty.
 """
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 import cv2
@@ -19,7 +20,7 @@ MAX_WORD_GAP = 1.5
 MIN_GLYPH_HEIGHT = 0.55
 MAX_GLYPH_HEIGHT = 4
 MIN_GLYPH_HEIGHT_PIXELS = 5
-MAX_SEGMENT_COUNT = 600
+MAX_SEGMENT_COUNT = 1500
 
 
 @dataclass(frozen=True, eq=False)
@@ -42,7 +43,7 @@ def find_components(ink: Mask) -> tuple[NDArray[np.int32], NDArray[np.int32], ND
 
 
 def estimate_glyph_height(darkness: GrayImage) -> float | None:
-    _, boxes, _ = find_components(find_ink(darkness) & (darkness > 50))
+    _, boxes, _ = find_components(find_ink(darkness) & (darkness > 30))
     _, _, widths, heights, areas = boxes[1:].T
     is_glyph = (heights >= MIN_GLYPH_HEIGHT_PIXELS) & (heights < 80) & (areas > 0.25 * widths * heights)
     is_glyph &= (widths > 0.3 * heights) & (widths < 12 * heights)
@@ -59,30 +60,52 @@ def create_line_kernel(length: int, angle_degrees: float) -> GrayImage:
     return kernel
 
 
+def find_strokes(darkness: GrayImage, length: float, angles_degrees: Iterable[float]) -> GrayImage:
+    """Keep only straight, unbroken strokes of at least this length."""
+    kernels = [create_line_kernel(int(length), angle) for angle in angles_degrees]
+    return np.asarray(np.max([cv2.morphologyEx(darkness, cv2.MORPH_OPEN, kernel) for kernel in kernels], axis=0))
+
+
 def remove_rules(darkness: GrayImage, glyph_height: float) -> GrayImage:
     """Subtract the table's lines. Perspective leaves the vertical ones slanted."""
-    kernels = [create_line_kernel(int(MIN_VERTICAL_RULE_LENGTH * glyph_height), angle) for angle in range(78, 103, 3)]
-    vertical = np.max([cv2.morphologyEx(darkness, cv2.MORPH_OPEN, kernel) for kernel in kernels], axis=0)
-    kernels = [create_line_kernel(int(MIN_HORIZONTAL_RULE_LENGTH * glyph_height), angle) for angle in (-1, 0, 1)]
-    horizontal = np.max([cv2.morphologyEx(darkness, cv2.MORPH_OPEN, kernel) for kernel in kernels], axis=0)
-    rules = cv2.dilate(np.maximum(vertical, horizontal), np.ones((3, 3), np.uint8))
+    vertical = find_strokes(cv2.blur(darkness, (1, 5)), MIN_VERTICAL_RULE_LENGTH * glyph_height, range(78, 103, 3))
+    horizontal = find_strokes(cv2.blur(darkness, (5, 1)), MIN_HORIZONTAL_RULE_LENGTH * glyph_height, (-2, 0, 2))
+    # A blurred word is a continuous stroke too, but unlike a rule it is as dark a little above or below.
+    row_means = cv2.blur(darkness, (int(2 * glyph_height), 1))
+    offset = max(3, round(0.3 * glyph_height))
+    horizontal[horizontal < 1.7 * np.maximum(np.roll(row_means, offset, 0), np.roll(row_means, -offset, 0))] = 0
+    rules = cv2.dilate(np.maximum(vertical, horizontal), np.ones((5, 3), np.uint8))
     # A pixel that is clearly darker than the rule beside it belongs to a glyph.
     return np.where((rules > 20) & (darkness < 1.5 * rules), 0, darkness).astype(np.uint8)
+
+
+def select_marks(boxes: NDArray[np.int32], text_left: int, text_right: int, baseline: float, height: float) -> Mask:
+    """Select the small components that belong to the text, as opposed to specks and remains of rules around it."""
+    lefts, tops, widths, heights, _ = boxes.T
+    rights, elevations = lefts + widths, (baseline - tops - heights / 2) / height
+    is_inside = (lefts >= text_left) & (rights <= text_right) & (elevations > -0.3) & (elevations < 1.3)
+    is_period = (lefts >= text_left) & (lefts < text_right + 0.4 * height) & (elevations > -0.2) & (elevations < 0.8)
+    is_minus = (rights > text_left - 0.8 * height) & (lefts < text_right + 0.8 * height) & (widths > heights)
+    return np.asarray(is_inside | is_period | (is_minus & (elevations > 0.25) & (elevations < 0.65)))
 
 
 def cut_segment(
     darkness: GrayImage, labels: NDArray[np.int32], boxes: NDArray[np.int32], members: list[int], is_glyph: Mask
 ) -> Segment:
-    """Cut out the member glyphs with their punctuation, and blank the glyphs of neighboring segments."""
+    """Cut out the member glyphs with their punctuation, and blank everything else."""
     lefts, tops, widths, heights, _ = boxes[members].T
     baseline = float(np.median(tops + heights))
     height = max(baseline - float(np.percentile(tops, 15)), MIN_GLYPH_HEIGHT_PIXELS)
     text_left, text_right = int(lefts.min()), int((lefts + widths).max())
-    # The margin holds a minus sign.
-    left, top = max(0, int(text_left - 1.2 * height)), max(0, int(tops.min() - 0.3 * height))
-    window = np.s_[top : int((tops + heights).max() + 0.35 * height), left : int(text_right + 1.2 * height)]
+    is_own = select_marks(boxes, text_left, text_right, baseline, height) & ~is_glyph
+    is_own[0], is_own[members] = False, True
 
-    foreign = is_glyph[labels[window]] & ~np.isin(labels[window], members)
+    lefts, tops, widths, heights, _ = boxes[is_own].T
+    margin = round(0.3 * height)
+    left, top = max(0, int(lefts.min()) - margin), max(0, int(tops.min()) - margin)
+    window = np.s_[top : (tops + heights).max() + margin, left : (lefts + widths).max() + margin]
+    # Faint punctuation may be below the ink threshold, so the paper between the glyphs is kept.
+    foreign = ~is_own[labels[window]] & (labels[window] > 0)
     foreign = cv2.dilate(foreign.astype(np.uint8), np.ones((3, 3), np.uint8)) > 0
     own_darkness = np.where(foreign, 0, darkness[window]).astype(np.uint8)
     return Segment(own_darkness, left, top, text_left, text_right, baseline - height / 2, height)
@@ -101,9 +124,9 @@ def find_segments(levelled_darkness: GrayImage) -> list[Segment]:
     # Thin bars through the glyphs join within a line, but not between lines, however tightly those are set.
     bars = np.zeros(darkness.shape, np.bool_)
     for label in np.flatnonzero(is_glyph):
-        left, _, width, height, _ = boxes[label]
+        left, _, width, _, _ = boxes[label]
         reach = round(MAX_WORD_GAP * glyph_height / 2)
-        thickness = max(1, round(0.2 * min(height, 1.5 * glyph_height)))
+        thickness = round(0.3 * glyph_height)
         center_y = round(center_ys[label])
         bars[max(0, center_y - thickness) : center_y + thickness + 1, max(0, left - reach) : left + width + reach] = 1
     bar_labels, _, _ = find_components(bars)
@@ -111,5 +134,6 @@ def find_segments(levelled_darkness: GrayImage) -> list[Segment]:
     members_by_bar: dict[int, list[int]] = {}
     for label in np.flatnonzero(is_glyph):
         members_by_bar.setdefault(bar_labels[round(center_ys[label]), boxes[label, 0]], []).append(int(label))
-    segments = [cut_segment(darkness, labels, boxes, members, is_glyph) for members in members_by_bar.values()]
-    return sorted(segments, key=lambda segment: -int(segment.darkness.max()))[:MAX_SEGMENT_COUNT]
+    if len(members_by_bar) > MAX_SEGMENT_COUNT:
+        return []
+    return [cut_segment(darkness, labels, boxes, members, is_glyph) for members in members_by_bar.values()]

@@ -13,7 +13,8 @@ from PIL import Image
 from erstatto.wage_statement.errors import OcrTimeoutError, OcrUnavailableError
 from erstatto.wage_statement.images import GrayImage
 
-LANGUAGE = "deu"
+GERMAN = "deu"
+ENGLISH = "eng"
 LANGUAGE_LIST_TIMEOUT_SECONDS = 10
 
 
@@ -44,22 +45,26 @@ def run_tesseract(arguments: Sequence[str], input_data: bytes, timeout_seconds: 
     return result.stdout.decode(errors="replace")
 
 
-def is_ocr_available() -> bool:
+def has_language(language: str) -> bool:
     try:
-        return LANGUAGE in run_tesseract(["--list-langs"], b"", LANGUAGE_LIST_TIMEOUT_SECONDS).split()
+        return language in run_tesseract(["--list-langs"], b"", LANGUAGE_LIST_TIMEOUT_SECONDS).split()
     except (OcrUnavailableError, OcrTimeoutError):
         return False
 
 
-def read_text_lines(images: Sequence[GrayImage], deadline: float) -> list[list[OcrWord]]:
+def is_ocr_available() -> bool:
+    return has_language(GERMAN)
+
+
+def read_text_lines(images: Sequence[GrayImage], language: str, deadline: float) -> list[list[OcrWord]]:
     """Return the words of each image, which shows one line of text. deadline is a value of time.monotonic()."""
     if not images:
         return []
     tiff = io.BytesIO()
     first, *others = map(Image.fromarray, images)
     first.save(tiff, "TIFF", save_all=True, append_images=others, dpi=(300, 300))
-    options = ["--psm", "13", "-c", "tessedit_create_tsv=1", "-c", "tessedit_do_invert=0"]
-    output = run_tesseract(["stdin", "stdout", "-l", LANGUAGE, *options], tiff.getvalue(), deadline - time.monotonic())
+    options = ["--psm", "7", "-c", "tessedit_create_tsv=1", "-c", "tessedit_do_invert=0"]
+    output = run_tesseract(["stdin", "stdout", "-l", language, *options], tiff.getvalue(), deadline - time.monotonic())
 
     lines: list[list[OcrWord]] = [[] for _ in images]
     for row in csv.DictReader(io.StringIO(output), delimiter="\t", quoting=csv.QUOTE_NONE):

@@ -28,7 +28,7 @@ class Page(Protocol):
     def is_exact(self) -> bool:
         """True for a text layer, False for OCR."""
 
-    def transcribe(self, phrases: Sequence[Sequence[Word]]) -> list[list[str]]:
+    def transcribe(self, phrases: Sequence[Sequence[Word]], is_numeric: bool = False) -> list[list[str]]:
         """Return the readings of each phrase: one from a text layer, several from OCR."""
 
 
