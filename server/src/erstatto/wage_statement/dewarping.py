@@ -8,7 +8,7 @@ import numpy as np
 from numpy.polynomial import polynomial
 from numpy.typing import NDArray
 
-from erstatto.wage_statement.images import GrayImage, Mask, find_ink
+from erstatto.wage_statement.images import MIN_INK_DARKNESS, GrayImage, Mask, find_components, find_ink
 
 Floats = NDArray[np.float64]
 
@@ -17,6 +17,19 @@ MIN_TILE_POINT_COUNT = 300
 MAX_TILE_POINT_COUNT = 3000
 SLOPE_DEGREES = (2, 3)  # of the polynomial in x and in y
 MAX_LOCAL_ANGLE_DEGREES = 12
+
+
+def select_text(ink: Mask, darkness: GrayImage) -> Mask:
+    """Keep the compact and dark components, which leaves out rules, edges and the grain of a table."""
+    labels, boxes, _ = find_components(ink)
+    _, _, widths, heights, areas = boxes.T
+    mean_darknesses = np.bincount(labels.ravel(), darkness.ravel()) / np.maximum(areas, 1)
+    extents = np.maximum(widths, heights)
+    is_text = (areas >= 12) & (extents < max(ink.shape) / 10) & (extents**2 < 20 * areas)
+    is_text[0] = False
+    if is_text.any():
+        is_text &= mean_darknesses > 0.55 * np.percentile(np.repeat(mean_darknesses[is_text], areas[is_text]), 80)
+    return np.asarray(is_text[labels])
 
 
 def list_tiles(ink: Mask) -> list[Floats]:
@@ -65,8 +78,11 @@ def select_text_direction(ink: Mask, angle: float) -> float:
     return angle if np.sum(across**2) >= np.sum(along**2) else angle + np.pi / 2
 
 
-def fit_slopes(tiles: list[Floats], side: float) -> Floats:
-    """Return the coefficients of the text's slope as a polynomial of x / side and y / side."""
+def fit_slopes(tiles: list[Floats], side: float, estimate: Floats | None = None) -> Floats:
+    """Return the coefficients of the text's slope as a polynomial of x / side and y / side.
+
+    The least-squares fit is reweighted to ignore outliers. Given an estimate, only tiles close to it count.
+    """
     angles = np.radians(np.arange(-MAX_LOCAL_ANGLE_DEGREES, MAX_LOCAL_ANGLE_DEGREES, 0.25))
     scores = np.array([score_angles(points, angles) for points in tiles])
     slopes = np.tan(angles[scores.argmax(axis=1)])
@@ -77,9 +93,9 @@ def fit_slopes(tiles: list[Floats], side: float) -> Floats:
     orders = np.add.outer(*(np.arange(degree + 1) for degree in SLOPE_DEGREES)).ravel()
     damping = np.diag(np.where(orders <= 1, 1e-4, 2e-3))
 
-    residuals = slopes - np.median(slopes)
-    for tolerance_degrees in (4, 2, 1, 0.5, 0.5, 0.3):
-        weights = confidences / (1 + (residuals / np.radians(tolerance_degrees)) ** 2) ** 2
+    residuals = slopes - (np.median(slopes) if estimate is None else terms @ estimate.ravel())
+    for tolerance_degrees in (4, 2, 1, 1, 0.7) if estimate is None else (0.7, 0.7, 0.7):
+        weights = confidences * np.exp(-((residuals / np.radians(tolerance_degrees)) ** 2) / 2)
         weighted_terms = terms.T * weights
         coefficients = np.linalg.solve(weighted_terms @ terms + damping, weighted_terms @ slopes)
         residuals = slopes - terms @ coefficients
@@ -98,19 +114,21 @@ def trace_text_lines(coefficients: Floats, xs: Floats, ys: Floats) -> Floats:
 
 def level_text(darkness: GrayImage) -> GrayImage:
     """Return the inked area with horizontal text lines. The result may be upside down."""
-    ink = find_ink(darkness) & (darkness > 40)
-    tiles = list_tiles(ink)
-    if not tiles:
+    ink = find_ink(darkness) & (darkness > MIN_INK_DARKNESS)
+    text = select_text(ink, darkness)
+    text_tiles = list_tiles(text)
+    if not text_tiles:
         return darkness
-    angle = select_text_direction(ink, estimate_main_angle(tiles))
+    angle = select_text_direction(text, estimate_main_angle(text_tiles))
     rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
-    center = np.concatenate(tiles).mean(axis=0)
-    tiles = [(points - center) @ rotation for points in tiles]
+    center = np.concatenate(text_tiles).mean(axis=0)
     side = max(darkness.shape)
-    coefficients = fit_slopes(tiles, side)
+    # Rules show the slope between labels and amounts, but other lines in the photo would mislead a first fit.
+    estimate = fit_slopes([(points - center) @ rotation for points in text_tiles], side)
+    coefficients = fit_slopes([(points - center) @ rotation for points in list_tiles(ink)], side, estimate)
 
     # The mapping is smooth, so it is computed on a coarse grid and interpolated.
-    points = np.concatenate(tiles)
+    points = (np.argwhere(text)[:, ::-1] - center) @ rotation
     minimum, maximum = points.min(axis=0) - 0.05 * side, points.max(axis=0) + 0.05 * side
     xs, ys = np.linspace(minimum, maximum, 64).T
     traced_ys = trace_text_lines(coefficients, xs / side, ys / side) * side

@@ -13,6 +13,8 @@ from erstatto.wage_statement.words import Page, Word, group_rows, join_words, li
 TAX_CLASSES: tuple[TaxClass, ...] = get_args(TaxClass)
 MAX_EMPLOYER_NAME_LENGTH = 100
 MAX_CANDIDATE_COUNT = 6
+# Monospaced text has wide spaces, and a name must not lose its last words to one.
+MAX_NAME_GAP = 2.5
 
 YEAR = re.compile(r"(?<![\d./-])20[0-4]\d(?![\d/]|[.-]\d)")
 PERIOD_YEAR = re.compile(r"\d\d\.\d\d\.(20[0-4]\d)\b")
@@ -36,7 +38,7 @@ def list_phrases_below(phrase: Sequence[Word], words: Sequence[Word]) -> list[li
     nearby = [word for word in words if height < word.center_y - phrase[0].center_y < 12 * height]
     phrases = []
     for row in group_rows(word for word in nearby if word.right > phrase[0].left - 2 * height):
-        first_phrase = split_phrases(row)[0]
+        first_phrase = split_phrases(row, MAX_NAME_GAP)[0]
         if first_phrase[0].left < phrase[-1].right + 2 * height:
             phrases.append(first_phrase)
     return phrases
@@ -123,7 +125,7 @@ def list_employer_candidates(words: Sequence[Word]) -> list[list[Word]]:
     label = find_employer_label(words)
     if not label:
         return []
-    beside = split_phrases(list_row_from(label[0], words))[1:2]
+    beside = split_phrases(list_row_from(label[-1], words)[1:], MAX_NAME_GAP)[:1]
     below = list_phrases_below(label, words)[:3]
     for index, phrase in enumerate(below[:-1]):
         if LEGAL_FORM.match(join_words(below[index + 1])) or phrase[-1].text in ("&", "und", "für"):

@@ -83,3 +83,9 @@ def find_ink(darkness: GrayImage) -> Mask:
     """Threshold against the darkest stroke nearby, so that sharp and blurred text keep their outlines."""
     peaks = measure_peaks(darkness)
     return np.asarray((cv2.GaussianBlur(darkness, (0, 0), 0.7) > 0.38 * peaks) & (peaks > MIN_INK_DARKNESS))
+
+
+def find_components(ink: Mask) -> tuple[NDArray[np.int32], NDArray[np.int32], NDArray[np.float64]]:
+    """Return the label image, (left, top, width, height, area) per label, and the centroid's y per label."""
+    _, labels, boxes, centroids = cv2.connectedComponentsWithStats(ink.astype(np.uint8))
+    return np.asarray(labels, np.int32), np.asarray(boxes, np.int32), np.asarray(centroids[:, 1], np.float64)

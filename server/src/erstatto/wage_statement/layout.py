@@ -45,7 +45,7 @@ def read_values(page: Page, entries: Sequence[Entry]) -> list[RecognizedLine]:
         index: cells[0]
         for index, entry in enumerate(entries)
         if entry.line and entry.line.key in AMOUNT_KEYS
-        if len(cells := list_cells(entry)) == 1 and not cells[0].is_between_rows
+        if (cells := list_cells(entry)) and cells == [cells[0]] * cells[0].row_count
     }
     values = [RecognizedLine(status="unreadable" if list_cells(entry) else "empty") for entry in entries]
     transcriptions = page.transcribe([cell.words for cell in cell_by_index.values()], is_numeric=True)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from statistics import median
 from typing import NamedTuple
 
 import cv2
@@ -17,6 +18,7 @@ ILLEGIBLE_TEXT = "?"
 ORIENTATION_SAMPLE_COUNT = 6
 LINE_HEIGHT_PIXELS = 48
 SEGMENT_GAP_PIXELS = 6
+MAX_SLOPE = 0.02
 
 
 class Rendition(NamedTuple):
@@ -94,6 +96,7 @@ class OcrPage:
         """Read the whole segments of each phrase once per rendition.
 
         The English model is a separately trained network, so it errs on other digits than the German one.
+        It often takes "5" for "$".
         """
         segment_groups = [list(dict.fromkeys(self.segment_by_word[word] for word in phrase)) for phrase in phrases]
         renditions_by_language = [(GERMAN, GERMAN_RENDITIONS)]
@@ -103,7 +106,7 @@ class OcrPage:
         for language, renditions in renditions_by_language:
             images = [render_phrase(segments, rendition) for segments in segment_groups for rendition in renditions]
             for index, line in enumerate(read_text_lines(images, language, self.deadline)):
-                transcriptions[index // len(renditions)].append(" ".join(word.text for word in line))
+                transcriptions[index // len(renditions)].append(" ".join(word.text for word in line).replace("$", "5"))
         return transcriptions
 
 
@@ -116,13 +119,26 @@ def is_upside_down(segments: Sequence[Segment], deadline: float) -> bool:
     return sum(scores[len(images) :]) > sum(scores[: len(images)])
 
 
+def is_level(segment: Segment, sloped_segments: Sequence[Segment]) -> bool:
+    """False if the text around the segment still slopes, so that an amount could line up with the wrong label."""
+    slopes = [other.slope or 0 for other in sloped_segments if abs(other.center_y - segment.center_y) < 8 * other.height]
+    return not slopes or abs(median(slopes)) <= MAX_SLOPE
+
+
 def read_ocr_page(image: GrayImage, deadline: float) -> OcrPage:
     darkness = level_text(measure_darkness(image))
     segments = find_segments(darkness)
     if is_upside_down(segments, deadline):
         segments = find_segments(np.ascontiguousarray(np.rot90(darkness, 2)))
     lines = read_text_lines([render_segment(segment, FIRST_RENDITION) for segment in segments], GERMAN, deadline)
+    sloped_segments = [
+        segment
+        for segment, line in zip(segments, lines, strict=True)
+        if segment.slope is not None and any(len(word.text) > 4 for word in line)
+    ]
     segment_by_word = {
-        word: segment for segment, line in zip(segments, lines, strict=True) for word in position_words(segment, line)
+        word: segment
+        for segment, line in zip(segments, lines, strict=True)
+        for word in position_words(segment, line if is_level(segment, sloped_segments) else [])
     }
     return OcrPage(segment_by_word, deadline)

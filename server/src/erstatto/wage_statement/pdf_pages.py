@@ -8,11 +8,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from typing import NamedTuple
 
+import cv2
 import numpy as np
 import pypdfium2
 import pypdfium2.raw as pdfium
 
-from erstatto.wage_statement.images import MAX_SIDE_PIXELS, GrayImage
+from erstatto.wage_statement.images import MAX_SIDE_PIXELS, MIN_SIDE_PIXELS, GrayImage
 from erstatto.wage_statement.pdf import open_pdf
 from erstatto.wage_statement.words import Word, join_words
 
@@ -136,4 +137,8 @@ def render_page(data: bytes, index: int) -> GrayImage:
         bitmap = page.render(scale=MAX_SIDE_PIXELS / max(page.get_size()), grayscale=True)
         image = np.array(bitmap.to_pil().convert("L"))
         bitmap.close()
-        return image
+    # The white page around an embedded photo would pass for the margin of the photographed sheet.
+    left, top, width, height = cv2.boundingRect((image < 250).astype(np.uint8))
+    content = image[top : top + height, left : left + width]
+    is_photo = min(width, height) >= MIN_SIDE_PIXELS and np.median(content) < 250
+    return content if is_photo else image

@@ -11,7 +11,8 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from erstatto.wage_statement.images import GrayImage, Mask, find_ink
+from erstatto.wage_statement.dewarping import score_angles
+from erstatto.wage_statement.images import GrayImage, Mask, find_components, find_ink
 
 # Lengths are multiples of the glyph height, which lies between the heights of small and capital letters.
 MIN_HORIZONTAL_RULE_LENGTH = 6
@@ -20,6 +21,8 @@ MAX_WORD_GAP = 1.5
 MIN_GLYPH_HEIGHT = 0.55
 MAX_GLYPH_HEIGHT = 4
 MIN_GLYPH_HEIGHT_PIXELS = 5
+MIN_SLOPE_LENGTH = 14
+MIN_RULE_DARKNESS = 15
 MAX_SEGMENT_COUNT = 1500
 
 
@@ -34,12 +37,7 @@ class Segment:
     text_right: int
     center_y: float
     height: float
-
-
-def find_components(ink: Mask) -> tuple[NDArray[np.int32], NDArray[np.int32], NDArray[np.float64]]:
-    """Return the label image, (left, top, width, height, area) per label, and the centroid's y per label."""
-    _, labels, boxes, centroids = cv2.connectedComponentsWithStats(ink.astype(np.uint8))
-    return np.asarray(labels, np.int32), np.asarray(boxes, np.int32), np.asarray(centroids[:, 1], np.float64)
+    slope: float | None
 
 
 def estimate_glyph_height(darkness: GrayImage) -> float | None:
@@ -68,15 +66,31 @@ def find_strokes(darkness: GrayImage, length: float, angles_degrees: Iterable[fl
 
 def remove_rules(darkness: GrayImage, glyph_height: float) -> GrayImage:
     """Subtract the table's lines. Perspective leaves the vertical ones slanted."""
-    vertical = find_strokes(cv2.blur(darkness, (1, 5)), MIN_VERTICAL_RULE_LENGTH * glyph_height, range(78, 103, 3))
-    horizontal = find_strokes(cv2.blur(darkness, (5, 1)), MIN_HORIZONTAL_RULE_LENGTH * glyph_height, (-2, 0, 2))
+    smoothed = np.asarray(cv2.GaussianBlur(darkness, (0, 0), 0.8), np.uint8)
+    vertical = find_strokes(smoothed, MIN_VERTICAL_RULE_LENGTH * glyph_height, range(78, 103, 3))
+    horizontal = find_strokes(smoothed, MIN_HORIZONTAL_RULE_LENGTH * glyph_height, (-2, 0, 2))
     # A blurred word is a continuous stroke too, but unlike a rule it is as dark a little above or below.
     row_means = cv2.blur(darkness, (int(2 * glyph_height), 1))
     offset = max(3, round(0.3 * glyph_height))
     horizontal[horizontal < 1.7 * np.maximum(np.roll(row_means, offset, 0), np.roll(row_means, -offset, 0))] = 0
-    rules = cv2.dilate(np.maximum(vertical, horizontal), np.ones((5, 3), np.uint8))
-    # A pixel that is clearly darker than the rule beside it belongs to a glyph.
-    return np.where((rules > 20) & (darkness < 1.5 * rules), 0, darkness).astype(np.uint8)
+    rules = cv2.dilate(np.maximum(vertical, horizontal), np.ones((5, 5), np.uint8))
+    is_rule = rules > MIN_RULE_DARKNESS
+    # A pixel that is clearly darker than the rule belongs to a glyph that touches it, or is a remnant of the rule.
+    remainder = np.where(is_rule & (smoothed < 1.5 * rules), 0, darkness).astype(np.uint8)
+    labels, boxes, _ = find_components(find_ink(remainder))
+    is_remnant = np.bincount(labels.ravel(), is_rule.ravel()) > 0.8 * boxes[:, 4]
+    is_remnant[0] = False
+    remainder[cv2.dilate(is_remnant[labels].astype(np.uint8), np.ones((3, 3), np.uint8)) > 0] = 0
+    return remainder
+
+
+def measure_slope(darkness: GrayImage, height: float) -> float | None:
+    """Return the slope of a line of text, or None if it is too short to tell."""
+    if darkness.shape[1] < MIN_SLOPE_LENGTH * height:
+        return None
+    points = np.argwhere(darkness > 0.5 * darkness.max())[:, ::-1].astype(np.float64)
+    angles = np.radians(np.arange(-6, 6, 0.2))
+    return float(np.tan(angles[score_angles(points, angles).argmax()]))
 
 
 def select_marks(boxes: NDArray[np.int32], text_left: int, text_right: int, baseline: float, height: float) -> Mask:
@@ -108,7 +122,8 @@ def cut_segment(
     foreign = ~is_own[labels[window]] & (labels[window] > 0)
     foreign = cv2.dilate(foreign.astype(np.uint8), np.ones((3, 3), np.uint8)) > 0
     own_darkness = np.where(foreign, 0, darkness[window]).astype(np.uint8)
-    return Segment(own_darkness, left, top, text_left, text_right, baseline - height / 2, height)
+    center_y, slope = baseline - height / 2, measure_slope(own_darkness, height)
+    return Segment(own_darkness, left, top, text_left, int((lefts + widths).max()), center_y, height, slope)
 
 
 def find_segments(levelled_darkness: GrayImage) -> list[Segment]:

@@ -29,8 +29,10 @@ CELL_UNCERTAINTY = 0.15
 
 @dataclass
 class Cell:
+    """A cell that stands between two rows is attached to both, and has a row_count of 2."""
+
     words: list[Word]
-    is_between_rows: bool = False
+    row_count: int
 
 
 @dataclass
@@ -160,8 +162,9 @@ def attach_cell(words: list[Word], rows: Sequence[Row], is_exact: bool) -> None:
     offsets = [(row.center_y - center_y) / row.height for row in rows]
     margin = 0 if is_exact else CELL_UNCERTAINTY
     earliest, latest = (sum(offset <= CELL_OVERLAP + shift for offset in offsets) - 1 for shift in (-margin, margin))
-    for index in {earliest, latest} - {-1}:
-        rows[index].cells.append(Cell(words, is_between_rows=earliest != latest))
+    indexes = {earliest, latest} - {-1}
+    for index in indexes:
+        rows[index].cells.append(Cell(words, len(indexes)))
 
 
 def split_table(words: Sequence[Word], column: Sequence[Word], is_exact: bool) -> list[Row]:

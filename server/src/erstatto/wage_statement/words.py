@@ -51,11 +51,11 @@ def group_rows(words: Iterable[Word]) -> list[list[Word]]:
     return [sorted(row, key=lambda word: word.left) for row in rows]
 
 
-def split_phrases(row: Sequence[Word]) -> list[list[Word]]:
+def split_phrases(row: Sequence[Word], max_gap: float = PHRASE_GAP) -> list[list[Word]]:
     """Split a row at gaps that are wider than a space."""
     phrases: list[list[Word]] = []
     for word in row:
-        if phrases and word.left - phrases[-1][-1].right <= PHRASE_GAP * word.height:
+        if phrases and word.left - phrases[-1][-1].right <= max_gap * word.height:
             phrases[-1].append(word)
         else:
             phrases.append([word])
