@@ -47,20 +47,22 @@ def is_additional_line(row: Row) -> bool:
     return row.number is None and row.letter is None and has_keyword(row.tokens, ADDITIONAL_LINE_KEYWORD)
 
 
-def score_row(row: Row, line: FormLine) -> tuple[float, float]:
+def score_row(row: Row, line: FormLine, resembles_any_opening: bool) -> tuple[float, float]:
     """Return the score of the row as the opening of the line, and as its continuation. Foreign text scores 0."""
-    score: float = max(score_vocabulary(row.tokens, line), MIN_VOCABULARY_SCORE)
-    score += KEYWORD_SCORE * has_keywords(row.tokens, line)
-    opening_score = OPENING_SCORE * has_opening(row.tokens, line)
+    has_label = has_keywords(row.tokens, line)
+    score = max(score_vocabulary(row.tokens, line), MIN_VOCABULARY_SCORE) + KEYWORD_SCORE * has_label
     if row.number is not None:
-        score += NUMBER_SCORE if row.number == line.number else -NUMBER_SCORE / 2
-        opening_score += NEXT_LINE_COST
+        score += NUMBER_SCORE if row.number == line.number else -NUMBER_SCORE // 2
     if row.letter is not None:
         score += LETTER_SCORE if row.letter == line.letter else -LETTER_SCORE
-    if row.number is None and row.letter in ("b", "c"):
-        # The shared heading wraps beside the sub-lines, so only the letter shows where the next one starts.
+
+    opening_score = score + OPENING_SCORE * has_opening(row.tokens, line) + NEXT_LINE_COST * (row.number is not None)
+    # A shared heading wraps beside its sub-lines, so only a letter or a keyword shows where the next one starts.
+    if line.letter in ("b", "c") and row.letter == line.letter and row.has_detached_letter:
         opening_score += LETTER_SCORE
-    return score + opening_score, score - opening_score + 0.5
+    elif line.letter in ("b", "c") and row.letter is None and not has_label:
+        opening_score -= LETTER_SCORE
+    return opening_score, score - OPENING_SCORE * resembles_any_opening + 0.5
 
 
 def get_transition_cost(previous_index: int, line_index: int) -> int:
@@ -73,9 +75,10 @@ def find_best_states(rows: Sequence[Row]) -> tuple[State, ...]:
     paths = {State(-1, "foreign"): Path(0, ())}
     for row_index, row in enumerate(rows):
         can_wrap = row.center_y - rows[row_index - 1].center_y <= MAX_WRAP_DISTANCE * row.height
+        resembles_any_opening = any(has_opening(row.tokens, line) for line in FORM_LINES)
         candidates = [(State(state.line_index, "foreign"), path.score, path) for state, path in paths.items()]
         for line_index, line in enumerate(() if is_additional_line(row) else FORM_LINES):
-            opening_score, continuation_score = score_row(row, line)
+            opening_score, continuation_score = score_row(row, line, resembles_any_opening)
             if opening_score > 0:
                 score, path = max(
                     (path.score - get_transition_cost(state.line_index, line_index), path)
@@ -91,18 +94,30 @@ def find_best_states(rows: Sequence[Row]) -> tuple[State, ...]:
     return max(paths.values()).states
 
 
-def is_confirmed(rows: Sequence[Row], line: FormLine, has_neighbor: bool, is_exact: bool) -> bool:
-    """Require two of: the number, the keywords, an adjacent line of the form. In a text layer the number suffices."""
+def is_confirmed(entries: Sequence[tuple[int, list[Row]]], position: int, is_exact: bool) -> bool:
+    """Require two of: the number, the keywords, an adjacent line of the form. entries are (line_index, rows).
+
+    In a text layer no digit is misread, so a number in ascending order also confirms an unknown wording.
+    """
+    line_index, rows = entries[position]
+    line = FORM_LINES[line_index]
     tokens = [token for row in rows for token in row.tokens]
     has_label = has_keywords(tokens, line)
     if line.key == TAX_OFFICE_KEY:
         return has_label
-    numbers = {row.number for row in rows} - {None}
+
+    previous_index = entries[position - 1][0] if position > 0 else len(FORM_LINES)
+    next_index = entries[position + 1][0] if position + 1 < len(entries) else len(FORM_LINES)
+    has_neighbor = line_index in (previous_index + 1, next_index - 1)
+    # Sub-lines share one number, which may stand beside any of them.
+    nearby_entries = entries[max(0, position - 2) : position + 3]
+    shared_rows = [row for index, rows in nearby_entries if FORM_LINES[index].number == line.number for row in rows]
     has_letter = any(row.letter == line.letter for row in rows)
-    has_number = line.number in numbers and (has_letter or has_label or not line.letter)
-    if is_exact and numbers:
-        return has_number or (has_letter and has_neighbor and line.number in numbers)
-    return (has_number or has_letter) + has_label + has_neighbor >= 2
+    has_number = any(row.number == line.number for row in (shared_rows if line.letter else rows))
+    has_number &= has_letter or has_label or not line.letter
+    if is_exact and has_number and tokens and previous_index < line_index < next_index:
+        return True
+    return (has_number or (has_letter and has_neighbor)) + has_label + has_neighbor >= 2 and bool(tokens)
 
 
 def align_rows(rows: Sequence[Row], is_exact: bool) -> list[Entry]:
@@ -113,12 +128,9 @@ def align_rows(rows: Sequence[Row], is_exact: bool) -> list[Entry]:
         else:
             groups.append((state, [row]))
 
-    line_indexes = [state.line_index for state, _ in groups if state.role == "opening"]
-    adjacent_pairs = [pair for pair in zip(line_indexes, line_indexes[1:], strict=False) if pair[1] == pair[0] + 1]
-    entries = []
-    for state, group_rows in groups:
-        line = FORM_LINES[state.line_index]
-        has_neighbor = any(state.line_index in pair for pair in adjacent_pairs)
-        is_line = state.role == "opening" and is_confirmed(group_rows, line, has_neighbor, is_exact)
-        entries.append(Entry(line if is_line else None, group_rows))
-    return entries
+    candidates = [(state.line_index, group_rows) for state, group_rows in groups if state.role == "opening"]
+    confirmations = (is_confirmed(candidates, position, is_exact) for position in range(len(candidates)))
+    return [
+        Entry(FORM_LINES[state.line_index] if state.role == "opening" and next(confirmations) else None, group_rows)
+        for state, group_rows in groups
+    ]

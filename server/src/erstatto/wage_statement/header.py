@@ -8,19 +8,22 @@ from typing import get_args
 from erstatto.wage_statement.consensus import Value, find_consensus
 from erstatto.wage_statement.labels import has_keyword, tokenize
 from erstatto.wage_statement.models import TaxClass
-from erstatto.wage_statement.words import Page, Word, group_rows, join_words, list_row_from, split_phrases
+from erstatto.wage_statement.words import Page, Word, group_rows, is_same_row, join_words, list_row_from, split_phrases
 
 TAX_CLASSES: tuple[TaxClass, ...] = get_args(TaxClass)
 MAX_EMPLOYER_NAME_LENGTH = 100
 MAX_CANDIDATE_COUNT = 6
 # Monospaced text has wide spaces, and a name must not lose its last words to one.
 MAX_NAME_GAP = 2.5
+MAX_VALUE_GAP = 25
 
 YEAR = re.compile(r"(?<![\d./-])20[0-4]\d(?![\d/]|[.-]\d)")
 PERIOD_YEAR = re.compile(r"\d\d\.\d\d\.(20[0-4]\d)\b")
 TAX_CLASS_LABEL = re.compile(r"^.*?(?:klasse|st\.?-?kl\.?)(?: ?/? ?fa\w+)?[ .:]*(?:gültig ab:?)? *", re.IGNORECASE)
 TAX_CLASS_VALUE = re.compile(r"([1-6]|[IVl|]{1,3})(?: ?/.*| +(?:[^\W\d(]{2}|\(|0,\d{3}|\d\d\.\d\d\.).*)?")
-EMPLOYER_LABEL = re.compile(r"^.*?(?:des \w*geb\w*|^\w*geber\b)(?: ?\(.*?\))?[ :;.]*", re.IGNORECASE)
+EMPLOYER_WORD = re.compile(r"Arbe\w\wgebers?[:;.]?", re.IGNORECASE)
+EMPLOYER_LABEL = re.compile(r"^.*?Arbe\w\wge\w+(?: ?\(.*?\))?[ :;.]*", re.IGNORECASE)
+FIELD_NAME_KEYWORD = "nummer|anschrift|steuerklasse|steuerfreier|arbeitnehmer|datum|zahl|steuernr|stnr|herr|herrn|frau"
 ADDRESS_SEPARATOR = re.compile(r" [·•|/] |, (?=[^,]*\d)")
 LEGAL_FORM = re.compile(r"(?:&|g?GmbH|mbH|AG|KG|SE|OHG|GbR|UG|eG|e\. ?[VK]\.)(?: |$)")
 
@@ -30,6 +33,15 @@ class Header:
     year: int | None = None
     employer_name: str | None = None
     tax_class: TaxClass | None = None
+
+
+def list_words_with(words: Sequence[Word], keyword: str) -> list[Word]:
+    return [word for word in words if has_keyword(tokenize(word.text), keyword)][:MAX_CANDIDATE_COUNT]
+
+
+def find_phrase(word: Word, words: Sequence[Word]) -> list[Word]:
+    row = sorted((other for other in words if is_same_row(word, other)), key=lambda other: other.left)
+    return next(phrase for phrase in split_phrases(row) if word in phrase)
 
 
 def list_phrases_below(phrase: Sequence[Word], words: Sequence[Word]) -> list[list[Word]]:
@@ -60,17 +72,13 @@ def parse_year(text: str) -> int | None:
 def list_year_candidates(words: Sequence[Word]) -> list[list[Word]]:
     """The year ends the title, which may wrap. The period in line 1 can name it too."""
     candidates = []
-    for keyword in ("lohnsteuerbescheinigung", "bescheinigungszeitraum|dienstverhältnis"):
-        for word in words:
-            if has_keyword(tokenize(word.text), keyword):
-                phrases = split_phrases(list_row_from(word, words))
-                below = [phrase for phrase in list_phrases_below(phrases[0], words)[:1] if YEAR.search(phrase[-1].text)]
-                is_title = keyword == "lohnsteuerbescheinigung"
-                candidates += [
-                    phrase
-                    for phrase in phrases[:2] + (below if is_title else [])
-                    if (YEAR if is_title else PERIOD_YEAR).search(join_words(phrase))
-                ]
+    for word in list_words_with(words, "lohnsteuerbescheinigung"):
+        phrases = split_phrases(list_row_from(word, words))[:2]
+        phrases += list_phrases_below(find_phrase(word, words), words)[:1]
+        candidates += [phrase for phrase in phrases if YEAR.search(join_words(phrase))]
+    for word in list_words_with(words, "bescheinigungszeitraum|dienstverhältnis"):
+        phrases = split_phrases(list_row_from(word, words))[:2]
+        candidates += [phrase for phrase in phrases if PERIOD_YEAR.search(join_words(phrase))]
     return candidates
 
 
@@ -89,57 +97,59 @@ def parse_tax_class(text: str) -> TaxClass | None:
 def list_tax_class_candidates(words: Sequence[Word]) -> list[list[Word]]:
     """The value follows the label or stands under it. Each candidate includes the label, as context for OCR."""
     candidates = []
-    for word in words:
-        if has_keyword(tokenize(word.text), "steuerklasse|stkl"):
-            label, *following = split_phrases(list_row_from(word, words))
-            values = following[:1] + list_phrases_below(label, words)[:1]
-            candidates += [label, *(label + value for value in values)]
+    for word in list_words_with(words, "steuerklasse|stkl"):
+        label, *following = split_phrases(list_row_from(word, words))
+        values = following[:1] + list_phrases_below(label, words)[:1]
+        candidates += [label, *(label + value for value in values)]
     return candidates
 
 
 def parse_employer_name(text: str) -> str | None:
+    """Parse the label followed by the name, and optionally by the address."""
     label = EMPLOYER_LABEL.match(text)
-    is_label = label is not None and (":" in label[0] or "des " in label[0].lower() or label.end() == len(text))
-    name = ADDRESS_SEPARATOR.split(text[label.end() :] if label and is_label else text)[0].strip(" ,|_")
-    name = name.replace("Co.KG", "Co. KG")
-    if len(re.findall(r"[^\W\d]", name)) < 2 or has_keyword(tokenize(name)[:1], "steuernummer|steuernr|stnr"):
+    if label is None:
         return None
-    return name[:MAX_EMPLOYER_NAME_LENGTH]
+    name = ADDRESS_SEPARATOR.split(text[label.end() :])[0].strip(" ,|_").replace("Co.KG", "Co. KG")
+    return name[:MAX_EMPLOYER_NAME_LENGTH] if len(re.findall(r"[^\W\d]", name)) >= 2 else None
 
 
 def find_employer_label(words: Sequence[Word]) -> list[Word]:
+    """Return "Arbeitgeber" or "Anschrift ... des Arbeitgebers", but not the word within a sentence."""
     for word in words:
-        if not has_keyword(tokenize(word.text), "arbeitgeber") or len(word.text) > len("Arbeitgebers:") + 1:
-            continue
-        neighbors = [other for other in words if abs(other.center_y - word.center_y) < word.height / 2]
-        phrase = next(phrase for phrase in split_phrases(sorted(neighbors, key=lambda w: w.left)) if word in phrase)
-        is_heading = phrase[0] == word and (len(phrase) == 1 or word.text.endswith(":"))
-        preceding_tokens = tokenize(join_words(phrase[: phrase.index(word)]))
-        if is_heading or preceding_tokens == ["des"] or has_keyword(preceding_tokens, "anschrift|steuernummer|name"):
-            return phrase
+        if EMPLOYER_WORD.fullmatch(word.text):
+            phrase = find_phrase(word, words)
+            label, following = phrase[: phrase.index(word) + 1], phrase[phrase.index(word) + 1 :]
+            preceding_tokens = tokenize(join_words(label[:-1]))
+            is_sentence = bool(following) and following[0].text.islower() and not word.text.endswith(":")
+            is_heading = preceding_tokens in ([], ["des"]) or has_keyword(preceding_tokens, "anschrift|steuernummer|name")
+            if is_heading and not is_sentence:
+                return label
     return []
 
 
+def is_field_name(phrase: Sequence[Word]) -> bool:
+    return phrase[0].text.endswith(":") or has_keyword(tokenize(phrase[0].text), FIELD_NAME_KEYWORD)
+
+
 def list_employer_candidates(words: Sequence[Word]) -> list[list[Word]]:
-    """The name follows the label, stands beside it, or starts the address under it."""
+    """The name follows the label, or starts the address under it."""
     label = find_employer_label(words)
     if not label:
         return []
-    beside = split_phrases(list_row_from(label[-1], words)[1:], MAX_NAME_GAP)[:1]
+    beside = next(iter(split_phrases(list_row_from(label[-1], words)[1:], MAX_NAME_GAP)), [])
     below = list_phrases_below(label, words)[:3]
-    for index, phrase in enumerate(below[:-1]):
-        if LEGAL_FORM.match(join_words(below[index + 1])) or phrase[-1].text in ("&", "und", "für"):
-            below[index] = phrase + below[index + 1]
-    # In a list of labels and values the name is beside the label. Under a heading, that text is another column's.
-    starts_address = bool(below) and not below[0][-1].text.endswith(":") and not has_value_beside(below[0], words)
-    is_beside = bool(beside) and not starts_address and not beside[0][-1].text.endswith(":")
-    return [label, *(beside if is_beside else below)]
-
-
-def has_value_beside(phrase: Sequence[Word], words: Sequence[Word]) -> bool:
-    tokens = tokenize(join_words(phrase))
-    is_field_name = has_keyword(tokens, "nummer|anschrift|straße|steuerklasse|arbeitnehmer|datum|finanzamt|name|nr")
-    return is_field_name and len(split_phrases(list_row_from(phrase[0], words))) > 1
+    # Beside the heading of an address block stands another column's text.
+    is_block_heading = not label[-1].text.rstrip(":").endswith("r") and bool(below) and not is_field_name(below[0])
+    if beside and not is_field_name(beside):
+        gap = (beside[0].left - label[-1].right) / label[-1].height
+        if gap <= (MAX_NAME_GAP if is_block_heading else MAX_VALUE_GAP):
+            return [label + beside]
+    if below and has_keyword(tokenize(below[0][0].text), "steuernummer|steuernr|stnr"):
+        below = below[1:]
+    if not below or is_field_name(below[0]) or below[0][0].text[0].isdigit():
+        return []
+    is_wrapped = len(below) > 1 and (LEGAL_FORM.match(join_words(below[1])) or below[0][-1].text in ("&", "und", "für"))
+    return [label + below[0] + (below[1] if is_wrapped else [])]
 
 
 def read_header(page: Page, table_words: set[Word]) -> Header:

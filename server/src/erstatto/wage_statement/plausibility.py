@@ -52,7 +52,6 @@ COMPANION_KEYS = {
     "24a": ("24c",),
     "25": ("26",),
     "26": ("25",),
-    "27": ("23a",),
 }
 # Above this gross wage, every tax class withholds wage tax.
 ALWAYS_TAXED_WAGE_CENTS = 40_000_00

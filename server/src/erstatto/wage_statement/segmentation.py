@@ -97,10 +97,14 @@ def select_marks(boxes: NDArray[np.int32], text_left: int, text_right: int, base
     """Select the small components that belong to the text, as opposed to specks and remains of rules around it."""
     lefts, tops, widths, heights, _ = boxes.T
     rights, elevations = lefts + widths, (baseline - tops - heights / 2) / height
-    is_inside = (lefts >= text_left) & (rights <= text_right) & (elevations > -0.3) & (elevations < 1.3)
-    is_period = (lefts >= text_left) & (lefts < text_right + 0.4 * height) & (elevations > -0.2) & (elevations < 0.8)
-    is_minus = (rights > text_left - 0.8 * height) & (lefts < text_right + 0.8 * height) & (widths > heights)
-    return np.asarray(is_inside | is_period | (is_minus & (elevations > 0.25) & (elevations < 0.65)))
+    # The distance from the text, which is negative for a mark within it.
+    gaps = np.maximum(text_left - rights, lefts - text_right) / height
+    is_inside = (gaps < 0) & (elevations > -0.3) & (elevations < 1.3)
+    is_period = (lefts >= text_left) & (gaps < 0.6) & (elevations > -0.2) & (elevations < 0.8)
+    is_minus = (gaps < 0.8) & (widths > heights) & (elevations > 0.25) & (elevations < 0.65)
+    # Blur breaks a digit with hairlines into pieces that are each too small for a glyph.
+    is_fragment = (gaps < 0.6) & (np.maximum(widths, heights) > 0.4 * height) & (elevations > 0) & (elevations < 1)
+    return np.asarray((is_inside | is_period | is_minus | is_fragment) & (widths < 2 * height) & (heights < 2 * height))
 
 
 def cut_segment(

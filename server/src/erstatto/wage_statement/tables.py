@@ -42,6 +42,7 @@ class Row:
     words: list[Word]
     number: str | None
     letter: str | None
+    has_detached_letter: bool
     tokens: list[str]
     cells: list[Cell] = field(default_factory=list)
 
@@ -153,7 +154,7 @@ def create_row(words: list[Word], left_edge: float, previous_text: str) -> Row:
     label = text[match.end() :] if match else text
     letter_match = LINE_LETTER.search(label)
     letter = (match and match[2]) or (letter_match[1] if letter_match else None)
-    return Row(words, match[1] if match else None, letter, tokenize(LINE_LETTER.sub(" ", label)))
+    return Row(words, match[1] if match else None, letter, letter_match is not None, tokenize(LINE_LETTER.sub(" ", label)))
 
 
 def attach_cell(words: list[Word], rows: Sequence[Row], is_exact: bool) -> None:

@@ -37,7 +37,7 @@ def join_words(words: Iterable[Word]) -> str:
 
 
 def is_same_row(first: Word, second: Word) -> bool:
-    return abs(first.center_y - second.center_y) <= ROW_TOLERANCE * max(first.height, second.height)
+    return abs(first.center_y - second.center_y) <= ROW_TOLERANCE * min(first.height, second.height)
 
 
 def group_rows(words: Iterable[Word]) -> list[list[Word]]:
