@@ -1,7 +1,6 @@
 // Stand-ins for the phone, for the browser preview and for the screen tests.
-import { fromByteArray, toByteArray } from "base64-js";
-
 import type { Cipher, DeviceServices, FileDirectory, KeyValueStorage } from "@/lib/device/types";
+import { fromByteArray, toByteArray } from "base64-js";
 
 const ALGORITHM = "AES-GCM";
 const NONCE_BYTE_COUNT = 12;

@@ -162,7 +162,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "scan-check");
     await app.getText(app.t("documents.check.implausible")).scrollIntoViewIfNeeded();
     await captureScreen(app, "scan-check-lines");
-    await app.selectOption("radio", "pages.taxClass.options.I.label");
+    await app.getText(app.t("documents.check.omitted", { numbers: "" }).slice(0, -1)).scrollIntoViewIfNeeded();
     await captureScreen(app, "scan-check-end");
     await app.pressButton("documents.check.confirm");
     await app.expectQuestion("healthContributions");

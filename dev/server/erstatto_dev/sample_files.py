@@ -19,6 +19,12 @@ from erstatto_dev.wage_statements.samples import create_sample_content, create_s
 
 SELLER_NAME = "Bürowelt Mustermann"
 INVOICE_ROWS = [("Bürostuhl Ergo 3", "289,00"), ("Lieferung", "19,90"), ("Summe EUR", "308,90")]
+INVOICE_TERMS = (
+    "Vielen Dank für Ihren Einkauf. Der Betrag enthält 19 % Umsatzsteuer und wurde bereits mit Karte bezahlt. "
+    "Das Lieferdatum entspricht dem Rechnungsdatum. Bitte bewahren Sie diese Rechnung für die Dauer der "
+    "Gewährleistung auf. Die Ware bleibt bis zur vollständigen Bezahlung unser Eigentum. Es gelten unsere "
+    "allgemeinen Geschäftsbedingungen, die Sie in jeder Filiale einsehen können."
+)
 
 
 def create_invoice_pdf(page_count: int = 1, user_password: str | None = None) -> bytes:
@@ -36,6 +42,9 @@ def create_invoice_pdf(page_count: int = 1, user_password: str | None = None) ->
         for label, amount in INVOICE_ROWS:
             pdf.cell(90, 14, label, border="B")
             pdf.cell(0, 14, amount, border="B", align="R", new_x="LMARGIN", new_y="NEXT")
+        pdf.ln(8)
+        pdf.set_font("Helvetica", size=9)
+        pdf.multi_cell(0, 5, INVOICE_TERMS)
     return bytes(pdf.output())
 
 

@@ -13,7 +13,6 @@ import {
   Screen,
   Spinner,
   Text,
-  type IconName,
 } from "@/components/ui";
 import type { DocumentType } from "@/lib/api/types";
 import { createFileName, formatFileSize } from "@/lib/documents/descriptions";
@@ -29,13 +28,7 @@ import { LinkRows } from "./LinkRows";
 import { NameField } from "./NameField";
 import { UploadNotice } from "./UploadNotice";
 
-const TYPE_ICONS: Record<DocumentType, IconName> = {
-  receipt: "receipt-outline",
-  invoice: "document-text-outline",
-  wageStatement: "briefcase-outline",
-  bankStatement: "card-outline",
-  other: "folder-outline",
-};
+const TYPES: DocumentType[] = ["receipt", "invoice", "wageStatement", "bankStatement", "other"];
 
 export function DetailsScreen({ view, document }: DocumentScreenProps): ReactElement {
   const { t, language } = useText();
@@ -100,11 +93,7 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
         </Text>
         <ChipGroup
           label={t("documents.details.type")}
-          options={(Object.keys(TYPE_ICONS) as DocumentType[]).map((value) => ({
-            value,
-            label: t(`documents.types.${value}`),
-            icon: TYPE_ICONS[value],
-          }))}
+          options={TYPES.map((value) => ({ value, label: t(`documents.types.${value}`) }))}
           value={document.type}
           onChange={(type) => documents.changeDetails(id, { type })}
         />

@@ -1,7 +1,18 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ActionRow, Badge, Column, Icon, PageThumbnail, Row, TaskProgress, Text, TextButton } from "@/components/ui";
+import {
+  ActionRow,
+  Badge,
+  Column,
+  Icon,
+  IconButton,
+  PageThumbnail,
+  Row,
+  TaskProgress,
+  Text,
+  TextButton,
+} from "@/components/ui";
 import { describeFileError, formatFileSize } from "@/lib/documents/descriptions";
 import { getDocumentPath } from "@/lib/documents/routes";
 import { useAccount } from "@/lib/hooks/useAccount";
@@ -28,6 +39,7 @@ export function DocumentRow({ document, linkLabel }: { document: CachedDocument;
     return `${t(`documents.types.${type}`)} · ${detail}`;
   }
 
+  const retryProps = { label: t("documents.retry"), onPress: () => documents.retryUpload(id) };
   const localBadge = uploadState === "local" && !isUploading && (
     <Badge tone="accent" label={t("documents.states.local")} />
   );
@@ -35,7 +47,8 @@ export function DocumentRow({ document, linkLabel }: { document: CachedDocument;
     <ActionRow
       onPress={() => router.push(getDocumentPath(document))}
       action={
-        isFailed && !isNarrow && <TextButton label={t("documents.retry")} onPress={() => documents.retryUpload(id)} />
+        isFailed &&
+        (isNarrow ? <IconButton icon="refresh" color="accentText" {...retryProps} /> : <TextButton {...retryProps} />)
       }
     >
       <PageThumbnail uri={thumbnailUri} />
@@ -48,8 +61,7 @@ export function DocumentRow({ document, linkLabel }: { document: CachedDocument;
         {isNarrow && <Row>{localBadge}</Row>}
       </Column>
       {!isNarrow && localBadge}
-      {isNarrow && isFailed && <Icon name="alert-circle" color="error" />}
-      {uploadState === "stored" && <Icon name="lock-closed" color="success" />}
+      {!isNarrow && uploadState === "stored" && <Icon name="lock-closed" color="success" />}
     </ActionRow>
   );
 }

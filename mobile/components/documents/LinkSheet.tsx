@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ChoiceCard, Section, Sheet } from "@/components/ui";
+import { Button, ChoiceCard, Column, Section, Sheet } from "@/components/ui";
 import type { LinkTarget } from "@/lib/documents/links";
 
 interface LinkSheetProps {
@@ -26,26 +26,28 @@ export function LinkSheet({ targets, selectedPath, onSelect, ...sheetProps }: Li
 
   return (
     <Sheet {...sheetProps}>
-      {sectionIds.map((sectionId) => (
-        <Section key={sectionId} title={t(`sections.${sectionId}`)}>
-          {targets
-            .filter((target) => target.sectionId === sectionId)
-            .map(({ path, label }) => (
-              <ChoiceCard
-                key={path}
-                role="radio"
-                label={label}
-                isSelected={path === selectedPath}
-                onPress={() => selectPath(path)}
-              />
-            ))}
-        </Section>
-      ))}
-      {selectedPath ? (
-        <Button variant="secondary" label={t("documents.link.remove")} onPress={() => selectPath(null)} />
-      ) : (
-        <Button variant="secondary" label={t("common.cancel")} onPress={sheetProps.onClose} />
-      )}
+      <Column gap="lg">
+        {sectionIds.map((sectionId) => (
+          <Section key={sectionId} title={t(`sections.${sectionId}`)}>
+            {targets
+              .filter((target) => target.sectionId === sectionId)
+              .map(({ path, label }) => (
+                <ChoiceCard
+                  key={path}
+                  role="radio"
+                  label={label}
+                  isSelected={path === selectedPath}
+                  onPress={() => selectPath(path)}
+                />
+              ))}
+          </Section>
+        ))}
+        {selectedPath ? (
+          <Button variant="secondary" label={t("documents.link.remove")} onPress={() => selectPath(null)} />
+        ) : (
+          <Button variant="secondary" label={t("common.cancel")} onPress={sheetProps.onClose} />
+        )}
+      </Column>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, List, ListRow, Sheet, Spinner, type IconName } from "@/components/ui";
+import { Button, Column, List, ListRow, Sheet, Spinner, type IconName } from "@/components/ui";
 import type { FileSource } from "@/lib/device/types";
 import type { DocumentPicker } from "@/lib/hooks/useDocumentPicker";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -39,33 +39,35 @@ export function SourceSheet({
       text={isCameraDenied ? t("documents.cameraDenied.text") : (text ?? t("documents.sources.text"))}
       onClose={picker.closeSheet}
     >
-      <List>
-        {sources
-          .filter((source) => source !== "camera" || !isCameraDenied)
-          .map((source) => (
-            <ListRow
-              key={source}
-              icon={SOURCE_ICONS[source]}
-              title={t(`documents.sources.${source}.title`)}
-              description={t(`documents.sources.${source}.description`)}
-              trailing={picker.activeSource === source ? <Spinner label={t("common.loading")} /> : undefined}
-              onPress={() => picker.pickFiles(source)}
-            />
-          ))}
-      </List>
-      {isCameraDenied ? (
-        <Button
-          variant="secondary"
-          icon="settings-outline"
-          label={t("documents.cameraDenied.openSettings")}
-          onPress={() => {
-            picker.closeSheet();
-            void services.openSystemSettings();
-          }}
-        />
-      ) : (
-        children
-      )}
+      <Column gap="lg">
+        <List>
+          {sources
+            .filter((source) => source !== "camera" || !isCameraDenied)
+            .map((source) => (
+              <ListRow
+                key={source}
+                icon={SOURCE_ICONS[source]}
+                title={t(`documents.sources.${source}.title`)}
+                description={t(`documents.sources.${source}.description`)}
+                trailing={picker.activeSource === source ? <Spinner label={t("common.loading")} /> : undefined}
+                onPress={() => picker.pickFiles(source)}
+              />
+            ))}
+        </List>
+        {isCameraDenied ? (
+          <Button
+            variant="secondary"
+            icon="settings-outline"
+            label={t("documents.cameraDenied.openSettings")}
+            onPress={() => {
+              picker.closeSheet();
+              void services.openSystemSettings();
+            }}
+          />
+        ) : (
+          children
+        )}
+      </Column>
     </Sheet>
   );
 }

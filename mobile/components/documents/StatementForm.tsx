@@ -4,13 +4,13 @@ import type { TextInput } from "react-native";
 
 import {
   Button,
-  ChipGroup,
   Column,
   ConfirmationSheet,
   Heading,
   List,
   ScreenBody,
   Section,
+  SegmentedControl,
   Text,
   TextField,
   ValueRow,
@@ -24,12 +24,12 @@ import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { getAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
-import { getFieldLabel, getOptionLabel } from "@/lib/returns/descriptions";
+import { getFieldLabel } from "@/lib/returns/descriptions";
 
-import { DocumentPreview } from "./DocumentPreview";
 import type { DocumentScreenProps } from "./DocumentRoute";
 import { StatementLineField } from "./StatementLineField";
 import { StatementNotices } from "./StatementNotices";
+import { ViewerRow } from "./ViewerRow";
 
 interface StatementFormProps extends DocumentScreenProps {
   /** Any step of the employment that the statement fills. */
@@ -95,7 +95,7 @@ export function StatementForm({ view, document, step, statement }: StatementForm
   return (
     <ScreenBody footer={<Button label={t("documents.check.confirm")} onPress={submitForm} />}>
       <Heading title={t("documents.check.title")} text={t("documents.check.text")} />
-      <DocumentPreview document={document} />
+      <ViewerRow document={document} />
       <StatementNotices statement={statement} fields={fields} editedView={editedView} />
       <Column gap="md">
         <TextField
@@ -106,18 +106,18 @@ export function StatementForm({ view, document, step, statement }: StatementForm
           autoCapitalize="words"
           onChangeText={(text) => formik.setFieldValue("employerName", text)}
         />
-        {lines.map(renderLine)}
         <Column gap="xs">
           <Text variant="captionStrong" color="textSecondary">
             {formik.values.taxClass ? taxClassLabel : `${taxClassLabel} · ${t("documents.check.notRead")}`}
           </Text>
-          <ChipGroup
+          <SegmentedControl
             label={taxClassLabel}
-            options={taxClass.field.options.map((value) => ({ value, label: getOptionLabel(taxClass.step, value, t) }))}
+            options={taxClass.field.options.map((value, index) => ({ value, label: String(index + 1) }))}
             value={formik.values.taxClass}
             onChange={(value) => formik.setFieldValue("taxClass", value)}
           />
         </Column>
+        {lines.map(renderLine)}
       </Column>
       {unusedLines.length > 0 && (
         <Section title={t("documents.check.unused")}>

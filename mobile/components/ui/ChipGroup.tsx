@@ -4,13 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
 import { ChoiceSurface } from "./Choice";
-import { Icon, type IconName } from "./Icon";
-import { Row } from "./Layout";
 import { Text } from "./Text";
 
 interface ChipGroupProps<Value> {
   label: string;
-  options: { value: Value; label: string; icon?: IconName }[];
+  options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -19,7 +17,7 @@ interface ChipGroupProps<Value> {
 export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
-      {props.options.map(({ value, label, icon }) => (
+      {props.options.map(({ value, label }) => (
         <ChoiceSurface
           key={value}
           role="radio"
@@ -27,10 +25,9 @@ export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): R
           onPress={() => props.onChange(value)}
           style={styles.chip}
         >
-          <Row gap="sm" justify="center">
-            {icon && <Icon name={icon} color="selected" />}
-            <Text variant="strong">{label}</Text>
-          </Row>
+          <Text variant="strong" align="center">
+            {label}
+          </Text>
         </ChoiceSurface>
       ))}
     </View>

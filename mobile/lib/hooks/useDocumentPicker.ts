@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { FileSource } from "@/lib/device/types";
+import { formatDate } from "@/lib/i18n/format";
 import type { DocumentDraft } from "@/lib/store/documentStore";
 import { pickDocuments, type PickResult, type RefusedFile } from "@/lib/sync/addDocuments";
 
@@ -29,7 +30,7 @@ export interface DocumentPicker {
 }
 
 export function useDocumentPicker({ draft, allowsMultiple, onAdded }: PickerOptions): DocumentPicker {
-  const { t } = useText();
+  const { t, language } = useText();
   const { documents } = useAccount();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -39,7 +40,9 @@ export function useDocumentPicker({ draft, allowsMultiple, onAdded }: PickerOpti
   const pick = useAction(async (source: FileSource) => {
     setLastSource(source);
     setRefusedFiles([]);
-    const name = draft.name ?? t("documents.photoName", { date: new Date().toISOString() });
+    const now = new Date().toISOString();
+    const date = { day: formatDate(now, language, "day"), month: formatDate(now, language, "month") };
+    const name = draft.name ?? t("documents.photoName", date);
     // The sheet closes afterwards, because iOS presents no picker while a modal is being dismissed.
     const result = await pickDocuments(documents, { ...draft, name }, source, allowsMultiple).catch(
       (error: unknown) => {

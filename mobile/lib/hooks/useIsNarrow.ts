@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 370;
 
 /** True on a small phone or with large text, where what stands side by side has to be stacked. */
 export function useIsNarrow(): boolean {

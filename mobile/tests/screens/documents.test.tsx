@@ -33,7 +33,7 @@ async function createReturn(answers: Answers = createSampleAnswers()) {
 
 async function openHome() {
   await renderApp(server, { filer, device });
-  await screen.findByText("2026 return");
+  await screen.findByText("Your returns");
 }
 
 async function openDocumentsTab() {
@@ -47,8 +47,10 @@ async function openQuestion(stepKey: string) {
 }
 
 async function setConnected(isConnected: boolean) {
-  await server.setSwitches({ isOffline: !isConnected });
-  act(() => reportNetwork(isConnected));
+  await act(async () => {
+    await server.setSwitches({ isOffline: !isConnected });
+    reportNetwork(isConnected);
+  });
 }
 
 async function captureReceipt() {
@@ -201,6 +203,20 @@ describe("Scan it instead", () => {
         wageTaxCents: 7_300_00,
       }),
     );
+  });
+
+  it("fills the chosen employment from a statement that is already stored", async () => {
+    await createReturn(createSampleAnswers(100_00));
+    await uploadFile(filer, returnId, getSampleFile("statement-2026.pdf"), { type: "wageStatement" });
+    await openDocumentsTab();
+    await pressButton(/statement-2026/);
+    await pressButton(/Fill in my answers/);
+    await selectOption("radio", /Nordlicht/);
+    await screen.findByText("Replaces your answer of €6,791.00");
+
+    await pressButton("Use these values");
+
+    await waitFor(async () => expect((await getEmployments())?.item1.wageTaxCents).toBe(7_290_00));
   });
 
   it("does not confirm an invalid correction", async () => {

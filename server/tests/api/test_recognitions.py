@@ -31,6 +31,11 @@ def document(documents):
 
 
 @pytest.fixture
+def without_tesseract(monkeypatch):
+    monkeypatch.setenv("PATH", "")
+
+
+@pytest.fixture
 def recognizer(monkeypatch):
     spy = Mock(wraps=recognize_statement)
     monkeypatch.setattr(recognitions, "recognize_statement", spy)
@@ -60,13 +65,14 @@ def test_statement_of_other_year_is_refused_with_its_year(documents):
     assert recognition == {"state": "wrongYear", "statement": None, "statementYear": 2025}
 
 
+@pytest.mark.usefixtures("without_tesseract")
 def test_invoice_is_not_a_statement(documents):
     assert recognize_document(documents, documents.upload_file(INVOICE_PDF).json)["state"] == "notAStatement"
 
 
-def test_without_tesseract_only_pdf_is_read(documents, document, monkeypatch):
+@pytest.mark.usefixtures("without_tesseract")
+def test_without_tesseract_only_pdf_is_read(documents, document):
     photo = documents.upload_file(create_sample_photo(2026)).json
-    monkeypatch.setenv("PATH", "")
     states = [recognize_document(documents, candidate)["state"] for candidate in (photo, document)]
     assert states == ["ocrUnavailable", "recognized"]
 

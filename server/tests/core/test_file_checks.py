@@ -98,6 +98,14 @@ def test_thumbnail_follows_exif_orientation():
     assert open_thumbnail(encode_image(Image.new("RGB", (480, 240)), exif=exif)).size == (120, 240)
 
 
+def test_photo_with_malformed_exif_data_is_accepted():
+    assert check_file(encode_image(Image.new("RGB", (480, 240)), "PNG", exif=b"Exif\0\0damaged")).mime == "image/png"
+
+
+def test_truncated_photo_smaller_than_thumbnail_is_refused():
+    assert get_error_code(create_receipt_photo("PNG", 100)[:-200]) == "fileDamaged"
+
+
 @pytest.mark.parametrize(
     ("mode", "color", "image_format", "expected_gray"),
     [("RGBA", (0, 0, 0, 0), "PNG", 255), ("I;16", 128 * 256, "PNG", 128), ("CMYK", (0, 0, 0, 255), "JPEG", 0)],

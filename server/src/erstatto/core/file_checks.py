@@ -84,6 +84,8 @@ def check_file(data: bytes) -> CheckedFile:
     try:
         page_count = check_pdf(data) if mime == "application/pdf" else check_photo(data)
         return CheckedFile(data, mime, page_count, render_preview(data, mime, THUMBNAIL_SIDE_PIXELS))
-    # Pillow reports a broken PNG chunk as SyntaxError.
-    except (PdfiumError, OSError, SyntaxError, ValueError) as error:
+    except (ApiError, MemoryError):
+        raise
+    # Pillow raises errors of many types for malformed input, and a 500 would have the app send it again and again.
+    except Exception as error:
         raise ApiError(422, "fileDamaged", f"file cannot be decoded as mime={mime}") from error

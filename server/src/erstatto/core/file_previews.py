@@ -1,5 +1,6 @@
 """Renders a page of a PDF or a photo as JPEG."""
 
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -27,8 +28,14 @@ def render_photo(data: bytes, max_side_pixels: int) -> Image.Image:
         image = image.point(lambda value: value / 256)
     if image.mode not in ("RGB", "L") or image.has_transparency_data:
         image = image.convert("RGBA")
-    image.thumbnail((max_side_pixels, max_side_pixels))
-    image = ImageOps.exif_transpose(image).convert("RGBA")
+    # With this gap, a JPEG is decoded at the smallest size that suffices.
+    image.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.HAMMING, reducing_gap=1)
+    image.load()  # thumbnail does not decode an image that is small enough.
+    # Malformed EXIF data raises errors of many types, and leaves the pixels usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    if image.mode != "RGBA":
+        return image
     return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image)
 
 
