@@ -57,11 +57,12 @@ def render_pages(pdf: bytes, dpi: int) -> list[Image.Image]:
 def bend_sheet(sheet: Pixels, curl: float, random: np.random.Generator) -> Pixels:
     """Add a curl across the sheet and the two creases of a letter."""
     height, width = sheet.shape
-    ys, xs = np.indices(sheet.shape, dtype=np.float32)
+    xs, ys = np.meshgrid(np.arange(width, dtype=np.float32), np.arange(height, dtype=np.float32))
     crease = np.abs((3 * ys / height) % 2 - 1) - 0.5
     bow = np.sin(np.pi * (xs / width + random.uniform(-0.3, 0.3))) * random.choice((-1, 1))
     offsets = curl * height * (bow * (0.4 + ys / height) + 2 * crease * (xs / width - 0.5))
-    return np.asarray(cv2.remap(sheet, xs, (ys + offsets).astype(np.float32), cv2.INTER_LINEAR, None, 1), np.float32)
+    bent_ys = (ys + offsets).astype(np.float32)
+    return np.asarray(cv2.remap(sheet, xs, bent_ys, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE), np.float32)
 
 
 def create_table_surface(random: np.random.Generator) -> Pixels:

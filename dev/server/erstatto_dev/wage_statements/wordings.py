@@ -12,7 +12,7 @@ LABELS_UNTIL_2024 = {
     "7": ("Einbehaltene Kirchensteuer des Ehegatten/Lebenspartners von 3. (nur bei Konfessionsverschiedenheit)",
           "Einbeh. KiSt Ehegatte von 3."),
     "8": ("In 3. enthaltene Versorgungsbezüge", "In 3. enth. Versorgungsbezüge"),
-    "9": ("Ermäßigt besteuerte Versorgungsbezüge für mehrere Kalenderjahre", "Erm. best. Versorgungsbez. mehrere Jahre"),
+    "9": ("Ermäßigt besteuerte Versorgungsbezüge für mehrere Kalenderjahre", "Erm. best. Versorgungsbez. mehrj."),
     "10": ("Ermäßigt besteuerter Arbeitslohn für mehrere Kalenderjahre (ohne 9.) und ermäßigt besteuerte "
            "Entschädigungen", "Erm. best. Arbeitslohn/Entschädigungen"),
     "11": ("Einbehaltene Lohnsteuer von 9. und 10.", "Einbeh. Lohnsteuer von 9. und 10."),

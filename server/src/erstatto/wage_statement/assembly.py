@@ -9,10 +9,7 @@ from erstatto.wage_statement.errors import MultipleStatementsError
 from erstatto.wage_statement.form import AMOUNT_KEYS, FORM_LINES, INDEX_BY_KEY, list_amount_keys
 from erstatto.wage_statement.header import Header
 from erstatto.wage_statement.layout import PrintedLine, TableContent
-from erstatto.wage_statement.models import RecognizedLine, RecognizedStatement
-
-EMPTY = RecognizedLine(status="empty")
-UNREADABLE = RecognizedLine(status="unreadable")
+from erstatto.wage_statement.models import EMPTY, UNREADABLE, RecognizedStatement
 
 
 @dataclass

@@ -8,7 +8,14 @@ import numpy as np
 from numpy.polynomial import polynomial
 from numpy.typing import NDArray
 
-from erstatto.wage_statement.images import MIN_INK_DARKNESS, GrayImage, Mask, find_components, find_ink
+from erstatto.wage_statement.images import (
+    MIN_INK_DARKNESS,
+    MIN_RULE_DARKNESS,
+    GrayImage,
+    Mask,
+    find_components,
+    find_ink,
+)
 
 Floats = NDArray[np.float64]
 
@@ -30,6 +37,16 @@ def select_text(ink: Mask, darkness: GrayImage) -> Mask:
     if is_text.any():
         is_text &= mean_darknesses > 0.55 * np.percentile(np.repeat(mean_darknesses[is_text], areas[is_text]), 80)
     return np.asarray(is_text[labels])
+
+
+def find_text_area(text: Mask) -> Mask:
+    """Return the smallest rectangle around the text, ignoring isolated specks."""
+    density = cv2.blur(text.astype(np.float32), (61, 61))
+    points = np.argwhere(text & (density > 0.05))[:, ::-1].astype(np.int32)
+    area = np.zeros(text.shape, np.uint8)
+    if len(points):
+        cv2.fillConvexPoly(area, cv2.boxPoints(cv2.minAreaRect(points)).astype(np.int32), 1)
+    return area > 0
 
 
 def list_tiles(ink: Mask) -> list[Floats]:
@@ -125,7 +142,8 @@ def level_text(darkness: GrayImage) -> GrayImage:
     side = max(darkness.shape)
     # Rules show the slope between labels and amounts, but other lines in the photo would mislead a first fit.
     estimate = fit_slopes([(points - center) @ rotation for points in text_tiles], side)
-    coefficients = fit_slopes([(points - center) @ rotation for points in list_tiles(ink)], side, estimate)
+    lines = (cv2.GaussianBlur(darkness, (0, 0), 1) > MIN_RULE_DARKNESS) & find_text_area(text)
+    coefficients = fit_slopes([(points - center) @ rotation for points in list_tiles(text | lines)], side, estimate)
 
     # The mapping is smooth, so it is computed on a coarse grid and interpolated.
     points = (np.argwhere(text)[:, ::-1] - center) @ rotation

@@ -121,7 +121,9 @@ def find_employer_label(words: Sequence[Word]) -> list[Word]:
             label, following = phrase[: phrase.index(word) + 1], phrase[phrase.index(word) + 1 :]
             preceding_tokens = tokenize(join_words(label[:-1]))
             is_sentence = bool(following) and following[0].text.islower() and not word.text.endswith(":")
-            is_heading = preceding_tokens in ([], ["des"]) or has_keyword(preceding_tokens, "anschrift|steuernummer|name")
+            is_heading = preceding_tokens in ([], ["des"]) or has_keyword(
+                preceding_tokens, "anschrift|steuernummer|name"
+            )
             if is_heading and not is_sentence:
                 return label
     return []

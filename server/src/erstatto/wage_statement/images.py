@@ -18,6 +18,7 @@ MIN_SIDE_PIXELS = 200
 # Wider than any stroke of text, narrower than a shaded table row.
 BACKGROUND_KERNEL = np.ones((15, 15), np.uint8)
 MIN_INK_DARKNESS = 35
+MIN_RULE_DARKNESS = 15
 NOISE_DARKNESS = 6
 MAX_BLANK_VARIATION = 14
 
@@ -44,7 +45,9 @@ def decode_image(data: bytes) -> GrayImage:
 def measure_darkness(image: GrayImage) -> GrayImage:
     """Return how much darker each pixel is than the paper around it: 0 for paper, in light or shadow, 255 for black."""
     paper = cv2.morphologyEx(cv2.GaussianBlur(image, (0, 0), 1.2), cv2.MORPH_CLOSE, BACKGROUND_KERNEL)
-    darkness = cv2.subtract(cv2.divide(cv2.subtract(paper, image), paper, scale=255), np.full_like(image, NOISE_DARKNESS))
+    darkness = cv2.subtract(
+        cv2.divide(cv2.subtract(paper, image), paper, scale=255), np.full_like(image, NOISE_DARKNESS)
+    )
     return remove_surroundings(np.asarray(darkness, np.uint8), np.asarray(paper, np.uint8))
 
 

@@ -10,7 +10,7 @@ from erstatto.wage_statement.amounts import parse_amount_cents
 from erstatto.wage_statement.consensus import find_amount_consensuses
 from erstatto.wage_statement.form import AMOUNT_KEYS, TAX_OFFICE_KEY
 from erstatto.wage_statement.header import Header, read_header
-from erstatto.wage_statement.models import RecognizedLine
+from erstatto.wage_statement.models import EMPTY, UNREADABLE, RecognizedLine
 from erstatto.wage_statement.tables import Cell, Row, find_tables
 from erstatto.wage_statement.words import Page, join_words
 
@@ -39,19 +39,40 @@ def list_cells(entry: Entry) -> list[Cell]:
     return [cell for row in entry.rows for cell in row.cells]
 
 
+def owns_cell(entry: Entry, cell: Cell) -> bool:
+    """False if the cell stands between this entry and another one."""
+    return list_cells(entry).count(cell) == cell.row_count
+
+
+def is_misaligned(entries: Sequence[Entry]) -> bool:
+    """True if an amount stands between two lines or on one that takes none. Others may then be a whole row off."""
+    return any(
+        not owns_cell(entry, cell) or entry.line.key == "2"
+        for entry in entries
+        if entry.line and (entry.line.key in AMOUNT_KEYS or entry.line.key == "2")
+        for cell in list_cells(entry)
+        if parse_amount_cents(join_words(cell.words))
+    )
+
+
 def read_values(page: Page, entries: Sequence[Entry]) -> list[RecognizedLine]:
     """Return one value per entry. Only a single cell that clearly belongs to the entry can be read."""
+    if not page.is_exact and is_misaligned(entries):
+        return [UNREADABLE] * len(entries)
     cell_by_index = {
         index: cells[0]
         for index, entry in enumerate(entries)
         if entry.line and entry.line.key in AMOUNT_KEYS
         if (cells := list_cells(entry)) and cells == [cells[0]] * cells[0].row_count
     }
-    values = [RecognizedLine(status="unreadable" if list_cells(entry) else "empty") for entry in entries]
+    values = [UNREADABLE if list_cells(entry) else EMPTY for entry in entries]
     transcriptions = page.transcribe([cell.words for cell in cell_by_index.values()], is_numeric=True)
     for index, amount_cents in zip(cell_by_index, find_amount_consensuses(transcriptions), strict=True):
         if amount_cents is not None:
             values[index] = RecognizedLine(status="read", amount_cents=amount_cents)
+    # Without one legible amount, the position of the amount column is unknown, or the page is too blurred.
+    if not page.is_exact and all(value.status != "read" for value in values):
+        return [UNREADABLE] * len(entries)
     return values
 
 

@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+from pydantic import ConfigDict
+
 from erstatto.tax.camel_model import CamelModel
 
 TaxClass = Literal["I", "II", "III", "IV", "V", "VI"]
@@ -11,8 +13,14 @@ LineStatus = Literal["read", "empty", "unreadable", "implausible"]
 class RecognizedLine(CamelModel):
     """amount_cents is set only for the status "read". The status "empty" means that the line has no amount."""
 
+    model_config = ConfigDict(frozen=True)
+
     status: LineStatus
     amount_cents: int | None = None
+
+
+EMPTY = RecognizedLine(status="empty")
+UNREADABLE = RecognizedLine(status="unreadable")
 
 
 class RecognizedStatement(CamelModel):

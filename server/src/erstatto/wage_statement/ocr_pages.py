@@ -18,6 +18,7 @@ ILLEGIBLE_TEXT = "?"
 ORIENTATION_SAMPLE_COUNT = 6
 LINE_HEIGHT_PIXELS = 48
 SEGMENT_GAP_PIXELS = 6
+MAX_GAP = 0.75  # of the text height
 MAX_SLOPE = 0.02
 
 
@@ -63,9 +64,12 @@ def render_segment(segment: Segment, rendition: Rendition) -> GrayImage:
 
 
 def render_phrase(segments: Sequence[Segment], rendition: Rendition) -> GrayImage:
-    """Set the segments one space apart, such as the euro and the cent column of an amount."""
+    """Set the segments one space apart. Tesseract drops digits next to a wide gap, as between euros and cents."""
     images = [render_segment(segment, rendition) for segment in segments]
-    return np.hstack([np.pad(image, ((0, 0), (0, SEGMENT_GAP_PIXELS)), constant_values=255) for image in images])
+    image = np.hstack([np.pad(image, ((0, 0), (0, SEGMENT_GAP_PIXELS)), constant_values=255) for image in images])
+    has_ink = image.min(axis=0) < 128
+    is_near_ink = np.convolve(has_ink, np.ones(round(MAX_GAP * rendition.text_height_pixels)), "same") > 0
+    return image[:, is_near_ink] if has_ink.any() and len(is_near_ink) == len(has_ink) else image
 
 
 def position_words(segment: Segment, ocr_words: Sequence[OcrWord]) -> list[Word]:
@@ -121,7 +125,9 @@ def is_upside_down(segments: Sequence[Segment], deadline: float) -> bool:
 
 def is_level(segment: Segment, sloped_segments: Sequence[Segment]) -> bool:
     """False if the text around the segment still slopes, so that an amount could line up with the wrong label."""
-    slopes = [other.slope or 0 for other in sloped_segments if abs(other.center_y - segment.center_y) < 8 * other.height]
+    slopes = [
+        other.slope or 0 for other in sloped_segments if abs(other.center_y - segment.center_y) < 8 * other.height
+    ]
     return not slopes or abs(median(slopes)) <= MAX_SLOPE
 
 

@@ -12,7 +12,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from erstatto.wage_statement.dewarping import score_angles
-from erstatto.wage_statement.images import GrayImage, Mask, find_components, find_ink
+from erstatto.wage_statement.images import MIN_RULE_DARKNESS, GrayImage, Mask, find_components, find_ink
 
 # Lengths are multiples of the glyph height, which lies between the heights of small and capital letters.
 MIN_HORIZONTAL_RULE_LENGTH = 6
@@ -22,7 +22,6 @@ MIN_GLYPH_HEIGHT = 0.55
 MAX_GLYPH_HEIGHT = 4
 MIN_GLYPH_HEIGHT_PIXELS = 5
 MIN_SLOPE_LENGTH = 14
-MIN_RULE_DARKNESS = 15
 MAX_SEGMENT_COUNT = 1500
 
 

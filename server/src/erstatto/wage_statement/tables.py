@@ -114,7 +114,8 @@ def find_amount(row: Sequence[Word]) -> list[Word]:
         # Directly after a label, only a decimal separator distinguishes an amount from a reference to a line.
         for start in range(max(1, len(phrase) - 4), len(phrase)):
             text = join_words(phrase[start:])
-            if DECIMAL_AMOUNT.search(text) and parse_amount_cents(text) is not None:
+            is_reference = REFERENCE_INTRODUCTION.search(phrase[start - 1].text) and phrase[start].text.endswith(".")
+            if not is_reference and DECIMAL_AMOUNT.search(text) and parse_amount_cents(text) is not None:
                 return phrase[start:]
     return []
 
@@ -131,6 +132,9 @@ def split_row(row: Sequence[Word], left_edge: float, amounts: Sequence[list[Word
     amount = find_amount(row)
     if amount in amounts:
         label = [word for word in row if word.left < amount[0].left]
+        # Further digits within the amount column make the cell ambiguous.
+        usual_right = median(other[-1].right for other in amounts)
+        amount = amount + [w for w in row if amount[-1].left < w.left < usual_right and re.search(r"\d", w.text)]
         phrases = split_phrases(label)
         # A fragment in front of the amount may be its leading digits.
         if phrases and phrases[-1][0].left > column_left and not tokenize(join_words(phrases[-1])):
@@ -154,7 +158,9 @@ def create_row(words: list[Word], left_edge: float, previous_text: str) -> Row:
     label = text[match.end() :] if match else text
     letter_match = LINE_LETTER.search(label)
     letter = (match and match[2]) or (letter_match[1] if letter_match else None)
-    return Row(words, match[1] if match else None, letter, letter_match is not None, tokenize(LINE_LETTER.sub(" ", label)))
+    return Row(
+        words, match[1] if match else None, letter, letter_match is not None, tokenize(LINE_LETTER.sub(" ", label))
+    )
 
 
 def attach_cell(words: list[Word], rows: Sequence[Row], is_exact: bool) -> None:
