@@ -1,10 +1,7 @@
-// Writes screenshots/<variant>/<name>.png. Select variants with --grep, for example --grep de-dark.
 import { join } from "node:path";
 
 import type { AppDriver } from "./AppDriver";
 import { test } from "./fixtures";
-
-export type CaptureScreen = (app: AppDriver, name: string) => Promise<void>;
 
 const VARIANTS = [
   {
@@ -31,8 +28,10 @@ const VARIANTS = [
 ] as const;
 const ANIMATION_DURATION_MS = 600;
 
-/** Declares the tests once for each language, theme and width. */
-export function describeVariants(declareTests: (captureScreen: CaptureScreen) => void): void {
+type CaptureScreen = (app: AppDriver, name: string) => Promise<void>;
+
+/** Defines the tests once per variant. captureScreen writes screenshots/<variant>/<name>.png. */
+export function describeVariants(defineTests: (captureScreen: CaptureScreen) => void): void {
   for (const { name: variantName, insets, ...options } of VARIANTS) {
     test.describe(variantName, () => {
       test.use(options);
@@ -42,7 +41,7 @@ export function describeVariants(declareTests: (captureScreen: CaptureScreen) =>
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
       });
 
-      declareTests(async ({ page }, name) => {
+      defineTests(async ({ page }, name) => {
         await page.mouse.move(0, 0);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({ path: join(__dirname, "../../screenshots", variantName, `${name}.png`) });
