@@ -30,7 +30,7 @@ test("a family with two children files jointly", async ({ app }) => {
   await expect(app.getButton("estimate.chipLabels.refund", { amountCents: FAMILY_RESULT_CENTS })).toBeVisible();
 
   await choosePlan(app);
-  await app.submitReturn();
+  await app.submitReturn("Max");
 
   await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
 });

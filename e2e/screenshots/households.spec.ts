@@ -86,7 +86,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("review.confirm");
     await app.pressButton("plans.continueWith", { name: "Standard" });
     await captureScreen(app, "family-submit");
-    await app.submitReturn();
+    await app.submitReturn("Max");
     await app.expectText("status.headlines.submitted");
     await captureScreen(app, "family-status-individual");
   });

@@ -39,10 +39,10 @@ export class AppDriver {
     await this.getButton(key, values).click();
   }
 
-  async selectOption(role: "radio" | "checkbox", key: string): Promise<void> {
+  async selectOption(role: "radio" | "checkbox", key: string, values?: object): Promise<void> {
     await this.page
       .getByRole(role)
-      .filter({ has: this.page.getByText(this.t(key), { exact: true }) })
+      .filter({ has: this.page.getByText(this.t(key, { ...values }), { exact: true }) })
       .click();
   }
 
@@ -104,8 +104,9 @@ export class AppDriver {
     await this.getInput("payment.fields.securityCode").fill("123");
   }
 
-  async submitReturn(): Promise<void> {
+  async submitReturn(spouseName?: string): Promise<void> {
     await this.selectOption("checkbox", "submit.consent");
+    if (spouseName) await this.selectOption("checkbox", "submit.spouseConsent", { name: spouseName });
     await this.pressButton("submit.send");
   }
 }

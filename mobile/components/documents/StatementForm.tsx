@@ -25,11 +25,22 @@ import { formatMoney } from "@/lib/i18n/format";
 import { getAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
 import { getFieldLabel } from "@/lib/returns/descriptions";
+import { isMarried } from "@/lib/returns/view";
 
 import type { DocumentScreenProps } from "./DocumentRoute";
 import { StatementLineField } from "./StatementLineField";
 import { StatementNotices } from "./StatementNotices";
 import { ViewerRow } from "./ViewerRow";
+
+const TAX_CLASS_LABELS: Record<string, string> = {
+  I: "1",
+  II: "2",
+  III: "3",
+  IV: "4",
+  IVWithFactor: "4F",
+  V: "5",
+  VI: "6",
+};
 
 interface StatementFormProps extends DocumentScreenProps {
   /** Any step of the employment that the statement fills. */
@@ -92,6 +103,7 @@ export function StatementForm({ view, document, step, statement }: StatementForm
   }
 
   const taxClassLabel = getFieldLabel(taxClass.step, taxClass.field, t);
+  const taxClasses = taxClass.field.options.filter((option) => option !== "IVWithFactor" || isMarried(view));
   return (
     <ScreenBody footer={<Button label={t("documents.check.confirm")} onPress={submitForm} />}>
       <Heading title={t("documents.check.title")} text={t("documents.check.text")} />
@@ -112,10 +124,15 @@ export function StatementForm({ view, document, step, statement }: StatementForm
           </Text>
           <SegmentedControl
             label={taxClassLabel}
-            options={taxClass.field.options.map((value, index) => ({ value, label: String(index + 1) }))}
+            options={taxClasses.map((value) => ({ value, label: TAX_CLASS_LABELS[value] }))}
             value={formik.values.taxClass}
             onChange={(value) => formik.setFieldValue("taxClass", value)}
           />
+          {isMarried(view) && (
+            <Text variant="caption" color="textSecondary">
+              {t("documents.check.factor")}
+            </Text>
+          )}
         </Column>
         {lines.map(renderLine)}
       </Column>

@@ -42,7 +42,7 @@ export function StatementScanOffer({ view, navigation }: PageProps): ReactElemen
     const itemSteps = view.steps.filter((step) => getStatementPath(step) === statementPath);
     const nextStep =
       itemSteps.find((step) => isStepOpen(step, view.answers)) ??
-      findNextStep(view.steps, itemSteps[itemSteps.length - 1].key, view.answers);
+      findNextStep(view.steps, itemSteps[itemSteps.length - 1], view.answers);
     if (nextStep) navigation.openStep(nextStep.key);
   });
 

@@ -5,7 +5,7 @@ import { toast } from "sonner-native";
 import { Column, HeaderPanel, IconButton, Text } from "@/components/ui";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 
-export function ReceiptPanel({ receiptNumber }: { receiptNumber: string }): ReactElement {
+export function ReceiptPanel({ label, receiptNumber }: { label: string; receiptNumber: string }): ReactElement {
   const { t } = useTranslation();
   const { services } = useEnvironment();
 
@@ -18,7 +18,7 @@ export function ReceiptPanel({ receiptNumber }: { receiptNumber: string }): Reac
     <HeaderPanel>
       <Column isFlexible>
         <Text variant="caption" color="onHeaderSecondary">
-          {t("status.receipt")}
+          {label}
         </Text>
         <Text variant="code" color="onHeader" selectable>
           {receiptNumber}

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
+import { PartialFilingNotice, RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
 import { checkFiling } from "@/lib/api/submissions";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
-import { getResultKind } from "@/lib/returns/descriptions";
+import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import { hasPayment, isLocked } from "@/lib/returns/status";
 
@@ -23,7 +23,8 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
   const router = useRouter();
   const { services } = useEnvironment();
   const { id, serverCopy, estimate } = view;
-  const { status, filingReceipt, balanceCents } = serverCopy;
+  const { status, filingReceipt, spouseFilingReceipt, balanceCents } = serverCopy;
+  const isIndividual = view.visibleAnswers.household?.assessmentType === "individual";
   const check = useReturnAction(
     (client) => checkFiling(client, id),
     () => toast(t("status.checking")),
@@ -48,7 +49,15 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
   const hero = (
     <>
       <HeroHeading label={t(`statuses.${status}`)} title={t(`status.headlines.${status}`)} />
-      {!!filingReceipt && <ReceiptPanel receiptNumber={filingReceipt} />}
+      {!!filingReceipt && (
+        <ReceiptPanel label={t(isIndividual ? "status.ownReceipt" : "status.receipt")} receiptNumber={filingReceipt} />
+      )}
+      {!!spouseFilingReceipt && (
+        <ReceiptPanel
+          label={t("status.spouseReceipt", { name: getPersonName("spouse", view, t) })}
+          receiptNumber={spouseFilingReceipt}
+        />
+      )}
     </>
   );
   return (
@@ -59,6 +68,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
       footer={renderFooter()}
     >
       <RejectionNotice text={serverCopy.rejectionText} />
+      <PartialFilingNotice view={view} />
       <RejectedEditsNotice view={view} />
       {status === "submitting" && (
         <Callout

@@ -5,37 +5,61 @@ import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { CheckboxRow, Heading, List, Screen, TextField, ValueRow } from "@/components/ui";
 import { submitTaxReturn } from "@/lib/api/submissions";
+import type { Person } from "@/lib/api/types";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate, formatMoney } from "@/lib/i18n/format";
 import { parseTaxId } from "@/lib/input/fields";
 import { formatIban, formatTaxId } from "@/lib/input/identifiers";
-import { getResultKind } from "@/lib/returns/descriptions";
+import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath, getCorrectionPath } from "@/lib/returns/routes";
+import { isMarried } from "@/lib/returns/view";
 
 function FilingDetails({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
-  const { taxpayer, address, bankAccount } = view.answers;
-  const { estimate } = view;
+  const { estimate, visibleAnswers: answers } = view;
+  const { address, bankAccount, household, spouse, taxOffice } = answers;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
+  const describePerson = (person: Person | null | undefined): string =>
+    `${person?.firstName} ${person?.lastName}, ${formatDate(person?.birthDate ?? "", language)}`;
+  const city = [address?.postalCode ?? address?.foreignPostalCode, address?.city].join(" ");
   return (
     <List>
       <ValueRow
         label={t("submit.person")}
-        value={`${taxpayer?.firstName} ${taxpayer?.lastName}, ${formatDate(taxpayer?.birthDate ?? "", language)}`}
+        value={describePerson(answers.taxpayer)}
         onPress={() => correctStep("name")}
       />
+      {isMarried(view) && (
+        <ValueRow
+          label={t("submit.spouse")}
+          value={describePerson(spouse)}
+          onPress={() => correctStep("spouse-name")}
+        />
+      )}
+      {isMarried(view) && (
+        <ValueRow
+          label={t("pages.assessmentType.fields.assessmentType")}
+          value={t(`submit.assessment.${household?.assessmentType}`)}
+          onPress={() => correctStep("assessmentType")}
+        />
+      )}
       <ValueRow
         label={t("submit.address")}
-        value={`${address?.street} ${address?.houseNumber}, ${address?.postalCode} ${address?.city}`}
+        value={[`${address?.street} ${address?.houseNumber}`, city, address?.country].filter(Boolean).join(", ")}
         onPress={() => correctStep("address")}
       />
       <ValueRow
+        label={t(taxOffice?.taxNumber ? "pages.taxNumber.fields.taxNumber" : "pages.officeNumber.fields.officeNumber")}
+        value={taxOffice?.taxNumber ?? taxOffice?.officeNumber ?? ""}
+        onPress={() => correctStep(taxOffice?.taxNumber ? "taxNumber" : "officeNumber")}
+      />
+      <ValueRow
         label={t("submit.iban")}
-        value={formatIban(bankAccount?.iban ?? "")}
-        onPress={() => correctStep("iban")}
+        value={bankAccount?.iban ? formatIban(bankAccount.iban) : t("submit.noAccount")}
+        onPress={() => correctStep(bankAccount?.iban ? "iban" : "hasAccount")}
       />
       {estimate && (
         <ValueRow
@@ -58,11 +82,13 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const [typedTaxId, setTypedTaxId] = useState<string | null>(null);
   // Consent holds for the data that the screen showed, so a change of the hash withdraws it.
   const [consentedHash, setConsentedHash] = useState<string | null>(null);
+  const [spouseConsentedHash, setSpouseConsentedHash] = useState<string | null>(null);
   const hasConsent = consentedHash === filingHash;
+  const hasSpouseConsent = spouseConsentedHash === filingHash;
   const taxIdError = typedTaxId === null ? undefined : parseTaxId(typedTaxId).error;
 
   const submission = useReturnAction(
-    (client) => submitTaxReturn(client, view.id, { filingHash, hasConsent: true }),
+    (client) => submitTaxReturn(client, view.id, { filingHash, hasConsent: true, hasSpouseConsent }),
     () => {
       router.dismissTo("/");
       router.push(getReturnPath(view.id, "status"));
@@ -82,7 +108,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
     <OnlineButton
       label={t("submit.send")}
       action={submission}
-      isDisabled={!hasConsent || taxIdError !== undefined}
+      isDisabled={!hasConsent || (isMarried(view) && !hasSpouseConsent) || taxIdError !== undefined}
       hasPendingEdits={view.pendingEdits.length > 0}
       onPress={submission.run}
     />
@@ -104,6 +130,13 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
         isSelected={hasConsent}
         onPress={() => setConsentedHash(hasConsent ? null : filingHash)}
       />
+      {isMarried(view) && (
+        <CheckboxRow
+          label={t("submit.spouseConsent", { name: getPersonName("spouse", view, t) })}
+          isSelected={hasSpouseConsent}
+          onPress={() => setSpouseConsentedHash(hasSpouseConsent ? null : filingHash)}
+        />
+      )}
     </Screen>
   );
 }

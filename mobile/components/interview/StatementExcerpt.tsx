@@ -17,6 +17,7 @@ const LINE_LABELS: Record<string, string> = {
   "11": "Einbehaltene Lohnsteuer von 9. und 10.",
   "12": "Einbehaltener Solidaritätszuschlag von 9. und 10.",
   "13": "Einbehaltene Kirchensteuer von 9. und 10.",
+  "14": "Einbehaltene Kirchensteuer des Ehegatten von 9. und 10.",
   "15": "Leistungen, die dem Progressionsvorbehalt unterliegen",
   "16a": "Steuerfreier Arbeitslohn nach Doppelbesteuerungsabkommen",
   "16b": "Steuerfreier Arbeitslohn nach Auslandstätigkeitserlass",

@@ -5,8 +5,8 @@ import { useAccount } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { resolvePath } from "@/lib/interview/paths";
-import { formatAnswer, getFieldLabel } from "@/lib/returns/descriptions";
-import { isTooLateToFile } from "@/lib/returns/status";
+import { formatAnswer, getFieldLabel, getPersonName } from "@/lib/returns/descriptions";
+import { isLocked, isTooLateToFile } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn, type RejectedEdit } from "@/lib/store/accountStore";
 
@@ -69,12 +69,24 @@ export function RejectionNotice({ text }: { text: string | null }): ReactElement
   );
 }
 
+/** With individual assessment, the tax office can accept one spouse's return and reject the other's. */
+export function PartialFilingNotice({ view }: { view: ReturnView }): ReactElement | null {
+  const { t } = useText();
+  const { filingReceipt, spouseFilingReceipt } = view.serverCopy;
+  if (isLocked(view.serverCopy) || !(filingReceipt || spouseFilingReceipt)) return null;
+  const text = t(filingReceipt ? "status.ownAccepted" : "status.spouseAccepted", {
+    name: getPersonName("spouse", view, t),
+  });
+  return <Callout tone="info" icon="checkmark-circle-outline" text={text} />;
+}
+
 /** Everything about a return that needs the user's attention. */
 export function ReturnNotices({ view }: { view: ReturnView }): ReactElement {
   return (
     <>
       {view.blockReasons.length > 0 && <BlockMessage reasons={view.blockReasons} />}
       <RejectionNotice text={view.serverCopy.rejectionText} />
+      <PartialFilingNotice view={view} />
       <PastDeadlineNotice view={view} />
       <RejectedEditsNotice view={view} />
     </>

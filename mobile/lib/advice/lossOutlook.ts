@@ -1,6 +1,6 @@
 // What becomes of a loss in the user's other returns, § 10d EStG.
 import type { Estimate } from "@/lib/api/types";
-import type { ReturnView } from "@/lib/returns/view";
+import { isMarried, type ReturnView } from "@/lib/returns/view";
 import { allocateEuros } from "@/lib/tax/money";
 import { PERSON_ROLES, type Losses, type PersonRole } from "@/lib/tax/types";
 
@@ -82,7 +82,7 @@ export function listLossMismatches(view: ReturnView, views: ReturnView[]): LossM
   const source = findLossSource(view, views);
   if (!source) return [];
   const expectedLosses = calculateCarriedLosses(source, views);
-  const roles = PERSON_ROLES.slice(0, view.answers.household?.maritalStatus === "married" ? 2 : 1);
+  const roles = PERSON_ROLES.slice(0, isMarried(view) ? 2 : 1);
   return roles
     .flatMap((role) =>
       LOSS_KINDS.map((kind) => ({

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 
 import { isWithinPath, resolvePath } from "@/lib/interview/paths";
 import type { SectionId, Step } from "@/lib/interview/types";
-import { getFieldLabel, getItemName } from "@/lib/returns/descriptions";
+import { getFieldLabel, listStepSubjects } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
 
 export interface LinkTarget {
@@ -35,14 +35,14 @@ export function listStepTargets(step: Step, view: ReturnView, t: TFunction): Lin
   const { parent, itemId, sectionId } = step;
   const moneyFields = step.visibleFields.filter((field) => field.kind === "money");
   if (moneyFields.length === 0) return [];
-  const itemName = parent && itemId ? getItemName(parent, itemId, view, t) : null;
+  const subject = listStepSubjects(step, view, t).join(" · ");
   const statementPath = getStatementPath(step);
-  if (statementPath && itemName) return [{ path: statementPath, label: itemName, sectionId, isStatement: true }];
+  if (statementPath) return [{ path: statementPath, label: subject, sectionId, isStatement: true }];
 
   const isOnlyAmount = parent?.pages.flatMap((page) => page.fields).filter(({ kind }) => kind === "money").length === 1;
   return moneyFields.map((field) => ({
     path: resolvePath(field.path, itemId),
-    label: [itemName, !isOnlyAmount && getFieldLabel(step, field, t)].filter(Boolean).join(": "),
+    label: [subject, !isOnlyAmount && getFieldLabel(step, field, t)].filter(Boolean).join(": "),
     sectionId,
     isStatement: false,
   }));

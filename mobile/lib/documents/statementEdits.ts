@@ -41,6 +41,8 @@ export function createStatementEdits(fields: StatementFields, values: StatementV
     createEdit(fields.employerName, values.employerName),
     createEdit(fields.taxClass, values.taxClass),
     createEdit(fields.furtherLines, options),
+    // This ends a provisional estimate from a payslip.
+    createEdit(fields.source, null),
     ...lineEdits,
   ]);
 }

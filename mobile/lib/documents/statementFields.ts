@@ -9,8 +9,6 @@ const FURTHER_LINES_FIELD_NAME = "furtherLines";
 const OPTIONS_BY_LINE: Partial<Record<string, string>> = {
   "8": "pensionPayments",
   "9": "pensionPayments",
-  "16a": "exemptForeignWage",
-  "16b": "exemptForeignWage",
 };
 
 export interface StatementField {
@@ -32,6 +30,7 @@ export interface StatementFields {
   employerName: StatementField;
   taxClass: StatementField;
   furtherLines: StatementField;
+  source: StatementField;
   /** The lines that the user checks, in the order of the form. */
   lines: StatementLine[];
   /** Empty lines that the interview would not ask for. */
@@ -55,7 +54,7 @@ export function listConditions({ step, field }: StatementField): Condition[] {
 function findOption(target: StatementField): string | undefined {
   return listConditions(target).find(
     ({ operator, path }) => operator === "includes" && getFieldName(path) === FURTHER_LINES_FIELD_NAME,
-  )?.values[0];
+  )?.values[0] as string | undefined;
 }
 
 function listItemFields(itemStep: Step, year: number): StatementField[] {
@@ -99,6 +98,7 @@ export function mapStatementFields(statement: RecognizedStatement, itemStep: Ste
     employerName: getField("employerName"),
     taxClass: getField("taxClass"),
     furtherLines: getField(FURTHER_LINES_FIELD_NAME),
+    source: getField("source"),
     lines: usedLines.filter((line) => !isOmitted(line)),
     omittedLines: usedLines.filter(isOmitted),
     unusedLines: allLines.filter((line) => !usedLines.includes(line) && hasAmount(line)),

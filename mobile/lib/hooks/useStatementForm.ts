@@ -62,9 +62,9 @@ export function useStatementForm(
     // No question would ask for this line later.
     if (!line.target) return value === null ? t("validation.amountRequired") : undefined;
     const { field, step } = line.target;
-    const limitCents = getLimit(field, step.itemId, answers);
-    if (value === null || limitCents === undefined || (value as number) <= limitCents) return undefined;
-    return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limitCents });
+    const limit = getLimit(field, step.itemId, answers) as number | undefined;
+    if (value === null || limit === undefined || (value as number) <= limit) return undefined;
+    return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limit });
   }
 
   function validateTexts(texts: Texts): Texts {

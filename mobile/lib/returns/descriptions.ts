@@ -9,7 +9,7 @@ import { getAnswer, getFieldName } from "@/lib/interview/paths";
 import type { Collection, Field, Step } from "@/lib/interview/types";
 import type { PersonRole } from "@/lib/tax/types";
 
-import type { ReturnView } from "./view";
+import { isMarried, type ReturnView } from "./view";
 
 export function getResultKind(estimate: Estimate): "refund" | "payment" {
   return estimate.resultCents < 0 ? "payment" : "refund";
@@ -45,9 +45,8 @@ export function getItemName(collection: Collection, itemId: string, view: Return
 
 /** Returns whom and which item a step is about. A single person is not named. */
 export function listStepSubjects({ entry, parent, itemId }: Step, view: ReturnView, t: TFunction): string[] {
-  const isMarried = view.answers.household?.maritalStatus === "married";
   return [
-    ...(entry.person && isMarried ? [getPersonName(entry.person, view, t)] : []),
+    ...(entry.person && isMarried(view) ? [getPersonName(entry.person, view, t)] : []),
     ...(parent && itemId ? [getItemName(parent, itemId, view, t)] : []),
   ];
 }

@@ -46,3 +46,7 @@ export function createReturnView(cached: CachedReturn): ReturnView {
     estimate: isFiled ? serverCopy.estimate : liveEstimate,
   };
 }
+
+export function isMarried(view: ReturnView): boolean {
+  return view.answers.household?.maritalStatus === "married";
+}

@@ -12,7 +12,13 @@ function sumWithheld(persons: Person[], ...fieldNames: StatementAmount[]): numbe
 }
 
 export function sumWithheldChurchTax(persons: Person[]): number {
-  return sumWithheld(persons, "churchTaxCents", "spouseChurchTaxCents", "severanceChurchTaxCents");
+  return sumWithheld(
+    persons,
+    "churchTaxCents",
+    "spouseChurchTaxCents",
+    "severanceChurchTaxCents",
+    "severanceSpouseChurchTaxCents",
+  );
 }
 
 /** § 36 (3) EStG rounds the sums of wage tax and of capital gains tax up. Surcharges are credited to the cent. */

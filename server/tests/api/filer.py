@@ -63,6 +63,6 @@ class Filer:
         body = {"expectedAmountCents": amount_cents, "method": method}
         return self.send_request("POST", f"/returns/{tax_return['id']}/payments", body)
 
-    def submit_return(self, tax_return):
-        body = {"filingHash": tax_return["filingHash"], "hasConsent": True}
+    def submit_return(self, tax_return, has_spouse_consent=False):
+        body = {"filingHash": tax_return["filingHash"], "hasConsent": True, "hasSpouseConsent": has_spouse_consent}
         return self.send_request("POST", f"/returns/{tax_return['id']}/submit", body)

@@ -9,17 +9,22 @@ from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Entity
 
 SubmissionState = Literal["queued", "sending", "accepted", "rejected", "unknown"]
+# Spouses who are assessed individually file one income tax return each.
+FilingForm = Literal["incomeTax", "taxpayerIncomeTax", "spouseIncomeTax"]
 
 
 class Submission(Entity):
-    """One attempt to file. created_at and consent_hash record when and to what the filer consented."""
+    """One attempt to file one form. created_at and consent_hash record when and to what the filer consented."""
 
     __tablename__ = "submissions"
     __table_args__ = (UniqueConstraint("tax_return_id", "sequence_number"),)
 
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id"))
     sequence_number: Mapped[int]
+    form: Mapped[FilingForm] = mapped_column(String(32))
     state: Mapped[SubmissionState] = mapped_column(String(32), index=True)
     payload: Mapped[str] = mapped_column(Encrypted(str), deferred=True)
     consent_hash: Mapped[str] = mapped_column(String(64))
+    has_spouse_consent: Mapped[bool]
+    receipt_number: Mapped[str | None] = mapped_column(Encrypted(str))
     sent_at: Mapped[datetime | None] = mapped_column(UtcDateTime)

@@ -8,6 +8,7 @@ from erstatto.services.return_status import (
     get_valid_plan_id,
     is_past_deadline,
 )
+from erstatto.services.submissions import find_spouse_receipt, list_open_submissions
 
 
 def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
@@ -26,8 +27,9 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         prepay_required=bool(tax_return.summary.prepay_reasons),
         balance_cents=calculate_balance(tax_return),
         payments=[PaymentResponse.model_validate(payment, from_attributes=True) for payment in tax_return.payments],
-        submission_state=tax_return.submissions[-1].state if tax_return.status == "submitting" else None,
+        submission_state=next((submission.state for submission in list_open_submissions(tax_return)), None),
         filing_receipt=tax_return.filing_receipt,
+        spouse_filing_receipt=find_spouse_receipt(tax_return),
         rejection_text=tax_return.rejection_text,
         updated_at=tax_return.updated_at,
     )

@@ -14,9 +14,9 @@ from erstatto.tasks.submissions import process_submission
 blueprint = APIBlueprint("submissions", __name__)
 
 
-def enqueue_open_submission(tax_return: TaxReturn) -> None:
-    if tax_return.status == "submitting":
-        enqueue_task(process_submission, tax_return.submissions[-1].id)
+def enqueue_submissions(tax_return: TaxReturn) -> None:
+    for submission in submissions.list_open_submissions(tax_return):
+        enqueue_task(process_submission, submission.id)
 
 
 @blueprint.post("/returns/<uuid:tax_return_id>/submit")
@@ -24,8 +24,10 @@ def enqueue_open_submission(tax_return: TaxReturn) -> None:
 @blueprint.output(TaxReturnResponse)
 def submit_tax_return(tax_return_id: UUID, body: SubmitRequest) -> TaxReturnResponse:
     """Queue the filing. Safe to repeat: a return that is being filed, filed or rejected is returned unchanged."""
-    tax_return = submissions.submit_tax_return(tax_return_id, get_current_filer(), body.filing_hash)
-    enqueue_open_submission(tax_return)
+    tax_return = submissions.submit_tax_return(
+        tax_return_id, get_current_filer(), body.filing_hash, body.has_spouse_consent
+    )
+    enqueue_submissions(tax_return)
     return serialize_tax_return(tax_return)
 
 
@@ -34,5 +36,5 @@ def submit_tax_return(tax_return_id: UUID, body: SubmitRequest) -> TaxReturnResp
 def check_filing(tax_return_id: UUID) -> TaxReturnResponse:
     """Ask the gateway about an open filing now instead of at the next periodic run."""
     tax_return = get_tax_return(tax_return_id, get_current_filer())
-    enqueue_open_submission(tax_return)
+    enqueue_submissions(tax_return)
     return serialize_tax_return(tax_return)

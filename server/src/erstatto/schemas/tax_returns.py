@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import PlainSerializer, RootModel, StrictInt
+from pydantic import PlainSerializer, RootModel, StrictBool, StrictInt
 
 from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import AnswersSummary, ReturnStatus, TimelineEventKind
@@ -40,6 +40,7 @@ class SaveAnswersRequest(CamelModel):
 class SubmitRequest(CamelModel):
     filing_hash: str
     has_consent: Literal[True]
+    has_spouse_consent: StrictBool = False
 
 
 class TaxReturnResponse(AnswersSummary):
@@ -58,6 +59,8 @@ class TaxReturnResponse(AnswersSummary):
     payments: list[PaymentResponse]
     submission_state: SubmissionState | None
     filing_receipt: str | None
+    # With individual assessment, filing_receipt is that of the taxpayer's return.
+    spouse_filing_receipt: str | None
     rejection_text: str | None
     updated_at: datetime
 

@@ -18,7 +18,7 @@ from erstatto.core.gateways import (
 )
 from erstatto.models import Submission, TaxReturn, User
 from erstatto.models.submissions import SubmissionState
-from erstatto.services.filing_data import create_filing_payload, is_same_summary, summarize_answers
+from erstatto.services.filing_data import create_filing_payloads, is_same_summary, list_filing_forms, summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return, lock_tax_return_for_task
 from erstatto.services.return_status import (
     EDITABLE_STATUSES,
@@ -36,7 +36,45 @@ SENDING_TIMEOUT = timedelta(minutes=10)
 OPEN_STATES: tuple[SubmissionState, ...] = ("queued", "sending", "unknown")
 
 
-def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str) -> TaxReturn:
+def list_current_submissions(tax_return: TaxReturn) -> list[Submission]:
+    """Return the latest submission of each form that the answers call for."""
+    latest_by_form = {submission.form: submission for submission in tax_return.submissions}
+    return [latest_by_form[form] for form in list_filing_forms(tax_return.answers) if form in latest_by_form]
+
+
+def list_open_submissions(tax_return: TaxReturn) -> list[Submission]:
+    submissions = tax_return.submissions if tax_return.status == "submitting" else []
+    return [submission for submission in submissions if submission.state in OPEN_STATES]
+
+
+def find_spouse_receipt(tax_return: TaxReturn) -> str | None:
+    """Only a return that was sent can have one, so the others cost no query."""
+    was_sent = tax_return.status not in EDITABLE_STATUSES or tax_return.rejection_text is not None
+    if not was_sent or "spouseIncomeTax" not in list_filing_forms(tax_return.answers):
+        return None
+    return next((s.receipt_number for s in list_current_submissions(tax_return) if s.form == "spouseIncomeTax"), None)
+
+
+def queue_submissions(tax_return: TaxReturn, has_spouse_consent: bool) -> None:
+    """An accepted form is never sent again, so its data must not have changed since."""
+    payloads = create_filing_payloads(tax_return.answers, tax_return.year)
+    for accepted in (submission for submission in tax_return.submissions if submission.state == "accepted"):
+        if payloads.pop(accepted.form, None) != accepted.payload:
+            raise ApiError(409, "acceptedFormChanged", f"the data of the accepted form={accepted.form} has changed")
+    for form, payload in payloads.items():
+        tax_return.submissions.append(
+            Submission(
+                sequence_number=len(tax_return.submissions) + 1,
+                form=form,
+                state="queued",
+                payload=payload,
+                consent_hash=tax_return.summary.filing_hash,
+                has_spouse_consent=has_spouse_consent,
+            )
+        )
+
+
+def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str, has_spouse_consent: bool = False) -> TaxReturn:
     """Queue the filing. A repeated request changes nothing, even if the first one was rejected meanwhile."""
     tax_return = lock_tax_return(tax_return_id, user)
     if tax_return.status == "rejected" or tax_return.status not in EDITABLE_STATUSES:
@@ -55,15 +93,11 @@ def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str) -> TaxR
         raise ApiError(409, "paymentRequired", "balanceCents must be paid before filing")
     if filing_hash != tax_return.summary.filing_hash:
         raise ApiError(409, "filingDataChanged", "filingHash does not match the current filing data")
+    household = tax_return.answers.household
+    if household and household.marital_status == "married" and not has_spouse_consent:
+        raise ApiError(409, "spouseConsentRequired", "hasSpouseConsent must be true for a married couple")
 
-    tax_return.submissions.append(
-        Submission(
-            sequence_number=len(tax_return.submissions) + 1,
-            state="queued",
-            payload=create_filing_payload(tax_return.answers, tax_return.year),
-            consent_hash=filing_hash,
-        )
-    )
+    queue_submissions(tax_return, has_spouse_consent)
     tax_return.rejection_text = None
     set_status(tax_return, "submitting")
     commit_tax_return(tax_return)
@@ -72,7 +106,9 @@ def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str) -> TaxR
 
 def lock_submission(submission: Submission) -> TaxReturn:
     tax_return = lock_tax_return_for_task(submission.tax_return_id)
-    db.session.refresh(submission)
+    # Another worker may have changed this submission, or that of the other spouse, before the lock.
+    for current in {submission, *tax_return.submissions}:
+        db.session.refresh(current)
     return tax_return
 
 
@@ -93,12 +129,17 @@ def record_outcome(submission: Submission, outcome: FilingOutcome) -> None:
     if submission.state in OPEN_STATES:
         if isinstance(outcome, FilingAcceptance):
             submission.state = "accepted"
-            tax_return.filing_receipt = outcome.receipt_number
-            set_status(tax_return, "submitted")
+            submission.receipt_number = outcome.receipt_number
+            if submission.form != "spouseIncomeTax":
+                tax_return.filing_receipt = outcome.receipt_number
         else:
             submission.state = "rejected"
-            tax_return.rejection_text = outcome.error_text
-            set_status(tax_return, "rejected")
+            tax_return.rejection_text = "\n\n".join(
+                dict.fromkeys(filter(None, [tax_return.rejection_text, outcome.error_text]))
+            )
+        states = {current.state for current in list_current_submissions(tax_return)}
+        if states.isdisjoint(OPEN_STATES):
+            set_status(tax_return, "rejected" if "rejected" in states else "submitted")
     commit_tax_return(tax_return)
 
 

@@ -12,7 +12,13 @@ def sum_withheld(persons: list[Person], *field_names: str) -> int:
 
 
 def sum_withheld_church_tax(persons: list[Person]) -> int:
-    return sum_withheld(persons, "church_tax_cents", "spouse_church_tax_cents", "severance_church_tax_cents")
+    return sum_withheld(
+        persons,
+        "church_tax_cents",
+        "spouse_church_tax_cents",
+        "severance_church_tax_cents",
+        "severance_spouse_church_tax_cents",
+    )
 
 
 def sum_capital_field(persons: list[Person], field_name: str) -> int:

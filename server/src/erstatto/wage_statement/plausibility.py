@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Mapping
 from typing import NamedTuple
 
-from erstatto.tax.answers import MAX_AMOUNT_CENTS
+from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS
 from erstatto.wage_statement.form import get_nearest_year_parameters
 from erstatto.wage_statement.models import LineStatus, RecognizedLine, RecognizedStatement
 

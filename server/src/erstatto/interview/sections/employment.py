@@ -80,7 +80,10 @@ def create_further_line_pages(person: PersonPaths, employment: str) -> list[Page
 
     return [
         create_line_page(
-            "spouseChurchTax", "spouseChurchTax", create_line("7", "spouseChurchTaxCents", limit_path=gross_wage)
+            "spouseChurchTax",
+            "spouseChurchTax",
+            create_line("7", "spouseChurchTaxCents", limit_path=gross_wage),
+            create_line("14", "severanceSpouseChurchTaxCents", last_year=2024),
         ),
         create_line_page(
             "separateSeverance",

@@ -34,11 +34,12 @@ class Employment(CamelModel):
     wage_tax_cents: Cents | None = None  # 4
     soli_cents: Cents | None = None  # 5
     church_tax_cents: Cents | None = None  # 6
-    spouse_church_tax_cents: Cents | None = None  # 7, and 14 until 2024
+    spouse_church_tax_cents: Cents | None = None  # 7
     severance_pay_cents: Cents | None = None  # 10
     severance_wage_tax_cents: Cents | None = None  # 11, until 2024
     severance_soli_cents: Cents | None = None  # 12, until 2024
     severance_church_tax_cents: Cents | None = None  # 13, until 2024
+    severance_spouse_church_tax_cents: Cents | None = None  # 14, until 2024
     included_severance_cents: Cents | None = None  # 19, until 2024; part of line 3
     is_severance_concentrated: StrictBool | None = None  # Zusammenballung, the condition of § 34 EStG
     wage_replacement_cents: Cents | None = None  # 15

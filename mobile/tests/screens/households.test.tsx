@@ -1,0 +1,90 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import type { Answers } from "@/lib/api/types";
+import { deleteAnswer } from "@/lib/interview/paths";
+
+import { FAMILY, INVESTOR, STUDENT } from "../../../dev/testing/households";
+import { createSampleAnswers } from "../../../dev/testing/testServer";
+import { changeAnswers } from "../../../dev/testing/views";
+import { answerInput, pressButton, renderApp, selectOption } from "../support/app";
+import { setUpServer } from "../support/server";
+
+const server = setUpServer();
+
+async function continueReturn(answers: Answers) {
+  const filer = await server.createFiler();
+  const { id } = await filer.createReturn(answers);
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+  return () => filer.getReturn(id);
+}
+
+it("adds crypto to the prepayment reasons of a refund of €1,000", async () => {
+  const getReturn = await continueReturn(createSampleAnswers(1_000_00));
+  await pressButton("Sources of income");
+  await selectOption("checkbox", "Crypto");
+  await pressButton("Continue");
+  await pressButton("Answer open questions");
+  await selectOption("checkbox", /^Staking/);
+  await pressButton("Continue");
+  await answerInput("Staking and lending rewards", "100");
+
+  await waitFor(async () => expect(await getReturn()).toMatchObject({ status: "ready", prepayReasons: ["crypto"] }));
+});
+
+it("asks about the spouse by name", async () => {
+  await continueReturn(deleteAnswer(FAMILY, "spouse.employments.item1.printedGrossWageCents"));
+  expect(await screen.findByText("How much did Max earn there before tax?")).toBeVisible();
+});
+
+it("stores the recommended assessment type when the couple just continues", async () => {
+  const getReturn = await continueReturn(deleteAnswer(FAMILY, "household.assessmentType"));
+  await screen.findByText("Recommended");
+  await pressButton("Continue");
+  await waitFor(async () => expect((await getReturn()).answers.household?.assessmentType).toBe("joint"));
+});
+
+it("marks the estimate as provisional while the figures come from a payslip", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.employments.item1.employerName"));
+  await pressButton("I don't have the wage statement yet");
+  await pressButton(/^Estimated refund/);
+  expect(await screen.findByText("This estimate is provisional")).toBeVisible();
+});
+
+it("shows the loss as the headline of a loss year", async () => {
+  await continueReturn(STUDENT);
+  await pressButton("Estimated loss €2,748.00");
+  expect(await screen.findByText("Your loss for other years")).toBeVisible();
+});
+
+it("says why a payment is due", async () => {
+  await continueReturn(INVESTOR);
+  await pressButton(/^Estimated payment due/);
+  expect(await screen.findByText(/Your foreign broker withheld no German tax/)).toBeVisible();
+});
+
+it("says by when a compulsory return is due", async () => {
+  await continueReturn(INVESTOR);
+  await pressButton(/^Estimated payment due/);
+  expect(await screen.findByText("You have to file by 2 August 2027")).toBeVisible();
+});
+
+it("says why an expense below the allowance changed nothing", async () => {
+  await continueReturn(changeAnswers(createSampleAnswers(), { "taxpayer.commutes": {}, "taxpayer.workExpenses": {} }));
+  await pressButton(/^Estimated/);
+  await pressButton(/^Work expenses/);
+  expect(screen.getByText(/Below the €1,230 allowance/)).toBeVisible();
+});
+
+it("offers to carry over the answers of another year", async () => {
+  const filer = await server.createFiler();
+  await filer.createReturn(createSampleAnswers(), 2025);
+  await renderApp(server, { filer });
+  await pressButton("Start return");
+  await selectOption("checkbox", "A job");
+  await pressButton("Start 2026 return");
+
+  await pressButton("Copy answers");
+
+  expect(await screen.findByRole("radio", { name: "Single" })).toBeChecked();
+});
