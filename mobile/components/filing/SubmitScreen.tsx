@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { CheckboxRow, Heading, List, Screen, TextField, ValueRow } from "@/components/ui";
+import { CheckboxRow, Footnote, Heading, List, Screen, TextField, ValueRow } from "@/components/ui";
 import { submitTaxReturn } from "@/lib/api/submissions";
 import type { Person } from "@/lib/api/types";
 import { useAccount } from "@/lib/hooks/useAccount";
@@ -104,14 +104,18 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   if (view.status === "draft") return <Redirect href={getReturnPath(view.id, "review")} />;
   if (nextAction !== "submit" && !submission.isRunning) return <Redirect href={getNextActionPath(view.serverCopy)} />;
 
+  const isConsentMissing = !hasConsent || (isMarried(view) && !hasSpouseConsent);
   const footer = (
-    <OnlineButton
-      label={t("submit.send")}
-      action={submission}
-      isDisabled={!hasConsent || (isMarried(view) && !hasSpouseConsent) || taxIdError !== undefined}
-      hasPendingEdits={view.pendingEdits.length > 0}
-      onPress={submission.run}
-    />
+    <>
+      {isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
+      <OnlineButton
+        label={t("submit.send")}
+        action={submission}
+        isDisabled={isConsentMissing || taxIdError !== undefined}
+        hasPendingEdits={view.pendingEdits.length > 0}
+        onPress={submission.run}
+      />
+    </>
   );
   return (
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>

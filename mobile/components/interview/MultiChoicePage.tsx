@@ -7,6 +7,7 @@ import { listOfferedOptions, toggleOption } from "@/lib/interview/options";
 import type { Field } from "@/lib/interview/types";
 
 import { OptionCard } from "./OptionCard";
+import { QuestionHint } from "./QuestionHint";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
 
 export function MultiChoicePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
@@ -23,6 +24,7 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
   const label = t(selectedOptions.length > 0 ? "common.continue" : "interview.none");
   return (
     <QuestionLayout {...props} footer={<Button label={label} onPress={confirmSelection} />}>
+      <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />
       <Column gap="sm">
         {listOfferedOptions(field, view.answers, view.year).map((option) => (
           <OptionCard

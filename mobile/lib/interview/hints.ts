@@ -92,6 +92,15 @@ const createHoldingPeriodHint: HintFactory = (person, _parameters, itemId) => {
     : null;
 };
 
+/** These two topics change the result most and are easy to overlook in the long list. */
+function createTopicsHint(answers: Answers): Hint | null {
+  if (answers.incomeTypes?.some((type) => ["selfEmployed", "trade", "rental"].includes(type))) {
+    return { titleKey: "advancePayments", textKey: "advancePaymentsText", values: {} };
+  }
+  const isChurchMember = (answers.taxpayer?.religion ?? "none") !== "none";
+  return isChurchMember ? { titleKey: "churchChange", textKey: "churchChangeText", values: {} } : null;
+}
+
 export function isFromPayslip({ parent, itemId }: Step, answers: Answers): boolean {
   return !!parent && getAnswer(answers, `${parent.path}.${itemId}.source`) === "payslip";
 }
@@ -111,6 +120,7 @@ export function createHint(step: Step, answers: Answers, year: number): Hint | n
   if (isFromPayslip(step, answers) && step.entry.id !== "statementSource") {
     return { titleKey: "payslip", textKey: "payslipText", values: {} };
   }
+  if (step.key === "topics") return createTopicsHint(answers);
   const createPageHint = HINT_FACTORIES_BY_PAGE_ID[step.entry.id];
   if (!createPageHint) return null;
   const role = step.entry.person ?? "taxpayer";

@@ -15,11 +15,22 @@ export function isWithinPath(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || path.startsWith(`${ancestorPath}.`);
 }
 
+// Each evaluation looks up the same few hundred paths.
+const SEGMENTS_BY_PATH = new Map<string, string[]>();
+
+function splitPath(path: string): string[] {
+  if (!SEGMENTS_BY_PATH.has(path)) SEGMENTS_BY_PATH.set(path, path.split("."));
+  return SEGMENTS_BY_PATH.get(path)!;
+}
+
 /** Returns undefined for an unanswered path. */
 export function getAnswer(answers: Answers, path: string): unknown {
-  return (
-    path.split(".").reduce<unknown>((node, segment) => (node as Node | undefined)?.[segment], answers) ?? undefined
-  );
+  let value: unknown = answers;
+  for (const segment of splitPath(path)) {
+    value = (value as Node)[segment];
+    if (value === undefined || value === null) return undefined;
+  }
+  return value;
 }
 
 function replaceValue(node: Node, [segment, ...remainingSegments]: string[], value: unknown): Node {
@@ -31,7 +42,7 @@ function replaceValue(node: Node, [segment, ...remainingSegments]: string[], val
 }
 
 export function setAnswer(answers: Answers, path: string, value: unknown): Answers {
-  return replaceValue(answers, path.split("."), value);
+  return replaceValue(answers, splitPath(path), value);
 }
 
 export function deleteAnswer(answers: Answers, path: string): Answers {

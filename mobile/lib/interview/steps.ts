@@ -73,27 +73,29 @@ export class Expansion {
     return this.evaluateConditions(field.conditions, itemId);
   }
 
+  private addStep(entry: Page | Collection, itemId: string | null, visibleFields: Field[], context: StepContext): void {
+    const { sectionId, entryIndex, parent, itemIds } = context;
+    const key = createStepKey(entry, itemId);
+    this.steps.push({ key, sectionId, entry, entryIndex, parent, itemId, itemIds, visibleFields });
+  }
+
   private addPage(page: Page, itemId: string | null, context: StepContext): void {
     const pageResult = this.evaluateConditions(page.conditions, itemId);
     const visibleFields = page.fields.filter((field) => {
       const result = pageResult !== false && this.evaluateField(field, itemId) && pageResult;
       return this.recordVisibility(resolvePath(field.path, itemId), result);
     });
-    if (visibleFields.length > 0) {
-      this.steps.push({ ...context, key: createStepKey(page, itemId), entry: page, itemId, visibleFields });
-    }
+    if (visibleFields.length > 0) this.addStep(page, itemId, visibleFields, context);
   }
 
   private addCollection(collection: Collection, context: StepContext): void {
     if (!this.recordVisibility(collection.path, this.evaluateConditions(collection.conditions, null))) return;
     const requiredCount = collection.itemConditions.filter((c) => this.evaluateCondition(c, null)).length;
     const itemIds = listItemIds(Object.keys(getAnswer(this.answers, collection.path) ?? {}), requiredCount);
+    const itemContext = { ...context, parent: collection, itemIds };
     for (const itemId of itemIds) {
-      for (const page of collection.pages) this.addPage(page, itemId, { ...context, parent: collection, itemIds });
+      for (const page of collection.pages) this.addPage(page, itemId, itemContext);
     }
-    if (collection.hasList) {
-      const key = createStepKey(collection, null);
-      this.steps.push({ ...context, key, entry: collection, itemId: null, itemIds, visibleFields: [] });
-    }
+    if (collection.hasList) this.addStep(collection, null, [], { ...context, itemIds });
   }
 }

@@ -89,8 +89,9 @@ function itemizeTaxes(unit: TaxUnit, base: IncomeBase, riesterDetails: Details, 
   const [allowances, benefits] = compareChildAllowances(unit, incomeCents);
   const remainderCents = incomeCents - sumDetails(allowances);
   const taxableCents = Math.max(0, remainderCents);
-  return {
-    ...base.details,
+  const surcharges = itemizeSurcharges(unit, base, incomeCents, subsidyCents);
+  // Object.assign is several times faster here than a literal with two spreads.
+  return Object.assign({}, base.details, surcharges, {
     riester: riesterDetails,
     childAllowances: allowances,
     unusedDeductions: adjustDetails([], taxableCents - remainderCents, "unusedDeductions"),
@@ -103,10 +104,9 @@ function itemizeTaxes(unit: TaxUnit, base: IncomeBase, riesterDetails: Details, 
     ),
     taxCredits: itemizeCredits(unit, base, taxableCents),
     benefitOffset: [...dropZeroDetails([createDetail("riesterSubsidy", subsidyCents)]), ...benefits],
-    ...itemizeSurcharges(unit, base, incomeCents, subsidyCents),
     withheld: itemizeWithholding(unit),
     mobilityPremium: itemizeMobilityPremium(unit, taxableCents),
-  };
+  });
 }
 
 /** § 10a (2) EStG. The deduction is also dropped if it would raise the assessed tax (BFH X R 11/21). */

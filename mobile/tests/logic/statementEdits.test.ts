@@ -41,7 +41,7 @@ function confirmStatement(changedLines: Record<string, number | "unreadable">, o
 }
 
 it("creates the employment and leaves none of its questions open", () => {
-  const { editedView, employment } = confirmStatement({ 25: 4_550_00 });
+  const { editedView, employment } = confirmStatement({ "22a": 4_836_00, 25: 4_550_00 });
   expect(employment).toMatchObject({
     employerName: "Südwind AG",
     wageTaxCents: 7_290_00,
@@ -49,6 +49,11 @@ it("creates the employment and leaves none of its questions open", () => {
     furtherLines: [],
   });
   expect(editedView.missingFields.filter((path) => path.startsWith(ITEM_PATH))).toEqual([]);
+});
+
+it("ends a provisional estimate from a payslip", () => {
+  const answers = setAnswer(createSampleAnswers(), `${ITEM_PATH}.source`, "payslip");
+  expect(confirmStatement({}, { answers }).employment).not.toHaveProperty("source");
 });
 
 it("leaves an unreadable line open", () => {

@@ -223,7 +223,7 @@ describe("Scan it instead", () => {
     await scanFile("statement-2026.pdf");
     await typeText("Wage tax (line 4)", "72900");
     await pressButton("Use these values");
-    expect(await screen.findByText(/more than your gross wage/)).toBeVisible();
+    expect(await screen.findByText(/more than the gross wage/)).toBeVisible();
   });
 
   it("asks before it discards a correction", async () => {
@@ -242,7 +242,7 @@ describe("Scan it instead", () => {
 
     await pressButton("Use these values");
 
-    expect(await screen.findByText("What did you pay for social insurance?")).toBeVisible();
+    expect(await screen.findByText("What was withheld for social insurance?")).toBeVisible();
   });
 
   it("warns that church tax does not count for a filer who is in no church", async () => {

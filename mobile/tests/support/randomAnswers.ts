@@ -3,6 +3,7 @@ import { faker } from "@faker-js/faker/locale/en";
 
 import type { Answers } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
+import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import { testValue } from "@/lib/interview/conditions";
 import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview/paths";
 import type { Condition, Field, Page } from "@/lib/interview/types";
@@ -93,7 +94,7 @@ function createAnswers(year: number): Answers {
 export function createRandomCases(caseCount: number, seed: number): { year: number; answers: Answers }[] {
   faker.seed(seed);
   return Array.from({ length: caseCount }, () => {
-    const year = faker.number.int({ min: 2023, max: 2026 });
+    const year = Number(faker.helpers.objectKey(YEAR_TABLE));
     return { year, answers: createAnswers(year) };
   });
 }

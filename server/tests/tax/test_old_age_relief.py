@@ -2,6 +2,8 @@
 
 import pytest
 
+from erstatto.tax.statutory_values import OLD_AGE_RELIEF_BY_COHORT
+from erstatto.tax.year_table import YEAR_TABLE
 from tests.factories import calculate_line, create_couple_document, create_earner, create_items
 
 BIRTH_DATE = "1958-06-30"
@@ -27,3 +29,7 @@ def test_base_is_gross_wage_and_positive_other_income(rental, expected_cents):
 def test_relief_is_per_spouse():
     document = create_couple_document(create_earner(50_000_00, birthDate=BIRTH_DATE), {"birthDate": BIRTH_DATE})
     assert calculate_line("oldAgeRelief", document) == 665_00
+
+
+def test_every_year_has_its_cohort():
+    assert set(YEAR_TABLE) <= set(OLD_AGE_RELIEF_BY_COHORT)

@@ -1,7 +1,6 @@
 """The rarer deductions, and the "Which of these apply?" page that gates them."""
 
 from erstatto.interview.builders import (
-    IS_MARRIED,
     TAXPAYER,
     PersonPaths,
     create_amount,
@@ -128,9 +127,7 @@ def create_riester_pages(person: PersonPaths) -> list[Entry]:
     is_direct = exclude_option(f"{riester}.eligibility", "indirect")
     has_children = [require_selection(TAXPAYER.circumstances, "children")]
     return [
-        create_page(
-            "riesterEligibility", create_field(f"{riester}.eligibility", "choice"), when=[has_contract, IS_MARRIED]
-        ),
+        create_page("riesterEligibility", create_field(f"{riester}.eligibility", "choice"), when=[has_contract]),
         create_page(
             "riester",
             create_field(f"{riester}.contributionCents", "money"),

@@ -119,7 +119,7 @@ class WorkMove(CamelModel):
 class Education(CamelModel):
     """Studies or vocational training. `first` is an Erstausbildung outside an employment, § 9 (6) EStG."""
 
-    stage: Literal["first", "further", "withinEmployment"] | None = None
+    stage: Literal["first", "withinEmployment", "further"] | None = None
     label: Text | None = None
     fee_cents: Cents | None = None
     material_cents: Cents | None = None
