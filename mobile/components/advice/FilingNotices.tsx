@@ -25,8 +25,11 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
   const deadline = useAccountState((state) => state.deadlines?.find((d) => d.year === year && d.kind === kind));
   if (!deadline || isLocked(serverCopy)) return null;
 
+  if (reasons.length === 0 && view.pendingEdits.length > 0) {
+    return <Callout tone="info" icon="calendar-outline" text={t("filingDuty.pendingText")} />;
+  }
   if (reasons.length === 0) {
-    const isSettled = view.missingFields.length === 0 && view.pendingEdits.length === 0;
+    const isSettled = view.missingFields.length === 0;
     const title = t(isSettled ? "filingDuty.voluntaryTitle" : "filingDuty.openTitle");
     return (
       <Callout

@@ -17,8 +17,8 @@ export function Suggestions({ view }: ReturnScreenProps): ReactElement | null {
   const suggestions = useMemo(() => (view.estimate ? listSuggestions(view) : []), [view]);
   if (suggestions.length === 0) return null;
 
-  function renderSuggestion({ id, person, values, questionPath, gainCents }: Suggestion): ReactElement {
-    const step = findStepByPath(view.steps, questionPath);
+  function renderSuggestion({ id, person, values, path, gate, gainCents }: Suggestion): ReactElement {
+    const step = findStepByPath(view.steps, path) ?? (gate && findStepByPath(view.steps, gate.path));
     const title = t(`suggestions.${id}.title`);
     return (
       <ListRow
@@ -30,7 +30,7 @@ export function Suggestions({ view }: ReturnScreenProps): ReactElement | null {
             +{formatShortMoney(floorToEuro(gainCents), language)}
           </Text>
         }
-        onPress={step && (() => router.push(getCorrectionPath(view.id, step.key)))}
+        onPress={step && (() => router.push(`${getCorrectionPath(view.id, step.key)}&option=${gate?.option ?? ""}`))}
       />
     );
   }

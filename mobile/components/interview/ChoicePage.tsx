@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Column } from "@/components/ui";
 import { useAnswer } from "@/lib/hooks/useAnswer";
+import { listOfferedOptions } from "@/lib/interview/options";
 import type { Field } from "@/lib/interview/types";
 
 import { OptionCard } from "./OptionCard";
@@ -38,7 +39,10 @@ export function ChoicePage({ field, ...props }: PageProps & { field: Field }): R
       footer={wasAnswered && <Button label={t("common.continue")} onPress={navigation.goForward} />}
     >
       <Column gap="sm">
-        {(field.kind === "boolean" ? [true, false] : field.options).map((option) => (
+        {(field.kind === "boolean"
+          ? [true, false]
+          : listOfferedOptions(field, step.itemId, view.answers, view.year)
+        ).map((option) => (
           <OptionCard
             key={String(option)}
             role="radio"

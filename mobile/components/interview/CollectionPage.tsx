@@ -1,21 +1,10 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import {
-  Button,
-  ChoiceCard,
-  Column,
-  ConfirmationSheet,
-  Footnote,
-  IconButton,
-  List,
-  ListRow,
-  Row,
-} from "@/components/ui";
+import { Button, ChoiceCard, Column, Footnote, List, ListRow, Row } from "@/components/ui";
 import { MAX_ITEM_COUNT } from "@/lib/generated/limits";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useText } from "@/lib/hooks/useText";
-import { createRemovalEdits } from "@/lib/interview/edits";
 import { isStepOpen } from "@/lib/interview/navigation";
 import { getAnswer } from "@/lib/interview/paths";
 import { createStepKey } from "@/lib/interview/steps";
@@ -24,6 +13,7 @@ import { getItemName, getPageText } from "@/lib/returns/descriptions";
 
 import { QuestionHint } from "./QuestionHint";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
+import { RemoveItemButton } from "./RemoveItemButton";
 
 /** Asks whether there is an item at all, and once there is one, lists the items. */
 export function CollectionPage({ collection, ...props }: PageProps & { collection: Collection }): ReactElement {
@@ -31,7 +21,6 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
   const { services } = useEnvironment();
   const { sync } = useAccount();
   const { view, navigation } = props;
-  const [removal, setRemoval] = useState({ itemId: "", name: "", isConfirming: false });
   const { itemIds } = navigation.step;
   const textKey = `pages.${collection.id}`;
   const hint = <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />;
@@ -53,11 +42,6 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
     navigation.goForward();
   }
 
-  function removeItem(): void {
-    sync.saveEdits(view.id, createRemovalEdits(navigation.step, removal.itemId, view.answers, view.year));
-    setRemoval({ ...removal, isConfirming: false });
-  }
-
   function renderItem(itemId: string): ReactElement {
     const name = getItemName(collection, itemId, view, t);
     const itemSteps = view.steps.filter((step) => step.parent === collection && step.itemId === itemId);
@@ -77,12 +61,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
             onPress={() => navigation.openStep((openStep ?? itemSteps[0]).key)}
           />
         </Column>
-        <IconButton
-          icon="trash-outline"
-          color="textSecondary"
-          label={t("interview.removeItem", { name })}
-          onPress={() => setRemoval({ itemId, name, isConfirming: true })}
-        />
+        <RemoveItemButton name={name} onConfirm={() => navigation.removeItem(itemId)} />
       </Row>
     );
   }
@@ -113,14 +92,6 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
         <Footnote text={t("interview.itemLimit", { maxCount: MAX_ITEM_COUNT })} />
       )}
       {hint}
-      <ConfirmationSheet
-        isVisible={removal.isConfirming}
-        title={t("interview.removeTitle", { name: removal.name })}
-        text={t("interview.removeText")}
-        confirmLabel={t("interview.remove")}
-        onConfirm={removeItem}
-        onClose={() => setRemoval({ ...removal, isConfirming: false })}
-      />
     </QuestionLayout>
   );
 }

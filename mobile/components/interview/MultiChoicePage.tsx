@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +17,12 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
   const [answer, saveAnswer] = useAnswer(view, navigation.step, field);
   const selectedOptions = (answer ?? []) as string[];
 
+  // A suggestion that leads here names its option, which then comes first.
+  const suggestedOption = useLocalSearchParams<{ option?: string }>().option;
+  const options = listOfferedOptions(field, navigation.step.itemId, view.answers, view.year).sort(
+    (first, second) => Number(second === suggestedOption) - Number(first === suggestedOption),
+  );
+
   function confirmSelection(): void {
     saveAnswer(selectedOptions);
     navigation.goForward();
@@ -26,7 +33,7 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
     <QuestionLayout {...props} footer={<Button label={label} onPress={confirmSelection} />}>
       <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />
       <Column gap="sm">
-        {listOfferedOptions(field, view.answers, view.year).map((option) => (
+        {options.map((option) => (
           <OptionCard
             key={option}
             role="checkbox"

@@ -10,11 +10,12 @@ import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } fro
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
 import { isStepOpen } from "@/lib/interview/navigation";
-import { getPageText, listStepSubjects } from "@/lib/returns/descriptions";
+import { getItemName, getPageText, listStepSubjects } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
 
 import { AlternativeButton } from "./AlternativeButton";
+import { RemoveItemButton } from "./RemoveItemButton";
 
 export interface PageProps {
   view: ReturnView;
@@ -42,6 +43,7 @@ export function QuestionLayout({
   const router = useRouter();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { step } = navigation;
+  const { parent, itemId } = step;
   const topic = listStepSubjects(step, view, t).join(" · ") || t("returns.title", { year: view.year });
   const blockingOptions = listBlockingOptions(step, view.answers);
   const blockFooter = (
@@ -64,6 +66,12 @@ export function QuestionLayout({
             label={t("interview.overview")}
             onPress={() => router.dismissTo(getReturnPath(view.id, "overview"))}
           />
+          {parent?.hasList && itemId && (
+            <RemoveItemButton
+              name={getItemName(parent, itemId, view, t)}
+              onConfirm={() => navigation.removeItem(itemId)}
+            />
+          )}
         </Row>
         <Heading
           title={title ?? getPageText(step, "title", view, t)}

@@ -18,6 +18,7 @@ import { isStepOpen } from "@/lib/interview/navigation";
 import { getNextActionPath, getCorrectionPath } from "@/lib/returns/routes";
 import { listSummaryGroups } from "@/lib/returns/summary";
 
+import { DoubleHealthNotice } from "./DoubleHealthNotice";
 import { SummaryGroups } from "./SummaryGroups";
 
 export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
@@ -59,6 +60,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("review.missingText")}
         />
       )}
+      <DoubleHealthNotice view={view} />
       <LossMismatchNotice view={view} />
       <LossOutlook view={view} />
       <SummaryGroups groups={listSummaryGroups(view, language, t)} onCorrect={correctStep} />

@@ -13,11 +13,14 @@ export function listPaymentReasons(estimate: Estimate, visibleAnswers: Answers):
   const hasForeignAccount = PERSON_ROLES.some(
     (role) => visibleAnswers[role]?.capital?.broker ?? visibleAnswers[role]?.capital?.funds,
   );
+  const hasClassThree = employmentsByPerson.flat().some(({ taxClass }) => taxClass === "III");
+  const hasSplitting = details.some(({ key }) => key === "splittingTariff");
   const conditions = {
     untaxedIncome: hasLine("businessIncome", "rentalIncome", "cryptoIncome", "sideIncome"),
     untaxedCapital: hasForeignAccount && hasLine("capitalTax", "capitalIncome"),
     progression: hasDetail("progression"),
-    taxClassThree: employmentsByPerson.flat().some(({ taxClass }) => taxClass === "III"),
+    taxClassThree: hasClassThree && hasSplitting && employmentsByPerson.every(({ length }) => length > 0),
+    taxClassWithoutSplitting: hasClassThree && !hasSplitting,
     severalEmployers: employmentsByPerson.some((employments) => employments.length > 1),
     excessRefund: hasLine("excessRefund"),
     churchLevy: hasDetail("churchLevy"),

@@ -1,6 +1,6 @@
 // "Worth a look": deductions that the return does not claim, each valued by running the engine on an example.
 import type { Answers } from "@/lib/api/types";
-import { CHILDCARE_AGE_LIMIT } from "@/lib/generated/statutoryValues";
+import { CHILDCARE_AGE_LIMIT, HOME_OFFICE_MAXIMUM_DAY_COUNT } from "@/lib/generated/statutoryValues";
 import { getAnswer } from "@/lib/interview/paths";
 import { getYear } from "@/lib/tax/dates";
 import { sumBy } from "@/lib/tax/money";
@@ -11,7 +11,7 @@ import { estimateWithChanges, type EngineInput } from "./whatIf";
 const MAX_SUGGESTION_COUNT = 5;
 // A five-day week with six weeks of holiday.
 const USUAL_WORK_DAY_COUNT = 230;
-const MIN_HOME_OFFICE_DAY_COUNT = 20;
+const MIN_EXAMPLE_DAY_COUNT = 20;
 
 export interface Suggestion {
   /** A translation key under `suggestions`. */
@@ -19,24 +19,17 @@ export interface Suggestion {
   person?: PersonRole;
   /** The figures of the example, for its text. */
   values: Record<string, number>;
-  /** The answer whose question leads to the deduction. */
-  questionPath: string;
+  /** The answer that claims the deduction. The suggestion applies only while it holds no amount or item. */
+  path: string;
+  /** The multiple choice and its option that make the question about path appear. */
+  gate?: { path: string; option: string };
   gainCents: number;
 }
 
-interface Example extends Omit<Suggestion, "gainCents"> {
-  /** The example applies only while this path holds no amount or item. */
-  path: string;
-  value: unknown;
-}
+type Example = Omit<Suggestion, "gainCents"> & { value: unknown };
 
-function createAmountExample(
-  id: string,
-  path: string,
-  amountCents: number,
-  questionPath = "household.topics",
-): Example {
-  return { id, path, value: amountCents, values: { amountCents }, questionPath };
+function createAmountExample(id: string, path: string, amountCents: number, option = id): Example {
+  return { id, path, value: amountCents, values: { amountCents }, gate: { path: "household.topics", option } };
 }
 
 function listWorkExamples(role: PersonRole, answers: Answers): Example[] {
@@ -44,42 +37,39 @@ function listWorkExamples(role: PersonRole, answers: Answers): Example[] {
   if (Object.keys(person?.employments ?? {}).length === 0) return [];
   const commuteDayCount = sumBy(Object.values(person?.commutes ?? {}), (commute) => commute.dayCount);
   const freeDayCount = USUAL_WORK_DAY_COUNT - commuteDayCount - (person?.homeOfficeDayCount ?? 0);
-  const createExample = (id: string, name: string, value: unknown, values: Example["values"]): Example => {
-    const path = `${role}.${name}`;
-    return { id, person: role, path, value, values, questionPath: path };
-  };
-  const route = { distanceKm: 25, dayCount: freeDayCount };
+  const dayCount = Math.min(freeDayCount, HOME_OFFICE_MAXIMUM_DAY_COUNT);
+
+  function createExample(id: string, name: string, value: unknown, values: Example["values"]): Example {
+    return { id, person: role, path: `${role}.${name}`, value, values };
+  }
+
+  const route = { distanceKm: 25, dayCount };
   const trips = { drivenKm: 1_000, partialDayCount: 10 };
+  const dayExamples = [
+    createExample("commute", "commutes", { example: route }, route),
+    createExample("homeOffice", "homeOfficeDayCount", dayCount, { dayCount }),
+  ];
+  const gate = { path: role === "spouse" ? "household.spouseTopics" : "household.topics", option: "businessTrips" };
   return [
-    ...(freeDayCount < MIN_HOME_OFFICE_DAY_COUNT
-      ? []
-      : [
-          createExample("commute", "commutes", { example: route }, route),
-          createExample("homeOffice", "homeOfficeDayCount", freeDayCount, { dayCount: freeDayCount }),
-        ]),
+    ...(dayCount < MIN_EXAMPLE_DAY_COUNT ? [] : dayExamples),
     createExample("equipment", "workExpenses", { example: { amountCents: 900_00 } }, { amountCents: 900_00 }),
-    {
-      ...createExample("businessTrips", "businessTrips", trips, trips),
-      questionPath: role === "spouse" ? "household.spouseTopics" : "household.topics",
-    },
+    { ...createExample("businessTrips", "businessTrips", trips, trips), gate },
   ];
 }
 
 function listChildcareExamples({ normalizedAnswers, year }: EngineInput): Example[] {
   return Object.entries(normalizedAnswers.children ?? {})
-    .filter(
-      ([, { birthDate, childcareCents }]) =>
-        !childcareCents && birthDate && year - getYear(birthDate) < CHILDCARE_AGE_LIMIT,
-    )
+    .filter(([, child]) => !child.childcareCents && year - getYear(child.birthDate ?? "") < CHILDCARE_AGE_LIMIT)
     .slice(0, 1)
-    .map(([id]) =>
-      createAmountExample("childcare", `children.${id}.childcareCents`, 1_500_00, `children.${id}.topics`),
-    );
+    .map(([id]) => ({
+      ...createAmountExample("childcare", `children.${id}.childcareCents`, 1_500_00),
+      gate: { path: `children.${id}.topics`, option: "childcare" },
+    }));
 }
 
 function isUnclaimed(answers: Answers, path: string): boolean {
   const value = getAnswer(answers, path);
-  return typeof value === "object" ? Object.keys(value ?? {}).length === 0 : !value;
+  return typeof value === "object" ? !Object.values(value ?? {}).some(Boolean) : !value;
 }
 
 /** The most common deductions come first. One that would not change this return's result is left out. */
@@ -89,16 +79,16 @@ export function listSuggestions(input: EngineInput): Suggestion[] {
     ...listChildcareExamples(input),
     createAmountExample("householdServices", "deductions.householdServiceCents", 400_00),
     ...PERSON_ROLES.flatMap((role) => listWorkExamples(role, answers)),
-    createAmountExample("craftsmen", "deductions.craftsmanLaborCents", 500_00),
+    createAmountExample("craftsmen", "deductions.craftsmanLaborCents", 500_00, "householdServices"),
     createAmountExample("donations", "deductions.donationCents", 200_00),
     createAmountExample("otherInsurance", "taxpayer.insurance.otherInsuranceCents", 300_00),
   ];
   const { resultCents } = estimateWithChanges(input, {});
   return examples
     .filter(({ path }) => isUnclaimed(answers, path))
-    .map(({ path, value, ...example }) => ({
+    .map(({ value, ...example }) => ({
       ...example,
-      gainCents: estimateWithChanges(input, { [path]: value }).resultCents - resultCents,
+      gainCents: estimateWithChanges(input, { [example.path]: value }).resultCents - resultCents,
     }))
     .filter(({ gainCents }) => gainCents >= 1_00)
     .slice(0, MAX_SUGGESTION_COUNT);

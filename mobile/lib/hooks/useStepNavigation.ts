@@ -2,7 +2,7 @@ import { useIsFocused, useLocalSearchParams, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
-import { createDiscardEdits } from "@/lib/interview/edits";
+import { createDiscardEdits, createRemovalEdits } from "@/lib/interview/edits";
 import { findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
 import type { Step } from "@/lib/interview/types";
 import { getReturnPath } from "@/lib/returns/routes";
@@ -16,6 +16,7 @@ export interface StepNavigation {
   openStep: (key: string) => void;
   goForward: () => void;
   goBack: () => void;
+  removeItem: (itemId: string) => void;
 }
 
 /** The interview is one route. Its steps change in place, with a history of their own for the back button. */
@@ -26,6 +27,7 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
   const isCorrection = parameters.until !== undefined;
   const fallbackStep = findResumeStep(view.steps, view.lastStepKey, view.answers) ?? view.steps[0];
   const [visitedKeys, setVisitedKeys] = useState([parameters.step ?? fallbackStep.key]);
+  const [wasOpenByKey] = useState(() => new Map(view.steps.map((s) => [s.key, isStepOpen(s, view.answers)])));
   // A later answer, also one from another device, can hide a visited step.
   const history = visitedKeys.flatMap((key) => view.steps.find((other) => other.key === key) ?? []);
   const step = history.at(-1) ?? fallbackStep;
@@ -40,18 +42,43 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
     setVisitedKeys(index < 0 ? [...visitedKeys, key] : visitedKeys.slice(0, index + 1));
   }
 
-  function goForward(): void {
-    // The answer that was just saved can reveal further steps, and view does not include it yet.
-    const { steps, visibleAnswers: answers } = createReturnView(store.getState().returnsById[view.id]);
+  // The answer that was just saved can reveal or hide steps, and view does not include it yet.
+  const readLatestView = (): ReturnView => createReturnView(store.getState().returnsById[view.id]);
+
+  /** A correction goes on up to its last step, and after that only to what its answers have brought up. */
+  function findCorrectionStep({ steps, answers }: ReturnView): Step | undefined {
     const nextStep = findNextStep(steps, step, answers);
-    const lastIndex = isCorrection ? steps.findIndex(({ key }) => key === parameters.until) : steps.length;
-    if (nextStep && (steps.indexOf(nextStep) <= lastIndex || isStepOpen(nextStep, answers))) {
+    const lastIndex = steps.findIndex(({ key }) => key === parameters.until);
+    if (nextStep && (steps.indexOf(nextStep) <= lastIndex || isStepOpen(nextStep, answers))) return nextStep;
+    const isBroughtUp = (other: Step): boolean =>
+      !wasOpenByKey.has(other.key) || (!wasOpenByKey.get(other.key) && isStepOpen(other, answers));
+    return findNextStep(
+      steps.filter((other) => other.key === step.key || isBroughtUp(other)),
+      step,
+      answers,
+    );
+  }
+
+  function goForward(): void {
+    const latestView = readLatestView();
+    const nextStep = isCorrection
+      ? findCorrectionStep(latestView)
+      : findNextStep(latestView.steps, step, latestView.answers);
+    if (nextStep) {
       openStep(nextStep.key);
       return;
     }
     Keyboard.dismiss();
     if (isCorrection) router.back();
     else router.dismissTo(getReturnPath(view.id, "review"));
+  }
+
+  /** Removing the last required item also removes its list. */
+  function removeItem(itemId: string): void {
+    sync.saveEdits(view.id, createRemovalEdits(step, itemId, view.answers, view.year));
+    const listStep = readLatestView().steps.find(({ entry }) => entry === (step.parent ?? step.entry));
+    if (listStep) openStep(listStep.key);
+    else goForward();
   }
 
   function goBack(): void {
@@ -75,5 +102,5 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
     return () => subscription.remove();
   }, [isFocused]);
 
-  return { step, openStep, goForward, goBack };
+  return { step, openStep, goForward, goBack, removeItem };
 }

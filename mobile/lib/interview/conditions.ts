@@ -1,7 +1,7 @@
 import type { Answers } from "@/lib/api/types";
 import { getYear } from "@/lib/tax/dates";
 
-import { getAnswer } from "./paths";
+import { getAnswer, resolvePath } from "./paths";
 import type { Condition } from "./types";
 
 export function testValue({ operator, values, threshold }: Condition, value: unknown, year: number): boolean {
@@ -12,8 +12,8 @@ export function testValue({ operator, values, threshold }: Condition, value: unk
   return number > threshold === (operator === "isAbove");
 }
 
-/** For a condition outside any item. An unanswered path does not meet it. */
-export function isConditionMet(condition: Condition, answers: Answers, year: number): boolean {
-  const value = getAnswer(answers, condition.path);
+/** An unanswered path does not meet it. */
+export function isConditionMet(condition: Condition, itemId: string | null, answers: Answers, year: number): boolean {
+  const value = getAnswer(answers, resolvePath(condition.path, itemId));
   return value !== undefined && testValue(condition, value, year);
 }

@@ -67,22 +67,23 @@ export function createSelectionEdits(path: string, options: Condition["values"],
   return newOptions.length > 0 ? [{ type: "set", path, value: [...selectedOptions, ...newOptions] }] : [];
 }
 
-/** Stores a choice together with the selections that it implies. */
+/** Stores a changed choice together with the selections that it implies. */
 export function createChoiceEdits(step: Step, field: Field, value: AnswerValue, answers: Answers): Edit[] {
   const impliedEdits = [value].flat().flatMap((option) => {
     const condition = field.impliedSelections[String(option)];
     return condition ? createSelectionEdits(condition.path, condition.values, answers) : [];
   });
   const edit: Edit = { type: "set", path: resolvePath(field.path, step.itemId), value };
-  return prependItemCreation(step, answers, [edit, ...impliedEdits]);
+  const clearingEdits: Edit[] = field.dependentPath ? [{ type: "set", path: field.dependentPath, value: null }] : [];
+  return prependItemCreation(step, answers, [edit, ...impliedEdits, ...clearingEdits]);
 }
 
-/** Also retracts the selection that would otherwise require the item again. */
-export function createRemovalEdits(listStep: Step, itemId: string, answers: Answers, year: number): Edit[] {
-  const { path, itemConditions } = listStep.entry as Collection;
+/** step is the list or a page of an item. Also retracts the selection that would otherwise require the item again. */
+export function createRemovalEdits(step: Step, itemId: string, answers: Answers, year: number): Edit[] {
+  const { path, itemConditions } = step.parent ?? (step.entry as Collection);
   const edits: Edit[] = [{ type: "removeItem", path: `${path}.${itemId}` }];
-  const metConditions = itemConditions.filter((condition) => isConditionMet(condition, answers, year));
-  if (listStep.itemIds.length <= metConditions.length) {
+  const metConditions = itemConditions.filter((condition) => isConditionMet(condition, null, answers, year));
+  if (step.itemIds.length <= metConditions.length) {
     const kind = getAnswer(answers, `${path}.${itemId}.kind`) as string;
     const condition = metConditions.find(({ values }) => values.includes(kind)) ?? metConditions.at(-1)!;
     const options = getAnswer(answers, condition.path) as string[];

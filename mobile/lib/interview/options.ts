@@ -1,12 +1,15 @@
 import type { Answers } from "@/lib/api/types";
 
 import { isConditionMet } from "./conditions";
+import { getAnswer, resolvePath } from "./paths";
 import type { Field } from "./types";
 
-export function listOfferedOptions(field: Field, answers: Answers, year: number): string[] {
+/** A selected option stays on offer, so that the user can see it and take it back. */
+export function listOfferedOptions(field: Field, itemId: string | null, answers: Answers, year: number): string[] {
+  const selectedOptions = [getAnswer(answers, resolvePath(field.path, itemId))].flat();
   return field.options.filter((option) => {
     const condition = field.optionConditions[option];
-    return !condition || isConditionMet(condition, answers, year);
+    return !condition || selectedOptions.includes(option) || isConditionMet(condition, itemId, answers, year);
   });
 }
 

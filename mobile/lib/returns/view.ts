@@ -8,6 +8,8 @@ import { isLocked } from "./status";
 // The questions that reveal further income or an unsupported case. No figure is shown while one is put off.
 const SCOPE_PATHS = [
   "household.maritalStatus",
+  "taxpayer.religion",
+  "spouse.religion",
   "household.circumstances",
   "household.spouseIncomeTypes",
   "household.spouseCircumstances",

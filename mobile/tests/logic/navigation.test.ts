@@ -5,7 +5,7 @@ import { findNextStep, findResumeStep } from "@/lib/interview/navigation";
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
 
-import { INVESTOR } from "../../../dev/testing/households";
+import { FAMILY, INVESTOR } from "../../../dev/testing/households";
 import { createSampleAnswers } from "../../../dev/testing/testServer";
 
 function listSteps(answers: Answers, year = 2026) {
@@ -60,6 +60,12 @@ it("adds employment to the income types for a mini-job with a wage statement", (
   const step = findStep(answers, "miniJob");
   const edits = createChoiceEdits(step, step.visibleFields[0], "wageStatement", answers);
   expect(applyEdits(answers, edits).answers.incomeTypes).toEqual(["employment"]);
+});
+
+it("does not take the wedding day for the day of widowhood", () => {
+  const step = findStep(FAMILY, "maritalStatus");
+  const edits = createChoiceEdits(step, step.visibleFields[0], "widowed", FAMILY);
+  expect(applyEdits(FAMILY, edits).answers.household?.maritalStatusDate).toBeUndefined();
 });
 
 it("retracts an income type when its last item is removed", () => {

@@ -39,7 +39,7 @@ it("opens Eligibility after sign-up", async () => {
   await typeText("Email", " New.User@Example.org ");
   await typeText("Password (at least 8 characters)", TEST_PASSWORD);
   await pressButton("Create account");
-  expect(await screen.findByText("Where did your money come from in 2026?")).toBeVisible();
+  expect(await screen.findByText("What applied to you in 2026?")).toBeVisible();
 });
 
 it("opens the empty Home after sign-in", async () => {
@@ -85,6 +85,7 @@ it("warns before a sign-out that would discard unsynced answers", async () => {
   await screen.findByText("Continue return");
   await server.setSwitches({ isOffline: true });
   await answerFirstQuestion();
+  await pressButton("Overview");
   await pressButton("Back");
   await selectOption("tab", "Settings");
   await pressButton("Sign out");

@@ -24,7 +24,6 @@ it("adds crypto to the prepayment reasons of a refund of €1,000", async () => 
   await pressButton("Sources of income");
   await selectOption("checkbox", "Crypto");
   await pressButton("Continue");
-  await pressButton("Answer open questions");
   await selectOption("checkbox", /^Staking/);
   await pressButton("Continue");
   await answerInput("Staking and lending rewards", "100");
@@ -74,6 +73,37 @@ it("says why an expense below the allowance changed nothing", async () => {
   await pressButton(/^Estimated/);
   await pressButton(/^Work expenses/);
   expect(screen.getByText(/Below the €1,230 allowance/)).toBeVisible();
+});
+
+it("leads from a suggestion past the spouse's topics to its amount", async () => {
+  await continueReturn(changeAnswers(FAMILY, { "household.topics": [], deductions: {} }));
+  await pressButton(/^Your service charge statement/);
+  await selectOption("checkbox", /^Craftsmen or help at home/);
+  await pressButton("Continue");
+  expect(await screen.findByText("What did you pay for work in your home?")).toBeVisible();
+});
+
+it("withdraws an income type that was ticked by mistake from its first page", async () => {
+  const getReturn = await continueReturn(
+    changeAnswers(createSampleAnswers(), { incomeTypes: ["employment", "trade"] }),
+  );
+  await pressButton("Delete Business 1");
+  await pressButton(/^Delete$/);
+  await waitFor(async () => expect((await getReturn()).answers.incomeTypes).toEqual(["employment"]));
+});
+
+it("returns to Review when a correction deletes the last item of a list", async () => {
+  await continueReturn(INVESTOR);
+  await pressButton(/^Properties/);
+  await pressButton("Delete Ringstraße 4");
+  await pressButton(/^Delete$/);
+  expect(await screen.findByText("Is everything right?")).toBeVisible();
+});
+
+it("warns in Review about health insurance from both payroll and own account", async () => {
+  const insurance = { healthInsuranceType: "private", basicHealthCents: 3_400_00, careCents: 0, healthRefundCents: 0 };
+  await continueReturn(changeAnswers(createSampleAnswers(), { "taxpayer.insurance": insurance }));
+  expect(await screen.findByText("Health insurance counts twice")).toBeVisible();
 });
 
 it("offers to carry over the answers of another year", async () => {

@@ -34,7 +34,8 @@ export async function renderApp(server: TestServer, { filer, device = createDevi
 /** A new question page ignores touches until its transition has ended. */
 async function pressElement(role: string, options: { name: string | RegExp; disabled?: boolean }) {
   const element = await waitFor(() => {
-    expect(screen.UNSAFE_queryAllByProps({ "aria-busy": true, pointerEvents: "none" })).toHaveLength(0);
+    // toHaveLength would print the whole element tree on each failed attempt, which takes seconds.
+    expect(screen.UNSAFE_queryAllByProps({ "aria-busy": true, pointerEvents: "none" }).length).toBe(0);
     return screen.getByRole(role, options);
   });
   fireEvent.press(element);

@@ -175,3 +175,10 @@ def test_business_without_wage_requires_filing():
 def test_carried_loss_requires_filing():
     document = create_answers(household={"topics": ["carriedLosses"]}, carriedLosses={"generalCents": 1_00})
     assert list_reasons(document) == ["carriedLoss"]
+
+
+def test_individual_assessment_keeps_duty_of_joint_return():
+    # § 46 (2) no. 1 EStG: one spouse's benefits and the other's wage.
+    household = {"maritalStatus": "married", "assessmentType": "individual"}
+    document = create_answers(household=household) | {"spouse": {"wageReplacementCents": 14_000_00}}
+    assert list_reasons(document) == ["wageReplacement"]

@@ -56,6 +56,8 @@ class Field(CamelModel):
     option_conditions: dict[str, Condition] = {}
     # Choosing an option also selects what its `includes` condition asks for.
     implied_selections: dict[str, Condition] = {}
+    # An answer whose meaning depends on this choice, and that the app clears when the choice changes.
+    dependent_path: str | None = None
     minimum: int | None = None
     maximum: int | None = None
     max_length: int | None = None

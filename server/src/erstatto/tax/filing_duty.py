@@ -4,6 +4,7 @@ from typing import Literal
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers import Answers
+from erstatto.tax.answers.household import Household
 from erstatto.tax.answers.income import Capital, Losses
 from erstatto.tax.answers.person import Insurance, Person
 from erstatto.tax.assessment import sum_progression_income
@@ -126,12 +127,10 @@ def has_reduced_rate_severance(visible_answers: Answers, year: int) -> bool:
 def list_filing_duty_reasons(
     visible_answers: Answers, normalized_answers: Answers, year: int
 ) -> list[FilingDutyReason]:
-    reasons = [
-        reason
-        for unit in list_tax_units(normalized_answers, YEAR_TABLE[year])
-        for reason, is_met in list_unit_conditions(unit).items()
-        if is_met
-    ]
+    """Spouses choose individual assessment only by filing, so their duty is that of the joint return."""
+    household = (normalized_answers.household or Household()).model_copy(update={"assessment_type": "joint"})
+    [unit] = list_tax_units(normalized_answers.model_copy(update={"household": household}), YEAR_TABLE[year])
+    reasons = [reason for reason, is_met in list_unit_conditions(unit).items() if is_met]
     if has_reduced_rate_severance(visible_answers, year):
         reasons.append("severanceTaxedAtReducedRate")
-    return list(dict.fromkeys(reasons))
+    return reasons

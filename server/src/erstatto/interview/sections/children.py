@@ -30,10 +30,20 @@ CHILD_PAGES = [
         create_field(f"{CHILD}.birthDate", "date", is_needed_for_estimate=True),
     ),
     create_page("parentage", create_field(f"{CHILD}.parentage", "choice"), when=[IS_MARRIED]),
-    create_page("otherParent", create_field(f"{CHILD}.otherParent", "choice"), when=[HAS_OTHER_PARENT]),
+    create_page(
+        "otherParent",
+        create_field(
+            f"{CHILD}.otherParent",
+            "choice",
+            option_conditions={"careAllowanceTransferred": require_at_most(f"{CHILD}.birthDate", 18)},
+        ),
+        when=[HAS_OTHER_PARENT],
+    ),
     create_page("childHousehold", create_field(f"{CHILD}.livesInHousehold", "boolean"), when=[HAS_OTHER_PARENT]),
     create_page(
-        "adultChild", create_field(f"{CHILD}.adultStatus", "choice"), when=[require_above(f"{CHILD}.birthDate", 17)]
+        "adultChild",
+        create_field(f"{CHILD}.adultStatus", "choice", is_needed_for_estimate=True),
+        when=[require_above(f"{CHILD}.birthDate", 17)],
     ),
     create_page(
         "adultChildMonths",

@@ -43,7 +43,7 @@ SPOUSE_ENTRIES: list[Entry] = [
 PERSONAL_ENTRIES: list[Entry] = [
     # Eligibility answers this page.
     *assign_entries(TAXPAYER, [create_page("incomeTypes", create_field(TAXPAYER.income_types, "multiChoice"))]),
-    create_page("maritalStatus", create_field(MARITAL_STATUS, "choice")),
+    create_page("maritalStatus", create_field(MARITAL_STATUS, "choice", dependent_path=MARITAL_STATUS_DATE)),
     create_page("marriageDate", create_field(MARITAL_STATUS_DATE, "date"), when=[IS_MARRIED]),
     create_page(
         "widowedDate",
