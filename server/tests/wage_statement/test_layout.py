@@ -131,10 +131,30 @@ def test_year_falls_back_to_period():
     assert statement.year == 2024
 
 
-FRAGMENTS = (
-    "3.|4.|22.|24.|a)|b)|Bruttoarbeitslohn|Lohnsteuer|Rentenversicherung|von|52.000,00|7.290|00|-|EUR|Finanzamt|"
-    "Lohnsteuerbescheinigung|2025|Steuerklasse|IV|Arbeitgeber:|Arbeitgebers"
-).split("|")
+FRAGMENTS = [
+    "3.",
+    "4.",
+    "22.",
+    "24.",
+    "a)",
+    "b)",
+    "Bruttoarbeitslohn",
+    "Lohnsteuer",
+    "Rentenversicherung",
+    "von",
+    "52.000,00",
+    "7.290",
+    "00",
+    "-",
+    "EUR",
+    "Finanzamt",
+    "Lohnsteuerbescheinigung",
+    "2025",
+    "Steuerklasse",
+    "IV",
+    "Arbeitgeber:",
+    "Arbeitgebers",
+]
 ANCHOR_WORDS = [
     Word("3.", 10, 16, 50, 6),
     Word("Bruttoarbeitslohn", 20, 90, 50, 6),

@@ -5,7 +5,7 @@ import re
 CURRENCY = re.compile(r"\b(?:euro?|ct|cent)\b\.?|€(?!\d)", re.IGNORECASE)
 FILLER = re.compile(r"\.{2,}|[*_|]")
 DASH = re.compile(r"[\u2010-\u2015\u2212]")
-LABEL = re.compile(r"^.*(?:\b(?:von|und|oder|ohne|in|zu) \d{1,2}\.[:)]?|[^\W\d]{2}[.:)]*) ")
+LABEL = re.compile(r"^.*[^\W\d]{3}[.:)]* (?:(?<=von |und )\d{1,2}\.[:)]? )?")
 AMOUNT = re.compile(
     r"""
     (?P<leading_minus>-\ ?)?

@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import get_args
 
-from erstatto.wage_statement.consensus import Value, find_consensus
+from erstatto.wage_statement.consensus import MIN_AGREEMENT, Value, find_consensus
 from erstatto.wage_statement.labels import has_keyword, tokenize
 from erstatto.wage_statement.models import TaxClass
 from erstatto.wage_statement.words import Page, Word, group_rows, is_same_row, join_words, list_row_from, split_phrases
@@ -56,11 +56,16 @@ def list_phrases_below(phrase: Sequence[Word], words: Sequence[Word]) -> list[li
     return phrases
 
 
-def read_first(page: Page, candidates: Sequence[list[Word]], parse: Callable[[str], Value | None]) -> Value | None:
+def read_first(
+    page: Page,
+    candidates: Sequence[list[Word]],
+    parse: Callable[[str], Value | None],
+    min_agreement: float = MIN_AGREEMENT,
+) -> Value | None:
     """Return the consensus on the first candidate in which any reading finds a value."""
     for readings in page.transcribe(candidates[:MAX_CANDIDATE_COUNT]):
         if any(parse(reading) is not None for reading in readings):
-            return find_consensus(readings, parse)
+            return find_consensus(readings, parse, min_agreement)
     return None
 
 
@@ -159,6 +164,7 @@ def read_header(page: Page, table_words: set[Word]) -> Header:
     identity_words = [word for word in words if word not in table_words]
     return Header(
         year=read_first(page, list_year_candidates(words), parse_year),
-        employer_name=read_first(page, list_employer_candidates(identity_words), parse_employer_name),
+        # A name has no format that would expose a misread letter, so all readings must agree.
+        employer_name=read_first(page, list_employer_candidates(identity_words), parse_employer_name, min_agreement=1),
         tax_class=read_first(page, list_tax_class_candidates(identity_words), parse_tax_class),
     )

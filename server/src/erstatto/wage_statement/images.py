@@ -14,6 +14,7 @@ Mask = NDArray[np.bool_]
 
 MAX_PIXEL_COUNT = 50_000_000
 MAX_SIDE_PIXELS = 3000
+UPSCALED_SIDE_PIXELS = 2200
 MIN_SIDE_PIXELS = 200
 # Wider than any stroke of text, narrower than a shaded table row.
 BACKGROUND_KERNEL = np.ones((15, 15), np.uint8)
@@ -35,11 +36,10 @@ def decode_image(data: bytes) -> GrayImage:
         image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256)
-    image = image.convert("L")
-    image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
-    if min(image.size) < MIN_SIDE_PIXELS:
-        raise NotAStatementError(f"size={image.size} is below MIN_SIDE_PIXELS={MIN_SIDE_PIXELS}")
-    return np.array(image)
+    side = min(max(*image.size, UPSCALED_SIDE_PIXELS), MAX_SIDE_PIXELS)
+    if min(image.size) * side / max(image.size) < MIN_SIDE_PIXELS:
+        raise NotAStatementError(f"size={image.size} scales to a side below MIN_SIDE_PIXELS={MIN_SIDE_PIXELS}")
+    return np.array(ImageOps.contain(image.convert("L"), (side, side), Image.Resampling.LANCZOS))
 
 
 def measure_darkness(image: GrayImage) -> GrayImage:

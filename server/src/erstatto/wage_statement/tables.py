@@ -1,8 +1,10 @@
 """Finds the tables of numbered lines on a page and splits them into label rows and amount cells."""
 
 import re
+from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from itertools import combinations
 from statistics import median
 
 from erstatto.wage_statement.amounts import is_blank, parse_amount_cents
@@ -25,6 +27,18 @@ AMOUNT_COLUMN_START = 0.8
 CELL_OVERLAP = 0.7
 # OCR positions are inexact, so an amount this close to that limit could belong to either row.
 CELL_UNCERTAINTY = 0.15
+
+
+@dataclass(frozen=True)
+class Edge:
+    """The left edge of a table, which is slanted in a photo."""
+
+    origin_x: float
+    slope: float
+
+    def get_x(self, word: Word) -> float:
+        """Return the edge's x in the row of the word."""
+        return self.origin_x + self.slope * word.center_y
 
 
 @dataclass
@@ -69,10 +83,22 @@ def is_anchor(word: Word, words: Sequence[Word]) -> bool:
     return any(line.number == match[1] and has_keywords(tokens, line) for line in FORM_LINES)
 
 
+def find_anchors(words: Sequence[Word]) -> list[Word]:
+    """Return the anchors from top to bottom."""
+    ordered = sorted(words, key=lambda word: word.center_y)
+    center_ys = [word.center_y for word in ordered]
+    anchors = []
+    for word in ordered:
+        start, end = (bisect(center_ys, word.center_y + offset) for offset in (-word.height, word.height))
+        if is_anchor(word, ordered[start:end]):
+            anchors.append(word)
+    return anchors
+
+
 def find_number_columns(words: Sequence[Word]) -> list[list[Word]]:
     """Return the vertical runs of at least two anchors, from left to right."""
     columns: list[list[Word]] = []
-    for anchor in sorted((word for word in words if is_anchor(word, words)), key=lambda word: word.center_y):
+    for anchor in find_anchors(words):
         for column in columns:
             distance_y = anchor.center_y - column[-1].center_y
             if abs(anchor.left - column[-1].left) <= 2 * anchor.height + MAX_COLUMN_SLOPE * distance_y:
@@ -83,23 +109,15 @@ def find_number_columns(words: Sequence[Word]) -> list[list[Word]]:
     return sorted((column for column in columns if len(column) >= 2), key=lambda column: column[0].left)
 
 
-def get_left_edge(column: Sequence[Word], center_y: float) -> float:
-    """Return the x of the line numbers at center_y, from a robust (Theil-Sen) line through the anchors."""
+def fit_left_edge(column: Sequence[Word]) -> Edge:
+    """Fit a robust (Theil-Sen) line through the line numbers."""
     slopes = [
         (lower.left - upper.left) / (lower.center_y - upper.center_y)
-        for upper in column
-        for lower in column
+        for upper, lower in combinations(column, 2)
         if lower.center_y - upper.center_y > 10 * upper.height
     ]
     slope = median(slopes) if slopes else 0.0
-    return median(anchor.left + slope * (center_y - anchor.center_y) for anchor in column)
-
-
-def select_table_words(words: Sequence[Word], column: Sequence[Word]) -> list[Word]:
-    """Return the words from the number column rightwards."""
-    origin_x = get_left_edge(column, 0)
-    slope = get_left_edge(column, 1) - origin_x
-    return [word for word in words if (word.left + word.right) / 2 > origin_x + slope * word.center_y - word.height]
+    return Edge(median(anchor.left - slope * anchor.center_y for anchor in column), slope)
 
 
 def find_amount(row: Sequence[Word]) -> list[Word]:
@@ -174,50 +192,50 @@ def attach_cell(words: list[Word], rows: Sequence[Row], is_exact: bool) -> None:
         rows[index].cells.append(Cell(words, len(indexes)))
 
 
-def split_table(words: Sequence[Word], column: Sequence[Word], is_exact: bool) -> list[Row]:
-    origin_x = get_left_edge(column, 0)
-    slope = get_left_edge(column, 1) - origin_x
-    text_rows = group_rows(words)
+def find_column_amounts(text_rows: Sequence[list[Word]], edge: Edge, first_anchor: Word) -> list[list[Word]]:
+    """Leave out amounts far above the table and in a column further right, which belong to the identity data."""
     amounts = [
         amount
         for amount in map(find_amount, text_rows)
-        if amount and amount[0].left > origin_x + slope * amount[0].center_y + 8 * amount[0].height
+        if amount
+        and amount[0].left > edge.get_x(amount[0]) + 8 * amount[0].height
+        and amount[0].center_y > first_anchor.center_y - 12 * first_anchor.height
     ]
-    amounts = select_aligned_amounts(amounts, column)
+    if not amounts:
+        return []
+    right = median(amount[-1].right for amount in amounts)
+    return [amount for amount in amounts if amount[0].left < right + 0.15 * (right - first_anchor.left)]
 
+
+def split_table(words: Sequence[Word], edge: Edge, first_anchor: Word, is_exact: bool) -> list[Row]:
+    text_rows = group_rows(words)
+    amounts = find_column_amounts(text_rows, edge, first_anchor)
     label_words: list[Word] = []
     cells = []
     for text_row in text_rows:
-        label, cell = split_row(text_row, origin_x + slope * text_row[0].center_y, amounts)
+        label, cell = split_row(text_row, edge.get_x(text_row[0]), amounts)
         label_words += label
         if not is_blank(join_words(cell)):
             cells.append(cell)
 
     rows: list[Row] = []
     for label in group_rows(word for word in label_words if any(map(str.isalnum, word.text))):
-        rows.append(create_row(label, origin_x + slope * label[0].center_y, join_words(rows[-1].words) if rows else ""))
+        rows.append(create_row(label, edge.get_x(label[0]), join_words(rows[-1].words) if rows else ""))
     for cell in cells:
         attach_cell(cell, rows, is_exact)
     return rows
 
 
-def select_aligned_amounts(amounts: Sequence[list[Word]], column: Sequence[Word]) -> list[list[Word]]:
-    """Drop amounts above the first line and in a column further right, which belong to the identity data."""
-    below = [amount for amount in amounts if amount[0].center_y > column[0].center_y - 12 * column[0].height]
-    if not below:
-        return []
-    right = median(amount[-1].right for amount in below)
-    tolerance = 0.15 * (right - column[0].left)
-    return [amount for amount in below if amount[0].left < right + tolerance]
-
-
 def find_tables(words: Sequence[Word], is_exact: bool) -> list[list[Row]]:
-    """Return the rows of each table, from left to right."""
+    """Return the rows of each table, from left to right. A table extends from its numbers to the next table."""
     tables = []
     remaining_words = list(words)
     for column in reversed(find_number_columns(words)):
-        table_words = select_table_words(remaining_words, column)
-        tables.append(split_table(table_words, column, is_exact))
+        edge = fit_left_edge(column)
+        table_words = [
+            word for word in remaining_words if (word.left + word.right) / 2 > edge.get_x(word) - word.height
+        ]
+        tables.append(split_table(table_words, edge, column[0], is_exact))
         used_words = set(table_words)
         remaining_words = [word for word in remaining_words if word not in used_words]
     return tables[::-1]
