@@ -19,6 +19,11 @@ def test_amount_directly_after_label_is_read():
     assert get_amounts(statement) == {"3": 5_200_00, "4": 290_00}
 
 
+def test_wide_cent_column_is_read():
+    rows = [row.replace(",", " " * 30) for row in WAGE_ROWS]
+    assert get_amounts(recognize_rows(*rows)) == WAGE_AMOUNTS
+
+
 def test_wrapped_line_reference_starts_no_line():
     statement = recognize_rows("3. Bruttoarbeitslohn einschl. Sachbezüge ohne", "9. und 10.\t52.000,00", WAGE_ROWS[1])
     assert get_amounts(statement) == WAGE_AMOUNTS

@@ -37,13 +37,17 @@ LAYOUTS = {
         number_format="{}", omits_empty_lines=True, has_roman_tax_class=True, has_bold_amounts=True,
     ),
     "twoPage": Layout("Times", 10, 25, 185, 2.2, "top", "comma", 0, "heading", "rules", empty_text="–"),
+    "mirrored": Layout(
+        "Times", 7.5, 14, 132, 1.0, "right", "comma", 0.5, "nested", "grid",
+        number_alignment=0.5, empty_text="-----", has_bold_amounts=True,
+    ),
 }  # fmt: skip
 
 # The recognizer is never adjusted to a failure on these, so their figures estimate an unseen payroll program.
 HELD_OUT_LAYOUTS = {
-    "mirrored": Layout(
-        "Times", 7.5, 14, 132, 1.0, "right", "comma", 0.5, "nested", "grid",
-        number_alignment=0.5, empty_text="-----", has_bold_amounts=True,
+    "ledger": Layout(
+        "Courier", 7.5, 84, 200, 1.2, "left", "comma", 1, "repeated", "rules",
+        number_format="{:>2}.", empty_text="--,--", omits_empty_lines=True,
     ),
     "unruled": Layout(
         "Helvetica", 8, 88, 196, 1.4, "left", "columns", 1, "heading", "none",

@@ -39,6 +39,10 @@ def list_cells(entry: Entry) -> list[Cell]:
     return [cell for row in entry.rows for cell in row.cells]
 
 
+def has_amount(cell: Cell) -> bool:
+    return parse_amount_cents(join_words(cell.words)) is not None
+
+
 def owns_cell(entry: Entry, cell: Cell) -> bool:
     """False if the cell stands between this entry and another one."""
     return list_cells(entry).count(cell) == cell.row_count
@@ -51,13 +55,15 @@ def is_misaligned(entries: Sequence[Entry]) -> bool:
         for entry in entries
         if entry.line and (entry.line.key in AMOUNT_KEYS or entry.line.key == "2")
         for cell in list_cells(entry)
-        if parse_amount_cents(join_words(cell.words))
+        if has_amount(cell)
     )
 
 
 def read_values(page: Page, entries: Sequence[Entry]) -> list[RecognizedLine]:
     """Return one value per entry. Only a single cell that clearly belongs to the entry can be read."""
-    if not page.is_exact and is_misaligned(entries):
+    # Without one legible amount, the position of the amount column is unknown.
+    has_amount_column = any(has_amount(cell) for entry in entries for cell in list_cells(entry))
+    if not page.is_exact and (not has_amount_column or is_misaligned(entries)):
         return [UNREADABLE] * len(entries)
     cell_by_index = {
         index: cells[0]
@@ -70,17 +76,15 @@ def read_values(page: Page, entries: Sequence[Entry]) -> list[RecognizedLine]:
     for index, amount_cents in zip(cell_by_index, find_amount_consensuses(transcriptions), strict=True):
         if amount_cents is not None:
             values[index] = RecognizedLine(status="read", amount_cents=amount_cents)
-    # Without one legible amount, the position of the amount column is unknown, or the page is too blurred.
-    if not page.is_exact and all(value.status != "read" for value in values):
-        return [UNREADABLE] * len(entries)
-    return values
+    is_blurred = bool(cell_by_index) and all(value.status != "read" for value in values)
+    return [UNREADABLE] * len(entries) if is_blurred and not page.is_exact else values
 
 
 def has_stray_amount(entry: Entry, counts_illegible: bool) -> bool:
     """True if an entry that is no known line has an amount, which may then belong to a line nearby."""
-    return any(
-        counts_illegible or parse_amount_cents(join_words(cell.words)) is not None for cell in list_cells(entry)
-    ) and not any(map(is_additional_line, entry.rows))
+    return any(counts_illegible or has_amount(cell) for cell in list_cells(entry)) and not any(
+        map(is_additional_line, entry.rows)
+    )
 
 
 def find_rows_after_gaps(rows: Sequence[Row]) -> list[Row]:

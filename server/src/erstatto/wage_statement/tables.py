@@ -21,8 +21,11 @@ DECIMAL_AMOUNT = re.compile(r"\d[.,]\d\d\b(?![.,]\d)")
 
 # A photo's columns are not vertical. This is the horizontal drift that is tolerated per unit of vertical distance.
 MAX_COLUMN_SLOPE = 0.15
+# Perspective also makes the amount column diverge from the line numbers.
+MAX_COLUMN_DIVERGENCE = 0.04
 # Text that starts beyond this share of the distance from the line numbers to the amounts is in the amount column.
 AMOUNT_COLUMN_START = 0.8
+MAX_CENT_GAP = 20
 # An amount belongs to the last row whose center is at most this far below its own.
 CELL_OVERLAP = 0.7
 # OCR positions are inexact, so an amount this close to that limit could belong to either row.
@@ -125,7 +128,7 @@ def find_amount(row: Sequence[Word]) -> list[Word]:
     phrases = split_phrases(row)
     for index, phrase in enumerate(phrases):
         following = phrases[index + 1] if index + 1 < len(phrases) else []
-        is_cent_column = bool(following) and following[0].left - phrase[-1].right < 8 * phrase[-1].height
+        is_cent_column = bool(following) and following[0].left - phrase[-1].right < MAX_CENT_GAP * phrase[-1].height
         for candidate in (phrase + following, phrase) if is_cent_column else (phrase,):
             if parse_amount_cents(join_words(candidate)) is not None:
                 return candidate
@@ -138,14 +141,22 @@ def find_amount(row: Sequence[Word]) -> list[Word]:
     return []
 
 
-def split_row(row: Sequence[Word], left_edge: float, amounts: Sequence[list[Word]]) -> tuple[list[Word], list[Word]]:
+def get_column_right(amount: Sequence[Word], word: Word, edge: Edge, is_exact: bool) -> float:
+    """Return how far right the column of the amount may reach in the row of the word."""
+    divergence = 0 if is_exact else MAX_COLUMN_DIVERGENCE * abs(word.center_y - amount[0].center_y)
+    return amount[-1].right + amount[-1].height + edge.get_x(word) - edge.get_x(amount[0]) + divergence
+
+
+def split_row(
+    row: Sequence[Word], edge: Edge, amounts: Sequence[list[Word]], is_exact: bool
+) -> tuple[list[Word], list[Word]]:
     """Return the label's words and the cell's. The cell holds whatever stands in the amount column, legible or not."""
     if not amounts:
         return list(row), []
     nearest = min(amounts, key=lambda amount: abs(amount[0].center_y - row[0].center_y))
-    drift = MAX_COLUMN_SLOPE * abs(nearest[0].center_y - row[0].center_y)
+    left_edge = edge.get_x(row[0])
     column_left = left_edge + AMOUNT_COLUMN_START * (min(amount[0].left for amount in amounts) - left_edge)
-    column_right = nearest[-1].right + nearest[-1].height + drift
+    column_right = get_column_right(nearest, row[0], edge, is_exact)
 
     amount = find_amount(row)
     if amount in amounts:
@@ -192,7 +203,9 @@ def attach_cell(words: list[Word], rows: Sequence[Row], is_exact: bool) -> None:
         rows[index].cells.append(Cell(words, len(indexes)))
 
 
-def find_column_amounts(text_rows: Sequence[list[Word]], edge: Edge, first_anchor: Word) -> list[list[Word]]:
+def find_column_amounts(
+    text_rows: Sequence[list[Word]], edge: Edge, first_anchor: Word, is_exact: bool
+) -> list[list[Word]]:
     """Leave out amounts far above the table and in a column further right, which belong to the identity data."""
     amounts = [
         amount
@@ -203,17 +216,17 @@ def find_column_amounts(text_rows: Sequence[list[Word]], edge: Edge, first_ancho
     ]
     if not amounts:
         return []
-    right = median(amount[-1].right for amount in amounts)
-    return [amount for amount in amounts if amount[0].left < right + 0.15 * (right - first_anchor.left)]
+    typical = sorted(amounts, key=lambda amount: amount[-1].right - edge.get_x(amount[0]))[(len(amounts) - 1) // 2]
+    return [amount for amount in amounts if amount[0].left < get_column_right(typical, amount[0], edge, is_exact)]
 
 
 def split_table(words: Sequence[Word], edge: Edge, first_anchor: Word, is_exact: bool) -> list[Row]:
     text_rows = group_rows(words)
-    amounts = find_column_amounts(text_rows, edge, first_anchor)
+    amounts = find_column_amounts(text_rows, edge, first_anchor, is_exact)
     label_words: list[Word] = []
     cells = []
     for text_row in text_rows:
-        label, cell = split_row(text_row, edge.get_x(text_row[0]), amounts)
+        label, cell = split_row(text_row, edge, amounts, is_exact)
         label_words += label
         if not is_blank(join_words(cell)):
             cells.append(cell)
