@@ -61,9 +61,10 @@ def read_first(
     candidates: Sequence[list[Word]],
     parse: Callable[[str], Value | None],
     min_agreement: float = MIN_AGREEMENT,
+    is_numeric: bool = False,
 ) -> Value | None:
     """Return the consensus on the first candidate in which any reading finds a value."""
-    for readings in page.transcribe(candidates[:MAX_CANDIDATE_COUNT]):
+    for readings in page.transcribe(candidates[:MAX_CANDIDATE_COUNT], is_numeric=is_numeric):
         if any(parse(reading) is not None for reading in readings):
             return find_consensus(readings, parse, min_agreement)
     return None
@@ -166,5 +167,5 @@ def read_header(page: Page, table_words: set[Word]) -> Header:
         year=read_first(page, list_year_candidates(words), parse_year),
         # A name has no format that would expose a misread letter, so all readings must agree.
         employer_name=read_first(page, list_employer_candidates(identity_words), parse_employer_name, min_agreement=1),
-        tax_class=read_first(page, list_tax_class_candidates(identity_words), parse_tax_class),
+        tax_class=read_first(page, list_tax_class_candidates(identity_words), parse_tax_class, is_numeric=True),
     )
