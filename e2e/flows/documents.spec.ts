@@ -15,7 +15,7 @@ test("a wage statement PDF leads to the estimate without a typed amount", async 
   await app.pressButton("documents.check.confirm");
 
   await app.expectText("pages.employments.listTitle", { year: 2026 });
-  await expect(app.getButton("estimate.chipLabelRefund", { amountCents: 599_00 })).toBeVisible();
+  await expect(app.getButton("estimate.chipLabels.refund", { amountCents: 599_00 })).toBeVisible();
   await expect.poll(() => filer.getReturn(id)).toMatchObject({ status: "ready", estimate: { resultCents: 599_00 } });
 });
 
