@@ -6,7 +6,7 @@ import { listPaymentReasons } from "@/lib/advice/paymentReasons";
 import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
 import { useAccountState } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
-import { isLocked, isTooLateToFile } from "@/lib/returns/status";
+import { isFilingNeedless, isLocked, isTooLateToFile } from "@/lib/returns/status";
 
 function Reasons({ texts }: { texts: string[] }): ReactElement[] {
   return texts.map((text) => (
@@ -50,6 +50,15 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
     >
       <Reasons texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
     </Callout>
+  );
+}
+
+/** Hidden while edits are pending, since the filing duty is as of the last sync. */
+export function NeedlessFilingNotice({ view }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  if (view.pendingEdits.length > 0 || !isFilingNeedless(view.serverCopy)) return null;
+  return (
+    <Callout tone="accent" icon="bulb-outline" title={t("plans.needNotFileTitle")} text={t("plans.needNotFileText")} />
   );
 }
 

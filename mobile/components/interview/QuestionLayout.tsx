@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NeedlessFilingNotice } from "@/components/advice/FilingNotices";
 import { AnswerDocuments } from "@/components/documents/AnswerDocuments";
 import { StatementScanOffer } from "@/components/documents/StatementScanOffer";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
@@ -9,7 +10,7 @@ import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
 import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
-import { isStepOpen } from "@/lib/interview/navigation";
+import { isStartOfFilingDetails, isStepOpen } from "@/lib/interview/navigation";
 import { getItemName, getPageText, listStepSubjects } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
@@ -78,6 +79,7 @@ export function QuestionLayout({
           text={title ? undefined : getPageText(step, "hint", view, t)}
         />
       </Column>
+      {isStartOfFilingDetails(view.steps, step, view.answers) && <NeedlessFilingNotice view={view} />}
       {children}
       <StatementScanOffer view={view} navigation={navigation} />
       <AlternativeButton view={view} navigation={navigation} />

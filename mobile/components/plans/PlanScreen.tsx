@@ -2,6 +2,7 @@ import { Redirect, useRouter } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NeedlessFilingNotice } from "@/components/advice/FilingNotices";
 import { LossOutlook } from "@/components/advice/LossOutlook";
 import { FailureState } from "@/components/app/FailureState";
 import { ReturnExportButton } from "@/components/returns/BlockMessage";
@@ -35,12 +36,6 @@ function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElem
   );
 }
 
-/** A voluntary return is pointless if it brings neither a refund nor a loss for another year. */
-function isFilingNeedless({ filingDutyReasons, estimate }: TaxReturn): boolean {
-  const hasLoss = Object.values(estimate?.remainingLosses ?? {}).some((losses) => Object.values(losses).some(Boolean));
-  return filingDutyReasons.length === 0 && (estimate?.resultCents ?? 0) <= 0 && !hasLoss;
-}
-
 function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -64,14 +59,7 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
         />
       }
     >
-      {isFilingNeedless(serverCopy) && (
-        <Callout
-          tone="accent"
-          icon="bulb-outline"
-          title={t("plans.needNotFileTitle")}
-          text={t("plans.needNotFileText")}
-        />
-      )}
+      <NeedlessFilingNotice view={view} />
       <LossOutlook view={view} />
       <Heading title={t("plans.title")} />
       {plans.map((plan) => (

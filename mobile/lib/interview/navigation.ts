@@ -49,6 +49,12 @@ export function findResumeStep(steps: Step[], lastKey: string | null, answers: A
   return [...blockingSteps, ...steps.slice(Math.max(0, lastIndex)), ...steps].find((step) => isStepOpen(step, answers));
 }
 
+/** True on the first page that only the filing needs, provided that no earlier page was put off. */
+export function isStartOfFilingDetails(steps: Step[], current: Step, answers: Answers): boolean {
+  const index = steps.findIndex(({ entry }) => entry.id === "name");
+  return steps[index].key === current.key && !steps.slice(0, index).some((step) => isStepOpen(step, answers));
+}
+
 /** path names an answer, an item or a collection. */
 export function findStepByPath(steps: Step[], path: string): Step | undefined {
   return (

@@ -11,6 +11,13 @@ export function hasPayment(taxReturn: TaxReturn): boolean {
   return taxReturn.payments.some(({ state }) => state === "paid" || state === "pending");
 }
 
+/** A voluntary return has no use if it brings neither a refund nor a loss for another year. */
+export function isFilingNeedless({ filingDutyReasons, estimate }: TaxReturn): boolean {
+  if (!estimate) return false;
+  const hasLoss = Object.values(estimate.remainingLosses ?? {}).some((losses) => Object.values(losses).some(Boolean));
+  return filingDutyReasons.length === 0 && estimate.resultCents <= 0 && !hasLoss;
+}
+
 export function isTooLateToFile(taxReturn: TaxReturn): boolean {
   return taxReturn.isPastDeadline && !taxReturn.planId;
 }

@@ -56,6 +56,12 @@ it("shows the loss as the headline of a loss year", async () => {
   expect(await screen.findByText("Your loss for other years")).toBeVisible();
 });
 
+it("says that filing is needless before it asks for the filer's name", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(0), "taxpayer.lastName"));
+  await screen.findByLabelText("Last name");
+  expect(screen.getByText("You probably do not need to file")).toBeVisible();
+});
+
 it("says why a payment is due", async () => {
   await continueReturn(INVESTOR);
   await pressButton(/^Estimated payment due/);
