@@ -2,7 +2,12 @@ import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
 
-from erstatto.wage_statement.amounts import is_blank, parse_amount_cents, parse_trailing_amount_cents
+from erstatto.wage_statement.amounts import (
+    correct_numeric_reading,
+    is_blank,
+    parse_amount_cents,
+    parse_trailing_amount_cents,
+)
 
 
 @pytest.mark.parametrize(
@@ -46,3 +51,14 @@ def test_any_text_yields_cents_or_none(text):
 @given(st.integers(0, 9_999_999_99))
 def test_formatted_amount_round_trips(cents):
     assert parse_amount_cents(f"{cents // 100:,}".replace(",", ".") + f",{cents % 100:02}") == cents
+
+
+@pytest.mark.parametrize(
+    ("reading", "expected_text"), [("§.249 O1", "5.249 01"), ("156.328 B4", "156.328 84"), ("328, ,46", "328,46")]
+)
+def test_systematic_ocr_errors_are_corrected(reading, expected_text):
+    assert correct_numeric_reading(reading) == expected_text
+
+
+def test_label_before_amount_is_not_corrected():
+    assert correct_numeric_reading("BRUTTO nach § 3 12,00") == "BRUTTO nach § 3 12,00"

@@ -14,7 +14,8 @@ from erstatto.wage_statement.pdf import open_pdf
 
 Pixels = NDArray[np.float32]
 
-PHOTO_WIDTH, PHOTO_HEIGHT = 1800, 2400
+# The size to which the app scales a photo.
+PHOTO_WIDTH, PHOTO_HEIGHT = 2250, 3000
 
 
 @dataclass(frozen=True)
@@ -27,7 +28,7 @@ class Conditions:
     curl: float = 0.002
     # The sheet's height as a share of the photo's.
     coverage: float = 0.9
-    blur_pixels: float = 0.7
+    blur_pixels: float = 0.9
     shadow_strength: float = 0.2
     noise_level: float = 3
     jpeg_quality: int = 80
@@ -42,7 +43,7 @@ def create_random_conditions(random: Random, is_poor: bool = False) -> Condition
         perspective=random.uniform(0, 0.08 if is_poor else 0.05),
         curl=random.uniform(0, 0.012 if is_poor else 0.006),
         coverage=random.uniform(0.65, 0.85) if is_poor else random.uniform(0.78, 0.93),
-        blur_pixels=random.uniform(1.1, 1.8) if is_poor else random.uniform(0.5, 1.3),
+        blur_pixels=random.uniform(1.4, 2.25) if is_poor else random.uniform(0.6, 1.65),
         shadow_strength=random.uniform(0, 0.7 if is_poor else 0.5),
         noise_level=random.uniform(2, 9 if is_poor else 6),
         jpeg_quality=random.randint(35, 60) if is_poor else random.randint(60, 90),
@@ -112,7 +113,7 @@ def photograph_page(page: Image.Image, conditions: Conditions) -> bytes:
 
 def photograph_pdf(pdf: bytes, conditions: Conditions) -> list[bytes]:
     """Return one JPEG per page."""
-    return [photograph_page(page, conditions) for page in render_pages(pdf, 260)]
+    return [photograph_page(page, conditions) for page in render_pages(pdf, 325)]
 
 
 def scan_pdf(pdf: bytes, random: Random) -> bytes:

@@ -6,6 +6,9 @@ CURRENCY = re.compile(r"\b(?:euro?|ct|cent)\b\.?|€(?!\d)", re.IGNORECASE)
 FILLER = re.compile(r"\.{2,}|[*_|]")
 DASH = re.compile(r"[\u2010-\u2015\u2212]")
 LABEL = re.compile(r"^.*[^\W\d]{3}[.:)]* (?:(?<=von |und )\d{1,2}\.[:)]? )?")
+NUMERIC_WORD = re.compile(r"(?<!\S)[\d.,$§BO]{2,}(?!\S)")
+DIGIT_BY_HOMOGLYPH = str.maketrans("$§BO", "5580")
+DOUBLE_COMMA = re.compile(r", ?,")
 AMOUNT = re.compile(
     r"""
     (?P<leading_minus>-\ ?)?
@@ -18,6 +21,11 @@ AMOUNT = re.compile(
     """,
     re.VERBOSE | re.ASCII,
 )
+
+
+def correct_numeric_reading(text: str) -> str:
+    """Undo two systematic errors of Tesseract: homoglyphs for digits, and a monospaced comma that is read twice."""
+    return NUMERIC_WORD.sub(lambda match: match[0].translate(DIGIT_BY_HOMOGLYPH), DOUBLE_COMMA.sub(",", text))
 
 
 def strip_decoration(text: str) -> str:

@@ -11,6 +11,8 @@ from erstatto.wage_statement.header import Header
 from erstatto.wage_statement.layout import PrintedLine, TableContent
 from erstatto.wage_statement.models import EMPTY, UNREADABLE, RecognizedStatement
 
+MAX_UNREADABLE_COUNT_FOR_NAME = 1
+
 
 @dataclass
 class Printout:
@@ -90,9 +92,12 @@ def create_statement(printout: Printout, is_exact: bool) -> RecognizedStatement:
         else:
             is_empty = has_amounts and (bool(values) or key in omitted_keys) and key not in doubtful_keys
             lines[key] = EMPTY if is_empty else UNREADABLE
+    # On a blurred page, all readings of a name agree on the same wrong letter. The amounts reveal such a page.
+    unreadable_count = sum(line.value == UNREADABLE for line in printout.lines if line.key in AMOUNT_KEYS)
+    is_name_reliable = is_exact or unreadable_count <= MAX_UNREADABLE_COUNT_FOR_NAME
     return RecognizedStatement(
         year=year,
-        employer_name=get_first(header.employer_name for header in printout.headers),
+        employer_name=get_first(header.employer_name for header in printout.headers) if is_name_reliable else None,
         tax_class=get_first(header.tax_class for header in printout.headers),
         lines=lines,
     )

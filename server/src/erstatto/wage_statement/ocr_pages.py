@@ -8,6 +8,7 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
+from erstatto.wage_statement.amounts import correct_numeric_reading
 from erstatto.wage_statement.dewarping import level_text
 from erstatto.wage_statement.images import GrayImage, measure_darkness
 from erstatto.wage_statement.segmentation import Segment, find_segments
@@ -31,20 +32,20 @@ class Rendition(NamedTuple):
     gamma: float
 
 
-FIRST_RENDITION = Rendition(23, 1.05, 1.5, 0.8)
+FIRST_RENDITION = Rendition(23, 1.05, 2.0, 0.7)
 GERMAN_RENDITIONS = (
     FIRST_RENDITION,
-    Rendition(20, 1.15, 1.5, 1.0),
-    Rendition(25, 1.0, 3.0, 1.0),
-    Rendition(21, 1.0, 3.0, 0.8),
-    Rendition(26, 1.1, 2.0, 0.8),
+    Rendition(19, 1.0, 2.5, 0.8),
+    Rendition(25, 1.0, 3.0, 0.65),
+    Rendition(21, 1.1, 2.0, 0.55),
+    Rendition(28, 1.0, 2.5, 0.8),
 )
 ENGLISH_RENDITIONS = (
-    Rendition(24, 1.05, 1.5, 0.8),
-    Rendition(21, 1.15, 2.5, 1.0),
-    Rendition(26, 1.0, 3.0, 1.0),
-    Rendition(22, 1.25, 1.0, 0.8),
-    Rendition(28, 1.1, 2.0, 0.8),
+    Rendition(23, 1.05, 3.0, 0.8),
+    Rendition(19, 1.1, 2.5, 0.8),
+    Rendition(24, 1.0, 4.0, 0.65),
+    Rendition(21, 1.0, 2.0, 0.7),
+    Rendition(22, 1.15, 3.0, 0.65),
 )
 
 
@@ -57,6 +58,8 @@ def render_segment(segment: Segment, rendition: Rendition) -> GrayImage:
     darkness = cv2.warpAffine(
         segment.darkness.astype(np.float32), transform, (width, LINE_HEIGHT_PIXELS), flags=cv2.INTER_CUBIC
     )
+    # Without this, the sharpening would amplify the sensor's noise more than the strokes.
+    darkness = cv2.GaussianBlur(darkness, (0, 0), 0.04 * rendition.text_height_pixels)
     blurred = cv2.GaussianBlur(darkness, (0, 0), 0.11 * rendition.text_height_pixels)
     darkness = darkness + rendition.sharpening * (darkness - blurred)
     normalized = np.clip(darkness / max(float(np.percentile(darkness, 99.5)), 1) * 1.15 - 0.1, 0, 1)
@@ -100,7 +103,6 @@ class OcrPage:
         """Read the whole segments of each phrase once per rendition.
 
         The English model is a separately trained network, so it errs on other digits than the German one.
-        It often takes "5" for "$".
         """
         segment_groups = [list(dict.fromkeys(self.segment_by_word[word] for word in phrase)) for phrase in phrases]
         renditions_by_language = [(GERMAN, GERMAN_RENDITIONS)]
@@ -110,7 +112,8 @@ class OcrPage:
         for language, renditions in renditions_by_language:
             images = [render_phrase(segments, rendition) for segments in segment_groups for rendition in renditions]
             for index, line in enumerate(read_text_lines(images, language, self.deadline)):
-                transcriptions[index // len(renditions)].append(" ".join(word.text for word in line).replace("$", "5"))
+                text = " ".join(word.text for word in line)
+                transcriptions[index // len(renditions)].append(correct_numeric_reading(text) if is_numeric else text)
         return transcriptions
 
 
