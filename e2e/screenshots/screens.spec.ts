@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { setAnswer } from "@/lib/interview/paths";
+import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { test } from "../support/fixtures";
@@ -127,6 +127,15 @@ describeVariants((captureScreen) => {
     await server.setSwitches({});
     await app.expectText("status.receipt");
     await captureScreen(app, "status-submitted");
+  });
+
+  test("needless filing", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    await filer.createReturn(deleteAnswer(createSampleAnswers(0), "taxpayer.lastName"));
+    await app.signIn(filer.session.user.email);
+    await app.pressButton("home.continueReturn");
+    await app.expectText("plans.needNotFileTitle");
+    await captureScreen(app, "interview-needless");
   });
 
   test("offline, loading and late", async ({ app, page, server }) => {

@@ -6,6 +6,7 @@ import { listPaymentReasons } from "@/lib/advice/paymentReasons";
 import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
 import { useAccountState } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
+import type { Step } from "@/lib/interview/types";
 import { isFilingNeedless, isLocked, isTooLateToFile } from "@/lib/returns/status";
 
 function Reasons({ texts }: { texts: string[] }): ReactElement[] {
@@ -53,10 +54,11 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
   );
 }
 
-/** Hidden while edits are pending, since the filing duty is as of the last sync. */
-export function NeedlessFilingNotice({ view }: ReturnScreenProps): ReactElement | null {
+/** The filing duty is as of the last sync, so a pending edit hides this, unless it was typed on the shown step. */
+export function NeedlessFilingNotice({ view, step }: ReturnScreenProps & { step?: Step }): ReactElement | null {
   const { t } = useText();
-  if (view.pendingEdits.length > 0 || !isFilingNeedless(view.serverCopy)) return null;
+  const isCurrent = view.pendingEdits.every((edit) => step?.visibleFields.some(({ path }) => path === edit.path));
+  if (!isCurrent || !isFilingNeedless(view.serverCopy)) return null;
   return (
     <Callout tone="accent" icon="bulb-outline" title={t("plans.needNotFileTitle")} text={t("plans.needNotFileText")} />
   );

@@ -79,7 +79,7 @@ export function QuestionLayout({
           text={title ? undefined : getPageText(step, "hint", view, t)}
         />
       </Column>
-      {isStartOfFilingDetails(view.steps, step, view.answers) && <NeedlessFilingNotice view={view} />}
+      {isStartOfFilingDetails(view.steps, step, view.answers) && <NeedlessFilingNotice view={view} step={step} />}
       {children}
       <StatementScanOffer view={view} navigation={navigation} />
       <AlternativeButton view={view} navigation={navigation} />

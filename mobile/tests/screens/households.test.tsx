@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Answers } from "@/lib/api/types";
 import { deleteAnswer } from "@/lib/interview/paths";
@@ -6,7 +6,7 @@ import { deleteAnswer } from "@/lib/interview/paths";
 import { FAMILY, INVESTOR, STUDENT } from "../../../dev/testing/households";
 import { createSampleAnswers } from "../../../dev/testing/testServer";
 import { changeAnswers } from "../../../dev/testing/views";
-import { answerInput, pressButton, renderApp, selectOption } from "../support/app";
+import { answerInput, pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -59,6 +59,13 @@ it("shows the loss as the headline of a loss year", async () => {
 it("says that filing is needless before it asks for the filer's name", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(0), "taxpayer.lastName"));
   await screen.findByLabelText("Last name");
+  expect(screen.getByText("You probably do not need to file")).toBeVisible();
+});
+
+it("keeps saying that filing is needless while the typed name is not synced", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(0), "taxpayer.lastName"));
+  await typeText("Last name", "Mustermann");
+  fireEvent(screen.getByLabelText("Last name"), "blur");
   expect(screen.getByText("You probably do not need to file")).toBeVisible();
 });
 
