@@ -12,6 +12,10 @@ def create_table(unreadable_keys):
     return TableContent(Header(employer_name="Nordlicht GmbH"), lines, ends_with_stray_amount=False)
 
 
-@pytest.mark.parametrize(("unreadable_keys", "expected_name"), [(["4"], "Nordlicht GmbH"), (["4", "5"], None)])
+@pytest.mark.parametrize(("unreadable_keys", "expected_name"), [([], "Nordlicht GmbH"), (["4"], None)])
 def test_photo_yields_employer_name_only_if_amounts_are_legible(unreadable_keys, expected_name):
     assert assemble_statement([create_table(unreadable_keys)], is_exact=False).employer_name == expected_name
+
+
+def test_line_missing_between_unreadable_lines_of_photo_is_unreadable():
+    assert assemble_statement([create_table(["24c", "26"])], is_exact=False).lines["25"] == UNREADABLE

@@ -64,6 +64,11 @@ def test_missing_care_contribution_in_image_is_unreadable():
     assert find_withdrawn(SAMPLE_AMOUNTS | {"26": 0}, is_exact=False) == {"26": "unreadable"}
 
 
+def test_image_without_gross_wage_confirms_no_empty_line():
+    withdrawn = find_withdrawn({"22a": 4_836_00}, is_exact=False)
+    assert withdrawn == {key: "unreadable" for key in list_amount_keys(2025) if key != "22a"}
+
+
 def test_pension_shares_that_differ_in_one_digit_in_image_are_unreadable():
     withdrawn = find_withdrawn(SAMPLE_AMOUNTS | {"23a": 4_886_00}, is_exact=False)
     assert withdrawn == {"22a": "unreadable", "23a": "unreadable"}

@@ -11,8 +11,6 @@ from erstatto.wage_statement.header import Header
 from erstatto.wage_statement.layout import PrintedLine, TableContent
 from erstatto.wage_statement.models import EMPTY, UNREADABLE, RecognizedStatement
 
-MAX_UNREADABLE_COUNT_FOR_NAME = 1
-
 
 @dataclass
 class Printout:
@@ -65,6 +63,7 @@ def find_omitted_keys(printout: Printout, is_exact: bool) -> set[str]:
             key
             for upper, lower in pairwise(printout.lines)
             if not lower.follows_gap and INDEX_BY_KEY[upper.key] < INDEX_BY_KEY[lower.key]
+            if (upper.value, lower.value) != (UNREADABLE, UNREADABLE)
             for key in list_keys_between(upper.key, lower.key)
         }
     keys = sorted((line.key for line in printout.lines), key=INDEX_BY_KEY.__getitem__)
@@ -93,8 +92,7 @@ def create_statement(printout: Printout, is_exact: bool) -> RecognizedStatement:
             is_empty = has_amounts and (bool(values) or key in omitted_keys) and key not in doubtful_keys
             lines[key] = EMPTY if is_empty else UNREADABLE
     # On a blurred page, all readings of a name agree on the same wrong letter. The amounts reveal such a page.
-    unreadable_count = sum(line.value == UNREADABLE for line in printout.lines if line.key in AMOUNT_KEYS)
-    is_name_reliable = is_exact or unreadable_count <= MAX_UNREADABLE_COUNT_FOR_NAME
+    is_name_reliable = is_exact or all(line.value != UNREADABLE for line in printout.lines if line.key in AMOUNT_KEYS)
     return RecognizedStatement(
         year=year,
         employer_name=get_first(header.employer_name for header in printout.headers) if is_name_reliable else None,

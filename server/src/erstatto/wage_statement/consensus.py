@@ -11,9 +11,9 @@ Value = TypeVar("Value")
 
 # Shares of the readings. One that yields no value counts neither as agreement nor as dissent.
 MIN_AGREEMENT = 0.7
-MAX_DISSENT = 0.2
+MAX_DISSENT = 0.1
 # On a blurred page, readings also agree on wrong digits. Its mean agreement over all amounts reveals such a page.
-CLEAR_PAGE_AGREEMENT = 0.8
+CLEAR_PAGE_AGREEMENT = 0.85
 LEGIBLE_PAGE_AGREEMENT = 0.65
 
 

@@ -122,7 +122,10 @@ def find_implausible_keys(lines: Lines, year: int | None) -> set[str]:
 
 def find_suspicious_ocr_keys(lines: Lines) -> set[str]:
     """Return values that are possible on paper, but more likely covered or misread in an image."""
-    expected_keys = {"3"} | {key for filled, keys in COMPANION_KEYS.items() if is_filled(lines, filled) for key in keys}
+    expected_keys = {key for filled, keys in COMPANION_KEYS.items() if is_filled(lines, filled) for key in keys}
+    if lines["3"].status == "empty":
+        # Whatever hides the gross wage may hide any other amount.
+        expected_keys = set(lines)
     if get_amount_cents(lines, "3") > ALWAYS_TAXED_WAGE_CENTS:
         expected_keys.add("4")
     keys = {key for key in expected_keys if lines[key].status == "empty"}
