@@ -64,6 +64,13 @@ def test_missing_care_contribution_in_image_is_unreadable():
     assert find_withdrawn(SAMPLE_AMOUNTS | {"26": 0}, is_exact=False) == {"26": "unreadable"}
 
 
+def test_empty_line_beside_unreadable_companion_in_image_is_unreadable():
+    lines = dict.fromkeys(list_amount_keys(2025), EMPTY)
+    lines |= {"3": RecognizedLine(status="read", amount_cents=30_000_00), "22a": RecognizedLine(status="unreadable")}
+    statement = RecognizedStatement(year=2025, employer_name=None, tax_class=None, lines=lines)
+    assert check_plausibility(statement, is_exact=False).lines["23a"].status == "unreadable"
+
+
 def test_image_without_gross_wage_confirms_no_empty_line():
     withdrawn = find_withdrawn({"22a": 4_836_00}, is_exact=False)
     assert withdrawn == {key: "unreadable" for key in list_amount_keys(2025) if key != "22a"}

@@ -122,7 +122,7 @@ def find_implausible_keys(lines: Lines, year: int | None) -> set[str]:
 
 def find_suspicious_ocr_keys(lines: Lines) -> set[str]:
     """Return values that are possible on paper, but more likely covered or misread in an image."""
-    expected_keys = {key for filled, keys in COMPANION_KEYS.items() if is_filled(lines, filled) for key in keys}
+    expected_keys = {key for filled, keys in COMPANION_KEYS.items() if may_be_filled(lines, filled) for key in keys}
     if lines["3"].status == "empty":
         # Whatever hides the gross wage may hide any other amount.
         expected_keys = set(lines)
@@ -137,8 +137,8 @@ def find_suspicious_ocr_keys(lines: Lines) -> set[str]:
     return keys
 
 
-def is_filled(lines: Lines, key: str) -> bool:
-    return get_amount_cents(lines, key) > 0
+def may_be_filled(lines: Lines, key: str) -> bool:
+    return get_amount_cents(lines, key) > 0 or (key in lines and lines[key].status == "unreadable")
 
 
 def withdraw_lines(lines: Lines, keys: Iterable[str], status: LineStatus) -> dict[str, RecognizedLine]:
