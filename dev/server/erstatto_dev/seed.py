@@ -46,6 +46,6 @@ def seed_returns(user: User) -> None:
 def seed_database() -> None:
     for login in json.loads((DEV_DIRECTORY / "test-logins.json").read_text(encoding="utf-8")):
         if accounts.find_user(login["email"]) is None:
-            user = accounts.create_user(login["email"], login["password"], login["role"])
+            user = accounts.create_user(login["email"], login["password"], login["role"], login.get("name"))
             if user.role == "filer":
                 seed_returns(user)

@@ -18,6 +18,9 @@ class User(Entity):
     email: Mapped[str] = mapped_column(Encrypted(str))
     email_hmac: Mapped[str] = mapped_column(String(64), unique=True)
     password_hash: Mapped[str]
+    # Set for staff only. A filer's name is among the answers of each return.
+    name: Mapped[str | None] = mapped_column(Encrypted(str))
+    is_disabled: Mapped[bool] = mapped_column(default=False)
 
 
 class LoginSession(Entity):

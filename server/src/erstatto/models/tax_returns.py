@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Base, Entity
 from erstatto.core.dependencies import get_current_time
+from erstatto.models.accounts import User
 from erstatto.models.payments import Payment
 from erstatto.models.submissions import Submission
 from erstatto.pricing.plans import PlanId
@@ -48,7 +49,13 @@ class TaxReturn(Entity):
     filing_receipt: Mapped[str | None] = mapped_column(Encrypted(str))
     rejection_text: Mapped[str | None] = mapped_column(Encrypted(str))
     updated_at: Mapped[datetime] = mapped_column(UtcDateTime)
+    # What the quote of bizPremium counts. Whoever adds or removes such a row updates the count.
+    business_document_count: Mapped[int] = mapped_column(default=0)
+    business_transaction_count: Mapped[int] = mapped_column(default=0)
 
+    advisor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    advisor: Mapped[User | None] = relationship(foreign_keys=[advisor_id])
     payments: Mapped[list[Payment]] = relationship(order_by=Payment.sequence_number, lazy="selectin")
     submissions: Mapped[list[Submission]] = relationship(order_by=Submission.sequence_number)
 

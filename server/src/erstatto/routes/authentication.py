@@ -9,6 +9,7 @@ from flask_login import LoginManager, current_user
 
 from erstatto.core.errors import ApiError
 from erstatto.models import LoginSession, User
+from erstatto.models.accounts import Role
 from erstatto.services.accounts import find_session
 
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
@@ -52,8 +53,12 @@ def get_current_session() -> LoginSession:
     return session
 
 
-def get_current_filer() -> User:
+def get_current_user(*allowed_roles: Role) -> User:
     user = get_current_session().user
-    if user.role != "filer":
-        raise ApiError(403, "forbidden", f"role={user.role} has no tax returns of its own")
+    if user.role not in allowed_roles:
+        raise ApiError(403, "forbidden", f"role={user.role} is not one of {allowed_roles}")
     return user
+
+
+def get_current_filer() -> User:
+    return get_current_user("filer")

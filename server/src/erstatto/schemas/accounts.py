@@ -24,6 +24,7 @@ class UserResponse(CamelModel):
     id: UUID
     role: Role
     email: str
+    name: str | None
     created_at: datetime
 
 

@@ -32,9 +32,13 @@ def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email_hmac == calculate_email_hmac(email)))
 
 
-def create_user(email: str, password: str, role: Role) -> User:
+def create_user(email: str, password: str, role: Role, name: str | None = None) -> User:
     user = User(
-        role=role, email=email, email_hmac=calculate_email_hmac(email), password_hash=generate_password_hash(password)
+        role=role,
+        name=name,
+        email=email,
+        email_hmac=calculate_email_hmac(email),
+        password_hash=generate_password_hash(password),
     )
     db.session.add(user)
     try:

@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, User
+from erstatto.models.staff_accesses import StaffAction
+from erstatto.services.access_log import log_read_access
 
 
 def select_for_update(tax_return_id: UUID) -> Select[TaxReturn]:
@@ -16,21 +18,33 @@ def select_for_update(tax_return_id: UUID) -> Select[TaxReturn]:
     return statement.with_for_update().execution_options(populate_existing=True)
 
 
-def load_owned_return(statement: Select[TaxReturn], user: User) -> TaxReturn:
-    """The ownership check. Another user's return is indistinguishable from a missing one."""
-    tax_return = db.session.scalar(statement.where(TaxReturn.user_id == user.id))
+def create_access_condition(user: User) -> ColumnElement[bool]:
+    """Holds for a filer's own returns and an advisor's assigned ones. For an agent it never holds."""
+    return (TaxReturn.advisor_id if user.role == "advisor" else TaxReturn.user_id) == user.id
+
+
+def load_accessible_return(statement: Select[TaxReturn], user: User) -> TaxReturn:
+    """Another user's return is indistinguishable from a missing one."""
+    tax_return = db.session.scalar(statement.where(create_access_condition(user)))
     if tax_return is None:
         raise ApiError(404, "notFound", "no such tax return")
     return tax_return
 
 
 def get_tax_return(tax_return_id: UUID, user: User) -> TaxReturn:
-    return load_owned_return(select(TaxReturn).where(TaxReturn.id == tax_return_id), user)
+    return load_accessible_return(select(TaxReturn).where(TaxReturn.id == tax_return_id), user)
+
+
+def get_readable_return(tax_return_id: UUID, user: User, action: StaffAction) -> TaxReturn:
+    """For a route that serves both the filer and the assigned advisor. The advisor's request is logged as action."""
+    tax_return = get_tax_return(tax_return_id, user)
+    log_read_access(tax_return_id, user, action)
+    return tax_return
 
 
 def lock_tax_return(tax_return_id: UUID, user: User) -> TaxReturn:
     """Start every write to a return or its child rows with this, and end it with commit_tax_return."""
-    return load_owned_return(select_for_update(tax_return_id), user)
+    return load_accessible_return(select_for_update(tax_return_id), user)
 
 
 def lock_tax_return_for_task(tax_return_id: UUID) -> TaxReturn:

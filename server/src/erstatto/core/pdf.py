@@ -1,0 +1,38 @@
+"""The page layout that all PDFs share."""
+
+from datetime import date
+
+from babel.numbers import format_currency
+from font_roboto import font_files
+from fpdf import FPDF
+
+FONT_FAMILY = "Roboto"
+NAVY = (16, 41, 63)
+GREY = (86, 98, 115)
+HAIRLINE_GREY = (200, 206, 214)
+
+
+def format_money(amount_cents: int) -> str:
+    return format_currency(amount_cents / 100, "EUR", locale="de_DE")
+
+
+def format_date(value: date) -> str:
+    return value.strftime("%d.%m.%Y")
+
+
+def create_pdf(title: str) -> FPDF:
+    """Return an A4 document that starts with title. The font covers the Latin, Greek and Cyrillic scripts."""
+    pdf = FPDF(format="A4")
+    pdf.add_font(FONT_FAMILY, "", font_files["Roboto"])
+    pdf.add_font(FONT_FAMILY, "B", font_files["RobotoBold"])
+    pdf.set_title(title)
+    pdf.set_lang("de")
+    pdf.set_margins(20, 20)
+    pdf.set_text_color(NAVY)
+    pdf.set_draw_color(HAIRLINE_GREY)
+    pdf.add_page()
+    pdf.set_font(FONT_FAMILY, "B", 20)
+    pdf.multi_cell(0, 10, title, align="L", new_x="LMARGIN", new_y="NEXT")
+    pdf.set_font(FONT_FAMILY, "", 10)
+    pdf.ln(4)
+    return pdf
