@@ -63,11 +63,8 @@ def create_tax_return(
     return tax_return
 
 
-def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answers) -> TaxReturn:
-    tax_return = lock_tax_return(tax_return_id, user)
-    require_editable(tax_return)
-    if revision != tax_return.revision:
-        raise ApiError(409, "staleRevision", f"revision={revision} is not the current revision {tax_return.revision}")
+def apply_answers(tax_return: TaxReturn, answers: Answers) -> None:
+    """The only way to change the answers. tax_return must be locked and editable."""
     tax_return.answers = answers
     tax_return.summary = summarize_answers(answers, tax_return.year)
     tax_return.revision += 1
@@ -75,6 +72,14 @@ def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answer
         set_status(tax_return, "draft")
     else:
         refresh_status(tax_return)
+
+
+def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answers) -> TaxReturn:
+    tax_return = lock_tax_return(tax_return_id, user)
+    require_editable(tax_return)
+    if revision != tax_return.revision:
+        raise ApiError(409, "staleRevision", f"revision={revision} is not the current revision {tax_return.revision}")
+    apply_answers(tax_return, answers)
     commit_tax_return(tax_return)
     return tax_return
 
