@@ -67,6 +67,11 @@ async function generateFiles(): Promise<void> {
       .join(""),
   );
   await writeModule(
+    "bookkeeping",
+    `export const CATEGORIES = ${JSON.stringify(definitions.categories)} as const;\n\n` +
+      declareConstant("TEN_DAY_RULE", "{ firstDecemberDay: number; lastJanuaryDay: number }", definitions.tenDayRule),
+  );
+  await writeModule(
     "limits",
     declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
       declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +

@@ -6,6 +6,8 @@ from typing import Any
 from pydantic.json_schema import models_json_schema
 
 from erstatto.app import create_app
+from erstatto.bookkeeping import timing
+from erstatto.bookkeeping.categories import CATEGORIES
 from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.routes.openapi import create_specification
@@ -35,6 +37,8 @@ def print_definitions() -> None:
         "fieldDefaults": Field(path="", kind="text").model_dump(exclude={"path", "kind"}),
         "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
         "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
+        "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},
+        "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
         "maxItemCount": MAX_ITEM_COUNT,
         "minPasswordLength": password_schema["minLength"],
         "maxPasswordLength": password_schema["maxLength"],

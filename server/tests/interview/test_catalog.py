@@ -18,6 +18,7 @@ DERIVED_PATHS = {
     for path in [
         "employments.*.grossWageCents",
         "commutes.*.usesCar",
+        "businesses.*.recordKeeping",
         *(f"capital.{field.alias}" for field in CertificateAmounts.model_fields.values()),
     ]
 }

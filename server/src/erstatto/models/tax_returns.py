@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from erstatto.bookkeeping.sums import TransactionSums
 from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Base, Entity
 from erstatto.core.dependencies import get_current_time
@@ -52,6 +53,7 @@ class TaxReturn(Entity):
     # What the quote of bizPremium counts. Whoever adds or removes such a row updates the count.
     business_document_count: Mapped[int] = mapped_column(default=0)
     business_transaction_count: Mapped[int] = mapped_column(default=0)
+    transaction_sums: Mapped[TransactionSums | None] = mapped_column(Encrypted(TransactionSums), deferred=True)
 
     advisor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 

@@ -29,3 +29,9 @@ def allocate_euros(total_cents: int, weights: list[int]) -> list[int]:
         return [total_cents]
     first_cents = floor_to_euro(total_cents * weights[0] // sum(weights)) if weights[0] else 0
     return [first_cents, total_cents - first_cents]
+
+
+def divide_rounded(dividend: int, divisor: int) -> int:
+    """Commercial rounding: a half goes away from zero, so that a refund cancels its payment. divisor is positive."""
+    quotient = (2 * abs(dividend) + divisor) // (2 * divisor)
+    return quotient if dividend >= 0 else -quotient

@@ -50,6 +50,7 @@ class YearParameters(CamelModel):
     loss_deduction_excess_percent: int = 70  # § 10d (2)
     child_allowance_cents: int  # § 32 (6), per parent
     child_benefit_month_cents: int  # § 66
+    gift_limit_cents: int = 50_00  # § 4 (5) no. 1
     crypto_threshold_cents: int = 1_000_00  # § 23 (3)
     instructor_allowance_cents: int = 3_000_00  # § 3 no. 26
     volunteer_allowance_cents: int = 840_00  # § 3 no. 26a
@@ -82,6 +83,7 @@ YEAR_TABLE = {
         loss_deduction_excess_percent=60,
         child_allowance_cents=3_012_00,
         child_benefit_month_cents=250_00,
+        gift_limit_cents=35_00,
         crypto_threshold_cents=600_00,
         fund_base_rate_basis_points=0,
         is_severance_in_gross_wage_line=False,

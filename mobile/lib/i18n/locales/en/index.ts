@@ -1,4 +1,5 @@
 import advice from "./advice.json";
+import business from "./business.json";
 import common from "./common.json";
 import documents from "./documents.json";
 import estimate from "./estimate.json";
@@ -17,5 +18,6 @@ export const TEXTS = {
   ...advice,
   ...filing,
   ...documents,
+  ...business,
   pages: { ...personal, ...employment, ...expenses, ...income, ...identity },
 };
