@@ -74,6 +74,7 @@ async function generateFiles(): Promise<void> {
   await writeModule(
     "limits",
     declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
+      declareConstant("MAX_MESSAGE_LENGTH", "number", definitions.maxMessageLength) +
       declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +
       declareConstant("MAX_PASSWORD_LENGTH", "number", definitions.maxPasswordLength),
   );

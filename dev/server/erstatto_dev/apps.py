@@ -1,6 +1,7 @@
 """The real application with fake gateways, on PostgreSQL or in memory."""
 
 import sqlite3
+from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
@@ -12,6 +13,7 @@ from erstatto.app import create_app
 from erstatto.core.clock import Clock
 from erstatto.core.database import db
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
+from erstatto_dev.mail_outbox import MailOutbox
 from erstatto_dev.settings import IN_MEMORY_STORAGE_URL, create_dev_settings
 from erstatto_dev.switches import Switches, register_switches
 
@@ -24,6 +26,7 @@ IN_MEMORY_ENGINE_OPTIONS = {
     "max_overflow": 0,
     "connect_args": {"check_same_thread": False},
 }
+MAIL_DIRECTORY = Path(__file__).parents[2] / "mail-outbox"
 # The browser preview runs on another loopback port.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
 
@@ -38,6 +41,8 @@ def create_app_with_fakes(
         FakeFilingGateway(switches),
         clock,
         engine_options,
+        MailOutbox(MAIL_DIRECTORY),
+        socket_mode="threading",
     )
     register_switches(app, switches)
     CORS(app, origins=PREVIEW_ORIGIN_PATTERN)

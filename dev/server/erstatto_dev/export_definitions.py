@@ -12,6 +12,7 @@ from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
+from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
 from erstatto.tax import statutory_values, year_table
 from erstatto.tax.answers.value_types import MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
@@ -40,6 +41,7 @@ def print_definitions() -> None:
         "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},
         "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
         "maxItemCount": MAX_ITEM_COUNT,
+        "maxMessageLength": MAX_MESSAGE_LENGTH,
         "minPasswordLength": password_schema["minLength"],
         "maxPasswordLength": password_schema["maxLength"],
     }

@@ -17,6 +17,9 @@ def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_
         lookup_key=SecretStr(LOOKUP_KEY),
         broker_url="memory://",
         rate_limit_storage_url="memory://",
+        socket_queue_url=None,
+        mail_server="localhost",
+        mail_sender="erstatto@example.org",
         storage_url=storage_url,
         recovery_interval_seconds=3,
     )

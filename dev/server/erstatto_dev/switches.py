@@ -2,7 +2,9 @@
 
 import socket
 import time
+from collections.abc import Iterable
 from typing import Annotated, Any, Literal
+from wsgiref.types import StartResponse, WSGIEnvironment
 
 from apiflask import APIFlask, abort
 from flask import Response, request
@@ -12,6 +14,7 @@ from erstatto.routes.authentication import allow_anonymous
 from erstatto.tax.camel_model import CamelModel
 
 SWITCHES_PATH = "/dev/switches"
+SOCKET_PATH = "/socket.io"
 
 
 class Switches(CamelModel):
@@ -48,10 +51,21 @@ def register_switches(app: APIFlask, switches: Switches) -> None:
     # First in the chain, so that the switches also apply to requests without a valid token.
     app.before_request_funcs[None].insert(0, apply_switches)
 
+    # Socket requests do not pass through Flask's hooks.
+    wsgi_app = app.wsgi_app
+
+    def refuse_socket_while_offline(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        is_refused = switches.is_offline and environ["PATH_INFO"].startswith(SOCKET_PATH)
+        return (Response(status=503) if is_refused else wsgi_app)(environ, start_response)
+
+    app.wsgi_app = refuse_socket_while_offline  # type: ignore[method-assign]
+
     @app.put(SWITCHES_PATH)
     @allow_anonymous
     @app.input(Switches, arg_name="body")
     def set_switches(body: Switches) -> dict[str, Any]:
         """Replace all switches. An omitted one returns to its default."""
         switches.update_from(body)
+        if switches.is_offline:
+            app.extensions["socketio"].server.eio.disconnect()
         return switches.model_dump()

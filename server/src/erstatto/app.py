@@ -3,6 +3,7 @@ from typing import Any
 
 from apiflask import APIFlask
 from flask.json.provider import DefaultJSONProvider
+from flask_mail import Mail
 from flask_migrate import Migrate
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -12,12 +13,26 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import EXTENSION_NAME, Dependencies
 from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
+from erstatto.core.smtp import MailTransport, deliver_by_smtp
+from erstatto.core.socket_server import SocketMode, create_socket_server
 from erstatto.core.storage import ObjectStorage
-from erstatto.routes import accounts, deadlines, documents, health, payments, plans, submissions, tax_returns
+from erstatto.routes import (
+    accounts,
+    deadlines,
+    documents,
+    health,
+    messages,
+    payments,
+    plans,
+    submissions,
+    tax_returns,
+    threads,
+)
 from erstatto.routes.authentication import login_manager, require_login
 from erstatto.routes.errors import register_error_handlers
 from erstatto.routes.files import InMemoryRequest
 from erstatto.routes.rate_limits import limiter
+from erstatto.routes.sockets import register_socket_handlers
 from erstatto.settings import Settings
 from erstatto.tasks.queue import create_celery
 
@@ -40,6 +55,8 @@ def create_app(
     filing_gateway: FilingGateway,
     clock: Clock = get_system_time,
     engine_options: dict[str, Any] | None = None,
+    mail_transport: MailTransport = deliver_by_smtp,
+    socket_mode: SocketMode = None,
 ) -> APIFlask:
     app = APIFlask("erstatto", title="Erstatto API", version="0.1.0", docs_path=None, spec_path=None)
     app.json = JsonProvider(app)
@@ -49,6 +66,12 @@ def create_app(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True, **(engine_options or {})},
         RATELIMIT_STORAGE_URI=settings.rate_limit_storage_url,
+        MAIL_SERVER=settings.mail_server,
+        MAIL_PORT=settings.mail_port,
+        MAIL_USE_TLS=settings.mail_use_tls,
+        MAIL_USERNAME=settings.mail_username,
+        MAIL_PASSWORD=settings.mail_password.get_secret_value(),
+        MAIL_DEFAULT_SENDER=("Erstatto", settings.mail_sender),
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
@@ -58,15 +81,31 @@ def create_app(
     encryption_keys = [key.get_secret_value() for key in settings.encryption_keys]
     cipher = Cipher(encryption_keys, settings.lookup_key.get_secret_value())
     storage = ObjectStorage(settings.storage_url, cipher)
-    app.extensions[EXTENSION_NAME] = Dependencies(cipher, clock, payment_gateway, filing_gateway, storage)
+    socket_server = create_socket_server(app, settings.socket_queue_url, socket_mode)
+    app.extensions[EXTENSION_NAME] = Dependencies(
+        cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server
+    )
     app.extensions["celery"] = create_celery(app, settings)
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Mail(app)
     login_manager.init_app(app)
     limiter.init_app(app)
     app.before_request(require_login)
     register_error_handlers(app)
-    for module in (health, accounts, deadlines, tax_returns, plans, payments, submissions, documents):
+    register_socket_handlers(socket_server)
+    for module in (
+        health,
+        accounts,
+        deadlines,
+        tax_returns,
+        plans,
+        payments,
+        submissions,
+        documents,
+        threads,
+        messages,
+    ):
         app.register_blueprint(module.blueprint)
     return app

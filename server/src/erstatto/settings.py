@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from typing import Annotated
 
-from pydantic import Field, ImportString, SecretStr, field_validator
+from pydantic import EmailStr, Field, ImportString, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode
 
 from erstatto.core.gateways import FilingGateway, PaymentGateway
@@ -17,6 +17,15 @@ class Settings(BaseSettings):
     lookup_key: Annotated[SecretStr, Field(min_length=32)]
     broker_url: str
     rate_limit_storage_url: str
+    # The Redis server that carries socket events between processes. None suits a single process only.
+    socket_queue_url: Annotated[str, Field(min_length=1)] | None
+    mail_server: str
+    mail_port: int = 587
+    # STARTTLS, with a verified certificate.
+    mail_use_tls: bool = True
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: EmailStr
     # The directory or fsspec URL of the encrypted files. It must belong to this database alone.
     storage_url: Annotated[str, Field(min_length=1)]
     trusted_proxy_count: int = 0

@@ -12,6 +12,7 @@ from erstatto.core.database import db
 from erstatto.routes.rate_limits import limiter
 from erstatto_dev.databases import create_temporary_database
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
+from erstatto_dev.mail_outbox import MailOutbox
 from erstatto_dev.settings import create_dev_settings
 from erstatto_dev.switches import Switches
 from tests.api.documents import DocumentClient
@@ -48,15 +49,22 @@ def filing_gateway(switches):
 
 
 @pytest.fixture(scope="session")
+def mail_outbox():
+    return MailOutbox()
+
+
+@pytest.fixture(scope="session")
 def storage_directory(tmp_path_factory):
     return tmp_path_factory.mktemp("storage")
 
 
 @pytest.fixture(scope="session")
-def app(clock, payment_gateway, filing_gateway, storage_directory):
+def app(clock, payment_gateway, filing_gateway, storage_directory, mail_outbox):
     with create_temporary_database() as database_url:
         settings = create_dev_settings(database_url, str(storage_directory))
-        app = create_app(settings, payment_gateway, filing_gateway, clock)
+        app = create_app(
+            settings, payment_gateway, filing_gateway, clock, mail_transport=mail_outbox, socket_mode="threading"
+        )
         app.extensions["celery"].conf.task_always_eager = True
         with app.app_context():
             upgrade()
@@ -64,11 +72,12 @@ def app(clock, payment_gateway, filing_gateway, storage_directory):
 
 
 @pytest.fixture(autouse=True)
-def reset_state(app, clock, switches, payment_gateway, filing_gateway):
+def reset_state(app, clock, switches, payment_gateway, filing_gateway, mail_outbox):
     clock.time = NOW
     switches.update_from(Switches())
     payment_gateway.charges_by_ref.clear()
     filing_gateway.received_payloads.clear()
+    mail_outbox.messages.clear()
     limiter.reset()
     with app.app_context():
         db.session.execute(text("TRUNCATE users CASCADE"))

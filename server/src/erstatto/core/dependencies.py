@@ -4,10 +4,12 @@ from dataclasses import dataclass
 from datetime import date, datetime
 
 from flask import current_app
+from flask_socketio import SocketIO
 
 from erstatto.core.clock import Clock, convert_to_tax_date
 from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
+from erstatto.core.smtp import MailTransport
 from erstatto.core.storage import ObjectStorage
 
 EXTENSION_NAME = "erstatto"
@@ -20,6 +22,8 @@ class Dependencies:
     payment_gateway: PaymentGateway
     filing_gateway: FilingGateway
     storage: ObjectStorage
+    mail_transport: MailTransport
+    socket_server: SocketIO
 
 
 def get_dependencies() -> Dependencies:

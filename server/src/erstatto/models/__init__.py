@@ -1,5 +1,6 @@
-from erstatto.models.accounts import LoginSession, User
+from erstatto.models.accounts import LoginSession, SessionSocket, User
 from erstatto.models.documents import Document
+from erstatto.models.messages import Attachment, Message, ReadState, Thread
 from erstatto.models.payments import Payment
 from erstatto.models.staff_accesses import StaffAccess
 from erstatto.models.submissions import Submission
@@ -7,12 +8,17 @@ from erstatto.models.tax_returns import TaxReturn, TimelineEvent
 from erstatto.models.transactions import Transaction
 
 __all__ = [
+    "Attachment",
     "Document",
     "LoginSession",
+    "Message",
     "Payment",
+    "ReadState",
+    "SessionSocket",
     "StaffAccess",
     "Submission",
     "TaxReturn",
+    "Thread",
     "TimelineEvent",
     "Transaction",
     "User",

@@ -6,7 +6,8 @@ from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from erstatto.core.column_types import Encrypted, UtcDateTime
-from erstatto.core.database import Entity
+from erstatto.core.database import Base, Entity
+from erstatto.core.mail import Language
 
 Role = Literal["filer", "advisor", "agent"]
 
@@ -21,6 +22,8 @@ class User(Entity):
     # Set for staff only. A filer's name is among the answers of each return.
     name: Mapped[str | None] = mapped_column(Encrypted(str))
     is_disabled: Mapped[bool] = mapped_column(default=False)
+    # The language of mails. The app keeps it equal to its own.
+    language: Mapped[Language] = mapped_column(String(8), default="de")
 
 
 class LoginSession(Entity):
@@ -28,6 +31,15 @@ class LoginSession(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     token_hash: Mapped[str] = mapped_column(String(64), unique=True)
-    expires_at: Mapped[datetime] = mapped_column(UtcDateTime)
+    expires_at: Mapped[datetime] = mapped_column(UtcDateTime, index=True)
 
     user: Mapped[User] = relationship(lazy="joined")
+
+
+class SessionSocket(Base):
+    """A connected socket, so that any process can disconnect it when its session ends."""
+
+    __tablename__ = "session_sockets"
+
+    id: Mapped[str] = mapped_column(String(64), primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("login_sessions.id", ondelete="CASCADE"), index=True)

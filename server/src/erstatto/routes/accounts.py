@@ -3,7 +3,7 @@ from apiflask import APIBlueprint
 from erstatto.models import User
 from erstatto.routes.authentication import allow_anonymous, get_current_session
 from erstatto.routes.rate_limits import get_login_email_key, is_unauthorized, limiter
-from erstatto.schemas.accounts import LoginRequest, SessionResponse, SignupRequest, UserResponse
+from erstatto.schemas.accounts import LanguageRequest, LoginRequest, SessionResponse, SignupRequest, UserResponse
 from erstatto.services import accounts
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -45,3 +45,12 @@ def revoke_session() -> str:
 @blueprint.output(UserResponse)
 def get_account() -> UserResponse:
     return serialize_user(get_current_session().user)
+
+
+@blueprint.put("/me/language")
+@blueprint.input(LanguageRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def set_language(body: LanguageRequest) -> str:
+    """Set the language of mails."""
+    accounts.set_language(get_current_session().user, body.language)
+    return ""

@@ -14,7 +14,7 @@ from erstatto.schemas.documents import (
     UpdateDocumentRequest,
     UploadDocumentRequest,
 )
-from erstatto.services import document_access, documents, recognitions
+from erstatto.services import document_access, documents, recognitions, stored_files
 from erstatto.tasks.documents import run_recognition
 from erstatto.tasks.queue import enqueue_task
 
@@ -71,7 +71,7 @@ def upload_document(tax_return_id: UUID, body: UploadDocumentRequest) -> Documen
 def download_document(document_id: UUID) -> Response:
     """Return the file as it was uploaded."""
     document = get_readable_document(document_id)
-    return send_private_file(documents.read_file(document), document.mime, document.name)
+    return send_private_file(stored_files.read_file(document), document.mime, document.name)
 
 
 @blueprint.patch("/documents/<uuid:document_id>")
@@ -98,7 +98,7 @@ def get_thumbnail(document_id: UUID) -> Response:
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_page(document_id: UUID, page_number: int) -> Response:
     """Draw one page, counted from 1, at a size that can be read."""
-    image = documents.render_page(get_readable_document(document_id), page_number)
+    image = stored_files.render_page(get_readable_document(document_id), page_number)
     return send_private_file(image, "image/jpeg", f"page-{page_number}")
 
 

@@ -25,7 +25,7 @@ def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int]:
     response = ErrorResponse(
         code=ERROR_CODES_BY_STATUS.get(error.status_code, "serverError"),
         message=error.message or "",
-        field_errors=error.detail.get("json") or error.detail.get("files", {}),
+        field_errors=error.detail.get("json") or error.detail.get("query") or error.detail.get("files", {}),
     )
     return response.model_dump(), error.status_code
 

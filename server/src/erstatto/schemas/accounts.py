@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
+from erstatto.core.mail import Language
 from erstatto.models.accounts import Role
 from erstatto.tax.camel_model import CamelModel
 
@@ -18,6 +19,10 @@ class SignupRequest(CamelModel):
 class LoginRequest(CamelModel):
     email: Email
     password: Annotated[str, Field(max_length=200)]
+
+
+class LanguageRequest(CamelModel):
+    language: Language
 
 
 class UserResponse(CamelModel):

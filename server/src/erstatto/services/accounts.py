@@ -3,14 +3,17 @@ import secrets
 from datetime import timedelta
 from functools import cache
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.exc import IntegrityError
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.models.accounts import LoginSession, Role, User
+from erstatto.core.mail import Language
+from erstatto.core.realtime import queue_disconnect
+from erstatto.models.accounts import LoginSession, Role, SessionSocket, User
+from erstatto.services.threads import add_thread
 
 SESSION_LIFETIME = timedelta(days=30)
 
@@ -42,10 +45,18 @@ def create_user(email: str, password: str, role: Role, name: str | None = None) 
     )
     db.session.add(user)
     try:
-        db.session.commit()
+        db.session.flush()
     except IntegrityError as error:
         raise ApiError(409, "emailTaken", "an account with this email exists") from error
+    if role == "filer":
+        add_thread(user.id)
+    db.session.commit()
     return user
+
+
+def set_language(user: User, language: Language) -> None:
+    user.language = language
+    db.session.commit()
 
 
 def authenticate_user(email: str, password: str) -> User:
@@ -74,11 +85,39 @@ def find_session(token: str) -> LoginSession | None:
     )
 
 
-def revoke_session(session: LoginSession) -> None:
-    db.session.execute(delete(LoginSession).where(LoginSession.id == session.id))
+def register_socket(session: LoginSession, socket_id: str) -> bool:
+    """Return False if the session has ended since it was loaded."""
+    db.session.add(SessionSocket(id=socket_id, session_id=session.id))
+    try:
+        db.session.commit()
+    except IntegrityError:
+        return False
+    return True
+
+
+def unregister_socket(socket_id: str) -> None:
+    db.session.execute(delete(SessionSocket).where(SessionSocket.id == socket_id))
     db.session.commit()
+
+
+def delete_sessions(condition: ColumnElement[bool]) -> None:
+    """Delete the sessions, disconnect their sockets, and commit."""
+    # The lock keeps a socket from registering between the two statements below.
+    session_ids = db.session.scalars(select(LoginSession.id).where(condition).with_for_update()).all()
+    for socket_id in db.session.scalars(select(SessionSocket.id).where(SessionSocket.session_id.in_(session_ids))):
+        queue_disconnect(socket_id)
+    db.session.execute(delete(LoginSession).where(LoginSession.id.in_(session_ids)))
+    db.session.commit()
+
+
+def revoke_session(session: LoginSession) -> None:
+    delete_sessions(LoginSession.id == session.id)
+
+
+def revoke_all_sessions(user: User) -> None:
+    """This commits, together with any pending change to the user."""
+    delete_sessions(LoginSession.user_id == user.id)
 
 
 def delete_expired_sessions() -> None:
-    db.session.execute(delete(LoginSession).where(LoginSession.expires_at <= get_current_time()))
-    db.session.commit()
+    delete_sessions(LoginSession.expires_at <= get_current_time())

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Select, select
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
 from erstatto.core.errors import ApiError
+from erstatto.core.realtime import queue_event
 from erstatto.models import TaxReturn, User
 from erstatto.models.staff_accesses import StaffAction
 from erstatto.services.access_log import log_read_access
@@ -54,4 +55,6 @@ def lock_tax_return_for_task(tax_return_id: UUID) -> TaxReturn:
 def commit_tax_return(tax_return: TaxReturn) -> None:
     """The app orders responses by updated_at, so it changes with the child rows too."""
     tax_return.updated_at = get_current_time()
+    for user_id in filter(None, (tax_return.user_id, tax_return.advisor_id)):
+        queue_event(user_id, "returnChanged", tax_return.id)
     db.session.commit()

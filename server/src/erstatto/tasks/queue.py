@@ -21,15 +21,17 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
 
     celery: Celery = Celery(app.name, broker=settings.broker_url, task_cls=AppContextTask)
     celery.conf.update(
-        imports=[f"erstatto.tasks.{name}" for name in ("accounts", "documents", "payments", "submissions")],
+        imports=[f"erstatto.tasks.{name}" for name in ("accounts", "documents", "messages", "payments", "submissions")],
         task_ignore_result=True,
         task_publish_retry=False,
         beat_schedule={
             name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
             for name, interval_seconds in {
-                "accounts.delete_expired_sessions": CLEANUP_INTERVAL_SECONDS,
+                "accounts.delete_expired_sessions": settings.recovery_interval_seconds,
                 "documents.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
                 "documents.recover_recognitions": settings.recovery_interval_seconds,
+                "messages.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
+                "messages.enqueue_unread_mails": settings.recovery_interval_seconds,
                 "payments.enqueue_pending_payments": settings.recovery_interval_seconds,
                 "submissions.enqueue_open_submissions": settings.recovery_interval_seconds,
             }.items()

@@ -1,0 +1,32 @@
+"""The socket handlers. A client sends no event, so it cannot ask for a room."""
+
+from flask import request
+from flask_socketio import SocketIO, join_room
+from socketio import exceptions
+
+from erstatto.core.realtime import AGENT_ROOM, get_user_room
+from erstatto.services import accounts
+
+
+def get_socket_id() -> str:
+    socket_id: str = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds it.
+    return socket_id
+
+
+def accept_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    session = accounts.find_session(token) if isinstance(token, str) and token.isascii() else None
+    if session is None or not accounts.register_socket(session, get_socket_id()):
+        raise exceptions.ConnectionRefusedError("unauthorized")
+    join_room(get_user_room(session.user_id))
+    if session.user.role == "agent":
+        join_room(AGENT_ROOM)
+
+
+def release_socket(_reason: object = None) -> None:
+    accounts.unregister_socket(get_socket_id())
+
+
+def register_socket_handlers(socket_server: SocketIO) -> None:
+    socket_server.on_event("connect", accept_socket)
+    socket_server.on_event("disconnect", release_socket)

@@ -1,0 +1,63 @@
+"""What documents and attachments share: a row whose storage_key names an encrypted object."""
+
+import logging
+from datetime import timedelta
+from pathlib import PureWindowsPath
+
+from pypdfium2 import PdfiumError
+from sqlalchemy import select
+
+from erstatto.core.database import db
+from erstatto.core.dependencies import get_current_time, get_dependencies
+from erstatto.core.errors import ApiError
+from erstatto.core.file_previews import render_preview
+from erstatto.models import Attachment, Document
+from erstatto.schemas.documents import MAX_NAME_LENGTH
+
+logger = logging.getLogger(__name__)
+
+StoredFile = Document | Attachment
+
+PAGE_SIDE_PIXELS = 2000
+# A younger object without a row may belong to an upload that is about to commit.
+ORPHAN_MIN_AGE = timedelta(hours=1)
+
+
+def get_default_name(file_name: str | None) -> str:
+    # PureWindowsPath splits at both kinds of separator.
+    return PureWindowsPath(file_name or "").stem.strip()[:MAX_NAME_LENGTH] or "Document"
+
+
+def discard_object(storage_key: str) -> None:
+    """Delete an object that has no row. If the storage fails, delete_orphans finds it later."""
+    try:
+        get_dependencies().storage.delete_object(storage_key)
+    except OSError:
+        logger.exception("could not delete storage_key=%s", storage_key)
+
+
+def read_file(file: StoredFile) -> bytes:
+    db.session.commit()  # Release the connection while the file is read.
+    try:
+        return get_dependencies().storage.read_object(file.storage_key)
+    except FileNotFoundError as error:
+        key_column = type(file).storage_key
+        if db.session.scalar(select(key_column).where(key_column == file.storage_key)):
+            raise
+        raise ApiError(404, "notFound", "the file was deleted during the request") from error
+
+
+def render_page(file: StoredFile, page_number: int) -> bytes:
+    if not 1 <= page_number <= file.page_count:
+        raise ApiError(404, "notFound", f"page_number={page_number} is not within 1 to {file.page_count}")
+    try:
+        return render_preview(read_file(file), file.mime, PAGE_SIDE_PIXELS, page_number - 1)
+    except PdfiumError as error:
+        raise ApiError(422, "fileDamaged", f"page_number={page_number} cannot be drawn") from error
+
+
+def delete_orphans(namespace: str, model: type[StoredFile]) -> None:
+    storage = get_dependencies().storage
+    old_keys = storage.list_keys(namespace, created_before=get_current_time() - ORPHAN_MIN_AGE)
+    for storage_key in set(old_keys).difference(db.session.scalars(select(model.storage_key))):
+        storage.delete_object(storage_key)

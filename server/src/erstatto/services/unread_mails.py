@@ -1,0 +1,73 @@
+"""One mail for each stretch of unread messages, unless they are read before it is due."""
+
+import logging
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from erstatto.core.database import db
+from erstatto.core.dependencies import get_current_time
+from erstatto.core.mail import send_mail
+from erstatto.models import ReadState, Thread, User
+from erstatto.models.accounts import Role
+from erstatto.models.messages import Side
+from erstatto.services.thread_access import select_for_update
+from erstatto.services.threads import schedule_unread_mail
+
+logger = logging.getLogger(__name__)
+
+
+def list_due_thread_ids() -> Sequence[UUID]:
+    statement = select(ReadState.thread_id).where(ReadState.mail_due_at <= get_current_time()).distinct()
+    return db.session.scalars(statement).all()
+
+
+def list_recipients(thread: Thread, side: Side) -> Sequence[User]:
+    if side == "filer":
+        condition = User.id == thread.user_id
+    elif thread.tax_return:
+        condition = User.id == thread.tax_return.advisor_id
+    else:
+        condition = User.role == "agent"
+    return db.session.scalars(select(User).where(condition, ~User.is_disabled)).all()
+
+
+def get_sender_role(thread: Thread, recipient_side: Side) -> Role:
+    if recipient_side == "staff":
+        return "filer"
+    return "advisor" if thread.kind == "advisor" else "agent"
+
+
+def deliver_mail(recipient: User, sender_role: Role) -> bool:
+    """Return whether the mail server took the mail."""
+    try:
+        send_mail(recipient, "unread_message", sender_role=sender_role)
+    except OSError as error:
+        # The text of the error can hold the address.
+        logger.error("could not mail user_id=%s: %s", recipient.id, type(error).__name__)
+        return False
+    return True
+
+
+def send_due_mail(thread_id: UUID, side: Side) -> None:
+    """The mail is marked as sent first, so that two workers cannot both send it."""
+    thread = db.session.scalar(select_for_update(thread_id))
+    due_at = thread and thread.read_states[side].mail_due_at
+    if not thread or not due_at or due_at > get_current_time():
+        db.session.commit()
+        return
+    thread.read_states[side].mail_due_at = None
+    recipients = list_recipients(thread, side)
+    db.session.commit()
+
+    results = [deliver_mail(recipient, get_sender_role(thread, side)) for recipient in recipients]
+    if results and not any(results):
+        postpone_mail(thread_id, side)
+
+
+def postpone_mail(thread_id: UUID, side: Side) -> None:
+    thread = db.session.scalar(select_for_update(thread_id))
+    if thread and thread.read_states[side].unread_count:
+        schedule_unread_mail(thread.read_states[side])
+    db.session.commit()
