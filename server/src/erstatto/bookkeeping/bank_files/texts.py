@@ -1,0 +1,41 @@
+import re
+import unicodedata
+from functools import lru_cache
+
+MAX_COUNTERPARTY_LENGTH = 140
+MAX_PURPOSE_LENGTH = 500
+
+SPACING_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
+INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
+PLACEHOLDERS = frozenset({"-", "--", "n/a", "#n/a", "null"})
+
+LEGAL_FORM = r"(?:g?GmbH(?: ?& ?Co\.? ?KG)?|AG|SE|KG|OHG|GbR|UG|eG|e\. ?[VK]\.|Ltd\.?|Inc\.?|B\.V\.)"
+BOOKING_TYPE = r"(?:SEPA[- ])?(?:\w*überweisung|\w*lastschrift|Gutschrift|Dauerauftrag|Kartenzahlung)"
+WORD = r"[^\s\d/,]+(?![^\s/,])"
+NAME_PATTERN = re.compile(
+    rf"(?:{BOOKING_TYPE} )?(?P<name>(?:\S+ ){{1,5}}?{LEGAL_FORM}(?!\S)|{WORD}(?: {WORD})?)", re.IGNORECASE
+)
+
+
+def clean_text(text: str) -> str:
+    """Return text on one line, or "" for a placeholder such as N/A."""
+    if not text:
+        return ""
+    cleaned = SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", text))).strip()
+    return "" if cleaned.lower() in PLACEHOLDERS else cleaned
+
+
+@lru_cache(maxsize=1024)
+def create_label_key(label: str) -> str:
+    """Reduce a column name or a status so that Währung, WAEHRUNG and a damaged W?hrung are equal."""
+    return re.sub(r"[aou]e|[^a-z0-9]", "", unicodedata.normalize("NFC", label).lower())
+
+
+def create_label_keys(*labels: str) -> frozenset[str]:
+    return frozenset(map(create_label_key, labels))
+
+
+def extract_counterparty(purpose: str) -> str:
+    """For a row without a name: the start of purpose up to a legal form, or else its first two words."""
+    match = NAME_PATTERN.match(purpose)
+    return match["name"] if match else ""
