@@ -67,6 +67,10 @@ async function generateFiles(): Promise<void> {
       .join(""),
   );
   await writeModule(
+    "assetFields",
+    dataTypesImport + declareConstant("ASSET_FIELDS", 'components["schemas"]["Field"][]', definitions.assetFields),
+  );
+  await writeModule(
     "bookkeeping",
     `export const CATEGORIES = ${JSON.stringify(definitions.categories)} as const;\n\n` +
       declareConstant("TEN_DAY_RULE", "{ firstDecemberDay: number; lastJanuaryDay: number }", definitions.tenDayRule),

@@ -10,6 +10,7 @@ from erstatto.bookkeeping import timing
 from erstatto.bookkeeping.categories import CATEGORIES
 from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog, Field
+from erstatto.interview.sections.businesses import ASSET_FIELDS
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
@@ -36,6 +37,7 @@ def print_definitions() -> None:
         "dataSpecification": create_data_specification(),
         "catalog": CATALOG.model_dump(),
         "fieldDefaults": Field(path="", kind="text").model_dump(exclude={"path", "kind"}),
+        "assetFields": [field.model_dump() for field in ASSET_FIELDS],
         "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
         "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
         "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},

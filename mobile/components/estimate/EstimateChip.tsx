@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { HeaderPanel, Icon, Text, Touchable } from "@/components/ui";
 import { useCountingValue } from "@/lib/hooks/useCountingValue";
+import { useHasWaitingStatements } from "@/lib/hooks/useHasWaitingStatements";
 import { useText } from "@/lib/hooks/useText";
 import { formatShortMoney } from "@/lib/i18n/format";
 import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
@@ -58,8 +59,12 @@ export function EstimateChip({ view }: { view: ReturnView }): ReactElement {
   const label = headline
     ? t(`estimate.chipLabels.${headline.kind}`, headline)
     : describeMissingEstimate(view, "long", t);
+  const isStale = useHasWaitingStatements(view) && !!estimate;
   return (
-    <Touchable aria-label={label} onPress={() => router.push(getReturnPath(view.id, "estimate"))}>
+    <Touchable
+      aria-label={isStale ? `${label}, ${t("business.stale.short")}` : label}
+      onPress={() => router.push(getReturnPath(view.id, "estimate"))}
+    >
       <HeaderPanel isCompact>
         {estimate && headline?.kind !== "loss" ? (
           <Figure resultEuro={Math.floor(estimate.resultCents / 100)} />
@@ -68,6 +73,7 @@ export function EstimateChip({ view }: { view: ReturnView }): ReactElement {
             {headline ? t("estimate.chipLoss", headline) : describeMissingEstimate(view, "short", t)}
           </Text>
         )}
+        {isStale && <Icon name="cloud-offline-outline" size="small" color="onHeaderSecondary" />}
       </HeaderPanel>
     </Touchable>
   );

@@ -5,6 +5,8 @@ import { AssessmentOptions } from "@/components/advice/AssessmentOptions";
 import { FilingDutyNotice, PaymentDueNotice } from "@/components/advice/FilingNotices";
 import { LossOutlook } from "@/components/advice/LossOutlook";
 import { Suggestions } from "@/components/advice/Suggestions";
+import { BusinessRows } from "@/components/business/BusinessRows";
+import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Badge, Button, Callout, EmptyState, Footnote, List, Screen, Section, ValueRow } from "@/components/ui";
@@ -20,6 +22,7 @@ import { PERSON_ROLES } from "@/lib/tax/types";
 
 import { EstimateHero } from "./EstimateHero";
 import { EstimateLineRow } from "./EstimateLineRow";
+import { OtherTaxes } from "./OtherTaxes";
 
 function AssessmentSection({ view }: ReturnScreenProps): ReactElement | null {
   const { t } = useText();
@@ -117,6 +120,8 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("estimate.assumedText")}
         />
       )}
+      <StaleStatementsNotice view={view} />
+      <OtherTaxes view={view} tradeTaxCents={estimate.tradeTaxCents ?? 0} />
       <PaymentDueNotice view={view} />
       <LossOutlook view={view} />
       <AssessmentSection view={view} />
@@ -127,14 +132,7 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
           ))}
         </List>
       </Section>
-      {!!estimate.tradeTaxCents && (
-        <Callout
-          tone="info"
-          icon="storefront-outline"
-          title={t("estimate.tradeTaxTitle", { amountCents: estimate.tradeTaxCents })}
-          text={t("estimate.tradeTaxText")}
-        />
-      )}
+      <BusinessRows view={view} />
       <FilingDutyNotice view={view} />
       {!isFiled && <Suggestions view={view} />}
       <Footnote text={t("estimate.disclaimer")} />

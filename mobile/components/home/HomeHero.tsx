@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
 import { Button, Column, HeroHeading, Row, Text } from "@/components/ui";
+import { useHasWaitingStatements } from "@/lib/hooks/useHasWaitingStatements";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { findResumeStep, listSections } from "@/lib/interview/navigation";
@@ -16,6 +17,7 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
   const router = useRouter();
   const { estimate, year, serverCopy } = view;
   const isFiled = isLocked(serverCopy);
+  const isStale = useHasWaitingStatements(view);
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const completeCount = sections.filter((section) => section.openSteps.length === 0).length;
@@ -32,6 +34,11 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
         />
       ) : (
         <HeroHeading label={t("returns.title", { year })} title={describeMissingEstimate(view, "long", t)} />
+      )}
+      {isStale && estimate && (
+        <Text variant="caption" color="onHeaderSecondary">
+          {t("business.stale.short")}
+        </Text>
       )}
       {!isFiled && (
         <Column gap="sm">

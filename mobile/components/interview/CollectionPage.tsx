@@ -61,7 +61,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
             onPress={() => navigation.openStep((openStep ?? itemSteps[0]).key)}
           />
         </Column>
-        <RemoveItemButton name={name} onConfirm={() => navigation.removeItem(itemId)} />
+        <RemoveItemButton collectionId={collection.id} name={name} onConfirm={() => navigation.removeItem(itemId)} />
       </Row>
     );
   }

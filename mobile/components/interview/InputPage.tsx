@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 
-import { Button, Column, TextField, type TextFieldProps } from "@/components/ui";
+import { Button, Column, TextField } from "@/components/ui";
 import { useQuestionForm } from "@/lib/hooks/useQuestionForm";
 import { useText } from "@/lib/hooks/useText";
 import { insertDateSeparator } from "@/lib/input/dates";
@@ -11,7 +11,7 @@ import { getFieldName } from "@/lib/interview/paths";
 import type { Field } from "@/lib/interview/types";
 import { getFieldLabel } from "@/lib/returns/descriptions";
 
-import { getInputProps } from "./inputProps";
+import { getAffixes, getInputProps } from "./inputProps";
 import { QuestionHint } from "./QuestionHint";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
 import { StatementExcerpt } from "./StatementExcerpt";
@@ -29,11 +29,6 @@ export function InputPage(props: PageProps): ReactElement {
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const [activeField, setActiveField] = useState(fields[0]);
 
-  function getAffixes(field: Field): Partial<TextFieldProps> {
-    if (field.kind === "money") return language === "de" ? { suffix: "€" } : { prefix: "€" };
-    return field.unit ? { suffix: t(`interview.units.${field.unit}`, { count: 2 }) } : {};
-  }
-
   function renderInput(field: Field, index: number): ReactElement {
     const name = getFieldName(field.path);
     const isLast = index === fields.length - 1;
@@ -44,7 +39,7 @@ export function InputPage(props: PageProps): ReactElement {
           inputsRef.current[index] = input;
         }}
         {...getInputProps(field)}
-        {...getAffixes(field)}
+        {...getAffixes(field, language, t)}
         label={getFieldLabel(step, field, t)}
         value={formik.values[name] ?? ""}
         error={formik.touched[name] ? formik.errors[name] : undefined}
@@ -75,13 +70,17 @@ export function InputPage(props: PageProps): ReactElement {
     navigation.goForward();
   }
 
+  const hint = <QuestionHint step={step} answers={draftAnswers} year={view.year} />;
+  // This hint says how to type the amounts, whereas the others respond to them.
+  const isHintFirst = step.entry.id === "businessExpenses";
   return (
     <QuestionLayout {...props} onSkip={skipPage} footer={<Button label={t("common.continue")} onPress={submitPage} />}>
+      {isHintFirst && hint}
       <Column gap="md">{fields.map(renderInput)}</Column>
       {!isFromPayslip(step, view.answers) && (
         <StatementExcerpt fields={fields} activeField={activeField} year={view.year} />
       )}
-      <QuestionHint step={step} answers={draftAnswers} year={view.year} />
+      {!isHintFirst && hint}
     </QuestionLayout>
   );
 }

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CarryOverOffer, useCarryOverSources } from "@/components/advice/CarryOverOffer";
+import { StatementPage } from "@/components/business/StatementPage";
+import { VatPage } from "@/components/business/VatPage";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { PageTransition, ScreenFrame } from "@/components/ui";
@@ -20,6 +22,8 @@ import { SectionProgressBar } from "./SectionProgressBar";
 function StepPage(props: PageProps): ReactElement {
   const { entry, visibleFields } = props.navigation.step;
   if (entry.type === "collection") return <CollectionPage {...props} collection={entry} />;
+  if (entry.id === "businessStatement") return <StatementPage {...props} />;
+  if (entry.id === "vatReturn" || entry.id === "smallBusinessLimit") return <VatPage {...props} />;
   const [field] = visibleFields;
   if (entry.id === "assessmentType" && props.view.estimate) return <AssessmentPage {...props} field={field} />;
   if (field.kind === "choice" || field.kind === "boolean") return <ChoicePage {...props} field={field} />;

@@ -69,6 +69,7 @@ export function QuestionLayout({
           />
           {parent?.hasList && itemId && (
             <RemoveItemButton
+              collectionId={parent.id}
               name={getItemName(parent, itemId, view, t)}
               onConfirm={() => navigation.removeItem(itemId)}
             />

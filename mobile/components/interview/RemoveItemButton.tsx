@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmationSheet, IconButton } from "@/components/ui";
 
-export function RemoveItemButton({ name, onConfirm }: { name: string; onConfirm: () => void }): ReactElement {
+interface RemoveItemButtonProps {
+  collectionId: string;
+  name: string;
+  onConfirm: () => void;
+}
+
+export function RemoveItemButton({ collectionId, name, onConfirm }: RemoveItemButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -23,7 +29,7 @@ export function RemoveItemButton({ name, onConfirm }: { name: string; onConfirm:
       <ConfirmationSheet
         isVisible={isConfirming}
         title={t("interview.removeTitle", { name })}
-        text={t("interview.removeText")}
+        text={t([`pages.${collectionId}.removeText`, "interview.removeText"])}
         confirmLabel={t("interview.remove")}
         onConfirm={confirmRemoval}
         onClose={() => setIsConfirming(false)}

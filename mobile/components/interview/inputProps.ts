@@ -1,4 +1,7 @@
+import type { TFunction } from "i18next";
+
 import type { TextFieldProps } from "@/components/ui";
+import type { Language } from "@/lib/i18n/format";
 import { getFieldName } from "@/lib/interview/paths";
 import type { Field } from "@/lib/interview/types";
 
@@ -32,4 +35,9 @@ export function getInputProps(field: Field): InputProps {
   const isOwnDetail = /^(taxpayer|address)\.\w+$/.test(field.path);
   const autoComplete = isOwnDetail ? AUTOFILL_HINTS[getFieldName(field.path)] : "off";
   return { autoComplete, ...PROPS_BY_KIND[field.kind] };
+}
+
+export function getAffixes(field: Field, language: Language, t: TFunction): InputProps {
+  if (field.kind === "money") return language === "de" ? { suffix: "€" } : { prefix: "€" };
+  return field.unit ? { suffix: t(`interview.units.${field.unit}`, { count: 2 }) } : {};
 }

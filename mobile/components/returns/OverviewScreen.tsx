@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BusinessRows } from "@/components/business/BusinessRows";
 import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
@@ -63,6 +64,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
       <Section title={t("overview.questions")}>
         <List>{sections.map(renderSection)}</List>
       </Section>
+      <BusinessRows view={view} />
       <Section title={t("overview.result")}>
         <List>
           <DocumentsRow view={view} />

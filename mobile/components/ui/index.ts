@@ -1,5 +1,7 @@
 export * from "./ActionRow";
+export * from "./AmountRow";
 export * from "./Badge";
+export * from "./BarChart";
 export * from "./Button";
 export * from "./Callout";
 export * from "./Card";

@@ -1,5 +1,8 @@
 // Copies the answers that stay the same from year to year into a new return.
 import type { Answers } from "@/lib/api/types";
+import { createAssetCopyEdits, listCarriedAssets } from "@/lib/business/assets";
+import { listBusinessEntries } from "@/lib/business/businesses";
+import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import { applyEdits, createSelectionEdits, type Edit } from "@/lib/interview/edits";
 import { getAnswer, getFieldName, resolvePath } from "@/lib/interview/paths";
 import { Expansion } from "@/lib/interview/steps";
@@ -17,7 +20,7 @@ const STABLE_PAGE_IDS = {
   ],
   employers: ["employerName", "civilServant", "taxClass"],
   commutes: ["commuteRoute", "transportMode", "workplace"],
-  businesses: ["businessKind", "businessName", "accounting", "tradeTaxRate"],
+  businesses: ["businessKind", "businessName", "accounting", "recordKeeping", "tradeTaxRate"],
   properties: [
     "rentalAddress",
     "rentalFeatures",
@@ -112,16 +115,42 @@ export function createLossCorrectionEdits(role: PersonRole, view: ReturnView, vi
     : [];
 }
 
+/** The turnover that source has calculated answers the next year's question about it. */
+function createTurnoverEdits(role: PersonRole, view: ReturnView, source: ReturnView): Edit[] {
+  const summary = source.visibleAnswers[role]?.vatSummary;
+  if (source.year !== view.year - 1 || !summary || summary.blockReason) return [];
+  // Turnover included VAT until 2024, so the figure of an owner who charged it does not fit 2025.
+  const [wasGross, isGross] = [source, view].map(({ year }) => YEAR_TABLE[year].smallBusinessRule.isTurnoverGross);
+  if (wasGross !== isGross && source.visibleAnswers[role]?.vat?.status === "regular") return [];
+  return [
+    { type: "set", path: `${role}.vat.isFirstYear`, value: false },
+    { type: "set", path: `${role}.vat.previousTurnoverCents`, value: Math.max(0, summary.turnoverCents ?? 0) },
+  ];
+}
+
+/** businessEdits create the businesses that these edits add to. */
+function createBookkeepingEdits(businessEdits: Edit[], view: ReturnView, source: ReturnView): Edit[] {
+  const entries = listBusinessEntries(source.visibleAnswers).filter((entry) =>
+    businessEdits.some(({ path }) => path === entry.path),
+  );
+  const roles = PERSON_ROLES.filter((role) => entries.some((entry) => entry.role === role));
+  return [
+    ...entries.flatMap(({ path, business }) => createAssetCopyEdits(path, listCarriedAssets(business, view.year))),
+    ...roles.flatMap((role) => createTurnoverEdits(role, view, source)),
+  ];
+}
+
 /** Returns the groups that source has answers for. Items of an income type that view lacks are left out. */
 export function listCarryOverGroups(view: ReturnView, source: ReturnView, views: ReturnView[]): CarryOverGroup[] {
   const { isExcludedByPath } = new Expansion(view.answers, view.year);
   const steps = listApplicableSteps(source, view.year).filter(
     ({ parent }) => parent?.person !== "taxpayer" || !isExcludedByPath.get(parent.path),
   );
-  const groups = Object.entries(STABLE_PAGE_IDS).map(([id, pageIds]) => ({
-    id: id as CarryOverGroupId,
-    edits: steps.filter((step) => pageIds.includes(step.entry.id)).flatMap((step) => createCopyEdits(step, source)),
-  }));
+  const groups = Object.entries(STABLE_PAGE_IDS).map(([id, pageIds]) => {
+    const edits = steps.filter(({ entry }) => pageIds.includes(entry.id)).flatMap((s) => createCopyEdits(s, source));
+    const bookkeepingEdits = id === "businesses" ? createBookkeepingEdits(edits, view, source) : [];
+    return { id: id as CarryOverGroupId, edits: [...edits, ...bookkeepingEdits] };
+  });
   return [...groups, { id: "losses" as const, edits: createLossEdits(view, views) }].filter(
     ({ edits }) => edits.length > 0,
   );

@@ -1,6 +1,7 @@
 // "Worth a look": deductions that the return does not claim, each valued by running the engine on an example.
 import type { Answers } from "@/lib/api/types";
 import { CHILDCARE_AGE_LIMIT, HOME_OFFICE_MAXIMUM_DAY_COUNT } from "@/lib/generated/statutoryValues";
+import { countBusinessHomeOfficeDays } from "@/lib/interview/normalization";
 import { getAnswer } from "@/lib/interview/paths";
 import { getYear } from "@/lib/tax/dates";
 import { sumBy } from "@/lib/tax/money";
@@ -43,11 +44,12 @@ function listWorkExamples(role: PersonRole, answers: Answers): Example[] {
     return { id, person: role, path: `${role}.${name}`, value, values };
   }
 
+  const homeDayCount = Math.min(dayCount, HOME_OFFICE_MAXIMUM_DAY_COUNT - countBusinessHomeOfficeDays(person ?? {}));
   const route = { distanceKm: 25, dayCount };
   const trips = { drivenKm: 1_000, partialDayCount: 10 };
   const dayExamples = [
     createExample("commute", "commutes", { example: route }, route),
-    createExample("homeOffice", "homeOfficeDayCount", dayCount, { dayCount }),
+    createExample("homeOffice", "homeOfficeDayCount", homeDayCount, { dayCount: homeDayCount }),
   ];
   const gate = { path: role === "spouse" ? "household.spouseTopics" : "household.topics", option: "businessTrips" };
   return [

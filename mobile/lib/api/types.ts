@@ -10,6 +10,13 @@ export type WorkExpense = Schemas["WorkExpense"];
 export type FederalState = Schemas["Household"]["federalState"];
 export type IncomeType = Schemas["CreateReturnRequest"]["incomeTypes"][number];
 
+export type Business = Schemas["Business"];
+export type Asset = Schemas["Asset"];
+export type IncomeSurplusStatement = Schemas["IncomeSurplusStatement"];
+export type VatAnswers = Schemas["VatAnswers"];
+export type VatSummary = Schemas["VatSummary"];
+export type VatReturn = Schemas["VatReturn"];
+
 export type Estimate = Schemas["Estimate"];
 export type EstimateLine = Schemas["EstimateLine"];
 export type EstimateDetail = Schemas["EstimateDetail"];

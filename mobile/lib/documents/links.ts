@@ -1,7 +1,7 @@
 // What a document can be linked to: a whole wage statement, or any other amount.
 import type { TFunction } from "i18next";
 
-import { isWithinPath, resolvePath } from "@/lib/interview/paths";
+import { isDerivedPath, isWithinPath, resolvePath } from "@/lib/interview/paths";
 import type { SectionId, Step } from "@/lib/interview/types";
 import { getFieldLabel, listStepSubjects } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
@@ -33,7 +33,7 @@ export function findStatementStep(steps: Step[], path: string | null): Step | un
 
 export function listStepTargets(step: Step, view: ReturnView, t: TFunction): LinkTarget[] {
   const { parent, itemId, sectionId } = step;
-  const moneyFields = step.visibleFields.filter((field) => field.kind === "money");
+  const moneyFields = step.visibleFields.filter((field) => field.kind === "money" && !isDerivedPath(field.path));
   if (moneyFields.length === 0) return [];
   const subject = listStepSubjects(step, view, t).join(" · ");
   const statementPath = getStatementPath(step);

@@ -1,5 +1,5 @@
 // Changes to the answers, kept as data so that they can be stored offline and applied to a newer server copy.
-import type { Answers } from "@/lib/api/types";
+import type { Answers, Asset } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
 
 import { isConditionMet } from "./conditions";
@@ -11,7 +11,7 @@ import type { AnswerValue, Collection, Condition, Field, Step } from "./types";
  * `addCollection` answers "none" and `removeCollection` withdraws that. Neither touches existing items.
  */
 export type Edit =
-  | { type: "set"; path: string; value: AnswerValue | null }
+  | { type: "set"; path: string; value: AnswerValue | Asset | null }
   | { type: "addItem" | "removeItem" | "addCollection" | "removeCollection"; path: string };
 
 const COLLECTION_PATHS = CATALOG.sections.flatMap((section) =>
@@ -19,9 +19,10 @@ const COLLECTION_PATHS = CATALOG.sections.flatMap((section) =>
 );
 
 function isItemMissing(answers: Answers, path: string): boolean {
-  const itemPath = path.slice(0, path.lastIndexOf("."));
-  const collectionPath = itemPath.slice(0, itemPath.lastIndexOf("."));
-  return COLLECTION_PATHS.includes(collectionPath) && getAnswer(answers, itemPath) === undefined;
+  const collectionPath = COLLECTION_PATHS.find((other) => path.startsWith(`${other}.`));
+  if (!collectionPath) return false;
+  const [itemId] = path.slice(collectionPath.length + 1).split(".");
+  return getAnswer(answers, `${collectionPath}.${itemId}`) === undefined;
 }
 
 function applyEdit(answers: Answers, edit: Edit): Answers {

@@ -92,6 +92,18 @@ const createHoldingPeriodHint: HintFactory = (person, _parameters, itemId) => {
     : null;
 };
 
+const createTurnoverHint: HintFactory = ({ vat }, parameters) => {
+  if (vat?.status !== "smallBusiness") return null;
+  const limitCents = parameters.smallBusinessRule.previousLimitCents;
+  const textKey = (vat.previousTurnoverCents ?? 0) > limitCents ? "turnoverAboveLimit" : "turnoverWithinLimit";
+  return { titleKey: "turnoverLimit", textKey, values: { limitCents } };
+};
+
+function createCostBasisHint({ vat }: Person): Hint {
+  const titleKey = vat?.status === "regular" ? "netCosts" : "grossCosts";
+  return { titleKey, textKey: `${titleKey}Text`, values: {} };
+}
+
 /** These two topics change the result most and are easy to overlook in the long list. */
 function createTopicsHint(answers: Answers): Hint | null {
   if (answers.incomeTypes?.some((type) => ["selfEmployed", "trade", "rental"].includes(type))) {
@@ -112,6 +124,8 @@ const HINT_FACTORIES_BY_PAGE_ID: Partial<Record<string, HintFactory>> = {
   workExpenses: createTotalHint,
   healthInsuranceType: createHealthTypeHint,
   healthPremiums: createPremiumHint,
+  previousTurnover: createTurnoverHint,
+  businessExpenses: createCostBasisHint,
   cryptoDates: createHoldingPeriodHint,
   cryptoAmounts: createHoldingPeriodHint,
 };

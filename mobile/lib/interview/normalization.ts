@@ -1,6 +1,8 @@
 // Turns answers as typed into the input of the engine.
-import type { Answers, Commute, Employment, Person, Schemas } from "@/lib/api/types";
+import type { Answers, Business, Commute, Employment, Person, Schemas } from "@/lib/api/types";
+import { HOME_OFFICE_MAXIMUM_DAY_COUNT } from "@/lib/generated/statutoryValues";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
+import { listBusinesses } from "@/lib/tax/business";
 import { floorDivide, sumBy, sumCents } from "@/lib/tax/money";
 import { PERSON_ROLES, type ContributionRates, type YearParameters } from "@/lib/tax/types";
 import { listEmployments } from "@/lib/tax/wageLines";
@@ -83,11 +85,31 @@ function normalizeCapital(capital: Schemas["Capital"]): Schemas["Capital"] {
   return { ...capital, ...Object.fromEntries(totals) };
 }
 
+function normalizeBusiness(business: Business): Business {
+  const { statement } = business;
+  return statement
+    ? { ...business, revenueCents: statement.revenueCents, expenseCents: statement.expenseCents }
+    : business;
+}
+
+export function countBusinessHomeOfficeDays(person: Person): number {
+  return sumBy(listBusinesses(person), (business) => business.statement?.homeOfficeDayCount);
+}
+
+/** § 4 (5) no. 6c EStG: one maximum for all activities. A job gets the days that the businesses leave. */
+function limitHomeOfficeDays(person: Person): Person["homeOfficeDayCount"] {
+  const businessDayCount = countBusinessHomeOfficeDays(person);
+  if (!businessDayCount || !person.homeOfficeDayCount) return person.homeOfficeDayCount;
+  return Math.min(person.homeOfficeDayCount, HOME_OFFICE_MAXIMUM_DAY_COUNT - businessDayCount);
+}
+
 function normalizePerson(person: Person, parameters: YearParameters): Person {
   return {
     ...person,
     employments: mapItems(person.employments ?? {}, (employment) => normalizeEmployment(employment, parameters)),
     commutes: mapItems(person.commutes ?? {}, normalizeCommute),
+    businesses: person.businesses && mapItems(person.businesses, normalizeBusiness),
+    homeOfficeDayCount: limitHomeOfficeDays(person),
     capital: person.capital && normalizeCapital(person.capital),
   };
 }

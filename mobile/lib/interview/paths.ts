@@ -15,6 +15,11 @@ export function isWithinPath(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || path.startsWith(`${ancestorPath}.`);
 }
 
+/** True for the parts of the answers that the server derives from the bookkeeping. */
+export function isDerivedPath(path: string): boolean {
+  return /^\w+\.(vatSummary|businesses\.[^.]+\.statement)\./.test(path);
+}
+
 // Each evaluation looks up the same few hundred paths.
 const SEGMENTS_BY_PATH = new Map<string, string[]>();
 

@@ -2,6 +2,7 @@
 import type { TFunction } from "i18next";
 
 import type { Estimate } from "@/lib/api/types";
+import { describeVatAmount } from "@/lib/business/descriptions";
 import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
 import { formatFieldInput } from "@/lib/input/fields";
 import { findStepByPath } from "@/lib/interview/navigation";
@@ -76,6 +77,7 @@ export function getOptionLabel(step: Step, option: string, t: TFunction): string
 export function formatAnswer(step: Step, field: Field, value: unknown, language: Language, t: TFunction): string {
   switch (field.kind) {
     case "money":
+      if (step.entry.id === "vatReturn") return describeVatAmount(value as number, t);
       return formatMoney(value as number, language);
     case "date":
       return formatDate(value as string, language);

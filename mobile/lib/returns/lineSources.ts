@@ -36,7 +36,7 @@ const ENTRY_IDS_BY_LINE: Partial<Record<LineKey, string[]>> = {
   excessRefund: ["churchTaxSettlement", "healthPremiums"],
   childAllowances: CHILDREN,
   hardshipAdjustment: [
-    "businessTotals",
+    "businessStatement",
     "rent",
     "cryptoAmounts",
     "cryptoReport",
@@ -49,7 +49,7 @@ const ENTRY_IDS_BY_LINE: Partial<Record<LineKey, string[]>> = {
     ...["maritalStatus", "widowedDate", "assessmentType", "wageReplacement", "employerWageReplacement"],
     ...["exemptForeignWage", "exemptWage", "nonResidentIncome", ...SEVERANCE, "severanceConcentration"],
   ],
-  taxCredits: ["householdServices", "donations", "tradeTaxRate", "bankForeignTax", "brokerIncome"],
+  taxCredits: ["householdServices", "donations", "businessStatement", "tradeTaxRate", "bankForeignTax", "brokerIncome"],
   capitalTax: CAPITAL,
   benefitOffset: [...CHILDREN, "riester"],
   churchTax: ["federalState", "religion", "churchTaxSettlement"],

@@ -33,6 +33,16 @@ function describeAnswer(step: Step, field: Field, view: ReturnView, language: La
   return isAboveLimit ? t("review.tooHigh", { value }) : value;
 }
 
+function isAnsweredElsewhere(field: Field, itemId: string | null, { answers }: ReturnView): boolean {
+  return getAnswer(answers, resolvePath(field.path, itemId)) === undefined && isFieldAnswered(field, itemId, answers);
+}
+
+/** The asset register is no question. The statement's page leads to it. */
+function createAssetRow({ parent, itemId, key }: Step, view: ReturnView, t: TFunction): SummaryRow {
+  const count = Object.keys(getAnswer(view.answers, `${parent?.path}.${itemId}.assets`) ?? {}).length;
+  return { stepKey: key, label: t("business.assets.name"), value: t("review.itemCount", { count }), isMissing: false };
+}
+
 function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TFunction): SummaryRow[] {
   const { entry, itemId, key: stepKey } = step;
   if (entry.type === "collection") {
@@ -40,12 +50,15 @@ function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TF
     const value = isMissing ? t("review.missing") : t("review.itemCount", { count: step.itemIds.length });
     return [{ stepKey, label: t(`pages.${entry.id}.label`), value, isMissing }];
   }
-  return step.visibleFields.map((field) => ({
-    stepKey,
-    label: getFieldLabel(step, field, t),
-    value: describeAnswer(step, field, view, language, t),
-    isMissing: !isFieldAnswered(field, itemId, view.answers),
-  }));
+  const rows = step.visibleFields
+    .filter((field) => !isAnsweredElsewhere(field, itemId, view))
+    .map((field) => ({
+      stepKey,
+      label: getFieldLabel(step, field, t),
+      value: describeAnswer(step, field, view, language, t),
+      isMissing: !isFieldAnswered(field, itemId, view.answers),
+    }));
+  return entry.id === "businessStatement" ? [createAssetRow(step, view, t), ...rows] : rows;
 }
 
 /** Returns one group per section, person and item. A section's own groups come before those of its items. */

@@ -1,4 +1,5 @@
 import type { Answers, TaxReturn } from "@/lib/api/types";
+import { isStatementInput, listUnsyncedStatementPaths } from "@/lib/business/businesses";
 import { applyEdits } from "@/lib/interview/edits";
 import { evaluateAnswers, type Evaluation } from "@/lib/interview/evaluation";
 import type { CachedReturn } from "@/lib/store/accountStore";
@@ -22,6 +23,8 @@ export interface ReturnView extends CachedReturn, Evaluation {
   year: number;
   status: TaxReturn["status"];
   answers: Answers;
+  /** A pending edit can change a business's statement, which only the server derives. */
+  hasStaleStatements: boolean;
 }
 
 export function createReturnView(cached: CachedReturn): ReturnView {
@@ -33,6 +36,7 @@ export function createReturnView(cached: CachedReturn): ReturnView {
   const isIncomplete = evaluation.missingFields.length > 0 || evaluation.blockReasons.length > 0;
   const estimateGaps = [
     ...evaluation.estimateGaps,
+    ...listUnsyncedStatementPaths(evaluation.visibleAnswers),
     ...SCOPE_PATHS.filter((path) => evaluation.missingFields.includes(path)),
   ];
   const liveEstimate = estimateGaps.length === 0 ? evaluation.estimate : null;
@@ -43,6 +47,7 @@ export function createReturnView(cached: CachedReturn): ReturnView {
     year,
     answers,
     estimateGaps,
+    hasStaleStatements: !isFiled && pendingEdits.some(({ path }) => isStatementInput(path, evaluation.visibleAnswers)),
     status: !isFiled && pendingEdits.length > 0 && isIncomplete ? "draft" : serverCopy.status,
     // Filing freezes the estimate, whatever a later engine would compute.
     estimate: isFiled ? serverCopy.estimate : liveEstimate,

@@ -1,12 +1,10 @@
 // Profit from self-employment and trade (§§ 4 (3), 15 and 18 EStG), and the trade tax on it.
-import type { Person, Schemas } from "@/lib/api/types";
+import type { Business, Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { createDetail } from "./explanation";
 import { floorDivide, floorToEuro } from "./money";
 import type { Details } from "./types";
-
-type Business = Schemas["Business"];
 
 export function listBusinesses(person: Person): Business[] {
   return Object.values(person.businesses ?? {});

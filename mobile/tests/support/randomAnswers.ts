@@ -18,7 +18,7 @@ const FIXED_VALUES = {
 };
 
 function createAmount(field: Field, limitCents: unknown): number {
-  if (faker.datatype.boolean(0.002)) return faker.number.int(field.maximum!);
+  if (faker.datatype.boolean(0.002)) return faker.number.int(field.maximum ?? 10_000_000_00);
   const maximumCents = field.statementLine === "3" ? 150_000_00 : faker.helpers.arrayElement(AMOUNT_MAXIMUMS_CENTS);
   return faker.number.int(Math.min(maximumCents, (limitCents as number) ?? maximumCents));
 }
@@ -67,13 +67,26 @@ function isAnswered(conditions: Condition[], itemId: string | null, answers: Ans
   return isMet || faker.datatype.boolean(0.02);
 }
 
+export function isAlwaysBlocking({ options, blockingOptions }: Field): boolean {
+  return options.length > 0 && options.length === blockingOptions.length;
+}
+
 function answerPage(answers: Answers, page: Page, itemId: string | null, year: number): Answers {
   if (!isAnswered(page.conditions, itemId, answers, year)) return answers;
   return page.fields.reduce((result, field) => {
+    if (isAlwaysBlocking(field)) {
+      return faker.datatype.boolean(0.002) ? setAnswer(result, field.path, field.options[0]) : result;
+    }
     if (faker.datatype.boolean(field.isNeededForEstimate ? 0.001 : 0.03)) return result;
     const limit = field.limitPath ? getAnswer(result, resolvePath(field.limitPath, itemId)) : undefined;
     return setAnswer(result, resolvePath(field.path, itemId), createValue(field, limit, year));
   }, answers);
+}
+
+/** The engine reads this part of a statement, although no page shows it. Two businesses stay within the maximum. */
+function addHomeOfficeDays(answers: Answers, statementPath: string): Answers {
+  if (!getAnswer(answers, statementPath)) return answers;
+  return setAnswer(answers, `${statementPath}.homeOfficeDayCount`, faker.helpers.arrayElement([0, 40, 105]));
 }
 
 function createAnswers(year: number): Answers {
@@ -85,6 +98,7 @@ function createAnswers(year: number): Answers {
       const newIds = ["c", "b", "a"].slice(0, faker.number.int({ min: entry.itemConditions.length, max: 2 }));
       for (const itemId of entry.hasList ? newIds : Object.keys(getAnswer(answers, entry.path) ?? {})) {
         answers = entry.pages.reduce((result, page) => answerPage(result, page, itemId, year), answers);
+        if (entry.id === "businesses") answers = addHomeOfficeDays(answers, `${entry.path}.${itemId}.statement`);
       }
     }
   }

@@ -24,6 +24,7 @@ from erstatto.routes import (
     messages,
     payments,
     plans,
+    statements,
     submissions,
     tax_returns,
     threads,
@@ -104,6 +105,7 @@ def create_app(
         payments,
         submissions,
         documents,
+        statements,
         threads,
         messages,
     ):

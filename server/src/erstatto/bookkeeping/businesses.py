@@ -4,7 +4,7 @@ An item id is unique per spouse only, so a business id is `<role>-<item id>`, su
 """
 
 from erstatto.tax.answers import Answers
-from erstatto.tax.answers.income import Business
+from erstatto.tax.answers.business import Business
 from erstatto.tax.answers.person import Person, PersonRole
 
 ROLES: tuple[PersonRole, ...] = ("taxpayer", "spouse")

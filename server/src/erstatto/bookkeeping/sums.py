@@ -137,3 +137,21 @@ def sum_bookings(bookings: list[Booking], year: int) -> list[BookingSum]:
             )
             bookings_by_key[key].append(booking)
     return [add_bookings(key, group) for key, group in bookings_by_key.items()]
+
+
+def is_revenue(total: BookingSum) -> bool:
+    return CATEGORIES[total.key.category].kind == "revenue"
+
+
+def is_deductible(total: BookingSum, charges_vat: bool) -> bool:
+    """A gift above the limit is no expense and gives no input VAT. Deductible VAT does not count towards the limit."""
+    return total.key.gift_size == "within" or (total.key.gift_size == "aboveWithVat" and charges_vat)
+
+
+def sum_gross(sums: Iterable[BookingSum], category: Category, *vat_treatments: VatTreatment) -> int:
+    """Without vat_treatments, all of them count."""
+    return sum(
+        total.gross_cents
+        for total in sums
+        if total.key.category == category and (not vat_treatments or total.key.vat_treatment in vat_treatments)
+    )

@@ -25,6 +25,7 @@ def create_pdf(title: str) -> FPDF:
     pdf = FPDF(format="A4")
     pdf.add_font(FONT_FAMILY, "", font_files["Roboto"])
     pdf.add_font(FONT_FAMILY, "B", font_files["RobotoBold"])
+    pdf.alias_nb_pages("")  # By default, "{nb}" in a user's text becomes the page count.
     pdf.set_title(title)
     pdf.set_lang("de")
     pdf.set_margins(20, 20)

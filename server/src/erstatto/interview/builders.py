@@ -28,7 +28,7 @@ def create_field(path: str, kind: FieldKind, **attributes: Any) -> Field:
             next(iter(schema["patternProperties"].values())) if is_item else schema["properties"][segment]
         )
     constraints = {
-        "options": schema.get("items", schema).get("enum", []),
+        "options": [schema["const"]] if "const" in schema else schema.get("items", schema).get("enum", []),
         "minimum": schema.get("minimum"),
         "maximum": schema.get("maximum"),
         "max_length": schema.get("maxLength"),

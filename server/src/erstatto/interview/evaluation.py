@@ -18,6 +18,12 @@ class Evaluation:
     estimate: Estimate | None
 
 
+def select_visible_answers(answers: Answers, year: int) -> Answers:
+    document = dump_answers(answers)
+    drop_hidden_answers(document, Expansion(document, year))
+    return Answers.model_validate(document)
+
+
 def evaluate_answers(answers: Answers, year: int, computed_at: datetime) -> Evaluation:
     """There is no estimate for a blocked case, or while a declared income lacks its amount."""
     document = dump_answers(answers)

@@ -2,10 +2,13 @@
 
 from erstatto.interview.paths import delete_answer
 from erstatto.interview.steps import Expansion
+from erstatto.tax import statutory_values as law
 from erstatto.tax.answers import Answers, AnswersDocument
+from erstatto.tax.answers.business import Business
 from erstatto.tax.answers.income import Capital, CertificateAmounts
 from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.work import Commute, Employment
+from erstatto.tax.business import list_businesses
 from erstatto.tax.money import sum_cents
 from erstatto.tax.year_table import YEAR_TABLE, ContributionRates, YearParameters
 
@@ -64,6 +67,25 @@ def normalize_capital(capital: Capital | None) -> Capital | None:
     return capital.model_copy(update=totals)
 
 
+def normalize_business(business: Business) -> Business:
+    if business.statement is None:
+        return business
+    totals = {"revenue_cents": business.statement.revenue_cents, "expense_cents": business.statement.expense_cents}
+    return business.model_copy(update=totals)
+
+
+def count_business_home_office_days(person: Person) -> int:
+    return sum(business.statement.home_office_day_count for business in list_businesses(person) if business.statement)
+
+
+def limit_home_office_days(person: Person) -> int | None:
+    """§ 4 (5) no. 6c EStG: one maximum for all activities. A job gets the days that the businesses leave."""
+    business_day_count = count_business_home_office_days(person)
+    if not business_day_count or not person.home_office_day_count:
+        return person.home_office_day_count
+    return min(person.home_office_day_count, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - business_day_count)
+
+
 def normalize_person(person: Person | None, parameters: YearParameters) -> Person | None:
     if person is None:
         return None
@@ -71,6 +93,8 @@ def normalize_person(person: Person | None, parameters: YearParameters) -> Perso
         update={
             "employments": {key: normalize_employment(e, parameters) for key, e in (person.employments or {}).items()},
             "commutes": {key: normalize_commute(commute) for key, commute in (person.commutes or {}).items()},
+            "businesses": person.businesses and {key: normalize_business(b) for key, b in person.businesses.items()},
+            "home_office_day_count": limit_home_office_days(person),
             "capital": normalize_capital(person.capital),
         }
     )

@@ -15,7 +15,7 @@ from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, Transaction
 from erstatto.services.tax_returns import apply_answers
-from erstatto.tax.answers.income import Business
+from erstatto.tax.answers.business import Business
 
 
 def get_business(tax_return: TaxReturn, business_id: str) -> Business:

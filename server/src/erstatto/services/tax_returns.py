@@ -9,6 +9,7 @@ from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, TimelineEvent, User
 from erstatto.pricing.plans import PLANS, PlanId
+from erstatto.services.business_totals import update_business_totals
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
@@ -65,6 +66,7 @@ def create_tax_return(
 
 def apply_answers(tax_return: TaxReturn, answers: Answers) -> None:
     """The only way to change the answers. tax_return must be locked and editable."""
+    answers = update_business_totals(tax_return, answers)
     tax_return.answers = answers
     tax_return.summary = summarize_answers(answers, tax_return.year)
     tax_return.revision += 1

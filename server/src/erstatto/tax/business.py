@@ -1,7 +1,7 @@
 """Profit from self-employment and trade (§§ 4 (3), 15 and 18 EStG), and the trade tax on it."""
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.income import Business
+from erstatto.tax.answers.business import Business
 from erstatto.tax.answers.person import Person
 from erstatto.tax.explanation import Details, create_detail
 from erstatto.tax.money import floor_to_euro

@@ -33,6 +33,7 @@ FilingDutyReason = Literal[
     "capitalChurchTax",
     "incomeWithoutWage",
     "business",
+    "vatReturn",
     "carriedLoss",
     "requestedByTaxOffice",
 ]
@@ -109,6 +110,7 @@ def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
             "business": any(person.businesses for person in persons),
         }
     return conditions | {
+        "vatReturn": any(person.vat_summary and person.vat_summary.vat_return for person in persons),  # § 18 (3) UStG
         "untaxedCapitalIncome": any(map(has_foreign_account_income, unit.capital_incomes)),
         "capitalChurchTax": any(map(has_unwithheld_church_tax, persons)),
         "carriedLoss": any(any(dict(person.carried_losses or Losses()).values()) for person in persons),

@@ -32,6 +32,24 @@ class ContributionRates(CamelModel):
     care_basis_points: int  # § 55 SGB XI; 2023 is the mean of its two half-years
 
 
+class SmallBusinessRule(CamelModel):
+    """Kleinunternehmer, § 19 UStG. The defaults apply from 2025."""
+
+    previous_limit_cents: int = 25_000_00
+    current_limit_cents: int = 100_000_00
+    is_current_limit_forecast: bool = False
+    is_turnover_gross: bool = False
+    is_vat_return_due: bool = False
+
+
+SMALL_BUSINESS_RULE_2024 = SmallBusinessRule(
+    previous_limit_cents=22_000_00,
+    current_limit_cents=50_000_00,
+    is_current_limit_forecast=True,
+    is_turnover_gross=True,
+)
+
+
 class YearParameters(CamelModel):
     """The values that have changed between the supported years. statutory_values.py holds the others."""
 
@@ -51,6 +69,7 @@ class YearParameters(CamelModel):
     child_allowance_cents: int  # § 32 (6), per parent
     child_benefit_month_cents: int  # § 66
     gift_limit_cents: int = 50_00  # § 4 (5) no. 1
+    small_business_rule: SmallBusinessRule = SmallBusinessRule()
     crypto_threshold_cents: int = 1_000_00  # § 23 (3)
     instructor_allowance_cents: int = 3_000_00  # § 3 no. 26
     volunteer_allowance_cents: int = 840_00  # § 3 no. 26a
@@ -84,6 +103,7 @@ YEAR_TABLE = {
         child_allowance_cents=3_012_00,
         child_benefit_month_cents=250_00,
         gift_limit_cents=35_00,
+        small_business_rule=SMALL_BUSINESS_RULE_2024.model_copy(update={"is_vat_return_due": True}),
         crypto_threshold_cents=600_00,
         fund_base_rate_basis_points=0,
         is_severance_in_gross_wage_line=False,
@@ -114,6 +134,7 @@ YEAR_TABLE = {
         childcare_maximum_cents=4_000_00,
         child_allowance_cents=3_306_00,
         child_benefit_month_cents=250_00,
+        small_business_rule=SMALL_BUSINESS_RULE_2024,
         fund_base_rate_basis_points=255,
         is_severance_in_gross_wage_line=False,
         contribution_rates=ContributionRates(

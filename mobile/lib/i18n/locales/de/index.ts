@@ -5,6 +5,7 @@ import documents from "./documents.json";
 import estimate from "./estimate.json";
 import filing from "./filing.json";
 import interview from "./interview.json";
+import businessPages from "./pages/business.json";
 import employment from "./pages/employment.json";
 import expenses from "./pages/expenses.json";
 import identity from "./pages/identity.json";
@@ -19,5 +20,5 @@ export const TEXTS = {
   ...filing,
   ...documents,
   ...business,
-  pages: { ...personal, ...employment, ...expenses, ...income, ...identity },
+  pages: { ...personal, ...employment, ...expenses, ...income, ...businessPages, ...identity },
 };

@@ -1,4 +1,4 @@
-"""Businesses from yearly totals, and side income."""
+"""Businesses with their VAT, and side income."""
 
 from erstatto.interview.builders import (
     PersonPaths,
@@ -6,49 +6,19 @@ from erstatto.interview.builders import (
     create_field,
     create_income_amount,
     create_page,
-    require_above,
-    require_option,
     require_selection,
 )
-from erstatto.interview.catalog_model import Collection, Entry, Page
-from erstatto.tax import statutory_values as law
-
-
-def create_business_pages(business: str) -> list[Page]:
-    return [
-        create_page("businessKind", create_field(f"{business}.kind", "choice", is_needed_for_estimate=True)),
-        create_page("businessName", create_field(f"{business}.label", "text")),
-        create_page(
-            "accounting",
-            create_field(f"{business}.accounting", "choice", blocking_options=["doubleEntry", "partnership"]),
-        ),
-        create_page(
-            "businessTotals",
-            create_income_amount(f"{business}.revenueCents"),
-            create_income_amount(f"{business}.expenseCents"),
-        ),
-        create_page(
-            "tradeTaxRate",
-            create_field(f"{business}.tradeTaxRatePercent", "integer", unit="percent"),
-            when=[
-                require_option(f"{business}.kind", "trade"),
-                require_above(f"{business}.revenueCents", law.TRADE_TAX_ALLOWANCE_CENTS),
-            ],
-        ),
-    ]
+from erstatto.interview.catalog_model import Entry
+from erstatto.interview.sections.businesses import create_business_collection
+from erstatto.interview.sections.vat import create_vat_return_pages, create_vat_status_pages
 
 
 def create_self_employment_entries(person: PersonPaths) -> list[Entry]:
-    businesses, side = f"{person.role}.businesses", f"{person.role}.sideIncome"
+    side = f"{person.role}.sideIncome"
     return [
-        Collection(
-            id="businesses",
-            path=businesses,
-            pages=create_business_pages(f"{businesses}.*"),
-            conditions=[require_selection(person.income_types, "selfEmployed", "trade")],
-            item_conditions=[require_selection(person.income_types, kind) for kind in ("selfEmployed", "trade")],
-            name_field="label",
-        ),
+        *create_vat_status_pages(person),
+        create_business_collection(person),
+        *create_vat_return_pages(person),
         create_page(
             "sideSources",
             create_field(

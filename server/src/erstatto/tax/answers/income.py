@@ -9,16 +9,6 @@ from erstatto.tax.answers.value_types import Cents, Items, Month, Options, Perce
 from erstatto.tax.camel_model import CamelModel
 
 
-class Business(CamelModel):
-    kind: Literal["selfEmployed", "trade"] | None = None
-    label: Text | None = None
-    accounting: Literal["cashBasis", "doubleEntry", "partnership"] | None = None
-    record_keeping: Literal["totals", "transactions"] | None = None
-    revenue_cents: Cents | None = None
-    expense_cents: Cents | None = None
-    trade_tax_rate_percent: Annotated[int, Field(strict=True, ge=200, le=1200)] | None = None
-
-
 class CertificateAmounts(CamelModel):
     """The amounts of a German bank's Steuerbescheinigung. Comments give the lines of Anlage KAP."""
 

@@ -4,7 +4,9 @@ from typing import Literal
 
 from pydantic import PastDate, StrictBool
 
-from erstatto.tax.answers.income import Business, Capital, Crypto, ForeignIncome, Losses, Rental, SideIncome
+from erstatto.tax.answers.business import Business, VatAnswers
+from erstatto.tax.answers.income import Capital, Crypto, ForeignIncome, Losses, Rental, SideIncome
+from erstatto.tax.answers.statements import VatSummary
 from erstatto.tax.answers.value_types import (
     Cents,
     DayCount,
@@ -82,6 +84,8 @@ class Person(CamelModel):
     education: Education | None = None
 
     businesses: Items[Business] | None = None
+    vat: VatAnswers | None = None
+    vat_summary: VatSummary | None = None
     capital: Capital | None = None
     crypto: Crypto | None = None
     rentals: Items[Rental] | None = None

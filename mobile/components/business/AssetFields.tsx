@@ -1,0 +1,94 @@
+import type { FormikProps } from "formik";
+import type { ReactElement } from "react";
+
+import { getAffixes, getInputProps } from "@/components/interview/inputProps";
+import { CheckboxRow, ChipGroup, Column, Text, TextField } from "@/components/ui";
+import type { Asset, VatAnswers } from "@/lib/api/types";
+import { ASSET_FIELDS_BY_NAME, type AssetFieldName, type AssetInputs } from "@/lib/business/assetForm";
+import { USEFUL_LIFE_YEAR_COUNTS } from "@/lib/generated/statutoryValues";
+import { useText } from "@/lib/hooks/useText";
+import { insertDateSeparator } from "@/lib/input/dates";
+import { formatFieldInput, parseFieldInput } from "@/lib/input/fields";
+
+const KINDS: Asset["kind"][] = ["computer", "phone", "furniture", "other"];
+
+interface AssetFieldsProps {
+  formik: FormikProps<AssetInputs>;
+  vatStatus: VatAnswers["status"];
+  year: number;
+}
+
+function Hint({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
+export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): ReactElement {
+  const { t, language } = useText();
+  const { values, errors, touched, setFieldValue, setFieldTouched } = formik;
+
+  /** Replaces valid text with the value as it was understood. */
+  function finishEditing(name: AssetFieldName): void {
+    const field = ASSET_FIELDS_BY_NAME[name];
+    const { value, error } = parseFieldInput(values[name], field, year);
+    if (!error) void setFieldValue(name, formatFieldInput(value, field, language));
+    if (value !== null) void setFieldTouched(name, true, false);
+  }
+
+  function renderInput(name: AssetFieldName): ReactElement {
+    const field = ASSET_FIELDS_BY_NAME[name];
+    const isDate = field.kind === "date";
+    return (
+      <TextField
+        {...getInputProps(field)}
+        {...getAffixes(field, language, t)}
+        label={t(`business.asset.fields.${name}`, { context: vatStatus ?? undefined })}
+        value={values[name]}
+        error={touched[name] ? errors[name] : undefined}
+        placeholder={isDate ? t("interview.datePlaceholder") : formatFieldInput(field.defaultValue, field, language)}
+        onChangeText={(text) => setFieldValue(name, isDate ? insertDateSeparator(text) : text)}
+        onBlur={() => finishEditing(name)}
+      />
+    );
+  }
+
+  return (
+    <Column gap="md">
+      {renderInput("label")}
+      <Column gap="xs">
+        <Text variant="captionStrong" color="textSecondary" aria-hidden>
+          {t("business.asset.fields.kind")}
+        </Text>
+        <ChipGroup
+          label={t("business.asset.fields.kind")}
+          options={KINDS.map((value) => ({ value, label: t(`business.asset.kinds.${value}`) }))}
+          value={values.kind}
+          onChange={(kind) => setFieldValue("kind", kind)}
+        />
+        <Hint text={t(`business.asset.kindHints.${values.kind}`, { count: USEFUL_LIFE_YEAR_COUNTS[values.kind] })} />
+      </Column>
+      {values.kind === "other" && renderInput("usefulLifeYearCount")}
+      {renderInput("purchaseDate")}
+      <Column gap="xs">
+        {renderInput("netCostCents")}
+        <Hint text={t("business.asset.costHint")} />
+      </Column>
+      {renderInput("unclaimedVatCents")}
+      {renderInput("businessSharePercent")}
+      <CheckboxRow
+        label={t("business.asset.isGone")}
+        isSelected={values.isGone}
+        onPress={() => setFieldValue("isGone", !values.isGone)}
+      />
+      {values.isGone && (
+        <Column gap="xs">
+          {renderInput("disposalDate")}
+          <Hint text={t("business.asset.goneHint")} />
+        </Column>
+      )}
+    </Column>
+  );
+}

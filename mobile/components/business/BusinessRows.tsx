@@ -1,0 +1,49 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { List, ListRow, Section } from "@/components/ui";
+import { listBusinessEntries } from "@/lib/business/businesses";
+import { describeProfit, describeVatResult, getBusinessName } from "@/lib/business/descriptions";
+import { getBusinessPath, getVatPath } from "@/lib/business/routes";
+import { useText } from "@/lib/hooks/useText";
+import { getPersonName } from "@/lib/returns/descriptions";
+import { isMarried } from "@/lib/returns/view";
+import type { PersonRole } from "@/lib/tax/types";
+
+/** Leads to a person's VAT. It requires that the person has a VAT summary. */
+export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole }): ReactElement {
+  const { t } = useText();
+  const router = useRouter();
+  return (
+    <ListRow
+      icon="pricetag-outline"
+      title={t(isMarried(view) ? "business.vat.namedFor" : "business.vat.name", { name: getPersonName(role, view, t) })}
+      description={describeVatResult(view.visibleAnswers[role]?.vatSummary ?? {}, t)}
+      onPress={() => router.push(getVatPath(view.id, role))}
+    />
+  );
+}
+
+/** Leads to the statement of each business that keeps records. */
+export function BusinessRows({ view }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  const router = useRouter();
+  const entries = listBusinessEntries(view.visibleAnswers).filter(({ business }) => business.recordKeeping);
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t("business.overviewTitle")}>
+      <List>
+        {entries.map(({ id, business }) => (
+          <ListRow
+            key={id}
+            icon="bar-chart-outline"
+            title={getBusinessName(business, t)}
+            description={describeProfit(business, t)}
+            onPress={() => router.push(getBusinessPath(view.id, id, "statement"))}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { Callout, Skeleton } from "@/components/ui";
+import { findOpenQuestion } from "@/lib/business/steps";
+import { useHasWaitingStatements } from "@/lib/hooks/useHasWaitingStatements";
+import { useText } from "@/lib/hooks/useText";
+
+import type { BusinessScreenProps } from "./BusinessRoute";
+
+/** Says why a business has no statement yet. */
+export function MissingStatement({ view, entry }: BusinessScreenProps): ReactElement {
+  const { t } = useText();
+  const isWaiting = useHasWaitingStatements(view);
+  const hasTransactions = entry.business.recordKeeping === "transactions";
+  const isComplete = !hasTransactions && !findOpenQuestion(view, entry);
+  if (isComplete && !isWaiting) return <Skeleton />;
+  const emptyKey = hasTransactions ? "business.statement.empty.transactions" : "business.statement.empty.totals";
+  return (
+    <Callout
+      tone="info"
+      icon={isComplete ? "cloud-offline-outline" : "information-circle-outline"}
+      title={t("business.statement.emptyTitle")}
+      text={t(isComplete ? "business.stale.firstText" : emptyKey)}
+    />
+  );
+}

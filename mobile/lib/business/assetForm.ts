@@ -1,0 +1,54 @@
+// Converts between an asset and the inputs of its form.
+import type { TFunction } from "i18next";
+
+import type { Asset } from "@/lib/api/types";
+import { ASSET_FIELDS } from "@/lib/generated/assetFields";
+import type { Language } from "@/lib/i18n/format";
+import { formatFieldInput, parseFieldInput } from "@/lib/input/fields";
+import { getFieldName } from "@/lib/interview/paths";
+import type { Field } from "@/lib/interview/types";
+
+export type AssetFieldName = Exclude<keyof Asset, "kind">;
+export type AssetInputs = Record<AssetFieldName, string> & { kind: Asset["kind"]; isGone: boolean };
+type AssetErrors = Partial<Record<AssetFieldName, string>>;
+
+export const ASSET_FIELDS_BY_NAME = Object.fromEntries(
+  ASSET_FIELDS.map((field) => [getFieldName(field.path), field]),
+) as Record<AssetFieldName, Field>;
+
+const FIELD_NAMES = Object.keys(ASSET_FIELDS_BY_NAME) as AssetFieldName[];
+
+export function createAssetInputs(asset: Asset | undefined, language: Language): AssetInputs {
+  const texts = FIELD_NAMES.map((name) => [
+    name,
+    formatFieldInput(asset?.[name], ASSET_FIELDS_BY_NAME[name], language),
+  ]);
+  return { ...Object.fromEntries(texts), kind: asset?.kind ?? "computer", isGone: !!asset?.disposalDate };
+}
+
+function isFieldShown(name: AssetFieldName, inputs: AssetInputs): boolean {
+  if (name === "usefulLifeYearCount") return inputs.kind === "other";
+  return name !== "disposalDate" || inputs.isGone;
+}
+
+/** asset is valid only if errors is empty. */
+export function parseAssetInputs(
+  inputs: AssetInputs,
+  year: number,
+  t: TFunction,
+): { asset: Asset; errors: AssetErrors } {
+  const values: Record<string, unknown> = { kind: inputs.kind };
+  const errors: AssetErrors = {};
+  for (const name of FIELD_NAMES.filter((other) => isFieldShown(other, inputs))) {
+    const field = ASSET_FIELDS_BY_NAME[name];
+    const { value, error } = parseFieldInput(inputs[name], field, year);
+    values[name] = value ?? field.defaultValue;
+    if (error) errors[name] = t(`validation.${error.key}`, error.values);
+    else if (values[name] === null) errors[name] = t("validation.required");
+  }
+  const asset = values as Asset;
+  if (asset.disposalDate && asset.disposalDate < asset.purchaseDate) {
+    errors.disposalDate = t("business.asset.disposalBeforePurchase");
+  }
+  return { asset, errors };
+}

@@ -1,0 +1,26 @@
+// The interview's questions behind a statement.
+import { isStepOpen } from "@/lib/interview/navigation";
+import { isDerivedPath } from "@/lib/interview/paths";
+import type { Step } from "@/lib/interview/types";
+import type { ReturnView } from "@/lib/returns/view";
+import type { PersonRole } from "@/lib/tax/types";
+
+import type { BusinessEntry } from "./businesses";
+
+function isQuestion({ visibleFields: [field] }: Step): boolean {
+  return field !== undefined && !isDerivedPath(field.path);
+}
+
+export function listBusinessQuestions(view: ReturnView, entry: BusinessEntry): Step[] {
+  return view.steps.filter((step) => isQuestion(step) && `${step.parent?.path}.${step.itemId}` === entry.path);
+}
+
+export function listVatQuestions(view: ReturnView, role: PersonRole): Step[] {
+  return view.steps.filter((step) => isQuestion(step) && step.visibleFields[0].path.startsWith(`${role}.vat.`));
+}
+
+/** The VAT status counts, because the pages for typed sales depend on it. */
+export function findOpenQuestion(view: ReturnView, entry: BusinessEntry): Step | undefined {
+  const questions = [...listVatQuestions(view, entry.role).slice(0, 1), ...listBusinessQuestions(view, entry)];
+  return questions.find((step) => step.entry.id !== "tradeTaxRate" && isStepOpen(step, view.answers));
+}

@@ -1,0 +1,138 @@
+import { createCarryOverEdits, listCarryOverGroups } from "@/lib/advice/carryOver";
+import type { Answers, Asset } from "@/lib/api/types";
+import { createAssetInputs, parseAssetInputs } from "@/lib/business/assetForm";
+import { findMissingAssets } from "@/lib/business/assets";
+import { listBusinessEntries } from "@/lib/business/businesses";
+import { CATEGORIES } from "@/lib/generated/bookkeeping";
+import { createI18n } from "@/lib/i18n";
+import { applyEdits, type Edit } from "@/lib/interview/edits";
+import { listSummaryGroups } from "@/lib/returns/summary";
+import { createReturnView } from "@/lib/returns/view";
+
+import { FREELANCER, FREELANCER_RESULT_CENTS } from "../../../dev/testing/households";
+import { changeAnswers, createView } from "../../../dev/testing/views";
+import specification from "../../../server/openapi.json";
+
+const i18n = createI18n("en");
+const BUSINESS = "taxpayer.businesses.item1";
+const CAMERA = FREELANCER.taxpayer!.businesses!.item1.assets!.camera;
+const SYNCED = changeAnswers(FREELANCER, {
+  [`${BUSINESS}.statement`]: {
+    revenueCents: 12_400_00,
+    expenseCents: 2_288_50,
+    profitCents: 10_111_50,
+    homeOfficeDayCount: 160,
+  },
+  "taxpayer.vatSummary": { reason: "withinLimits", turnoverCents: 12_400_00 },
+});
+
+function createEditedView(answers: Answers, path: string, value: string | number) {
+  return createReturnView({ ...createView(answers), pendingEdits: [{ type: "set", path, value }] });
+}
+
+function carryOver(sourceAnswers: Answers, sourceYear: number, year: number) {
+  const [source, view] = [createView(sourceAnswers, sourceYear), createView({ incomeTypes: ["selfEmployed"] }, year)];
+  const edits = createCarryOverEdits(listCarryOverGroups(view, source, [source, view]), view.answers);
+  return applyEdits(view.answers, edits).answers.taxpayer;
+}
+
+function withAsset(answers: Answers, changes: Partial<Asset>): Answers {
+  return changeAnswers(answers, { [`${BUSINESS}.assets.camera`]: { ...CAMERA, ...changes } });
+}
+
+describe("the estimate on the device", () => {
+  it("uses the synced statement and shares the home office days with the job", () => {
+    expect(createView(SYNCED).estimate?.resultCents).toBe(FREELANCER_RESULT_CENTS);
+  });
+
+  it("keeps the synced totals and marks them as stale while an amount is pending", () => {
+    const view = createEditedView(SYNCED, `${BUSINESS}.revenueCents`, 1_00);
+    expect([view.estimate?.resultCents, view.hasStaleStatements]).toEqual([FREELANCER_RESULT_CENTS, true]);
+  });
+
+  it("is not stale while only the name is pending", () => {
+    expect(createEditedView(SYNCED, `${BUSINESS}.label`, "Video").hasStaleStatements).toBe(false);
+  });
+
+  it("is withheld until typed totals have been synced once", () => {
+    expect(createView(FREELANCER).estimate).toBeNull();
+  });
+
+  it("needs no statement for two plain totals", () => {
+    const business = { kind: "selfEmployed", revenueCents: 5_000_00, expenseCents: 1_000_00 };
+    const { estimate } = createView(changeAnswers(FREELANCER, { [BUSINESS]: business }));
+    expect(estimate?.taxableIncomeCents).toBe(38_347_00 + 4_000_00);
+  });
+});
+
+it("does not recreate a removed business for an edit of its assets", () => {
+  const edit: Edit = { type: "set", path: `${BUSINESS}.assets.camera`, value: CAMERA };
+  expect(applyEdits({}, [edit])).toEqual({ answers: {}, orphanedEdits: [edit] });
+});
+
+it("lists revenue, expenses and the VAT result in the summary", () => {
+  const vatReturn = { annualVatCents: 19_00, balanceCents: -6_00 };
+  const view = createView(changeAnswers(SYNCED, { "taxpayer.vatSummary.vatReturn": vatReturn }));
+  const rows = listSummaryGroups(view, "en", i18n.t).flatMap((group) => group.rows);
+  expect(rows.map(({ label, value }) => `${label}: ${value}`)).toEqual(
+    expect.arrayContaining(["Revenue: €12,400.00", "Expenses: €2,288.50", "VAT after advance payments: €6.00 refund"]),
+  );
+});
+
+describe("carrying over", () => {
+  const earlier = withAsset(SYNCED, { purchaseDate: "2024-07-15" });
+
+  it("copies the assets and the turnover to the next year, without amounts", () => {
+    const person = carryOver(earlier, 2025, 2026);
+    expect(person?.businesses?.item1.assets).toEqual({ camera: { ...CAMERA, purchaseDate: "2024-07-15" } });
+    expect(person?.vat).toEqual({ isFirstYear: false, previousTurnoverCents: 12_400_00 });
+    expect(person?.businesses?.item1.revenueCents).toBeUndefined();
+  });
+
+  it("leaves out an asset that was sold", () => {
+    const sold = withAsset(SYNCED, { purchaseDate: "2024-07-15", disposalDate: "2025-03-01" });
+    expect(carryOver(sold, 2025, 2026)?.businesses?.item1.assets).toBeUndefined();
+  });
+
+  it("leaves out an asset that an earlier year has not bought yet", () => {
+    expect(carryOver(SYNCED, 2026, 2025)?.businesses?.item1.assets).toBeUndefined();
+  });
+
+  it.each([
+    ["lacks it", undefined, ["camera"]],
+    ["has it under another id", { typed: { ...CAMERA, purchaseDate: "2024-07-15" } }, undefined],
+  ])("offers last year's asset only as needed when the register %s", (_, assets, expectedIds) => {
+    const view = createView(changeAnswers(SYNCED, { [`${BUSINESS}.assets`]: assets }));
+    const missing = findMissingAssets(listBusinessEntries(view.answers)[0], view, [createView(earlier, 2025), view]);
+    expect(missing?.assets.map(([assetId]) => assetId)).toEqual(expectedIds);
+  });
+});
+
+describe("the asset form", () => {
+  const inputs = createAssetInputs(CAMERA, "de");
+
+  it("reads back what it shows", () => {
+    expect(parseAssetInputs(inputs, 2026, i18n.t)).toEqual({ asset: CAMERA, errors: {} });
+  });
+
+  it.each([
+    [{ netCostCents: "viel" }, "netCostCents"],
+    [{ usefulLifeYearCount: "" }, "usefulLifeYearCount"],
+    [{ purchaseDate: "1.1.2027" }, "purchaseDate"],
+    [{ businessSharePercent: "5" }, "businessSharePercent"],
+    [{ isGone: true, disposalDate: "1.7.2026" }, "disposalDate"],
+  ])("refuses %j", (changes, name) => {
+    expect(Object.keys(parseAssetInputs({ ...inputs, ...changes }, 2026, i18n.t).errors)).toEqual([name]);
+  });
+});
+
+it("has a text for every category, line, notice and VAT reason", () => {
+  const { StatementLine, IncomeSurplusStatement, VatSummary } = specification.components.schemas;
+  const keyChoices = [
+    ...Object.keys(CATEGORIES).map((key) => [`business.categories.${key}.description`]),
+    ...StatementLine.properties.key.enum.map((key) => [`business.lines.${key}`, `business.categories.${key}.label`]),
+    ...IncomeSurplusStatement.properties.notices.items.enum.map((key) => [`business.notices.${key}.text`]),
+    ...VatSummary.properties.reason.anyOf[0].enum!.map((key) => [`business.vat.reasons.${key}`]),
+  ];
+  expect(keyChoices.filter((keys) => !i18n.exists(keys))).toEqual([]);
+});

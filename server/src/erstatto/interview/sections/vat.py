@@ -1,0 +1,80 @@
+"""A person's VAT. The status comes before the businesses, because it decides whether their amounts include VAT."""
+
+from erstatto.interview.builders import (
+    PersonPaths,
+    create_amount,
+    create_field,
+    create_page,
+    require_above,
+    require_option,
+)
+from erstatto.interview.catalog_model import Page
+from erstatto.interview.sections.businesses import require_business
+
+
+def create_vat_status_pages(person: PersonPaths) -> list[Page]:
+    vat = f"{person.role}.vat"
+    has_turnover = [require_business(person), require_option(f"{vat}.status", "smallBusiness", "regular")]
+    return [
+        create_page(
+            "vatStatus",
+            create_field(f"{vat}.status", "choice", blocking_options=["vatStatusChange"]),
+            when=[require_business(person)],
+        ),
+        create_page("firstBusinessYear", create_field(f"{vat}.isFirstYear", "boolean"), when=has_turnover),
+        create_page(
+            "previousTurnover",
+            create_field(f"{vat}.previousTurnoverCents", "money"),
+            when=[*has_turnover, require_option(f"{vat}.isFirstYear", False)],
+        ),
+    ]
+
+
+def create_vat_return_pages(person: PersonPaths) -> list[Page]:
+    """The pages smallBusinessLimit and vatReturn exist only once the server has answered them."""
+    vat, summary = f"{person.role}.vat", f"{person.role}.vatSummary"
+    has_business = require_business(person)
+    charges_vat = [has_business, require_option(f"{vat}.status", "regular")]
+    return [
+        create_page("vatMethod", create_field(f"{vat}.method", "choice"), when=charges_vat),
+        create_page(
+            "unpaidSales",
+            create_amount(f"{vat}.openingStandardCents"),
+            create_amount(f"{vat}.closingStandardCents"),
+            create_amount(f"{vat}.openingReducedCents"),
+            create_amount(f"{vat}.closingReducedCents"),
+            when=[*charges_vat, require_option(f"{vat}.method", "accrual")],
+        ),
+        create_page(
+            "unpaidPurchases",
+            create_amount(f"{vat}.openingInputVatCents"),
+            create_amount(f"{vat}.closingInputVatCents"),
+            when=charges_vat,
+        ),
+        create_page(
+            "vatAdvancePayments",
+            create_amount(f"{vat}.advancePaymentCents"),
+            create_amount(f"{vat}.advanceRefundCents"),
+            when=charges_vat,
+        ),
+        create_page(
+            "smallBusinessLimit",
+            create_field(f"{summary}.blockReason", "choice", is_optional=True, blocking_options=["smallBusinessLimit"]),
+            when=[has_business],
+        ),
+        create_page(
+            "vatReturn",
+            create_field(f"{summary}.vatReturn.annualVatCents", "money", is_optional=True),
+            create_field(f"{summary}.vatReturn.balanceCents", "money", is_optional=True),
+            when=[has_business],
+        ),
+        create_page(
+            "reverseChargePayments",
+            create_amount(f"{vat}.advancePaymentCents"),
+            when=[
+                has_business,
+                require_option(f"{vat}.status", "smallBusiness", "exempt"),
+                require_above(f"{summary}.vatReturn.annualVatCents", 0),
+            ],
+        ),
+    ]

@@ -1,0 +1,141 @@
+"""A business's income-surplus statement as a PDF, with its asset register and its owner's VAT return."""
+
+from collections.abc import Sequence
+
+from fpdf import FPDF, FontFace
+
+from erstatto.core.pdf import FONT_FAMILY, GREY, NAVY, create_pdf, format_date, format_money
+from erstatto.models import TaxReturn
+from erstatto.schemas.statements import OwnerStatements
+from erstatto.services.statement_labels import LINE_LABELS, VAT_STATUS_LABELS
+from erstatto.tax.answers.business import Business
+from erstatto.tax.answers.statements import IncomeSurplusStatement, StatementLine, VatReturn
+
+BOLD = FontFace(emphasis="BOLD")
+HEADING = FontFace(emphasis="BOLD", color=GREY, size_pt=8)
+# A heading stays with the first rows of its table.
+MIN_SECTION_HEIGHT_MM = 35
+
+Row = Sequence[str | int | None]
+
+
+def format_cell(value: str | int | None) -> str:
+    return format_money(value) if isinstance(value, int) else value or ""
+
+
+def write_table(pdf: FPDF, headings: Sequence[str], widths: Sequence[int], rows: list[Row], total: Row | None) -> None:
+    """The first column is text. An integer is an amount in cents."""
+    if pdf.will_page_break(MIN_SECTION_HEIGHT_MM):
+        pdf.add_page()
+    alignments = ("LEFT", *["RIGHT"] * (len(widths) - 1))
+    with pdf.table(
+        col_widths=widths,
+        text_align=alignments,
+        borders_layout="HORIZONTAL_LINES",
+        headings_style=HEADING,
+        line_height=5,
+        padding=(1, 0, 1, 0),
+    ) as table:
+        table.row([heading.upper() for heading in headings])
+        for row in rows:
+            table.row([format_cell(value) for value in row])
+        if total:
+            table.row([format_cell(value) for value in total], style=BOLD)
+    pdf.ln(7)
+
+
+def write_heading(pdf: FPDF, text: str) -> None:
+    if pdf.will_page_break(MIN_SECTION_HEIGHT_MM + 10):
+        pdf.add_page()
+    pdf.set_font(FONT_FAMILY, "B", 13)
+    pdf.multi_cell(0, 9, text, align="L", new_x="LMARGIN", new_y="NEXT")
+    pdf.set_font(FONT_FAMILY, "", 10)
+
+
+def write_note(pdf: FPDF, text: str) -> None:
+    pdf.set_text_color(GREY)
+    pdf.multi_cell(0, 5, text, align="L", new_x="LMARGIN", new_y="NEXT")
+    pdf.set_text_color(NAVY)
+    pdf.ln(5)
+
+
+def describe_line(line: StatementLine) -> Row:
+    suffix = f" (nicht abziehbar: {format_money(line.non_deductible_cents)})" if line.non_deductible_cents else ""
+    return LINE_LABELS[line.key] + suffix, line.amount_cents
+
+
+def write_statement(pdf: FPDF, statement: IncomeSurplusStatement) -> None:
+    profit_cents = statement.profit_cents or 0
+    revenue_total = ("Summe der Betriebseinnahmen", statement.revenue_cents)
+    expense_total = ("Summe der Betriebsausgaben", statement.expense_cents)
+    profit = ("Verlust" if profit_cents < 0 else "Gewinn", profit_cents)
+    transfers: list[Row] = [("Entnahmen", statement.withdrawal_cents), ("Einlagen", statement.contribution_cents)]
+    revenue_rows = [describe_line(line) for line in statement.revenue_lines]
+    expense_rows = [describe_line(line) for line in statement.expense_lines]
+    write_table(pdf, ("Betriebseinnahmen", ""), (4, 1), revenue_rows, revenue_total)
+    write_table(pdf, ("Betriebsausgaben", ""), (4, 1), expense_rows, expense_total)
+    write_table(pdf, ("Ermittlung des Gewinns", ""), (4, 1), [revenue_total, expense_total], profit)
+    if statement.withdrawal_cents or statement.contribution_cents:
+        write_table(pdf, ("Entnahmen und Einlagen", ""), (4, 1), transfers, None)
+
+
+def write_assets(pdf: FPDF, business: Business, statement: IncomeSurplusStatement) -> None:
+    rows: list[Row] = []
+    for asset_id, asset in (business.assets or {}).items():
+        if values := statement.asset_years.get(asset_id):
+            share = f", {asset.business_share_percent} % betrieblich" if asset.business_share_percent < 100 else ""
+            life = "sofort" if values.useful_life_year_count == 1 else f"{values.useful_life_year_count} Jahre"
+            label = f"{asset.label}\n{format_date(asset.purchase_date)}, {life}{share}"
+            amounts = (values.opening_value_cents, values.depreciation_cents, values.disposal_cents)
+            rows.append((label, *amounts, values.closing_value_cents))
+    if rows:
+        write_heading(pdf, "Anlagenverzeichnis")
+        write_table(pdf, ("Anlagegut", "Beginn/Zugang", "AfA", "Abgang", "Jahresende"), (5, 2, 2, 2, 2), rows, None)
+
+
+def list_vat_rows(lines: VatReturn) -> list[Row]:
+    rows: list[Row] = [
+        ("Umsätze zu 19 %", lines.standard_sales.base_cents, lines.standard_sales.vat_cents),
+        ("Umsätze zu 7 %", lines.reduced_sales.base_cents, lines.reduced_sales.vat_cents),
+        ("Steuerfreie Umsätze", lines.exempt_sales_cents, None),
+        ("Sonstige Leistungen an Unternehmen in der EU", lines.eu_business_sales_cents, None),
+        ("Übrige nicht steuerbare Umsätze", lines.non_eu_business_sales_cents, None),
+        ("Leistungen aus der EU (§ 13b UStG)", lines.eu_purchases.base_cents, lines.eu_purchases.vat_cents),
+        ("Andere Leistungen (§ 13b UStG)", lines.non_eu_purchases.base_cents, lines.non_eu_purchases.vat_cents),
+        ("Vorsteuer aus Rechnungen", None, -lines.input_vat_cents),
+        ("Vorsteuer aus Leistungen nach § 13b UStG", None, -lines.reverse_charge_input_vat_cents),
+        ("Vorauszahlungssoll", None, -lines.advance_payment_cents),
+    ]
+    return [row for row in rows if any(row[1:])]
+
+
+def write_vat_return(pdf: FPDF, lines: VatReturn) -> None:
+    balance_cents = lines.balance_cents or 0
+    total = ("Erstattungsanspruch" if balance_cents < 0 else "Abschlusszahlung", None, abs(balance_cents))
+    write_heading(pdf, "Umsatzsteuer aller Betriebe")
+    write_table(pdf, ("", "Bemessungsgrundlage", "Steuer"), (5, 3, 2), list_vat_rows(lines), total)
+
+
+def list_header_lines(owner: OwnerStatements, business: Business, tax_return: TaxReturn) -> list[str]:
+    kind = "Gewerbebetrieb" if business.kind == "trade" else "Selbständige Arbeit"
+    summary = owner.vat_summary
+    status = VAT_STATUS_LABELS[summary.reason] if summary and summary.reason and not summary.block_reason else None
+    filing = f"Übermittelt, Transferticket {tax_return.filing_receipt}" if tax_return.filing_receipt else None
+    lines = [
+        " · ".join(filter(None, (owner.name, business.label))),
+        " · ".join(filter(None, (kind, "Gewinnermittlung nach § 4 Abs. 3 EStG", status))),
+        filing or "Entwurf, noch nicht an das Finanzamt übermittelt",
+    ]
+    return [line for line in lines if line]
+
+
+def render_statement(
+    owner: OwnerStatements, business: Business, statement: IncomeSurplusStatement, tax_return: TaxReturn
+) -> bytes:
+    pdf = create_pdf(f"Einnahmenüberschussrechnung {tax_return.year}")
+    write_note(pdf, "\n".join(list_header_lines(owner, business, tax_return)))
+    write_statement(pdf, statement)
+    write_assets(pdf, business, statement)
+    if owner.vat_summary and owner.vat_summary.vat_return:
+        write_vat_return(pdf, owner.vat_summary.vat_return)
+    return bytes(pdf.output())
