@@ -1,5 +1,6 @@
 /* global __dirname */
-const TRANSFORMED_PACKAGES = "react-native|@react-native|expo|@expo|standard-navigation|sonner-native|color|ibantools";
+const TRANSFORMED_PACKAGES =
+  "react-native|@react-native|expo|@expo|standard-navigation|sonner-native|color|ibantools|@flyerhq";
 
 const sharedOptions = {
   rootDir: __dirname,

@@ -22,6 +22,9 @@ const services = createFakeDeviceServices(localStorage, {
   shareFile: async (fileName, bytes, mime) => downloadFile(fileName, new Uint8Array(bytes), mime),
 });
 
+// A multiline input grows with its text on a phone.
+document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content; }</style>");
+
 // The end-to-end tests start their server on a free port and name it in localStorage.
 const apiUrl = localStorage.getItem("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL ?? "";
 

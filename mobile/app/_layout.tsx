@@ -17,8 +17,11 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={role === "filer"}>
           <Stack.Screen name="(filer)" />
         </Stack.Protected>
-        <Stack.Protected guard={role === "advisor" || role === "agent"}>
-          <Stack.Screen name="(staff)/staff" />
+        <Stack.Protected guard={role === "advisor"}>
+          <Stack.Screen name="(advisor)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === "agent"}>
+          <Stack.Screen name="(support)" />
         </Stack.Protected>
       </Stack>
     </AppShell>

@@ -8,10 +8,10 @@ import { useSession } from "@/lib/hooks/useEnvironment";
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function FilerLayout(): ReactElement | null {
-  const userId = useSession((state) => state.session?.user.id);
-  if (!userId) return null;
+  const user = useSession((state) => state.session?.user);
+  if (!user) return null;
   return (
-    <AccountProvider key={userId} userId={userId}>
+    <AccountProvider key={user.id} user={user}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {/* A swipe would leave the whole interview, whereas the back button goes back one question. */}

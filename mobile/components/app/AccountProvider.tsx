@@ -1,57 +1,35 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useCallback, type ReactElement, type ReactNode } from "react";
 
-import { Button, ConfirmationSheet, ErrorCallout, Logo, Screen, Skeleton } from "@/components/ui";
-import { AccountContext } from "@/lib/hooks/useAccount";
-import { useAction } from "@/lib/hooks/useAction";
+import type { User } from "@/lib/api/types";
+import { AccountContext, useAccount } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
-import { eraseAccountData, openAccount, type Account } from "@/lib/sync/openAccount";
+import { useReturnChanges } from "@/lib/hooks/useLiveUpdates";
+import { eraseAccountData, openAccount } from "@/lib/sync/openAccount";
 
-import { FailureState } from "./FailureState";
+import { MessagesProvider } from "./MessagesProvider";
+import { StoredDataGate } from "./StoredDataGate";
 
-function StorageFailure({ userId, onRetry }: { userId: string; onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const { services } = useEnvironment();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const reset = useAction(async () => {
-    setIsConfirming(false);
-    await eraseAccountData(services, userId);
-    onRetry();
-  });
-  return (
-    <>
-      <FailureState errorCode="storage" onRetry={onRetry} />
-      <ErrorCallout message={reset.errorMessage} />
-      <Button variant="danger" label={t("storageReset.open")} onPress={() => setIsConfirming(true)} />
-      <ConfirmationSheet
-        isVisible={isConfirming}
-        title={t("storageReset.title")}
-        text={t("storageReset.text")}
-        confirmLabel={t("storageReset.confirm")}
-        onConfirm={reset.run}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
-  );
+function AccountUpdater(): null {
+  const { sync, refreshAll } = useAccount();
+  useReturnChanges(undefined, (returnId) => void (returnId ? sync.reloadReturn(returnId) : refreshAll()));
+  return null;
 }
 
-/** Give it userId as its key, so that no state of one account is rendered for another. */
-export function AccountProvider({ userId, children }: { userId: string; children: ReactNode }): ReactElement {
+/** A filer's returns, documents and messages. Give it the user's id as its key, so that accounts share no state. */
+export function AccountProvider({ user, children }: { user: User; children: ReactNode }): ReactElement {
   const environment = useEnvironment();
-  const [account, setAccount] = useState<Account>();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (hasFailed) return;
-    const opening = openAccount(environment, userId);
-    opening.then(setAccount, () => setHasFailed(true));
-    return () => void opening.then(({ close }) => close()).catch(() => undefined);
-  }, [environment, userId, hasFailed]);
-
-  if (account) return <AccountContext value={account}>{children}</AccountContext>;
+  const openData = useCallback(() => openAccount(environment, user.id), [environment, user.id]);
   return (
-    <Screen title={<Logo />}>
-      {hasFailed ? <StorageFailure userId={userId} onRetry={() => setHasFailed(false)} /> : <Skeleton />}
-    </Screen>
+    <StoredDataGate
+      context={AccountContext}
+      openData={openData}
+      eraseData={() => eraseAccountData(environment.services, user.id)}
+      resetTextKey="storageReset.text"
+    >
+      <MessagesProvider user={user}>
+        <AccountUpdater />
+        {children}
+      </MessagesProvider>
+    </StoredDataGate>
   );
 }

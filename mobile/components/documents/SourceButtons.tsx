@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Column, Row } from "@/components/ui";
-import type { DocumentPicker } from "@/lib/hooks/useDocumentPicker";
+import type { FilePicker } from "@/lib/hooks/useFilePicker";
 import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 
-export function SourceButtons({ picker }: { picker: DocumentPicker }): ReactElement {
+export function SourceButtons({ picker }: { picker: FilePicker }): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const Layout = isNarrow ? Column : Row;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Column, List, ListRow, Sheet, Spinner, type IconName } from "@/components/ui";
 import type { FileSource } from "@/lib/device/types";
-import type { DocumentPicker } from "@/lib/hooks/useDocumentPicker";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import type { FilePicker } from "@/lib/hooks/useFilePicker";
 
 const SOURCE_ICONS: Record<FileSource, IconName> = {
   camera: "camera-outline",
@@ -13,7 +13,7 @@ const SOURCE_ICONS: Record<FileSource, IconName> = {
 };
 
 interface SourceSheetProps {
-  picker: DocumentPicker;
+  picker: FilePicker;
   title: string;
   text?: string;
   sources?: FileSource[];

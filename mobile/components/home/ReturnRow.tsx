@@ -2,29 +2,12 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Badge, Column, Icon, Row, RowFrame, Text } from "@/components/ui";
-import type { TaxReturn } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
-import { isLocked, isTooLateToFile } from "@/lib/returns/status";
+import { isLocked, isTooLateToFile, STATUS_TONES, type ShownStatus } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
-import type { Tone } from "@/lib/theme/tokens";
-
-type ShownStatus = TaxReturn["status"] | "pastDeadline";
-
-const STATUS_TONES: Record<ShownStatus, Tone> = {
-  pastDeadline: "error",
-  draft: "accent",
-  ready: "success",
-  inAdvisorReview: "info",
-  awaitingPayment: "accent",
-  submitting: "info",
-  submitted: "info",
-  rejected: "error",
-  assessed: "success",
-  closed: "success",
-};
 
 function getShownStatus({ status, serverCopy }: ReturnView): ShownStatus {
   if (isTooLateToFile(serverCopy)) return "pastDeadline";

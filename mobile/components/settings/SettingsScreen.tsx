@@ -15,26 +15,26 @@ import {
   Section,
   SegmentedControl,
 } from "@/components/ui";
-import { useAccountState } from "@/lib/hooks/useAccount";
-import { useDocumentState } from "@/lib/hooks/useDocuments";
-import { useEnvironment, useSession } from "@/lib/hooks/useEnvironment";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useOutboxState, useUser } from "@/lib/hooks/useMessages";
 import { useSignOut } from "@/lib/hooks/useSignOut";
-import { hasUnsentChanges } from "@/lib/store/documentStore";
 
 const LANGUAGES = ["system", "de", "en"] as const;
 const THEMES = ["system", "light", "dark"] as const;
 
-export function SettingsScreen(): ReactElement {
+interface SettingsScreenProps {
+  /** What signing out would lose, besides unsent messages. */
+  signOutWarnings?: { title: string; text: string }[];
+}
+
+export function SettingsScreen({ signOutWarnings = [] }: SettingsScreenProps): ReactElement {
   const { t } = useTranslation();
   const { preferencesStore } = useEnvironment();
   const preferences = useStore(preferencesStore);
-  const email = useSession((state) => state.session?.user.email ?? "");
-  const hasPendingEdits = useAccountState((state) =>
-    Object.values(state.returnsById).some((r) => r.pendingEdits.length > 0),
-  );
-  const unsentDocumentCount = useDocumentState(
-    (state) => Object.values(state.documentsById).filter(hasUnsentChanges).length,
-  );
+  const { email, name } = useUser();
+  const count = useOutboxState((state) => state.messages.length);
+  const outboxWarning = { title: t("messages.signOut.title"), text: t("messages.signOut.text", { count }) };
+  const warnings = count > 0 ? [...signOutWarnings, outboxWarning] : signOutWarnings;
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("settings.title")}>
       <Section title={t("settings.account")}>
         <List>
-          <ListRow icon="person-outline" title={email} description={t("settings.signedIn")} />
+          <ListRow icon="person-outline" title={name ?? email} description={name ? email : t("settings.signedIn")} />
         </List>
       </Section>
       <Section title={t("settings.language")}>
@@ -67,21 +67,16 @@ export function SettingsScreen(): ReactElement {
         icon="log-out-outline"
         label={t("settings.signOut")}
         isLoading={signOut.isRunning}
-        onPress={hasPendingEdits || unsentDocumentCount > 0 ? () => setIsConfirming(true) : signOut.run}
+        onPress={warnings.length > 0 ? () => setIsConfirming(true) : signOut.run}
       />
       <Column isFlexible justify="flex-end" gap="xs">
         <Footnote text={t("common.notGovernment")} />
         <Footnote text={t("settings.version", { version: Constants.expoConfig?.version })} />
       </Column>
       <ConfirmationSheet
-        isVisible={isConfirming}
-        title={t(hasPendingEdits ? "settings.unsyncedTitle" : "documents.signOut.title")}
-        text={[
-          hasPendingEdits && t("settings.unsyncedText"),
-          unsentDocumentCount > 0 && t("documents.signOut.text", { count: unsentDocumentCount }),
-        ]
-          .filter(Boolean)
-          .join(" ")}
+        isVisible={isConfirming && warnings.length > 0}
+        title={warnings.at(0)?.title ?? ""}
+        text={warnings.map(({ text }) => text).join(" ")}
         confirmLabel={t("settings.signOutAnyway")}
         onConfirm={signOut.run}
         onClose={() => setIsConfirming(false)}

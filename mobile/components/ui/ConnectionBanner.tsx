@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
-import { useConnection } from "@/lib/hooks/useEnvironment";
+import { useConnection, useSession } from "@/lib/hooks/useEnvironment";
 import type { ConnectionState } from "@/lib/store/connectionStore";
 import { createStyles } from "@/lib/theme/theme";
 import { SPACING } from "@/lib/theme/tokens";
@@ -23,13 +23,15 @@ export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const problem = useConnection(selectProblem);
-  useAnnouncement(problem ? t(`connection.${problem}`) : undefined);
+  const isStaff = useSession(({ session }) => !!session && session.user.role !== "filer");
+  const text = problem ? t(`connection.${problem}`, { context: isStaff ? "staff" : undefined }) : undefined;
+  useAnnouncement(text);
   if (!problem) return null;
   return (
     <View style={styles.banner}>
       <Icon name={ICONS[problem]} color="accentText" />
       <Text variant="caption" isFlexible>
-        {t(`connection.${problem}`)}
+        {text}
       </Text>
     </View>
   );

@@ -42,6 +42,22 @@ export function Header({ title, onBack, trailing, progress }: HeaderProps): Reac
   );
 }
 
+/** A title that wraps within the space that the header's trailing element leaves. */
+export function HeaderTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactElement {
+  return (
+    <View style={useStyles().title}>
+      <Text variant="header" color="onHeader" role="heading">
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="caption" color="onHeaderSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** A raised area on the header's colour. */
 export function HeaderPanel({ children, isCompact }: { children: ReactNode; isCompact?: boolean }): ReactElement {
   const styles = useStyles();
@@ -60,6 +76,7 @@ const useStyles = createStyles((palette) => ({
     justifyContent: "space-between",
     columnGap: SPACING.sm,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   panel: {
     flexDirection: "row",
     alignItems: "center",

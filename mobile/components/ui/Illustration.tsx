@@ -9,6 +9,7 @@ const SYMBOL_PATHS = {
   check: "M116 122l9 9 16-17",
   clock: "M128 107v16l11 7",
   alert: "M128 107v19M128 131v5",
+  message: "M115 111h26v19h-14l-7 6v-6h-5z",
   offline: "M116 110l24 24M140 110l-24 24",
 };
 

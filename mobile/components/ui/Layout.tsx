@@ -10,6 +10,8 @@ interface LayoutProps {
   justify?: FlexStyle["justifyContent"];
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
+  /** Gives way in a row whose width follows its content. */
+  isShrinking?: boolean;
   maxWidth?: `${number}%`;
   children?: ReactNode;
 }
@@ -20,6 +22,7 @@ function createLayoutStyle({
   align,
   justify,
   isFlexible,
+  isShrinking,
   maxWidth,
 }: LayoutProps): FlexStyle {
   return {
@@ -29,6 +32,7 @@ function createLayoutStyle({
     justifyContent: justify,
     maxWidth,
     ...(isFlexible && { flex: 1 }),
+    ...(isShrinking && { flexShrink: 1 }),
   };
 }
 

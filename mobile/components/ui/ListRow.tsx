@@ -11,12 +11,14 @@ import { Touchable } from "./Touchable";
 
 interface RowFrameProps {
   onPress?: () => void;
+  /** What a screen reader says in place of the content of a pressable row. */
+  label?: string;
   isCompact?: boolean;
   isExpanded?: boolean;
   children: ReactNode;
 }
 
-export function RowFrame({ onPress, isCompact, isExpanded, children }: RowFrameProps): ReactElement {
+export function RowFrame({ onPress, label, isCompact, isExpanded, children }: RowFrameProps): ReactElement {
   const styles = useStyles();
   const style = [styles.row, isCompact && styles.compact];
   if (!onPress) {
@@ -27,7 +29,7 @@ export function RowFrame({ onPress, isCompact, isExpanded, children }: RowFrameP
     );
   }
   return (
-    <Touchable onPress={() => onPress()} aria-expanded={isExpanded} style={style}>
+    <Touchable onPress={() => onPress()} aria-label={label} aria-expanded={isExpanded} style={style}>
       {children}
     </Touchable>
   );

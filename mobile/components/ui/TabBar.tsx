@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
+import { CountBadge } from "./CountBadge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -14,6 +15,8 @@ export interface Tab {
   label: string;
   icon: IconName;
   activeIcon: IconName;
+  /** label says what is counted. A count of 0 shows nothing. */
+  badge?: { count: number; label: string };
 }
 
 interface TabBarProps {
@@ -26,16 +29,28 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
-      {tabs.map(({ name, label, icon, activeIcon }) => {
+      {tabs.map(({ name, label, icon, activeIcon, badge }) => {
         const isActive = name === activeName;
         const color = isActive ? "text" : "textSecondary";
         return (
-          <Touchable key={name} role="tab" aria-selected={isActive} onPress={() => onSelect(name)} style={styles.tab}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={badge?.count ? `${label}, ${badge.label}` : label}
+            aria-selected={isActive}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
             {isActive && <View style={styles.marker} />}
             <Icon name={isActive ? activeIcon : icon} color={color} size="large" />
             <Text variant="tag" color={color}>
               {label}
             </Text>
+            {!!badge?.count && (
+              <View style={styles.badge}>
+                <CountBadge count={badge.count} />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -53,5 +68,6 @@ const useStyles = createStyles((palette) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
+  badge: { position: "absolute", top: SPACING.xs + 1, left: "50%", marginLeft: SPACING.sm },
   marker: { position: "absolute", top: 0, width: 28, height: 3, backgroundColor: palette.accent },
 }));

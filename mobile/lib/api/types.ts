@@ -35,3 +35,9 @@ export type DocumentDetails = Pick<StoredDocument, "name" | "type" | "linkedAnsw
 export type Recognition = Schemas["RecognitionResponse"];
 export type RecognizedStatement = Schemas["RecognizedStatement"];
 export type RecognizedLine = Schemas["RecognizedLine"];
+
+export type User = Session["user"];
+export type Role = User["role"];
+export type Thread = Schemas["ThreadResponse"];
+export type Message = Schemas["MessageResponse"];
+export type SupportState = Schemas["ChangeStateRequest"]["state"];

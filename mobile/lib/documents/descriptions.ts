@@ -25,6 +25,10 @@ export function normalizeName(text: string): string {
     .trim();
 }
 
+export function getPickedName(fileName: string | null, defaultName: string): string {
+  return normalizeName(fileName?.replace(/\.\w{2,4}$/, "") ?? "") || normalizeName(defaultName);
+}
+
 export function createFileName(name: string, mime: string): string {
   return name.replace(/[^\p{L}\p{N} _-]/gu, "_").slice(0, 60) + (EXTENSIONS[mime] ?? "");
 }

@@ -10,8 +10,13 @@ export interface Request<Result> {
   retry: () => void;
 }
 
+export interface ReloadableRequest<Result> extends Request<Result> {
+  /** Unlike retry, it keeps the last outcome until the next one arrives. */
+  reload: () => void;
+}
+
 /** Runs a memoized request on mount, when it changes and when the connection returns. */
-export function useRequest<Result>(request: () => Promise<Result>): Request<Result> {
+export function useRequest<Result>(request: () => Promise<Result>): ReloadableRequest<Result> {
   const isOnline = useConnection((state) => state.isOnline);
   const [attemptCount, setAttemptCount] = useState(0);
   const [outcome, setOutcome] = useState<Omit<Request<Result>, "retry">>({});
@@ -27,10 +32,14 @@ export function useRequest<Result>(request: () => Promise<Result>): Request<Resu
     };
   }, [request, attemptCount, isOnline]);
 
-  function retry(): void {
-    setOutcome({});
+  function reload(): void {
     setAttemptCount((count) => count + 1);
   }
 
-  return { ...outcome, retry };
+  function retry(): void {
+    setOutcome({});
+    reload();
+  }
+
+  return { ...outcome, retry, reload };
 }

@@ -22,6 +22,9 @@ const DAYJS_LOCALES = { de: "de", en: "en-gb" };
 const DATE_PATTERNS = {
   date: { de: "D. MMMM YYYY", en: "D MMMM YYYY" },
   dateTime: { de: "D. MMMM YYYY, HH:mm", en: "D MMMM YYYY, HH:mm" },
+  shortDate: { de: "D. MMM YYYY", en: "D MMM YYYY" },
+  dayMonth: { de: "D. MMM", en: "D MMM" },
+  time: { de: "HH:mm", en: "HH:mm" },
   day: { de: "D", en: "D" },
   month: { de: "MMM", en: "MMM" },
 };

@@ -6,7 +6,7 @@ import { describeVatAmount } from "@/lib/business/descriptions";
 import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
 import { formatFieldInput } from "@/lib/input/fields";
 import { findStepByPath } from "@/lib/interview/navigation";
-import { getAnswer, getFieldName } from "@/lib/interview/paths";
+import { getAnswer, getFieldName, resolvePath } from "@/lib/interview/paths";
 import type { Collection, Field, Step } from "@/lib/interview/types";
 import type { PersonRole } from "@/lib/tax/types";
 
@@ -67,6 +67,15 @@ export function getPageText(step: Step, name: string, view: ReturnView, t: TFunc
 
 export function getFieldLabel(step: Step, field: Field, t: TFunction): string {
   return t(`pages.${step.entry.id}.fields.${getFieldName(field.path)}`);
+}
+
+/** Names the answer, item or collection at path. Returns undefined if it is removed or hidden. */
+export function describeAnswerPath(path: string, view: ReturnView, t: TFunction): string | undefined {
+  const step = findStepByPath(view.steps, path);
+  if (!step) return undefined;
+  const field = step.visibleFields.find((candidate) => resolvePath(candidate.path, step.itemId) === path);
+  const name = field ? getFieldLabel(step, field, t) : getPageText(step, "label", view, t);
+  return [...listStepSubjects(step, view, t), name].filter(Boolean).join(" · ");
 }
 
 export function getOptionLabel(step: Step, option: string, t: TFunction): string {

@@ -4,7 +4,8 @@ import { findResumeStep } from "@/lib/interview/navigation";
 import { isLocked } from "./status";
 import type { ReturnView } from "./view";
 
-export type ReturnScreen = "overview" | "interview" | "estimate" | "review" | "plan" | "payment" | "submit" | "status";
+export type ReturnScreen =
+  "overview" | "interview" | "estimate" | "review" | "plan" | "payment" | "submit" | "status" | "advisor";
 
 const SCREENS_BY_NEXT_ACTION: Record<TaxReturn["nextAction"], ReturnScreen> = {
   answerQuestions: "review",

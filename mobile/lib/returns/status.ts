@@ -1,4 +1,20 @@
 import type { TaxReturn } from "@/lib/api/types";
+import type { Tone } from "@/lib/theme/tokens";
+
+export type ShownStatus = TaxReturn["status"] | "pastDeadline";
+
+export const STATUS_TONES: Record<ShownStatus, Tone> = {
+  pastDeadline: "error",
+  draft: "accent",
+  ready: "success",
+  inAdvisorReview: "info",
+  awaitingPayment: "accent",
+  submitting: "info",
+  submitted: "info",
+  rejected: "error",
+  assessed: "success",
+  closed: "success",
+};
 
 const LOCKED_STATUSES: TaxReturn["status"][] = ["submitting", "submitted", "assessed", "closed"];
 

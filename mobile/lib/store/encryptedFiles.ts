@@ -7,13 +7,13 @@ export interface EncryptedFiles extends FileDirectory {
   erase: () => Promise<void>;
 }
 
-/** The files of one account, encrypted with one key in the keychain. Writes run in call order. */
+/** The files of one scope, such as an account, under one key in the keychain. Writes run in call order. */
 export function createEncryptedFiles(
   { keychain, cipher, openDirectory }: DeviceServices,
-  userId: string,
+  scope: string,
 ): EncryptedFiles {
-  const directory = openDirectory(`account-${userId}`);
-  const keyName = `erstatto.files.${userId}.key`;
+  const directory = openDirectory(`account-${scope}`);
+  const keyName = `erstatto.files.${scope}.key`;
   let lastWrite: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 
@@ -34,7 +34,7 @@ export function createEncryptedFiles(
       return key && ciphertext ? cipher.decryptBytes(ciphertext, key) : null;
     },
     async writeFile(name, bytes) {
-      if (isClosed) throw new Error(`the files of userId=${userId} are closed`);
+      if (isClosed) throw new Error(`the files of scope=${scope} are closed`);
       const write = lastWrite.then(() => writeEncrypted(name, bytes));
       lastWrite = write.catch(() => undefined);
       await write;

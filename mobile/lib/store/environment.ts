@@ -10,6 +10,7 @@ import { createSessionStore, type SessionState } from "./sessionStore";
 /** What exists once per app start. */
 export interface AppEnvironment {
   services: DeviceServices;
+  apiUrl: string;
   client: Client;
   sessionStore: StoreApi<SessionState>;
   connectionStore: StoreApi<ConnectionState>;
@@ -27,6 +28,7 @@ export function createEnvironment(services: DeviceServices, apiUrl: string): App
   });
   return {
     services,
+    apiUrl,
     client,
     sessionStore,
     connectionStore,

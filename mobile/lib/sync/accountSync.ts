@@ -2,12 +2,13 @@ import type { StoreApi } from "zustand";
 
 import type { Client } from "@/lib/api/client";
 import { fetchDeadlines } from "@/lib/api/deadlines";
-import { fetchTaxReturns } from "@/lib/api/taxReturns";
+import { fetchTaxReturn, fetchTaxReturns } from "@/lib/api/taxReturns";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import type { Edit } from "@/lib/interview/edits";
 import { enqueueEdits, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
 import type { ConnectionState } from "@/lib/store/connectionStore";
 
+import { coalesceCalls } from "./coalesceCalls";
 import { pushEdits } from "./pushEdits";
 
 const MIN_RETRY_DELAY_MS = 2_000;
@@ -20,6 +21,8 @@ export interface AccountSync {
   flushEdits: (id: string) => Promise<void>;
   /** Sends all pending edits and reloads the cached data. It never rejects: a failure schedules a retry. */
   refreshAccount: () => Promise<void>;
+  /** Reloads one return after a change on the server. It never rejects: a failure schedules a retry. */
+  reloadReturn: (id: string) => Promise<void>;
   stop: () => void;
 }
 
@@ -82,6 +85,18 @@ export function createAccountSync(
     }
   }
 
+  async function reloadReturn(id: string): Promise<void> {
+    if (isStopped) return;
+    try {
+      const taxReturn = await fetchTaxReturn(client, id);
+      // Most events follow this device's own save, whose response has brought the same copy.
+      const isKnown = store.getState().returnsById[id]?.serverCopy.updatedAt === taxReturn.updatedAt;
+      if (!isKnown && isYearKnown(taxReturn)) storeServerCopy(store, taxReturn);
+    } catch {
+      scheduleRetry();
+    }
+  }
+
   // Any request can find the server unreachable. The retry is what detects its return.
   const unsubscribe = connectionStore.subscribe(({ isOnline }) => {
     if (!isOnline) scheduleRetry();
@@ -90,6 +105,7 @@ export function createAccountSync(
   return {
     flushEdits,
     refreshAccount,
+    reloadReturn: coalesceCalls(reloadReturn),
     saveEdits(id, edits) {
       if (edits.length === 0) return;
       enqueueEdits(store, id, edits);

@@ -1,5 +1,5 @@
 import type { FileSource, PickedFile } from "@/lib/device/types";
-import { normalizeName } from "@/lib/documents/descriptions";
+import { getPickedName } from "@/lib/documents/descriptions";
 import { MAX_DOCUMENT_COUNT } from "@/lib/documents/limits";
 import { prepareFile } from "@/lib/documents/prepareFile";
 import {
@@ -61,7 +61,7 @@ async function addFiles(
 ): Promise<PickResult> {
   const result: PickResult = { addedDocuments: [], refusedFiles: [] };
   for (const file of pickedFiles) {
-    const name = normalizeName(file.name?.replace(/\.\w{2,4}$/, "") ?? "") || normalizeName(draft.name);
+    const name = getPickedName(file.name, draft.name);
     const outcome = await addFile(context, { ...draft, name }, file).catch(() => "fileNotSaved");
     if (typeof outcome === "string") result.refusedFiles.push({ name, errorCode: outcome });
     else result.addedDocuments.push(outcome);

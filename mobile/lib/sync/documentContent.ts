@@ -9,7 +9,7 @@ import type { DocumentContext } from "./pushDocument";
 export type DocumentReference = Pick<CachedDocument, "id" | "mime" | "uploadState">;
 
 /** An image's URI holds its bytes, so that no image cache writes it to disk. */
-function createDataUri(bytes: Uint8Array, mime = "image/jpeg"): string {
+export function createDataUri(bytes: Uint8Array, mime = "image/jpeg"): string {
   return `data:${mime};base64,${fromByteArray(bytes)}`;
 }
 

@@ -1,5 +1,3 @@
-import { AppState } from "react-native";
-
 import type { DeviceServices } from "@/lib/device/types";
 import { createAccountStore, getAccountStorageName, type AccountStore } from "@/lib/store/accountStore";
 import { createDocumentStore, getDocumentStorageName } from "@/lib/store/documentStore";
@@ -14,6 +12,8 @@ export interface Account {
   store: AccountStore;
   sync: AccountSync;
   documents: Documents;
+  /** Sends what is pending and reloads the rest. It never rejects. */
+  refreshAll: () => Promise<void>;
   /** Stops syncing. The stored data stays for the same user's next sign-in. */
   close: () => Promise<void>;
   /** Closes the account and removes its data and key from the device. */
@@ -29,7 +29,7 @@ export async function eraseAccountData(services: DeviceServices, userId: string)
   services.deleteSharedFiles();
 }
 
-/** Loads the user's data from the device, and keeps it in sync whenever the network or the app comes back. */
+/** Loads the user's data from the device, and starts syncing it. */
 export async function openAccount(environment: AppEnvironment, userId: string): Promise<Account> {
   const { services, client, connectionStore } = environment;
   const storage = createEncryptedStorage(services, (isSaved) =>
@@ -52,19 +52,10 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
     await Promise.allSettled(Object.keys(store.getState().returnsById).map(documents.refreshList));
   }
 
-  const removeNetworkListener = services.addNetworkListener((isConnected) => {
-    if (isConnected) void refreshAll();
-    else connectionStore.setState({ isOnline: false });
-  });
-  const appStateSubscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") void refreshAll();
-  });
   void refreshAll();
 
   async function close(): Promise<void> {
     sync.stop();
-    removeNetworkListener();
-    appStateSubscription.remove();
     await documents.close();
     await storage.close();
   }
@@ -74,5 +65,5 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
     await eraseAccountData(services, userId);
   }
 
-  return { store, sync, documents, close, erase };
+  return { store, sync, documents, refreshAll, close, erase };
 }

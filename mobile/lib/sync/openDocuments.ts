@@ -12,12 +12,12 @@ import type { EncryptedFiles } from "@/lib/store/encryptedFiles";
 import type { AppEnvironment } from "@/lib/store/environment";
 
 import { recoverInterruptedPick } from "./addDocuments";
-import { startDocumentQueue, type DocumentQueue } from "./documentQueue";
-import type { DocumentContext } from "./pushDocument";
+import { needsPush, pushDocument, type DocumentContext } from "./pushDocument";
+import { startRetryQueue, type RetryQueue } from "./retryQueue";
 
 /** Changes and deletions show at once and reach the server through the queue. */
 export interface Documents extends DocumentContext {
-  queue: DocumentQueue;
+  queue: RetryQueue;
   refreshList: (returnId: string) => Promise<void>;
   changeDetails: (id: string, changes: Partial<DocumentDetails>) => void;
   retryUpload: (id: string) => void;
@@ -46,7 +46,12 @@ export async function openDocuments(
   // A failure of either must not keep the user out of the account.
   await recoverInterruptedPick(context).catch(() => undefined);
   await deleteLeftoverFiles(context).catch(() => undefined);
-  const queue = startDocumentQueue(context, connectionStore);
+  const queue = startRetryQueue(
+    store,
+    ({ documentsById }) => Object.values(documentsById).filter(needsPush),
+    (document, controller) => pushDocument(context, document, controller),
+    connectionStore,
+  );
   let isClosed = false;
 
   /** What fails here is removed at the next start. */
@@ -76,7 +81,7 @@ export async function openDocuments(
     },
     deleteDocument(id) {
       updateCachedDocument(store, id, () => ({ isDeleted: true }));
-      queue.resetDocument(id);
+      queue.resetItem(id);
       deleteFiles(id);
     },
     close() {

@@ -22,11 +22,11 @@ export interface DocumentContext {
   files: FileDirectory;
 }
 
-// Session expired, request timeout and rate limit: the file is not the cause.
+// Session expired, request timeout and rate limit: the content is not the cause.
 const TEMPORARY_STATUS_CODES = [401, 408, 429];
 
-/** Returns the reason if sending the same file again unasked would be pointless. */
-function getRefusalCode(error: unknown): string | undefined {
+/** Returns the reason if sending the same content again unasked would be pointless. */
+export function getRefusalCode(error: unknown): string | undefined {
   if (!(error instanceof ApiError) || !error.statusCode) return undefined;
   if (error.statusCode >= 500 || TEMPORARY_STATUS_CODES.includes(error.statusCode)) return undefined;
   if (error.statusCode === 413) return "fileTooLarge";

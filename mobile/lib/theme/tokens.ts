@@ -31,6 +31,7 @@ export const LIGHT_PALETTE = {
   errorContainer: "#FDECEA",
   info: "#1D5A96",
   infoContainer: "#E6F0FA",
+  ownMessage: "#10293F",
   pressed: "rgba(16, 41, 63, 0.12)",
 };
 
@@ -55,6 +56,7 @@ export const DARK_PALETTE: Palette = {
   errorContainer: "#351715",
   info: "#86BBF0",
   infoContainer: "#13263A",
+  ownMessage: "#2A4155",
   pressed: "rgba(255, 255, 255, 0.14)",
 };
 

@@ -1,1 +1,1 @@
-export { FilerTabs as default } from "@/components/app/FilerTabs";
+export { FilerTabs as default } from "@/components/app/RoleTabs";

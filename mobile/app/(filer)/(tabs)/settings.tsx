@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/components/settings/SettingsScreen";
+export { FilerSettingsScreen as default } from "@/components/settings/FilerSettingsScreen";

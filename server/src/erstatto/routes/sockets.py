@@ -1,11 +1,15 @@
 """The socket handlers. A client sends no event, so it cannot ask for a room."""
 
+import logging
+
 from flask import request
 from flask_socketio import SocketIO, join_room
 from socketio import exceptions
 
 from erstatto.core.realtime import AGENT_ROOM, get_user_room
 from erstatto.services import accounts
+
+logger = logging.getLogger(__name__)
 
 
 def get_socket_id() -> str:
@@ -27,6 +31,13 @@ def release_socket(_reason: object = None) -> None:
     accounts.unregister_socket(get_socket_id())
 
 
+def refuse_after_error(error: Exception) -> bool:
+    """Without an answer to its connect packet, the client would wait and never try again."""
+    logger.error("socket handler failed", exc_info=error)
+    return False
+
+
 def register_socket_handlers(socket_server: SocketIO) -> None:
     socket_server.on_event("connect", accept_socket)
     socket_server.on_event("disconnect", release_socket)
+    socket_server.on_error_default(refuse_after_error)

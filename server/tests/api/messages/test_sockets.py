@@ -107,3 +107,11 @@ def test_closed_socket_leaves_no_row(app, socket):
     socket.disconnect()
     with app.app_context():
         assert db.session.scalar(select(func.count()).select_from(SessionSocket)) == 0
+
+
+def test_socket_is_refused_when_database_fails(app, filer, monkeypatch):
+    def raise_error(token):
+        raise OSError
+
+    monkeypatch.setattr(accounts, "find_session", raise_error)
+    assert not connect_socket(app, {"token": filer.token}).is_connected()

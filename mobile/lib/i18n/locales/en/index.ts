@@ -5,6 +5,7 @@ import documents from "./documents.json";
 import estimate from "./estimate.json";
 import filing from "./filing.json";
 import interview from "./interview.json";
+import messages from "./messages.json";
 import businessPages from "./pages/business.json";
 import employment from "./pages/employment.json";
 import expenses from "./pages/expenses.json";
@@ -19,6 +20,7 @@ export const TEXTS = {
   ...advice,
   ...filing,
   ...documents,
+  ...messages,
   ...business,
   pages: { ...personal, ...employment, ...expenses, ...income, ...businessPages, ...identity },
 };

@@ -1,29 +1,28 @@
 import type { StoreApi } from "zustand";
 
 import type { ConnectionState } from "@/lib/store/connectionStore";
-import type { CachedDocument } from "@/lib/store/documentStore";
-
-import { needsPush, pushDocument, type DocumentContext } from "./pushDocument";
 
 const MIN_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export interface DocumentQueue {
-  /** Tries every waiting document now. */
+export interface RetryQueue {
+  /** Tries every waiting item now. */
   resume: () => void;
-  /** Aborts the document's upload if it is in flight, and ends its wait. */
-  resetDocument: (id: string) => void;
+  /** Aborts the item's upload if it is in flight, and ends its wait. */
+  resetItem: (id: string) => void;
   stop: () => void;
 }
 
 /**
- * Sends the store's unsent changes one at a time, in the order in which the documents were added.
- * Each document has a backoff of its own, so one that keeps failing does not hold up the rest.
+ * Sends the items that listItems finds in store, one at a time and in that order. pushItem throws if its item has to
+ * wait. Each item has a backoff of its own, so one that keeps failing does not hold up the rest.
  */
-export function startDocumentQueue(
-  context: DocumentContext,
+export function startRetryQueue<State, Item extends { id: string }>(
+  store: Pick<StoreApi<State>, "getState" | "subscribe">,
+  listItems: (state: State) => Item[],
+  pushItem: (item: Item, controller: AbortController) => Promise<void>,
   connectionStore: StoreApi<ConnectionState>,
-): DocumentQueue {
+): RetryQueue {
   const retryDelaysById = new Map<string, number>();
   const retryTimersById = new Map<string, ReturnType<typeof setTimeout>>();
   let activePush: { id: string; controller: AbortController } | undefined;
@@ -44,29 +43,27 @@ export function startDocumentQueue(
     retryTimersById.set(id, timer);
   }
 
-  function findNextDocument(): CachedDocument | undefined {
-    // While the server is unreachable, the account's sync polls it with cheaper requests.
+  function findNextItem(): Item | undefined {
+    // While the server is unreachable, cheaper requests poll it.
     if (isStopped || !connectionStore.getState().isOnline) return undefined;
-    return Object.values(context.store.getState().documentsById).find(
-      (document) => needsPush(document) && !retryTimersById.has(document.id),
-    );
+    return listItems(store.getState()).find(({ id }) => !retryTimersById.has(id));
   }
 
   async function pushAll(): Promise<void> {
     if (activePush) return;
-    for (let document = findNextDocument(); document; document = findNextDocument()) {
-      activePush = { id: document.id, controller: new AbortController() };
+    for (let item = findNextItem(); item; item = findNextItem()) {
+      activePush = { id: item.id, controller: new AbortController() };
       try {
-        await pushDocument(context, document, activePush.controller);
-        retryDelaysById.delete(document.id);
+        await pushItem(item, activePush.controller);
+        retryDelaysById.delete(item.id);
       } catch {
-        if (!isStopped) scheduleRetry(document.id);
+        if (!isStopped) scheduleRetry(item.id);
       }
     }
     activePush = undefined;
   }
 
-  const subscriptions = [context.store, connectionStore].map((store) => store.subscribe(() => void pushAll()));
+  const subscriptions = [store, connectionStore].map((source) => source.subscribe(() => void pushAll()));
   void pushAll();
 
   return {
@@ -74,7 +71,7 @@ export function startDocumentQueue(
       [...retryTimersById.keys()].forEach(endWait);
       void pushAll();
     },
-    resetDocument(id) {
+    resetItem(id) {
       if (activePush?.id === id) activePush.controller.abort();
       endWait(id);
       void pushAll();

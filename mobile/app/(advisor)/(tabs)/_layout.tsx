@@ -1,0 +1,1 @@
+export { AdvisorTabs as default } from "@/components/app/RoleTabs";

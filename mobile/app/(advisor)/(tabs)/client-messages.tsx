@@ -1,0 +1,1 @@
+export { ThreadListScreen as default } from "@/components/messages/ThreadListScreen";

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/ui";
+
+export default function QueueRoute(): ReactElement {
+  return <Screen title={useTranslation().t("tabs.queue")} />;
+}

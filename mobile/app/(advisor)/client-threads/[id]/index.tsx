@@ -1,0 +1,1 @@
+export { AdvisorThreadScreen as default } from "@/components/messages/AdvisorThreadScreen";

@@ -1,0 +1,1 @@
+export { FilerThreadScreen as default } from "@/components/messages/FilerThreadScreen";

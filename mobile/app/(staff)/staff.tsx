@@ -1,1 +1,0 @@
-export { StaffAccountScreen as default } from "@/components/auth/StaffAccountScreen";

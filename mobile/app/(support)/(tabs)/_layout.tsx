@@ -1,0 +1,1 @@
+export { SupportTabs as default } from "@/components/app/RoleTabs";

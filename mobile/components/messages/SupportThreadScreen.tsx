@@ -1,0 +1,61 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, LinkStrip, StripItem, Text } from "@/components/ui";
+import { fetchFilerReturns } from "@/lib/api/messages";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useRequest } from "@/lib/hooks/useRequest";
+import { useThread } from "@/lib/hooks/useThreads";
+import { STATUS_TONES } from "@/lib/returns/status";
+
+import { StateMenu } from "./StateMenu";
+import { ThreadScreen } from "./ThreadScreen";
+
+function FilerReturns({ threadId }: { threadId: string }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { client } = useEnvironment();
+  const { result, errorCode, retry } = useRequest(
+    useCallback(() => fetchFilerReturns(client, threadId), [client, threadId]),
+  );
+
+  if (!result?.length) {
+    const textKey = result ? "inbox.noReturns" : errorCode ? "inbox.reloadReturns" : "common.loading";
+    return (
+      <LinkStrip>
+        <StripItem onPress={errorCode ? retry : undefined}>
+          <Text variant="caption" color="textSecondary">
+            {t(textKey)}
+          </Text>
+        </StripItem>
+      </LinkStrip>
+    );
+  }
+  return (
+    <LinkStrip>
+      {result.map(({ id, year, status }) => (
+        <StripItem key={id} onPress={() => router.push(`/support-cases/${id}`)}>
+          <Text variant="strong" isTabular>
+            {year}
+          </Text>
+          <Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
+        </StripItem>
+      ))}
+    </LinkStrip>
+  );
+}
+
+export function SupportThreadScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const openThread = useThread(id);
+  const { thread, isLoaded } = openThread;
+  return (
+    <ThreadScreen
+      threadId={id}
+      openThread={openThread}
+      action={thread && isLoaded && <StateMenu thread={thread} />}
+      links={<FilerReturns threadId={id} />}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Avatar, Column, CountBadge, Row, RowFrame, Text } from "@/components/ui";
+import type { Thread } from "@/lib/api/types";
+import { useOutboxState, useUser } from "@/lib/hooks/useMessages";
+import { useText } from "@/lib/hooks/useText";
+import { describeLastMessage, formatRecentTime, getThreadSubtitle, getThreadTitle } from "@/lib/messages/descriptions";
+import { getThreadPath } from "@/lib/messages/routes";
+import { getDraft, isDraftEmpty, type OutboxState } from "@/lib/store/outboxStore";
+
+const LOCAL_STATE_COLORS = { failed: "error", waiting: "accentText", draft: "accentText" } as const;
+
+/** What the user has written in the thread and the server does not have. */
+function selectLocalState(state: OutboxState, threadId: string): keyof typeof LOCAL_STATE_COLORS | null {
+  const messages = state.messages.filter((message) => message.threadId === threadId);
+  if (messages.length > 0) return messages.some(({ errorCode }) => errorCode) ? "failed" : "waiting";
+  return isDraftEmpty(getDraft(state, threadId)) ? null : "draft";
+}
+
+export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { role } = useUser();
+  const localState = useOutboxState((state) => selectLocalState(state, thread.id));
+  const { unreadCount, lastMessage, stateChangedAt } = thread;
+  const title = getThreadTitle(thread, t);
+  const subtitle = getThreadSubtitle(thread, role, t);
+  const preview = describeLastMessage(thread, role, t);
+  // The inbox shows the time that it is sorted by.
+  const shownAt = (role === "agent" && stateChangedAt) || thread.updatedAt;
+  const time = lastMessage && formatRecentTime(shownAt, language, t);
+  const unreadText = unreadCount > 0 && t("messages.unreadCount", { count: unreadCount });
+  const localText = localState && t(`messages.localStates.${localState}`);
+
+  return (
+    <RowFrame
+      label={[title, subtitle, unreadText, preview, localText, time].filter(Boolean).join(", ")}
+      onPress={() => router.push(getThreadPath(thread.id, role))}
+    >
+      <Row isFlexible align="flex-start">
+        <Avatar name={thread.partnerName} icon={thread.kind === "support" ? "help-buoy-outline" : "person-outline"} />
+        <Column isFlexible>
+          <Row gap="sm" align="baseline">
+            <Text variant="strong" isFlexible>
+              {title}
+            </Text>
+            <Text
+              variant={unreadText ? "captionStrong" : "caption"}
+              color={unreadText ? "accentText" : "textSecondary"}
+            >
+              {time}
+            </Text>
+          </Row>
+          {!!subtitle && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+          <Row gap="sm" align="flex-start">
+            <Text color={unreadText ? "text" : "textSecondary"} numberOfLines={lastMessage ? 2 : undefined} isFlexible>
+              {preview}
+            </Text>
+            {unreadCount > 0 && <CountBadge count={unreadCount} />}
+          </Row>
+          {localState && (
+            <Text variant="captionStrong" color={LOCAL_STATE_COLORS[localState]}>
+              {localText}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </RowFrame>
+  );
+}

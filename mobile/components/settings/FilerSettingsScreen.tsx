@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAccountState } from "@/lib/hooks/useAccount";
+import { useDocumentState } from "@/lib/hooks/useDocuments";
+import { hasUnsentChanges } from "@/lib/store/documentStore";
+
+import { SettingsScreen } from "./SettingsScreen";
+
+export function FilerSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const hasPendingEdits = useAccountState((state) =>
+    Object.values(state.returnsById).some((r) => r.pendingEdits.length > 0),
+  );
+  const count = useDocumentState((state) => Object.values(state.documentsById).filter(hasUnsentChanges).length);
+  const warnings = [
+    hasPendingEdits && { title: t("settings.unsyncedTitle"), text: t("settings.unsyncedText") },
+    count > 0 && { title: t("documents.signOut.title"), text: t("documents.signOut.text", { count }) },
+  ];
+  return <SettingsScreen signOutWarnings={warnings.filter((warning) => warning !== false)} />;
+}

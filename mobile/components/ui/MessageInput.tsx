@@ -1,0 +1,112 @@
+// The frame and the bottom bar of a chat.
+import { useState, type ReactElement, type ReactNode } from "react";
+import { TextInput, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, usePalette } from "@/lib/theme/theme";
+import { INPUT_TEXT_STYLES, SIZES, SPACING } from "@/lib/theme/tokens";
+
+import { IconButton } from "./Button";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+const MAX_INPUT_HEIGHT = 132;
+
+/** Put it directly into ScreenFrame, from whose top it measures. The content shrinks as the keyboard opens. */
+export function ChatFrame({ bottomBar, children }: { bottomBar: ReactNode; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useSafeAreaInsets().bottom;
+  return (
+    // The keyboard covers the inset.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.flexible}>
+      <View style={[styles.flexible, styles.column]}>{children}</View>
+      {!!bottomBar && (
+        <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+          <View style={[styles.column, styles.barContent]}>{bottomBar}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface MessageInputProps {
+  value: string;
+  label: string;
+  attachLabel: string;
+  sendLabel: string;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+  onAttach: () => void;
+  /** Without it, the send button is disabled. */
+  onSend?: () => void;
+}
+
+export function MessageInput({ label, isInvalid, onSend, ...props }: MessageInputProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isDark = useTheme().dark;
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.row}>
+      <IconButton icon="attach" color="selected" label={props.attachLabel} onPress={props.onAttach} />
+      <TextInput
+        multiline
+        aria-label={label}
+        placeholder={label}
+        value={props.value}
+        onChangeText={props.onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        keyboardAppearance={isDark ? "dark" : "light"}
+        placeholderTextColor={palette.textSecondary}
+        cursorColor={palette.selected}
+        style={[styles.input, isFocused && styles.focused, isInvalid && styles.invalid]}
+      />
+      <Touchable
+        aria-label={props.sendLabel}
+        disabled={!onSend}
+        onPress={() => onSend?.()}
+        style={[styles.sendButton, !onSend && styles.disabled]}
+      >
+        <Icon name="arrow-up" size="large" color={onSend ? "onAccent" : "textSecondary"} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  flexible: { flex: 1 },
+  column: { width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center" },
+  bar: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
+  barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  // The attach icon, not its larger touch target, lines up with the content above.
+  row: { flexDirection: "row", alignItems: "flex-end", marginLeft: -SPACING.md },
+  input: {
+    ...INPUT_TEXT_STYLES.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md - 1,
+    paddingBottom: SPACING.md - 1,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  focused: { borderColor: palette.selected },
+  invalid: { borderColor: palette.error },
+  sendButton: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    marginLeft: SPACING.sm,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.accent,
+  },
+  disabled: { backgroundColor: palette.divider },
+}));

@@ -1,0 +1,97 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { listMessages, postMessage, signInStaff } from "../../../dev/testing/messages";
+import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
+import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { setUpServer } from "../support/server";
+
+const server = setUpServer();
+
+async function openSupportThread(filer: TestFiler) {
+  const device = await renderApp(server, { filer });
+  await selectOption("tab", "Messages");
+  await pressButton(/^Erstatto support/);
+  await screen.findByText("How can we help?");
+  return device;
+}
+
+async function sendText(text: string) {
+  await typeText("Message", text);
+  await pressButton("Send");
+}
+
+it.each([
+  ["advisor", "Queue"],
+  ["agent", /^Inbox/],
+] as const)("lands the %s in their own console", async (role, tabName) => {
+  await renderApp(server, { filer: await signInStaff(server, role) });
+  expect(await screen.findByRole("tab", { name: tabName, selected: true })).toBeOnTheScreen();
+});
+
+it("counts a reply on the tab until it is read", async () => {
+  const filer = await server.createFiler();
+  const threadId = filer.session.user.id;
+  await postMessage(filer, threadId, "Hello");
+  await renderApp(server, { filer });
+  await postMessage(await signInStaff(server, "agent"), threadId, "How can I help?");
+
+  await selectOption("tab", "Messages, 1 unread message");
+  await pressButton(/^Erstatto support/);
+  await screen.findByText("Max Mustermann");
+  await pressButton("Back");
+
+  expect(await screen.findByLabelText("Messages")).toBeOnTheScreen();
+});
+
+it("shows a change to a return without being asked", async () => {
+  const filer = await server.createFiler();
+  const { id } = await filer.createReturn(createSampleAnswers(600_00));
+  await renderApp(server, { filer });
+  await screen.findAllByText("€600.00");
+  await filer.saveAnswers(id, createSampleAnswers(700_00));
+  expect(await screen.findAllByText("€700.00")).not.toHaveLength(0);
+});
+
+it("keeps text above 5,000 characters and does not send it", async () => {
+  await openSupportThread(await server.createFiler());
+  await typeText("Message", "a".repeat(5003));
+  expect(screen.getByText("A message holds 5,000 characters. Please remove 3.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+it("sends a message that was waiting at a 401 after the same user signs in again", async () => {
+  const filer = await server.createFiler();
+  await openSupportThread(filer);
+  await typeText("Message", "Still there");
+  await server.setSwitches({ forcedStatusCode: 401 });
+  await pressButton("Send");
+  await screen.findByText(/Your session has ended/);
+  await server.setSwitches({});
+
+  await typeText("Email", filer.session.user.email);
+  await typeText("Password", TEST_PASSWORD);
+  await pressButton("Sign in");
+
+  await waitFor(async () => expect(await listMessages(filer, filer.session.user.id)).toHaveLength(1));
+});
+
+it("warns of an unsent message at sign-out and then erases it", async () => {
+  const device = await openSupportThread(await server.createFiler());
+  await server.setSwitches({ isOffline: true });
+  await sendText("Offline");
+  await pressButton("Back");
+  await selectOption("tab", "Settings");
+  await pressButton("Sign out");
+  await screen.findByText("1 message has not been sent and is lost if you sign out.");
+
+  await pressButton("Sign out and discard");
+
+  await waitFor(() => expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]));
+});
+
+it("returns to Welcome when the server ends the session's socket", async () => {
+  const filer = await server.createFiler();
+  await openSupportThread(filer);
+  await filer.http.post("/auth/logout");
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
