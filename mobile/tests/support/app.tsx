@@ -1,3 +1,6 @@
+// The client keeps the process.nextTick that it finds at its import, which must not be the fake one of renderRouter.
+import "socket.io-client";
+
 import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 

@@ -4,7 +4,7 @@ import logging
 
 from flask import request
 from flask_socketio import SocketIO, join_room
-from socketio import exceptions
+from socketio import Server, exceptions
 
 from erstatto.core.realtime import AGENT_ROOM, get_user_room
 from erstatto.services import accounts
@@ -27,8 +27,10 @@ def accept_socket(auth: object = None) -> None:
         join_room(AGENT_ROOM)
 
 
-def release_socket(_reason: object = None) -> None:
-    accounts.unregister_socket(get_socket_id())
+def release_socket(reason: str) -> None:
+    # The server disconnects a socket only from the commit that has deleted its row.
+    if reason != Server.reason.SERVER_DISCONNECT:
+        accounts.unregister_socket(get_socket_id())
 
 
 def refuse_after_error(error: Exception) -> bool:

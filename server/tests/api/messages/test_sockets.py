@@ -88,6 +88,11 @@ def test_logout_disconnects_sockets_of_that_session_only(filer, socket, second_s
     assert (socket.is_connected(), second_socket.is_connected()) == (False, True)
 
 
+def test_logout_with_open_socket_logs_no_error(filer, socket, caplog):
+    filer.send_request("POST", "/auth/logout")
+    assert caplog.records == []
+
+
 @pytest.mark.parametrize(("remaining_seconds", "is_connected"), [(1, True), (0, False)])
 def test_socket_ends_when_session_expires(app, socket, clock, remaining_seconds, is_connected):
     clock.time += accounts.SESSION_LIFETIME - timedelta(seconds=remaining_seconds)
