@@ -33,7 +33,7 @@ def release_socket(reason: str) -> None:
         accounts.unregister_socket(get_socket_id())
 
 
-def refuse_after_error(error: Exception) -> bool:
+def refuse_after_error(error: BaseException) -> bool:
     """Without an answer to its connect packet, the client would wait and never try again."""
     logger.error("socket handler failed", exc_info=error)
     return False
