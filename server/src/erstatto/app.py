@@ -28,6 +28,8 @@ from erstatto.routes import (
     submissions,
     tax_returns,
     threads,
+    transaction_imports,
+    transactions,
 )
 from erstatto.routes.authentication import login_manager, require_login
 from erstatto.routes.errors import register_error_handlers
@@ -106,6 +108,8 @@ def create_app(
         submissions,
         documents,
         statements,
+        transactions,
+        transaction_imports,
         threads,
         messages,
     ):

@@ -1,5 +1,7 @@
 from typing import Literal
 
+from erstatto.bookkeeping.bank_files.errors import BankFileErrorCode
+
 ErrorCode = Literal[
     "invalidInput",
     "invalidCredentials",
@@ -30,6 +32,11 @@ ErrorCode = Literal[
     "tooManyPages",
     "tooManyPixels",
     "tooManyDocuments",
+    "tooManyTransactions",
+    "dateOutsideYear",
+    "receiptNotFound",
+    "importExpired",
+    BankFileErrorCode,
     "tooManyAttachments",
     "noAdvisor",
     "threadChanged",
@@ -43,8 +50,9 @@ ErrorCode = Literal[
 class ApiError(Exception):
     """A refusal that the client can act on. The app translates code, and message is for developers."""
 
-    def __init__(self, status_code: int, code: ErrorCode, message: str) -> None:
+    def __init__(self, status_code: int, code: ErrorCode, message: str, details: dict[str, str] | None = None) -> None:
         super().__init__(message)
         self.status_code = status_code
         self.code = code
         self.message = message
+        self.details = details

@@ -74,12 +74,16 @@ def check_photo(data: bytes) -> int:
     return 1
 
 
-def check_file(data: bytes) -> CheckedFile:
-    """Raise an ApiError that names the cause unless data is within the limits and its first page can be drawn."""
+def check_size(data: bytes) -> None:
     if not data:
         raise ApiError(422, "fileEmpty", "file has size_bytes=0")
     if len(data) > MAX_FILE_BYTES:
         raise ApiError(413, "fileTooLarge", f"size_bytes={len(data)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}")
+
+
+def check_file(data: bytes) -> CheckedFile:
+    """Raise an ApiError that names the cause unless data is within the limits and its first page can be drawn."""
+    check_size(data)
     mime = detect_mime(data)
     try:
         page_count = check_pdf(data) if mime == "application/pdf" else check_photo(data)

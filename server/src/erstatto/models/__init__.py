@@ -1,14 +1,17 @@
 from erstatto.models.accounts import LoginSession, SessionSocket, User
+from erstatto.models.counterparty_rules import CounterpartyRule
 from erstatto.models.documents import Document
 from erstatto.models.messages import Attachment, Message, ReadState, Thread
 from erstatto.models.payments import Payment
 from erstatto.models.staff_accesses import StaffAccess
 from erstatto.models.submissions import Submission
 from erstatto.models.tax_returns import TaxReturn, TimelineEvent
+from erstatto.models.transaction_imports import TransactionImport
 from erstatto.models.transactions import Transaction
 
 __all__ = [
     "Attachment",
+    "CounterpartyRule",
     "Document",
     "LoginSession",
     "Message",
@@ -21,5 +24,6 @@ __all__ = [
     "Thread",
     "TimelineEvent",
     "Transaction",
+    "TransactionImport",
     "User",
 ]

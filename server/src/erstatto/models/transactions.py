@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import ForeignKey, Index, String
+from sqlalchemy import ForeignKey, Index, String, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from erstatto.bookkeeping.categories import Category, VatTreatment
@@ -29,10 +29,14 @@ class TransactionDetails(CamelModel):
 
 
 class Transaction(Entity):
-    """A payment of one business. Call services.bookkeeping.refresh_bookkeeping after every write."""
+    """A payment of one business. Every write updates the stored sums: see services.bookkeeping."""
 
     __tablename__ = "transactions"
-    __table_args__ = (Index(None, "tax_return_id", "business_id", "booking_date"),)
+    __table_args__ = (
+        Index(None, "tax_return_id", "business_id", "booking_date"),
+        Index(None, "tax_return_id", "counterparty_hmac"),
+        UniqueConstraint("tax_return_id", "fingerprint"),
+    )
 
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id", ondelete="CASCADE"))
     # See bookkeeping.businesses. Removing the business from the answers deletes its rows.
@@ -48,3 +52,10 @@ class Transaction(Entity):
     # The ten-day rule: a recurring payment, due and paid around New Year, for the year on the other side of it.
     is_for_adjacent_year: Mapped[bool] = mapped_column(default=False)
     receipt_id: Mapped[UUID | None] = mapped_column(ForeignKey("documents.id", ondelete="SET NULL"), index=True)
+
+    # These two follow from details and group the rows. services.transaction_rows writes all three together.
+    counterparty_hmac: Mapped[str] = mapped_column(String(64), default="", server_default="")
+    is_credit: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # NULL for a row that was typed. An edit keeps the fingerprint, so another import still recognizes the row.
+    import_id: Mapped[UUID | None] = mapped_column(ForeignKey("transaction_imports.id", ondelete="CASCADE"), index=True)
+    fingerprint: Mapped[str | None] = mapped_column(String(64))

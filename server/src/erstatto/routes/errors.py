@@ -18,7 +18,8 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 
 
 def format_api_error(error: ApiError) -> tuple[dict[str, Any], int]:
-    return ErrorResponse(code=error.code, message=error.message, field_errors={}).model_dump(), error.status_code
+    response = ErrorResponse(code=error.code, message=error.message, field_errors={}, details=error.details)
+    return response.model_dump(exclude_none=True), error.status_code
 
 
 def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int]:
@@ -27,7 +28,7 @@ def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int]:
         message=error.message or "",
         field_errors=error.detail.get("json") or error.detail.get("query") or error.detail.get("files", {}),
     )
-    return response.model_dump(), error.status_code
+    return response.model_dump(exclude_none=True), error.status_code
 
 
 def register_error_handlers(app: APIFlask) -> None:

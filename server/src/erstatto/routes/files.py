@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from functools import wraps
 from io import BytesIO
-from typing import IO, Any, ParamSpec, TypeVar
+from typing import IO, Any, Literal, ParamSpec, TypeVar
 
 from flask import Request, Response, request, send_file
 from werkzeug.exceptions import RequestEntityTooLarge
@@ -40,7 +40,7 @@ def accept_upload(view: Callable[Parameters, ResultT]) -> Callable[Parameters, R
     return call_view
 
 
-def send_private_file(data: bytes, mime: Mime, name: str) -> Response:
+def send_private_file(data: bytes, mime: Mime | Literal["text/csv"], name: str) -> Response:
     """No cache may keep the response, and no browser may open it in the API's origin."""
     download_name = f"{secure_filename(name) or 'file'}.{mime.partition('/')[2]}"
     response = send_file(BytesIO(data), mimetype=mime, as_attachment=True, download_name=download_name)

@@ -7,3 +7,5 @@ class ErrorResponse(CamelModel):
     message: str
     # Messages by the dotted path within the request body.
     field_errors: dict[str, list[str]]
+    # The values that the app's text for code quotes, such as the line of a file.
+    details: dict[str, str] | None = None

@@ -1,12 +1,12 @@
 """Keeps the totals in the answers in step with the transactions.
 
 A write to transactions is: lock_tax_return, require_editable, get_business, the write, refresh_bookkeeping,
-commit_tax_return.
+commit_tax_return. sum_tracking.track_sums around the write replaces refresh_bookkeeping, and reads fewer rows.
 """
 
 from collections import defaultdict
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from erstatto.bookkeeping.businesses import index_businesses
 from erstatto.bookkeeping.categories import BUSINESS_CATEGORIES
@@ -26,7 +26,7 @@ def get_business(tax_return: TaxReturn, business_id: str) -> Business:
     return business
 
 
-def load_bookings(tax_return: TaxReturn) -> dict[str, list[Booking]]:
+def load_bookings(tax_return: TaxReturn, *conditions: ColumnElement[bool]) -> dict[str, list[Booking]]:
     """Return the revenue and expenses by business id. Unsorted and private rows are not decrypted."""
     statement = select(
         Transaction.business_id,
@@ -36,7 +36,7 @@ def load_bookings(tax_return: TaxReturn) -> dict[str, list[Booking]]:
         Transaction.vat_treatment,
         Transaction.business_share_percent,
         Transaction.is_for_adjacent_year,
-    ).where(Transaction.tax_return_id == tax_return.id, Transaction.category.in_(BUSINESS_CATEGORIES))
+    ).where(Transaction.tax_return_id == tax_return.id, Transaction.category.in_(BUSINESS_CATEGORIES), *conditions)
     bookings: dict[str, list[Booking]] = defaultdict(list)
     for row in db.session.execute(statement):
         bookings[row.business_id].append(

@@ -21,7 +21,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
 
     celery: Celery = Celery(app.name, broker=settings.broker_url, task_cls=AppContextTask)
     celery.conf.update(
-        imports=[f"erstatto.tasks.{name}" for name in ("accounts", "documents", "messages", "payments", "submissions")],
+        imports=[
+            f"erstatto.tasks.{name}"
+            for name in ("accounts", "documents", "messages", "payments", "submissions", "transaction_imports")
+        ],
         task_ignore_result=True,
         task_publish_retry=False,
         beat_schedule={
@@ -34,6 +37,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
                 "messages.enqueue_unread_mails": settings.recovery_interval_seconds,
                 "payments.enqueue_pending_payments": settings.recovery_interval_seconds,
                 "submissions.enqueue_open_submissions": settings.recovery_interval_seconds,
+                "transaction_imports.delete_unused_imports": CLEANUP_INTERVAL_SECONDS,
             }.items()
         },
     )

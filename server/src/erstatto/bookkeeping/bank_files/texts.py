@@ -7,6 +7,7 @@ MAX_PURPOSE_LENGTH = 500
 
 SPACING_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
 INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
+NON_WORD_PATTERN = re.compile(r"\W+")
 PLACEHOLDERS = frozenset({"-", "--", "n/a", "#n/a", "null"})
 
 LEGAL_FORM = r"(?:g?GmbH(?: ?& ?Co\.? ?KG)?|AG|SE|KG|OHG|GbR|UG|eG|e\. ?[VK]\.|Ltd\.?|Inc\.?|B\.V\.)"
@@ -17,11 +18,13 @@ NAME_PATTERN = re.compile(
 )
 
 
+def normalize_spacing(text: str) -> str:
+    return SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", text))).strip()
+
+
 def clean_text(text: str) -> str:
-    """Return text on one line, or "" for a placeholder such as N/A."""
-    if not text:
-        return ""
-    cleaned = SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", text))).strip()
+    """Return a cell on one line, or "" for a placeholder such as N/A."""
+    cleaned = text and normalize_spacing(text)
     return "" if cleaned.lower() in PLACEHOLDERS else cleaned
 
 
@@ -33,6 +36,12 @@ def create_label_key(label: str) -> str:
 
 def create_label_keys(*labels: str) -> frozenset[str]:
     return frozenset(map(create_label_key, labels))
+
+
+def create_text_key(text: str) -> str:
+    """Reduce a name or a purpose so that "Müßig & Co." and "MUESSIG CO" are equal."""
+    folded = unicodedata.normalize("NFKC", text).casefold()
+    return NON_WORD_PATTERN.sub("", folded.replace("ä", "ae").replace("ö", "oe").replace("ü", "ue"))
 
 
 def extract_counterparty(purpose: str) -> str:
