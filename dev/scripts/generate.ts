@@ -77,6 +77,7 @@ async function generateFiles(): Promise<void> {
   );
   await writeModule(
     "limits",
+    declareConstant("MAX_AMOUNT_CENTS", "number", definitions.maxAmountCents) +
     declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
       declareConstant("MAX_MESSAGE_LENGTH", "number", definitions.maxMessageLength) +
       declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +

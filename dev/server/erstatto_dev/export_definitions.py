@@ -15,7 +15,7 @@ from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
 from erstatto.tax import statutory_values, year_table
-from erstatto.tax.answers.value_types import MAX_ITEM_COUNT
+from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.settings import create_dev_settings
 
@@ -42,6 +42,7 @@ def print_definitions() -> None:
         "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
         "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},
         "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
+        "maxAmountCents": MAX_AMOUNT_CENTS,
         "maxItemCount": MAX_ITEM_COUNT,
         "maxMessageLength": MAX_MESSAGE_LENGTH,
         "minPasswordLength": password_schema["minLength"],

@@ -17,6 +17,7 @@ from erstatto_dev.switches import Switches
 
 CARD_BRANDS_BY_FIRST_DIGIT = {"2": "Mastercard", "3": "American Express", "4": "Visa", "5": "Mastercard"}
 RECEIPT_ALPHABET = "0123456789abcdefghijkmnopqrstuvwxyz"
+REJECTION_CODE = "610001002"
 REJECTION_TEXT = (
     "Die angegebene Identifikationsnummer passt nicht zum Geburtsdatum. "
     "Bitte prüfen Sie beide Angaben und übermitteln Sie die Erklärung erneut."
@@ -27,6 +28,7 @@ class FakePaymentGateway:
     def __init__(self, switches: Switches | None = None) -> None:
         self.switches = switches or Switches()
         self.charges_by_ref: dict[str, Charge] = {}
+        self.refunded_cents_by_key: dict[str, int] = {}
         self._lock = Lock()
 
     def create_token(self, details: CardDetails | SepaMandate) -> PaymentToken:
@@ -45,6 +47,12 @@ class FakePaymentGateway:
                 charge = self.charges_by_ref[provider_ref] = Charge(self.switches.payment_outcome, provider_ref)
             return charge
 
+    def create_refund(self, idempotency_key: str, provider_ref: str, amount_cents: int) -> str:
+        if self.switches.payment_outcome == "pending":
+            raise GatewayUnavailableError("payment_outcome=pending")
+        self.refunded_cents_by_key.setdefault(idempotency_key, amount_cents)
+        return f"re_{idempotency_key}"
+
 
 def create_receipt_number() -> str:
     """The format of an ELSTER transfer ticket."""
@@ -62,7 +70,11 @@ class FakeFilingGateway:
             raise GatewayUnavailableError("filing_outcome=unreachable")
         self.received_payloads.append(payload)
         is_rejected = self.switches.filing_outcome == "rejected"
-        outcome = FilingRejection(REJECTION_TEXT) if is_rejected else FilingAcceptance(create_receipt_number())
+        outcome = (
+            FilingRejection(REJECTION_TEXT, REJECTION_CODE)
+            if is_rejected
+            else FilingAcceptance(create_receipt_number())
+        )
         self._outcomes_by_submission_id[submission_id] = outcome
         if self.switches.filing_outcome == "timeout":
             raise TimeoutError("filing_outcome=timeout")

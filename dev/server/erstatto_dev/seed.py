@@ -5,7 +5,8 @@ from pathlib import Path
 
 from erstatto.core.dependencies import get_current_date
 from erstatto.models import TaxReturn, User
-from erstatto.services import accounts, submissions, tax_returns
+from erstatto.schemas.plans import SelectPlanRequest
+from erstatto.services import accounts, plan_choice, submissions, tax_returns, transmission
 from erstatto.tax.answers import Answers, AnswersDocument
 from erstatto.tax.deadlines import list_open_years
 
@@ -33,14 +34,14 @@ def seed_returns(user: User) -> None:
     low_refund_answers = load_sample_answers()
     low_refund_answers["taxpayer"]["workExpenses"] = {}
     unpaid_return = create_return(user, unpaid_year, low_refund_answers)
-    tax_returns.select_plan(unpaid_return.id, user, "standard")
+    plan_choice.select_plan(unpaid_return.id, user, SelectPlanRequest(plan_id="standard"))
 
     filed_answers = load_sample_answers()
     filed_answers["taxpayer"]["employments"]["item1"]["wageTaxCents"] = 7_790_00
     filed_return = create_return(user, filed_year, filed_answers)
-    tax_returns.select_plan(filed_return.id, user, "standard")
+    plan_choice.select_plan(filed_return.id, user, SelectPlanRequest(plan_id="standard"))
     submissions.submit_tax_return(filed_return.id, user, filed_return.summary.filing_hash)
-    submissions.process_submission(filed_return.submissions[-1].id)
+    transmission.process_submission(filed_return.submissions[-1].id)
 
 
 def seed_database() -> None:

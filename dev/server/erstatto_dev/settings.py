@@ -21,5 +21,9 @@ def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_
         mail_server="localhost",
         mail_sender="erstatto@example.org",
         storage_url=storage_url,
+        operator_name="Musterfirma GmbH",
+        operator_address="Musterstraße 1, 10115 Berlin",
+        operator_vat_id="DE123456789",
+        support_email="support@example.org",
         recovery_interval_seconds=3,
     )

@@ -23,7 +23,7 @@ class Switches(CamelModel):
     forced_status_code: Annotated[int, Field(ge=400, le=599)] | None = None
     # unreachable: nothing is sent. timeout: the filing is accepted, but the answer is lost until this changes.
     filing_outcome: Literal["accepted", "rejected", "unreachable", "timeout"] = "accepted"
-    # pending: charges stay pending until this changes.
+    # pending: charges and refunds stay pending until this changes.
     payment_outcome: Literal["paid", "failed", "pending"] = "paid"
 
     def update_from(self, other: "Switches") -> None:

@@ -7,7 +7,7 @@ import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
 import { useAccountState } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
 import type { Step } from "@/lib/interview/types";
-import { isFilingNeedless, isLocked, isTooLateToFile } from "@/lib/returns/status";
+import { isFilingNeedless, isLocked, isOverdue } from "@/lib/returns/status";
 
 function Reasons({ texts }: { texts: string[] }): ReactElement[] {
   return texts.map((text) => (
@@ -41,7 +41,7 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
       />
     );
   }
-  const isLate = isTooLateToFile(serverCopy);
+  const isLate = isOverdue(serverCopy);
   return (
     <Callout
       tone={isLate ? "error" : "info"}

@@ -5,6 +5,7 @@ import { Callout, CheckList, Column, Footnote, Logo, Screen, Text, TextButton } 
 import { useSession } from "@/lib/hooks/useEnvironment";
 
 import { CredentialsForm } from "./CredentialsForm";
+import { SupportAddress } from "./SupportAddress";
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,10 @@ export function WelcomeScreen(): ReactElement {
         />
       </Column>
       <Column isFlexible />
-      <Footnote text={t("common.notGovernment")} />
+      <Column>
+        <SupportAddress />
+        <Footnote text={t("common.notGovernment")} />
+      </Column>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useText } from "@/lib/hooks/useText";
 import { listSourceSteps } from "@/lib/returns/lineSources";
 import { getCorrectionPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
-import { listSummaryGroups } from "@/lib/returns/summary";
+import { listSummaryGroups, type SummaryRow } from "@/lib/returns/summary";
 import type { ReturnView } from "@/lib/returns/view";
 import type { LineKey } from "@/lib/tax/types";
 
@@ -18,9 +18,9 @@ export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnV
   const [isVisible, setIsVisible] = useState(false);
   const groups = listSummaryGroups(view, language, t, listSourceSteps(lineKey, view.steps));
   if (groups.length === 0) return null;
-  const isEditable = !isLocked(view.serverCopy);
+  const isEditable = !isLocked(view.serverCopy) && !view.isAdvisorView;
 
-  function correctStep(stepKey: string): void {
+  function correctStep({ stepKey }: SummaryRow): void {
     setIsVisible(false);
     router.push(getCorrectionPath(view.id, stepKey));
   }
@@ -31,10 +31,10 @@ export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnV
       <Sheet
         isVisible={isVisible}
         title={t(`estimate.lines.${lineKey}.label`)}
-        text={t(isEditable ? "estimate.answersText" : "estimate.filedAnswersText")}
+        text={t(view.isAdvisorView ? "case.lineAnswers" : isEditable ? "estimate.answersText" : "estimate.filedAnswersText")}
         onClose={() => setIsVisible(false)}
       >
-        <SummaryGroups groups={groups} onCorrect={isEditable ? correctStep : undefined} />
+        <SummaryGroups groups={groups} onSelect={isEditable ? correctStep : undefined} />
         <Button variant="secondary" label={t("common.close")} onPress={() => setIsVisible(false)} />
       </Sheet>
     </>

@@ -3,18 +3,22 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
+import { AdvisorLink } from "@/components/advisor/AdvisorLink";
+import { FeeNotice } from "@/components/billing/FeeNotice";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { PartialFilingNotice, RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
 import { checkFiling } from "@/lib/api/submissions";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
-import { getReturnPath } from "@/lib/returns/routes";
-import { hasPayment, isLocked } from "@/lib/returns/status";
+import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
 
+import { AssessmentResult } from "./AssessmentResult";
 import { ReceiptPanel } from "./ReceiptPanel";
 import { StatusTimeline } from "./StatusTimeline";
 
@@ -39,11 +43,21 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
   if (!isLocked(serverCopy) && status !== "rejected") return <Redirect href={getReturnPath(id, "overview")} />;
 
   function renderFooter(): ReactNode {
-    if (status === "rejected")
-      return <Button label={t("status.edit")} onPress={() => router.replace(getReturnPath(id, "review"))} />;
-    return (
-      status === "submitting" && <OnlineButton label={t("status.checkAgain")} action={check} onPress={check.run} />
-    );
+    const openNextAction = (): void => router.push(getNextActionPath(serverCopy));
+    switch (serverCopy.nextAction) {
+      case "fixRejection":
+        return <Button label={t("status.edit")} onPress={() => router.replace(getReturnPath(id, "review"))} />;
+      case "awaitFiling":
+        return <OnlineButton label={t("status.checkAgain")} action={check} onPress={check.run} />;
+      case "awaitNotice":
+        return <Button label={t("status.enterNotice")} onPress={() => router.push(getReturnPath(id, "notice"))} />;
+      case "pay":
+        return <Button label={t("status.pay", { balanceCents })} onPress={openNextAction} />;
+      case "answerAdvisor":
+        return <Button label={t("advisor.actions.answerAdvisor")} onPress={openNextAction} />;
+      default:
+        return null;
+    }
   }
 
   const hero = (
@@ -77,25 +91,24 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
           text={t(serverCopy.submissionState === "unknown" ? "status.unknownText" : "status.sendingText")}
         />
       )}
-      <StatusTimeline key={status} view={view} />
-      {status === "submitted" && balanceCents > 0 && !hasPayment(serverCopy) && (
-        <Callout
-          tone="info"
-          icon="card-outline"
-          title={t("plans.payAfterTitle")}
-          text={t("status.feeLater", { balanceCents })}
-        />
-      )}
-      {estimate && (
-        <List>
+      <AssessmentResult view={view} />
+      <FeeNotice taxReturn={serverCopy} />
+      <StatusTimeline view={view} />
+      <AdvisorLink view={view} />
+      <List>
+        {estimate && (
           <ListRow
             icon="calculator-outline"
             title={t("overview.estimate")}
             description={t(`status.result.${getResultKind(estimate)}`, { amountCents: Math.abs(estimate.resultCents) })}
             onPress={() => router.push(getReturnPath(id, "estimate"))}
           />
-        </List>
-      )}
+        )}
+        {status === "submitted" && serverCopy.nextAction !== "awaitNotice" && (
+          <ListRow icon="mail-open-outline" title={t("status.enterNotice")} onPress={() => router.push(getReturnPath(id, "notice"))} />
+        )}
+      </List>
+      <ServiceLinks view={view} />
     </Screen>
   );
 }

@@ -4,47 +4,53 @@ import { FailureState } from "@/components/app/FailureState";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Skeleton, Timeline, type TimelineEntry } from "@/components/ui";
 import { fetchTimeline } from "@/lib/api/taxReturns";
-import type { TimelineEvent } from "@/lib/api/types";
+import type { TaxReturn } from "@/lib/api/types";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate } from "@/lib/i18n/format";
+import { isLocked } from "@/lib/returns/status";
 import { updateCachedReturn } from "@/lib/store/accountStore";
 
-/** Keeps the start, the last time that the return became ready, and every payment and filing result. */
-function isMilestone(event: TimelineEvent, index: number, events: TimelineEvent[]): boolean {
-  if (event.kind === "draft") return index === 0;
-  if (event.kind === "ready") return !events.slice(index + 1).some(({ kind }) => kind === "ready");
-  return event.kind !== "awaitingPayment" && event.kind !== "submitting";
+import { createTimelineEntries } from "./timelineEntries";
+
+/** The current step, followed by those still to come. */
+function listRemainingSteps(taxReturn: TaxReturn): string[] {
+  const { status, nextAction, advisorReview, prepayRequired, balanceCents } = taxReturn;
+  if (status === "closed" || status === "rejected") return [];
+  if (status === "submitting") return ["sending", "notice", "closed"];
+  if (status === "submitted") return ["notice", "closed"];
+  if (isLocked(taxReturn)) return [balanceCents > 0 ? "fee" : nextAction === "awaitNoticeCheck" ? "noticeCheck" : "refund", "closed"];
+  return [
+    ...(advisorReview?.advisorName ? [] : ["assignment"]),
+    ...(advisorReview?.isApproved ? [] : ["review"]),
+    ...(prepayRequired && balanceCents > 0 ? ["fee"] : []),
+    ...(advisorReview?.hasConsent ? [] : ["consent"]),
+    "advisorFiling",
+  ];
 }
 
-/** Give it the status as its key, so that it reloads with each change. */
 export function StatusTimeline({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
   const { client } = useEnvironment();
   const { store } = useAccount();
-  const { id, status } = view;
+  const { id, serverCopy } = view;
   const { errorCode, retry } = useRequest(
     useCallback(async () => {
       const timeline = await fetchTimeline(client, id);
       updateCachedReturn(store, id, () => ({ timeline }));
     }, [client, id, store]),
+    serverCopy.updatedAt,
   );
   if (view.timeline.length === 0)
     return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
 
-  const entries = view.timeline.filter(isMilestone).map(({ kind, amountCents, occurredAt }): TimelineEntry => ({
-    title: t(`timeline.${kind}`, { amountCents }),
-    description: formatDate(occurredAt, language, "dateTime"),
-    state: kind === "rejected" ? "failed" : "done",
-  }));
-  if (status === "submitting" || status === "submitted") {
-    entries.push({
-      title: t(`timeline.current.${status}.title`),
-      description: t(`timeline.current.${status}.text`),
-      state: "current",
-    });
-  }
-  return <Timeline entries={entries} />;
+  const remainingEntries = listRemainingSteps(serverCopy).map(
+    (step, index): TimelineEntry => ({
+      title: t(`timeline.steps.${step}.title`),
+      description: t(`timeline.steps.${step}.text`),
+      state: index === 0 ? "current" : "upcoming",
+    }),
+  );
+  return <Timeline entries={[...createTimelineEntries(view.timeline, { t, language }), ...remainingEntries]} />;
 }

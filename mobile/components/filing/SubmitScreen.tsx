@@ -76,7 +76,9 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const { t } = useText();
   const router = useRouter();
   const { sync } = useAccount();
-  const { filingHash, nextAction } = view.serverCopy;
+  const { filingHash, nextAction, advisorReview } = view.serverCopy;
+  // On an advisor plan, this screen takes the consent and the advisor sends.
+  const wording = advisorReview ? { context: "advisor", advisor: advisorReview.advisorName } : {};
   const savedTaxId = view.answers.taxpayer?.taxId ?? "";
   // Null while the input shows the saved tax ID.
   const [typedTaxId, setTypedTaxId] = useState<string | null>(null);
@@ -89,9 +91,9 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
 
   const submission = useReturnAction(
     (client) => submitTaxReturn(client, view.id, { filingHash, hasConsent: true, hasSpouseConsent }),
-    () => {
+    (taxReturn) => {
       router.dismissTo("/");
-      router.push(getReturnPath(view.id, "status"));
+      router.push(getNextActionPath(taxReturn));
     },
   );
 
@@ -109,7 +111,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
     <>
       {isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
       <OnlineButton
-        label={t("submit.send")}
+        label={t("submit.send", wording)}
         action={submission}
         isDisabled={isConsentMissing || taxIdError !== undefined}
         hasPendingEdits={view.pendingEdits.length > 0}
@@ -119,7 +121,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>
-      <Heading title={t("submit.title", { year: view.year })} text={t("submit.text")} />
+      <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", wording)} />
       <FilingDetails view={view} />
       <TextField
         label={t("pages.taxId.fields.taxId")}
@@ -130,13 +132,13 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
         enterKeyHint="done"
       />
       <CheckboxRow
-        label={t("submit.consent")}
+        label={t("submit.consent", wording)}
         isSelected={hasConsent}
         onPress={() => setConsentedHash(hasConsent ? null : filingHash)}
       />
       {isMarried(view) && (
         <CheckboxRow
-          label={t("submit.spouseConsent", { name: getPersonName("spouse", view, t) })}
+          label={t("submit.spouseConsent", { ...wording, name: getPersonName("spouse", view, t) })}
           isSelected={hasSpouseConsent}
           onPress={() => setSpouseConsentedHash(hasSpouseConsent ? null : filingHash)}
         />

@@ -7,9 +7,9 @@ import { useHasWaitingStatements } from "@/lib/hooks/useHasWaitingStatements";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { findResumeStep, listSections } from "@/lib/interview/navigation";
-import { describeMissingEstimate, getHeadline } from "@/lib/returns/descriptions";
+import { describeMissingEstimate, getAssessedResult, getHeadline } from "@/lib/returns/descriptions";
 import { getContinuationPath } from "@/lib/returns/routes";
-import { isLocked, isTooLateToFile } from "@/lib/returns/status";
+import { isLocked, isOverdue } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
 export function HomeHero({ view }: { view: ReturnView }): ReactElement {
@@ -18,6 +18,7 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
   const { estimate, year, serverCopy } = view;
   const isFiled = isLocked(serverCopy);
   const isStale = useHasWaitingStatements(view);
+  const assessed = getAssessedResult(serverCopy);
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const completeCount = sections.filter((section) => section.openSteps.length === 0).length;
@@ -25,7 +26,9 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
 
   return (
     <>
-      {estimate ? (
+      {assessed ? (
+        <HeroHeading isFigure isNegative={assessed.kind === "payment"} label={t(`home.assessedHero.${assessed.kind}`, { year })} title={formatMoney(assessed.amountCents, language)} />
+      ) : estimate ? (
         <HeroHeading
           isFigure
           isNegative={estimate.resultCents < 0}
@@ -38,13 +41,16 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
       {isStale && estimate && (
         <Text variant="caption" color="onHeaderSecondary">
           {t("business.stale.short")}
+      {isFiled && needsFiler(serverCopy) && (
+        <Text variant="caption" color="onHeaderSecondary">
+          {t("home.next", { label: nextLabel })}
         </Text>
       )}
       {!isFiled && (
         <Column gap="sm">
           <Row justify="space-between" isWrapping>
             <Text variant="caption" color="onHeaderSecondary">
-              {isTooLateToFile(serverCopy)
+              {isOverdue(serverCopy)
                 ? t("filingDuty.pastDeadlineTitle", { year })
                 : t("home.next", { label: nextLabel })}
             </Text>
@@ -56,7 +62,7 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
         </Column>
       )}
       <Button
-        label={t(isFiled ? "home.showStatus" : "home.continueReturn")}
+        label={t(isFiled || (!resumeStep && !needsFiler(serverCopy)) ? "home.showStatus" : "home.continueReturn")}
         onPress={() => router.push(getContinuationPath(view))}
       />
     </>

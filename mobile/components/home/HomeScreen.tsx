@@ -7,7 +7,7 @@ import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { Button, EmptyState, List, Logo, Screen, Section } from "@/components/ui";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
 import { useSession } from "@/lib/hooks/useEnvironment";
-import { isLocked } from "@/lib/returns/status";
+import { isLocked, needsFiler } from "@/lib/returns/status";
 
 import { DeadlineCard, VoluntaryDeadlineNote } from "./Deadlines";
 import { HomeHero } from "./HomeHero";
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
   }
 
   const taxReturns = views.map((view) => view.serverCopy);
-  const featuredView = views.find((view) => !isLocked(view.serverCopy)) ?? views[0];
+  const featuredView = views.find((view) => needsFiler(view.serverCopy)) ?? views.find((view) => !isLocked(view.serverCopy)) ?? views[0];
   const hasUnusedYear = deadlines.some(({ year }) => !views.some((view) => view.year === year));
   return (
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>

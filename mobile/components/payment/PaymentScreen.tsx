@@ -2,26 +2,28 @@ import { Redirect, useRouter } from "expo-router";
 import { useFormik } from "formik";
 import type { ReactElement } from "react";
 
+import { FeeCard } from "@/components/billing/FeeCard";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, Callout, EmptyState, Footnote, List, ListRow, Screen, Text } from "@/components/ui";
+import { Button, Callout, EmptyState, Footnote, Screen } from "@/components/ui";
 import { createPayment } from "@/lib/api/payments";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { useText } from "@/lib/hooks/useText";
-import { formatMoney } from "@/lib/i18n/format";
 import { formatIban } from "@/lib/input/identifiers";
 import { createPaymentMethod, validatePaymentForm, type PaymentFormValues } from "@/lib/input/paymentMethods";
 import { getNextActionPath } from "@/lib/returns/routes";
+import { findLastAttempt, isLocked } from "@/lib/returns/status";
 
 import { PaymentFields } from "./PaymentFields";
 
 export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
-  const { t, language } = useText();
+  const { t } = useText();
   const router = useRouter();
   const { serverCopy, answers } = view;
   const { nextAction, balanceCents } = serverCopy;
-  const lastPayment = serverCopy.payments.at(-1);
+  const lastPayment = findLastAttempt(serverCopy);
+  const context = isLocked(serverCopy) ? "after" : undefined;
   useReturnPolling(view.id, nextAction === "awaitPayment");
 
   const payment = useReturnAction((client, values: PaymentFormValues) =>
@@ -44,7 +46,7 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
   const header = { title: t("payment.header"), onBack: router.back };
 
   if (nextAction === "awaitPayment") {
-    const type = lastPayment?.method.type;
+    const type = lastPayment?.method?.type;
     return (
       <Screen
         {...header}
@@ -53,17 +55,17 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
         <EmptyState
           illustration="clock"
           title={t(`payment.pending.${type}.title`)}
-          text={t(`payment.pending.${type}.text`)}
+          text={t(`payment.pending.${type}.text`, { context })}
         />
       </Screen>
     );
   }
-  if (nextAction === "submit" && lastPayment?.state === "paid") {
-    const text = t("payment.paidText", { amountCents: lastPayment.amountCents, ...lastPayment.method });
+  if ((nextAction === "submit" || nextAction === "none") && lastPayment?.state === "paid") {
+    const text = t("payment.paidText", { context, amountCents: lastPayment.amountCents, ...lastPayment.method });
     return (
       <Screen
         {...header}
-        footer={<Button label={t("payment.toSubmit")} onPress={() => router.replace(getNextActionPath(serverCopy))} />}
+        footer={<Button label={t("payment.toSubmit", { context })} onPress={() => router.dismissTo(getNextActionPath(serverCopy))} />}
       >
         <EmptyState illustration="check" title={t("payment.paidTitle")} text={text} />
       </Screen>
@@ -89,15 +91,9 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("payment.failedText")}
         />
       )}
-      <List>
-        <ListRow
-          title={t("payment.product", { plan: t(`plans.${serverCopy.planId}.name`), year: view.year })}
-          description={t("payment.productDescription")}
-          trailing={<Text variant="figure">{formatMoney(balanceCents, language)}</Text>}
-        />
-      </List>
+      <FeeCard taxReturn={serverCopy} />
       <PaymentFields formik={formik} />
-      <Footnote text={t(`payment.notes.${formik.values.type}`)} />
+      <Footnote text={t(`payment.notes.${formik.values.type}`, { context })} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { FeeLines } from "@/components/billing/FeeLines";
 import { CheckList, ChoiceSurface, Column, Divider, Row, Text } from "@/components/ui";
 import type { Plan } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
@@ -27,12 +28,18 @@ export function PlanCard({ plan, resultCents, isSelected, onPress }: PlanCardPro
           <Column isFlexible>
             <Text variant="header">{t(`plans.${plan.id}.name`)}</Text>
             <Text variant="caption" color="textSecondary">
-              {t(`plans.${plan.id}.description`)}
+              {t(`plans.${plan.id}.description`, { ...plan })}
             </Text>
           </Column>
           <Text variant="figure">{formatMoney(plan.feeCents, language)}</Text>
         </Row>
         <CheckList items={Object.values(t(`plans.${plan.id}.features`, { returnObjects: true }))} />
+        {plan.feeModel !== "fixed" && isSelected && (
+          <>
+            <Divider />
+            <FeeLines lines={plan.feeLines} />
+          </>
+        )}
         <Divider />
         <Row>
           <Text isFlexible>{t(getOutcomeKey(resultCents, plan.feeCents))}</Text>

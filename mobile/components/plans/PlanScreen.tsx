@@ -1,52 +1,36 @@
-import { Redirect, useRouter } from "expo-router";
-import { useCallback, useState, type ReactElement } from "react";
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NeedlessFilingNotice } from "@/components/advice/FilingNotices";
 import { LossOutlook } from "@/components/advice/LossOutlook";
-import { FailureState } from "@/components/app/FailureState";
-import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
+import { PastDeadlineNotice, PlanNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, EmptyState, Footnote, Heading, ScreenBody, ScreenFrame, Skeleton } from "@/components/ui";
-import { fetchPlans, selectPlan } from "@/lib/api/plans";
-import type { Plan, TaxReturn } from "@/lib/api/types";
-import { useEnvironment } from "@/lib/hooks/useEnvironment";
-import { useRequest } from "@/lib/hooks/useRequest";
+import { Callout, Footnote, Heading, ScreenBody } from "@/components/ui";
+import { selectPlan } from "@/lib/api/plans";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
-import { hasPayment } from "@/lib/returns/status";
 
+import { PaymentTimingNotice } from "./PaymentTimingNotice";
 import { PlanCard } from "./PlanCard";
+import { PlansFrame, type PlanScreenProps } from "./PlansFrame";
 
-function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement {
-  const { t } = useTranslation();
-  if (hasPayment(taxReturn))
-    return <Callout tone="success" icon="card-outline" title={t("plans.paidTitle")} text={t("plans.paidText")} />;
-  if (!taxReturn.prepayRequired) {
-    return (
-      <Callout tone="success" icon="card-outline" title={t("plans.payAfterTitle")} text={t("plans.payAfterText")} />
-    );
-  }
-  const context = (taxReturn.estimate?.resultCents ?? 0) > 0 ? undefined : "none";
-  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`, { context })).join(", ");
-  return (
-    <Callout tone="info" icon="card-outline" title={t("plans.prepayTitle")} text={t("plans.prepayText", { reasons })} />
-  );
-}
-
-function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): ReactElement {
+function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { serverCopy } = view;
-  const [planId, setPlanId] = useState(serverCopy.planId ?? plans[0].id);
+  const [selectedId, setPlanId] = useState(serverCopy.planId);
+  const { id: planId, hasAdvisor, feeCents } = plans.find(({ id }) => id === selectedId) ?? plans[0];
+  const isCurrent = planId === serverCopy.planId;
   const selection = useReturnAction(
-    (client) => selectPlan(client, view.id, { planId }),
+    (client) => selectPlan(client, view.id, { planId, expectedFeeCents: feeCents, hasPowerOfAttorney: false }),
     (taxReturn) => router.push(getNextActionPath(taxReturn)),
   );
+  const isQuoteRaised = serverCopy.nextAction === "acceptQuote";
   const resultCents = serverCopy.estimate?.resultCents ?? 0;
-  const label = t("plans.continueWith", { name: t(`plans.${planId}.name`) });
+  const label = t(isQuoteRaised && isCurrent ? "plans.acceptQuote" : "plans.continueWith", { name: t(`plans.${planId}.name`), feeCents });
+  const openPowerOfAttorney = (): void => router.push(getReturnPath(view.id, "power-of-attorney"));
 
   return (
     <ScreenBody
@@ -55,10 +39,15 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
           label={label}
           action={selection}
           hasPendingEdits={view.pendingEdits.length > 0}
-          onPress={selection.run}
+          onPress={hasAdvisor && !isCurrent ? openPowerOfAttorney : selection.run}
         />
       }
     >
+      <PlanNotice view={view} />
+      <PastDeadlineNotice view={view} />
+      {isQuoteRaised && (
+        <Callout tone="accent" icon="trending-up-outline" title={t("plans.quoteRaisedTitle")} text={t("plans.quoteRaisedText")} />
+      )}
       <NeedlessFilingNotice view={view} />
       <LossOutlook view={view} />
       <Heading title={t("plans.title")} />
@@ -71,6 +60,9 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
           onPress={() => setPlanId(plan.id)}
         />
       ))}
+      {serverCopy.advisorReview && !isCurrent && (
+        <Callout tone="accent" icon="alert-circle-outline" text={t("plans.leavesAdvisor")} />
+      )}
       <PaymentTimingNotice taxReturn={serverCopy} />
       <Footnote text={t("plans.vat")} />
     </ScreenBody>
@@ -78,36 +70,5 @@ function PlanChoice({ view, plans }: ReturnScreenProps & { plans: Plan[] }): Rea
 }
 
 export function PlanScreen({ view }: ReturnScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { client } = useEnvironment();
-  const {
-    result: plans,
-    errorCode,
-    retry,
-  } = useRequest(useCallback(() => fetchPlans(client, view.id), [client, view.id]));
-  if (view.status === "draft") return <Redirect href={getReturnPath(view.id, "review")} />;
-
-  function renderBody(): ReactElement {
-    if (!plans)
-      return (
-        <ScreenBody>
-          {errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />}
-        </ScreenBody>
-      );
-    if (plans.length > 0) return <PlanChoice view={view} plans={plans} />;
-    return (
-      <ScreenBody footer={<ReturnExportButton view={view} />}>
-        <PastDeadlineNotice view={view} />
-        {hasPayment(view.serverCopy) && <PaymentTimingNotice taxReturn={view.serverCopy} />}
-        <EmptyState illustration="clock" title={t("plans.emptyTitle")} text={t("plans.emptyText")} />
-      </ScreenBody>
-    );
-  }
-
-  return (
-    <ScreenFrame title={t("plans.header")} onBack={router.back}>
-      {renderBody()}
-    </ScreenFrame>
-  );
+  return <PlansFrame view={view} title={useTranslation().t("plans.header")} body={PlanChoice} />;
 }

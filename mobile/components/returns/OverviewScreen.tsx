@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BusinessRows } from "@/components/business/BusinessRows";
+import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
@@ -15,6 +16,7 @@ import { describeSection } from "@/lib/returns/summary";
 
 import { ReturnNotices } from "./ReturnNotices";
 import type { ReturnScreenProps } from "./ReturnRoute";
+import { ServiceLinks } from "./ServiceLinks";
 
 const SECTION_ICONS: Record<SectionId, IconName> = {
   personal: "person-outline",
@@ -51,7 +53,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
 
   const continueLabel = resumeStep
     ? t("overview.continueWith", { section: t(`sections.${resumeStep.sectionId}`) })
-    : t("overview.continueToFiling");
+    : t(view.serverCopy.advisorReview ? "common.continue" : "overview.continueToFiling");
   return (
     <Screen
       title={t("returns.title", { year: view.year })}
@@ -61,6 +63,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
       footer={<Button label={continueLabel} onPress={() => router.push(getContinuationPath(view))} />}
     >
       <ReturnNotices view={view} />
+      <AdvisorLink view={view} />
       <Section title={t("overview.questions")}>
         <List>{sections.map(renderSection)}</List>
       </Section>
@@ -82,6 +85,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
           />
         </List>
       </Section>
+      <ServiceLinks view={view} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useText } from "@/lib/hooks/useText";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { resolvePath } from "@/lib/interview/paths";
 import { formatAnswer, getFieldLabel, getPersonName } from "@/lib/returns/descriptions";
-import { isLocked, isTooLateToFile } from "@/lib/returns/status";
+import { isLocked, isOverdue } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn, type RejectedEdit } from "@/lib/store/accountStore";
 
@@ -44,9 +44,9 @@ export function RejectedEditsNotice({ view }: { view: ReturnView }): ReactElemen
 
 export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement | null {
   const { t } = useText();
-  const { filingDutyReasons } = view.serverCopy;
-  if (!isTooLateToFile(view.serverCopy)) return null;
-  const text = t("filingDuty.pastDeadlineText", { reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`) });
+  const { filingDutyReasons, minAdvisorFeeCents } = view.serverCopy;
+  if (!isOverdue(view.serverCopy)) return null;
+  const text = t("filingDuty.pastDeadlineText", { reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`), minAdvisorFeeCents });
   return (
     <Callout
       tone="error"
@@ -54,6 +54,21 @@ export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement
       title={t("filingDuty.pastDeadlineTitle", { year: view.year })}
       text={text}
     />
+  );
+}
+
+export function PlanNotice({ view }: { view: ReturnView }): ReactElement | null {
+  const { t } = useText();
+  const notice = view.serverCopy.planNotice;
+  if (!notice) return null;
+  const plan = t(`plans.${notice.planId}.name`);
+  return (
+    <Callout tone="accent" icon="information-circle-outline" title={t(`plans.notices.${notice.kind}.title`, { plan })}>
+      {!!notice.reason && <Text selectable>{notice.reason}</Text>}
+      <Text variant="caption" color="textSecondary">
+        {t(`plans.notices.${notice.kind}.text`)}
+      </Text>
+    </Callout>
   );
 }
 
@@ -87,6 +102,7 @@ export function ReturnNotices({ view }: { view: ReturnView }): ReactElement {
       {view.blockReasons.length > 0 && <BlockMessage reasons={view.blockReasons} />}
       <RejectionNotice text={view.serverCopy.rejectionText} />
       <PartialFilingNotice view={view} />
+      <PlanNotice view={view} />
       <PastDeadlineNotice view={view} />
       <RejectedEditsNotice view={view} />
     </>

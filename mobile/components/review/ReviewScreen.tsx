@@ -4,12 +4,14 @@ import type { ReactElement } from "react";
 import { LossMismatchNotice } from "@/components/advice/LossMismatchNotice";
 import { LossOutlook } from "@/components/advice/LossOutlook";
 import { Suggestions } from "@/components/advice/Suggestions";
+import { FilerNote, FilerNotes } from "@/components/advisor/FilerNotes";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ReturnNotices } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, Callout, Heading, Screen } from "@/components/ui";
+import { listNotesAt, listShownNotes, listUnplacedNotes } from "@/lib/advisor/notes";
 import { confirmReview } from "@/lib/api/taxReturns";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
@@ -33,6 +35,8 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
     (taxReturn) => router.navigate(getNextActionPath(taxReturn)),
   );
   const openSteps = view.steps.filter((step) => isStepOpen(step, view.answers));
+  const groups = listSummaryGroups(view, language, t);
+  const notes = listShownNotes(view.serverCopy);
   const isBlocked = view.blockReasons.length > 0;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
 
@@ -63,7 +67,14 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
       <DoubleHealthNotice view={view} />
       <LossMismatchNotice view={view} />
       <LossOutlook view={view} />
-      <SummaryGroups groups={listSummaryGroups(view, language, t)} onCorrect={correctStep} />
+      <FilerNotes view={view} notes={listUnplacedNotes(notes, groups)} />
+      <SummaryGroups
+        groups={groups}
+        onSelect={({ stepKey }) => correctStep(stepKey)}
+        renderBelow={({ path }) =>
+          listNotesAt(notes, path).map((note) => <FilerNote key={note.id} note={note} view={view} isInline />)
+        }
+      />
       <Suggestions view={view} />
     </Screen>
   );

@@ -66,7 +66,7 @@ export function TextField({
           placeholderTextColor={palette.textSecondary}
           cursorColor={palette.selected}
           maxFontSizeMultiplier={isLarge ? 1.3 : undefined}
-          style={[styles.input, isLarge && styles.largeInput]}
+          style={[styles.input, isLarge && styles.largeInput, inputProps.multiline && styles.multiline]}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();
@@ -122,5 +122,6 @@ const useStyles = createStyles((palette) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  multiline: { minHeight: 2 * SIZES.row, paddingVertical: SPACING.md, textAlignVertical: "top" },
   largeInput: { ...INPUT_TEXT_STYLES.large, minHeight: SIZES.largeInput - 4 },
 }));

@@ -11,6 +11,7 @@ import { Text } from "./Text";
 const MARKERS = {
   done: { name: "checkmark-circle", color: "success" },
   failed: { name: "close-circle", color: "error" },
+  upcoming: { name: "ellipse-outline", color: "inputBorder" },
   current: { name: "time", color: "accentText" },
 } as const;
 
@@ -31,10 +32,10 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
             <View key={index} accessible style={styles.entry}>
               <View style={styles.track}>
                 <Icon {...MARKERS[state]} size="large" />
-                {!isLast && <View style={styles.connector} />}
+                {!isLast && <View style={[styles.connector, state !== "done" && styles.openConnector]} />}
               </View>
               <View style={[styles.texts, !isLast && styles.spaced]}>
-                <Text variant="strong">{title}</Text>
+                <Text variant="strong" color={state === "upcoming" ? "textSecondary" : "text"}>{title}</Text>
                 <Text variant="caption" color="textSecondary">
                   {description}
                 </Text>
@@ -51,6 +52,7 @@ const useStyles = createStyles((palette) => ({
   entry: { flexDirection: "row", gap: SPACING.md },
   track: { alignItems: "center" },
   connector: { flex: 1, width: 2, backgroundColor: palette.success },
+  openConnector: { backgroundColor: palette.divider },
   texts: { flex: 1 },
   spaced: { paddingBottom: SPACING.lg },
 }));

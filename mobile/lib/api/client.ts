@@ -26,7 +26,7 @@ export interface Client {
   post: <Result>(path: string, body?: object) => Promise<Result>;
   put: <Result>(path: string, body: object) => Promise<Result>;
   patch: <Result>(path: string, body: object) => Promise<Result>;
-  delete: (path: string) => Promise<void>;
+  delete: <Result = void>(path: string) => Promise<Result>;
   download: (path: string) => Promise<Uint8Array>;
   upload: <Result>(path: string, form: FormData, options: UploadOptions) => Promise<Result>;
 }
@@ -102,7 +102,7 @@ export function createClient(options: ClientOptions): Client {
     post: async (path, body) => (await instance.post(path, body)).data,
     put: async (path, body) => (await instance.put(path, body)).data,
     patch: async (path, body) => (await instance.patch(path, body)).data,
-    delete: async (path) => void (await instance.delete(path)),
+    delete: async (path) => (await instance.delete(path)).data,
     download: async (path) =>
       new Uint8Array((await instance.get(path, { responseType: "arraybuffer", timeout: DOWNLOAD_TIMEOUT_MS })).data),
     upload: (path, form, uploadOptions) => uploadForm(instance, path, form, uploadOptions),

@@ -1,18 +1,21 @@
 import type { Client, UploadOptions } from "./client";
 import type { DocumentDetails, Recognition, StoredDocument } from "./types";
 
+type NewDocument = DocumentDetails & Pick<StoredDocument, "id" | "returnId"> & { requestId?: string | null };
+
 export function fetchDocuments(client: Client, returnId: string): Promise<StoredDocument[]> {
   return client.get(`/returns/${returnId}/documents`);
 }
 
 export function uploadDocument(
   client: Client,
-  { id, returnId, name, type, linkedAnswer }: DocumentDetails & Pick<StoredDocument, "id" | "returnId">,
+  { id, returnId, name, type, linkedAnswer, requestId }: NewDocument,
   file: Blob,
   options: UploadOptions,
 ): Promise<StoredDocument> {
   const form = new FormData();
   for (const [key, value] of Object.entries({ id, name, type, linkedAnswer })) form.append(key, value ?? "");
+  if (requestId) form.append("requestId", requestId);
   form.append("file", file);
   return client.upload(`/returns/${returnId}/documents`, form, options);
 }

@@ -1,5 +1,5 @@
 import type { Client } from "./client";
-import type { Schemas, TaxReturn } from "./types";
+import type { Invoice, Schemas, TaxReturn } from "./types";
 
 export function createPayment(
   client: Client,
@@ -7,4 +7,16 @@ export function createPayment(
   body: Schemas["CreatePaymentRequest"],
 ): Promise<TaxReturn> {
   return client.post(`/returns/${taxReturnId}/payments`, body);
+}
+
+export function saveAssessment(client: Client, taxReturnId: string, assessedRefundCents: number): Promise<TaxReturn> {
+  return client.put(`/returns/${taxReturnId}/assessment`, { assessedRefundCents });
+}
+
+export function fetchInvoices(client: Client, taxReturnId: string): Promise<Invoice[]> {
+  return client.get(`/returns/${taxReturnId}/invoices`);
+}
+
+export function downloadInvoice(client: Client, taxReturnId: string, invoiceId: number): Promise<Uint8Array> {
+  return client.download(`/returns/${taxReturnId}/invoices/${invoiceId}`);
 }

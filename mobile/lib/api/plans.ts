@@ -12,3 +12,7 @@ export function selectPlan(
 ): Promise<TaxReturn> {
   return client.put(`/returns/${taxReturnId}/plan`, body);
 }
+
+export function leavePlan(client: Client, taxReturnId: string): Promise<TaxReturn> {
+  return client.delete(`/returns/${taxReturnId}/plan`);
+}

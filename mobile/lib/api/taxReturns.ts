@@ -1,5 +1,5 @@
 import type { Client } from "./client";
-import type { Schemas, TaxReturn, TimelineEvent } from "./types";
+import type { AccessLogEntry, Schemas, TaxReturn, TimelineEvent } from "./types";
 
 export function fetchTaxReturns(client: Client): Promise<TaxReturn[]> {
   return client.get("/returns");
@@ -23,4 +23,12 @@ export function confirmReview(client: Client, id: string): Promise<TaxReturn> {
 
 export function fetchTimeline(client: Client, id: string): Promise<TimelineEvent[]> {
   return client.get(`/returns/${id}/timeline`);
+}
+
+export function fetchAccessLog(client: Client, id: string): Promise<AccessLogEntry[]> {
+  return client.get(`/returns/${id}/access-log`);
+}
+
+export function answerNote(client: Client, id: string, noteId: string, isAccepted: boolean): Promise<TaxReturn> {
+  return client.put(`/returns/${id}/notes/${noteId}/answer`, { isAccepted });
 }

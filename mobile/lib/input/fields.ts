@@ -22,10 +22,9 @@ function createFailure(key: string, values?: InputError["values"]): ParsedInput 
   return { error: { key, values } };
 }
 
-function parseMoney(text: string, field: Field): ParsedInput {
+export function parseMoney(text: string, maximumCents: number): ParsedInput {
   const cents = parseMoneyInput(text);
   if (cents === null) return createFailure(/^[-−–]\s*€?\s*\d/.test(text) ? "negativeAmount" : "amount");
-  const maximumCents = field.maximum ?? Infinity;
   return cents > maximumCents ? createFailure("amountTooLarge", { maximumCents }) : { value: cents };
 }
 
@@ -65,7 +64,7 @@ export function parseFieldInput(input: string, field: Field, year: number): Pars
   if (text === "") return { value: null };
   switch (field.kind) {
     case "money":
-      return parseMoney(text, field);
+      return parseMoney(text, field.maximum ?? Infinity);
     case "integer":
       return checkRange(parseIntegerInput(text), field);
     case "distance":

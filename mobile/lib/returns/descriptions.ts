@@ -22,8 +22,17 @@ export function getHeadline(estimate: Estimate): { kind: "refund" | "payment" | 
   return { kind: getResultKind(estimate), amountCents: Math.abs(estimate.resultCents) };
 }
 
+/** The result of the tax notice, if the filer has entered it. */
+export function getAssessedResult({
+  assessedRefundCents,
+}: TaxReturn): { kind: "refund" | "payment"; amountCents: number } | null {
+  if (assessedRefundCents === null) return null;
+  return { kind: assessedRefundCents < 0 ? "payment" : "refund", amountCents: Math.abs(assessedRefundCents) };
+}
+
 export function getPersonName(role: PersonRole, view: ReturnView, t: TFunction): string {
-  return role === "taxpayer" ? t("interview.you") : (view.answers.spouse?.firstName ?? t("interview.spouse"));
+  if (role === "spouse") return view.answers.spouse?.firstName ?? t("interview.spouse");
+  return (view.isAdvisorView && view.answers.taxpayer?.firstName) || t("interview.you");
 }
 
 /** Names what is shown in place of a figure. */

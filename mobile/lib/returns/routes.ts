@@ -4,19 +4,25 @@ import { findResumeStep } from "@/lib/interview/navigation";
 import { isLocked } from "./status";
 import type { ReturnView } from "./view";
 
-export type ReturnScreen =
-  "overview" | "interview" | "estimate" | "review" | "plan" | "payment" | "submit" | "status" | "advisor";
+export type ReturnScreen = "overview" | "interview" | "estimate" | "review" | "plan" | "power-of-attorney" | "advisor" | "payment" | "submit" | "status" | "notice" | "billing" | "access-log";
 
 const SCREENS_BY_NEXT_ACTION: Record<TaxReturn["nextAction"], ReturnScreen> = {
   answerQuestions: "review",
   review: "review",
   choosePlan: "plan",
+  acceptQuote: "plan",
+  answerAdvisor: "advisor",
+  awaitApproval: "advisor",
   pay: "payment",
   awaitPayment: "payment",
   submit: "submit",
+  awaitAdvisorFiling: "advisor",
   awaitFiling: "status",
   fixRejection: "status",
   awaitNotice: "status",
+  awaitNoticeCheck: "status",
+  awaitRefund: "status",
+  none: "status",
 };
 
 export function getReturnPath(id: string, screen: ReturnScreen): string {
@@ -39,6 +45,7 @@ export function getCorrectionPath(id: string, firstStepKey: string, lastStepKey 
 /** Where "Continue" leads: the next open question, Review before anything is chosen, or the next step of filing. */
 export function getContinuationPath(view: ReturnView): string {
   const { serverCopy } = view;
+  if (serverCopy.nextAction === "answerAdvisor") return getReturnPath(view.id, "advisor");
   if (isLocked(serverCopy) || view.status === "rejected") return getReturnPath(view.id, "status");
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   if (resumeStep) return getStepPath(view.id, resumeStep.key);

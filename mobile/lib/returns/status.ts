@@ -1,20 +1,4 @@
-import type { TaxReturn } from "@/lib/api/types";
-import type { Tone } from "@/lib/theme/tokens";
-
-export type ShownStatus = TaxReturn["status"] | "pastDeadline";
-
-export const STATUS_TONES: Record<ShownStatus, Tone> = {
-  pastDeadline: "error",
-  draft: "accent",
-  ready: "success",
-  inAdvisorReview: "info",
-  awaitingPayment: "accent",
-  submitting: "info",
-  submitted: "info",
-  rejected: "error",
-  assessed: "success",
-  closed: "success",
-};
+import type { Payment, TaxReturn } from "@/lib/api/types";
 
 const LOCKED_STATUSES: TaxReturn["status"][] = ["submitting", "submitted", "assessed", "closed"];
 
@@ -24,7 +8,17 @@ export function isLocked(taxReturn: TaxReturn): boolean {
 
 /** True once a payment has arrived or is on its way. */
 export function hasPayment(taxReturn: TaxReturn): boolean {
-  return taxReturn.payments.some(({ state }) => state === "paid" || state === "pending");
+  return taxReturn.payments.some(({ state, method }) => state === "paid" || (state === "pending" && !!method));
+}
+
+/** A fee that is billed and not yet paid is a payment without a method. It is no attempt. */
+export function findLastAttempt(taxReturn: TaxReturn): Payment | undefined {
+  return taxReturn.payments.filter(({ method }) => method).at(-1);
+}
+
+/** True while nothing happens until the filer acts. */
+export function needsFiler(taxReturn: TaxReturn): boolean {
+  return !taxReturn.nextAction.startsWith("await") && taxReturn.nextAction !== "none";
 }
 
 /** A voluntary return has no use if it brings neither a refund nor a loss for another year. */
@@ -34,6 +28,7 @@ export function isFilingNeedless({ filingDutyReasons, estimate }: TaxReturn): bo
   return filingDutyReasons.length === 0 && estimate.resultCents <= 0 && !hasLoss;
 }
 
-export function isTooLateToFile(taxReturn: TaxReturn): boolean {
+/** Only an advisor can still file it. */
+export function isOverdue(taxReturn: TaxReturn): boolean {
   return taxReturn.isPastDeadline && !taxReturn.planId;
 }

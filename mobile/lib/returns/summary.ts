@@ -11,6 +11,7 @@ import type { ReturnView } from "./view";
 
 export interface SummaryRow {
   stepKey: string;
+  path: string;
   label: string;
   value: string;
   isMissing: boolean;
@@ -48,7 +49,7 @@ function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TF
   if (entry.type === "collection") {
     const isMissing = view.missingFields.includes(entry.path);
     const value = isMissing ? t("review.missing") : t("review.itemCount", { count: step.itemIds.length });
-    return [{ stepKey, label: t(`pages.${entry.id}.label`), value, isMissing }];
+    return [{ stepKey, path: entry.path, label: t(`pages.${entry.id}.label`), value, isMissing }];
   }
   const rows = step.visibleFields
     .filter((field) => !isAnsweredElsewhere(field, itemId, view))

@@ -25,6 +25,8 @@ export interface ReturnView extends CachedReturn, Evaluation {
   answers: Answers;
   /** A pending edit can change a business's statement, which only the server derives. */
   hasStaleStatements: boolean;
+  /** The reader is not the filer, so the taxpayer is named and no answer can be edited. */
+  isAdvisorView?: boolean;
 }
 
 export function createReturnView(cached: CachedReturn): ReturnView {

@@ -6,6 +6,8 @@ import type { Deadline, TaxReturn, TimelineEvent } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Edit } from "@/lib/interview/edits";
 
+import { migrateFromVersion1 } from "./accountMigrations";
+
 export interface RejectedEdit {
   edit: Edit;
   reason: "itemRemoved" | "invalidValue" | "returnLocked";
@@ -31,7 +33,7 @@ export interface AccountState {
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
 
-const EMPTY_LOCAL_STATE = { pendingEdits: [], rejectedEdits: [], invalidTexts: {}, lastStepKey: null, timeline: [] };
+export const EMPTY_LOCAL_STATE = { pendingEdits: [], rejectedEdits: [], invalidTexts: {}, lastStepKey: null, timeline: [] };
 
 export function getAccountStorageName(userId: string): string {
   return `erstatto.account.${userId}`;
@@ -41,7 +43,8 @@ export function createAccountStore(userId: string, storage: KeyValueStorage): Ac
   return createStore<AccountState>()(
     persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false }), {
       name: getAccountStorageName(userId),
-      version: 1,
+      version: 2,
+      migrate: (state) => migrateFromVersion1(state as AccountState),
       storage: createJSONStorage(() => storage),
       skipHydration: true,
     }),

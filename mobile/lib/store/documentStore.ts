@@ -5,7 +5,9 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { DocumentDetails, StoredDocument } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 
-export interface CachedDocument extends Omit<StoredDocument, "mime" | "uploadState"> {
+export interface CachedDocument extends Omit<StoredDocument, "mime" | "uploadState" | "requestId"> {
+  /** The advisor's request that the upload completes. */
+  requestId?: string | null;
   /** Until the document is stored, this is only what the picker reported. */
   mime: string;
   /** "uploading" is in DocumentActivity, so that a restart finds the document local. */
@@ -21,6 +23,7 @@ export interface CachedDocument extends Omit<StoredDocument, "mime" | "uploadSta
 /** What the files of one pick become. name is for those that have none of their own. */
 export interface DocumentDraft extends DocumentDetails {
   returnId: string;
+  requestId?: string;
 }
 
 export interface DocumentState {

@@ -7,6 +7,8 @@ import type { Language } from "@/lib/i18n/format";
 export interface Preferences {
   language: Language | "system";
   theme: "light" | "dark" | "system";
+  /** The last one that the server named. It is needed most when the server cannot be reached. */
+  supportEmail?: string;
 }
 
 export type PreferencesStore = Mutate<StoreApi<Preferences>, [["zustand/persist", unknown]]>;

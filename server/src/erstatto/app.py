@@ -8,9 +8,10 @@ from flask_migrate import Migrate
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from erstatto.commands import staff_commands
 from erstatto.core.clock import Clock, get_system_time
 from erstatto.core.database import db
-from erstatto.core.dependencies import EXTENSION_NAME, Dependencies
+from erstatto.core.dependencies import EXTENSION_NAME, Dependencies, Operator
 from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
 from erstatto.core.smtp import MailTransport, deliver_by_smtp
@@ -18,14 +19,17 @@ from erstatto.core.socket_server import SocketMode, create_socket_server
 from erstatto.core.storage import ObjectStorage
 from erstatto.routes import (
     accounts,
+    advisor_console,
     deadlines,
     documents,
     health,
     messages,
+    operator,
     payments,
     plans,
     statements,
     submissions,
+    support_console,
     tax_returns,
     threads,
     transaction_imports,
@@ -85,14 +89,18 @@ def create_app(
     cipher = Cipher(encryption_keys, settings.lookup_key.get_secret_value())
     storage = ObjectStorage(settings.storage_url, cipher)
     socket_server = create_socket_server(app, settings.socket_queue_url, socket_mode)
+    company = Operator(
+        settings.operator_name, settings.operator_address, settings.operator_vat_id, settings.support_email
+    )
     app.extensions[EXTENSION_NAME] = Dependencies(
-        cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server
+        cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server, company
     )
     app.extensions["celery"] = create_celery(app, settings)
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
+    app.cli.add_command(staff_commands)
     login_manager.init_app(app)
     limiter.init_app(app)
     app.before_request(require_login)
@@ -112,6 +120,9 @@ def create_app(
         transaction_imports,
         threads,
         messages,
+        operator,
+        advisor_console,
+        support_console,
     ):
         app.register_blueprint(module.blueprint)
     return app

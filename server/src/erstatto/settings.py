@@ -28,6 +28,11 @@ class Settings(BaseSettings):
     mail_sender: EmailStr
     # The directory or fsspec URL of the encrypted files. It must belong to this database alone.
     storage_url: Annotated[str, Field(min_length=1)]
+    # Printed on invoices. The app shows support_email on Welcome.
+    operator_name: str
+    operator_address: str
+    operator_vat_id: str
+    support_email: EmailStr
     trusted_proxy_count: int = 0
     recovery_interval_seconds: float = 60
 

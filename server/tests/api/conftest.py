@@ -17,6 +17,7 @@ from erstatto_dev.settings import create_dev_settings
 from erstatto_dev.switches import Switches
 from tests.api.documents import DocumentClient
 from tests.api.filer import Filer
+from tests.api.staff import Advisor, Agent
 from tests.factories import NOW
 
 
@@ -76,6 +77,7 @@ def reset_state(app, clock, switches, payment_gateway, filing_gateway, mail_outb
     clock.time = NOW
     switches.update_from(Switches())
     payment_gateway.charges_by_ref.clear()
+    payment_gateway.refunded_cents_by_key.clear()
     filing_gateway.received_payloads.clear()
     mail_outbox.messages.clear()
     limiter.reset()
@@ -92,6 +94,16 @@ def client(app):
 @pytest.fixture
 def filer(app):
     return Filer(app, "filer@example.org")
+
+
+@pytest.fixture
+def advisor(app):
+    return Advisor(app, "advisor@example.org")
+
+
+@pytest.fixture
+def agent(app):
+    return Agent(app, "agent@example.org")
 
 
 @pytest.fixture

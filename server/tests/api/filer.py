@@ -33,14 +33,24 @@ def get_error(response):
     return response.status_code, response.json["code"]
 
 
-class Filer:
-    def __init__(self, app, email):
+def get_progress(tax_return):
+    return tax_return["status"], tax_return["nextAction"]
+
+
+class ApiClient:
+    def __init__(self, app, session):
         self.app = app
-        self.token = app.test_client().post("/auth/signup", json={"email": email, "password": PASSWORD}).json["token"]
+        self.token = session["token"]
+        self.id = session["user"]["id"]
 
     def send_request(self, method, path, body=None):
         headers = {"Authorization": f"Bearer {self.token}"}
         return self.app.test_client().open(path, method=method, json=body, headers=headers)
+
+
+class Filer(ApiClient):
+    def __init__(self, app, email):
+        super().__init__(app, app.test_client().post("/auth/signup", json={"email": email, "password": PASSWORD}).json)
 
     def create_return(self, year=2026, income_types=("employment",)):
         return self.send_request("POST", "/returns", {"year": year, "incomeTypes": income_types})
@@ -52,12 +62,27 @@ class Filer:
         body = {"revision": tax_return["revision"], "answers": answers}
         return self.send_request("PUT", f"/returns/{tax_return['id']}/answers", body)
 
-    def select_plan(self, tax_return, plan_id="standard"):
-        return self.send_request("PUT", f"/returns/{tax_return['id']}/plan", {"planId": plan_id})
+    def select_plan(self, tax_return, plan_id="standard", **fields):
+        body = {"planId": plan_id, "hasPowerOfAttorney": True} | fields
+        return self.send_request("PUT", f"/returns/{tax_return['id']}/plan", body)
 
-    def create_planned_return(self, refund_cents):
-        tax_return = self.save_answers(self.create_return().json, create_answers(refund_cents)).json
-        return self.select_plan(tax_return).json
+    def create_planned_return(self, refund_cents, plan_id="standard", year=2026):
+        tax_return = self.save_answers(self.create_return(year).json, create_answers(refund_cents)).json
+        return self.select_plan(tax_return, plan_id).json
+
+    def change_refund(self, tax_return, refund_cents):
+        return self.save_answers(self.get_return(tax_return), create_answers(refund_cents)).json
+
+    def answer_note(self, tax_return, note, is_accepted):
+        path = f"/returns/{tax_return['id']}/notes/{note['id']}/answer"
+        return self.send_request("PUT", path, {"isAccepted": is_accepted})
+
+    def save_assessment(self, tax_return, refund_cents):
+        body = {"assessedRefundCents": refund_cents}
+        return self.send_request("PUT", f"/returns/{tax_return['id']}/assessment", body)
+
+    def list_rows(self, tax_return, resource):
+        return self.send_request("GET", f"/returns/{tax_return['id']}/{resource}").json
 
     def pay_fee(self, tax_return, method=CARD, amount_cents=39_99):
         body = {"expectedAmountCents": amount_cents, "method": method}

@@ -37,7 +37,9 @@ def half_rejected_return(filer, filing_gateway, monkeypatch):
 
     def reject_spouse(submission_id, payload):
         outcome = send_filing(submission_id, payload)
-        return FilingRejection("Identifikationsnummer unbekannt") if "spouseIncomeTax" in payload else outcome
+        return (
+            FilingRejection("Identifikationsnummer unbekannt", "610001002") if "spouseIncomeTax" in payload else outcome
+        )
 
     tax_return = create_planned_family(filer, "individual")
     with monkeypatch.context() as patch:

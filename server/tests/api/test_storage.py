@@ -2,11 +2,13 @@ import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from cryptography.fernet import Fernet
+from flask_migrate import downgrade, upgrade
 from sqlalchemy import text
 
 from erstatto.core.database import Base, db
 from erstatto.core.encryption import Cipher
-from tests.api.filer import CARD, PASSWORD
+from erstatto.tasks import payments as payment_tasks
+from tests.api.filer import CARD, PASSWORD, SEPA
 
 
 def dump_database(app):
@@ -47,3 +49,18 @@ def test_previous_key_still_decrypts():
 def test_migrations_match_models(app):
     with app.app_context():
         assert compare_metadata(MigrationContext.configure(db.session.connection()), Base.metadata) == []
+
+
+def test_debit_from_before_billing_migration_is_settled(app, filer, switches):
+    tax_return = filer.create_planned_return(400_00)
+    switches.payment_outcome = "pending"
+    filer.pay_fee(tax_return, SEPA)
+    with app.app_context():
+        downgrade(revision="0003")
+        upgrade()
+        db.engine.dispose()  # The pooled connections have prepared statements for the former tables.
+    switches.payment_outcome = "paid"
+
+    payment_tasks.enqueue_pending_payments()
+
+    assert filer.get_return(tax_return)["nextAction"] == "submit"

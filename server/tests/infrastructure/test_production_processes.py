@@ -62,6 +62,10 @@ def api_url(tmp_path):
             "MAIL_SERVER": "127.0.0.1",
             "MAIL_SENDER": "erstatto@example.org",
             "STORAGE_URL": str(tmp_path),
+            "OPERATOR_NAME": "Musterfirma GmbH",
+            "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",
+            "OPERATOR_VAT_ID": "DE123456789",
+            "SUPPORT_EMAIL": "support@example.org",
             "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
             "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
         }

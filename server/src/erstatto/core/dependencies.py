@@ -16,6 +16,16 @@ EXTENSION_NAME = "erstatto"
 
 
 @dataclass(frozen=True)
+class Operator:
+    """The company that runs the service."""
+
+    name: str
+    address: str
+    vat_id: str
+    support_email: str
+
+
+@dataclass(frozen=True)
 class Dependencies:
     cipher: Cipher
     clock: Clock
@@ -24,6 +34,7 @@ class Dependencies:
     storage: ObjectStorage
     mail_transport: MailTransport
     socket_server: SocketIO
+    operator: Operator
 
 
 def get_dependencies() -> Dependencies:

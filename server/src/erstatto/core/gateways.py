@@ -67,7 +67,16 @@ class PaymentGateway(Protocol):
         """
         ...
 
-    def get_charge(self, provider_ref: str) -> Charge: ...
+    def get_charge(self, provider_ref: str) -> Charge:
+        """A paid direct debit becomes failed when the bank returns it. A refund does not change the state."""
+        ...
+
+    def create_refund(self, idempotency_key: str, provider_ref: str, amount_cents: int) -> str:
+        """Refund part of the charge at provider_ref, at most once per idempotency_key. Return the refund's reference.
+
+        After an exception, the call is repeated until it returns.
+        """
+        ...
 
 
 @dataclass(frozen=True)
@@ -78,6 +87,8 @@ class FilingAcceptance:
 @dataclass(frozen=True)
 class FilingRejection:
     error_text: str
+    # Support agents see the code and not the text, which can quote the return.
+    error_code: str
 
 
 FilingOutcome = FilingAcceptance | FilingRejection

@@ -22,3 +22,10 @@ def delete_answer(document: AnswersDocument, path: str) -> None:
     parent_path, _, name = path.rpartition(".")
     parent = get_answer(document, parent_path) if parent_path else document
     (parent or {}).pop(name, None)
+
+
+def set_answer(document: AnswersDocument, path: str, value: Any) -> None:
+    *parent_names, name = path.split(".")
+    for parent_name in parent_names:
+        document = document.setdefault(parent_name, {})
+    document[name] = value

@@ -1,8 +1,10 @@
 from erstatto.models.accounts import LoginSession, SessionSocket, User
+from erstatto.models.advisor_notes import AdvisorNote
 from erstatto.models.counterparty_rules import CounterpartyRule
 from erstatto.models.documents import Document
+from erstatto.models.invoices import Invoice
 from erstatto.models.messages import Attachment, Message, ReadState, Thread
-from erstatto.models.payments import Payment
+from erstatto.models.payments import Payment, Refund
 from erstatto.models.staff_accesses import StaffAccess
 from erstatto.models.submissions import Submission
 from erstatto.models.tax_returns import TaxReturn, TimelineEvent
@@ -10,13 +12,16 @@ from erstatto.models.transaction_imports import TransactionImport
 from erstatto.models.transactions import Transaction
 
 __all__ = [
+    "AdvisorNote",
     "Attachment",
     "CounterpartyRule",
     "Document",
+    "Invoice",
     "LoginSession",
     "Message",
     "Payment",
     "ReadState",
+    "Refund",
     "SessionSocket",
     "StaffAccess",
     "Submission",

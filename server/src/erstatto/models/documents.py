@@ -32,6 +32,8 @@ class Document(Entity):
     type: Mapped[DocumentType] = mapped_column(String(32))
     name: Mapped[str] = mapped_column(Encrypted(str))
     linked_answer: Mapped[str | None] = mapped_column(Encrypted(str))
+    # The advisor's request that this document answers.
+    request_id: Mapped[UUID | None] = mapped_column(ForeignKey("advisor_notes.id"), index=True)
     storage_key: Mapped[str] = mapped_column(String(128), unique=True)
     mime: Mapped[Mime] = mapped_column(String(32))
     size_bytes: Mapped[int]

@@ -14,7 +14,7 @@ FilingForm = Literal["incomeTax", "taxpayerIncomeTax", "spouseIncomeTax"]
 
 
 class Submission(Entity):
-    """One attempt to file one form. created_at and consent_hash record when and to what the filer consented."""
+    """One attempt to file one form. consent_hash records to what the filer consented."""
 
     __tablename__ = "submissions"
     __table_args__ = (UniqueConstraint("tax_return_id", "sequence_number"),)
@@ -27,4 +27,5 @@ class Submission(Entity):
     consent_hash: Mapped[str] = mapped_column(String(64))
     has_spouse_consent: Mapped[bool]
     receipt_number: Mapped[str | None] = mapped_column(Encrypted(str))
+    rejection_code: Mapped[str | None]
     sent_at: Mapped[datetime | None] = mapped_column(UtcDateTime)

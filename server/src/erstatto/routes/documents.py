@@ -5,7 +5,7 @@ from flask import Response
 
 from erstatto.core.errors import ApiError
 from erstatto.models import Document
-from erstatto.routes.authentication import get_current_filer, get_current_session
+from erstatto.routes.authentication import get_current_filer, get_current_user
 from erstatto.routes.files import accept_upload, send_private_file
 from erstatto.schemas.documents import (
     DocumentList,
@@ -22,7 +22,7 @@ blueprint = APIBlueprint("documents", __name__)
 
 
 def get_readable_document(document_id: UUID) -> Document:
-    return document_access.get_document(document_id, get_current_session().user)
+    return document_access.get_document(document_id, get_current_user("filer", "advisor"))
 
 
 def serialize_document(document: Document) -> DocumentResponse:
@@ -32,6 +32,7 @@ def serialize_document(document: Document) -> DocumentResponse:
         type=document.type,
         name=document.name,
         linked_answer=document.linked_answer,
+        request_id=document.request_id,
         mime=document.mime,
         size_bytes=document.size_bytes,
         page_count=document.page_count,
@@ -53,7 +54,7 @@ def serialize_recognition(document: Document) -> RecognitionResponse:
 @blueprint.get("/returns/<uuid:tax_return_id>/documents")
 @blueprint.output(DocumentList)
 def list_documents(tax_return_id: UUID) -> DocumentList:
-    stored_documents = document_access.list_documents(tax_return_id, get_current_session().user)
+    stored_documents = document_access.list_documents(tax_return_id, get_current_user("filer", "advisor"))
     return DocumentList([serialize_document(document) for document in stored_documents])
 
 

@@ -1,14 +1,57 @@
-from erstatto.models import TaxReturn
+from erstatto.models import AdvisorNote, TaxReturn, TimelineEvent
+from erstatto.pricing.plans import get_min_advisor_fee
+from erstatto.schemas.advisor_notes import NoteResponse
 from erstatto.schemas.payments import PaymentResponse
-from erstatto.schemas.tax_returns import TaxReturnResponse
-from erstatto.services.return_status import (
-    calculate_balance,
-    get_next_action,
-    get_return_filer_type,
-    get_valid_plan_id,
-    is_past_deadline,
-)
+from erstatto.schemas.tax_returns import AdvisorReview, TaxReturnResponse, TimelineEventResponse
+from erstatto.services.advisor_status import has_consent, is_approved
+from erstatto.services.balance import calculate_balance, calculate_return_fee
+from erstatto.services.plan_availability import get_return_filer_type, get_valid_plan_id, is_past_deadline
+from erstatto.services.proposals import refresh_proposal
+from erstatto.services.return_status import get_next_action
 from erstatto.services.submissions import find_spouse_receipt, list_open_submissions
+from erstatto.services.tax_returns import list_timeline_events
+
+
+def serialize_payments(tax_return: TaxReturn) -> list[PaymentResponse]:
+    return [PaymentResponse.model_validate(payment, from_attributes=True) for payment in tax_return.payments]
+
+
+def serialize_event(event: TimelineEvent) -> TimelineEventResponse:
+    return TimelineEventResponse(
+        kind=event.kind,
+        amount_cents=event.amount_cents,
+        advisor_name=event.advisor and event.advisor.name,
+        occurred_at=event.occurred_at,
+    )
+
+
+def serialize_timeline(tax_return: TaxReturn) -> list[TimelineEventResponse]:
+    return [serialize_event(event) for event in list_timeline_events(tax_return)]
+
+
+def serialize_note(tax_return: TaxReturn, note: AdvisorNote) -> NoteResponse:
+    return NoteResponse(
+        **dict(refresh_proposal(tax_return, note)),
+        id=note.id,
+        kind=note.kind,
+        state=note.state,
+        author_name=note.author.name,
+        created_at=note.created_at,
+    )
+
+
+def serialize_advisor_review(tax_return: TaxReturn) -> AdvisorReview:
+    return AdvisorReview(
+        advisor_name=tax_return.advisor and tax_return.advisor.name,
+        queue_state=tax_return.queue_state,
+        queue_state_since=tax_return.queue_state_since,
+        due_date=tax_return.due_date,
+        power_of_attorney_at=tax_return.power_of_attorney_at,
+        is_approved=is_approved(tax_return),
+        has_consent=has_consent(tax_return),
+        is_notice_confirmed=tax_return.is_notice_confirmed,
+        notes=[serialize_note(tax_return, note) for note in tax_return.notes],
+    )
 
 
 def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
@@ -23,13 +66,19 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         revision=tax_return.revision,
         answers=tax_return.answers,
         plan_id=get_valid_plan_id(tax_return),
+        plan_notice=tax_return.plan_notice,
+        advisor_id=tax_return.advisor_id,
+        advisor_review=serialize_advisor_review(tax_return) if tax_return.has_advisor_plan else None,
         is_past_deadline=is_past_deadline(tax_return),
+        min_advisor_fee_cents=get_min_advisor_fee(get_return_filer_type(tax_return)),
         prepay_required=bool(tax_return.summary.prepay_reasons),
+        fee=calculate_return_fee(tax_return),
         balance_cents=calculate_balance(tax_return),
-        payments=[PaymentResponse.model_validate(payment, from_attributes=True) for payment in tax_return.payments],
+        payments=serialize_payments(tax_return),
         submission_state=next((submission.state for submission in list_open_submissions(tax_return)), None),
         filing_receipt=tax_return.filing_receipt,
         spouse_filing_receipt=find_spouse_receipt(tax_return),
         rejection_text=tax_return.rejection_text,
+        assessed_refund_cents=tax_return.assessed_refund_cents,
         updated_at=tax_return.updated_at,
     )

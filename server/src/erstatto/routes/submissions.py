@@ -2,28 +2,24 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from erstatto.models import TaxReturn
 from erstatto.routes.authentication import get_current_filer
 from erstatto.routes.serialization import serialize_tax_return
 from erstatto.schemas.tax_returns import SubmitRequest, TaxReturnResponse
 from erstatto.services import submissions
 from erstatto.services.return_access import get_tax_return
-from erstatto.tasks.queue import enqueue_task
-from erstatto.tasks.submissions import process_submission
+from erstatto.tasks.submissions import enqueue_submissions
 
 blueprint = APIBlueprint("submissions", __name__)
-
-
-def enqueue_submissions(tax_return: TaxReturn) -> None:
-    for submission in submissions.list_open_submissions(tax_return):
-        enqueue_task(process_submission, submission.id)
 
 
 @blueprint.post("/returns/<uuid:tax_return_id>/submit")
 @blueprint.input(SubmitRequest, arg_name="body")
 @blueprint.output(TaxReturnResponse)
 def submit_tax_return(tax_return_id: UUID, body: SubmitRequest) -> TaxReturnResponse:
-    """Queue the filing. Safe to repeat: a return that is being filed, filed or rejected is returned unchanged."""
+    """Consent, and on a self-service plan queue the filing. On an advisor plan, the advisor files after this.
+
+    Safe to repeat: a return that is being filed, filed or rejected is returned unchanged.
+    """
     tax_return = submissions.submit_tax_return(
         tax_return_id, get_current_filer(), body.filing_hash, body.has_spouse_consent
     )

@@ -3,16 +3,17 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from erstatto.routes.authentication import get_current_filer
-from erstatto.routes.serialization import serialize_tax_return
+from erstatto.routes.serialization import serialize_tax_return, serialize_timeline
+from erstatto.schemas.access_log import AccessLog
+from erstatto.schemas.advisor_notes import AnswerNoteRequest
 from erstatto.schemas.tax_returns import (
     CreateReturnRequest,
     SaveAnswersRequest,
     TaxReturnList,
     TaxReturnResponse,
     TimelineEventList,
-    TimelineEventResponse,
 )
-from erstatto.services import return_access, tax_returns
+from erstatto.services import access_log, advisor_notes, return_access, tax_returns
 
 blueprint = APIBlueprint("tax_returns", __name__)
 
@@ -56,5 +57,21 @@ def confirm_review(tax_return_id: UUID) -> TaxReturnResponse:
 @blueprint.get("/returns/<uuid:tax_return_id>/timeline")
 @blueprint.output(TimelineEventList)
 def list_timeline_events(tax_return_id: UUID) -> TimelineEventList:
-    events = tax_returns.list_timeline_events(return_access.get_tax_return(tax_return_id, get_current_filer()))
-    return TimelineEventList([TimelineEventResponse.model_validate(event, from_attributes=True) for event in events])
+    return TimelineEventList(serialize_timeline(return_access.get_tax_return(tax_return_id, get_current_filer())))
+
+
+@blueprint.get("/returns/<uuid:tax_return_id>/access-log")
+@blueprint.output(AccessLog)
+def list_staff_accesses(tax_return_id: UUID) -> AccessLog:
+    """List what advisors and agents did with the return, the latest first."""
+    return AccessLog(access_log.summarize_accesses(return_access.get_tax_return(tax_return_id, get_current_filer())))
+
+
+@blueprint.put("/returns/<uuid:tax_return_id>/notes/<uuid:note_id>/answer")
+@blueprint.input(AnswerNoteRequest, arg_name="body")
+@blueprint.output(TaxReturnResponse)
+def answer_note(tax_return_id: UUID, note_id: UUID, body: AnswerNoteRequest) -> TaxReturnResponse:
+    """Accept or decline a task of the advisor. Safe to repeat."""
+    return serialize_tax_return(
+        advisor_notes.answer_note(tax_return_id, get_current_filer(), note_id, body.is_accepted)
+    )

@@ -1,11 +1,12 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
 from erstatto.core.mail import Language
 from erstatto.models.accounts import Role
+from erstatto.tax.answers.value_types import Text
 from erstatto.tax.camel_model import CamelModel
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
@@ -14,6 +15,11 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 class SignupRequest(CamelModel):
     email: Email
     password: Annotated[str, Field(min_length=8, max_length=200)]
+
+
+class StaffAccount(SignupRequest):
+    role: Literal["advisor", "agent"]
+    name: Text
 
 
 class LoginRequest(CamelModel):

@@ -23,6 +23,7 @@ class UploadDocumentRequest(CamelModel):
     type: DocumentType
     # A form has no null, so an empty value stands for it.
     linked_answer: Annotated[AnswerPath | None, BeforeValidator(lambda value: value or None)] = None
+    request_id: UUID | None = Field(None, description="The advisor's document request that the file completes.")
     name: DocumentName | None = Field(None, description="Defaults to the name of the file without its extension.")
     id: UUID | None = Field(None, description="Made by the client, so that a repeated request stores the file once.")
 
@@ -41,6 +42,7 @@ class DocumentResponse(CamelModel):
     type: DocumentType
     name: str
     linked_answer: str | None
+    request_id: UUID | None
     mime: Mime
     size_bytes: int
     page_count: int

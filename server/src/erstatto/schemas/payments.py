@@ -1,11 +1,12 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StrictInt
+from pydantic import AfterValidator, Field, RootModel, StrictInt
 from stdnum import luhn
 
-from erstatto.models.payments import PaymentMethod, PaymentState, PaymentTiming
+from erstatto.models.invoices import InvoiceKind
+from erstatto.models.payments import PaymentMethod, PaymentState, PaymentTiming, RefundState
 from erstatto.tax.answers.value_types import Text
 from erstatto.tax.camel_model import CamelModel
 from erstatto.tax.identifiers import Iban
@@ -32,11 +33,31 @@ class CreatePaymentRequest(CamelModel):
     method: CardInput | SepaInput
 
 
+class RefundResponse(CamelModel):
+    amount_cents: int
+    state: RefundState
+    created_at: datetime
+
+
 class PaymentResponse(CamelModel):
     id: UUID
     amount_cents: int
     timing: PaymentTiming
     state: PaymentState
-    method: PaymentMethod
+    method: PaymentMethod | None = Field(description="Null while a billed fee waits for the filer to pay it.")
     provider_ref: str | None
+    refunds: list[RefundResponse]
+    retained_cents: int
     created_at: datetime
+
+
+class InvoiceResponse(CamelModel):
+    id: int
+    kind: InvoiceKind
+    number: str
+    issue_date: date
+    gross_cents: int
+
+
+class InvoiceList(RootModel[list[InvoiceResponse]]):
+    pass

@@ -1,28 +1,37 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import PlainSerializer, RootModel, StrictBool, StrictInt
+from pydantic import Field, PlainSerializer, RootModel, StrictBool, StrictInt
 
 from erstatto.models.submissions import SubmissionState
-from erstatto.models.tax_returns import AnswersSummary, ReturnStatus, TimelineEventKind
+from erstatto.models.tax_returns import AnswersSummary, PlanNotice, QueueState, ReturnStatus, TimelineEventKind
+from erstatto.pricing.fees import Fee
 from erstatto.pricing.plans import FilerType, PlanId
+from erstatto.schemas.advisor_notes import NoteResponse
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.tax.answers import Answers, dump_answers
 from erstatto.tax.answers.household import Circumstance, IncomeType
-from erstatto.tax.answers.value_types import Options
+from erstatto.tax.answers.value_types import Options, SignedCents
 from erstatto.tax.camel_model import CamelModel
 
 NextAction = Literal[
     "answerQuestions",
     "review",
     "choosePlan",
+    "acceptQuote",
+    "answerAdvisor",
+    "awaitApproval",
     "pay",
     "awaitPayment",
     "submit",
+    "awaitAdvisorFiling",
     "awaitFiling",
     "fixRejection",
     "awaitNotice",
+    "awaitNoticeCheck",
+    "awaitRefund",
+    "none",
 ]
 
 
@@ -43,6 +52,24 @@ class SubmitRequest(CamelModel):
     has_spouse_consent: StrictBool = False
 
 
+class AssessmentRequest(CamelModel):
+    assessed_refund_cents: SignedCents = Field(description="Negative for a payment due.")
+
+
+class AdvisorReview(CamelModel):
+    """The state of a return on an advisor plan."""
+
+    advisor_name: str | None = Field(description="Null while the return waits for an advisor.")
+    queue_state: QueueState
+    queue_state_since: datetime
+    due_date: date
+    power_of_attorney_at: datetime
+    is_approved: bool
+    has_consent: bool
+    is_notice_confirmed: bool
+    notes: list[NoteResponse]
+
+
 class TaxReturnResponse(AnswersSummary):
     id: UUID
     user_id: UUID
@@ -53,8 +80,13 @@ class TaxReturnResponse(AnswersSummary):
     revision: int
     answers: Annotated[Answers, PlainSerializer(dump_answers)]
     plan_id: PlanId | None
+    plan_notice: PlanNotice | None
+    advisor_id: UUID | None
+    advisor_review: AdvisorReview | None
     is_past_deadline: bool
+    min_advisor_fee_cents: int = Field(description="The lowest price of an advisor plan for this filerType.")
     prepay_required: bool
+    fee: Fee | None
     balance_cents: int
     payments: list[PaymentResponse]
     submission_state: SubmissionState | None
@@ -62,12 +94,14 @@ class TaxReturnResponse(AnswersSummary):
     # With individual assessment, filing_receipt is that of the taxpayer's return.
     spouse_filing_receipt: str | None
     rejection_text: str | None
+    assessed_refund_cents: int | None
     updated_at: datetime
 
 
 class TimelineEventResponse(CamelModel):
     kind: TimelineEventKind
     amount_cents: int | None
+    advisor_name: str | None
     occurred_at: datetime
 
 

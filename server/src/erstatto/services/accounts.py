@@ -63,7 +63,7 @@ def authenticate_user(email: str, password: str) -> User:
     """An unknown email is checked against a dummy hash, so that both failures take the same time."""
     user = find_user(email)
     is_password_valid = check_password_hash(user.password_hash if user else get_dummy_password_hash(), password)
-    if user is None or not is_password_valid:
+    if user is None or user.is_disabled or not is_password_valid:
         raise ApiError(401, "invalidCredentials", "email and password do not match an account")
     return user
 

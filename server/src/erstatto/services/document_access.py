@@ -1,34 +1,32 @@
-"""The only way to load documents for a user. Only the owner of a return writes to its documents."""
+"""The only way to load documents for a user. The assigned advisor reads them, and only the owner writes."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 
 from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.models import Document, TaxReturn, User
-from erstatto.services.return_access import lock_tax_return
-
-
-def create_reader_condition(user: User) -> ColumnElement[bool]:
-    """Holds for the returns whose documents user may read."""
-    return TaxReturn.user_id == user.id
+from erstatto.services.access_log import log_read_access
+from erstatto.services.return_access import create_access_condition, lock_tax_return
 
 
 def list_documents(tax_return_id: UUID, user: User) -> Sequence[Document]:
     """Newest first."""
-    if not db.session.scalar(select(TaxReturn.id).where(TaxReturn.id == tax_return_id, create_reader_condition(user))):
+    if not db.session.scalar(select(TaxReturn.id).where(TaxReturn.id == tax_return_id, create_access_condition(user))):
         raise ApiError(404, "notFound", "no such tax return")
+    log_read_access(tax_return_id, user, "viewDocuments")
     statement = select(Document).where(Document.tax_return_id == tax_return_id)
     return db.session.scalars(statement.order_by(Document.created_at.desc(), Document.id)).all()
 
 
 def get_document(document_id: UUID, user: User) -> Document:
-    statement = select(Document).join(TaxReturn).where(Document.id == document_id, create_reader_condition(user))
+    statement = select(Document).join(TaxReturn).where(Document.id == document_id, create_access_condition(user))
     document = db.session.scalar(statement.execution_options(populate_existing=True))
     if document is None:
         raise ApiError(404, "notFound", "no such document")
+    log_read_access(document.tax_return_id, user, "viewDocuments")
     return document
 
 

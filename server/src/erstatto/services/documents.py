@@ -16,6 +16,7 @@ from erstatto.schemas.documents import (
     UploadDocumentRequest,
 )
 from erstatto.services.document_access import lock_document
+from erstatto.services.document_effects import complete_request, refresh_business_document_count, reopen_request
 from erstatto.services.return_access import commit_tax_return, get_tax_return, lock_tax_return
 from erstatto.services.stored_files import delete_orphans, discard_object, get_default_name
 
@@ -33,19 +34,25 @@ def require_capacity(tax_return: TaxReturn) -> None:
         raise ApiError(409, "tooManyDocuments", f"the return has MAX_DOCUMENT_COUNT={MAX_DOCUMENT_COUNT} documents")
 
 
-def insert_document(document: Document, user: User) -> Document:
+def commit_documents(tax_return: TaxReturn) -> None:
+    refresh_business_document_count(tax_return)
+    commit_tax_return(tax_return)
+
+
+def insert_document(document: Document, user: User, request_id: UUID | None) -> Document:
     """Return document, or the one that a concurrent request has stored under the same id."""
     tax_return = lock_tax_return(document.tax_return_id, user)
     if earlier_document := find_earlier_upload(tax_return, document.id):
         db.session.commit()
         return earlier_document
     require_capacity(tax_return)
+    complete_request(tax_return, document, request_id)
     db.session.add(document)
     try:
         db.session.flush()
     except IntegrityError as error:
         raise ApiError(409, "invalidInput", f"id={document.id} belongs to a document of another return") from error
-    commit_tax_return(tax_return)
+    commit_documents(tax_return)
     return document
 
 
@@ -72,7 +79,7 @@ def create_document(tax_return_id: UUID, user: User, upload: UploadDocumentReque
     )
     # After any other error the commit may have succeeded, so the object is left to delete_orphaned_objects.
     try:
-        stored_document = insert_document(document, user)
+        stored_document = insert_document(document, user, upload.request_id)
     except ApiError:
         db.session.rollback()
         discard_object(document.storage_key)
@@ -88,14 +95,15 @@ def update_document(document_id: UUID, user: User, changes: UpdateDocumentReques
     document.name = changes.name or document.name
     if "linked_answer" in changes.model_fields_set:
         document.linked_answer = changes.linked_answer
-    commit_tax_return(tax_return)
+    commit_documents(tax_return)
     return document
 
 
 def delete_document(document_id: UUID, user: User) -> None:
     tax_return, document = lock_document(document_id, user)
     db.session.delete(document)
-    commit_tax_return(tax_return)
+    reopen_request(tax_return, document)
+    commit_documents(tax_return)
     discard_object(document.storage_key)
 
 

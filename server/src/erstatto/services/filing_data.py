@@ -7,6 +7,7 @@ from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models.submissions import FilingForm
 from erstatto.models.tax_returns import AnswersSummary
 from erstatto.pricing.prepayment import list_prepay_reasons
+from erstatto.pricing.quote_factors import collect_quote_factors
 from erstatto.tax.answers import Answers, dump_answers, list_income_types
 from erstatto.tax.answers.household import Household
 from erstatto.tax.answers.person import Person, PersonRole
@@ -54,6 +55,7 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
         prepay_reasons=list_prepay_reasons(list_income_types(answers), estimate.result_cents if estimate else None),
         filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, evaluation.normalized_answers, year),
         filing_hash=get_dependencies().cipher.calculate_hmac(filing_data),
+        quote_factors=collect_quote_factors(evaluation.normalized_answers, year),
     )
 
 

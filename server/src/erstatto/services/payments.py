@@ -2,15 +2,17 @@
 
 import logging
 import secrets
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_dependencies
+from erstatto.core.dependencies import get_current_date, get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
 from erstatto.core.gateways import (
     CardDetails,
+    Charge,
     GatewayCallError,
     GatewayUnavailableError,
     PaymentMethodRefusedError,
@@ -21,23 +23,27 @@ from erstatto.core.gateways import (
 from erstatto.models import Payment, TaxReturn, TimelineEvent, User
 from erstatto.models.payments import PaymentMethod
 from erstatto.schemas.payments import CardInput, SepaInput
+from erstatto.services.balance import (
+    calculate_balance,
+    find_unstarted_payment,
+    has_payment_in_progress,
+    is_prepayment_outstanding,
+)
+from erstatto.services.billing import add_payment, reconcile_balance
+from erstatto.services.invoices import issue_credit_note, issue_invoice
+from erstatto.services.plan_availability import get_valid_plan_id
 from erstatto.services.return_access import (
     commit_tax_return,
     get_tax_return,
     lock_tax_return,
     lock_tax_return_for_task,
 )
-from erstatto.services.return_status import (
-    calculate_balance,
-    get_valid_plan_id,
-    has_pending_payment,
-    is_prepayment_outstanding,
-    require_available_plan,
-    require_editable,
-    require_reviewed,
-)
+from erstatto.services.return_status import require_confirmed_plan
 
 logger = logging.getLogger(__name__)
+
+# The payer can have a SEPA debit returned for eight weeks (§ 675x BGB), and the provider reports it days later.
+DEBIT_RETURN_PERIOD = timedelta(weeks=10)
 
 
 def request_token(details: CardDetails | SepaMandate) -> PaymentToken:
@@ -69,11 +75,14 @@ def tokenize_method(method: CardInput | SepaInput) -> tuple[str, PaymentMethod]:
 
 def check_charge_needed(tax_return: TaxReturn, expected_amount_cents: int) -> bool:
     """Return False for a repeated request, and raise if the return cannot be paid for."""
-    if has_pending_payment(tax_return) or (get_valid_plan_id(tax_return) and not is_prepayment_outstanding(tax_return)):
+    if has_payment_in_progress(tax_return):
         return False
-    require_editable(tax_return)
-    require_reviewed(tax_return)
-    require_available_plan(tax_return)
+    if tax_return.is_editable:
+        if get_valid_plan_id(tax_return) and not is_prepayment_outstanding(tax_return):
+            return False
+        require_confirmed_plan(tax_return)
+    elif not find_unstarted_payment(tax_return):
+        return False
     balance_cents = calculate_balance(tax_return)
     if expected_amount_cents != balance_cents:
         raise ApiError(409, "amountChanged", f"expectedAmountCents={expected_amount_cents} is not {balance_cents}")
@@ -91,42 +100,67 @@ def create_payment(
 
     tax_return = lock_tax_return(tax_return_id, user)
     if check_charge_needed(tax_return, expected_amount_cents):
-        tax_return.payments.append(
-            Payment(
-                sequence_number=len(tax_return.payments) + 1,
-                amount_cents=expected_amount_cents,
-                timing="before",
-                state="pending",
-                method=stored_method,
-                gateway_token=gateway_token,
-            )
-        )
+        payment = find_unstarted_payment(tax_return) or add_payment(tax_return, expected_amount_cents, "before")
+        payment.method = stored_method
+        payment.gateway_token = gateway_token
+        payment.started_at = get_current_time()
     commit_tax_return(tax_return)
     return tax_return
 
 
-def settle_payment(payment_id: UUID) -> None:
-    """Charge a pending payment, or fetch the state of its charge. Safe to run repeatedly and concurrently."""
-    payment = db.session.get_one(Payment, payment_id)
-    db.session.commit()  # Release the connection during the gateway call.
-    if payment.state != "pending":
-        return
+def record_charge(tax_return: TaxReturn, payment: Payment, charge: Charge) -> None:
+    payment.state = charge.state
+    payment.provider_ref = charge.provider_ref
+    if charge.state == "paid":
+        if payment.method and payment.method.type == "sepa":
+            payment.returnable_until = get_current_date() + DEBIT_RETURN_PERIOD
+        db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="paid", amount_cents=payment.amount_cents))
+        issue_invoice(tax_return, payment)
+
+
+def record_returned_debit(tax_return: TaxReturn, payment: Payment) -> None:
+    """The bank has paid back the whole debit, so a refund of it that is still pending is dropped."""
+    payment.refunds = [refund for refund in payment.refunds if refund.state == "done"]
+    issue_credit_note(tax_return, payment, payment.retained_cents, "Die Lastschrift wurde von der Bank zurückgegeben.")
+    db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="debitReturned", amount_cents=payment.amount_cents))
+    payment.state = "failed"
+    payment.returnable_until = None
+
+
+def fetch_charge(payment: Payment) -> Charge:
     gateway = get_dependencies().payment_gateway
     with redact_gateway_errors():
         if payment.provider_ref:
-            charge = gateway.get_charge(payment.provider_ref)
-        else:
-            charge = gateway.create_charge(str(payment.id), payment.gateway_token, payment.amount_cents)
+            return gateway.get_charge(payment.provider_ref)
+        return gateway.create_charge(str(payment.id), str(payment.gateway_token), payment.amount_cents)
+
+
+def settle_payment(payment_id: UUID) -> None:
+    """Charge a started payment, or fetch the state of its charge. Safe to run repeatedly and concurrently."""
+    payment = db.session.get_one(Payment, payment_id)
+    db.session.commit()  # Release the connection during the gateway call.
+    if not payment.is_in_progress and not payment.returnable_until:
+        return
+    charge = fetch_charge(payment)
+    if (charge.state, charge.provider_ref) == (payment.state, payment.provider_ref):
+        return
 
     tax_return = lock_tax_return_for_task(payment.tax_return_id)
     db.session.refresh(payment)
     if payment.state == "pending":
-        payment.state = charge.state
-        payment.provider_ref = charge.provider_ref
-        if charge.state == "paid":
-            db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="paid", amount_cents=payment.amount_cents))
+        record_charge(tax_return, payment, charge)
+    elif payment.state == "paid" and charge.state == "failed":
+        record_returned_debit(tax_return, payment)
+    reconcile_balance(tax_return)
     commit_tax_return(tax_return)
 
 
-def list_pending_payment_ids() -> list[UUID]:
-    return list(db.session.scalars(select(Payment.id).where(Payment.state == "pending")))
+def list_started_payment_ids() -> list[UUID]:
+    return list(
+        db.session.scalars(select(Payment.id).where(Payment.state == "pending", Payment.started_at.is_not(None)))
+    )
+
+
+def list_returnable_payment_ids() -> list[UUID]:
+    statement = select(Payment.id).where(Payment.state == "paid", Payment.returnable_until >= get_current_date())
+    return list(db.session.scalars(statement))

@@ -11,6 +11,7 @@ from erstatto.core.realtime import queue_event
 from erstatto.models import TaxReturn, User
 from erstatto.models.staff_accesses import StaffAction
 from erstatto.services.access_log import log_read_access
+from erstatto.services.queue_state import refresh_queue_state
 
 
 def select_for_update(tax_return_id: UUID) -> Select[TaxReturn]:
@@ -24,12 +25,16 @@ def create_access_condition(user: User) -> ColumnElement[bool]:
     return (TaxReturn.advisor_id if user.role == "advisor" else TaxReturn.user_id) == user.id
 
 
-def load_accessible_return(statement: Select[TaxReturn], user: User) -> TaxReturn:
-    """Another user's return is indistinguishable from a missing one."""
-    tax_return = db.session.scalar(statement.where(create_access_condition(user)))
+def load_return(statement: Select[TaxReturn]) -> TaxReturn:
+    tax_return = db.session.scalar(statement)
     if tax_return is None:
         raise ApiError(404, "notFound", "no such tax return")
     return tax_return
+
+
+def load_accessible_return(statement: Select[TaxReturn], user: User) -> TaxReturn:
+    """Another user's return is indistinguishable from a missing one."""
+    return load_return(statement.where(create_access_condition(user)))
 
 
 def get_tax_return(tax_return_id: UUID, user: User) -> TaxReturn:
@@ -48,6 +53,15 @@ def lock_tax_return(tax_return_id: UUID, user: User) -> TaxReturn:
     return load_accessible_return(select_for_update(tax_return_id), user)
 
 
+def get_return_for_agent(tax_return_id: UUID) -> TaxReturn:
+    """An agent reaches every return, so the response must be a SupportCase."""
+    return load_return(select(TaxReturn).where(TaxReturn.id == tax_return_id))
+
+
+def lock_return_for_agent(tax_return_id: UUID) -> TaxReturn:
+    return load_return(select_for_update(tax_return_id))
+
+
 def lock_tax_return_for_task(tax_return_id: UUID) -> TaxReturn:
     return db.session.scalars(select_for_update(tax_return_id)).one()
 
@@ -55,6 +69,7 @@ def lock_tax_return_for_task(tax_return_id: UUID) -> TaxReturn:
 def commit_tax_return(tax_return: TaxReturn) -> None:
     """The app orders responses by updated_at, so it changes with the child rows too."""
     tax_return.updated_at = get_current_time()
+    refresh_queue_state(tax_return)
     for user_id in filter(None, (tax_return.user_id, tax_return.advisor_id)):
         queue_event(user_id, "returnChanged", tax_return.id)
     db.session.commit()

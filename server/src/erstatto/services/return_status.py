@@ -1,20 +1,22 @@
 """The status rules of a return, as functions of its rows."""
 
-from erstatto.core.clock import convert_to_tax_date
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_current_date
 from erstatto.core.errors import ApiError
-from erstatto.models.tax_returns import ReturnStatus, TaxReturn, TimelineEvent
-from erstatto.pricing.plans import PLANS, FilerType, Plan, PlanId, calculate_fee, get_filer_type, list_selectable_plans
+from erstatto.models.tax_returns import PlanNotice, ReturnStatus, TaxReturn, TimelineEvent
 from erstatto.schemas.tax_returns import NextAction
-from erstatto.tax.answers import list_income_types
-from erstatto.tax.deadlines import calculate_due_date
-
-EDITABLE_STATUSES: tuple[ReturnStatus, ...] = ("draft", "ready", "inAdvisorReview", "awaitingPayment", "rejected")
+from erstatto.services.advisor_status import end_advisor_plan, has_consent, has_open_tasks, is_approved
+from erstatto.services.balance import (
+    find_unstarted_payment,
+    has_payment_in_progress,
+    is_prepayment_outstanding,
+    is_quote_raised,
+    needs_notice_confirmation,
+)
+from erstatto.services.plan_availability import get_valid_plan_id
 
 
 def require_editable(tax_return: TaxReturn) -> None:
-    if tax_return.status not in EDITABLE_STATUSES:
+    if not tax_return.is_editable:
         raise ApiError(409, "returnLocked", f"status={tax_return.status} allows no change")
 
 
@@ -28,54 +30,9 @@ def require_reviewed(tax_return: TaxReturn) -> None:
         raise ApiError(409, "returnIncomplete", f"status={tax_return.status} needs complete and reviewed answers")
 
 
-def get_return_filer_type(tax_return: TaxReturn) -> FilerType:
-    return get_filer_type(list_income_types(tax_return.answers))
-
-
-def is_past_deadline(tax_return: TaxReturn) -> bool:
-    """Only a compulsory return that is not filed yet can be late."""
-    if tax_return.status not in EDITABLE_STATUSES or not tax_return.summary.filing_duty_reasons:
-        return False
-    return get_current_date() > calculate_due_date(tax_return.year, "selfFiled")
-
-
-def list_available_plans(tax_return: TaxReturn) -> list[Plan]:
-    """A self-service plan that was paid for by the deadline stays available after it."""
-    due_date = calculate_due_date(tax_return.year, "selfFiled")
-    is_paid_in_time = any(
-        payment.state in ("paid", "pending") and convert_to_tax_date(payment.created_at) <= due_date
-        for payment in tax_return.payments
-    )
-    is_late = is_past_deadline(tax_return) and not is_paid_in_time
-    return list_selectable_plans(get_return_filer_type(tax_return), is_late)
-
-
-def get_valid_plan_id(tax_return: TaxReturn) -> PlanId | None:
-    """Return None for a chosen plan that has lapsed since, as it does when the deadline passes."""
-    plan_id = tax_return.plan_id
-    if plan_id and tax_return.status in EDITABLE_STATUSES and PLANS[plan_id] not in list_available_plans(tax_return):
-        return None
-    return plan_id
-
-
-def calculate_plan_fee(tax_return: TaxReturn, plan: Plan) -> int:
-    estimate = tax_return.summary.estimate
-    return calculate_fee(plan, estimate.result_cents if estimate else 0)
-
-
-def calculate_balance(tax_return: TaxReturn) -> int:
-    """The fee less what was paid and not refunded."""
-    plan_id = get_valid_plan_id(tax_return)
-    fee_cents = calculate_plan_fee(tax_return, PLANS[plan_id]) if plan_id else 0
-    return fee_cents - sum(payment.amount_cents for payment in tax_return.payments if payment.state == "paid")
-
-
-def has_pending_payment(tax_return: TaxReturn) -> bool:
-    return any(payment.state == "pending" for payment in tax_return.payments)
-
-
-def is_prepayment_outstanding(tax_return: TaxReturn) -> bool:
-    return bool(tax_return.summary.prepay_reasons) and calculate_balance(tax_return) > 0
+def require_filing_hash(tax_return: TaxReturn, filing_hash: str) -> None:
+    if filing_hash != tax_return.summary.filing_hash:
+        raise ApiError(409, "filingDataChanged", "filingHash does not match the current filing data")
 
 
 def derive_status(tax_return: TaxReturn) -> ReturnStatus:
@@ -83,9 +40,11 @@ def derive_status(tax_return: TaxReturn) -> ReturnStatus:
         return "draft"
     if tax_return.plan_id is None:
         return "ready"
-    if PLANS[tax_return.plan_id].has_advisor:
+    if tax_return.has_advisor_plan and not is_approved(tax_return):
         return "inAdvisorReview"
-    return "awaitingPayment" if tax_return.summary.prepay_reasons else "ready"
+    if tax_return.summary.prepay_reasons:
+        return "awaitingPayment"
+    return "inAdvisorReview" if tax_return.has_advisor_plan else "ready"
 
 
 def set_status(tax_return: TaxReturn, status: ReturnStatus) -> None:
@@ -94,31 +53,69 @@ def set_status(tax_return: TaxReturn, status: ReturnStatus) -> None:
         db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind=status))
 
 
+def clear_plan(tax_return: TaxReturn, notice: PlanNotice | None) -> None:
+    end_advisor_plan(tax_return)
+    tax_return.plan_id = None
+    tax_return.plan_notice = notice
+
+
 def refresh_status(tax_return: TaxReturn) -> None:
     """Clear a plan that no longer fits, then derive the status. For editable returns only."""
-    tax_return.plan_id = get_valid_plan_id(tax_return)
+    if tax_return.plan_id and not get_valid_plan_id(tax_return):
+        clear_plan(tax_return, PlanNotice(kind="noLongerAvailable", plan_id=tax_return.plan_id, reason=None))
     set_status(tax_return, derive_status(tax_return))
 
 
-def get_next_action(tax_return: TaxReturn) -> NextAction:
-    if tax_return.status == "draft":
-        return "review" if is_complete(tax_return) else "answerQuestions"
-    if tax_return.status == "rejected":
-        return "fixRejection"
-    if tax_return.status == "submitting":
-        return "awaitFiling"
-    if tax_return.status not in EDITABLE_STATUSES:
-        return "awaitNotice"
+def refresh_reviewed_status(tax_return: TaxReturn) -> None:
+    """For a change by staff, which must not take the place of the filer's Review."""
+    if tax_return.is_editable and tax_return.status not in ("draft", "rejected"):
+        refresh_status(tax_return)
+
+
+def get_action_before_filing(tax_return: TaxReturn) -> NextAction:
     if get_valid_plan_id(tax_return) is None:
         return "choosePlan"
+    if is_quote_raised(tax_return):
+        return "acceptQuote"
+    if tax_return.has_advisor_plan and not is_approved(tax_return):
+        return "awaitApproval"
     if is_prepayment_outstanding(tax_return):
-        return "awaitPayment" if has_pending_payment(tax_return) else "pay"
-    return "submit"
+        return "awaitPayment" if has_payment_in_progress(tax_return) else "pay"
+    return "awaitAdvisorFiling" if has_consent(tax_return) else "submit"
 
 
-def require_available_plan(tax_return: TaxReturn) -> None:
-    """The deadline can pass between the choice of a plan and the payment or filing."""
+def get_action_after_filing(tax_return: TaxReturn) -> NextAction:
+    if tax_return.status == "closed":
+        return "none"
+    if find_unstarted_payment(tax_return):
+        return "pay"
+    if tax_return.status == "submitted":
+        return "awaitNotice"
+    if has_payment_in_progress(tax_return):
+        return "awaitPayment"
+    return "awaitNoticeCheck" if needs_notice_confirmation(tax_return) else "awaitRefund"
+
+
+def get_next_action(tax_return: TaxReturn) -> NextAction:
+    if tax_return.status == "submitting":
+        return "awaitFiling"
+    if has_open_tasks(tax_return):
+        return "answerAdvisor"
+    if tax_return.status == "rejected":
+        return "fixRejection"
+    if tax_return.status == "draft":
+        return "review" if is_complete(tax_return) else "answerQuestions"
+    return get_action_before_filing(tax_return) if tax_return.is_editable else get_action_after_filing(tax_return)
+
+
+def require_confirmed_plan(tax_return: TaxReturn) -> None:
+    """What both payment and filing need. The deadline can pass, and the quote can rise, after the plan is chosen."""
+    require_reviewed(tax_return)
     if tax_return.plan_id is None:
         raise ApiError(409, "planRequired", "planId is not set")
     if get_valid_plan_id(tax_return) is None:
         raise ApiError(409, "planUnavailable", f"planId={tax_return.plan_id} is no longer available")
+    if is_quote_raised(tax_return):
+        raise ApiError(409, "quoteChanged", "the quote is higher than the accepted one")
+    if tax_return.has_advisor_plan and not is_approved(tax_return):
+        raise ApiError(409, "approvalRequired", "the advisor has not approved the current filing data")

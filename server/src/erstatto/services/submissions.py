@@ -1,38 +1,25 @@
-"""Filing. Sending twice files twice, so `sending` is committed before the call and only `queued` is ever sent."""
+"""Consent and the start of a filing. The payloads are stored in the transaction that sets `submitting`."""
 
-import logging
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.core.gateways import (
-    FilingAcceptance,
-    FilingOutcome,
-    GatewayCallError,
-    GatewayUnavailableError,
-    redact_gateway_errors,
-)
-from erstatto.models import Submission, TaxReturn, User
+from erstatto.models import Submission, TaxReturn, TimelineEvent, User
 from erstatto.models.submissions import SubmissionState
+from erstatto.services.access_log import add_access
+from erstatto.services.advisor_status import has_consent
+from erstatto.services.balance import calculate_return_fee, is_prepayment_outstanding
 from erstatto.services.filing_data import create_filing_payloads, is_same_summary, list_filing_forms, summarize_answers
-from erstatto.services.return_access import commit_tax_return, lock_tax_return, lock_tax_return_for_task
+from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
-    EDITABLE_STATUSES,
-    is_prepayment_outstanding,
     refresh_status,
-    require_available_plan,
+    require_confirmed_plan,
+    require_filing_hash,
     require_reviewed,
     set_status,
 )
+from erstatto.tax.answers.household import Household
 
-logger = logging.getLogger(__name__)
-
-# A submission that stays `sending` for longer has lost its worker.
-SENDING_TIMEOUT = timedelta(minutes=10)
 OPEN_STATES: tuple[SubmissionState, ...] = ("queued", "sending", "unknown")
 
 
@@ -49,13 +36,13 @@ def list_open_submissions(tax_return: TaxReturn) -> list[Submission]:
 
 def find_spouse_receipt(tax_return: TaxReturn) -> str | None:
     """Only a return that was sent can have one, so the others cost no query."""
-    was_sent = tax_return.status not in EDITABLE_STATUSES or tax_return.rejection_text is not None
+    was_sent = not tax_return.is_editable or tax_return.rejection_text is not None
     if not was_sent or "spouseIncomeTax" not in list_filing_forms(tax_return.answers):
         return None
     return next((s.receipt_number for s in list_current_submissions(tax_return) if s.form == "spouseIncomeTax"), None)
 
 
-def queue_submissions(tax_return: TaxReturn, has_spouse_consent: bool) -> None:
+def queue_submissions(tax_return: TaxReturn) -> None:
     """An accepted form is never sent again, so its data must not have changed since."""
     payloads = create_filing_payloads(tax_return.answers, tax_return.year)
     for accepted in (submission for submission in tax_return.submissions if submission.state == "accepted"):
@@ -69,115 +56,75 @@ def queue_submissions(tax_return: TaxReturn, has_spouse_consent: bool) -> None:
                 state="queued",
                 payload=payload,
                 consent_hash=tax_return.summary.filing_hash,
-                has_spouse_consent=has_spouse_consent,
+                has_spouse_consent=is_married(tax_return),
             )
         )
 
 
-def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str, has_spouse_consent: bool = False) -> TaxReturn:
-    """Queue the filing. A repeated request changes nothing, even if the first one was rejected meanwhile."""
-    tax_return = lock_tax_return(tax_return_id, user)
-    if tax_return.status == "rejected" or tax_return.status not in EDITABLE_STATUSES:
-        db.session.commit()
-        return tax_return
-    require_reviewed(tax_return)
+def is_married(tax_return: TaxReturn) -> bool:
+    return (tax_return.answers.household or Household()).marital_status == "married"
+
+
+def require_current_summary(tax_return: TaxReturn) -> None:
+    """A new release can derive something else from the same answers. That is stored, so that the app can show it."""
     summary = summarize_answers(tax_return.answers, tax_return.year)
     if not is_same_summary(summary, tax_return.summary):
-        # A new release derives something else from the same answers. Store it, so that the app can show it.
         tax_return.summary = summary
         refresh_status(tax_return)
         commit_tax_return(tax_return)
         raise ApiError(409, "filingDataChanged", "the summary of the answers was out of date")
-    require_available_plan(tax_return)
+
+
+def require_ready_to_file(tax_return: TaxReturn, filing_hash: str) -> None:
+    require_reviewed(tax_return)
+    require_current_summary(tax_return)
+    require_confirmed_plan(tax_return)
     if is_prepayment_outstanding(tax_return):
         raise ApiError(409, "paymentRequired", "balanceCents must be paid before filing")
-    if filing_hash != tax_return.summary.filing_hash:
-        raise ApiError(409, "filingDataChanged", "filingHash does not match the current filing data")
-    household = tax_return.answers.household
-    if household and household.marital_status == "married" and not has_spouse_consent:
+    require_filing_hash(tax_return, filing_hash)
+
+
+def start_filing(tax_return: TaxReturn) -> None:
+    queue_submissions(tax_return)
+    tax_return.rejection_text = None
+    tax_return.consent_hash = None
+    tax_return.frozen_fee = calculate_return_fee(tax_return)
+    set_status(tax_return, "submitting")
+
+
+def is_sent(tax_return: TaxReturn) -> bool:
+    """A repeated request to file changes nothing, even if the first one was rejected meanwhile."""
+    return tax_return.status == "rejected" or not tax_return.is_editable
+
+
+def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str, has_spouse_consent: bool = False) -> TaxReturn:
+    """Take the filer's consent. A self-service return is queued at once; on an advisor plan, the advisor files."""
+    tax_return = lock_tax_return(tax_return_id, user)
+    if is_sent(tax_return):
+        db.session.commit()
+        return tax_return
+    require_ready_to_file(tax_return, filing_hash)
+    if is_married(tax_return) and not has_spouse_consent:
         raise ApiError(409, "spouseConsentRequired", "hasSpouseConsent must be true for a married couple")
 
-    queue_submissions(tax_return, has_spouse_consent)
-    tax_return.rejection_text = None
-    set_status(tax_return, "submitting")
+    if not tax_return.has_advisor_plan:
+        start_filing(tax_return)
+    elif not has_consent(tax_return):
+        tax_return.consent_hash = filing_hash
+        db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="consented"))
     commit_tax_return(tax_return)
     return tax_return
 
 
-def lock_submission(submission: Submission) -> TaxReturn:
-    tax_return = lock_tax_return_for_task(submission.tax_return_id)
-    # Another worker may have changed this submission, or that of the other spouse, before the lock.
-    for current in {submission, *tax_return.submissions}:
-        db.session.refresh(current)
-    return tax_return
-
-
-def transition_state(submission: Submission, expected_state: SubmissionState, new_state: SubmissionState) -> bool:
-    """Return False if another worker changed the state first."""
-    tax_return = lock_submission(submission)
-    is_expected = submission.state == expected_state
-    if is_expected:
-        submission.state = new_state
-        if new_state == "sending":
-            submission.sent_at = get_current_time()
-    commit_tax_return(tax_return)
-    return is_expected
-
-
-def record_outcome(submission: Submission, outcome: FilingOutcome) -> None:
-    tax_return = lock_submission(submission)
-    if submission.state in OPEN_STATES:
-        if isinstance(outcome, FilingAcceptance):
-            submission.state = "accepted"
-            submission.receipt_number = outcome.receipt_number
-            if submission.form != "spouseIncomeTax":
-                tax_return.filing_receipt = outcome.receipt_number
-        else:
-            submission.state = "rejected"
-            tax_return.rejection_text = "\n\n".join(
-                dict.fromkeys(filter(None, [tax_return.rejection_text, outcome.error_text]))
-            )
-        states = {current.state for current in list_current_submissions(tax_return)}
-        if states.isdisjoint(OPEN_STATES):
-            set_status(tax_return, "rejected" if "rejected" in states else "submitted")
-    commit_tax_return(tax_return)
-
-
-def send_submission(submission: Submission) -> None:
-    payload = submission.payload
-    if not transition_state(submission, "queued", "sending"):
-        return
-    try:
-        with redact_gateway_errors():
-            outcome = get_dependencies().filing_gateway.send_filing(str(submission.id), payload)
-    except GatewayUnavailableError:
-        transition_state(submission, "sending", "queued")
-    except GatewayCallError as error:
-        logger.error("send_filing failed for submission_id=%s: %s", submission.id, error)
-        transition_state(submission, "sending", "unknown")
+def file_as_advisor(tax_return_id: UUID, advisor: User, filing_hash: str) -> TaxReturn:
+    tax_return = lock_tax_return(tax_return_id, advisor)
+    if is_sent(tax_return):
+        add_access(tax_return.id, advisor, "viewReturn")
     else:
-        record_outcome(submission, outcome)
-
-
-def process_submission(submission_id: UUID) -> None:
-    """Move an open submission forward. Safe to run repeatedly and concurrently."""
-    submission = db.session.get_one(Submission, submission_id)
-    if submission.state == "queued":
-        send_submission(submission)
-        return
-    if (
-        submission.state == "sending"
-        and submission.sent_at
-        and get_current_time() > submission.sent_at + SENDING_TIMEOUT
-    ):
-        transition_state(submission, "sending", "unknown")
-    if submission.state == "unknown":
-        db.session.commit()  # Release the connection during the gateway call.
-        with redact_gateway_errors():
-            outcome = get_dependencies().filing_gateway.find_outcome(str(submission.id))
-        if outcome:
-            record_outcome(submission, outcome)
-
-
-def list_open_submission_ids() -> list[UUID]:
-    return list(db.session.scalars(select(Submission.id).where(Submission.state.in_(OPEN_STATES))))
+        require_ready_to_file(tax_return, filing_hash)
+        if not has_consent(tax_return):
+            raise ApiError(409, "consentRequired", "the filer has not consented to the current filing data")
+        start_filing(tax_return)
+        add_access(tax_return.id, advisor, "file")
+    commit_tax_return(tax_return)
+    return tax_return

@@ -13,11 +13,8 @@ from erstatto.services.business_totals import update_business_totals
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
-    has_pending_payment,
-    list_available_plans,
     refresh_status,
     require_editable,
-    require_reviewed,
     set_status,
 )
 from erstatto.tax.answers import Answers
@@ -91,20 +88,6 @@ def confirm_review(tax_return_id: UUID, user: User) -> TaxReturn:
     tax_return = lock_tax_return(tax_return_id, user)
     require_editable(tax_return)
     tax_return.summary = summarize_answers(tax_return.answers, tax_return.year)
-    refresh_status(tax_return)
-    commit_tax_return(tax_return)
-    return tax_return
-
-
-def select_plan(tax_return_id: UUID, user: User, plan_id: PlanId) -> TaxReturn:
-    tax_return = lock_tax_return(tax_return_id, user)
-    require_editable(tax_return)
-    require_reviewed(tax_return)
-    if PLANS[plan_id] not in list_available_plans(tax_return):
-        raise ApiError(409, "planUnavailable", f"planId={plan_id} is not available for this return")
-    if plan_id != tax_return.plan_id and has_pending_payment(tax_return):
-        raise ApiError(409, "paymentInProgress", "the plan cannot change while a payment is pending")
-    tax_return.plan_id = plan_id
     refresh_status(tax_return)
     commit_tax_return(tax_return)
     return tax_return

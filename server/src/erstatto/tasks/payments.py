@@ -2,7 +2,9 @@ from uuid import UUID
 
 from celery import shared_task
 
-from erstatto.services import payments
+from erstatto.models import TaxReturn
+from erstatto.services import payments, refunds
+from erstatto.services.balance import list_refunds
 from erstatto.tasks.queue import enqueue_task
 
 
@@ -13,5 +15,28 @@ def settle_payment(payment_id: UUID) -> None:
 
 @shared_task
 def enqueue_pending_payments() -> None:
-    for payment_id in payments.list_pending_payment_ids():
+    for payment_id in payments.list_started_payment_ids():
         enqueue_task(settle_payment, payment_id)
+
+
+@shared_task
+def enqueue_returnable_debits() -> None:
+    for payment_id in payments.list_returnable_payment_ids():
+        enqueue_task(settle_payment, payment_id)
+
+
+@shared_task
+def settle_refund(refund_id: UUID) -> None:
+    refunds.settle_refund(refund_id)
+
+
+@shared_task
+def enqueue_pending_refunds() -> None:
+    for refund_id in refunds.list_pending_refund_ids():
+        enqueue_task(settle_refund, refund_id)
+
+
+def enqueue_refunds(tax_return: TaxReturn) -> None:
+    for refund in list_refunds(tax_return):
+        if refund.state == "pending":
+            enqueue_task(settle_refund, refund.id)

@@ -11,6 +11,8 @@ from erstatto.settings import Settings
 logger = logging.getLogger(__name__)
 
 CLEANUP_INTERVAL_SECONDS = 3600
+DEBIT_CHECK_INTERVAL_SECONDS = 6 * 3600
+TASK_MODULE_NAMES = ("accounts", "advisors", "documents", "messages", "payments", "reminders", "submissions", "transaction_imports")
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:
@@ -21,21 +23,22 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
 
     celery: Celery = Celery(app.name, broker=settings.broker_url, task_cls=AppContextTask)
     celery.conf.update(
-        imports=[
-            f"erstatto.tasks.{name}"
-            for name in ("accounts", "documents", "messages", "payments", "submissions", "transaction_imports")
-        ],
+        imports=[f"erstatto.tasks.{name}" for name in TASK_MODULE_NAMES],
         task_ignore_result=True,
         task_publish_retry=False,
         beat_schedule={
             name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
             for name, interval_seconds in {
                 "accounts.delete_expired_sessions": settings.recovery_interval_seconds,
+                "advisors.assign_waiting_returns": settings.recovery_interval_seconds,
                 "documents.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
                 "documents.recover_recognitions": settings.recovery_interval_seconds,
                 "messages.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
                 "messages.enqueue_unread_mails": settings.recovery_interval_seconds,
                 "payments.enqueue_pending_payments": settings.recovery_interval_seconds,
+                "payments.enqueue_pending_refunds": settings.recovery_interval_seconds,
+                "payments.enqueue_returnable_debits": DEBIT_CHECK_INTERVAL_SECONDS,
+                "reminders.enqueue_due_reminders": settings.recovery_interval_seconds,
                 "submissions.enqueue_open_submissions": settings.recovery_interval_seconds,
                 "transaction_imports.delete_unused_imports": CLEANUP_INTERVAL_SECONDS,
             }.items()

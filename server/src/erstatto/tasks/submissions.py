@@ -2,16 +2,23 @@ from uuid import UUID
 
 from celery import shared_task
 
-from erstatto.services import submissions
+from erstatto.models import TaxReturn
+from erstatto.services import transmission
+from erstatto.services.submissions import list_open_submissions
 from erstatto.tasks.queue import enqueue_task
 
 
 @shared_task
 def process_submission(submission_id: UUID) -> None:
-    submissions.process_submission(submission_id)
+    transmission.process_submission(submission_id)
 
 
 @shared_task
 def enqueue_open_submissions() -> None:
-    for submission_id in submissions.list_open_submission_ids():
+    for submission_id in transmission.list_open_submission_ids():
         enqueue_task(process_submission, submission_id)
+
+
+def enqueue_submissions(tax_return: TaxReturn) -> None:
+    for submission in list_open_submissions(tax_return):
+        enqueue_task(process_submission, submission.id)

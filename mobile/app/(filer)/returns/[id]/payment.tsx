@@ -4,5 +4,5 @@ import { PaymentScreen } from "@/components/payment/PaymentScreen";
 import { ReturnRoute } from "@/components/returns/ReturnRoute";
 
 export default function PaymentRoute(): ReactElement {
-  return <ReturnRoute screen={PaymentScreen} />;
+  return <ReturnRoute screen={PaymentScreen} allowsLocked />;
 }

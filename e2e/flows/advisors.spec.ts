@@ -1,0 +1,99 @@
+import { randomUUID } from "node:crypto";
+
+import { ADVISOR_LOGIN, createPremiumReturn } from "../../dev/testing/staff";
+import { createSampleAnswers, type TestServer } from "../../dev/testing/testServer";
+import { confirmDecision, enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
+import { RECEIPT_PATTERN, type AppDriver } from "../support/AppDriver";
+import { chooseFiles } from "../support/documents";
+import { expect, test } from "../support/fixtures";
+
+/** The filer chooses Premium while the advisor watches the queue, and the advisor opens the return. */
+async function handOverReturn(filerApp: AppDriver, advisorApp: AppDriver, server: TestServer, refundCents: number): Promise<void> {
+  const filer = await server.createFiler();
+  const lastName = randomUUID().slice(0, 8);
+  const answers = createSampleAnswers(refundCents);
+  await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } });
+  await advisorApp.signIn(ADVISOR_LOGIN.email, ADVISOR_LOGIN.password);
+  await filerApp.signIn(filer.session.user.email);
+  await openPowerOfAttorney(filerApp);
+  await grantPowerOfAttorney(filerApp);
+  await filerApp.expectText("advisor.stages.review.title");
+  await openCase(advisorApp, lastName);
+}
+
+async function proposeWageTax(app: AppDriver, amountText: string): Promise<void> {
+  await app.pressButton("pages.wageTax.fields.wageTaxCents");
+  await app.selectOption("radio", "case.note.proposal.tab");
+  await app.getInput("case.note.value").fill(amountText);
+  await app.getInput("case.note.proposal.label").fill("Line 4 of your statement shows this amount.");
+  await app.pressButton("case.note.proposal.send");
+}
+
+test("without prepayment, a return goes from plan choice through the fee to closed", async ({ app, secondApp: advisorApp, server }) => {
+  await handOverReturn(app, advisorApp, server, 600_00);
+
+  await advisorApp.pressButton("case.add.documentRequest");
+  await advisorApp.getInput("case.note.documentRequest.label").fill("The invoice for your laptop, please.");
+  await advisorApp.pressButton("case.note.documentRequest.send");
+  await app.pressButton("notes.upload");
+  await chooseFiles(app, "documents.sources.files.title", "invoice.pdf");
+  await advisorApp.expectText("notes.states.documentRequest.done");
+
+  await proposeWageTax(advisorApp, "7.691");
+  await app.expectText("notes.effects.better", { amountCents: 400_00 });
+  await app.pressButton("notes.accept");
+
+  await confirmDecision(advisorApp, "review");
+  await app.pressButton("advisor.actions.consent");
+  await giveConsent(app);
+  await confirmDecision(advisorApp, "readyToFile");
+  await app.expectText("advisor.stages.filed.title");
+  await app.pressButton("home.showStatus");
+  await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
+
+  await enterNotice(app, "2.000");
+  await app.pressButton("status.pay", { balanceCents: 380_00 });
+  await app.fillCard();
+  await app.pressButton("payment.order");
+  await app.pressButton("payment.toSubmit_after");
+
+  await app.expectText("status.headlines.closed");
+});
+
+test("with prepayment, a return goes from plan choice through a refund of the fee to closed", async ({ app, secondApp: advisorApp, server }) => {
+  await handOverReturn(app, advisorApp, server, 521_90);
+
+  await confirmDecision(advisorApp, "review");
+  await app.pressButton("advisor.actions.payment");
+  await app.fillCard();
+  await app.pressButton("payment.order");
+  await app.pressButton("payment.toSubmit");
+  await giveConsent(app);
+  await confirmDecision(advisorApp, "readyToFile");
+  await app.expectText("advisor.stages.filed.title");
+  await app.pressButton("home.showStatus");
+
+  // 19% of 521.90 is 99.16, and the lower refund brings the fee down to the minimum of 99.00.
+  await enterNotice(app, "300");
+  await app.expectText("fee.notices.awaitNoticeCheck", { amountCents: 16 });
+  await confirmDecision(advisorApp, "noticeCheck");
+  await app.expectText("status.headlines.closed");
+
+  await app.pressButton("billing.title");
+  await expect(app.getText(/^Credit note RK-2027-\d{6}$/)).toBeVisible();
+});
+
+test("a return disappears from the advisor's screen when the filer leaves the plan", async ({ app, secondApp: advisorApp, server }) => {
+  const filer = await server.createFiler();
+  const lastName = randomUUID().slice(0, 8);
+  await createPremiumReturn(filer, 600_00, lastName);
+  await advisorApp.signIn(ADVISOR_LOGIN.email, ADVISOR_LOGIN.password);
+  await openCase(advisorApp, lastName);
+  await app.signIn(filer.session.user.email);
+
+  await app.pressButton("home.showStatus");
+  await app.pressButton("advisor.leave.label");
+  await app.pressButton("advisor.leave.confirm");
+
+  await advisorApp.expectText("case.goneTitle");
+});

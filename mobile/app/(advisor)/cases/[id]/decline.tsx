@@ -1,0 +1,1 @@
+export { DeclineScreen as default } from "@/components/console/DeclineScreen";

@@ -1,0 +1,1 @@
+export { CaseDocumentScreen as default } from "@/components/console/CaseDocumentScreen";

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+import { NoticeScreen } from "@/components/filing/NoticeScreen";
+import { ReturnRoute } from "@/components/returns/ReturnRoute";
+
+export default function NoticeRoute(): ReactElement {
+  return <ReturnRoute screen={NoticeScreen} allowsLocked />;
+}

@@ -1,0 +1,1 @@
+export { SupportCaseScreen as default } from "@/components/support/SupportCaseScreen";

@@ -1,0 +1,1 @@
+export { OutcomeScreen as default } from "@/components/support/OutcomeScreen";

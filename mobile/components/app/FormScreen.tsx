@@ -1,0 +1,55 @@
+import { useRouter } from "expo-router";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OnlineButton } from "@/components/returns/OnlineButton";
+import { ConfirmationSheet, Screen } from "@/components/ui";
+import type { Action } from "@/lib/hooks/useAction";
+import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  action: Pick<Action<[]>, "isRunning" | "errorMessage">;
+  form: { dirty: boolean; submitForm: () => unknown };
+  exit: FormExit;
+  children: ReactNode;
+}
+
+interface FormExit {
+  isSavedRef: { current: boolean };
+  /** Leaves the screen without asking. */
+  finish: () => void;
+}
+
+export function useFormExit(leave?: () => void): FormExit {
+  const router = useRouter();
+  const isSavedRef = useRef(false);
+  return {
+    isSavedRef,
+    finish() {
+      isSavedRef.current = true;
+      (leave ?? router.back)();
+    },
+  };
+}
+
+/** A form that is sent to the server. Leaving it with typed text asks first. */
+export function FormScreen({ title, submitLabel, action, form, exit, children }: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const guard = useDiscardGuard(form.dirty, exit.isSavedRef);
+  return (
+    <Screen title={title} onBack={router.back} footer={<OnlineButton label={submitLabel} action={action} onPress={form.submitForm} />}>
+      {children}
+      <ConfirmationSheet
+        isVisible={guard.isAsking}
+        title={t("form.discardTitle")}
+        text={t("form.discardText")}
+        confirmLabel={t("form.discard")}
+        onConfirm={guard.leave}
+        onClose={guard.stay}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { FormikProps } from "formik";
+
+interface BoundField {
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+}
+
+export const PROSE_INPUT_PROPS = { multiline: true, autoCorrect: true, autoCapitalize: "sentences" } as const;
+
+/** The props that tie a text input to a form. Its error shows from the first attempt to send. */
+export function bindField<Values>(formik: FormikProps<Values>, name: keyof Values & string): BoundField {
+  return {
+    value: formik.values[name] as string,
+    error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
+    onChangeText: (text) => void formik.setFieldValue(name, text),
+  };
+}

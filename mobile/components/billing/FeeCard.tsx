@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { Card, Column, Divider, Row, Text } from "@/components/ui";
+import type { TaxReturn } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+
+import { AmountRow, FeeLines } from "./FeeLines";
+
+/** The fee, how it comes about, and what is left of it after the payments. */
+export function FeeCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
+  const { t, language } = useText();
+  const { fee, balanceCents, planId, year, assessedRefundCents } = taxReturn;
+  if (!fee) return null;
+  const paidCents = fee.totalCents - balanceCents;
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column isFlexible>
+          <Text variant="strong">{t("payment.product", { plan: t(`plans.${planId}.name`), year })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t("payment.productDescription")}
+          </Text>
+        </Column>
+        <Text variant="figure">{formatMoney(fee.totalCents, language)}</Text>
+      </Row>
+      {(fee.lines.length > 1 || fee.lines[0].kind !== "base") && (
+        <>
+          <Divider />
+          <FeeLines lines={fee.lines} isAssessed={assessedRefundCents !== null} />
+        </>
+      )}
+      {paidCents !== 0 && (
+        <>
+          <Divider />
+          <AmountRow label={t("fee.paid")} amountCents={-paidCents} />
+          <Row>
+            <Text variant="strong" isFlexible>
+              {t(balanceCents < 0 ? "fee.overpaid" : "fee.outstanding")}
+            </Text>
+            <Text variant="strong" isTabular>
+              {formatMoney(Math.abs(balanceCents), language)}
+            </Text>
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

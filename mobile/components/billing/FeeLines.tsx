@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { Column, Row, Text } from "@/components/ui";
+import type { FeeLine } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+
+export function AmountRow({ label, amountCents }: { label: string; amountCents: number }): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Text variant="caption" color="textSecondary" isFlexible>
+        {label}
+      </Text>
+      <Text variant="caption" isTabular>
+        {formatMoney(amountCents, useText().language)}
+      </Text>
+    </Row>
+  );
+}
+
+/** The arithmetic of a fee. */
+export function FeeLines({ lines, isAssessed }: { lines: FeeLine[]; isAssessed?: boolean }): ReactElement {
+  const { t } = useText();
+  const context = isAssessed ? "assessed" : undefined;
+  return (
+    <Column gap="sm">
+      {lines.map((line) => (
+        <AmountRow key={line.kind} label={t(`fee.lines.${line.kind}`, { ...line, context })} amountCents={line.amountCents} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Callout } from "@/components/ui";
+import type { TaxReturn } from "@/lib/api/types";
+import { findLastAttempt } from "@/lib/returns/status";
+
+import { FeeCard } from "./FeeCard";
+
+/** Where the fee of a filed return stands. */
+export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
+  const { t } = useTranslation();
+  const { nextAction, balanceCents, fee } = taxReturn;
+  switch (nextAction) {
+    case "awaitNotice": {
+      if (balanceCents <= 0 || findLastAttempt(taxReturn)?.state === "pending") return null;
+      const context = fee?.lines.some(({ kind }) => kind === "share") ? "share" : undefined;
+      return (
+        <Callout tone="info" icon="card-outline" title={t("plans.payAfterTitle")} text={t("status.feeLater", { balanceCents, context })} />
+      );
+    }
+    case "pay":
+      return (
+        <>
+          {findLastAttempt(taxReturn)?.state === "failed" && (
+            <Callout tone="error" icon="close-circle-outline" title={t("payment.failedTitle")} text={t("payment.failedText")} />
+          )}
+          <FeeCard taxReturn={taxReturn} />
+        </>
+      );
+    case "awaitPayment":
+    case "awaitNoticeCheck":
+    case "awaitRefund":
+      return (
+        <>
+          <Callout tone="info" icon="time-outline" text={t(`fee.notices.${nextAction}`, { amountCents: Math.abs(balanceCents) })} />
+          <FeeCard taxReturn={taxReturn} />
+        </>
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EstimateLineRow } from "@/components/estimate/EstimateLineRow";
+import { EmptyState, List } from "@/components/ui";
+import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
+
+export function CaseCalculation(): ReactElement {
+  const { t } = useTranslation();
+  const { view } = useAdvisorCase();
+  if (!view.estimate) return <EmptyState illustration="euro" title={t("case.noEstimate")} text={t("case.stages.draft.text")} />;
+  return (
+    <List isDivided={false}>
+      {view.estimate.lines.map((line) => (
+        <EstimateLineRow key={line.key} line={line} view={view} />
+      ))}
+    </List>
+  );
+}

@@ -1,0 +1,96 @@
+import { useLocalSearchParams } from "expo-router";
+import { useFormik } from "formik";
+import { useState, type ReactElement } from "react";
+
+import { bindField, PROSE_INPUT_PROPS } from "@/components/app/formFields";
+import { FormScreen, useFormExit } from "@/components/app/FormScreen";
+import { Callout, List, SegmentedControl, TextField, ValueRow } from "@/components/ui";
+import { findQuestion, isProposable } from "@/lib/advisor/notes";
+import { createProposalInput, getCurrentAnswer, parseProposalInput, type ProposalInput } from "@/lib/advisor/proposals";
+import { createNote } from "@/lib/api/advisorConsole";
+import type { AdvisorNote } from "@/lib/api/types";
+import { MAX_NOTE_LENGTH } from "@/lib/generated/limits";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useAdvisorCase, useCaseAction } from "@/lib/hooks/useStaffCase";
+import { useText } from "@/lib/hooks/useText";
+import { dropValidFields, validateRequiredText } from "@/lib/input/requiredText";
+import { isLocked } from "@/lib/returns/status";
+import { listSummaryGroups } from "@/lib/returns/summary";
+
+import { ProposalField } from "./ProposalField";
+
+interface NoteValues {
+  text: string;
+  input: ProposalInput;
+}
+
+export function NoteScreen(): ReactElement {
+  const { t, language } = useText();
+  const { services } = useEnvironment();
+  const opened = useAdvisorCase();
+  const { view } = opened;
+  const { answerPath, kind: initialKind } = useLocalSearchParams<{ kind: AdvisorNote["kind"]; answerPath?: string }>();
+  const question = findQuestion(view.steps, answerPath);
+  const canPropose = !!question && isProposable(question.field) && !isLocked(view.serverCopy);
+  const kinds: AdvisorNote["kind"][] = ["comment", "documentRequest", ...(canPropose ? ["proposal" as const] : [])];
+  const [selectedKind, setKind] = useState(initialKind);
+  const kind = kinds.includes(selectedKind) ? selectedKind : "comment";
+  // It stays the same for a retry, so that a note whose response was lost is not added twice.
+  const [id] = useState(services.createId);
+  const [initialValues] = useState<NoteValues>({ text: "", input: createProposalInput(question, view, language) });
+
+  function validateProposal(input: ProposalInput): string | undefined {
+    if (kind !== "proposal" || !question) return undefined;
+    const { value, error } = parseProposalInput(input, question.field, view.year);
+    if (error) return t(`validation.${error.key}`, { ...error.values });
+    if (value === null) return t("form.required");
+    return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view)) ? t("case.note.unchanged") : undefined;
+  }
+
+  const exit = useFormExit();
+  const sending = useCaseAction(
+    opened,
+    (client, { text, input }: NoteValues) => {
+      const value = kind === "proposal" && question ? parseProposalInput(input, question.field, view.year).value : null;
+      return createNote(client, view.id, { id, kind, text, answerPath: answerPath ?? null, value });
+    },
+    exit.finish,
+  );
+  const formik = useFormik<NoteValues>({
+    initialValues,
+    validate: ({ text, input }) => dropValidFields({ text: validateRequiredText(text, MAX_NOTE_LENGTH, t), input: validateProposal(input) }),
+    onSubmit: (values) => sending.run(values),
+  });
+
+  const group = listSummaryGroups(view, language, t).find(({ rows }) => rows.some(({ path }) => path === answerPath));
+  const row = group?.rows.find(({ path }) => path === answerPath);
+  return (
+    <FormScreen title={t(`notes.kinds.${kind}`)} submitLabel={t(`case.note.${kind}.send`)} action={sending} form={formik} exit={exit}>
+      {row && (
+        <List>
+          <ValueRow label={`${group?.title} · ${row.label}`} value={row.value} />
+        </List>
+      )}
+      <SegmentedControl
+        label={t("case.note.kind")}
+        options={kinds.map((value) => ({ value, label: t(`case.note.${value}.tab`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      {kind === "proposal" && question && (
+        <ProposalField
+          question={question}
+          view={view}
+          input={formik.values.input}
+          error={formik.submitCount > 0 ? validateProposal(formik.values.input) : undefined}
+          onChange={(input) => formik.setFieldValue("input", input)}
+        />
+      )}
+      <TextField {...PROSE_INPUT_PROPS} {...bindField(formik, "text")} label={t(`case.note.${kind}.label`)} />
+      <Callout tone="info" icon="information-circle-outline" text={t(`case.note.${kind}.hint`)} />
+      {kind !== "comment" && view.serverCopy.advisorReview?.isApproved && !isLocked(view.serverCopy) && (
+        <Callout tone="accent" icon="alert-circle-outline" text={t("case.note.withdrawsApproval")} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import dayjs from "dayjs";
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { FailureState } from "@/components/app/FailureState";
+import { StatusBadge } from "@/components/returns/StatusBadge";
+import { Avatar, Column, EmptyState, Footnote, Icon, PagedList, Row, RowFrame, ScreenFrame, Skeleton, Text, TextField, CountTiles } from "@/components/ui";
+import { getCasePath } from "@/lib/advisor/routes";
+import type { QueueState } from "@/lib/api/advisorConsole";
+import type { QueueEntry } from "@/lib/api/types";
+import { useQueue } from "@/lib/hooks/useQueue";
+import { useText } from "@/lib/hooks/useText";
+import { formatDate } from "@/lib/i18n/format";
+import { countDaysUntil } from "@/lib/returns/deadlines";
+
+const QUEUE_STATES: QueueState[] = ["advisorTurn", "filerTurn", "readyToFile", "filed"];
+const FILED_STATUSES: QueueEntry["status"][] = ["submitting", "submitted", "assessed", "closed"];
+const MAX_SEARCH_LENGTH = 100;
+const URGENT_DAY_COUNT = 30;
+
+function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const isFiled = FILED_STATUSES.includes(entry.status);
+  const remainingDayCount = countDaysUntil(entry.dueDate, dayjs());
+  const waitingDayCount = Math.max(0, dayjs().startOf("day").diff(dayjs(entry.queueStateSince).startOf("day"), "day"));
+  return (
+    <RowFrame onPress={() => router.push(getCasePath(entry.id))}>
+      <Avatar name={entry.filerName} icon="person-outline" />
+      <Column isFlexible gap="xs">
+        <Column>
+          <Text variant="strong">{entry.filerName}</Text>
+          <Text variant="caption" color="textSecondary">
+            {[entry.year, t(`plans.${entry.planId}.name`), ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })])].join(" · ")}
+          </Text>
+          {!isFiled && (
+            <Text variant="captionStrong" color={remainingDayCount <= URGENT_DAY_COUNT ? "error" : "textSecondary"}>
+              {t(remainingDayCount < 0 ? "queue.overdue" : "queue.due", { date: formatDate(entry.dueDate, language, "shortDate") })}
+            </Text>
+          )}
+        </Column>
+        {(isFiled || entry.status === "rejected") && (
+          <Row>
+            <StatusBadge status={entry.status} />
+          </Row>
+        )}
+      </Column>
+      <Icon name="chevron-forward" color="textSecondary" />
+    </RowFrame>
+  );
+}
+
+export function QueueScreen(): ReactElement {
+  const { t } = useText();
+  const [state, setState] = useState<QueueState>("advisorTurn");
+  const [searchText, setSearchText] = useState("");
+  const search = searchText.trim();
+  const { entries, counts, errorCode, retry, loadMore } = useQueue(state, search);
+
+  function renderEmptyState(): ReactElement {
+    if (!entries) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
+    const key = search ? "queue.noMatch" : `queue.states.${state}`;
+    return <EmptyState illustration={search ? "alert" : "check"} title={t(`${key}.emptyTitle`)} text={t(`${key}.emptyText`)} />;
+  }
+
+  const header = (
+    <Column gap="md">
+      <CountTiles
+        label={t("tabs.queue")}
+        options={QUEUE_STATES.map((value) => ({ value, label: t(`queue.states.${value}.label`), count: counts?.[value] }))}
+        value={state}
+        onChange={setState}
+      />
+      <TextField
+        label={t("queue.search")}
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_SEARCH_LENGTH}
+        enterKeyHint="search"
+        trailing={<Icon name="search-outline" color="textSecondary" />}
+      />
+    </Column>
+  );
+  return (
+    <ScreenFrame title={t("tabs.queue")}>
+      <PagedList
+        items={entries ?? []}
+        renderRow={(entry) => <QueueRow entry={entry} state={state} />}
+        header={header}
+        footer={entries?.length ? <Footnote text={t(state === "filed" ? "queue.filedOrder" : "queue.order")} /> : undefined}
+        emptyState={renderEmptyState()}
+        loadMore={loadMore}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,46 @@
+import { useFocusEffect, useRouter } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+
+import { FailureState } from "@/components/app/FailureState";
+import { EmptyState, ListRow, ScreenBody, ScreenFrame, SectionedList, Skeleton, Text } from "@/components/ui";
+import { getSupportCasePath } from "@/lib/advisor/routes";
+import { fetchOpenCases } from "@/lib/api/supportConsole";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useRequest } from "@/lib/hooks/useRequest";
+import { useText } from "@/lib/hooks/useText";
+
+const PROBLEM_ICONS = { unknownOutcome: "help-circle-outline", noAdvisor: "hourglass-outline" } as const;
+
+export function OpenCasesScreen(): ReactElement {
+  const { t } = useText();
+  const router = useRouter();
+  const { client } = useEnvironment();
+  const { result: cases, errorCode, retry, reload } = useRequest(useCallback(() => fetchOpenCases(client), [client]));
+  useFocusEffect(reload);
+
+  return (
+    <ScreenFrame title={t("tabs.openCases")}>
+      {cases ? (
+        <SectionedList
+          sections={Object.keys(PROBLEM_ICONS).map((key) => ({
+            key,
+            title: t(`openCases.problems.${key}`),
+            data: cases.filter(({ problem }) => problem === key),
+          }))}
+          renderRow={({ id, filerEmail, year, problem, since }) => (
+            <ListRow
+              icon={PROBLEM_ICONS[problem]}
+              title={filerEmail}
+              description={t("openCases.row", { year, since })}
+              onPress={() => router.push(getSupportCasePath(id))}
+            />
+          )}
+          header={<Text color="textSecondary">{t("openCases.text")}</Text>}
+          emptyState={<EmptyState illustration="check" title={t("openCases.emptyTitle")} text={t("openCases.emptyText")} />}
+        />
+      ) : (
+        <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</ScreenBody>
+      )}
+    </ScreenFrame>
+  );
+}

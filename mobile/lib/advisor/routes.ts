@@ -1,0 +1,13 @@
+import type { AdvisorNote } from "@/lib/api/types";
+
+export function getCasePath(id: string): string {
+  return `/cases/${id}`;
+}
+
+export function getNotePath(id: string, kind: AdvisorNote["kind"], answerPath?: string): string {
+  return `${getCasePath(id)}/note?kind=${kind}${answerPath ? `&answerPath=${answerPath}` : ""}`;
+}
+
+export function getSupportCasePath(id: string): string {
+  return `/support-cases/${id}`;
+}

@@ -1,0 +1,25 @@
+import type { TaxReturn } from "@/lib/api/types";
+
+import type { AccountState } from "./accountStore";
+
+// Version 1 had no advisor plans and no billing. The next refresh replaces these values.
+const ADDED_RETURN_FIELDS: Partial<TaxReturn> = {
+  advisorId: null,
+  advisorReview: null,
+  assessedRefundCents: null,
+  fee: null,
+  minAdvisorFeeCents: 99_00,
+  planNotice: null,
+};
+
+export function migrateFromVersion1(state: AccountState): AccountState {
+  const entries = Object.entries(state.returnsById).map(([id, cached]) => {
+    const payments = cached.serverCopy.payments.map((payment) => ({
+      ...payment,
+      refunds: [],
+      retainedCents: payment.state === "paid" ? payment.amountCents : 0,
+    }));
+    return [id, { ...cached, serverCopy: { ...cached.serverCopy, ...ADDED_RETURN_FIELDS, payments } }];
+  });
+  return { ...state, returnsById: Object.fromEntries(entries) };
+}

@@ -1,0 +1,77 @@
+"""Which advisor has a return."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Row, Select, func, select
+
+from erstatto.core.database import db
+from erstatto.models import StaffAccess, TaxReturn, TimelineEvent, User
+from erstatto.models.tax_returns import QueueState
+from erstatto.services.advisor_status import remove_advisor
+from erstatto.services.messages import ensure_advisor_thread
+from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
+from erstatto.services.return_status import refresh_reviewed_status
+
+OPEN_QUEUE_STATES: tuple[QueueState, ...] = ("advisorTurn", "filerTurn", "readyToFile")
+# The first term lets the database use the index of the queue.
+IS_WAITING = TaxReturn.advisor_id.is_(None) & (TaxReturn.queue_state == "unassigned")
+
+
+def select_advisors_by_load() -> Select[User, int]:
+    """Each active advisor with the count of open returns, fewest first."""
+    open_count = (
+        select(func.count())
+        .where(TaxReturn.advisor_id == User.id, TaxReturn.queue_state.in_(OPEN_QUEUE_STATES))
+        .scalar_subquery()
+        .label("open_count")
+    )
+    statement = select(User, open_count).where(User.role == "advisor", ~User.is_disabled)
+    return statement.order_by(open_count, User.created_at, User.id)
+
+
+def list_advisors_by_load() -> Sequence[Row[User, int]]:
+    return db.session.execute(select_advisors_by_load()).all()
+
+
+def assign_advisor(tax_return: TaxReturn, advisor: User) -> None:
+    remove_advisor(tax_return)
+    tax_return.advisor = advisor
+    tax_return.advisor_id = advisor.id
+    ensure_advisor_thread(tax_return)
+    db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="advisorAssigned", advisor_id=advisor.id))
+
+
+def assign_least_busy_advisor(tax_return: TaxReturn) -> None:
+    """An advisor who has declined the return is passed over. If there is no other, the return waits."""
+    declining_ids = select(StaffAccess.user_id).where(
+        StaffAccess.tax_return_id == tax_return.id, StaffAccess.action == "decline"
+    )
+    advisor = db.session.scalar(select_advisors_by_load().where(User.id.not_in(declining_ids)).limit(1))
+    if advisor:
+        assign_advisor(tax_return, advisor)
+
+
+def assign_waiting_returns() -> None:
+    """The return that has waited longest comes first."""
+    if not list_advisors_by_load():
+        return
+    statement = select(TaxReturn.id).where(IS_WAITING).order_by(TaxReturn.queue_state_since)
+    for tax_return_id in db.session.scalars(statement).all():
+        tax_return = lock_tax_return_for_task(tax_return_id)
+        if tax_return.queue_state == "unassigned":
+            assign_least_busy_advisor(tax_return)
+        if tax_return.advisor_id:
+            commit_tax_return(tax_return)
+        else:
+            db.session.commit()
+
+
+def release_returns(advisor_id: UUID) -> None:
+    """Take all returns from an advisor. They wait for assign_waiting_returns."""
+    for tax_return_id in db.session.scalars(select(TaxReturn.id).where(TaxReturn.advisor_id == advisor_id)).all():
+        tax_return = lock_tax_return_for_task(tax_return_id)
+        if tax_return.advisor_id == advisor_id:
+            remove_advisor(tax_return)
+            refresh_reviewed_status(tax_return)
+        commit_tax_return(tax_return)

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from erstatto.services import reminders
+from erstatto.tasks.queue import enqueue_task
+
+
+@shared_task
+def send_reminder(tax_return_id: UUID) -> None:
+    reminders.send_reminder(tax_return_id)
+
+
+@shared_task
+def enqueue_due_reminders() -> None:
+    for tax_return_id in reminders.list_due_return_ids():
+        enqueue_task(send_reminder, tax_return_id)

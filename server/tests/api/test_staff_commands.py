@@ -1,0 +1,37 @@
+from tests.api.filer import PASSWORD
+from tests.api.staff import Advisor
+
+
+def run_command(app, *arguments):
+    return app.test_cli_runner().invoke(args=["staff", *arguments], input=f"{PASSWORD}\n{PASSWORD}\n")
+
+
+def sign_in(client, email):
+    return client.post("/auth/login", json={"email": email, "password": PASSWORD})
+
+
+def test_created_account_signs_in_with_its_role(app, client):
+    run_command(app, "create", "agent", " New@Example.org", "--name", "Max Mustermann")
+    assert sign_in(client, "new@example.org").json["user"]["role"] == "agent"
+
+
+def test_email_of_filer_is_refused(app, filer):
+    result = run_command(app, "create", "advisor", "filer@example.org", "--name", "Max Mustermann")
+    assert (result.exit_code, "an account with this email exists" in result.output) == (1, True)
+
+
+def test_disabled_account_loses_its_session(app, advisor):
+    run_command(app, "disable", "advisor@example.org")
+    assert advisor.send_request("GET", "/me").status_code == 401
+
+
+def test_disabled_account_cannot_sign_in(app, client, advisor):
+    run_command(app, "disable", "advisor@example.org")
+    assert sign_in(client, "advisor@example.org").status_code == 401
+
+
+def test_returns_of_disabled_advisor_go_to_another(app, filer, advisor):
+    tax_return = filer.create_planned_return(600_00, "premium")
+    successor = Advisor(app, "successor@example.org")
+    run_command(app, "disable", "advisor@example.org")
+    assert filer.get_return(tax_return)["advisorId"] == successor.id
