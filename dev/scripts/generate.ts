@@ -78,7 +78,9 @@ async function generateFiles(): Promise<void> {
   await writeModule(
     "limits",
     declareConstant("MAX_AMOUNT_CENTS", "number", definitions.maxAmountCents) +
-    declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
+      declareConstant("MAX_NOTE_LENGTH", "number", definitions.maxNoteLength) +
+      declareConstant("MAX_REASON_LENGTH", "number", definitions.maxReasonLength) +
+      declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
       declareConstant("MAX_MESSAGE_LENGTH", "number", definitions.maxMessageLength) +
       declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +
       declareConstant("MAX_PASSWORD_LENGTH", "number", definitions.maxPasswordLength),

@@ -1,24 +1,10 @@
-// Staff logins and the message routes, for the screen tests and the end-to-end tests.
+// The message routes, for the screen tests and the end-to-end tests.
 import { randomUUID } from "node:crypto";
-
-import { create } from "axios";
 
 import type { Message, Schemas } from "@/lib/api/types";
 
-import logins from "../test-logins.json";
-
 import type { SampleFile } from "./documents";
-import { TestFiler, type TestServer } from "./testServer";
-
-export function getStaffLogin(role: "advisor" | "agent"): { email: string; password: string } {
-  const { email, password } = logins.find((login) => login.role === role)!;
-  return { email, password };
-}
-
-export async function signInStaff({ url }: TestServer, role: "advisor" | "agent"): Promise<TestFiler> {
-  const response = await create({ baseURL: url, proxy: false }).post("/auth/login", getStaffLogin(role));
-  return new TestFiler(url, response.data);
-}
+import type { TestFiler } from "./testServer";
 
 export async function postMessage(user: TestFiler, threadId: string, body: string, returnId?: string): Promise<void> {
   await user.http.post(`/threads/${threadId}/messages`, { id: randomUUID(), body, returnId });

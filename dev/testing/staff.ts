@@ -1,49 +1,47 @@
 // The seeded advisor and agent, who use the API directly. The only advisor gets every return on an advisor plan.
-import { create, type AxiosInstance } from "axios";
+import { create } from "axios";
 
-import type { AdvisorNote, Schemas, Session, TaxReturn } from "@/lib/api/types";
+import type { AdvisorNote, Schemas, TaxReturn } from "@/lib/api/types";
 
 import logins from "../test-logins.json";
 
-import { createSampleAnswers, type TestFiler, type TestServer } from "./testServer";
+import { createSampleAnswers, TestFiler, type TestServer } from "./testServer";
 
-export const ADVISOR_LOGIN = logins.find(({ role }) => role === "advisor")!;
-export const AGENT_LOGIN = logins.find(({ role }) => role === "agent")!;
 export const WAGE_TAX_PATH = "taxpayer.employments.item1.wageTaxCents";
 
-export async function createStaffSession(server: TestServer, { email, password }: typeof ADVISOR_LOGIN): Promise<Session> {
-  return (await create({ baseURL: server.url, proxy: false }).post("/auth/login", { email, password })).data;
+export function getStaffLogin(role: "advisor" | "agent"): (typeof logins)[number] {
+  return logins.find((login) => login.role === role)!;
+}
+
+export async function signInStaff({ url }: TestServer, role: "advisor" | "agent"): Promise<TestFiler> {
+  const { email, password } = getStaffLogin(role);
+  return new TestFiler(
+    url,
+    (await create({ baseURL: url, proxy: false }).post("/auth/login", { email, password })).data,
+  );
 }
 
 export class TestAdvisor {
-  private readonly http: AxiosInstance;
-
-  constructor(
-    server: TestServer,
-    readonly session: Session,
-  ) {
-    const headers = { Authorization: `Bearer ${session.token}` };
-    this.http = create({ baseURL: `${server.url}/advisor/returns`, proxy: false, headers });
-  }
+  constructor(readonly user: TestFiler) {}
 
   static async signIn(server: TestServer): Promise<TestAdvisor> {
-    return new TestAdvisor(server, await createStaffSession(server, ADVISOR_LOGIN));
+    return new TestAdvisor(await signInStaff(server, "advisor"));
   }
 
   async createNote({ id }: TaxReturn, note: Partial<Schemas["CreateNoteRequest"]>): Promise<AdvisorNote> {
-    return (await this.http.post(`/${id}/notes`, note)).data.taxReturn.advisorReview.notes.at(-1);
+    return (await this.user.http.post(`/advisor/returns/${id}/notes`, note)).data.taxReturn.advisorReview.notes.at(-1);
   }
 
   async approveReturn({ id, filingHash }: TaxReturn): Promise<void> {
-    await this.http.post(`/${id}/approval`, { filingHash });
+    await this.user.http.post(`/advisor/returns/${id}/approval`, { filingHash });
   }
 
   async declineReturn({ id }: TaxReturn, reason: string): Promise<void> {
-    await this.http.post(`/${id}/decline`, { reason });
+    await this.user.http.post(`/advisor/returns/${id}/decline`, { reason });
   }
 
   async fileReturn({ id, filingHash }: TaxReturn): Promise<void> {
-    await this.http.post(`/${id}/filing`, { filingHash });
+    await this.user.http.post(`/advisor/returns/${id}/filing`, { filingHash });
   }
 }
 
@@ -52,20 +50,43 @@ export async function selectPremiumPlan(filer: TestFiler, { id }: TaxReturn): Pr
 }
 
 /** The queue is shared between tests, so lastName is what a test finds its return by. */
-export async function createPremiumReturn(filer: TestFiler, refundCents: number, lastName = "Mustermann", year = 2026): Promise<TaxReturn> {
+export async function createPremiumReturn(
+  filer: TestFiler,
+  refundCents: number,
+  lastName = "Mustermann",
+  year = 2026,
+): Promise<TaxReturn> {
   const answers = createSampleAnswers(refundCents);
-  return selectPremiumPlan(filer, await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } }, year));
+  return selectPremiumPlan(
+    filer,
+    await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } }, year),
+  );
 }
 
 export async function payFee(filer: TestFiler, id: string): Promise<void> {
-  const method = { type: "card", holderName: "Erika Mustermann", number: "4242424242424242", expiryMonth: 12, expiryYear: 2099, securityCode: "123" };
-  await filer.http.post(`/returns/${id}/payments`, { expectedAmountCents: (await filer.getReturn(id)).balanceCents, method });
+  const method = {
+    type: "card",
+    holderName: "Erika Mustermann",
+    number: "4242424242424242",
+    expiryMonth: 12,
+    expiryYear: 2099,
+    securityCode: "123",
+  };
+  await filer.http.post(`/returns/${id}/payments`, {
+    expectedAmountCents: (await filer.getReturn(id)).balanceCents,
+    method,
+  });
   await waitForNextAction(filer, id, ["submit", "none"]);
 }
 
 /** Payments and filings are carried out by a job. */
-export async function waitForNextAction(filer: TestFiler, id: string, actions: TaxReturn["nextAction"][]): Promise<void> {
-  while (!actions.includes((await filer.getReturn(id)).nextAction)) await new Promise((resolve) => setTimeout(resolve, 100));
+export async function waitForNextAction(
+  filer: TestFiler,
+  id: string,
+  actions: TaxReturn["nextAction"][],
+): Promise<void> {
+  while (!actions.includes((await filer.getReturn(id)).nextAction))
+    await new Promise((resolve) => setTimeout(resolve, 100));
 }
 
 /** Takes a return on an advisor plan through approval, any prepayment and consent to `submitted`. */

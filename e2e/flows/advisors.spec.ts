@@ -1,19 +1,31 @@
 import { randomUUID } from "node:crypto";
 
-import { ADVISOR_LOGIN, createPremiumReturn } from "../../dev/testing/staff";
+import { createPremiumReturn } from "../../dev/testing/staff";
 import { createSampleAnswers, type TestServer } from "../../dev/testing/testServer";
-import { confirmDecision, enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
+import {
+  confirmDecision,
+  enterNotice,
+  giveConsent,
+  grantPowerOfAttorney,
+  openCase,
+  openPowerOfAttorney,
+} from "../support/advisors";
 import { RECEIPT_PATTERN, type AppDriver } from "../support/AppDriver";
 import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
 /** The filer chooses Premium while the advisor watches the queue, and the advisor opens the return. */
-async function handOverReturn(filerApp: AppDriver, advisorApp: AppDriver, server: TestServer, refundCents: number): Promise<void> {
+async function handOverReturn(
+  filerApp: AppDriver,
+  advisorApp: AppDriver,
+  server: TestServer,
+  refundCents: number,
+): Promise<void> {
   const filer = await server.createFiler();
   const lastName = randomUUID().slice(0, 8);
   const answers = createSampleAnswers(refundCents);
   await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } });
-  await advisorApp.signIn(ADVISOR_LOGIN.email, ADVISOR_LOGIN.password);
+  await advisorApp.signInStaff("advisor");
   await filerApp.signIn(filer.session.user.email);
   await openPowerOfAttorney(filerApp);
   await grantPowerOfAttorney(filerApp);
@@ -22,14 +34,18 @@ async function handOverReturn(filerApp: AppDriver, advisorApp: AppDriver, server
 }
 
 async function proposeWageTax(app: AppDriver, amountText: string): Promise<void> {
-  await app.pressButton("pages.wageTax.fields.wageTaxCents");
+  await app.pressButton("pages.withheldTaxes.fields.wageTaxCents");
   await app.selectOption("radio", "case.note.proposal.tab");
   await app.getInput("case.note.value").fill(amountText);
   await app.getInput("case.note.proposal.label").fill("Line 4 of your statement shows this amount.");
   await app.pressButton("case.note.proposal.send");
 }
 
-test("without prepayment, a return goes from plan choice through the fee to closed", async ({ app, secondApp: advisorApp, server }) => {
+test("without prepayment, a return goes from plan choice through the fee to closed", async ({
+  app,
+  secondApp: advisorApp,
+  server,
+}) => {
   await handOverReturn(app, advisorApp, server, 600_00);
 
   await advisorApp.pressButton("case.add.documentRequest");
@@ -60,7 +76,11 @@ test("without prepayment, a return goes from plan choice through the fee to clos
   await app.expectText("status.headlines.closed");
 });
 
-test("with prepayment, a return goes from plan choice through a refund of the fee to closed", async ({ app, secondApp: advisorApp, server }) => {
+test("with prepayment, a return goes from plan choice through a refund of the fee to closed", async ({
+  app,
+  secondApp: advisorApp,
+  server,
+}) => {
   await handOverReturn(app, advisorApp, server, 521_90);
 
   await confirmDecision(advisorApp, "review");
@@ -83,11 +103,15 @@ test("with prepayment, a return goes from plan choice through a refund of the fe
   await expect(app.getText(/^Credit note RK-2027-\d{6}$/)).toBeVisible();
 });
 
-test("a return disappears from the advisor's screen when the filer leaves the plan", async ({ app, secondApp: advisorApp, server }) => {
+test("a return disappears from the advisor's screen when the filer leaves the plan", async ({
+  app,
+  secondApp: advisorApp,
+  server,
+}) => {
   const filer = await server.createFiler();
   const lastName = randomUUID().slice(0, 8);
   await createPremiumReturn(filer, 600_00, lastName);
-  await advisorApp.signIn(ADVISOR_LOGIN.email, ADVISOR_LOGIN.password);
+  await advisorApp.signInStaff("advisor");
   await openCase(advisorApp, lastName);
   await app.signIn(filer.session.user.email);
 

@@ -1,18 +1,13 @@
-import { getStaffLogin, listMessages } from "../../dev/testing/messages";
-import { AppDriver } from "../support/AppDriver";
+import { listMessages } from "../../dev/testing/messages";
 import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 import { getTab, openSupportThread, sendText } from "../support/messages";
 
-test("a filer and an agent talk side by side, also across an outage", async ({ app, server, browser }) => {
+test("a filer and an agent talk side by side, also across an outage", async ({ app, secondApp: agent, server }) => {
   const filer = await server.createFiler();
   const { id: threadId, email } = filer.session.user;
   await filer.createReturn();
-  const agentPage = await browser.newPage();
-  await agentPage.addInitScript((url) => localStorage.setItem("apiUrl", url), server.url);
-  const agent = new AppDriver(agentPage, "en");
-  const login = getStaffLogin("agent");
-  await agent.signIn(login.email, login.password);
+  await agent.signInStaff("agent");
   await app.signIn(email);
 
   await test.step("the question reaches the inbox with its file", async () => {
@@ -24,8 +19,8 @@ test("a filer and an agent talk side by side, also across an outage", async ({ a
     await agent.getText(email).click();
     await agent.expectText("statuses.draft");
     await app.expectText("messages.delivery.read");
-    await agentPage.getByRole("button", { name: /invoice/ }).click();
-    await expect(agentPage.getByRole("img", { name: "Page 1 of" }).first()).toBeVisible();
+    await agent.page.getByRole("button", { name: /invoice/ }).click();
+    await expect(agent.page.getByRole("img", { name: "Page 1 of" }).first()).toBeVisible();
     await agent.pressButton("common.back");
   });
 
@@ -57,5 +52,4 @@ test("a filer and an agent talk side by side, also across an outage", async ({ a
     await agent.selectOption("radio", "inbox.states.resolved.label");
     await expect(agent.getText(email)).toBeVisible();
   });
-  await agentPage.close();
 });

@@ -1,7 +1,15 @@
 import { randomUUID } from "node:crypto";
 
-import { ADVISOR_LOGIN, AGENT_LOGIN, createPremiumReturn, fileThroughAdvisor, payFee, selectPremiumPlan, TestAdvisor, WAGE_TAX_PATH } from "../../dev/testing/staff";
-import { uploadSample } from "../../dev/testing/documents";
+import {
+  getStaffLogin,
+  createPremiumReturn,
+  fileThroughAdvisor,
+  payFee,
+  selectPremiumPlan,
+  TestAdvisor,
+  WAGE_TAX_PATH,
+} from "../../dev/testing/staff";
+import { getSampleFile, uploadFile } from "../../dev/testing/documents";
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
 import type { AppDriver } from "../support/AppDriver";
@@ -32,9 +40,18 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "advisor-review");
 
     const taxReturn = await filer.getReturn(id);
-    await advisor.createNote(taxReturn, { kind: "comment", text: COMMENT, answerPath: "taxpayer.workExpenses.laptop.amountCents" });
+    await advisor.createNote(taxReturn, {
+      kind: "comment",
+      text: COMMENT,
+      answerPath: "taxpayer.workExpenses.laptop.amountCents",
+    });
     await advisor.createNote(taxReturn, { kind: "documentRequest", text: REQUEST });
-    await advisor.createNote(taxReturn, { kind: "proposal", text: PROPOSAL, answerPath: WAGE_TAX_PATH, value: 7_191_00 });
+    await advisor.createNote(taxReturn, {
+      kind: "proposal",
+      text: PROPOSAL,
+      answerPath: WAGE_TAX_PATH,
+      value: 7_191_00,
+    });
     await app.expectText("notes.accept");
     await captureScreen(app, "advisor-tasks");
     await scrollToText(app, REQUEST);
@@ -116,8 +133,8 @@ describeVariants((captureScreen) => {
     const lastName = `Mustermann-Şahin ${randomUUID().slice(0, 3)}`;
     const taxReturn = await createPremiumReturn(filer, 600_00, lastName);
     await createPremiumReturn(filer, 600_00, "Mustermann", 2023);
-    await uploadSample(filer, taxReturn.id, "invoice.pdf");
-    await app.signIn(ADVISOR_LOGIN.email, ADVISOR_LOGIN.password);
+    await uploadFile(filer, taxReturn.id, getSampleFile("invoice.pdf"));
+    await app.signInStaff("advisor");
     await app.expectText("queue.order");
     await captureScreen(app, "queue");
     await app.getInput("queue.search").fill("nobody");
@@ -134,7 +151,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "case-calculation");
     await app.selectOption("radio", "case.panels.answers");
 
-    await app.pressButton("pages.wageTax.fields.wageTaxCents");
+    await app.pressButton("pages.withheldTaxes.fields.wageTaxCents");
     await app.selectOption("radio", "case.note.proposal.tab");
     await app.pressButton("case.note.proposal.send");
     await captureScreen(app, "note-errors");
@@ -176,7 +193,7 @@ describeVariants((captureScreen) => {
     await payFee(filer, unknownReturn.id);
     await server.setSwitches({ filingOutcome: "timeout" });
     await filer.submitReturn(unknownReturn);
-    await app.signIn(AGENT_LOGIN.email, AGENT_LOGIN.password);
+    await app.signInStaff("agent");
     await app.page.getByRole("tab", { name: app.t("tabs.openCases") }).click();
     await app.expectText("openCases.problems.unknownOutcome");
     await captureScreen(app, "open-cases");
@@ -203,7 +220,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("common.back");
     await rows.last().click();
     await app.pressButton("advisor.nobody");
-    await app.page.getByRole("radio", { name: ADVISOR_LOGIN.name }).click();
+    await app.page.getByRole("radio", { name: getStaffLogin("advisor").name }).click();
     await app.getInput("supportCase.reason").fill("Wieder verfügbar");
     await captureScreen(app, "support-reassign");
     await app.pressButton("supportCase.reassign.confirm");

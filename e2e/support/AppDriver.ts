@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import { createI18n } from "@/lib/i18n";
 import type { Language } from "@/lib/i18n/format";
 
+import { getStaffLogin } from "../../dev/testing/staff";
 import { TEST_PASSWORD } from "../../dev/testing/testServer";
 
 export const RECEIPT_PATTERN = /^et008[0-9a-z]{27}$/;
@@ -52,6 +53,11 @@ export class AppDriver {
     await this.getInput("welcome.password").fill(password);
     await this.pressButton("welcome.signIn");
     await expect(this.getInput("welcome.email")).toBeHidden();
+  }
+
+  async signInStaff(role: "advisor" | "agent"): Promise<void> {
+    const { email, password } = getStaffLogin(role);
+    await this.signIn(email, password);
   }
 
   async signUp(email: string): Promise<void> {

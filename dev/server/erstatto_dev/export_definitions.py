@@ -13,7 +13,9 @@ from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.interview.sections.businesses import ASSET_FIELDS
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
+from erstatto.schemas.advisor_notes import MAX_NOTE_LENGTH
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
+from erstatto.schemas.support_console import MAX_REASON_LENGTH
 from erstatto.tax import statutory_values, year_table
 from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
@@ -43,6 +45,8 @@ def print_definitions() -> None:
         "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},
         "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
         "maxAmountCents": MAX_AMOUNT_CENTS,
+        "maxNoteLength": MAX_NOTE_LENGTH,
+        "maxReasonLength": MAX_REASON_LENGTH,
         "maxItemCount": MAX_ITEM_COUNT,
         "maxMessageLength": MAX_MESSAGE_LENGTH,
         "minPasswordLength": password_schema["minLength"],

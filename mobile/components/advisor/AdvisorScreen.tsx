@@ -4,7 +4,22 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StatusTimeline } from "@/components/filing/StatusTimeline";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
-import { Button, Column, ConfirmationSheet, ErrorCallout, HeaderPanel, HeroHeading, Icon, List, ListRow, Row, Screen, Section, Text, TextButton } from "@/components/ui";
+import {
+  Button,
+  Column,
+  ConfirmationSheet,
+  ErrorCallout,
+  HeaderPanel,
+  HeroHeading,
+  Icon,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Text,
+  TextButton,
+} from "@/components/ui";
 import { isOpenTask, listShownNotes } from "@/lib/advisor/notes";
 import { getAdvisorStage, type AdvisorStage } from "@/lib/advisor/stages";
 import { leavePlan } from "@/lib/api/plans";
@@ -12,13 +27,23 @@ import type { AdvisorReview } from "@/lib/api/types";
 import { useDocumentRefresh } from "@/lib/hooks/useDocuments";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
+import { getAdvisorThreadPath } from "@/lib/messages/routes";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
 import { FilerNotes } from "./FilerNotes";
 
 // In these stages, another screen has the filer's next step.
-const LINKED_STAGES: AdvisorStage[] = ["draft", "quote", "payment", "consent", "sending", "rejected", "noticeCheck", "filed"];
+const LINKED_STAGES: AdvisorStage[] = [
+  "draft",
+  "quote",
+  "payment",
+  "consent",
+  "sending",
+  "rejected",
+  "noticeCheck",
+  "filed",
+];
 
 function AdvisorPanel({ review }: { review: AdvisorReview }): ReactElement {
   const { t } = useText();
@@ -74,7 +99,7 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
   const stage = getAdvisorStage(serverCopy);
   const notes = listShownNotes(serverCopy);
   const isEditable = !isLocked(serverCopy);
-  const openThread = (): void => router.push(getAdvisorThreadPath(id));
+  const openThread = (): void => router.push(getAdvisorThreadPath(id, "filer"));
 
   function renderFooter(): ReactNode {
     if (!LINKED_STAGES.includes(stage)) return null;
@@ -96,7 +121,11 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
       <FilerNotes view={view} title={t("advisor.tasks")} notes={notes.filter(isOpenTask)} />
       <List>
         {!!review.advisorName && (
-          <ListRow icon="chatbubbles-outline" title={t("advisor.write", { name: review.advisorName })} onPress={openThread} />
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t("advisor.write", { name: review.advisorName })}
+            onPress={openThread}
+          />
         )}
         {isEditable && (
           <ListRow

@@ -109,7 +109,15 @@ export function FilerNote(props: NoteProps): ReactElement {
   );
 }
 
-export function FilerNotes({ view, notes, title }: { view: ReturnView; notes: AdvisorNote[]; title?: string }): ReactElement | null {
+export function FilerNotes({
+  view,
+  notes,
+  title,
+}: {
+  view: ReturnView;
+  notes: AdvisorNote[];
+  title?: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (notes.length === 0) return null;
   return (

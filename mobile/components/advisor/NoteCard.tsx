@@ -5,7 +5,7 @@ import { findQuestion } from "@/lib/advisor/notes";
 import type { AdvisorNote } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
-import { formatAnswer, getFieldLabel, listStepSubjects } from "@/lib/returns/descriptions";
+import { describeAnswerPath, formatAnswer } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
 
 import { EffectBadge, ValueChange } from "./ValueChange";
@@ -28,6 +28,7 @@ export function NoteCard({ note, view, isInline, children }: NoteProps & { child
   const { t, language } = useText();
   const { kind, state, proposal } = note;
   const question = findQuestion(view.steps, note.answerPath);
+  const answerLabel = note.answerPath && describeAnswerPath(note.answerPath, view, t);
   const formatValue = (value: unknown): string | null =>
     question && value !== null ? formatAnswer(question.step, question.field, value, language, t) : null;
 
@@ -42,13 +43,11 @@ export function NoteCard({ note, view, isInline, children }: NoteProps & { child
           <Badge tone={state === "done" ? "success" : "info"} label={t(`notes.states.${kind}.${state}`)} />
         )}
       </Row>
-      {question && !isInline && (
-        <Text variant="strong">
-          {[...listStepSubjects(question.step, view, t), getFieldLabel(question.step, question.field, t)].join(" · ")}
-        </Text>
-      )}
+      {!!answerLabel && !isInline && <Text variant="strong">{answerLabel}</Text>}
       <Text selectable>{note.text}</Text>
-      {proposal && question && <ValueChange before={formatValue(proposal.previousValue)} after={formatValue(proposal.value)} />}
+      {proposal && question && (
+        <ValueChange before={formatValue(proposal.previousValue)} after={formatValue(proposal.value)} />
+      )}
       {proposal && question && state !== "declined" && <EffectBadge effectCents={proposal.effectCents} />}
       {proposal && !question && (
         <Text variant="caption" color="textSecondary">

@@ -22,7 +22,8 @@ export function ValueChange({ before, after }: { before: string | null; after: s
 /** What a change does to the result. effectCents is null if the change needs further answers first. */
 export function EffectBadge({ effectCents }: { effectCents: number | null }): ReactElement {
   const { t } = useText();
-  const direction = effectCents === null ? "unknown" : effectCents === 0 ? "none" : effectCents > 0 ? "better" : "worse";
+  const direction =
+    effectCents === null ? "unknown" : effectCents === 0 ? "none" : effectCents > 0 ? "better" : "worse";
   const tone = ({ unknown: "info", none: "info", better: "success", worse: "error" } as const)[direction];
   return (
     <Row>

@@ -40,7 +40,11 @@ export function FormScreen({ title, submitLabel, action, form, exit, children }:
   const router = useRouter();
   const guard = useDiscardGuard(form.dirty, exit.isSavedRef);
   return (
-    <Screen title={title} onBack={router.back} footer={<OnlineButton label={submitLabel} action={action} onPress={form.submitForm} />}>
+    <Screen
+      title={title}
+      onBack={router.back}
+      footer={<OnlineButton label={submitLabel} action={action} onPress={form.submitForm} />}
+    >
       {children}
       <ConfirmationSheet
         isVisible={guard.isAsking}

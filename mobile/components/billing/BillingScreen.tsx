@@ -3,7 +3,19 @@ import { useCallback, type ReactElement } from "react";
 
 import { FailureState } from "@/components/app/FailureState";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, Callout, ErrorCallout, Footnote, Icon, List, ListRow, Screen, Section, Skeleton, Spinner } from "@/components/ui";
+import {
+  Button,
+  Callout,
+  ErrorCallout,
+  Footnote,
+  Icon,
+  List,
+  ListRow,
+  Screen,
+  Section,
+  Skeleton,
+  Spinner,
+} from "@/components/ui";
 import { downloadInvoice, fetchInvoices } from "@/lib/api/payments";
 import type { Invoice } from "@/lib/api/types";
 import { useAction } from "@/lib/hooks/useAction";
@@ -29,7 +41,9 @@ function InvoiceRow({ returnId, invoice }: { returnId: string; invoice: Invoice 
         icon="document-text-outline"
         title={t(`billing.kinds.${invoice.kind}`, { number: invoice.number })}
         description={`${formatDate(invoice.issueDate, language)} · ${formatMoney(invoice.grossCents, language)}`}
-        trailing={sharing.isRunning ? <Spinner label={t("common.loading")} /> : <Icon name="share-outline" color="accentText" />}
+        trailing={
+          sharing.isRunning ? <Spinner label={t("common.loading")} /> : <Icon name="share-outline" color="accentText" />
+        }
         onPress={sharing.run}
       />
       <ErrorCallout message={sharing.errorMessage} />
@@ -45,7 +59,11 @@ function Invoices({ view: { id, serverCopy } }: ReturnScreenProps): ReactElement
     serverCopy.updatedAt,
   );
   if (!request.result)
-    return request.errorCode ? <FailureState errorCode={request.errorCode} onRetry={request.retry} /> : <Skeleton rowCount={1} />;
+    return request.errorCode ? (
+      <FailureState errorCode={request.errorCode} onRetry={request.retry} />
+    ) : (
+      <Skeleton rowCount={1} />
+    );
   if (request.result.length === 0) return <Footnote text={t("billing.noInvoices")} />;
   return (
     <Section title={t("billing.invoices")}>

@@ -25,7 +25,11 @@ export function FeeLines({ lines, isAssessed }: { lines: FeeLine[]; isAssessed?:
   return (
     <Column gap="sm">
       {lines.map((line) => (
-        <AmountRow key={line.kind} label={t(`fee.lines.${line.kind}`, { ...line, context })} amountCents={line.amountCents} />
+        <AmountRow
+          key={line.kind}
+          label={t(`fee.lines.${line.kind}`, { ...line, context })}
+          amountCents={line.amountCents}
+        />
       ))}
     </Column>
   );

@@ -16,14 +16,24 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
       if (balanceCents <= 0 || findLastAttempt(taxReturn)?.state === "pending") return null;
       const context = fee?.lines.some(({ kind }) => kind === "share") ? "share" : undefined;
       return (
-        <Callout tone="info" icon="card-outline" title={t("plans.payAfterTitle")} text={t("status.feeLater", { balanceCents, context })} />
+        <Callout
+          tone="info"
+          icon="card-outline"
+          title={t("plans.payAfterTitle")}
+          text={t("status.feeLater", { balanceCents, context })}
+        />
       );
     }
     case "pay":
       return (
         <>
           {findLastAttempt(taxReturn)?.state === "failed" && (
-            <Callout tone="error" icon="close-circle-outline" title={t("payment.failedTitle")} text={t("payment.failedText")} />
+            <Callout
+              tone="error"
+              icon="close-circle-outline"
+              title={t("payment.failedTitle")}
+              text={t("payment.failedText")}
+            />
           )}
           <FeeCard taxReturn={taxReturn} />
         </>
@@ -33,7 +43,11 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
     case "awaitRefund":
       return (
         <>
-          <Callout tone="info" icon="time-outline" text={t(`fee.notices.${nextAction}`, { amountCents: Math.abs(balanceCents) })} />
+          <Callout
+            tone="info"
+            icon="time-outline"
+            text={t(`fee.notices.${nextAction}`, { amountCents: Math.abs(balanceCents) })}
+          />
           <FeeCard taxReturn={taxReturn} />
         </>
       );

@@ -7,7 +7,9 @@ import { formatAmount } from "@/lib/i18n/format";
 import { parseMoneyInput } from "@/lib/input/amounts";
 
 /** When it loses the focus, it shows the amount as it was understood. */
-export function MoneyField(props: TextFieldProps & { value: string; onChangeText: (text: string) => void }): ReactElement {
+export function MoneyField(
+  props: TextFieldProps & { value: string; onChangeText: (text: string) => void },
+): ReactElement {
   const { t, language } = useText();
 
   function formatInput(): void {
@@ -17,7 +19,7 @@ export function MoneyField(props: TextFieldProps & { value: string; onChangeText
 
   return (
     <TextField
-      {...getAffixes({ kind: "money", unit: null }, { t, language })}
+      {...getAffixes({ kind: "money", unit: null }, language, t)}
       inputMode="decimal"
       enterKeyHint="done"
       onBlur={formatInput}

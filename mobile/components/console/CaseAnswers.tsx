@@ -19,7 +19,9 @@ function OwnNote(props: NoteProps): ReactElement {
   return (
     <NoteCard {...props}>
       <ErrorCallout message={withdrawal.errorMessage} />
-      {isOpenTask(note) && <TextButton isSmall icon="arrow-undo-outline" label={t("case.withdraw")} onPress={withdrawal.run} />}
+      {isOpenTask(note) && (
+        <TextButton isSmall icon="arrow-undo-outline" label={t("case.withdraw")} onPress={withdrawal.run} />
+      )}
     </NoteCard>
   );
 }
@@ -40,7 +42,12 @@ export function CaseAnswers(): ReactElement {
     <>
       <List>
         {(["comment", "documentRequest"] as const).map((kind) => (
-          <ListRow key={kind} icon={NOTE_ICONS[kind]} title={t(`case.add.${kind}`)} onPress={() => router.push(getNotePath(id, kind))} />
+          <ListRow
+            key={kind}
+            icon={NOTE_ICONS[kind]}
+            title={t(`case.add.${kind}`)}
+            onPress={() => router.push(getNotePath(id, kind))}
+          />
         ))}
       </List>
       {leadingNotes.length > 0 && (
@@ -54,11 +61,17 @@ export function CaseAnswers(): ReactElement {
       <SummaryGroups
         groups={groups}
         onSelect={({ path }) => router.push(getNotePath(id, "comment", path))}
-        renderBelow={({ path }) => listNotesAt(inlineNotes, path).map((note) => <OwnNote key={note.id} note={note} view={view} isInline />)}
+        renderBelow={({ path }) =>
+          listNotesAt(inlineNotes, path).map((note) => <OwnNote key={note.id} note={note} view={view} isInline />)
+        }
       />
       {!isLocked(serverCopy) && (
         <Row justify="center">
-          <TextButton color="error" label={t("case.decline.header")} onPress={() => router.push(`${getCasePath(id)}/decline`)} />
+          <TextButton
+            color="error"
+            label={t("case.decline.header")}
+            onPress={() => router.push(`${getCasePath(id)}/decline`)}
+          />
         </Row>
       )}
     </>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BusinessStatements } from "@/components/business/BusinessStatements";
 import { EstimateLineRow } from "@/components/estimate/EstimateLineRow";
 import { EmptyState, List } from "@/components/ui";
 import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
@@ -8,12 +9,16 @@ import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
 export function CaseCalculation(): ReactElement {
   const { t } = useTranslation();
   const { view } = useAdvisorCase();
-  if (!view.estimate) return <EmptyState illustration="euro" title={t("case.noEstimate")} text={t("case.stages.draft.text")} />;
+  if (!view.estimate)
+    return <EmptyState illustration="euro" title={t("case.noEstimate")} text={t("case.stages.draft.text")} />;
   return (
-    <List isDivided={false}>
-      {view.estimate.lines.map((line) => (
-        <EstimateLineRow key={line.key} line={line} view={view} />
-      ))}
-    </List>
+    <>
+      <List isDivided={false}>
+        {view.estimate.lines.map((line) => (
+          <EstimateLineRow key={line.key} line={line} view={view} />
+        ))}
+      </List>
+      {view.serverCopy.filerType === "business" && <BusinessStatements key={view.serverCopy.revision} returnId={view.id} />}
+    </>
   );
 }

@@ -15,7 +15,8 @@ export function CaseChanges(): ReactElement | null {
   if (!current.approvedAnswers) return null;
   const approvedView = createCaseView({ ...current.taxReturn, answers: current.approvedAnswers });
   const changes = listAnswerChanges(listSummaryGroups(approvedView, language, t), listSummaryGroups(view, language, t));
-  const effectCents = view.estimate && approvedView.estimate && view.estimate.resultCents - approvedView.estimate.resultCents;
+  const effectCents =
+    view.estimate && approvedView.estimate && view.estimate.resultCents - approvedView.estimate.resultCents;
   if (changes.length === 0 && !effectCents) return null;
   return (
     <Section title={t("case.changes")}>

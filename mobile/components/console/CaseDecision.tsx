@@ -34,8 +34,17 @@ export function CaseDecision({ stage }: { stage: AdvisorStage }): ReactElement {
   const key = `case.decisions.${stage}`;
   return (
     <>
-      <OnlineButton label={t(`${key}.label`)} action={decision} onPress={() => setShownReturn(opened.current.taxReturn)} />
-      <Sheet isVisible={!!shownReturn} title={t(`${key}.title`)} text={t(`${key}.text`)} onClose={() => setShownReturn(null)}>
+      <OnlineButton
+        label={t(`${key}.label`)}
+        action={decision}
+        onPress={() => setShownReturn(opened.current.taxReturn)}
+      />
+      <Sheet
+        isVisible={!!shownReturn}
+        title={t(`${key}.title`)}
+        text={t(`${key}.text`)}
+        onClose={() => setShownReturn(null)}
+      >
         <Button label={t(`${key}.confirm`)} onPress={confirmDecision} />
         <Button variant="secondary" label={t("common.cancel")} onPress={() => setShownReturn(null)} />
       </Sheet>

@@ -2,7 +2,19 @@ import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
 import { FailureState } from "@/components/app/FailureState";
-import { Badge, Button, Column, EmptyState, Icon, List, PageThumbnail, Row, RowFrame, Skeleton, Text } from "@/components/ui";
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  List,
+  PageThumbnail,
+  Row,
+  RowFrame,
+  Skeleton,
+  Text,
+} from "@/components/ui";
 import { getCasePath, getNotePath } from "@/lib/advisor/routes";
 import { downloadThumbnail } from "@/lib/api/documents";
 import type { StoredDocument } from "@/lib/api/types";
@@ -21,7 +33,9 @@ function CaseDocumentRow({ document, view }: { document: StoredDocument; view: R
   const router = useRouter();
   const { client } = useEnvironment();
   const { id, name, type, linkedAnswer, requestId, createdAt } = document;
-  const thumbnail = useRequest(useCallback(async () => createDataUri(await downloadThumbnail(client, id)), [client, id]));
+  const thumbnail = useRequest(
+    useCallback(async () => createDataUri(await downloadThumbnail(client, id)), [client, id]),
+  );
   const subject = (linkedAnswer && describeAnswerPath(linkedAnswer, view, t)) || formatDate(createdAt, language);
   return (
     <RowFrame onPress={() => router.push(`${getCasePath(view.id)}/documents/${id}`)}>
@@ -61,7 +75,12 @@ export function CaseDocuments(): ReactElement {
           ))}
         </List>
       )}
-      <Button variant="secondary" icon="document-attach-outline" label={t("case.add.documentRequest")} onPress={() => router.push(getNotePath(view.id, "documentRequest"))} />
+      <Button
+        variant="secondary"
+        icon="document-attach-outline"
+        label={t("case.add.documentRequest")}
+        onPress={() => router.push(getNotePath(view.id, "documentRequest"))}
+      />
     </>
   );
 }

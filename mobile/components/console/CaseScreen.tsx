@@ -42,7 +42,10 @@ function CaseHero({ view }: { view: ReturnView }): ReactElement {
       )}
       <Text variant="caption" color="onHeaderSecondary" selectable>
         {isLocked(serverCopy)
-          ? [serverCopy.filingReceipt, serverCopy.spouseFilingReceipt].filter(Boolean).map((receipt) => `${t("status.receipt")}: ${receipt}`).join("\n")
+          ? [serverCopy.filingReceipt, serverCopy.spouseFilingReceipt]
+              .filter(Boolean)
+              .map((receipt) => `${t("status.receipt")}: ${receipt}`)
+              .join("\n")
           : t(`case.duty.${duty}`, { dueDate: serverCopy.advisorReview?.dueDate })}
       </Text>
     </Column>
@@ -62,10 +65,20 @@ export function CaseScreen(): ReactElement {
 
   return (
     <Screen
-      title={<HeaderTitle title={name} subtitle={`${t(`plans.${serverCopy.planId}.name`)} · ${t(`statuses.${view.status}`)}`} />}
+      title={
+        <HeaderTitle
+          title={name}
+          subtitle={`${t(`plans.${serverCopy.planId}.name`)} · ${t(`statuses.${view.status}`)}`}
+        />
+      }
       onBack={router.back}
       trailing={
-        <IconButton icon="chatbubbles-outline" color="accent" label={t("case.openThread")} onPress={() => router.push(getAdvisorThreadPath(id, "advisor"))} />
+        <IconButton
+          icon="chatbubbles-outline"
+          color="accent"
+          label={t("case.openThread")}
+          onPress={() => router.push(getAdvisorThreadPath(id, "advisor"))}
+        />
       }
       hero={<CaseHero view={view} />}
       footer={isOwnTurn && <CaseDecision stage={stage} />}

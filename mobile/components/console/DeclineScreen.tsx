@@ -29,7 +29,13 @@ export function DeclineScreen(): ReactElement {
     onSubmit: ({ reason }) => decline.run(reason),
   });
   return (
-    <FormScreen title={t("case.decline.header")} submitLabel={t("case.decline.confirm")} action={decline} form={formik} exit={exit}>
+    <FormScreen
+      title={t("case.decline.header")}
+      submitLabel={t("case.decline.confirm")}
+      action={decline}
+      form={formik}
+      exit={exit}
+    >
       <Heading title={t("case.decline.title")} text={t("case.decline.text")} />
       <TextField {...PROSE_INPUT_PROPS} {...bindField(formik, "reason")} label={t("case.decline.reason")} />
     </FormScreen>

@@ -44,7 +44,9 @@ export function NoteScreen(): ReactElement {
     const { value, error } = parseProposalInput(input, question.field, view.year);
     if (error) return t(`validation.${error.key}`, { ...error.values });
     if (value === null) return t("form.required");
-    return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view)) ? t("case.note.unchanged") : undefined;
+    return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view))
+      ? t("case.note.unchanged")
+      : undefined;
   }
 
   const exit = useFormExit();
@@ -58,14 +60,21 @@ export function NoteScreen(): ReactElement {
   );
   const formik = useFormik<NoteValues>({
     initialValues,
-    validate: ({ text, input }) => dropValidFields({ text: validateRequiredText(text, MAX_NOTE_LENGTH, t), input: validateProposal(input) }),
+    validate: ({ text, input }) =>
+      dropValidFields({ text: validateRequiredText(text, MAX_NOTE_LENGTH, t), input: validateProposal(input) }),
     onSubmit: (values) => sending.run(values),
   });
 
   const group = listSummaryGroups(view, language, t).find(({ rows }) => rows.some(({ path }) => path === answerPath));
   const row = group?.rows.find(({ path }) => path === answerPath);
   return (
-    <FormScreen title={t(`notes.kinds.${kind}`)} submitLabel={t(`case.note.${kind}.send`)} action={sending} form={formik} exit={exit}>
+    <FormScreen
+      title={t(`notes.kinds.${kind}`)}
+      submitLabel={t(`case.note.${kind}.send`)}
+      action={sending}
+      form={formik}
+      exit={exit}
+    >
       {row && (
         <List>
           <ValueRow label={`${group?.title} · ${row.label}`} value={row.value} />

@@ -25,7 +25,8 @@ export function ProposalField({ question, view, input, error, onChange }: Propos
   const { value } = parseProposalInput(input, field, view.year);
   const effectCents = value === null || value === undefined ? undefined : previewEffect(question, value, view);
   const isMultiple = field.kind === "multiChoice";
-  const options = field.kind === "boolean" ? ["true", "false"] : listOfferedOptions(field, step.itemId, view.answers, view.year);
+  const options =
+    field.kind === "boolean" ? ["true", "false"] : listOfferedOptions(field, step.itemId, view.answers, view.year);
 
   return (
     <Column gap="sm">
@@ -37,7 +38,9 @@ export function ProposalField({ question, view, input, error, onChange }: Propos
               role={isMultiple ? "checkbox" : "radio"}
               label={getOptionLabel(step, option, t)}
               isSelected={input.options.includes(option)}
-              onPress={() => onChange({ ...input, options: isMultiple ? toggleOption(input.options, option) : [option] })}
+              onPress={() =>
+                onChange({ ...input, options: isMultiple ? toggleOption(input.options, option) : [option] })
+              }
             />
           ))}
           <FieldError message={error} />
@@ -45,13 +48,15 @@ export function ProposalField({ question, view, input, error, onChange }: Propos
       ) : (
         <TextField
           {...getInputProps(field)}
-          {...getAffixes(field, { t, language })}
+          {...getAffixes(field, language, t)}
           autoComplete="off"
           label={t("case.note.value")}
           value={input.typedValue}
           error={error}
           enterKeyHint="done"
-          onChangeText={(text) => onChange({ ...input, typedValue: field.kind === "date" ? insertDateSeparator(text) : text })}
+          onChangeText={(text) =>
+            onChange({ ...input, typedValue: field.kind === "date" ? insertDateSeparator(text) : text })
+          }
         />
       )}
       {effectCents !== undefined && <EffectBadge effectCents={effectCents} />}

@@ -4,7 +4,21 @@ import { useState, type ReactElement } from "react";
 
 import { FailureState } from "@/components/app/FailureState";
 import { StatusBadge } from "@/components/returns/StatusBadge";
-import { Avatar, Column, EmptyState, Footnote, Icon, PagedList, Row, RowFrame, ScreenFrame, Skeleton, Text, TextField, CountTiles } from "@/components/ui";
+import {
+  Avatar,
+  Column,
+  EmptyState,
+  Footnote,
+  Icon,
+  PagedList,
+  Row,
+  RowFrame,
+  ScreenFrame,
+  Skeleton,
+  Text,
+  TextField,
+  CountTiles,
+} from "@/components/ui";
 import { getCasePath } from "@/lib/advisor/routes";
 import type { QueueState } from "@/lib/api/advisorConsole";
 import type { QueueEntry } from "@/lib/api/types";
@@ -12,16 +26,16 @@ import { useQueue } from "@/lib/hooks/useQueue";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
 import { countDaysUntil } from "@/lib/returns/deadlines";
+import { isLocked } from "@/lib/returns/status";
 
 const QUEUE_STATES: QueueState[] = ["advisorTurn", "filerTurn", "readyToFile", "filed"];
-const FILED_STATUSES: QueueEntry["status"][] = ["submitting", "submitted", "assessed", "closed"];
 const MAX_SEARCH_LENGTH = 100;
 const URGENT_DAY_COUNT = 30;
 
 function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
-  const isFiled = FILED_STATUSES.includes(entry.status);
+  const isFiled = isLocked(entry);
   const remainingDayCount = countDaysUntil(entry.dueDate, dayjs());
   const waitingDayCount = Math.max(0, dayjs().startOf("day").diff(dayjs(entry.queueStateSince).startOf("day"), "day"));
   return (
@@ -31,11 +45,17 @@ function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): R
         <Column>
           <Text variant="strong">{entry.filerName}</Text>
           <Text variant="caption" color="textSecondary">
-            {[entry.year, t(`plans.${entry.planId}.name`), ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })])].join(" · ")}
+            {[
+              entry.year,
+              t(`plans.${entry.planId}.name`),
+              ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })]),
+            ].join(" · ")}
           </Text>
           {!isFiled && (
             <Text variant="captionStrong" color={remainingDayCount <= URGENT_DAY_COUNT ? "error" : "textSecondary"}>
-              {t(remainingDayCount < 0 ? "queue.overdue" : "queue.due", { date: formatDate(entry.dueDate, language, "shortDate") })}
+              {t(remainingDayCount < 0 ? "queue.overdue" : "queue.due", {
+                date: formatDate(entry.dueDate, language, "shortDate"),
+              })}
             </Text>
           )}
         </Column>
@@ -60,14 +80,24 @@ export function QueueScreen(): ReactElement {
   function renderEmptyState(): ReactElement {
     if (!entries) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
     const key = search ? "queue.noMatch" : `queue.states.${state}`;
-    return <EmptyState illustration={search ? "alert" : "check"} title={t(`${key}.emptyTitle`)} text={t(`${key}.emptyText`)} />;
+    return (
+      <EmptyState
+        illustration={search ? "alert" : "check"}
+        title={t(`${key}.emptyTitle`)}
+        text={t(`${key}.emptyText`)}
+      />
+    );
   }
 
   const header = (
     <Column gap="md">
       <CountTiles
         label={t("tabs.queue")}
-        options={QUEUE_STATES.map((value) => ({ value, label: t(`queue.states.${value}.label`), count: counts?.[value] }))}
+        options={QUEUE_STATES.map((value) => ({
+          value,
+          label: t(`queue.states.${value}.label`),
+          count: counts?.[value],
+        }))}
         value={state}
         onChange={setState}
       />
@@ -87,7 +117,9 @@ export function QueueScreen(): ReactElement {
         items={entries ?? []}
         renderRow={(entry) => <QueueRow entry={entry} state={state} />}
         header={header}
-        footer={entries?.length ? <Footnote text={t(state === "filed" ? "queue.filedOrder" : "queue.order")} /> : undefined}
+        footer={
+          entries?.length ? <Footnote text={t(state === "filed" ? "queue.filedOrder" : "queue.order")} /> : undefined
+        }
         emptyState={renderEmptyState()}
         loadMore={loadMore}
       />

@@ -31,7 +31,9 @@ export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnV
       <Sheet
         isVisible={isVisible}
         title={t(`estimate.lines.${lineKey}.label`)}
-        text={t(view.isAdvisorView ? "case.lineAnswers" : isEditable ? "estimate.answersText" : "estimate.filedAnswersText")}
+        text={t(
+          view.isAdvisorView ? "case.lineAnswers" : isEditable ? "estimate.answersText" : "estimate.filedAnswersText",
+        )}
         onClose={() => setIsVisible(false)}
       >
         <SummaryGroups groups={groups} onSelect={isEditable ? correctStep : undefined} />

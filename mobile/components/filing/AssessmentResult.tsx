@@ -34,7 +34,12 @@ export function AssessmentResult({ view }: ReturnScreenProps): ReactElement | nu
           {t(getComparisonKey(differenceCents), { amountCents: Math.abs(differenceCents) })}
         </Text>
         {nextAction !== "awaitPayment" && (
-          <TextButton isSmall icon="create-outline" label={t("notice.correct")} onPress={() => router.push(getReturnPath(view.id, "notice"))} />
+          <TextButton
+            isSmall
+            icon="create-outline"
+            label={t("notice.correct")}
+            onPress={() => router.push(getReturnPath(view.id, "notice"))}
+          />
         )}
       </Column>
     </Card>

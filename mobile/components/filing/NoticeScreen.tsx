@@ -38,7 +38,8 @@ export function NoticeScreen({ view }: ReturnScreenProps): ReactElement {
     onSubmit: ({ kind, amount }) =>
       saving.run((kind === "payment" ? -1 : 1) * Number(parseMoney(amount.trim(), MAX_AMOUNT_CENTS).value)),
   });
-  if (!["submitted", "assessed", "closed"].includes(serverCopy.status)) return <Redirect href={getReturnPath(id, "status")} />;
+  if (!["submitted", "assessed", "closed"].includes(serverCopy.status))
+    return <Redirect href={getReturnPath(id, "status")} />;
 
   const share = serverCopy.fee?.lines.find(({ kind }) => kind === "share");
   const feeKey = `notice.fee.${share ? "share" : "fixed"}${serverCopy.prepayRequired ? "Prepaid" : ""}`;
@@ -66,7 +67,11 @@ export function NoticeScreen({ view }: ReturnScreenProps): ReactElement {
       <Callout
         tone="info"
         icon="card-outline"
-        text={t(feeKey, { percent: share?.percent, minCents: serverCopy.minAdvisorFeeCents, feeCents: serverCopy.fee?.totalCents })}
+        text={t(feeKey, {
+          percent: share?.percent,
+          minCents: serverCopy.minAdvisorFeeCents,
+          feeCents: serverCopy.fee?.totalCents,
+        })}
       />
     </Screen>
   );

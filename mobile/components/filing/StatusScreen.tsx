@@ -105,7 +105,11 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
           />
         )}
         {status === "submitted" && serverCopy.nextAction !== "awaitNotice" && (
-          <ListRow icon="mail-open-outline" title={t("status.enterNotice")} onPress={() => router.push(getReturnPath(id, "notice"))} />
+          <ListRow
+            icon="mail-open-outline"
+            title={t("status.enterNotice")}
+            onPress={() => router.push(getReturnPath(id, "notice"))}
+          />
         )}
       </List>
       <ServiceLinks view={view} />

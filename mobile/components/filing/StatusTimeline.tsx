@@ -20,7 +20,8 @@ function listRemainingSteps(taxReturn: TaxReturn): string[] {
   if (status === "closed" || status === "rejected") return [];
   if (status === "submitting") return ["sending", "notice", "closed"];
   if (status === "submitted") return ["notice", "closed"];
-  if (isLocked(taxReturn)) return [balanceCents > 0 ? "fee" : nextAction === "awaitNoticeCheck" ? "noticeCheck" : "refund", "closed"];
+  if (isLocked(taxReturn))
+    return [balanceCents > 0 ? "fee" : nextAction === "awaitNoticeCheck" ? "noticeCheck" : "refund", "closed"];
   return [
     ...(advisorReview?.advisorName ? [] : ["assignment"]),
     ...(advisorReview?.isApproved ? [] : ["review"]),
@@ -45,12 +46,10 @@ export function StatusTimeline({ view }: ReturnScreenProps): ReactElement {
   if (view.timeline.length === 0)
     return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
 
-  const remainingEntries = listRemainingSteps(serverCopy).map(
-    (step, index): TimelineEntry => ({
-      title: t(`timeline.steps.${step}.title`),
-      description: t(`timeline.steps.${step}.text`),
-      state: index === 0 ? "current" : "upcoming",
-    }),
-  );
+  const remainingEntries = listRemainingSteps(serverCopy).map((step, index): TimelineEntry => ({
+    title: t(`timeline.steps.${step}.title`),
+    description: t(`timeline.steps.${step}.text`),
+    state: index === 0 ? "current" : "upcoming",
+  }));
   return <Timeline entries={[...createTimelineEntries(view.timeline, { t, language }), ...remainingEntries]} />;
 }

@@ -9,7 +9,7 @@ import { formatMoney } from "@/lib/i18n/format";
 import { findResumeStep, listSections } from "@/lib/interview/navigation";
 import { describeMissingEstimate, getAssessedResult, getHeadline } from "@/lib/returns/descriptions";
 import { getContinuationPath } from "@/lib/returns/routes";
-import { isLocked, isOverdue } from "@/lib/returns/status";
+import { isLocked, isOverdue, needsFiler } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
 export function HomeHero({ view }: { view: ReturnView }): ReactElement {
@@ -27,7 +27,12 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
   return (
     <>
       {assessed ? (
-        <HeroHeading isFigure isNegative={assessed.kind === "payment"} label={t(`home.assessedHero.${assessed.kind}`, { year })} title={formatMoney(assessed.amountCents, language)} />
+        <HeroHeading
+          isFigure
+          isNegative={assessed.kind === "payment"}
+          label={t(`home.assessedHero.${assessed.kind}`, { year })}
+          title={formatMoney(assessed.amountCents, language)}
+        />
       ) : estimate ? (
         <HeroHeading
           isFigure
@@ -41,6 +46,8 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
       {isStale && estimate && (
         <Text variant="caption" color="onHeaderSecondary">
           {t("business.stale.short")}
+        </Text>
+      )}
       {isFiled && needsFiler(serverCopy) && (
         <Text variant="caption" color="onHeaderSecondary">
           {t("home.next", { label: nextLabel })}

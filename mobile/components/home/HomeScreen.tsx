@@ -42,7 +42,8 @@ export function HomeScreen(): ReactElement {
   }
 
   const taxReturns = views.map((view) => view.serverCopy);
-  const featuredView = views.find((view) => needsFiler(view.serverCopy)) ?? views.find((view) => !isLocked(view.serverCopy)) ?? views[0];
+  const featuredView =
+    views.find((view) => needsFiler(view.serverCopy)) ?? views.find((view) => !isLocked(view.serverCopy)) ?? views[0];
   const hasUnusedYear = deadlines.some(({ year }) => !views.some((view) => view.year === year));
   return (
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>

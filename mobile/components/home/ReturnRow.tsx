@@ -42,7 +42,9 @@ export function ReturnRow({ view }: { view: ReturnView }): ReactElement {
           </Text>
         )}
         <Text variant="caption" color="textSecondary" align="right">
-          {result ? t(`home.${assessed ? "assessedRow" : "row"}.${result.kind}`) : describeMissingEstimate(view, "short", t)}
+          {result
+            ? t(`home.${assessed ? "assessedRow" : "row"}.${result.kind}`)
+            : describeMissingEstimate(view, "short", t)}
         </Text>
       </Column>
       <Icon name="chevron-forward" color="textSecondary" />

@@ -2,12 +2,12 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, LinkStrip, StripItem, Text } from "@/components/ui";
+import { StatusBadge } from "@/components/returns/StatusBadge";
+import { LinkStrip, StripItem, Text } from "@/components/ui";
 import { fetchFilerReturns } from "@/lib/api/messages";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
 import { useThread } from "@/lib/hooks/useThreads";
-import { STATUS_TONES } from "@/lib/returns/status";
 
 import { StateMenu } from "./StateMenu";
 import { ThreadScreen } from "./ThreadScreen";
@@ -39,7 +39,7 @@ function FilerReturns({ threadId }: { threadId: string }): ReactElement {
           <Text variant="strong" isTabular>
             {year}
           </Text>
-          <Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
+          <StatusBadge status={status} />
         </StripItem>
       ))}
     </LinkStrip>

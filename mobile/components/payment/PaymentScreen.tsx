@@ -65,7 +65,12 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
     return (
       <Screen
         {...header}
-        footer={<Button label={t("payment.toSubmit", { context })} onPress={() => router.dismissTo(getNextActionPath(serverCopy))} />}
+        footer={
+          <Button
+            label={t("payment.toSubmit", { context })}
+            onPress={() => router.dismissTo(getNextActionPath(serverCopy))}
+          />
+        }
       >
         <EmptyState illustration="check" title={t("payment.paidTitle")} text={text} />
       </Screen>

@@ -20,4 +20,3 @@ export function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): Re
     <Callout tone="info" icon="card-outline" title={t("plans.prepayTitle")} text={t("plans.prepayText", { reasons })} />
   );
 }
-

@@ -29,7 +29,10 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
   );
   const isQuoteRaised = serverCopy.nextAction === "acceptQuote";
   const resultCents = serverCopy.estimate?.resultCents ?? 0;
-  const label = t(isQuoteRaised && isCurrent ? "plans.acceptQuote" : "plans.continueWith", { name: t(`plans.${planId}.name`), feeCents });
+  const label = t(isQuoteRaised && isCurrent ? "plans.acceptQuote" : "plans.continueWith", {
+    name: t(`plans.${planId}.name`),
+    feeCents,
+  });
   const openPowerOfAttorney = (): void => router.push(getReturnPath(view.id, "power-of-attorney"));
 
   return (
@@ -46,7 +49,12 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
       <PlanNotice view={view} />
       <PastDeadlineNotice view={view} />
       {isQuoteRaised && (
-        <Callout tone="accent" icon="trending-up-outline" title={t("plans.quoteRaisedTitle")} text={t("plans.quoteRaisedText")} />
+        <Callout
+          tone="accent"
+          icon="trending-up-outline"
+          title={t("plans.quoteRaisedTitle")}
+          text={t("plans.quoteRaisedText")}
+        />
       )}
       <NeedlessFilingNotice view={view} />
       <LossOutlook view={view} />

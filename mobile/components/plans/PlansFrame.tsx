@@ -34,7 +34,9 @@ export function PlansFrame({ view, title, body: Body }: PlansFrameProps): ReactE
       {result ? (
         <Body view={view} plans={result} />
       ) : (
-        <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />}</ScreenBody>
+        <ScreenBody>
+          {errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />}
+        </ScreenBody>
       )}
     </ScreenFrame>
   );

@@ -19,7 +19,8 @@ function PowerOfAttorneyForm({ view, plans }: PlanScreenProps): ReactElement {
   const [isGranted, setIsGranted] = useState(false);
   const plan = plans.find(({ hasAdvisor }) => hasAdvisor)!;
   const selection = useReturnAction(
-    (client) => selectPlan(client, view.id, { planId: plan.id, expectedFeeCents: plan.feeCents, hasPowerOfAttorney: true }),
+    (client) =>
+      selectPlan(client, view.id, { planId: plan.id, expectedFeeCents: plan.feeCents, hasPowerOfAttorney: true }),
     () => {
       router.dismissTo("/");
       router.push(getReturnPath(view.id, "advisor"));

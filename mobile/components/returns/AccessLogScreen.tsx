@@ -2,7 +2,18 @@ import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
 import { FailureState } from "@/components/app/FailureState";
-import { Column, EmptyState, IconTile, RowFrame, ScreenBody, ScreenFrame, SectionedList, Skeleton, Text, type ListSection } from "@/components/ui";
+import {
+  Column,
+  EmptyState,
+  IconTile,
+  RowFrame,
+  ScreenBody,
+  ScreenFrame,
+  SectionedList,
+  Skeleton,
+  Text,
+  type ListSection,
+} from "@/components/ui";
 import { fetchAccessLog } from "@/lib/api/taxReturns";
 import type { AccessLogEntry } from "@/lib/api/types";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -13,7 +24,11 @@ import { formatDate, type Language } from "@/lib/i18n/format";
 import type { ReturnScreenProps } from "./ReturnRoute";
 
 function groupByDay(entries: AccessLogEntry[], language: Language): ListSection<AccessLogEntry & { id: string }>[] {
-  const rows = entries.map((entry, index) => ({ ...entry, id: String(index), day: formatDate(entry.occurredAt, language) }));
+  const rows = entries.map((entry, index) => ({
+    ...entry,
+    id: String(index),
+    day: formatDate(entry.occurredAt, language),
+  }));
   return [...new Set(rows.map(({ day }) => day))].map((day) => ({
     key: day,
     title: day,
@@ -53,7 +68,9 @@ export function AccessLogScreen({ view: { id, serverCopy } }: ReturnScreenProps)
           sections={groupByDay(result, language)}
           renderRow={(entry) => <EntryRow entry={entry} />}
           header={<Text color="textSecondary">{t("accessLog.text")}</Text>}
-          emptyState={<EmptyState illustration="check" title={t("accessLog.emptyTitle")} text={t("accessLog.emptyText")} />}
+          emptyState={
+            <EmptyState illustration="check" title={t("accessLog.emptyTitle")} text={t("accessLog.emptyText")} />
+          }
         />
       ) : (
         <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</ScreenBody>

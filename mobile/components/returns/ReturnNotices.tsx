@@ -46,7 +46,10 @@ export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement
   const { t } = useText();
   const { filingDutyReasons, minAdvisorFeeCents } = view.serverCopy;
   if (!isOverdue(view.serverCopy)) return null;
-  const text = t("filingDuty.pastDeadlineText", { reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`), minAdvisorFeeCents });
+  const text = t("filingDuty.pastDeadlineText", {
+    reason: t(`filingDuty.reasons.${filingDutyReasons[0]}`),
+    minAdvisorFeeCents,
+  });
   return (
     <Callout
       tone="error"

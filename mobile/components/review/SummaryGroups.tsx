@@ -16,7 +16,12 @@ export function SummaryGroups({ groups, onSelect, renderBelow }: SummaryGroupsPr
       <List>
         {rows.map((row) => (
           <Fragment key={row.stepKey + row.label}>
-            <ValueRow label={row.label} value={row.value} isError={row.isMissing} onPress={onSelect && (() => onSelect(row))} />
+            <ValueRow
+              label={row.label}
+              value={row.value}
+              isError={row.isMissing}
+              onPress={onSelect && (() => onSelect(row))}
+            />
             {renderBelow?.(row)}
           </Fragment>
         ))}

@@ -36,7 +36,9 @@ export function OpenCasesScreen(): ReactElement {
             />
           )}
           header={<Text color="textSecondary">{t("openCases.text")}</Text>}
-          emptyState={<EmptyState illustration="check" title={t("openCases.emptyTitle")} text={t("openCases.emptyText")} />}
+          emptyState={
+            <EmptyState illustration="check" title={t("openCases.emptyTitle")} text={t("openCases.emptyText")} />
+          }
         />
       ) : (
         <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</ScreenBody>

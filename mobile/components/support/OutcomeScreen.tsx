@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { bindField, PROSE_INPUT_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
-import { Callout, ChoiceCard, Column, Heading, TextField } from "@/components/ui";
+import { Callout, ChoiceCard, Column, Heading, List, TextField, ValueRow } from "@/components/ui";
 import { resolveFiling } from "@/lib/api/supportConsole";
 import type { Schemas } from "@/lib/api/types";
 import { MAX_REASON_LENGTH } from "@/lib/generated/limits";
@@ -45,7 +45,12 @@ export function OutcomeScreen(): ReactElement {
     initialValues: { state: "accepted", receiptNumber: "", errorCode: "", errorText: "", reason: "" },
     validate: (values) =>
       dropValidFields({
-        ...Object.fromEntries(TEXT_NAMES_BY_STATE[values.state].map((name) => [name, validateRequiredText(values[name], MAX_LENGTHS[name], t)])),
+        ...Object.fromEntries(
+          TEXT_NAMES_BY_STATE[values.state].map((name) => [
+            name,
+            validateRequiredText(values[name], MAX_LENGTHS[name], t),
+          ]),
+        ),
         reason: validateRequiredText(values.reason, MAX_REASON_LENGTH, t),
       }),
     onSubmit: (values) => resolution.run(values),
@@ -53,11 +58,26 @@ export function OutcomeScreen(): ReactElement {
   const { state } = formik.values;
 
   return (
-    <FormScreen title={t("supportCase.outcome.header")} submitLabel={t(`supportCase.outcome.${state}.confirm`)} action={resolution} form={formik} exit={exit}>
+    <FormScreen
+      title={t("supportCase.outcome.header")}
+      submitLabel={t(`supportCase.outcome.${state}.confirm`)}
+      action={resolution}
+      form={formik}
+      exit={exit}
+    >
       <Heading title={t("supportCase.outcome.title")} text={t("supportCase.outcome.text")} />
+      <List>
+        <ValueRow label={t("supportCase.outcome.reference")} value={submissionId} />
+      </List>
       <Column gap="sm">
         {Object.keys(TEXT_NAMES_BY_STATE).map((option) => (
-          <ChoiceCard key={option} role="radio" label={t(`supportCase.outcome.${option}.label`)} isSelected={option === state} onPress={() => formik.setFieldValue("state", option)} />
+          <ChoiceCard
+            key={option}
+            role="radio"
+            label={t(`supportCase.outcome.${option}.label`)}
+            isSelected={option === state}
+            onPress={() => formik.setFieldValue("state", option)}
+          />
         ))}
       </Column>
       {TEXT_NAMES_BY_STATE[state].map((name) => (
@@ -69,7 +89,9 @@ export function OutcomeScreen(): ReactElement {
           label={t(`supportCase.outcome.fields.${name}`)}
         />
       ))}
-      {state === "queued" && <Callout tone="error" icon="warning-outline" text={t("supportCase.outcome.queued.warning")} />}
+      {state === "queued" && (
+        <Callout tone="error" icon="warning-outline" text={t("supportCase.outcome.queued.warning")} />
+      )}
       <ReasonField formik={formik} />
     </FormScreen>
   );

@@ -5,7 +5,11 @@ import { useTranslation } from "react-i18next";
 import { bindField, PROSE_INPUT_PROPS } from "@/components/app/formFields";
 import { Column, Text, TextField } from "@/components/ui";
 
-export function ReasonField<Values extends { reason: string }>({ formik }: { formik: FormikProps<Values> }): ReactElement {
+export function ReasonField<Values extends { reason: string }>({
+  formik,
+}: {
+  formik: FormikProps<Values>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="xs">

@@ -24,7 +24,11 @@ export function ReassignScreen(): ReactElement {
   const opened = useSupportCase();
   const { result, errorCode, retry } = useRequest(useCallback(() => fetchAdvisors(client), [client]));
   const exit = useFormExit();
-  const reassignment = useCaseAction(opened, (_, values: ReassignValues) => reassignReturn(client, opened.current.id, values), exit.finish);
+  const reassignment = useCaseAction(
+    opened,
+    (_, values: ReassignValues) => reassignReturn(client, opened.current.id, values),
+    exit.finish,
+  );
   const formik = useFormik<ReassignValues>({
     initialValues: { advisorId: "", reason: "" },
     validate: ({ advisorId, reason }) =>
@@ -38,7 +42,8 @@ export function ReassignScreen(): ReactElement {
   function renderAdvisors(): ReactElement {
     if (!result) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />;
     const advisors = result.filter(({ id }) => id !== opened.current.advisorId);
-    if (advisors.length === 0) return <Callout tone="accent" icon="alert-circle-outline" text={t("supportCase.reassign.none")} />;
+    if (advisors.length === 0)
+      return <Callout tone="accent" icon="alert-circle-outline" text={t("supportCase.reassign.none")} />;
     return (
       <Column gap="sm">
         {advisors.map(({ id, name, openReturnCount }) => (
@@ -57,7 +62,13 @@ export function ReassignScreen(): ReactElement {
   }
 
   return (
-    <FormScreen title={t("supportCase.reassign.header")} submitLabel={t("supportCase.reassign.confirm")} action={reassignment} form={formik} exit={exit}>
+    <FormScreen
+      title={t("supportCase.reassign.header")}
+      submitLabel={t("supportCase.reassign.confirm")}
+      action={reassignment}
+      form={formik}
+      exit={exit}
+    >
       <Heading title={t("supportCase.reassign.title")} text={t("supportCase.reassign.text")} />
       {renderAdvisors()}
       <ReasonField formik={formik} />

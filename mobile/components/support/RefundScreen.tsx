@@ -41,17 +41,29 @@ function RefundForm({ payment }: { payment: Payment }): ReactElement {
 
   const formik = useFormik({
     initialValues: { amount: formatAmount(expectedRetainedCents, language), reason: "" },
-    validate: ({ amount, reason }) => dropValidFields({ amount: validateAmount(amount), reason: validateRequiredText(reason, MAX_REASON_LENGTH, t) }),
-    onSubmit: ({ amount, reason }) => refund.run(Number(parseMoney(amount.trim(), expectedRetainedCents).value), reason),
+    validate: ({ amount, reason }) =>
+      dropValidFields({ amount: validateAmount(amount), reason: validateRequiredText(reason, MAX_REASON_LENGTH, t) }),
+    onSubmit: ({ amount, reason }) =>
+      refund.run(Number(parseMoney(amount.trim(), expectedRetainedCents).value), reason),
   });
   return (
-    <FormScreen title={t("supportCase.refund.header")} submitLabel={t("supportCase.refund.confirm")} action={refund} form={formik} exit={exit}>
+    <FormScreen
+      title={t("supportCase.refund.header")}
+      submitLabel={t("supportCase.refund.confirm")}
+      action={refund}
+      form={formik}
+      exit={exit}
+    >
       <List>
         <PaymentRow payment={payment} />
       </List>
       <MoneyField {...bindField(formik, "amount")} label={t("supportCase.refund.amount")} />
       <ReasonField formik={formik} />
-      <Callout tone="info" icon="information-circle-outline" text={t(isLocked(opened.current) ? "supportCase.refund.filedHint" : "supportCase.refund.unfiledHint")} />
+      <Callout
+        tone="info"
+        icon="information-circle-outline"
+        text={t(isLocked(opened.current) ? "supportCase.refund.filedHint" : "supportCase.refund.unfiledHint")}
+      />
     </FormScreen>
   );
 }

@@ -3,14 +3,33 @@ import type { ReactElement } from "react";
 
 import { PaymentRow } from "@/components/billing/PaymentRow";
 import { createTimelineEntries } from "@/components/filing/timelineEntries";
-import { Column, Footnote, HeaderTitle, HeroHeading, IconButton, List, ListRow, Screen, Section, Text, TextButton, Timeline } from "@/components/ui";
+import {
+  Column,
+  Footnote,
+  HeaderTitle,
+  HeroHeading,
+  IconButton,
+  List,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+  TextButton,
+  Timeline,
+} from "@/components/ui";
 import { getSupportCasePath } from "@/lib/advisor/routes";
 import type { Schemas } from "@/lib/api/types";
 import { useSupportCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
 
-function SubmissionRow({ submission, onResolve }: { submission: Schemas["SubmissionSummary"]; onResolve: () => void }): ReactElement {
+function SubmissionRow({
+  submission,
+  onResolve,
+}: {
+  submission: Schemas["SubmissionSummary"];
+  onResolve: () => void;
+}): ReactElement {
   const { t, language } = useText();
   const { form, state, rejectionCode, sentAt } = submission;
   return (
@@ -26,7 +45,9 @@ function SubmissionRow({ submission, onResolve }: { submission: Schemas["Submiss
           {t("supportCase.rejectionCode", { rejectionCode })}
         </Text>
       )}
-      {state === "unknown" && <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />}
+      {state === "unknown" && (
+        <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />
+      )}
     </Column>
   );
 }
@@ -43,7 +64,12 @@ export function SupportCaseScreen(): ReactElement {
       title={<HeaderTitle title={t("returns.title", { year })} subtitle={current.filerEmail} />}
       onBack={router.back}
       trailing={<IconButton icon="refresh" color="accent" label={t("supportCase.reload")} onPress={reload} />}
-      hero={<HeroHeading label={planId ? t("supportCase.plan", { plan: t(`plans.${planId}.name`) }) : t("supportCase.noPlan")} title={t(`statuses.${status}`)} />}
+      hero={
+        <HeroHeading
+          label={planId ? t("supportCase.plan", { plan: t(`plans.${planId}.name`) }) : t("supportCase.noPlan")}
+          title={t(`statuses.${status}`)}
+        />
+      }
     >
       {queueState && (
         <Section title={t("supportCase.advisor")}>
@@ -61,7 +87,11 @@ export function SupportCaseScreen(): ReactElement {
         <Section title={t("supportCase.submissions")}>
           <List>
             {submissions.map((submission) => (
-              <SubmissionRow key={submission.id} submission={submission} onResolve={() => openAction(`outcome?submissionId=${submission.id}`)} />
+              <SubmissionRow
+                key={submission.id}
+                submission={submission}
+                onResolve={() => openAction(`outcome?submissionId=${submission.id}`)}
+              />
             ))}
           </List>
         </Section>
@@ -72,7 +102,12 @@ export function SupportCaseScreen(): ReactElement {
             {payments.map((payment) => (
               <PaymentRow key={payment.id} payment={payment}>
                 {payment.retainedCents > 0 && (
-                  <TextButton isSmall icon="arrow-undo-outline" label={t("supportCase.refund.header")} onPress={() => openAction(`refund?paymentId=${payment.id}`)} />
+                  <TextButton
+                    isSmall
+                    icon="arrow-undo-outline"
+                    label={t("supportCase.refund.header")}
+                    onPress={() => openAction(`refund?paymentId=${payment.id}`)}
+                  />
                 )}
               </PaymentRow>
             ))}

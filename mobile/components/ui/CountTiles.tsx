@@ -20,7 +20,13 @@ export function CountTiles<Value extends string>(props: CountTilesProps<Value>):
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, count }) => (
-        <ChoiceSurface key={value} role="radio" isSelected={value === props.value} onPress={() => props.onChange(value)} style={styles.tile}>
+        <ChoiceSurface
+          key={value}
+          role="radio"
+          isSelected={value === props.value}
+          onPress={() => props.onChange(value)}
+          style={styles.tile}
+        >
           <Row gap="sm">
             <Text variant="captionStrong" isFlexible>
               {label}

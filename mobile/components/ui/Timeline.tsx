@@ -35,7 +35,9 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
                 {!isLast && <View style={[styles.connector, state !== "done" && styles.openConnector]} />}
               </View>
               <View style={[styles.texts, !isLast && styles.spaced]}>
-                <Text variant="strong" color={state === "upcoming" ? "textSecondary" : "text"}>{title}</Text>
+                <Text variant="strong" color={state === "upcoming" ? "textSecondary" : "text"}>
+                  {title}
+                </Text>
                 <Text variant="caption" color="textSecondary">
                   {description}
                 </Text>

@@ -11,6 +11,7 @@ export * from "./CheckList";
 export * from "./ChipGroup";
 export * from "./Choice";
 export * from "./CountBadge";
+export * from "./CountTiles";
 export * from "./EmptyState";
 export * from "./FormExcerpt";
 export * from "./Grid";

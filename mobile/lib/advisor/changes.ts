@@ -10,7 +10,9 @@ export interface AnswerChange {
 
 function indexRows(groups: SummaryGroup[]): Map<string, { label: string; value: string }> {
   return new Map(
-    groups.flatMap(({ title, rows }) => rows.map(({ path, label, value }) => [path, { label: `${title} · ${label}`, value }])),
+    groups.flatMap(({ title, rows }) =>
+      rows.map(({ path, label, value }) => [path, { label: `${title} · ${label}`, value }]),
+    ),
   );
 }
 

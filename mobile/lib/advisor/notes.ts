@@ -34,7 +34,7 @@ export function findQuestion(steps: Step[], path: string | null | undefined): Qu
     .find(({ step, field }) => resolvePath(field.path, step.itemId) === path);
 }
 
-/** A choice that sets other answers too is left to the filer. */
-export function isProposable({ impliedSelections, dependentPath }: Field): boolean {
-  return Object.keys(impliedSelections).length === 0 && !dependentPath;
+/** A choice that sets other answers too is left to the filer, and the server derives a business's totals. */
+export function isProposable({ path, impliedSelections, dependentPath }: Field): boolean {
+  return Object.keys(impliedSelections).length === 0 && !dependentPath && !/\.(statement|vatSummary)\./.test(path);
 }

@@ -22,7 +22,11 @@ export function getCurrentAnswer({ step, field }: Question, view: ReturnView): u
   return getAnswer(view.answers, resolvePath(field.path, step.itemId));
 }
 
-export function createProposalInput(question: Question | undefined, view: ReturnView, language: Language): ProposalInput {
+export function createProposalInput(
+  question: Question | undefined,
+  view: ReturnView,
+  language: Language,
+): ProposalInput {
   const answer = question && getCurrentAnswer(question, view);
   if (!question || answer === undefined) return { options: [], typedValue: "" };
   return isChoice(question.field)
@@ -37,9 +41,13 @@ export function parseProposalInput({ options, typedValue }: ProposalInput, field
   return { value: field.kind === "boolean" ? options[0] === "true" : options[0] };
 }
 
-/** Returns undefined for a business's answer, whose totals only the server derives. */
-export function previewEffect({ step, field }: Question, value: AnswerValue, view: ReturnView): number | null | undefined {
-  if (field.path.split(".").includes("businesses")) return undefined;
+/** Returns undefined in the section of businesses, whose totals only the server derives. */
+export function previewEffect(
+  { step, field }: Question,
+  value: AnswerValue,
+  view: ReturnView,
+): number | null | undefined {
+  if (step.sectionId === "selfEmployment") return undefined;
   const answers = setAnswer(view.answers, resolvePath(field.path, step.itemId), value);
   const { estimate } = evaluateAnswers(answers, view.year, new Date().toISOString());
   return estimate && view.estimate && estimate.resultCents - view.estimate.resultCents;

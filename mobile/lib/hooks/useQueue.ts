@@ -20,7 +20,11 @@ interface Queue {
 
 async function fetchPages(client: Client, state: QueueState, search: string, pageCount: number): Promise<QueuePage[]> {
   const pages = [await fetchQueue(client, state, search, 0)];
-  for (let offset = pages[0].nextOffset; offset !== null && pages.length < pageCount; offset = pages.at(-1)!.nextOffset) {
+  for (
+    let offset = pages[0].nextOffset;
+    offset !== null && pages.length < pageCount;
+    offset = pages.at(-1)!.nextOffset
+  ) {
     pages.push(await fetchQueue(client, state, search, offset));
   }
   return pages;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { getErrorCode } from "@/lib/api/errors";
 
@@ -11,15 +11,17 @@ export interface Request<Result> {
 }
 
 export interface ReloadableRequest<Result> extends Request<Result> {
-  /** Unlike retry, it keeps the last outcome until the next one arrives. */
+  /** Unlike retry, it keeps the last outcome until the next one arrives. Its identity is stable. */
   reload: () => void;
+  /** For a newer result that another request has brought. */
+  replaceResult: (result: Result) => void;
 }
 
-/** Runs a memoized request on mount, when it changes and when the connection returns. */
-export function useRequest<Result>(request: () => Promise<Result>): ReloadableRequest<Result> {
+/** Runs a memoized request on mount, when it or version changes, and when the connection returns. */
+export function useRequest<Result>(request: () => Promise<Result>, version?: string): ReloadableRequest<Result> {
   const isOnline = useConnection((state) => state.isOnline);
   const [attemptCount, setAttemptCount] = useState(0);
-  const [outcome, setOutcome] = useState<Omit<Request<Result>, "retry">>({});
+  const [outcome, setOutcome] = useState<Pick<Request<Result>, "result" | "errorCode">>({});
 
   useEffect(() => {
     let isCurrent = true;
@@ -30,16 +32,14 @@ export function useRequest<Result>(request: () => Promise<Result>): ReloadableRe
     return () => {
       isCurrent = false;
     };
-  }, [request, attemptCount, isOnline]);
+  }, [request, version, attemptCount, isOnline]);
 
-  function reload(): void {
-    setAttemptCount((count) => count + 1);
-  }
+  const reload = useCallback(() => setAttemptCount((count) => count + 1), []);
 
   function retry(): void {
     setOutcome({});
     reload();
   }
 
-  return { ...outcome, retry, reload };
+  return { ...outcome, retry, reload, replaceResult: (result) => setOutcome({ result }) };
 }

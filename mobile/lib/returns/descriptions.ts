@@ -1,7 +1,7 @@
 // Words a return's questions, answers and result for the user.
 import type { TFunction } from "i18next";
 
-import type { Estimate } from "@/lib/api/types";
+import type { Estimate, TaxReturn } from "@/lib/api/types";
 import { describeVatAmount } from "@/lib/business/descriptions";
 import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
 import { formatFieldInput } from "@/lib/input/fields";

@@ -4,7 +4,20 @@ import { findResumeStep } from "@/lib/interview/navigation";
 import { isLocked } from "./status";
 import type { ReturnView } from "./view";
 
-export type ReturnScreen = "overview" | "interview" | "estimate" | "review" | "plan" | "power-of-attorney" | "advisor" | "payment" | "submit" | "status" | "notice" | "billing" | "access-log";
+export type ReturnScreen =
+  | "overview"
+  | "interview"
+  | "estimate"
+  | "review"
+  | "plan"
+  | "power-of-attorney"
+  | "advisor"
+  | "payment"
+  | "submit"
+  | "status"
+  | "notice"
+  | "billing"
+  | "access-log";
 
 const SCREENS_BY_NEXT_ACTION: Record<TaxReturn["nextAction"], ReturnScreen> = {
   answerQuestions: "review",

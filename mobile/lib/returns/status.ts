@@ -2,7 +2,7 @@ import type { Payment, TaxReturn } from "@/lib/api/types";
 
 const LOCKED_STATUSES: TaxReturn["status"][] = ["submitting", "submitted", "assessed", "closed"];
 
-export function isLocked(taxReturn: TaxReturn): boolean {
+export function isLocked(taxReturn: Pick<TaxReturn, "status">): boolean {
   return LOCKED_STATUSES.includes(taxReturn.status);
 }
 

@@ -40,8 +40,15 @@ function isAnsweredElsewhere(field: Field, itemId: string | null, { answers }: R
 
 /** The asset register is no question. The statement's page leads to it. */
 function createAssetRow({ parent, itemId, key }: Step, view: ReturnView, t: TFunction): SummaryRow {
-  const count = Object.keys(getAnswer(view.answers, `${parent?.path}.${itemId}.assets`) ?? {}).length;
-  return { stepKey: key, label: t("business.assets.name"), value: t("review.itemCount", { count }), isMissing: false };
+  const path = `${parent?.path}.${itemId}.assets`;
+  const count = Object.keys(getAnswer(view.answers, path) ?? {}).length;
+  return {
+    stepKey: key,
+    path,
+    label: t("business.assets.name"),
+    value: t("review.itemCount", { count }),
+    isMissing: false,
+  };
 }
 
 function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TFunction): SummaryRow[] {
@@ -55,6 +62,7 @@ function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TF
     .filter((field) => !isAnsweredElsewhere(field, itemId, view))
     .map((field) => ({
       stepKey,
+      path: resolvePath(field.path, itemId),
       label: getFieldLabel(step, field, t),
       value: describeAnswer(step, field, view, language, t),
       isMissing: !isFieldAnswered(field, itemId, view.answers),

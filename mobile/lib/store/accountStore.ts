@@ -33,7 +33,13 @@ export interface AccountState {
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
 
-export const EMPTY_LOCAL_STATE = { pendingEdits: [], rejectedEdits: [], invalidTexts: {}, lastStepKey: null, timeline: [] };
+export const EMPTY_LOCAL_STATE = {
+  pendingEdits: [],
+  rejectedEdits: [],
+  invalidTexts: {},
+  lastStepKey: null,
+  timeline: [],
+};
 
 export function getAccountStorageName(userId: string): string {
   return `erstatto.account.${userId}`;

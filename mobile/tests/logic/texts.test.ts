@@ -1,10 +1,12 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import type { TimelineEvent } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
 import { createI18n, TRANSLATIONS } from "@/lib/i18n";
 import { getFieldName } from "@/lib/interview/paths";
 import type { Page } from "@/lib/interview/types";
+import { listMilestones } from "@/lib/returns/timeline";
 
 import specification from "../../../server/openapi.json";
 
@@ -74,6 +76,18 @@ it("has a text for every code that the API sends", () => {
     ...nextAction.enum.map((code) => `nextActions.${code}`),
     ...prepayReasons.items.enum.map((code) => `plans.prepayReasons.${code}`),
     ...filingDutyReasons.items.enum.map((code) => `filingDuty.reasons.${code}`),
+  ];
+  expect(listUnknownKeys(keys)).toEqual([]);
+});
+
+it("has a text for every code of advisors, support and billing", () => {
+  const { AccessLogEntry, FeeLine, SubmissionSummary, TimelineEventResponse } = specification.components.schemas;
+  const events = TimelineEventResponse.properties.kind.enum.map((kind) => [{ kind } as TimelineEvent]);
+  const keys = [
+    ...AccessLogEntry.properties.action.enum.map((code) => `accessLog.actions.${code}`),
+    ...FeeLine.properties.kind.enum.map((code) => `fee.lines.${code}`),
+    ...SubmissionSummary.properties.form.enum.map((code) => `supportCase.forms.${code}`),
+    ...events.flatMap(listMilestones).map(({ kind }) => `timeline.${kind}`),
   ];
   expect(listUnknownKeys(keys)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { listMessages, postMessage, signInStaff } from "../../../dev/testing/messages";
+import { listMessages, postMessage } from "../../../dev/testing/messages";
+import { signInStaff } from "../../../dev/testing/staff";
 import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";

@@ -6,7 +6,7 @@ from tests.api.documents import DocumentClient
 from tests.api.filer import SAMPLE_TAX_DUE_2026_CENTS, create_answers, get_error, run_concurrently
 from tests.api.staff import WAGE_TAX_PATH
 
-WORK_EXPENSE_PATH = "taxpayer.workExpenses.item1.amountCents"
+WORK_EXPENSE_PATH = "taxpayer.workExpenses.laptop.amountCents"
 
 
 @pytest.fixture

@@ -1,8 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-
-import { Screen } from "@/components/ui";
-
-export default function QueueRoute(): ReactElement {
-  return <Screen title={useTranslation().t("tabs.queue")} />;
-}
+export { QueueScreen as default } from "@/components/console/QueueScreen";

@@ -15,8 +15,9 @@ from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, Text
 from erstatto.tax.camel_model import CamelModel
 
 OPEN_CASE_LIMIT = 100
+MAX_REASON_LENGTH = 500
 
-Reason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500)]
+Reason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_REASON_LENGTH)]
 
 
 class SubmissionSummary(CamelModel):

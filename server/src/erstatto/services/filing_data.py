@@ -2,10 +2,12 @@
 
 import json
 
+from erstatto.bookkeeping.vat_status import has_vat_return
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models.submissions import FilingForm
 from erstatto.models.tax_returns import AnswersSummary
+from erstatto.pricing.plans import get_filer_type
 from erstatto.pricing.prepayment import list_prepay_reasons
 from erstatto.pricing.quote_factors import collect_quote_factors
 from erstatto.tax.answers import Answers, dump_answers, list_income_types
@@ -48,6 +50,7 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
     evaluation = evaluate_answers(answers, year, get_current_time())
     estimate = evaluation.estimate
     filing_data = json.dumps({"year": year, "answers": dump_answers(evaluation.normalized_answers)}, sort_keys=True)
+    needs_vat_return = get_filer_type(list_income_types(answers)) == "business" and has_vat_return(answers, year)
     return AnswersSummary(
         estimate=estimate,
         missing_fields=evaluation.missing_fields,
@@ -55,7 +58,7 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
         prepay_reasons=list_prepay_reasons(list_income_types(answers), estimate.result_cents if estimate else None),
         filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, evaluation.normalized_answers, year),
         filing_hash=get_dependencies().cipher.calculate_hmac(filing_data),
-        quote_factors=collect_quote_factors(evaluation.normalized_answers, year),
+        quote_factors=collect_quote_factors(evaluation.normalized_answers, needs_vat_return),
     )
 
 

@@ -2,6 +2,8 @@
 
 from pydantic import JsonValue, ValidationError
 
+from erstatto.bookkeeping.derivation import derive_statements
+from erstatto.bookkeeping.sums import TransactionSums
 from erstatto.core.errors import ApiError
 from erstatto.interview.paths import get_answer, resolve_path, set_answer
 from erstatto.interview.steps import Expansion
@@ -22,9 +24,13 @@ def apply_proposed_value(tax_return: TaxReturn, path: str, value: JsonValue) -> 
         raise ApiError(422, "invalidInput", f"answerPath={path} changes other answers, so only the filer can set it")
     set_answer(document, path, value)
     try:
-        return Answers.model_validate(document)
+        answers = Answers.model_validate(document)
     except ValidationError as error:
         raise ApiError(422, "invalidInput", f"value is not a valid answer at answerPath={path}") from error
+    derived_answers = derive_statements(answers, tax_return.transaction_sums or TransactionSums(), tax_return.year)
+    if get_answer(dump_answers(derived_answers), path) != get_answer(dump_answers(answers), path):
+        raise ApiError(422, "invalidInput", f"answerPath={path} is derived from the bookkeeping")
+    return derived_answers
 
 
 def create_proposal(tax_return: TaxReturn, path: str, value: JsonValue) -> Proposal:

@@ -8,7 +8,6 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, TimelineEvent, User
-from erstatto.pricing.plans import PLANS, PlanId
 from erstatto.services.business_totals import update_business_totals
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return

@@ -12,7 +12,16 @@ logger = logging.getLogger(__name__)
 
 CLEANUP_INTERVAL_SECONDS = 3600
 DEBIT_CHECK_INTERVAL_SECONDS = 6 * 3600
-TASK_MODULE_NAMES = ("accounts", "advisors", "documents", "messages", "payments", "reminders", "submissions", "transaction_imports")
+TASK_MODULE_NAMES = (
+    "accounts",
+    "advisors",
+    "documents",
+    "messages",
+    "payments",
+    "reminders",
+    "submissions",
+    "transaction_imports",
+)
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:

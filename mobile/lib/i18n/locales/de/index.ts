@@ -1,6 +1,9 @@
 import advice from "./advice.json";
+import advisor from "./advisor.json";
+import billing from "./billing.json";
 import business from "./business.json";
 import common from "./common.json";
+import consoles from "./consoles.json";
 import documents from "./documents.json";
 import estimate from "./estimate.json";
 import filing from "./filing.json";
@@ -19,6 +22,9 @@ export const TEXTS = {
   ...estimate,
   ...advice,
   ...filing,
+  ...billing,
+  ...advisor,
+  ...consoles,
   ...documents,
   ...messages,
   ...business,
