@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { getSampleFile, uploadFile } from "../../dev/testing/documents";
 import {
   getStaffLogin,
   createPremiumReturn,
@@ -9,7 +10,6 @@ import {
   TestAdvisor,
   WAGE_TAX_PATH,
 } from "../../dev/testing/staff";
-import { getSampleFile, uploadFile } from "../../dev/testing/documents";
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
 import type { AppDriver } from "../support/AppDriver";

@@ -18,7 +18,9 @@ export function CaseCalculation(): ReactElement {
           <EstimateLineRow key={line.key} line={line} view={view} />
         ))}
       </List>
-      {view.serverCopy.filerType === "business" && <BusinessStatements key={view.serverCopy.revision} returnId={view.id} />}
+      {view.serverCopy.filerType === "business" && (
+        <BusinessStatements key={view.serverCopy.revision} returnId={view.id} />
+      )}
     </>
   );
 }

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BusinessRows } from "@/components/business/BusinessRows";
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
+import { BusinessRows } from "@/components/business/BusinessRows";
 import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";

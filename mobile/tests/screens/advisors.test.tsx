@@ -57,7 +57,10 @@ it("shows the advisor which answer changed after approval", async () => {
   await renderApp(server, { filer: advisor.user });
   await pressButton(/Erika Changed/);
   await screen.findByText("Changed since your approval");
-  expect(screen.getAllByLabelText(/^(Before|After): /).map(({ props }) => props.children)).toEqual(["€7,291.00", "€7,391.00"]);
+  expect(screen.getAllByLabelText(/^(Before|After): /).map(({ props }) => props.children)).toEqual([
+    "€7,291.00",
+    "€7,391.00",
+  ]);
 });
 
 it("shows the support address on Welcome", async () => {
