@@ -1,0 +1,113 @@
+// The statements, the asset register, VAT, and the business questions that only an owner who charges VAT sees.
+import { FREELANCER, TRADER } from "../../dev/testing/households";
+import { addTraderTransactions } from "../../dev/testing/transactions";
+import { changeAnswers } from "../../dev/testing/views";
+import type { AppDriver } from "../support/AppDriver";
+import { test } from "../support/fixtures";
+import { describeVariants } from "../support/screenshots";
+
+const BUSINESS = "taxpayer.businesses.item1";
+
+async function scrollTo(app: AppDriver, key: string): Promise<void> {
+  await app.getText(app.t(key)).evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
+
+describeVariants((captureScreen) => {
+  test("freelancer", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(FREELANCER);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    for (const step of ["vatStatus", "previousTurnover", "recordKeeping.item1", "businessTopics.item1", "businesses"]) {
+      await page.goto(`/returns/${id}/interview?step=${step}`);
+      await app.expectText("interview.why");
+      await captureScreen(app, `business-question-${step.split(".")[0]}`);
+    }
+    await page.goto(`/returns/${id}/interview?step=businessExpenses.item1`);
+    await captureScreen(app, "business-question-businessExpenses");
+    await page.goto(`/returns/${id}/interview?step=businessStatement.item1`);
+    await app.expectText("business.statement.open");
+    await captureScreen(app, "business-result-page");
+    await app.pressButton("business.statement.open");
+    await captureScreen(app, "business-statement-totals");
+    await scrollTo(app, "business.statement.footnote");
+    await captureScreen(app, "business-statement-totals-end");
+    await app.pressButton("business.vat.hero.none");
+    await captureScreen(app, "business-vat-small");
+
+    await page.goto(`/returns/${id}/businesses/taxpayer-item1/assets`);
+    await app.expectText("business.assets.intro");
+    await captureScreen(app, "business-assets");
+    await app.getText("Kamera").click();
+    await captureScreen(app, "business-asset");
+    await app.getInput("business.asset.fields.netCostCents").fill("2.800");
+    await server.setSwitches({ isOffline: true });
+    await app.pressButton("business.asset.save");
+    await page.goto(`/returns/${id}/businesses/taxpayer-item1/statement`);
+    await app.expectText("business.stale.title");
+    await captureScreen(app, "business-statement-offline");
+    await page.goto(`/returns/${id}/estimate`);
+    await app.expectText("business.stale.title");
+    await captureScreen(app, "business-estimate-offline");
+    await page.goto(`/returns/${id}/overview`);
+    await scrollTo(app, "business.overviewTitle");
+    await captureScreen(app, "business-overview-offline");
+  });
+
+  test("trade with VAT", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(TRADER);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/interview?step=businessStatement.item1`);
+    await app.expectText("business.statement.emptyTitle");
+    await captureScreen(app, "business-result-page-empty");
+    await app.pressButton("business.assets.name");
+    await captureScreen(app, "business-assets-empty");
+    await app.pressButton("business.assets.add");
+    await app.pressButton("business.asset.save");
+    await captureScreen(app, "business-asset-errors");
+
+    await addTraderTransactions(filer, id);
+    await page.goto(`/returns/${id}/businesses/taxpayer-item1/statement`);
+    await app.expectText("business.chart.title");
+    await captureScreen(app, "business-statement");
+    await app.pressButton("business.chart.showTable");
+    await scrollTo(app, "business.chart.note");
+    await captureScreen(app, "business-statement-months");
+    await scrollTo(app, "business.categories.gifts.label");
+    await captureScreen(app, "business-statement-lines");
+    await page.goto(`/returns/${id}/estimate`);
+    await captureScreen(app, "business-estimate");
+    await page.goto(`/returns/${id}/vat/taxpayer`);
+    await captureScreen(app, "business-vat");
+    await page.goto(`/returns/${id}/interview?step=vatReturn`);
+    await captureScreen(app, "business-vat-page");
+    await page.goto(`/returns/${id}/review`);
+    await scrollTo(app, "pages.vatReturn.fields.balanceCents");
+    await captureScreen(app, "business-review");
+
+    const typedChanges = { [`${BUSINESS}.recordKeeping`]: "totals", "taxpayer.vat.method": "accrual" };
+    await filer.saveAnswers(id, changeAnswers(TRADER, typedChanges));
+    for (const step of ["taxableSales.item1", "vatAmounts.item1", "vatMethod", "unpaidSales", "vatAdvancePayments"]) {
+      await page.goto(`/returns/${id}/interview?step=${step}`);
+      await app.expectText("interview.why");
+      await captureScreen(app, `business-question-${step.split(".")[0]}`);
+    }
+  });
+
+  test("small business above the limit, with last year's asset", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    await filer.createReturn(changeAnswers(FREELANCER, { [`${BUSINESS}.assets.camera.purchaseDate`]: "2025-02-01" }), 2025);
+    const changes = { "taxpayer.vat.previousTurnoverCents": 31_000_00, [`${BUSINESS}.assets`]: undefined };
+    const { id } = await filer.createReturn(changeAnswers(FREELANCER, changes));
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/interview?step=smallBusinessLimit`);
+    await app.expectText("block.title");
+    await captureScreen(app, "business-limit-blocked");
+    await page.goto(`/returns/${id}/interview?step=businessStatement.item1`);
+    await app.expectText("business.assets.carryOver");
+    await captureScreen(app, "business-assets-carry-over");
+  });
+});
