@@ -2,7 +2,7 @@ import type { FormikProps } from "formik";
 import type { ReactElement } from "react";
 
 import { getAffixes, getInputProps } from "@/components/interview/inputProps";
-import { CheckboxRow, ChipGroup, Column, Text, TextField } from "@/components/ui";
+import { CheckboxRow, ChoiceCard, Column, Grid, Text, TextField } from "@/components/ui";
 import type { Asset, VatAnswers } from "@/lib/api/types";
 import { ASSET_FIELDS_BY_NAME, type AssetFieldName, type AssetInputs } from "@/lib/business/assetForm";
 import { USEFUL_LIFE_YEAR_COUNTS } from "@/lib/generated/statutoryValues";
@@ -59,15 +59,21 @@ export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): Reac
     <Column gap="md">
       {renderInput("label")}
       <Column gap="xs">
-        <Text variant="captionStrong" color="textSecondary" aria-hidden>
+        <Text variant="captionStrong" color="textSecondary">
           {t("business.asset.fields.kind")}
         </Text>
-        <ChipGroup
-          label={t("business.asset.fields.kind")}
-          options={KINDS.map((value) => ({ value, label: t(`business.asset.kinds.${value}`) }))}
-          value={values.kind}
-          onChange={(kind) => setFieldValue("kind", kind)}
-        />
+        <Grid>
+          {KINDS.map((kind) => (
+            <Column key={kind} isFlexible>
+              <ChoiceCard
+                role="radio"
+                label={t(`business.asset.kinds.${kind}`)}
+                isSelected={kind === values.kind}
+                onPress={() => setFieldValue("kind", kind)}
+              />
+            </Column>
+          ))}
+        </Grid>
         <Hint text={t(`business.asset.kindHints.${values.kind}`, { count: USEFUL_LIFE_YEAR_COUNTS[values.kind] })} />
       </Column>
       {values.kind === "other" && renderInput("usefulLifeYearCount")}

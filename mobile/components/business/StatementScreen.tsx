@@ -8,7 +8,7 @@ import { getBusinessName, getProfit } from "@/lib/business/descriptions";
 import { listBusinessQuestions } from "@/lib/business/steps";
 import { useStatementPdf } from "@/lib/hooks/useStatementPdf";
 import { useText } from "@/lib/hooks/useText";
-import { formatMoney, formatShortMoney } from "@/lib/i18n/format";
+import { formatMoney } from "@/lib/i18n/format";
 import { getCorrectionPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
@@ -36,10 +36,10 @@ function StatementHero({ name, statement }: { name: string; statement: IncomeSur
         {coveredCents + amountCents > 0 && <ShareBar baseValue={coveredCents} highlightValue={amountCents} />}
         <Row justify="space-between" isWrapping>
           <Text variant="caption" color="onHeaderSecondary">
-            {t("business.statement.expenses")} {formatShortMoney(expenseCents, language)}
+            {t("business.statement.heroExpenses", { expenseCents })}
           </Text>
           <Text variant="caption" color="onHeaderSecondary">
-            {t("business.statement.revenue")} {formatShortMoney(revenueCents, language)}
+            {t("business.statement.heroRevenue", { revenueCents })}
           </Text>
         </Row>
       </Column>

@@ -41,6 +41,27 @@ function VatStatus({ vat, summary, year }: VatViewProps): ReactElement {
   );
 }
 
+function TurnoverLimits({ vat, summary, year }: VatViewProps): ReactElement {
+  const { t, language } = useText();
+  const renderYear = (rowYear: number, turnoverCents = 0, limitCents = 0): ReactElement => (
+    <AmountRow
+      label={String(rowYear)}
+      caption={t("business.vat.limit", { limitCents })}
+      amount={formatMoney(turnoverCents, language)}
+      color={turnoverCents > limitCents ? "error" : "text"}
+    />
+  );
+  return (
+    <Section title={t("business.vat.turnover")}>
+      <List>
+        {typeof vat.previousTurnoverCents === "number" &&
+          renderYear(year - 1, vat.previousTurnoverCents, summary.previousLimitCents)}
+        {summary.reason !== "previousTurnoverAboveLimit" && renderYear(year, summary.turnoverCents, summary.limitCents)}
+      </List>
+    </Section>
+  );
+}
+
 function VatLines({ vatReturn }: { vatReturn: VatReturn }): ReactElement {
   const { t, language } = useText();
   const result = getVatResult(vatReturn.balanceCents ?? 0);
@@ -89,6 +110,7 @@ export function VatView(props: VatViewProps): ReactElement {
     <>
       <VatStatus {...props} />
       {vatReturn && <VatLines vatReturn={vatReturn} />}
+      {props.vat.status === "smallBusiness" && <TurnoverLimits {...props} />}
     </>
   );
 }

@@ -23,7 +23,7 @@ export function createAssetInputs(asset: Asset | undefined, language: Language):
     name,
     formatFieldInput(asset?.[name], ASSET_FIELDS_BY_NAME[name], language),
   ]);
-  return { ...Object.fromEntries(texts), kind: asset?.kind ?? "computer", isGone: !!asset?.disposalDate };
+  return { ...Object.fromEntries(texts), kind: asset?.kind ?? "other", isGone: !!asset?.disposalDate };
 }
 
 function isFieldShown(name: AssetFieldName, inputs: AssetInputs): boolean {

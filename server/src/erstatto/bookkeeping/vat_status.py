@@ -25,19 +25,21 @@ def calculate_turnover(sums: list[BookingSum], vat: VatAnswers, rule: SmallBusin
     return sum(calculate_net(cents, treatment) for treatment, cents in gross_amounts.items())
 
 
-def get_status_reason(vat: VatAnswers, turnover_cents: int, rule: SmallBusinessRule) -> tuple[VatStatusReason, int]:
-    """Return the reason and the limit that it refers to. A first year has the lower of the two limits."""
+def get_turnover_limit(vat: VatAnswers, rule: SmallBusinessRule) -> int:
+    """A first year has the lower of the two limits."""
+    return rule.previous_limit_cents if vat.is_first_year else rule.current_limit_cents
+
+
+def get_status_reason(vat: VatAnswers, turnover_cents: int, rule: SmallBusinessRule) -> VatStatusReason:
     if vat.status == "exempt":
-        return "exemptSalesOnly", 0
+        return "exemptSalesOnly"
     if (vat.previous_turnover_cents or 0) > rule.previous_limit_cents:
-        return "previousTurnoverAboveLimit", rule.previous_limit_cents
-    limit_cents = rule.previous_limit_cents if vat.is_first_year else rule.current_limit_cents
-    if turnover_cents > limit_cents:
-        is_excused = rule.is_current_limit_forecast and not vat.charges_vat
-        return "aboveForecast" if is_excused else "turnoverAboveLimit", limit_cents
+        return "previousTurnoverAboveLimit"
+    if turnover_cents > get_turnover_limit(vat, rule):
+        return "aboveForecast" if rule.is_current_limit_forecast and not vat.charges_vat else "turnoverAboveLimit"
     if vat.charges_vat:
-        return "waived", rule.previous_limit_cents
-    return "firstYear" if vat.is_first_year else "withinLimits", rule.previous_limit_cents
+        return "waived"
+    return "firstYear" if vat.is_first_year else "withinLimits"
 
 
 def is_return_always_due(vat: VatAnswers, year: int) -> bool:
@@ -49,14 +51,15 @@ def summarize_vat(sums: list[BookingSum], vat: VatAnswers, year: int) -> VatSumm
     rule = YEAR_TABLE[year].small_business_rule
     year_sums = [total for total in sums if total.key.is_in_vat_year]
     turnover_cents = calculate_turnover(year_sums, vat, rule)
-    reason, limit_cents = get_status_reason(vat, turnover_cents, rule)
+    reason = get_status_reason(vat, turnover_cents, rule)
     is_blocked = reason in ABOVE_LIMIT_REASONS and not vat.charges_vat
     vat_return = calculate_vat_return(year_sums, vat)
     is_due = is_return_always_due(vat, year) or vat_return.annual_vat_cents != 0
     return VatSummary(
         reason=reason,
-        limit_cents=limit_cents,
         turnover_cents=turnover_cents,
+        limit_cents=get_turnover_limit(vat, rule),
+        previous_limit_cents=rule.previous_limit_cents,
         block_reason="smallBusinessLimit" if is_blocked else None,
         vat_return=vat_return if is_due and not is_blocked else None,
     )

@@ -127,9 +127,10 @@ class VatSummary(CamelModel):
     """A person's VAT status, and the return if one is due."""
 
     reason: VatStatusReason | None = None
-    # The limit that reason refers to, and the Gesamtumsatz of § 19 UStG.
-    limit_cents: int = 0
+    # The Gesamtumsatz of § 19 UStG, and the small-business limits for it and for that of the previous year.
     turnover_cents: int = 0
+    limit_cents: int = 0
+    previous_limit_cents: int = 0
     # The user charged no VAT although the small-business rule had ended.
     block_reason: Literal["smallBusinessLimit"] | None = None
     vat_return: VatReturn | None = None
