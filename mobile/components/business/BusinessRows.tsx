@@ -6,6 +6,7 @@ import { List, ListRow, Section } from "@/components/ui";
 import { listBusinessEntries } from "@/lib/business/businesses";
 import { describeProfit, describeVatResult, getBusinessName } from "@/lib/business/descriptions";
 import { getBusinessPath, getVatPath } from "@/lib/business/routes";
+import { findOpenVatQuestion } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 import { getPersonName } from "@/lib/returns/descriptions";
 import { isMarried } from "@/lib/returns/view";
@@ -15,11 +16,12 @@ import type { PersonRole } from "@/lib/tax/types";
 export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole }): ReactElement {
   const { t } = useText();
   const router = useRouter();
+  const summary = view.visibleAnswers[role]?.vatSummary ?? {};
   return (
     <ListRow
       icon="pricetag-outline"
       title={t(isMarried(view) ? "business.vat.namedFor" : "business.vat.name", { name: getPersonName(role, view, t) })}
-      description={describeVatResult(view.visibleAnswers[role]?.vatSummary ?? {}, t)}
+      description={findOpenVatQuestion(view, role) ? t("interview.incomplete") : describeVatResult(summary, t)}
       onPress={() => router.push(getVatPath(view.id, role))}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { QuestionLayout, type PageProps } from "@/components/interview/QuestionLayout";
-import { Button } from "@/components/ui";
-import { listVatQuestions } from "@/lib/business/steps";
+import { Button, Callout } from "@/components/ui";
+import { findOpenVatQuestion, listVatQuestions } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 
 import { StaleStatementsNotice } from "./StaleStatementsNotice";
@@ -17,6 +17,9 @@ export function VatPage(props: PageProps): ReactElement {
   return (
     <QuestionLayout {...props} footer={<Button label={t("common.continue")} onPress={navigation.goForward} />}>
       <StaleStatementsNotice view={view} />
+      {vatSummary?.vatReturn && findOpenVatQuestion(view, role) && (
+<Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />
+)}
       {vat && vatSummary && <VatView vat={vat} summary={vatSummary} year={view.year} />}
       {vatSummary?.blockReason && (
         <Button

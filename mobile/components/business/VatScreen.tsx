@@ -5,10 +5,9 @@ import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, Callout, EmptyState, Footnote, HeroHeading, Screen } from "@/components/ui";
 import type { VatSummary } from "@/lib/api/types";
 import { describeVatResult, getVatResult } from "@/lib/business/descriptions";
-import { listVatQuestions } from "@/lib/business/steps";
+import { findOpenVatQuestion, listVatQuestions } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
-import { isStepOpen } from "@/lib/interview/navigation";
 import { getCorrectionPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
@@ -35,7 +34,7 @@ export function VatScreen({ view }: ReturnScreenProps): ReactElement {
   const role = useLocalSearchParams<{ role: string }>().role === "spouse" ? "spouse" : "taxpayer";
   const { vat, vatSummary: summary } = view.visibleAnswers[role] ?? {};
   const questions = listVatQuestions(view, role);
-  const openQuestion = questions.find((step) => isStepOpen(step, view.answers));
+  const openQuestion = findOpenVatQuestion(view, role);
   const header = { title: t("business.vat.title", { year: view.year }), onBack: router.back };
   const footer = questions.length > 0 && !isLocked(view.serverCopy) && (
     <Button

@@ -19,6 +19,10 @@ export function listVatQuestions(view: ReturnView, role: PersonRole): Step[] {
   return view.steps.filter((step) => isQuestion(step) && step.visibleFields[0].path.startsWith(`${role}.vat.`));
 }
 
+export function findOpenVatQuestion(view: ReturnView, role: PersonRole): Step | undefined {
+  return listVatQuestions(view, role).find((step) => isStepOpen(step, view.answers));
+}
+
 /** The VAT status counts, because the pages for typed sales depend on it. */
 export function findOpenQuestion(view: ReturnView, entry: BusinessEntry): Step | undefined {
   const questions = [...listVatQuestions(view, entry.role).slice(0, 1), ...listBusinessQuestions(view, entry)];

@@ -14,6 +14,7 @@ from erstatto.services.bookkeeping import refresh_bookkeeping
 from erstatto.services.filing_data import create_filing_payloads
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
 from erstatto.tax.answers import Answers
+from tests.api.messages.clients import StaffClient, list_accesses, set_advisor
 
 HOUSEHOLDS_DIRECTORY = Path(__file__).parents[3] / "dev" / "households"
 ROWS = [("sales", 59_500_00), ("goods", -11_900_00), ("private", -800_00), (None, -70_00)]
@@ -173,3 +174,10 @@ def test_pdf_keeps_label_as_text(filer, freelancer_return):
 def test_pdf_of_unknown_business_is_not_found(filer, freelancer_return):
     path = f"/returns/{freelancer_return['id']}/businesses/spouse-item1/statement-pdf"
     assert filer.send_request("GET", path).status_code == 404
+
+
+def test_assigned_advisor_reads_pdf_and_is_logged(app, freelancer_return):
+    advisor = StaffClient(app, "advisor", "Beraterin")
+    set_advisor(app, freelancer_return["id"], advisor)
+    assert "Gewinn 10.111,50 €" in read_pdf_text(advisor, freelancer_return)
+    assert "viewBookkeeping" in str(list_accesses(app))
