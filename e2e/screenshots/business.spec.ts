@@ -98,7 +98,10 @@ describeVariants((captureScreen) => {
 
   test("small business above the limit, with last year's asset", async ({ app, page, server }) => {
     const filer = await server.createFiler();
-    await filer.createReturn(changeAnswers(FREELANCER, { [`${BUSINESS}.assets.camera.purchaseDate`]: "2025-02-01" }), 2025);
+    await filer.createReturn(
+      changeAnswers(FREELANCER, { [`${BUSINESS}.assets.camera.purchaseDate`]: "2025-02-01" }),
+      2025,
+    );
     const changes = { "taxpayer.vat.previousTurnoverCents": 31_000_00, [`${BUSINESS}.assets`]: undefined };
     const { id } = await filer.createReturn(changeAnswers(FREELANCER, changes));
     await app.signIn(filer.session.user.email);

@@ -18,8 +18,8 @@ export function VatPage(props: PageProps): ReactElement {
     <QuestionLayout {...props} footer={<Button label={t("common.continue")} onPress={navigation.goForward} />}>
       <StaleStatementsNotice view={view} />
       {vatSummary?.vatReturn && findOpenVatQuestion(view, role) && (
-<Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />
-)}
+        <Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />
+      )}
       {vat && vatSummary && <VatView vat={vat} summary={vatSummary} year={view.year} />}
       {vatSummary?.blockReason && (
         <Button

@@ -14,7 +14,7 @@ async function openStatement(device = createDevice()) {
   await filer.createReturn(deleteAnswer(FREELANCER, "taxpayer.businesses.item1.assets"));
   await renderApp(server, { filer, device });
   await pressButton(/^2026/);
-  await pressButton(/^Fotografie.*profit/);
+  await pressButton(/ profit$/);
   await screen.findByText("€10,290.00");
 }
 

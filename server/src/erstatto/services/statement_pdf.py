@@ -120,11 +120,11 @@ def list_header_lines(owner: OwnerStatements, business: Business, tax_return: Ta
     kind = "Gewerbebetrieb" if business.kind == "trade" else "Selbständige Arbeit"
     summary = owner.vat_summary
     status = VAT_STATUS_LABELS[summary.reason] if summary and summary.reason and not summary.block_reason else None
-    filing = f"Übermittelt, Transferticket {tax_return.filing_receipt}" if tax_return.filing_receipt else None
+    is_filed = tax_return.status in ("submitted", "assessed", "closed")
     lines = [
         " · ".join(filter(None, (owner.name, business.label))),
         " · ".join(filter(None, (kind, "Gewinnermittlung nach § 4 Abs. 3 EStG", status))),
-        filing or "Entwurf, noch nicht an das Finanzamt übermittelt",
+        "An das Finanzamt übermittelt" if is_filed else "Entwurf, noch nicht an das Finanzamt übermittelt",
     ]
     return [line for line in lines if line]
 
