@@ -11,7 +11,8 @@ import { useStatementPdf } from "@/lib/hooks/useStatementPdf";
 import { useText } from "@/lib/hooks/useText";
 
 import { AssetList } from "./AssetList";
-import { StatementNotices, StatementSummary, StatementView } from "./StatementView";
+import { StatementNotices } from "./StatementNotices";
+import { StatementSummary, StatementView } from "./StatementView";
 import { VatView } from "./VatView";
 
 interface BusinessSectionProps {
@@ -29,7 +30,7 @@ function BusinessSection({ returnId, businessId, business, year }: BusinessSecti
   return (
     <>
       <StatementSummary statement={statement} />
-      <StatementNotices statement={statement} />
+      <StatementNotices business={business} />
       <StatementView statement={statement} year={year} />
       {Object.keys(business.assets ?? {}).length > 0 && (
         <Section title={t("business.assets.name")}>

@@ -12,7 +12,8 @@ import { CarriedAssetsOffer } from "./CarriedAssetsOffer";
 import { MissingStatement } from "./MissingStatement";
 import { RecordRows } from "./RecordRows";
 import { StaleStatementsNotice } from "./StaleStatementsNotice";
-import { StatementNotices, StatementSummary } from "./StatementView";
+import { BusinessNotices } from "./StatementNotices";
+import { StatementSummary } from "./StatementView";
 
 /** The interview's last page about a business: its result, and the way to its transactions and assets. */
 export function StatementPage(props: PageProps): ReactElement {
@@ -43,7 +44,7 @@ export function StatementPage(props: PageProps): ReactElement {
         <>
           <StaleStatementsNotice view={view} />
           <StatementSummary statement={statement} />
-          <StatementNotices statement={statement} />
+          <BusinessNotices view={view} entry={entry} />
         </>
       ) : (
         <MissingStatement view={view} entry={entry} />

@@ -17,7 +17,8 @@ import { VatRow } from "./BusinessRows";
 import { MissingStatement } from "./MissingStatement";
 import { RecordRows } from "./RecordRows";
 import { StaleStatementsNotice } from "./StaleStatementsNotice";
-import { StatementNotices, StatementView } from "./StatementView";
+import { BusinessNotices } from "./StatementNotices";
+import { StatementView } from "./StatementView";
 
 function StatementHero({ name, statement }: { name: string; statement: IncomeSurplusStatement }): ReactElement {
   const { t, language } = useText();
@@ -101,7 +102,7 @@ export function StatementScreen({ view, entry }: BusinessScreenProps): ReactElem
       {isFiled ? (
         <Callout tone="info" icon="lock-closed-outline" text={t("business.statement.filed")} />
       ) : (
-        <StatementNotices statement={statement} />
+        <BusinessNotices view={view} entry={entry} />
       )}
       <StatementView statement={statement} year={year} />
       <Sources view={view} entry={entry} />

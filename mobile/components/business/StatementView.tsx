@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { AmountRow, Callout, List, Section } from "@/components/ui";
+import { AmountRow, List, Section } from "@/components/ui";
 import type { IncomeSurplusStatement, Schemas } from "@/lib/api/types";
 import { getProfit } from "@/lib/business/descriptions";
 import { useText } from "@/lib/hooks/useText";
@@ -10,19 +10,6 @@ import { MonthChart } from "./MonthChart";
 
 interface StatementProps {
   statement: IncomeSurplusStatement;
-}
-
-export function StatementNotices({ statement }: StatementProps): ReactElement[] {
-  const { t } = useText();
-  return (statement.notices ?? []).map((notice) => (
-    <Callout
-      key={notice}
-      tone="accent"
-      icon="alert-circle-outline"
-      title={t(`business.notices.${notice}.title`)}
-      text={t(`business.notices.${notice}.text`)}
-    />
-  ));
 }
 
 /** Revenue, expenses and what is left. */

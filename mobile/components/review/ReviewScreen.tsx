@@ -5,6 +5,8 @@ import { LossMismatchNotice } from "@/components/advice/LossMismatchNotice";
 import { LossOutlook } from "@/components/advice/LossOutlook";
 import { Suggestions } from "@/components/advice/Suggestions";
 import { FilerNote, FilerNotes } from "@/components/advisor/FilerNotes";
+import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";
+import { BusinessNotices } from "@/components/business/StatementNotices";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
@@ -65,6 +67,8 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
         />
       )}
       <DoubleHealthNotice view={view} />
+      <StaleStatementsNotice view={view} />
+      <BusinessNotices view={view} />
       <LossMismatchNotice view={view} />
       <LossOutlook view={view} />
       <FilerNotes view={view} notes={listUnplacedNotes(notes, groups)} />

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 
 const PLOT_HEIGHT = 132;
 const MIN_BAR_HEIGHT = 2;
-const SCALE_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const SCALE_STEPS = [1, 1.6, 2, 3, 4, 5, 6, 8, 10];
 const MAX_AXIS_FONT_SCALE = 1.2;
 
 interface BarChartProps {

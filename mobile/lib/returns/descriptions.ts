@@ -95,7 +95,7 @@ export function getOptionLabel(step: Step, option: string, t: TFunction): string
 export function formatAnswer(step: Step, field: Field, value: unknown, language: Language, t: TFunction): string {
   switch (field.kind) {
     case "money":
-      if (step.entry.id === "vatReturn") return describeVatAmount(value as number, t);
+      if (field.path.endsWith(".vatReturn.balanceCents")) return describeVatAmount(value as number, t);
       return formatMoney(value as number, language);
     case "date":
       return formatDate(value as string, language);
