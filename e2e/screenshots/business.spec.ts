@@ -1,7 +1,7 @@
 // The statements, the asset register, VAT, and the business questions that only an owner who charges VAT sees.
 import { FREELANCER, TRADER } from "../../dev/testing/households";
-import { addTraderTransactions } from "../../dev/testing/transactions";
 import { changeAnswers } from "../../dev/testing/views";
+import { addTraderTransactions } from "../../dev/testing/workshopYear";
 import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
