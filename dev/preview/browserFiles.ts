@@ -28,17 +28,23 @@ function createPickedFile(file: File, hasName: boolean): PickedFile {
   };
 }
 
+async function openFileDialog(accept: string, multiple: boolean): Promise<File[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file", accept, multiple });
+  await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
+  return Array.from(input.files ?? []);
+}
+
 /** The camera is a file dialog too. To deny access to it, set isCameraDenied in localStorage. */
 export const browserPicker: FilePicker = {
   async pickFiles(source, allowsMultiple) {
     if (source === "camera" && localStorage.getItem("isCameraDenied")) return "cameraDenied";
-    const input = Object.assign(document.createElement("input"), {
-      type: "file",
-      accept: source === "files" ? "application/pdf,image/*" : "image/*",
-      multiple: allowsMultiple && source !== "camera",
-    });
-    await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
-    return Array.from(input.files ?? []).map((file) => createPickedFile(file, source === "files"));
+    const accept = source === "files" ? "application/pdf,image/*" : "image/*";
+    const files = await openFileDialog(accept, allowsMultiple && source !== "camera");
+    return files.map((file) => createPickedFile(file, source === "files"));
+  },
+  async pickBankFile() {
+    const [file] = await openFileDialog("", false);
+    return file ? createPickedFile(file, true) : null;
   },
   takeInterruptedPick: async () => [],
 };

@@ -61,7 +61,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     keychain: createPrefixedStorage(webStorage, "keychain:"),
     storage: createPrefixedStorage(webStorage, "storage:"),
     cipher: webCryptoCipher,
-    picker: { pickFiles: async () => [], takeInterruptedPick: async () => [] },
+    picker: { pickFiles: async () => [], pickBankFile: async () => null, takeInterruptedPick: async () => [] },
     openDirectory: (name) => (directoriesByName[name] ??= createMemoryDirectory()),
     createFormFile: (bytes, mime) => ({
       value: new Blob([new Uint8Array(bytes)], { type: mime }),

@@ -73,6 +73,7 @@ async function generateFiles(): Promise<void> {
   await writeModule(
     "bookkeeping",
     `export const CATEGORIES = ${JSON.stringify(definitions.categories)} as const;\n\n` +
+      `export const TRANSACTION_LIMITS = ${JSON.stringify(definitions.transactionLimits)};\n\n` +
       declareConstant("TEN_DAY_RULE", "{ firstDecemberDay: number; lastJanuaryDay: number }", definitions.tenDayRule),
   );
   await writeModule(

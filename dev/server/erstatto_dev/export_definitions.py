@@ -7,15 +7,18 @@ from pydantic.json_schema import models_json_schema
 
 from erstatto.app import create_app
 from erstatto.bookkeeping import timing
+from erstatto.bookkeeping.bank_files.texts import MAX_COUNTERPARTY_LENGTH, MAX_PURPOSE_LENGTH
 from erstatto.bookkeeping.categories import CATEGORIES
 from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.interview.sections.businesses import ASSET_FIELDS
+from erstatto.models.transactions import MAX_GIFT_RECIPIENT_COUNT
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas.accounts import SignupRequest
 from erstatto.schemas.advisor_notes import MAX_NOTE_LENGTH
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
 from erstatto.schemas.support_console import MAX_REASON_LENGTH
+from erstatto.schemas.transactions import MAX_PAGE_SIZE, MAX_SEARCH_LENGTH
 from erstatto.tax import statutory_values, year_table
 from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
@@ -43,6 +46,13 @@ def print_definitions() -> None:
         "yearTable": {year: parameters.model_dump() for year, parameters in year_table.YEAR_TABLE.items()},
         "statutoryValues": {name: value for name, value in vars(statutory_values).items() if name.isupper()},
         "categories": {category: definition.model_dump() for category, definition in CATEGORIES.items()},
+        "transactionLimits": {
+            "counterpartyLength": MAX_COUNTERPARTY_LENGTH,
+            "purposeLength": MAX_PURPOSE_LENGTH,
+            "giftRecipientCount": MAX_GIFT_RECIPIENT_COUNT,
+            "searchLength": MAX_SEARCH_LENGTH,
+            "pageSize": MAX_PAGE_SIZE,
+        },
         "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
         "maxAmountCents": MAX_AMOUNT_CENTS,
         "maxNoteLength": MAX_NOTE_LENGTH,

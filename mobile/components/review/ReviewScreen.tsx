@@ -12,6 +12,7 @@ import { ReturnExportButton } from "@/components/returns/BlockMessage";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ReturnNotices } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Button, Callout, Heading, Screen } from "@/components/ui";
 import { listNotesAt, listShownNotes, listUnplacedNotes } from "@/lib/advisor/notes";
 import { confirmReview } from "@/lib/api/taxReturns";
@@ -66,6 +67,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("review.missingText")}
         />
       )}
+      <UnsortedNotice view={view} />
       <DoubleHealthNotice view={view} />
       <StaleStatementsNotice view={view} />
       <BusinessNotices view={view} />

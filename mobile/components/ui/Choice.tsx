@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
@@ -92,6 +93,26 @@ export function ChoiceTile({
   );
 }
 
+/** One of many single choices in a Grid. */
+export function ChoiceChip({
+  label,
+  icon,
+  ...props
+}: SelectionProps & { label: string; icon: IconName }): ReactElement {
+  // Half of a narrow screen holds a long German word, but not an icon too.
+  const isNarrow = useIsNarrow();
+  return (
+    <ChoiceSurface role="radio" style={useStyles().chip} {...props}>
+      <Row gap="sm">
+        {!isNarrow && <Icon name={icon} color="selected" />}
+        <Text variant="captionStrong" isFlexible>
+          {label}
+        </Text>
+      </Row>
+    </ChoiceSurface>
+  );
+}
+
 export function CheckboxRow({ label, isSelected, onPress }: SelectionProps & { label: string }): ReactElement {
   return (
     <ChoiceSurface role="checkbox" isSelected={isSelected} onPress={onPress}>
@@ -102,6 +123,18 @@ export function CheckboxRow({ label, isSelected, onPress }: SelectionProps & { l
         </Text>
       </Row>
     </ChoiceSurface>
+  );
+}
+
+/** A checkbox as a row of a list, which draws the border. */
+export function CheckRow({ isSelected, onPress, children }: SelectionProps & { children: ReactNode }): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress} style={useStyles().checkRow}>
+      <Row>
+        <Indicator role="checkbox" isSelected={isSelected} />
+        {children}
+      </Row>
+    </Touchable>
   );
 }
 
@@ -121,5 +154,7 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.selected,
     backgroundColor: palette.accentContainer,
   },
+  checkRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  chip: { flex: 1, minHeight: SIZES.control, paddingVertical: SPACING.xs },
   tile: { flex: 1, justifyContent: "space-between", gap: SPACING.lg },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -22,10 +22,31 @@ interface BodyProps {
   children?: ReactNode;
 }
 
+interface FooterProps {
+  onLayout?: ViewProps["onLayout"];
+  children: ReactNode;
+}
+
+/** ScreenBody has its own. This is for a body that scrolls by itself, such as a SectionedList. */
+export function ScreenFooter({ onLayout, children }: FooterProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View onLayout={onLayout} style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <ScrollView
+        style={{ maxHeight: useWindowDimensions().height * MAX_FOOTER_SHARE }}
+        contentContainerStyle={[styles.column, styles.footerContent]}
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
 export function ScreenBody({ hero, footer, isFlush, children }: BodyProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
-  const windowHeight = useWindowDimensions().height;
   const [measuredHeight, setMeasuredHeight] = useState(0);
   // Above the keyboard, the footer moves down by the inset, which the keyboard covers.
   const footerHeight = footer ? Math.max(0, measuredHeight - bottomInset) : 0;
@@ -58,19 +79,7 @@ export function ScreenBody({ hero, footer, isFlush, children }: BodyProps): Reac
       </KeyboardAwareScrollView>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
-          >
-            <ScrollView
-              style={{ maxHeight: windowHeight * MAX_FOOTER_SHARE }}
-              contentContainerStyle={[styles.column, styles.footerContent]}
-              keyboardShouldPersistTaps="always"
-              alwaysBounceVertical={false}
-            >
-              {footer}
-            </ScrollView>
-          </View>
+          <ScreenFooter onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
     </>

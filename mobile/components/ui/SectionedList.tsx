@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
+import { Row } from "./Layout";
 import { Text } from "./Text";
 
 export interface ListSection<Item> {
@@ -12,6 +13,8 @@ export interface ListSection<Item> {
   title: string;
   /** Stands opposite the title. */
   detail?: string;
+  /** Stands above the rows. */
+  description?: string;
   /** Stands below the rows. */
   note?: string;
   data: Item[];
@@ -22,7 +25,10 @@ interface SectionedListProps<Item> {
   sections: ListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
   header: ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
+  /** Stands below the last section. */
+  footer?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** The body of a screen whose rows are too many to mount at once. It looks like a Section around a List. */
@@ -36,17 +42,29 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.emptyState}
+      ListFooterComponent={props.footer}
+      ListFooterComponentStyle={props.footer && styles.footer}
+      onEndReached={props.onEndReached}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       renderItem={({ item, index }) => (
         <View style={[styles.row, index === 0 && styles.firstRow]}>{props.renderRow(item)}</View>
       )}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <Text variant="label" color="textSecondary" role="heading">
-            {section.title}
-          </Text>
-          <Text variant="caption" color="textSecondary" isTabular>
-            {section.detail}
-          </Text>
+          <Row justify="space-between">
+            <Text variant="label" color="textSecondary" role="heading">
+              {section.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" isTabular>
+              {section.detail}
+            </Text>
+          </Row>
+          {!!section.description && (
+            <Text variant="caption" color="textSecondary">
+              {section.description}
+            </Text>
+          )}
         </View>
       )}
       renderSectionFooter={({ section }) =>
@@ -64,14 +82,8 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
 
 const useStyles = createStyles((palette) => ({
   content: { flexGrow: 1, width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
-  sectionHeader: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: SPACING.md,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.sm,
-  },
+  sectionHeader: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.lg },
   row: { backgroundColor: palette.surface, borderWidth: 1, borderTopWidth: 0, borderColor: palette.divider },
   firstRow: { borderTopWidth: 1 },
   note: { paddingTop: SPACING.sm },

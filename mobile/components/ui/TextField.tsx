@@ -19,6 +19,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus"
   trailing?: ReactNode;
   /** For the only input of a question, whose title is its visible label. */
   isLarge?: boolean;
+  isLabelHidden?: boolean;
   onFocus?: () => void;
   onBlur?: () => void;
   ref?: Ref<TextInput>;
@@ -31,6 +32,7 @@ export function TextField({
   suffix,
   trailing,
   isLarge,
+  isLabelHidden = isLarge,
   onFocus,
   onBlur,
   ...inputProps
@@ -49,7 +51,7 @@ export function TextField({
 
   return (
     <Column gap="xs">
-      {!isLarge && (
+      {!isLabelHidden && (
         <Text variant="captionStrong" color="textSecondary" aria-hidden>
           {label}
         </Text>

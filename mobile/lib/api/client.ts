@@ -23,7 +23,7 @@ export interface UploadOptions {
 
 export interface Client {
   get: <Result>(path: string) => Promise<Result>;
-  post: <Result>(path: string, body?: object) => Promise<Result>;
+  post: <Result>(path: string, body?: object, timeoutMs?: number) => Promise<Result>;
   put: <Result>(path: string, body: object) => Promise<Result>;
   patch: <Result>(path: string, body: object) => Promise<Result>;
   delete: <Result = void>(path: string) => Promise<Result>;
@@ -60,7 +60,7 @@ function createAxiosInstance({
       if (response.status === 401 && config?.headers.Authorization === `Bearer ${getToken()}`) onUnauthorized();
       // A proxy's error page and the body of a download carry no code.
       const errorCode = response.data?.code ?? (response.status === 404 ? "notFound" : "serverError");
-      throw new ApiError(errorCode, message, response.data?.fieldErrors, response.status);
+      throw new ApiError(errorCode, message, response.data?.fieldErrors, response.status, response.data?.details);
     },
   );
   return instance;
@@ -99,7 +99,7 @@ export function createClient(options: ClientOptions): Client {
   const instance = createAxiosInstance(options);
   return {
     get: async (path) => (await instance.get(path)).data,
-    post: async (path, body) => (await instance.post(path, body)).data,
+    post: async (path, body, timeout = REQUEST_TIMEOUT_MS) => (await instance.post(path, body, { timeout })).data,
     put: async (path, body) => (await instance.put(path, body)).data,
     patch: async (path, body) => (await instance.patch(path, body)).data,
     delete: async (path) => (await instance.delete(path)).data,

@@ -9,6 +9,8 @@ export class ApiError extends Error {
     readonly fieldErrors: Record<string, string[]> = {},
     /** Undefined if there was no response. */
     readonly statusCode?: number,
+    /** The values that the text for code quotes. */
+    readonly details?: Record<string, string> | null,
   ) {
     super(message);
     this.name = "ApiError";

@@ -51,3 +51,15 @@ export type AdvisorCase = Schemas["AdvisorCase"];
 export type QueuePage = Schemas["QueuePage"];
 export type QueueEntry = Schemas["QueueEntry"];
 export type SupportCase = Schemas["SupportCase"];
+
+export type Transaction = Schemas["TransactionResponse"];
+export type TransactionFields = Schemas["TransactionFields"];
+export type TransactionPage = Schemas["TransactionPageResponse"];
+export type Sorting = Schemas["Sorting"];
+export type Category = Sorting["category"];
+export type VatTreatment = Sorting["vatTreatment"];
+export type CounterpartyGroup = Schemas["CounterpartyGroup"];
+export type ImportPreview = Schemas["ImportPreviewResponse"];
+export type SkippedRow = Schemas["SkippedRowResponse"];
+export type ColumnSuggestion = Schemas["ColumnSuggestion"];
+export type TableDescription = Schemas["TableDescription"];

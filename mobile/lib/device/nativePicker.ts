@@ -67,6 +67,11 @@ export const nativePicker: FilePicker = {
     const { assets } = await getDocumentAsync({ type: ["application/pdf", "image/*"], multiple: allowsMultiple });
     return (assets ?? []).map(({ uri, name, mimeType }) => createPickedFile(uri, name, mimeType));
   },
+  async pickBankFile() {
+    // No list of types: providers report CSV as text/comma-separated-values, as an Excel type or as plain bytes.
+    const asset = (await getDocumentAsync({ type: "*/*" })).assets?.[0];
+    return asset ? createPickedFile(asset.uri, asset.name, asset.mimeType) : null;
+  },
   async takeInterruptedPick() {
     const result = await getPendingResultAsync();
     return result && "assets" in result ? convertPhotos(result.assets) : [];

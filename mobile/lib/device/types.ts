@@ -41,6 +41,8 @@ export interface PickedFile {
 export interface FilePicker {
   /** Resolves with no files if the user cancels. */
   pickFiles: (source: FileSource, allowsMultiple: boolean) => Promise<PickedFile[] | "cameraDenied">;
+  /** Any file, since the server decides by content. Resolves with null if the user cancels. */
+  pickBankFile: () => Promise<PickedFile | null>;
   /** Android can end the app while the camera is open. This returns, once, what was picked then. */
   takeInterruptedPick: () => Promise<PickedFile[]>;
 }

@@ -27,6 +27,7 @@ const DATE_PATTERNS = {
   time: { de: "HH:mm", en: "HH:mm" },
   day: { de: "D", en: "D" },
   month: { de: "MMM", en: "MMM" },
+  monthYear: { de: "MMMM YYYY", en: "MMMM YYYY" },
 };
 
 export type DateStyle = keyof typeof DATE_PATTERNS;

@@ -13,6 +13,9 @@ from erstatto.tax.answers.value_types import SignedCents
 from erstatto.tax.camel_model import CamelModel
 
 MAX_TRANSACTION_COUNT = 50_000
+MAX_GIFT_RECIPIENT_COUNT = 10_000
+
+GiftRecipientCount = Annotated[int, Field(strict=True, ge=1, le=MAX_GIFT_RECIPIENT_COUNT)]
 
 
 class TransactionDetails(CamelModel):
@@ -25,7 +28,7 @@ class TransactionDetails(CamelModel):
     # For the limit per recipient, in the category gifts. Rows for one recipient with the same name are added up.
     # The amount of a row for several recipients is divided evenly between them.
     gift_recipient: str = ""
-    gift_recipient_count: Annotated[int, Field(strict=True, ge=1, le=10_000)] = 1
+    gift_recipient_count: GiftRecipientCount = 1
 
 
 class Transaction(Entity):

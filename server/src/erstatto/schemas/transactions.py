@@ -6,11 +6,13 @@ from pydantic import AfterValidator, Field, PlainValidator, RootModel, StringCon
 
 from erstatto.bookkeeping.bank_files.texts import MAX_COUNTERPARTY_LENGTH, MAX_PURPOSE_LENGTH, normalize_spacing
 from erstatto.bookkeeping.categories import CATEGORIES, Category, VatTreatment
+from erstatto.models.transactions import GiftRecipientCount
 from erstatto.schemas.tax_returns import TaxReturnResponse
 from erstatto.tax.answers.value_types import SignedCents
 from erstatto.tax.camel_model import CamelModel
 
 MAX_PAGE_SIZE = 1000
+MAX_SEARCH_LENGTH = 100
 MAX_SELECTED_ID_COUNT = 10_000
 
 BusinessId = Annotated[str, StringConstraints(max_length=64)]
@@ -41,7 +43,7 @@ class TransactionFields(CamelModel):
     is_for_adjacent_year: bool = Field(False, description="The ten-day rule. Ignored on other days.")
     receipt_id: UUID | None = None
     gift_recipient: Name = ""
-    gift_recipient_count: Annotated[int, Field(strict=True, ge=1, le=10_000)] = 1
+    gift_recipient_count: GiftRecipientCount = 1
 
 
 class CreateTransactionRequest(TransactionFields):
@@ -82,7 +84,7 @@ def parse_cursor(text: str) -> TransactionCursor:
 
 
 class TransactionQuery(CamelModel):
-    search: Annotated[str, StringConstraints(max_length=100)] = Field(
+    search: Annotated[str, StringConstraints(max_length=MAX_SEARCH_LENGTH)] = Field(
         "", description="Words that the counterparty or the purpose must all contain, or an amount."
     )
     category: Literal[Category, "unsorted"] | None = None

@@ -15,6 +15,7 @@ import expenses from "./pages/expenses.json";
 import identity from "./pages/identity.json";
 import income from "./pages/income.json";
 import personal from "./pages/personal.json";
+import transactions from "./transactions.json";
 
 export const TEXTS = {
   ...common,
@@ -27,6 +28,7 @@ export const TEXTS = {
   ...consoles,
   ...documents,
   ...messages,
+  ...transactions,
   ...business,
   pages: { ...personal, ...employment, ...expenses, ...income, ...businessPages, ...identity },
 };

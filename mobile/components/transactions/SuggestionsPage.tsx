@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+
+import { OnlineButton } from "@/components/returns/OnlineButton";
+import { ChoiceCard, Column, Heading, ScreenBody } from "@/components/ui";
+import type { CounterpartyGroup } from "@/lib/api/types";
+import type { GroupSorting } from "@/lib/hooks/useGroupSorting";
+import { useText } from "@/lib/hooks/useText";
+import { formatSignedMoney, getCounterpartyName } from "@/lib/transactions/descriptions";
+import { describeSorting, getGroupId } from "@/lib/transactions/sorting";
+
+import { UndoRow } from "./UndoRow";
+
+interface SuggestionsPageProps {
+  sorter: GroupSorting;
+  /** Each has a suggestion. */
+  groups: CounterpartyGroup[];
+  /** These are asked about one at a time instead. */
+  onDecline: (groupIds: string[]) => void;
+}
+
+export function SuggestionsPage({ sorter, groups, onDecline }: SuggestionsPageProps): ReactElement {
+  const { t, language } = useText();
+  const [untickedIds, setUntickedIds] = useState<string[]>([]);
+  const tickedGroups = groups.filter((group) => !untickedIds.includes(getGroupId(group)));
+  const count = tickedGroups.reduce((sum, { rowCount }) => sum + rowCount, 0);
+
+  function toggleGroup(id: string): void {
+    setUntickedIds(untickedIds.includes(id) ? untickedIds.filter((other) => other !== id) : [...untickedIds, id]);
+  }
+
+  function confirmSelection(): void {
+    if (count > 0) sorter.acceptSuggestions(tickedGroups);
+    onDecline(untickedIds);
+  }
+
+  const footer = (
+    <>
+      <UndoRow sorter={sorter} />
+      <OnlineButton
+        label={count > 0 ? t("transactions.sort.confirm", { count }) : t("common.continue")}
+        action={sorter.action}
+        onPress={confirmSelection}
+      />
+    </>
+  );
+  return (
+    <ScreenBody footer={footer}>
+      <Heading title={t("transactions.sort.suggestionsTitle")} text={t("transactions.sort.suggestionsText")} />
+      <Column gap="sm">
+        {groups.map((group) => {
+          const id = getGroupId(group);
+          const total = `${t("transactions.count", { count: group.rowCount })} · ${formatSignedMoney(group.sumCents, language)}`;
+          return (
+            <ChoiceCard
+              key={id}
+              role="checkbox"
+              label={getCounterpartyName(group, t)}
+              description={`${describeSorting(group.suggestion!, t)}\n${total}`}
+              isSelected={!untickedIds.includes(id)}
+              onPress={() => toggleGroup(id)}
+            />
+          );
+        })}
+      </Column>
+    </ScreenBody>
+  );
+}

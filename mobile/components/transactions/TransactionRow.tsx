@@ -1,0 +1,89 @@
+import { useRouter } from "expo-router";
+import { memo, type ReactElement } from "react";
+
+import { Badge, Column, Icon, Row, RowFrame, Text } from "@/components/ui";
+import type { BusinessIds } from "@/lib/api/transactions";
+import type { Transaction } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatDate } from "@/lib/i18n/format";
+import { formatSignedMoney, getCounterpartyName } from "@/lib/transactions/descriptions";
+import { getTransactionPath } from "@/lib/transactions/routes";
+import { describeSorting, isBusinessCategory } from "@/lib/transactions/sorting";
+import { getStatementYear } from "@/lib/transactions/timing";
+
+import { CATEGORY_ICONS } from "./categoryIcons";
+
+interface PaymentHeadingProps {
+  name: string;
+  cents: number;
+  isMuted?: boolean;
+}
+
+export function PaymentHeading({ name, cents, isMuted }: PaymentHeadingProps): ReactElement {
+  const { language } = useText();
+  const color = cents > 0 ? "success" : "text";
+  return (
+    <Row align="flex-start">
+      <Text variant="strong" isFlexible>
+        {name}
+      </Text>
+      <Text variant="strong" color={isMuted ? "textSecondary" : color} isTabular>
+        {formatSignedMoney(cents, language)}
+      </Text>
+    </Row>
+  );
+}
+
+function SortingLine({ transaction, year }: { transaction: Transaction; year: number }): ReactElement {
+  const { t } = useText();
+  const { sorting, receiptId, bookingDate, isForAdjacentYear } = transaction;
+  if (!sorting) {
+    return (
+      <Row>
+        <Badge tone="accent" label={t("transactions.unsorted")} />
+      </Row>
+    );
+  }
+  const statementYear = getStatementYear(bookingDate, isForAdjacentYear);
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name={CATEGORY_ICONS[sorting.category]} size="small" color="textSecondary" />
+      <Text variant="captionStrong" color="textSecondary" isFlexible>
+        {describeSorting(sorting, t)}
+        {statementYear !== year && ` · ${t("transactions.countsFor", { year: statementYear })}`}
+        {!!receiptId && ` · ${t("transactions.form.receipt")}`}
+      </Text>
+      {!!receiptId && <Icon name="attach-outline" size="small" color="textSecondary" />}
+    </Row>
+  );
+}
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  ids: BusinessIds;
+  year: number;
+}
+
+export const TransactionRow = memo(function TransactionRow(props: TransactionRowProps): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { id, grossCents, bookingDate, purpose, sorting } = props.transaction;
+  return (
+    <RowFrame onPress={() => router.push(getTransactionPath(props.ids, id))}>
+      <Column isFlexible gap="xs">
+        <Column>
+          <PaymentHeading
+            name={getCounterpartyName(props.transaction, t)}
+            cents={grossCents}
+            isMuted={!!sorting && !isBusinessCategory(sorting.category)}
+          />
+          {/* A bank's purpose text runs to hundreds of characters. The transaction's own screen has all of it. */}
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {[formatDate(bookingDate, language, "dayMonth"), purpose].filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
+        <SortingLine transaction={props.transaction} year={props.year} />
+      </Column>
+    </RowFrame>
+  );
+});

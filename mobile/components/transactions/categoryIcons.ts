@@ -1,0 +1,31 @@
+import type { IconName } from "@/components/ui";
+import type { Category } from "@/lib/api/types";
+
+export const CATEGORY_ICONS: Record<Category, IconName> = {
+  sales: "cash-outline",
+  otherRevenue: "ribbon-outline",
+  assetSale: "pricetag-outline",
+  vatRefund: "business-outline",
+  goods: "cube-outline",
+  subcontractors: "hammer-outline",
+  wages: "people-outline",
+  rent: "storefront-outline",
+  phone: "call-outline",
+  software: "cloud-outline",
+  supplies: "book-outline",
+  lowValueAssets: "headset-outline",
+  assetPurchase: "desktop-outline",
+  transport: "train-outline",
+  accommodation: "bed-outline",
+  meals: "restaurant-outline",
+  gifts: "gift-outline",
+  advertising: "megaphone-outline",
+  training: "school-outline",
+  advice: "briefcase-outline",
+  feesAndInsurance: "shield-checkmark-outline",
+  interest: "trending-up-outline",
+  otherExpense: "ellipsis-horizontal",
+  vatPayment: "business-outline",
+  neutral: "swap-horizontal-outline",
+  private: "person-outline",
+};
