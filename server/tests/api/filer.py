@@ -1,8 +1,9 @@
 """A signed-in API client with shortcuts for the steps of a return."""
 
+import json
 from concurrent.futures import ThreadPoolExecutor
 
-from erstatto_dev.seed import load_sample_answers
+from erstatto_dev.seed import DEV_DIRECTORY, load_sample_answers
 
 PASSWORD = "correct horse battery"
 CARD = {
@@ -22,6 +23,10 @@ def create_answers(refund_cents):
     answers = load_sample_answers()
     answers["taxpayer"]["employments"]["item1"]["wageTaxCents"] = SAMPLE_TAX_DUE_2026_CENTS + refund_cents
     return answers
+
+
+def load_household(name):
+    return json.loads((DEV_DIRECTORY / "households" / f"{name}.json").read_text(encoding="utf-8"))
 
 
 def run_concurrently(action, request_count=10):
