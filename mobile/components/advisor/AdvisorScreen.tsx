@@ -111,7 +111,7 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
     <>
       <Column gap="sm">
         <HeroHeading label={t("returns.title", { year: view.year })} title={t(`advisor.stages.${stage}.title`)} />
-        <Text color="onHeaderSecondary">{t(`advisor.stages.${stage}.text`, { dueDate: review.dueDate })}</Text>
+        <Text color="onHeaderSecondary">{t(`advisor.stages.${stage}.text`)}</Text>
       </Column>
       <AdvisorPanel review={review} />
     </>

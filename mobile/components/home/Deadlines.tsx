@@ -14,7 +14,11 @@ interface DeadlineProps {
 
 export function DeadlineCard({ deadlines, taxReturns }: DeadlineProps): ReactElement | null {
   const { t, language } = useText();
-  const deadline = findNextDeadline(deadlines, "selfFiled", taxReturns, dayjs());
+  const advisedYears = taxReturns.filter(({ advisorReview }) => advisorReview).map(({ year }) => year);
+  const ownDeadlines = deadlines.filter(
+    ({ year, kind }) => kind === (advisedYears.includes(year) ? "advised" : "selfFiled"),
+  );
+  const deadline = findNextDeadline(ownDeadlines, taxReturns, dayjs());
   if (!deadline) return null;
 
   const isCompulsory = taxReturns.some(
@@ -44,7 +48,9 @@ export function DeadlineCard({ deadlines, taxReturns }: DeadlineProps): ReactEle
 export function VoluntaryDeadlineNote({ deadlines, taxReturns }: DeadlineProps): ReactElement | null {
   const { t } = useText();
   const compulsoryYears = taxReturns.filter((r) => r.filingDutyReasons.length > 0).map((r) => r.year);
-  const voluntaryDeadlines = deadlines.filter(({ year }) => !compulsoryYears.includes(year));
-  const deadline = findNextDeadline(voluntaryDeadlines, "voluntary", taxReturns, dayjs());
+  const voluntaryDeadlines = deadlines.filter(
+    ({ year, kind }) => kind === "voluntary" && !compulsoryYears.includes(year),
+  );
+  const deadline = findNextDeadline(voluntaryDeadlines, taxReturns, dayjs());
   return deadline ? <Footnote text={t("deadlines.voluntary", { ...deadline })} /> : null;
 }

@@ -15,6 +15,7 @@ function getShownStatus({ status, serverCopy }: ReturnView): ShownStatus {
   if (isOverdue(serverCopy)) return "pastDeadline";
   if (status === "draft") return status;
   if (nextAction === "answerAdvisor" || nextAction === "acceptQuote") return "yourTurn";
+  if (nextAction === "awaitApproval" && !serverCopy.advisorId) return "unassigned";
   if (nextAction === "pay") return "awaitingPayment";
   // An approved or prepaid return keeps its status until it is submitted.
   if (nextAction === "submit") return "ready";

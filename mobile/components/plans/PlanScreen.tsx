@@ -59,6 +59,7 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
       <NeedlessFilingNotice view={view} />
       <LossOutlook view={view} />
       <Heading title={t("plans.title")} />
+      <PaymentTimingNotice taxReturn={serverCopy} />
       {plans.map((plan) => (
         <PlanCard
           key={plan.id}
@@ -71,7 +72,6 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
       {serverCopy.advisorReview && !isCurrent && (
         <Callout tone="accent" icon="alert-circle-outline" text={t("plans.leavesAdvisor")} />
       )}
-      <PaymentTimingNotice taxReturn={serverCopy} />
       <Footnote text={t("plans.vat")} />
     </ScreenBody>
   );

@@ -5,11 +5,12 @@ import { Badge } from "@/components/ui";
 import type { TaxReturn } from "@/lib/api/types";
 import type { Tone } from "@/lib/theme/tokens";
 
-export type ShownStatus = TaxReturn["status"] | "pastDeadline" | "yourTurn";
+export type ShownStatus = TaxReturn["status"] | "pastDeadline" | "yourTurn" | "unassigned";
 
 const STATUS_TONES: Record<ShownStatus, Tone> = {
   pastDeadline: "error",
   yourTurn: "accent",
+  unassigned: "info",
   draft: "accent",
   ready: "success",
   inAdvisorReview: "info",

@@ -40,6 +40,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   const openSteps = view.steps.filter((step) => isStepOpen(step, view.answers));
   const groups = listSummaryGroups(view, language, t);
   const notes = listShownNotes(view.serverCopy);
+  const unplacedNotes = listUnplacedNotes(notes, groups);
   const isBlocked = view.blockReasons.length > 0;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
 
@@ -73,7 +74,14 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
       <BusinessNotices view={view} />
       <LossMismatchNotice view={view} />
       <LossOutlook view={view} />
-      <FilerNotes view={view} notes={listUnplacedNotes(notes, groups)} />
+      <FilerNotes view={view} notes={unplacedNotes} />
+      {notes.length > unplacedNotes.length && (
+        <Callout
+          tone="accent"
+          icon="chatbox-outline"
+          text={t("notes.below", { count: notes.length - unplacedNotes.length })}
+        />
+      )}
       <SummaryGroups
         groups={groups}
         onSelect={({ stepKey }) => correctStep(stepKey)}

@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createStyles } from "@/lib/theme/theme";
 import { SPACING } from "@/lib/theme/tokens";
 
+import { TextButton } from "./Button";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -15,16 +17,33 @@ const MARKERS = {
   current: { name: "time", color: "accentText" },
 } as const;
 
+// Earlier steps are folded away, so that the current one stays in view.
+const SHOWN_PAST_COUNT = 3;
+
 export interface TimelineEntry {
   title: string;
   description: string;
   state: keyof typeof MARKERS;
 }
 
-export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElement {
+export function Timeline({ entries: allEntries }: { entries: TimelineEntry[] }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const foldableCount =
+    allEntries.filter(({ state }) => state === "done" || state === "failed").length - SHOWN_PAST_COUNT;
+  const foldedCount = isExpanded || foldableCount < 2 ? 0 : foldableCount;
+  const entries = allEntries.slice(foldedCount);
   return (
     <Card>
+      {foldedCount > 0 && (
+        <TextButton
+          isSmall
+          icon="chevron-down"
+          label={t("timeline.showEarlier", { count: foldedCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <View>
         {entries.map(({ title, description, state }, index) => {
           const isLast = index === entries.length - 1;

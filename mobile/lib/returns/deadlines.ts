@@ -8,16 +8,15 @@ export function countDaysUntil(dueDate: string, today: dayjs.Dayjs): number {
   return dayjs(dueDate).diff(today.startOf("day"), "day");
 }
 
-/** Returns the earliest date of this kind that has not passed and whose year is not filed. */
+/** Returns the earliest date that has not passed and whose year is not filed. */
 export function findNextDeadline(
   deadlines: Deadline[],
-  kind: Deadline["kind"],
   taxReturns: TaxReturn[],
   today: dayjs.Dayjs,
 ): Deadline | undefined {
   const filedYears = taxReturns.filter(isLocked).map((taxReturn) => taxReturn.year);
   return deadlines
-    .filter((deadline) => deadline.kind === kind && !filedYears.includes(deadline.year))
-    .sort((first, second) => first.year - second.year)
+    .filter((deadline) => !filedYears.includes(deadline.year))
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate))
     .find((deadline) => countDaysUntil(deadline.dueDate, today) >= 0);
 }

@@ -13,10 +13,10 @@ it("counts calendar days, whatever the time of day", () => {
 });
 
 it("keeps a deadline through its last day", () => {
-  expect(findNextDeadline(DEADLINES, "selfFiled", [], dayjs("2026-07-31T22:00"))?.year).toBe(2025);
+  expect(findNextDeadline(DEADLINES, [], dayjs("2026-07-31T22:00"))?.year).toBe(2025);
 });
 
 it("omits the deadline of a filed year", () => {
   const filedReturn = { year: 2026, status: "submitted" } as TaxReturn;
-  expect(findNextDeadline(DEADLINES, "selfFiled", [filedReturn], dayjs("2027-01-10"))).toBeUndefined();
+  expect(findNextDeadline(DEADLINES, [filedReturn], dayjs("2027-01-10"))).toBeUndefined();
 });

@@ -59,6 +59,15 @@ def test_refund_after_filing_is_not_billed_again(filer, agent, paid_return):
     assert filer.save_assessment(paid_return, 400_00).json["status"] == "closed"
 
 
+def test_waiver_counts_once_after_second_filing(filer, agent, paid_return, switches):
+    switches.filing_outcome = "timeout"
+    filer.submit_return(paid_return)
+    agent.refund_payment(paid_return, paid_return["payments"][0], 10_00)
+    resolve_filing(agent, paid_return, state="rejected", errorCode="610101210", errorText="Steuernummer ungültig")
+    filer.send_request("POST", f"/returns/{paid_return['id']}/review")
+    assert filer.submit_return(paid_return).json["fee"]["totalCents"] == 29_99
+
+
 def test_refund_above_payment_is_refused(agent, paid_return):
     assert get_error(agent.refund_payment(paid_return, paid_return["payments"][0], 40_00)) == (409, "refundTooHigh")
 

@@ -8,7 +8,7 @@ from erstatto.models import Submission, TaxReturn, TimelineEvent, User
 from erstatto.models.submissions import SubmissionState
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_consent
-from erstatto.services.balance import calculate_return_fee, is_prepayment_outstanding
+from erstatto.services.balance import calculate_contract_fee, is_prepayment_outstanding
 from erstatto.services.filing_data import create_filing_payloads, is_same_summary, list_filing_forms, summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
@@ -88,7 +88,7 @@ def start_filing(tax_return: TaxReturn) -> None:
     queue_submissions(tax_return)
     tax_return.rejection_text = None
     tax_return.consent_hash = None
-    tax_return.frozen_fee = calculate_return_fee(tax_return)
+    tax_return.frozen_fee = calculate_contract_fee(tax_return)
     set_status(tax_return, "submitting")
 
 
