@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { ApiError } from "@/lib/api/errors";
 import type { PickedFile } from "@/lib/device/types";
 import { MAX_DOCUMENT_COUNT } from "@/lib/documents/limits";
@@ -15,6 +13,7 @@ import type { TestFiler } from "../../../dev/testing/testServer";
 import { createDevice, type Device } from "../support/device";
 import { createPickedFile, readDeviceFiles, setNextPick } from "../support/documents";
 import { setUpServer } from "../support/server";
+import { waitUntil } from "../support/waitUntil";
 
 const server = setUpServer();
 const INVOICE = getSampleFile("invoice.pdf");
@@ -56,14 +55,6 @@ const listCached = () => listDocuments(app.documents.store.getState().documentsB
 const listStored = () => listStoredDocuments(filer, returnId);
 const listFiles = () => readDeviceFiles(device, filer.session.user.id);
 const setOnline = (isOnline: boolean) => app.connectionStore.setState({ isOnline });
-
-async function waitUntil(predicate: () => boolean) {
-  const deadline = performance.now() + 20_000;
-  while (!predicate()) {
-    if (performance.now() > deadline) throw new Error(`${predicate} did not hold within 20 s`);
-    await sleep(10);
-  }
-}
 
 async function waitUntilSent() {
   const isSent = () =>

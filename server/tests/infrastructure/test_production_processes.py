@@ -1,4 +1,4 @@
-"""Runs the production entry points: gunicorn and a Celery worker, with Redis between them."""
+"""Runs the production entry points: the API, the sockets and a Celery worker, with Redis between them."""
 
 import json
 import os
@@ -10,9 +10,12 @@ from contextlib import ExitStack
 from io import BytesIO
 from pathlib import Path
 from urllib.request import Request, urlopen
+from uuid import uuid4
 
 import pytest
+import websocket
 from cryptography.fernet import Fernet
+from redis import Redis
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
@@ -23,6 +26,7 @@ from tests.api.filer import CARD, PASSWORD, create_answers
 pytestmark = pytest.mark.infrastructure
 
 DEV_SERVER_DIRECTORY = Path(__file__).parents[3] / "dev" / "server"
+PYTHON = [sys.executable, "-m"]
 
 
 def find_free_port():
@@ -48,34 +52,45 @@ def start_process(stack, command, environment=None):
 
 
 @pytest.fixture
-def api_url(tmp_path):
-    api_port, redis_port = find_free_port(), find_free_port()
-    with ExitStack() as stack:
-        environment = os.environ | {
-            "PYTHONPATH": str(DEV_SERVER_DIRECTORY),
-            "DATABASE_URL": stack.enter_context(create_temporary_database()),
-            "ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-            "LOOKUP_KEY": Fernet.generate_key().decode(),
-            "BROKER_URL": f"redis://127.0.0.1:{redis_port}/0",
-            "RATE_LIMIT_STORAGE_URL": f"redis://127.0.0.1:{redis_port}/1",
-            "SOCKET_QUEUE_URL": f"redis://127.0.0.1:{redis_port}/2",
-            "MAIL_SERVER": "127.0.0.1",
-            "MAIL_SENDER": "erstatto@example.org",
-            "STORAGE_URL": str(tmp_path),
-            "OPERATOR_NAME": "Musterfirma GmbH",
-            "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",
-            "OPERATOR_VAT_ID": "DE123456789",
-            "SUPPORT_EMAIL": "support@example.org",
-            "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
-            "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
-        }
-        python = [sys.executable, "-m"]
-        start_process(stack, ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""])
-        subprocess.run([*python, "flask", "--app", "erstatto.wsgi", "db", "upgrade"], env=environment, check=True)
-        start_process(stack, [*python, "gunicorn", "-w2", f"-b127.0.0.1:{api_port}", "erstatto.wsgi:app"], environment)
-        start_process(stack, [*python, "celery", "--app", "erstatto.worker", "worker", "-c2"], environment)
-        wait_until(lambda: is_listening(api_port))
-        yield f"http://127.0.0.1:{api_port}"
+def stack():
+    with ExitStack() as exit_stack:
+        yield exit_stack
+
+
+@pytest.fixture
+def environment(stack, tmp_path):
+    """Start Redis, create the database, and return the settings of the processes."""
+    redis_port = find_free_port()
+    environment = os.environ | {
+        "PYTHONPATH": str(DEV_SERVER_DIRECTORY),
+        "DATABASE_URL": stack.enter_context(create_temporary_database()),
+        "ENCRYPTION_KEYS": Fernet.generate_key().decode(),
+        "LOOKUP_KEY": Fernet.generate_key().decode(),
+        "BROKER_URL": f"redis://127.0.0.1:{redis_port}/0",
+        "RATE_LIMIT_STORAGE_URL": f"redis://127.0.0.1:{redis_port}/1",
+        "SOCKET_QUEUE_URL": f"redis://127.0.0.1:{redis_port}/2",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_SENDER": "erstatto@example.org",
+        "STORAGE_URL": str(tmp_path),
+        "OPERATOR_NAME": "Musterfirma GmbH",
+        "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",
+        "OPERATOR_VAT_ID": "DE123456789",
+        "SUPPORT_EMAIL": "support@example.org",
+        "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
+        "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
+    }
+    start_process(stack, ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""])
+    subprocess.run([*PYTHON, "flask", "--app", "erstatto.wsgi", "db", "upgrade"], env=environment, check=True)
+    return environment
+
+
+@pytest.fixture
+def api_url(stack, environment):
+    api_port = find_free_port()
+    start_process(stack, [*PYTHON, "gunicorn", "-w2", f"-b127.0.0.1:{api_port}", "erstatto.wsgi:app"], environment)
+    start_process(stack, [*PYTHON, "celery", "--app", "erstatto.worker", "worker", "-c2"], environment)
+    wait_until(lambda: is_listening(api_port))
+    return f"http://127.0.0.1:{api_port}"
 
 
 @pytest.fixture
@@ -91,10 +106,11 @@ def send_request(api_url):
         with urlopen(
             Request(api_url + path, data, headers | {"Content-Type": content_type}, method=method)
         ) as response:
-            return json.load(response)
+            return json.loads(response.read() or "null")
 
     token = send("POST", "/auth/signup", {"email": "filer@example.org", "password": PASSWORD})["token"]
     headers["Authorization"] = f"Bearer {token}"
+    send.token = token
     return send
 
 
@@ -118,6 +134,27 @@ def test_return_is_paid_and_filed_across_processes(send_request):
     wait_until(lambda: send_request("GET", path)["status"] != "submitting")
 
     assert send_request("GET", path)["status"] == "submitted"
+
+
+def test_socket_process_relays_message_and_logout_from_api_process(stack, environment, send_request):
+    port = find_free_port()
+    command = [*PYTHON, "gunicorn", "-kgevent", "-w2", f"-b127.0.0.1:{port}", "erstatto.socket_wsgi:app"]
+    start_process(stack, command, environment)
+    wait_until(lambda: is_listening(port))
+    client = websocket.create_connection(f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket", timeout=60)
+    stack.callback(client.close)
+    # The packet types of Socket.IO: 0 opens, 40 connects, 41 disconnects and 42 is an event.
+    assert client.recv().startswith("0")
+    client.send("40" + json.dumps({"token": send_request.token}))
+    assert client.recv().startswith("40")
+    queue = Redis.from_url(environment["SOCKET_QUEUE_URL"])
+    wait_until(queue.pubsub_channels)
+
+    thread_id = send_request("GET", "/me")["id"]
+    send_request("POST", f"/threads/{thread_id}/messages", {"id": str(uuid4()), "body": "Hello"})
+    send_request("POST", "/auth/logout")
+
+    assert [client.recv(), client.recv()] == [f'42["threadChanged",{{"threadId":"{thread_id}"}}]', "41"]
 
 
 def test_api_refuses_to_start_without_gateways():
