@@ -3,8 +3,9 @@
 import socket
 import time
 from collections.abc import Iterable
+from contextlib import suppress
 from typing import Annotated, Any, Literal
-from wsgiref.types import StartResponse, WSGIEnvironment
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from apiflask import APIFlask, abort
 from flask import Response, request
@@ -37,6 +38,30 @@ def drop_connection() -> Response:
     return Response(status=503)
 
 
+class SocketSwitch:
+    """Applies is_offline to the sockets, whose requests do not pass through Flask's hooks."""
+
+    def __init__(self, wsgi_app: WSGIApplication, switches: Switches) -> None:
+        self._wsgi_app = wsgi_app
+        self._switches = switches
+        self._connections: set[socket.socket] = set()
+
+    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        if not environ["PATH_INFO"].startswith(SOCKET_PATH):
+            return self._wsgi_app(environ, start_response)
+        connection = environ["werkzeug.socket"]
+        self._connections.add(connection)
+        try:
+            return (Response(status=503) if self._switches.is_offline else self._wsgi_app)(environ, start_response)
+        finally:
+            self._connections.remove(connection)
+
+    def drop_connections(self) -> None:
+        for connection in self._connections.copy():
+            with suppress(OSError):  # The client may have closed it already.
+                connection.shutdown(socket.SHUT_RDWR)
+
+
 def register_switches(app: APIFlask, switches: Switches) -> None:
     def apply_switches() -> Response | None:
         if request.path == SWITCHES_PATH or request.method == "OPTIONS":
@@ -51,14 +76,8 @@ def register_switches(app: APIFlask, switches: Switches) -> None:
     # First in the chain, so that the switches also apply to requests without a valid token.
     app.before_request_funcs[None].insert(0, apply_switches)
 
-    # Socket requests do not pass through Flask's hooks.
-    wsgi_app = app.wsgi_app
-
-    def refuse_socket_while_offline(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        is_refused = switches.is_offline and environ["PATH_INFO"].startswith(SOCKET_PATH)
-        return (Response(status=503) if is_refused else wsgi_app)(environ, start_response)
-
-    app.wsgi_app = refuse_socket_while_offline  # type: ignore[method-assign]
+    socket_switch = SocketSwitch(app.wsgi_app, switches)
+    app.wsgi_app = socket_switch  # type: ignore[method-assign]
 
     @app.put(SWITCHES_PATH)
     @allow_anonymous
@@ -67,5 +86,5 @@ def register_switches(app: APIFlask, switches: Switches) -> None:
         """Replace all switches. An omitted one returns to its default."""
         switches.update_from(body)
         if switches.is_offline:
-            app.extensions["socketio"].server.eio.disconnect()
+            socket_switch.drop_connections()
         return switches.model_dump()
