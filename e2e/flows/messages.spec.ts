@@ -1,7 +1,7 @@
 import { listMessages } from "../../dev/testing/messages";
 import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
-import { getTab, openSupportThread, sendText } from "../support/messages";
+import { getInboxRow, getTab, openSupportThread, sendText } from "../support/messages";
 
 test("a filer and an agent talk side by side, also across an outage", async ({ app, secondApp: agent, server }) => {
   const filer = await server.createFiler();
@@ -16,7 +16,7 @@ test("a filer and an agent talk side by side, also across an outage", async ({ a
     await chooseFiles(app, "documents.sources.files.title", "invoice.pdf");
     await expect(app.getButton("messages.attachment.remove")).toBeVisible();
     await sendText(app, "Was I charged twice?");
-    await agent.getText(email).click();
+    await getInboxRow(agent, filer).click();
     await agent.expectText("statuses.draft");
     await app.expectText("messages.delivery.read");
     await agent.page.getByRole("button", { name: /invoice/ }).click();
@@ -50,6 +50,6 @@ test("a filer and an agent talk side by side, also across an outage", async ({ a
     await expect(agent.getButton("inbox.changeState", { state: "Resolved" })).toBeVisible();
     await agent.pressButton("common.back");
     await agent.selectOption("radio", "inbox.states.resolved.label");
-    await expect(agent.getText(email)).toBeVisible();
+    await expect(getInboxRow(agent, filer)).toBeVisible();
   });
 });

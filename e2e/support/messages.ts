@@ -1,9 +1,15 @@
 import type { Locator } from "@playwright/test";
 
+import type { TestFiler } from "../../dev/testing/testServer";
+
 import type { AppDriver } from "./AppDriver";
 
 export function getTab(app: AppDriver, key: string): Locator {
   return app.page.getByRole("tab", { name: app.t(key) });
+}
+
+export function getInboxRow(app: AppDriver, filer: TestFiler): Locator {
+  return app.page.getByRole("button", { name: filer.session.user.email.replace("@", ", @") });
 }
 
 export async function openSupportThread(app: AppDriver): Promise<void> {

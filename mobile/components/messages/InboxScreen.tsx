@@ -14,7 +14,7 @@ export function InboxScreen(): ReactElement {
   const counts = useThreadState(({ inboxCounts }) => inboxCounts);
   const options = SUPPORT_STATES.map((value) => {
     const label = t(`inbox.states.${value}.label`);
-    return { value, label: value !== "resolved" && counts?.[value] ? `${label} ${counts[value]}` : label };
+    return { value, label: value !== "resolved" && counts?.[value] ? `${label} (${counts[value]})` : label };
   });
 
   return (

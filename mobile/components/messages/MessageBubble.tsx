@@ -29,7 +29,7 @@ interface StatusLineProps {
 
 function StatusLine({ icon, text, color = "textSecondary" }: StatusLineProps): ReactElement {
   return (
-    <Row gap="xs" align="flex-start" maxWidth="100%">
+    <Row gap="xs" align="flex-start" padding="xs" maxWidth="100%">
       <Icon name={icon} size="small" color={color} />
       <Text variant="caption" color={color}>
         {text}

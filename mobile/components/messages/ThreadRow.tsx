@@ -5,7 +5,7 @@ import { Avatar, Column, CountBadge, Row, RowFrame, Text } from "@/components/ui
 import type { Thread } from "@/lib/api/types";
 import { useOutboxState, useUser } from "@/lib/hooks/useMessages";
 import { useText } from "@/lib/hooks/useText";
-import { describeLastMessage, formatRecentTime, getThreadSubtitle, getThreadTitle } from "@/lib/messages/descriptions";
+import { describeLastMessage, formatRecentTime, getThreadHeading } from "@/lib/messages/descriptions";
 import { getThreadPath } from "@/lib/messages/routes";
 import { getDraft, isDraftEmpty, type OutboxState } from "@/lib/store/outboxStore";
 
@@ -24,8 +24,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const { role } = useUser();
   const localState = useOutboxState((state) => selectLocalState(state, thread.id));
   const { unreadCount, lastMessage, stateChangedAt } = thread;
-  const title = getThreadTitle(thread, t);
-  const subtitle = getThreadSubtitle(thread, role, t);
+  const { title, subtitle } = getThreadHeading(thread, role, t);
   const preview = describeLastMessage(thread, role, t);
   // The inbox shows the time that it is sorted by.
   const shownAt = (role === "agent" && stateChangedAt) || thread.updatedAt;
@@ -42,9 +41,9 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
         <Avatar name={thread.partnerName} icon={thread.kind === "support" ? "help-buoy-outline" : "person-outline"} />
         <Column isFlexible>
           <Row gap="sm" align="baseline">
-            <Text variant="strong" isFlexible>
-              {title}
-            </Text>
+            <Column isFlexible>
+              <Text variant="strong">{title}</Text>
+            </Column>
             <Text
               variant={unreadText ? "captionStrong" : "caption"}
               color={unreadText ? "accentText" : "textSecondary"}

@@ -17,7 +17,7 @@ import {
 import { useConnection } from "@/lib/hooks/useEnvironment";
 import { useUser } from "@/lib/hooks/useMessages";
 import type { OpenThread } from "@/lib/hooks/useThreads";
-import { getThreadSubtitle, getThreadTitle } from "@/lib/messages/descriptions";
+import { getThreadHeading } from "@/lib/messages/descriptions";
 
 import { Composer, type ComposerProps } from "./Composer";
 import { MessageList, type NoteOptions } from "./MessageList";
@@ -45,7 +45,7 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
 
   function renderTitle(): ReactElement {
     if (!thread) return <HeaderTitle title={t(isOwnSupportThread ? "messages.partners.support" : "messages.title")} />;
-    return <HeaderTitle title={getThreadTitle(thread, t)} subtitle={getThreadSubtitle(thread, user.role, t)} />;
+    return <HeaderTitle {...getThreadHeading(thread, user.role, t)} />;
   }
 
   function renderEmptyState(): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { createStyles } from "@/lib/theme/theme";
@@ -12,8 +12,10 @@ export function LinkStrip({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {Children.map(children, (child, index) => (
+          <View style={index > 0 && styles.divided}>{child}</View>
+        ))}
       </ScrollView>
     </View>
   );
@@ -32,12 +34,13 @@ export function StripItem({ onPress, children }: { onPress?: () => void; childre
 
 const useStyles = createStyles((palette) => ({
   strip: { backgroundColor: palette.surface, borderBottomWidth: 1, borderBottomColor: palette.divider },
-  content: { paddingHorizontal: SPACING.sm },
+  divided: { borderLeftWidth: 1, borderLeftColor: palette.divider },
   item: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
   },
 }));

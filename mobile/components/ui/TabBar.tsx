@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
@@ -27,6 +28,8 @@ interface TabBarProps {
 
 export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
+  // Tabs are equally wide until a long label needs the room that a short one leaves.
+  const flexBasis = useIsNarrow() ? "auto" : 0;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {tabs.map(({ name, label, icon, activeIcon, badge }) => {
@@ -39,7 +42,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
             aria-label={badge?.count ? `${label}, ${badge.label}` : label}
             aria-selected={isActive}
             onPress={() => onSelect(name)}
-            style={styles.tab}
+            style={[styles.tab, { flexBasis }]}
           >
             {isActive && <View style={styles.marker} />}
             <Icon name={isActive ? activeIcon : icon} color={color} size="large" />
@@ -61,13 +64,15 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
 const useStyles = createStyles((palette) => ({
   bar: { flexDirection: "row", backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.control,
     minHeight: SIZES.control,
     alignItems: "center",
     gap: 2,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  badge: { position: "absolute", top: SPACING.xs + 1, left: "50%", marginLeft: SPACING.sm },
+  badge: { position: "absolute", top: SPACING.xs + 2, left: "50%", marginLeft: SPACING.sm + 2 },
   marker: { position: "absolute", top: 0, width: 28, height: 3, backgroundColor: palette.accent },
 }));

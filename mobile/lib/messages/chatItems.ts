@@ -16,7 +16,7 @@ export interface ChatItem extends Pick<Message, "id" | "threadId" | "kind" | "bo
   attachment: { name: string; sizeBytes: number } | null;
   /** Set while the message is in the outbox. */
   outgoing?: OutgoingMessage;
-  /** Set on the newest own message that the server has. */
+  /** Set on the newest message that the server has, if it is an own one. */
   receipt?: "sent" | "read";
 }
 
@@ -53,10 +53,9 @@ function convertOutgoingMessage(outgoing: OutgoingMessage, minTimeMs: number): C
 
 /** Newest first. outbox holds this thread's messages, oldest first. */
 export function listChatItems({ thread, messages }: History, outbox: OutgoingMessage[], user: User): ChatItem[] {
-  const newestOwnMessage = messages.find(({ side }) => side === getSide(user.role));
   const sentItems = messages.map((message, index): ChatItem => {
     const item = convertMessage(message, messages[index + 1], user);
-    if (message !== newestOwnMessage) return item;
+    if (index > 0 || !item.isOwn) return item;
     return { ...item, receipt: message.sequenceNumber <= (thread?.partnerReadSequenceNumber ?? 0) ? "read" : "sent" };
   });
   // The history can hold a message before its response has arrived.

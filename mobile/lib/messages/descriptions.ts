@@ -11,13 +11,16 @@ export function getSide(role: Role): Message["side"] {
   return role === "filer" ? "filer" : "staff";
 }
 
-export function getThreadTitle({ kind, partnerName }: Pick<Thread, "kind" | "partnerName">, t: TFunction): string {
-  return partnerName ?? t(`messages.partners.${kind}`);
-}
-
-export function getThreadSubtitle({ kind, returnYear: year }: Thread, role: Role, t: TFunction): string | undefined {
-  if (kind === "support") return undefined;
-  return t(role === "filer" ? "messages.advisorSubtitle" : "returns.title", { year });
+/** An email address is split at its @, because it has no space to wrap at. */
+export function getThreadHeading(thread: Thread, role: Role, t: TFunction): { title: string; subtitle?: string } {
+  const { kind, partnerName, returnYear: year } = thread;
+  const title = partnerName ?? t(`messages.partners.${kind}`);
+  if (kind === "advisor") {
+    const isNamedAdvisor = role === "filer" && partnerName !== null;
+    return { title, subtitle: t(isNamedAdvisor ? "messages.advisorSubtitle" : "returns.title", { year }) };
+  }
+  const index = title.lastIndexOf("@");
+  return index > 0 ? { title: title.slice(0, index), subtitle: title.slice(index) } : { title };
 }
 
 export function describeLastMessage({ kind, lastMessage }: Thread, role: Role, t: TFunction): string {
