@@ -69,7 +69,7 @@ export class AppDriver {
   }
 
   async expectQuestion(pageId: string, year = 2026): Promise<void> {
-    await this.expectText(`pages.${pageId}.title`, { year });
+    await this.expectText(`pages.${pageId}.title`, { year, previousYear: year - 1 });
   }
 
   async answerChoice(pageId: string, option: string): Promise<void> {

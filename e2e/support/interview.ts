@@ -46,7 +46,7 @@ export async function answerExpensesSection(app: AppDriver): Promise<void> {
   await app.answerMultiChoice("topics");
 }
 
-export async function answerIdentitySection(app: AppDriver): Promise<void> {
+export async function answerIdentitySection(app: AppDriver, { hasJob = true } = {}): Promise<void> {
   await app.answerMultiChoice("filingDuty");
   await app.answerInputs("name", {
     firstName: "Erika",
@@ -56,9 +56,11 @@ export async function answerIdentitySection(app: AppDriver): Promise<void> {
     nationality: "deutsch",
   });
   await app.answerInputs("taxId", { taxId: "86 095 742 719" });
+  if (hasJob) {
   await app.answerInputs("workplace", { workplaceAddress: "Hafenstraße 1, 21079 Hamburg" });
   await app.expectQuestion("otherDesk");
   await app.selectOption("radio", "common.yes");
+  }
   await app.answerInputs("address", { street: "Heidestraße", houseNumber: "17", postalCode: "20095", city: "Hamburg" });
   await app.answerInputs("taxNumber", { taxNumber: "02/815/08156" });
   await app.answerInputs("iban", { iban: "de89 3704 0044 0532 0130 00" });

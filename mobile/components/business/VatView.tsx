@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { AmountRow, Callout, List, Section, Text } from "@/components/ui";
 import type { VatAnswers, VatReturn, VatSummary } from "@/lib/api/types";
-import { getVatResult, getVatStatusLabel } from "@/lib/business/descriptions";
+import { getVatResult, getVatStatus } from "@/lib/business/descriptions";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount, formatMoney } from "@/lib/i18n/format";
@@ -17,23 +17,21 @@ interface VatViewProps {
   year: number;
 }
 
-function VatStatus({ vat, summary, year }: VatViewProps): ReactElement {
+function VatStatus({ summary, year }: VatViewProps): ReactElement {
   const { t } = useText();
   const values = { ...summary, year, previousYear: year - 1, nextYear: year + 1 };
   const nextRule = (YEAR_TABLE[year + 1] ?? YEAR_TABLE[year]).smallBusinessRule;
-  const isEnding =
-    vat.status === "smallBusiness" &&
-    !summary.blockReason &&
-    (summary.turnoverCents ?? 0) > nextRule.previousLimitCents;
+  const status = getVatStatus(summary);
+  const isEnding = status === "smallBusiness" && (summary.turnoverCents ?? 0) > nextRule.previousLimitCents;
   const dueReason = summary.vatReturn?.annualVatCents ? "reverseCharge" : "always";
   return (
     <Callout
       tone={summary.blockReason ? "error" : "info"}
       icon="information-circle-outline"
-      title={getVatStatusLabel(vat, summary, t)}
+      title={t(`business.vat.statuses.${status}`)}
       text={t(`business.vat.reasons.${summary.reason}`, values)}
     >
-      {vat.status !== "regular" && summary.vatReturn && (
+      {status !== "regular" && summary.vatReturn && (
         <Text variant="caption">{t(`business.vat.dueAnyway.${dueReason}`, values)}</Text>
       )}
       {isEnding && <Text variant="caption">{t("business.vat.nextYear", values)}</Text>}
@@ -110,7 +108,7 @@ export function VatView(props: VatViewProps): ReactElement {
     <>
       <VatStatus {...props} />
       {vatReturn && <VatLines vatReturn={vatReturn} />}
-      {props.vat.status === "smallBusiness" && <TurnoverLimits {...props} />}
+      {["smallBusiness", "blocked"].includes(getVatStatus(props.summary)) && <TurnoverLimits {...props} />}
     </>
   );
 }

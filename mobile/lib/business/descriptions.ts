@@ -1,7 +1,7 @@
 // Words the statements and the VAT status for the user.
 import type { TFunction } from "i18next";
 
-import type { Business, IncomeSurplusStatement, VatAnswers, VatSummary } from "@/lib/api/types";
+import type { Business, IncomeSurplusStatement, VatSummary } from "@/lib/api/types";
 
 export function getBusinessName(business: Business, t: TFunction): string {
   return business.label ?? t("business.unnamed");
@@ -32,6 +32,9 @@ export function describeVatResult({ vatReturn, blockReason }: VatSummary, t: TFu
   return vatReturn ? describeVatAmount(vatReturn.balanceCents ?? 0, t) : t("business.vat.hero.none");
 }
 
-export function getVatStatusLabel(vat: VatAnswers, summary: VatSummary, t: TFunction): string {
-  return t(`business.vat.statuses.${summary.blockReason ? "blocked" : vat.status}`);
+/** The status that summary was derived for. Offline, the answer can be newer. */
+export function getVatStatus({ reason, blockReason }: VatSummary): "blocked" | "smallBusiness" | "exempt" | "regular" {
+  if (blockReason) return "blocked";
+  if (reason === "exemptSalesOnly") return "exempt";
+  return reason === "withinLimits" || reason === "firstYear" || reason === "aboveForecast" ? "smallBusiness" : "regular";
 }
