@@ -1,7 +1,11 @@
 // The statements, the asset register, VAT, and the business questions that only an owner who charges VAT sees.
+import { randomUUID } from "node:crypto";
+
 import { FREELANCER, TRADER } from "../../dev/testing/households";
+import { getStaffLogin, payFee } from "../../dev/testing/staff";
 import { changeAnswers } from "../../dev/testing/views";
 import { addTraderTransactions } from "../../dev/testing/workshopYear";
+import { openCase } from "../support/advisors";
 import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
@@ -112,5 +116,35 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${id}/interview?step=businessStatement.item1`);
     await app.expectText("business.assets.carryOver");
     await captureScreen(app, "business-assets-carry-over");
+  });
+
+  test("the advisor's view", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const lastName = randomUUID().slice(0, 8);
+    const { id } = await filer.createReturn(changeAnswers(FREELANCER, { "taxpayer.lastName": lastName }));
+    await filer.http.put(`/returns/${id}/plan`, { planId: "bizPremium", hasPowerOfAttorney: true, expectedFeeCents: 219_00 });
+    const { email, password } = getStaffLogin("advisor");
+    await app.signIn(email, password);
+    await openCase(app, lastName);
+    await app.selectOption("radio", "case.panels.calculation");
+    await scrollTo(app, "business.statement.profit");
+    await captureScreen(app, "business-advisor");
+    await scrollTo(app, "business.statement.share");
+    await captureScreen(app, "business-advisor-end");
+  });
+
+  test("after filing", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const taxReturn = await filer.createReturn(FREELANCER);
+    await filer.http.put(`/returns/${taxReturn.id}/plan`, { planId: "bizStandard" });
+    await payFee(filer, taxReturn.id);
+    await filer.submitReturn(taxReturn);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${taxReturn.id}/businesses/taxpayer-item1/statement`);
+    await app.expectText("business.statement.filed");
+    await captureScreen(app, "business-statement-filed");
+    await app.pressButton("business.assets.name");
+    await captureScreen(app, "business-assets-filed");
   });
 });
