@@ -122,7 +122,11 @@ describeVariants((captureScreen) => {
     const filer = await server.createFiler();
     const lastName = randomUUID().slice(0, 8);
     const { id } = await filer.createReturn(changeAnswers(FREELANCER, { "taxpayer.lastName": lastName }));
-    await filer.http.put(`/returns/${id}/plan`, { planId: "bizPremium", hasPowerOfAttorney: true, expectedFeeCents: 219_00 });
+    await filer.http.put(`/returns/${id}/plan`, {
+      planId: "bizPremium",
+      hasPowerOfAttorney: true,
+      expectedFeeCents: 219_00,
+    });
     const { email, password } = getStaffLogin("advisor");
     await app.signIn(email, password);
     await openCase(app, lastName);

@@ -57,9 +57,9 @@ export async function answerIdentitySection(app: AppDriver, { hasJob = true } = 
   });
   await app.answerInputs("taxId", { taxId: "86 095 742 719" });
   if (hasJob) {
-  await app.answerInputs("workplace", { workplaceAddress: "Hafenstraße 1, 21079 Hamburg" });
-  await app.expectQuestion("otherDesk");
-  await app.selectOption("radio", "common.yes");
+    await app.answerInputs("workplace", { workplaceAddress: "Hafenstraße 1, 21079 Hamburg" });
+    await app.expectQuestion("otherDesk");
+    await app.selectOption("radio", "common.yes");
   }
   await app.answerInputs("address", { street: "Heidestraße", houseNumber: "17", postalCode: "20095", city: "Hamburg" });
   await app.answerInputs("taxNumber", { taxNumber: "02/815/08156" });

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import { QuestionLayout, type PageProps } from "@/components/interview/QuestionLayout";
+import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Button, ListRow } from "@/components/ui";
 import { createBusinessEntry } from "@/lib/business/businesses";
 import { getBusinessPath } from "@/lib/business/routes";
@@ -51,6 +52,7 @@ export function StatementPage(props: PageProps): ReactElement {
       )}
       {recordKeeping && (
         <>
+          <UnsortedNotice view={view} />
           <CarriedAssetsOffer view={view} entry={entry} />
           <RecordRows view={view} entry={entry}>
             {statement && (

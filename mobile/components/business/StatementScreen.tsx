@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
+import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Callout, Column, Footnote, HeroHeading, ListRow, Row, Screen, Section, ShareBar, Text } from "@/components/ui";
 import type { IncomeSurplusStatement } from "@/lib/api/types";
 import { getBusinessName, getProfit } from "@/lib/business/descriptions";
@@ -104,6 +105,7 @@ export function StatementScreen({ view, entry }: BusinessScreenProps): ReactElem
       ) : (
         <BusinessNotices view={view} entry={entry} />
       )}
+      {!isFiled && <UnsortedNotice view={view} />}
       <StatementView statement={statement} year={year} />
       <Sources view={view} entry={entry} />
       <Footnote text={t("business.statement.footnote")} />

@@ -9,6 +9,7 @@ import { BusinessRows } from "@/components/business/BusinessRows";
 import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Badge, Button, Callout, EmptyState, Footnote, List, Screen, Section, ValueRow } from "@/components/ui";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
@@ -121,6 +122,7 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
         />
       )}
       <StaleStatementsNotice view={view} />
+      {!isFiled && <UnsortedNotice view={view} />}
       <OtherTaxes view={view} tradeTaxCents={estimate.tradeTaxCents ?? 0} />
       <PaymentDueNotice view={view} />
       <LossOutlook view={view} />

@@ -36,5 +36,7 @@ export function describeVatResult({ vatReturn, blockReason }: VatSummary, t: TFu
 export function getVatStatus({ reason, blockReason }: VatSummary): "blocked" | "smallBusiness" | "exempt" | "regular" {
   if (blockReason) return "blocked";
   if (reason === "exemptSalesOnly") return "exempt";
-  return reason === "withinLimits" || reason === "firstYear" || reason === "aboveForecast" ? "smallBusiness" : "regular";
+  return reason === "withinLimits" || reason === "firstYear" || reason === "aboveForecast"
+    ? "smallBusiness"
+    : "regular";
 }
