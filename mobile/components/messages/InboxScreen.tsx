@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, Footnote, ScreenFrame, SegmentedControl } from "@/components/ui";
 import type { SupportState } from "@/lib/api/types";
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { useThreadState } from "@/lib/hooks/useMessages";
 import { SUPPORT_STATES } from "@/lib/messages/descriptions";
 
@@ -11,10 +12,12 @@ import { ThreadList } from "./ThreadList";
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const [state, setState] = useState<SupportState>("open");
+  const isNarrow = useIsNarrow();
   const counts = useThreadState(({ inboxCounts }) => inboxCounts);
   const options = SUPPORT_STATES.map((value) => {
     const label = t(`inbox.states.${value}.label`);
-    return { value, label: value !== "resolved" && counts?.[value] ? `${label} (${counts[value]})` : label };
+    const isCounted = value === "open" || (value === "waiting" && !isNarrow);
+    return { value, label: isCounted && counts?.[value] ? `${label} (${counts[value]})` : label };
   });
 
   return (

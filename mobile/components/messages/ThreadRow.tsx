@@ -57,9 +57,11 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
             </Text>
           )}
           <Row gap="sm" align="flex-start">
-            <Text color={unreadText ? "text" : "textSecondary"} numberOfLines={lastMessage ? 2 : undefined} isFlexible>
-              {preview}
-            </Text>
+            <Column isFlexible>
+              <Text color={unreadText ? "text" : "textSecondary"} numberOfLines={lastMessage ? 2 : undefined}>
+                {preview}
+              </Text>
+            </Column>
             {unreadCount > 0 && <CountBadge count={unreadCount} />}
           </Row>
           {localState && (

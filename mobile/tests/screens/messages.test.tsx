@@ -1,9 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { getSampleFile } from "../../../dev/testing/documents";
 import { listMessages, postMessage } from "../../../dev/testing/messages";
-import { signInStaff } from "../../../dev/testing/staff";
+import { createPremiumReturn, signInStaff, TestAdvisor } from "../../../dev/testing/staff";
 import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { createPickedFile, setNextPick } from "../support/documents";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -58,6 +60,36 @@ it("keeps text above 5,000 characters and does not send it", async () => {
   await typeText("Message", "a".repeat(5003));
   expect(screen.getByText("A message holds 5,000 characters. Please remove 3.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+it("names why a file was refused and lets the user delete its message", async () => {
+  const device = await openSupportThread(await server.createFiler());
+  setNextPick(device, [createPickedFile(getSampleFile("password.pdf", "Statement.pdf"))]);
+  await pressButton("Attach a file");
+  await pressButton(/PDF or file/);
+  await pressButton("Send");
+  await screen.findByText(/^Not sent. This PDF has a password/);
+
+  await pressButton(/Statement/);
+  await pressButton("Delete message");
+
+  expect(await screen.findByText("How can we help?")).toBeOnTheScreen();
+});
+
+it("takes an open thread from an advisor who loses the return", async () => {
+  const filer = await server.createFiler();
+  const taxReturn = await createPremiumReturn(filer, 900_00);
+  await postMessage(filer, taxReturn.id, "Confidential");
+  const advisor = await TestAdvisor.signIn(server);
+  await renderApp(server, { filer: advisor.user });
+  await selectOption("tab", /^Messages/);
+  await pressButton(/Confidential/);
+  await screen.findByText("Open return");
+
+  await advisor.declineReturn(taxReturn, "No capacity");
+
+  expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+  expect(screen.queryByText("Confidential")).toBeNull();
 });
 
 it("sends a message that was waiting at a 401 after the same user signs in again", async () => {

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Sequence
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from sqlalchemy import select
@@ -39,14 +40,18 @@ def get_sender_role(thread: Thread, recipient_side: Side) -> Role:
     return "advisor" if thread.kind == "advisor" else "agent"
 
 
+def is_address_refused(error: OSError) -> bool:
+    return isinstance(error, SMTPRecipientsRefused) and all(code >= 500 for code, _ in error.recipients.values())
+
+
 def deliver_mail(recipient: User, sender_role: Role) -> bool:
-    """Return whether the mail server took the mail."""
+    """Return False if a later attempt may succeed where this one failed."""
     try:
         send_mail(recipient, "unread_message", sender_role=sender_role)
     except OSError as error:
         # The text of the error can hold the address.
         logger.error("could not mail user_id=%s: %s", recipient.id, type(error).__name__)
-        return False
+        return is_address_refused(error)
     return True
 
 

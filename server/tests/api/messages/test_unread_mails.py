@@ -1,4 +1,5 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 
@@ -76,12 +77,20 @@ def test_successor_is_mailed_about_message_that_is_still_unread(app, return_id, 
     assert run_job() == [advisor.email, successor.email]
 
 
-def test_mail_is_sent_later_when_mail_server_fails(advisor_to_filer, run_job, monkeypatch):
+@pytest.mark.parametrize(
+    ("error", "expected_recipients"),
+    [
+        (ConnectionRefusedError(), ["filer@example.org"]),
+        (SMTPRecipientsRefused({"filer@example.org": (450, b"try again")}), ["filer@example.org"]),
+        (SMTPRecipientsRefused({"filer@example.org": (550, b"no such user")}), []),
+    ],
+)
+def test_mail_is_sent_later_after_temporary_failure(advisor_to_filer, run_job, monkeypatch, error, expected_recipients):
     def raise_error(*args, **kwargs):
-        raise ConnectionRefusedError
+        raise error
 
     advisor_to_filer.send_message()
     with monkeypatch.context() as patch:
         patch.setattr(unread_mails, "send_mail", raise_error)
         assert run_job() == []
-    assert run_job() == ["filer@example.org"]
+    assert run_job() == expected_recipients
