@@ -131,7 +131,7 @@ describeVariants((captureScreen) => {
     await app.signIn(email, password);
     await openCase(app, lastName);
     await app.selectOption("radio", "case.panels.calculation");
-    await scrollTo(app, "business.statement.profit");
+    await scrollTo(app, "business.statement.totalRevenue");
     await captureScreen(app, "business-advisor");
     await scrollTo(app, "business.statement.share");
     await captureScreen(app, "business-advisor-end");

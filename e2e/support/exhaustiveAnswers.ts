@@ -12,6 +12,7 @@ const VALUES_BY_NAME: Record<string, unknown> = {
   printedGrossWageCents: 52_000_00,
   pensionEmployerCents: 0,
   revenueCents: 60_000_00,
+  isFirstYear: false,
   profitCents: 30_000_00,
   parentage: "taxpayer",
   transportMode: "parkAndRide",

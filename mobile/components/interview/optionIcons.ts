@@ -1,3 +1,4 @@
+import { CATEGORY_ICONS } from "@/components/transactions/categoryIcons";
 import type { IconName } from "@/components/ui";
 
 export const INCOME_TYPE_ICONS = {
@@ -80,6 +81,7 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
   },
   businessKind: INCOME_TYPE_ICONS,
   recordKeeping: { totals: "calculator-outline", transactions: "swap-vertical-outline" },
+  expenseCategories: CATEGORY_ICONS,
   businessTopics: {
     homeOffice: "home-outline",
     privateCar: "car-outline",
