@@ -23,6 +23,7 @@ test("a trade owner imports a bank file, sorts it, attaches a receipt and export
   await importBankFile(filer, ids, createBankFile(["02.01.2026;Nordlicht Verlag GmbH;RE-2025-090;1.190,00"]));
   await sortCounterparties(filer, ids, { "Nordlicht Verlag GmbH": { category: "sales", vatTreatment: "standard" } });
   await app.signIn(filer.session.user.email);
+  await app.expectText("home.returns");
   await page.goto(getListPath(ids));
 
   await app.pressButton("transactions.menu.title");

@@ -34,6 +34,7 @@ describeVariants((captureScreen) => {
     const filer = await server.createFiler();
     const ids = await createTraderReturn(filer);
     await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
     await page.goto(getListPath(ids));
     await app.expectText("transactions.empty.title");
     await captureScreen(app, "transactions-empty");
@@ -75,6 +76,7 @@ describeVariants((captureScreen) => {
     const ids = await createTraderReturn(filer);
     await importBankFile(filer, ids, createBankFile(ROWS));
     await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
     await page.goto(getReturnPath(ids.returnId, "review"));
     await app.expectText("transactions.notice.action");
     await captureScreen(app, "review-unsorted");
@@ -99,6 +101,7 @@ describeVariants((captureScreen) => {
     await importBankFile(filer, ids, createBankFile(ROWS));
     await sortCounterparties(filer, ids, SORTINGS);
     await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
     const listPattern = `${server.url}/returns/*/businesses/*/transactions?*`;
     await page.route(listPattern, () => undefined);
     await page.goto(getListPath(ids));
@@ -146,6 +149,7 @@ describeVariants((captureScreen) => {
     const headers = { "Access-Control-Allow-Origin": "*" };
     await page.route(`${server.url}/returns`, (route) => route.fulfill({ json: [filedReturn], headers }));
     await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
     await page.goto(getListPath(ids));
     await app.expectText("transactions.lockedText");
     await captureScreen(app, "transactions-filed");

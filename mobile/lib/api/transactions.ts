@@ -63,8 +63,8 @@ export function deleteTransaction(client: Client, returnId: string, id: string):
   return client.delete(`/returns/${returnId}/transactions/${id}`);
 }
 
-export function fetchGroups(client: Client, ids: BusinessIds): Promise<Schemas["CounterpartyPageResponse"]> {
-  return client.get(`${getBusinessUrl(ids)}/counterparties`);
+export function fetchGroups(client: Client, ids: BusinessIds, limit: number): Promise<Schemas["CounterpartyPageResponse"]> {
+  return client.get(`${getBusinessUrl(ids)}/counterparties?limit=${limit}`);
 }
 
 export function sortGroup(

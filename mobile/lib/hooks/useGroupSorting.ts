@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import type { Client } from "@/lib/api/client";
 import { confirmSuggestions, fetchGroups, sortGroup, unsortRows, type BusinessIds } from "@/lib/api/transactions";
 import type { CounterpartyGroup, Schemas, TaxReturn } from "@/lib/api/types";
+import { TRANSACTION_LIMITS } from "@/lib/generated/bookkeeping";
 import type { ReturnView } from "@/lib/returns/view";
 import { getCounterpartyName } from "@/lib/transactions/descriptions";
 import { getCategoryLabel, getGroupId, selectGroup } from "@/lib/transactions/sorting";
@@ -12,6 +13,9 @@ import type { Request } from "./useRequest";
 import { useReturnAction } from "./useReturnAction";
 import { useText } from "./useText";
 import { useRevisionRequest } from "./useTransactions";
+
+// More than the one on screen, so that skipping it shows the next at once.
+const PRELOADED_GROUP_COUNT = 3;
 
 export type GroupChoice = Omit<Schemas["SortGroupRequest"], "group">;
 
@@ -36,9 +40,10 @@ export function useGroupSorting(view: ReturnView, ids: BusinessIds): GroupSortin
   const { services } = useEnvironment();
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const [last, setLast] = useState<{ description: string; undoRequest: Schemas["UnsortRequest"] }>();
+  const limit = Math.min(skippedIds.length + PRELOADED_GROUP_COUNT, TRANSACTION_LIMITS.pageSize);
   const { result, errorCode, retry, isStale } = useRevisionRequest(
     view,
-    useCallback((client) => fetchGroups(client, ids), [ids]),
+    useCallback(async (client) => ({ ...(await fetchGroups(client, ids, limit)), limit }), [ids, limit]),
   );
   const write = useReturnAction((client, operation: (client: Client) => Promise<TaxReturn>) => operation(client));
   const isRunning = write.isRunning || (isStale && !errorCode);
@@ -57,8 +62,9 @@ export function useGroupSorting(view: ReturnView, ids: BusinessIds): GroupSortin
     return taxReturn;
   }
 
+  const groups = result?.groups.filter((group) => !skippedIds.includes(getGroupId(group)));
   return {
-    groups: result?.groups.filter((group) => !skippedIds.includes(getGroupId(group))),
+    groups: groups?.length || result?.limit === limit ? groups : undefined,
     groupCount: result?.groupCount ?? 0,
     errorCode,
     retry,

@@ -119,6 +119,7 @@ def test_error_names_line_and_value(rows, expected_error):
     ("lines", "expected_code"),
     [
         (DUTCH_LINES, "bankLayoutUnknown"),
+        ((RENT_ROW, HEADER), "bankRowMalformed"),
         ((HEADER, "02.03.2026;Shop;;5,00"), "bankSignsUnclear"),
         ((f"{HEADER};Gebühr", f"{RENT_ROW};0,50"), "bankFeesUnclear"),
         ((f"{HEADER};Status", f"{RENT_ROW};Prüfung"), "bankStatusUnknown"),

@@ -13,6 +13,7 @@ from erstatto.schemas.transactions import (
     MAX_SELECTED_ID_COUNT,
     ConfirmSuggestionsRequest,
     CounterpartyPageResponse,
+    CounterpartyQuery,
     CreateTransactionRequest,
     SavedTransactionResponse,
     SortGroupRequest,
@@ -119,10 +120,11 @@ def delete_transaction(tax_return_id: UUID, transaction_id: UUID) -> TaxReturnRe
 
 
 @blueprint.get("/businesses/<business_id>/counterparties")
+@blueprint.input(CounterpartyQuery, location="query", arg_name="query")
 @blueprint.output(CounterpartyPageResponse)
-def list_counterparties(tax_return_id: UUID, business_id: str) -> CounterpartyPageResponse:
+def list_counterparties(tax_return_id: UUID, business_id: str, query: CounterpartyQuery) -> CounterpartyPageResponse:
     """Return the next groups of unsorted rows."""
-    return counterparty_groups.list_groups(get_tax_return(tax_return_id, get_current_filer()), business_id)
+    return counterparty_groups.list_groups(get_tax_return(tax_return_id, get_current_filer()), business_id, query.limit)
 
 
 @blueprint.post("/businesses/<business_id>/sort")

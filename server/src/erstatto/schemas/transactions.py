@@ -126,6 +126,12 @@ class CounterpartyGroup(CamelModel):
     suggestion: Sorting | None
 
 
+class CounterpartyQuery(CamelModel):
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = Field(
+        40, description="The groups to return after the first 40 that have a suggestion."
+    )
+
+
 class CounterpartyPageResponse(CamelModel):
     groups: list[CounterpartyGroup] = Field(description="Those with a suggestion first, then the largest.")
     group_count: int = Field(description="Including the groups beyond this page.")

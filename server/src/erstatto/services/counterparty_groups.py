@@ -14,7 +14,7 @@ from erstatto.models.transactions import TransactionDetails
 from erstatto.schemas.transactions import CounterpartyGroup, CounterpartyPageResponse, Sorting
 from erstatto.services.transaction_rows import create_business_condition
 
-GROUP_PAGE_SIZE = 40
+MAX_SUGGESTED_COUNT = 40
 OPPOSITE_CATEGORIES: dict[Category, Category] = {"vatPayment": "vatRefund", "vatRefund": "vatPayment"}
 
 
@@ -73,14 +73,15 @@ def create_group(
     )
 
 
-def list_groups(tax_return: TaxReturn, business_id: str) -> CounterpartyPageResponse:
-    """Sorting a group removes it, so the first page is the only one."""
+def list_groups(tax_return: TaxReturn, business_id: str, limit: int) -> CounterpartyPageResponse:
+    """Sorting a group removes it, so the first page is the only one. Only its rows are decrypted."""
     is_unsorted = create_unsorted_condition(tax_return, business_id)
     key_columns = (Transaction.counterparty_hmac, Transaction.is_credit)
     counts = select(*key_columns, func.count()).where(is_unsorted).group_by(*key_columns)
     row_counts = {GroupKey(hmac, is_credit): count for hmac, is_credit, count in db.session.execute(counts)}
     suggestions = load_suggestions(tax_return)
-    keys = sorted(row_counts, key=lambda key: (key not in suggestions, -row_counts[key], key))[:GROUP_PAGE_SIZE]
+    page_size = min(len(suggestions.keys() & row_counts.keys()), MAX_SUGGESTED_COUNT) + limit
+    keys = sorted(row_counts, key=lambda key: (key not in suggestions, -row_counts[key], key))[:page_size]
 
     rows_by_key: dict[GroupKey, list[tuple[date, TransactionDetails]]] = defaultdict(list)
     rows = select(*key_columns, Transaction.booking_date, Transaction.details).order_by(Transaction.booking_date)

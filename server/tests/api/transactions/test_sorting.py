@@ -113,3 +113,9 @@ def test_counts_include_unsorted_rows(books, phone_group):
     books.sort_group(phone_group, PRIVATE)
     counts = books.send_request("GET", "/transaction-counts").json
     assert counts == [{"businessId": BUSINESS_ID, "totalCount": 5, "unsortedCount": 3}]
+
+
+def test_page_holds_suggested_groups_beyond_limit(books, phone_group):
+    books.sort_group(phone_group, PHONE)
+    page = books.send_request("GET", f"/businesses/{BUSINESS_ID}/counterparties?limit=1").json
+    assert ([group["suggestion"] for group in page["groups"]], page["groupCount"]) == ([PHONE, None], 3)

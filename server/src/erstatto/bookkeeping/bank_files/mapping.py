@@ -14,7 +14,7 @@ from erstatto.bookkeeping.bank_files.models import (
 )
 from erstatto.bookkeeping.bank_files.tables import SAMPLE_RECORD_COUNT, Table, has_date_and_amount
 from erstatto.bookkeeping.bank_files.texts import clean_text
-from erstatto.bookkeeping.bank_files.vocabulary import ColumnRole
+from erstatto.bookkeeping.bank_files.vocabulary import AMOUNT_ROLES, ColumnRole
 
 SAMPLE_COUNT = 3
 MAPPED_ROLES: tuple[ColumnRole, ...] = ("date", "amount", "debit", "credit", "fee", "counterparty", "purpose")
@@ -35,7 +35,7 @@ def suggest_columns(table: Table, columns: list[ColumnDescription]) -> ColumnSug
     if indexes["date"] is None:
         indexes["date"] = next(iter(date_indexes), None)
     # Among several columns of amounts, one is likely the balance, so the user has to choose.
-    if all(not table.columns[role] for role in ("amount", "debit", "credit")) and len(amount_indexes) == 1:
+    if all(not table.columns[role] for role in AMOUNT_ROLES) and len(amount_indexes) == 1:
         indexes["amount"] = amount_indexes[0]
     if indexes["purpose"] is None and indexes["counterparty"] is None:
         indexes["purpose"] = max(text_indexes, key=lambda index: " ".join(samples[index]).count(" "), default=None)

@@ -8,9 +8,8 @@ from erstatto.bookkeeping.bank_files.errors import BankFileError
 from erstatto.bookkeeping.bank_files.models import EURO, MAX_COLUMN_COUNT, Cell
 from erstatto.bookkeeping.bank_files.tables import Record, Table
 from erstatto.bookkeeping.bank_files.texts import create_label_key
-from erstatto.bookkeeping.bank_files.vocabulary import CREDIT_MARKS, DEBIT_MARKS, ColumnRole
+from erstatto.bookkeeping.bank_files.vocabulary import AMOUNT_ROLES, CREDIT_MARKS, DEBIT_MARKS, ColumnRole
 
-AMOUNT_ROLES: tuple[ColumnRole, ...] = ("amount", "debit", "credit")
 DIRECTION_MARKS = DEBIT_MARKS | CREDIT_MARKS
 
 
@@ -20,11 +19,9 @@ class RowAmount(NamedTuple):
     currency: str
 
 
-def get_amount_text(table: Table, record: Record) -> str:
-    return next(filter(None, (table.get_preferred_text(record, role) for role in AMOUNT_ROLES)), "")
-
-
 def read_column(table: Table, records: list[Record], role: ColumnRole) -> list[Amount | None]:
+    if not table.columns[role]:
+        return [None] * len(records)
     cells = [Cell(record.line_number, table.get_preferred_text(record, role)) for record in records]
     amounts = parse_amounts(cell for cell in cells if cell.text)
     return [amounts.get(cell.text) for cell in cells]
@@ -65,12 +62,13 @@ def find_direction_column(records: list[Record]) -> int | None:
 def apply_signs(table: Table, records: list[Record], cents: list[int], is_mapped: bool) -> list[int]:
     if table.layout.sign == "inverted":
         return [-value for value in cents]
-    if min(cents) < 0 or not table.columns["amount"]:
+    may_be_unsigned = table.layout.sign == "unsigned" or table.layout.name is None
+    if not may_be_unsigned or min(cents) < 0 or not table.columns["amount"]:
         return cents
     if (index := find_direction_column(records)) is not None:
         marks = (create_label_key(record.get_text(index)) for record in records)
         return [-value if mark in DEBIT_MARKS else value for value, mark in zip(cents, marks, strict=True)]
-    if not is_mapped and (table.layout.sign == "unsigned" or table.layout.name is None):
+    if not is_mapped:
         raise BankFileError("bankSignsUnclear", "no amount is negative and no column marks debits: map the columns")
     return cents
 
@@ -89,7 +87,7 @@ def get_cents_divisor(table: Table, records: list[Record], amounts: list[Amount]
     pairs = zip(records, amounts, strict=True)
     record = next((record for record, amount in pairs if amount.decimal_separator), None)
     if record and not is_mapped:
-        cell = Cell(record.line_number, get_amount_text(table, record))
+        cell = Cell(record.line_number, table.get_amount_text(record))
         raise BankFileError("bankAmountAmbiguous", "this layout has whole cents: map the columns for euros", *cell)
     return 1 if record else 100
 

@@ -8,10 +8,11 @@ from erstatto.bookkeeping.bank_files.amounts import check_amount_limit, parse_am
 from erstatto.bookkeeping.bank_files.dates import detect_date_order, is_date, parse_date, parse_dates
 from erstatto.bookkeeping.bank_files.errors import BankFileError
 from erstatto.bookkeeping.bank_files.models import EURO, BookedRow, Cell, ColumnMapping, SkippedRow, SkipReason
-from erstatto.bookkeeping.bank_files.table_amounts import AMOUNT_ROLES, get_amount_text, read_row_amounts
+from erstatto.bookkeeping.bank_files.table_amounts import read_row_amounts
 from erstatto.bookkeeping.bank_files.tables import Record, Table
 from erstatto.bookkeeping.bank_files.texts import create_label_key, extract_counterparty
 from erstatto.bookkeeping.bank_files.vocabulary import (
+    AMOUNT_ROLES,
     BALANCE_LABELS,
     BOOKED_STATUSES,
     PENDING_STATUSES,
@@ -61,7 +62,7 @@ def is_balance_row(table: Table, record: Record) -> bool:
 
 
 def find_skip_reason(table: Table, record: Record) -> SkipReason | None:
-    date_text, amount_text = table.get_preferred_text(record, "date"), get_amount_text(table, record)
+    date_text, amount_text = table.get_preferred_text(record, "date"), table.get_amount_text(record)
     if reason := find_rule_reason(table, record, amount_text) or find_status_reason(table, record, date_text):
         return reason
     if is_balance_row(table, record) or SUMMARY_PATTERN.search(date_text):
@@ -135,7 +136,7 @@ def read_table_rows(table: Table, mapping: ColumnMapping | None) -> Iterator[Boo
         line_number, booking_date = record.line_number, dates[date_cell.text]
         counterparty, purpose = read_texts(table, record, amount.cents > 0)
         if amount.currency == EURO:
-            amount_cell = Cell(line_number, get_amount_text(table, record))
+            amount_cell = Cell(line_number, table.get_amount_text(record))
             check_amount_limit(max(amount.cents, amount.fee_cents, key=abs), amount_cell)
             yield BookedRow(line_number, booking_date, amount.cents, counterparty, purpose, amount.fee_cents)
         else:

@@ -14,7 +14,7 @@ from erstatto.bookkeeping.bank_files.errors import BankFileError
 from erstatto.bookkeeping.bank_files.layouts import GENERAL_LAYOUT, Columns, Layout, find_headerless_layout, find_layout
 from erstatto.bookkeeping.bank_files.models import MAX_COLUMN_COUNT, MAX_FILE_ROW_COUNT
 from erstatto.bookkeeping.bank_files.texts import clean_text, create_label_key
-from erstatto.bookkeeping.bank_files.vocabulary import ColumnRole
+from erstatto.bookkeeping.bank_files.vocabulary import AMOUNT_ROLES, ColumnRole
 
 DELIMITERS = ";,\t|"
 SAMPLE_CHARACTER_COUNT = 50_000
@@ -47,6 +47,9 @@ class Table:
         """For a role that only one column may fill, such as the date."""
         indexes = self.columns.get(role)
         return record.get_text(indexes[0]) if indexes else ""
+
+    def get_amount_text(self, record: Record) -> str:
+        return next(filter(None, (self.get_preferred_text(record, role) for role in AMOUNT_ROLES)), "")
 
     def get_first_text(self, record: Record, role: ColumnRole) -> str:
         return next(filter(None, map(record.get_text, self.columns.get(role, ()))), "")
@@ -84,9 +87,24 @@ def rate_delimiter(sample: str, delimiter: str) -> tuple[bool, int]:
     return any(map(match_header, records)), sum(map(has_date_and_amount, records))
 
 
+def create_no_export_error() -> BankFileError:
+    return BankFileError("notABankExport", "the file is not a bank export: no row has a date and an amount")
+
+
+def check_title_rows(table: Table, records: list[Record]) -> None:
+    """Sorting in a spreadsheet can move the header below its rows, which must not pass for a title."""
+    for record in records:
+        if is_date(table.get_preferred_text(record, "date")) and parse_amount(table.get_amount_text(record)):
+            raise BankFileError(
+                "bankRowMalformed", "the row is above the header", record.line_number, record.join_cells()
+            )
+
+
 def create_fallback_table(records: list[Record], delimiter: str) -> Table:
     """The table starts at the first dated row of the usual width, below its header if it has one."""
     indexes = [index for index, record in enumerate(records[:SAMPLE_RECORD_COUNT]) if has_date_and_amount(record)]
+    if not indexes:
+        raise create_no_export_error()
     usual_width = sorted(len(records[index].cells) for index in indexes)[len(indexes) // 2]
     start_index = next(index for index in indexes if len(records[index].cells) >= usual_width - 1)
     header = records[start_index - 1].cells if start_index else []
@@ -103,15 +121,19 @@ def read_tables(text: str) -> list[Table]:
     ratings = {delimiter: rate_delimiter(text[:SAMPLE_CHARACTER_COUNT], delimiter) for delimiter in DELIMITERS}
     delimiter = max(ratings, key=ratings.__getitem__)
     if not any(ratings[delimiter]):
-        raise BankFileError("notABankExport", "the file is not a bank export: no row has a date and an amount")
+        raise create_no_export_error()
     records = list(islice(read_records(text, delimiter), MAX_FILE_ROW_COUNT + 1))
     if len(records) > MAX_FILE_ROW_COUNT:
         raise BankFileError("bankFileTooLong", f"the file exceeds MAX_FILE_ROW_COUNT={MAX_FILE_ROW_COUNT}")
 
     tables: list[Table] = []
+    title_records: list[Record] = []
     for record in records:
         if match := match_header(record):
             tables.append(Table(record.cells, delimiter, *match, is_recognized=True))
-        elif tables:
-            tables[-1].records.append(record)
-    return tables or [create_fallback_table(records, delimiter)]
+        else:
+            (tables[-1].records if tables else title_records).append(record)
+    if not tables:
+        return [create_fallback_table(records, delimiter)]
+    check_title_rows(tables[0], title_records)
+    return tables

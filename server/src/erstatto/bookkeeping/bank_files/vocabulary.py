@@ -21,6 +21,7 @@ ColumnRole = Literal[
     "booking_type",
     "balance_impact",
 ]
+AMOUNT_ROLES: tuple[ColumnRole, ...] = ("amount", "debit", "credit")
 # Within a role, an earlier name is preferred.
 ColumnNames = dict[ColumnRole, tuple[str, ...]]
 
