@@ -63,7 +63,11 @@ export function deleteTransaction(client: Client, returnId: string, id: string):
   return client.delete(`/returns/${returnId}/transactions/${id}`);
 }
 
-export function fetchGroups(client: Client, ids: BusinessIds, limit: number): Promise<Schemas["CounterpartyPageResponse"]> {
+export function fetchGroups(
+  client: Client,
+  ids: BusinessIds,
+  limit: number,
+): Promise<Schemas["CounterpartyPageResponse"]> {
   return client.get(`${getBusinessUrl(ids)}/counterparties?limit=${limit}`);
 }
 

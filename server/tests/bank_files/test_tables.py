@@ -48,6 +48,11 @@ def test_sign_is_found(lines, expected_amounts):
     assert list_amounts(read_lines(*lines)) == expected_amounts
 
 
+def test_payer_of_debit_is_not_its_counterparty():
+    [row] = read_lines("Date,Payer,Description,Amount", "2026-03-02,Card Holder,Paper Shop,-5.50").booked_rows
+    assert row.counterparty == "Paper Shop"
+
+
 def test_second_table_is_read_by_its_own_header():
     card_lines = (
         '"Buchungstag";"Umsatztag";"Vorgang";"Referenz";"Buchungstext";"Umsatz in EUR";',

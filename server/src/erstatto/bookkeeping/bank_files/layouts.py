@@ -98,7 +98,12 @@ LAYOUTS = (
         column_names={"counterparty": ("Description", "Beschreibung"), "purpose": ("Type", "Art")},
         fee_factor=-1,
     ),
-    Layout("Revolut Business", (("Date started (UTC)", "Date completed (UTC)", "Fee"),), fee_factor=1),
+    Layout(
+        "Revolut Business",
+        (("Date started (UTC)", "Date completed (UTC)", "Fee"),),
+        column_names={"counterparty": ("Description",), "purpose": ("Reference",)},
+        fee_factor=1,
+    ),
     Layout(
         "PayPal",
         (("Brutto", "Netto", "Transaktionscode"), ("Gross", "Net", "Transaction ID")),

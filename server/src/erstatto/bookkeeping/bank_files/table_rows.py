@@ -26,10 +26,8 @@ DIGIT_PATTERN = re.compile(r"\d")
 
 def read_texts(table: Table, record: Record, is_credit: bool) -> tuple[str, str]:
     """Return the counterparty and the purpose."""
-    other_party: ColumnRole = "payer" if is_credit else "payee"
-    own_party: ColumnRole = "payee" if is_credit else "payer"
-    # A file with only one of the two columns puts the counterparty there in both directions.
-    party_role = other_party if table.columns[other_party] else own_party
+    # A file without a payer column puts the counterparty under payee in both directions.
+    party_role: ColumnRole = "payer" if is_credit and table.columns["payer"] else "payee"
     counterparty = table.get_first_text(record, "counterparty") or table.get_first_text(record, party_role)
     purpose = table.get_first_text(record, "purpose")
     if table.layout.text_pattern and (match := table.layout.text_pattern.fullmatch(purpose)):
