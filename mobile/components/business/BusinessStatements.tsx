@@ -1,6 +1,7 @@
 import { Fragment, useCallback, type ReactElement } from "react";
 
 import { FailureState } from "@/components/app/FailureState";
+import { TransactionExportButton } from "@/components/transactions/TransactionExportButton";
 import { Button, Callout, ErrorCallout, Section, Skeleton, Text } from "@/components/ui";
 import { fetchStatements } from "@/lib/api/statements";
 import type { Business } from "@/lib/api/types";
@@ -45,6 +46,9 @@ function BusinessSection({ returnId, businessId, business, year }: BusinessSecti
         isLoading={pdf.isRunning}
         onPress={pdf.run}
       />
+      {business.recordKeeping === "transactions" && (
+        <TransactionExportButton returnId={returnId} businessId={businessId} />
+      )}
     </>
   );
 }
