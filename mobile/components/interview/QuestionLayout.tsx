@@ -10,7 +10,7 @@ import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
 import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
-import { isStartOfFilingDetails, isStepOpen } from "@/lib/interview/navigation";
+import { findItemStep, isStartOfFilingDetails, isStepOpen } from "@/lib/interview/navigation";
 import { getItemName, getPageText, listStepSubjects } from "@/lib/returns/descriptions";
 import { getReturnPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
@@ -44,7 +44,7 @@ export function QuestionLayout({
   const router = useRouter();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { step } = navigation;
-  const { parent, itemId } = step;
+  const { parent, itemId } = findItemStep(view.steps, step, view.answers);
   const topic = listStepSubjects(step, view, t).join(" · ") || t("returns.title", { year: view.year });
   const blockingOptions = listBlockingOptions(step, view.answers);
   const blockFooter = (

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
 import { createDiscardEdits, createRemovalEdits } from "@/lib/interview/edits";
-import { findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
+import { findItemStep, findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
 import type { Step } from "@/lib/interview/types";
 import { getReturnPath } from "@/lib/returns/routes";
 import { createReturnView, type ReturnView } from "@/lib/returns/view";
@@ -75,7 +75,8 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
 
   /** Removing the last required item also removes its list. */
   function removeItem(itemId: string): void {
-    sync.saveEdits(view.id, createRemovalEdits(step, itemId, view.answers, view.year));
+    const itemStep = findItemStep(view.steps, step, view.answers);
+    sync.saveEdits(view.id, createRemovalEdits(itemStep, itemId, view.answers, view.year));
     const listStep = readLatestView().steps.find(({ entry }) => entry === (step.parent ?? step.entry));
     if (listStep) openStep(listStep.key);
     else goForward();

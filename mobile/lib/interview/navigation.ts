@@ -55,6 +55,12 @@ export function isStartOfFilingDetails(steps: Step[], current: Step, answers: An
   return steps[index].key === current.key && !steps.slice(0, index).some((step) => isStepOpen(step, answers));
 }
 
+/** The step of the item that can be deleted from step. The unanswered VAT status stands for the first business. */
+export function findItemStep(steps: Step[], step: Step, answers: Answers): Step {
+  if (step.entry.id !== "vatStatus" || !isStepOpen(step, answers)) return step;
+  return steps.find(({ parent, entry }) => parent?.id === "businesses" && entry.person === step.entry.person) ?? step;
+}
+
 /** path names an answer, an item or a collection. */
 export function findStepByPath(steps: Step[], path: string): Step | undefined {
   return (

@@ -26,8 +26,9 @@ async function expireSessionWithPendingEdit(): Promise<TestFiler> {
   await filer.createReturn();
   await renderApp(server, { filer });
   await screen.findByText("Continue return");
-  await server.setSwitches({ forcedStatusCode: 401 });
+  await server.setSwitches({ isOffline: true });
   await answerFirstQuestion();
+  await server.setSwitches({ forcedStatusCode: 401 });
   await screen.findByText(/Your session has ended/);
   await server.setSwitches({});
   return filer;

@@ -11,6 +11,8 @@ from tests.factories import calculate_document, create_items
 
 SCHEMA = Answers.model_json_schema()
 MAX_GENERATED_CENTS = 120_000_00
+# The bookkeeping reads or derives these, and the engine gets only a business's two totals.
+BOOKKEEPING_NAMES = {"assets", "statement", "vatSummary"}
 
 
 def generate_value(schema, random):
@@ -18,7 +20,8 @@ def generate_value(schema, random):
     schema = schema.get("anyOf", [schema])[0]
     if "$ref" in schema:
         properties = SCHEMA["$defs"][schema["$ref"].rpartition("/")[2]]["properties"]
-        return {name: generate_value(child, random) for name, child in properties.items() if random.random() < 0.7}
+        names = [name for name in properties if name not in BOOKKEEPING_NAMES and random.random() < 0.7]
+        return {name: generate_value(properties[name], random) for name in names}
     if "patternProperties" in schema:
         item_schema = next(iter(schema["patternProperties"].values()))
         return create_items(*(generate_value(item_schema, random) for _ in range(random.randint(0, 3))))
