@@ -84,6 +84,11 @@ def test_gift_above_50_euros_loses_cost_and_input_vat(gross_cents, expected_cent
     assert derive_statement(REGULAR, create_gift(gross_cents)).expense_cents == expected_cents
 
 
+def test_refund_of_gift_above_limit_is_no_income():
+    # § 4 (5) no. 1 EStG kept the gift out of the profit.
+    assert derive_statement(REGULAR, create_gift(119_00), create_gift(-119_00)).profit_cents == 0
+
+
 def test_gifts_for_one_recipient_add_up():
     gifts = [create_gift(30_00, gift_recipient=name) for name in ("Anna Berg", " anna  BERG", "Jo Roth")]
     [line] = derive_statement(SMALL_BUSINESS, *gifts).expense_lines

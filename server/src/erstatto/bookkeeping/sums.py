@@ -80,7 +80,7 @@ def get_recipient_key(gift: Booking, index: int) -> str | int:
 
 
 def classify_gifts(bookings: list[Booking], year: int) -> dict[int, GiftSize]:
-    """Return the size of each gift by its index in bookings, § 4 (5) no. 1 EStG."""
+    """Return the size of each gift by its index in bookings, § 4 (5) no. 1 EStG. A refund is sized like a gift."""
     indexes_by_recipient: dict[str | int, list[int]] = defaultdict(list)
     for index, booking in enumerate(bookings):
         if booking.category == "gifts" and booking.booking_date.year == year:
@@ -91,9 +91,9 @@ def classify_gifts(bookings: list[Booking], year: int) -> dict[int, GiftSize]:
         gifts = [bookings[index] for index in indexes]
         limit_cents = YEAR_TABLE[year].gift_limit_cents * gifts[0].gift_recipient_count
         size: GiftSize = "within"
-        if -sum(calculate_net(gift.gross_cents, gift.vat_treatment) for gift in gifts) > limit_cents:
+        if abs(sum(calculate_net(gift.gross_cents, gift.vat_treatment) for gift in gifts)) > limit_cents:
             size = "above"
-        elif -sum(gift.gross_cents for gift in gifts) > limit_cents:
+        elif abs(sum(gift.gross_cents for gift in gifts)) > limit_cents:
             size = "aboveWithVat"
         sizes |= dict.fromkeys(indexes, size)
     return sizes
