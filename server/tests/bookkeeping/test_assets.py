@@ -63,6 +63,11 @@ def test_low_value_limit_is_without_vat(net_cents, expected_lines):
     assert get_asset_lines(netCostCents=net_cents, unclaimedVatCents=152_00) == expected_lines
 
 
+def test_low_value_limit_was_410_euros_until_2017():
+    # § 6 (2) with § 52 (12) EStG. 780 / 13.
+    assert list_depreciation([2025], kind="furniture", purchaseDate="2017-12-31", netCostCents=780_00) == [60_00]
+
+
 def test_purchase_row_adds_only_its_input_vat():
     purchase = create_booking("assetPurchase", -7_140_00, "standard")
     assert get_asset_lines(purchase) == {"depreciation": 900_00, "inputVat": 1_140_00}

@@ -10,6 +10,10 @@ from erstatto.tax.answers.business import Asset, Business
 from erstatto.tax.answers.statements import AssetYear
 from erstatto.tax.money import divide_rounded
 
+# § 52 (12) EStG: an asset keeps the limit of the year of its purchase.
+EARLIER_LOW_VALUE_LAST_YEAR = 2017
+EARLIER_LOW_VALUE_NET_LIMIT_CENTS = 410_00
+
 
 def calculate_cost(asset: Asset) -> int:
     return asset.net_cost_cents + asset.unclaimed_vat_cents
@@ -17,6 +21,8 @@ def calculate_cost(asset: Asset) -> int:
 
 def is_low_value(asset: Asset) -> bool:
     """The limit is without VAT, whether or not the VAT is deductible: R 9b (2) EStR."""
+    if asset.purchase_date.year <= EARLIER_LOW_VALUE_LAST_YEAR:
+        return asset.net_cost_cents <= EARLIER_LOW_VALUE_NET_LIMIT_CENTS
     return asset.net_cost_cents <= law.LOW_VALUE_NET_LIMIT_CENTS
 
 
