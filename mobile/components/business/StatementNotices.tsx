@@ -15,6 +15,8 @@ const REMEDIES: Partial<Record<Notice, Remedy>> = {
   largeLowValueAsset: "transactions",
   unregisteredAsset: "assets",
   saleWithoutDisposal: "assets",
+  vatPaidInJanuary: "transactions",
+  lastVatPaymentMissing: "transactions",
 };
 
 interface StatementNoticesProps {

@@ -159,3 +159,26 @@ def test_answer_of_deselected_topic_does_not_count():
 )
 def test_notices_name_doubtful_entries(booking, expected_notices):
     assert derive_statement(REGULAR, booking).notices == expected_notices
+
+
+@pytest.mark.parametrize(
+    ("payments", "expected_notices"),
+    [
+        ([("2025-01-08", False), ("2026-01-08", True)], ["vatPaidInJanuary"]),
+        ([("2025-01-14", False), ("2026-01-08", True)], ["vatPaidInJanuary"]),
+        ([("2025-01-08", True), ("2025-10-10", False)], ["lastVatPaymentMissing"]),
+        ([("2025-01-08", True), ("2025-10-10", False), ("2026-01-08", True)], []),
+    ],
+)
+def test_notices_name_vat_payments_around_new_year(payments, expected_notices):
+    # § 11 (2) EStG: the advance payment due on 10 January belongs to the old year, also if it is debited later.
+    bookings = [
+        create_booking("vatPayment", -900_00, "none", booking_date, is_for_adjacent_year=is_for_adjacent_year)
+        for booking_date, is_for_adjacent_year in payments
+    ]
+    assert derive_statement(REGULAR, *bookings).notices == expected_notices
+
+
+def test_typed_vat_payment_gives_no_notice():
+    totals = {"recordKeeping": "totals", "sales": {"standardCents": 0}, "expenseCents": 0, "vatPaymentCents": 900_00}
+    assert derive_statement(REGULAR, **totals).notices == []

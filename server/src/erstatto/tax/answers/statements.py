@@ -42,7 +42,14 @@ ExpenseLineKey = Literal[
 ]
 LineKey = Literal[RevenueLineKey, ExpenseLineKey]
 # Entries that are probably mistaken. They do not stop the filing.
-StatementNotice = Literal["largeLowValueAsset", "unregisteredAsset", "saleWithoutDisposal", "mixedExemptSales"]
+StatementNotice = Literal[
+    "largeLowValueAsset",
+    "unregisteredAsset",
+    "saleWithoutDisposal",
+    "mixedExemptSales",
+    "vatPaidInJanuary",
+    "lastVatPaymentMissing",
+]
 VatStatusReason = Literal[
     "withinLimits",
     "firstYear",
