@@ -74,6 +74,13 @@ def test_typed_totals_give_same_result_as_their_transactions():
     assert get_lines(typed_owner.businesses["item1"].statement) == get_lines(booked_owner.businesses["item1"].statement)
 
 
+def test_small_business_types_vat_settled_for_earlier_years():
+    # H 9b EStH: VAT paid to the tax office is an expense and VAT refunded is revenue, whatever the status is now.
+    selections = {"topics": ["otherRevenue"], "expenseCategories": ["vatPayment"]}
+    statement = derive_statement(SMALL_BUSINESS, **TOTALS, **selections, vatPaymentCents=700_00, vatRefundCents=90_00)
+    assert get_lines(statement) == {"smallBusinessSales": 5_000_00, "vatRefund": 90_00, "vatPayment": 700_00}
+
+
 def test_business_without_confirmed_transaction_has_no_estimate():
     answers = create_answers(SMALL_BUSINESS, TOTALS | {"recordKeeping": "transactions"}, **UNINSURED)
     assert evaluate_answers(derive_answers(answers), 2025, NOW).estimate is None

@@ -42,7 +42,6 @@ def list_taxable_sums(business: Business) -> list[BookingSum]:
         create_sum("sales", sales.eu_business_cents, "euBusiness"),
         create_sum("sales", sales.non_eu_business_cents, "nonEuBusiness"),
         create_sum("assetSale", business.asset_sale_cents, "standard"),
-        create_sum("vatRefund", business.vat_refund_cents),
         create_input_vat_sum(business.input_vat_cents or 0),
     ]
 
@@ -53,6 +52,7 @@ def list_typed_sums(business: Business, charges_vat: bool) -> list[BookingSum]:
     return [
         *(list_taxable_sums(business) if charges_vat else untaxed_sums),
         create_sum("otherRevenue", business.other_revenue_cents),
+        create_sum("vatRefund", business.vat_refund_cents),
         *(create_sum(category, expenses[f"{category}Cents"]) for category in get_args(TotalCategory)),
         create_sum("otherExpense", business.expense_cents),
         create_sum("vatPayment", business.vat_payment_cents),

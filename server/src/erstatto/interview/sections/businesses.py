@@ -90,10 +90,15 @@ def create_total_pages(business: str, vat: str) -> list[Page]:
             "otherRevenue",
             create_total(f"{business}.otherRevenueCents"),
             create_total(f"{business}.assetSaleCents"),
+            create_total(f"{business}.vatRefundCents", conditions=[charges_no_vat]),
             when=[has_totals, require_selection(f"{business}.topics", "otherRevenue")],
         ),
         create_page(
-            "expenseCategories", create_field(f"{business}.expenseCategories", "multiChoice"), when=[has_totals]
+            "expenseCategories",
+            create_field(
+                f"{business}.expenseCategories", "multiChoice", option_conditions={"vatPayment": charges_no_vat}
+            ),
+            when=[has_totals],
         ),
         create_page(
             "businessExpenses",
@@ -103,6 +108,10 @@ def create_total_pages(business: str, vat: str) -> list[Page]:
                     conditions=[require_selection(f"{business}.expenseCategories", category)],
                 )
                 for category in get_args(TotalCategory)
+            ),
+            create_total(
+                f"{business}.vatPaymentCents",
+                conditions=[charges_no_vat, require_selection(f"{business}.expenseCategories", "vatPayment")],
             ),
             create_total(f"{business}.expenseCents"),
             when=[has_totals],
@@ -118,7 +127,6 @@ def create_total_pages(business: str, vat: str) -> list[Page]:
             "servicesFromAbroad",
             create_amount(f"{business}.euPurchaseCents"),
             create_amount(f"{business}.nonEuPurchaseCents"),
-            create_amount(f"{business}.vatPaymentCents", conditions=[charges_no_vat]),
             when=[has_totals, require_selection(f"{business}.topics", "servicesFromAbroad")],
         ),
     ]

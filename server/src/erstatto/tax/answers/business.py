@@ -115,7 +115,7 @@ class Business(CamelModel):
     sales: SalesTotals | None = None
     other_revenue_cents: Cents | None = None
     asset_sale_cents: Cents | None = None
-    expense_categories: Options[TotalCategory] | None = None
+    expense_categories: Options[Literal[TotalCategory, "vatPayment"]] | None = None
     expenses: ExpenseTotals | None = None
     input_vat_cents: Cents | None = None
     vat_payment_cents: Cents | None = None
