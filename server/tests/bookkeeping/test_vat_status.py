@@ -61,6 +61,16 @@ def test_turnover_omits_sales_of_assets_and_services_abroad():
     assert derive_owner(SMALL_BUSINESS, *bookings).vat_summary.turnover_cents == 0
 
 
+def test_typed_turnover_omits_exempt_sales_and_services_abroad():
+    # § 19 (2) UStG. They are still revenue.
+    totals = {"recordKeeping": "totals", "revenueCents": 40_000_00, "excludedSalesCents": 30_000_00, "expenseCents": 0}
+    owner = derive_owner(FIRST_YEAR, **totals)
+    assert (owner.vat_summary.turnover_cents, owner.businesses["item1"].statement.revenue_cents) == (
+        10_000_00,
+        40_000_00,
+    )
+
+
 def test_charging_vat_within_limits_is_waiver():
     assert derive_summary(REGULAR | {"previousTurnoverCents": 5_000_00}, 1_190_00, 2025).reason == "waived"
 

@@ -46,11 +46,20 @@ def list_taxable_sums(business: Business) -> list[BookingSum]:
     ]
 
 
+def list_untaxed_sums(business: Business) -> list[BookingSum]:
+    """A small business reports no sales by treatment, so one that is outside the turnover serves all excluded sales."""
+    excluded_cents = min(business.excluded_sales_cents or 0, business.revenue_cents or 0)
+    return [
+        create_sum("sales", (business.revenue_cents or 0) - excluded_cents),
+        create_sum("sales", excluded_cents, "nonEuBusiness"),
+        create_sum("assetSale", business.asset_sale_cents),
+    ]
+
+
 def list_typed_sums(business: Business, charges_vat: bool) -> list[BookingSum]:
     expenses = (business.expenses or ExpenseTotals()).model_dump()
-    untaxed_sums = [create_sum("sales", business.revenue_cents), create_sum("assetSale", business.asset_sale_cents)]
     return [
-        *(list_taxable_sums(business) if charges_vat else untaxed_sums),
+        *(list_taxable_sums(business) if charges_vat else list_untaxed_sums(business)),
         create_sum("otherRevenue", business.other_revenue_cents),
         create_sum("vatRefund", business.vat_refund_cents),
         *(create_sum(category, expenses[f"{category}Cents"]) for category in get_args(TotalCategory)),

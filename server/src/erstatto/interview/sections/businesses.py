@@ -17,6 +17,7 @@ from erstatto.interview.builders import (
 from erstatto.interview.catalog_model import Collection, Condition, Field, Page
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.business import SalesTotals, TotalCategory
+from erstatto.tax.year_table import YEAR_TABLE
 
 BLOCKING_TOPICS = [
     "businessCar",
@@ -28,6 +29,7 @@ BLOCKING_TOPICS = [
 ]
 # Up to this distance, 366 days stay below the maximum that applies without a car.
 UNCAPPED_COMMUTE_KM = 32
+LOWEST_TURNOVER_LIMIT_CENTS = min(year.small_business_rule.previous_limit_cents for year in YEAR_TABLE.values())
 
 
 ASSET = "taxpayer.businesses.*.assets.*"
@@ -80,6 +82,15 @@ def create_total_pages(business: str, vat: str) -> list[Page]:
     return [
         create_page(
             "businessSales", create_income_amount(f"{business}.revenueCents"), when=[has_totals, charges_no_vat]
+        ),
+        create_page(
+            "excludedSales",
+            create_amount(f"{business}.excludedSalesCents", limit_path=f"{business}.revenueCents"),
+            when=[
+                has_totals,
+                require_option(f"{vat}.status", "smallBusiness"),
+                require_above(f"{business}.revenueCents", LOWEST_TURNOVER_LIMIT_CENTS),
+            ],
         ),
         create_page(
             "taxableSales",

@@ -112,6 +112,8 @@ class Business(CamelModel):
     # without a field of their own. normalize_answers replaces both with the totals of the statement, if there is one.
     revenue_cents: Cents | None = None
     expense_cents: Cents | None = None
+    # The part of a small business's revenue_cents that is exempt or not taxable in Germany, and so is no turnover.
+    excluded_sales_cents: Cents | None = None
     sales: SalesTotals | None = None
     other_revenue_cents: Cents | None = None
     asset_sale_cents: Cents | None = None
