@@ -82,7 +82,10 @@ export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): Reac
         {renderInput("netCostCents")}
         <Hint text={t("business.asset.costHint")} />
       </Column>
-      {renderInput("unclaimedVatCents")}
+      <Column gap="xs">
+        {renderInput("unclaimedVatCents")}
+        <Hint text={t("business.asset.vatHint")} />
+      </Column>
       {renderInput("businessSharePercent")}
       <CheckboxRow
         label={t("business.asset.isGone")}
