@@ -127,6 +127,23 @@ def test_returned_debit_reopens_return(filer, unpaid_return, payment_gateway):
     assert (*get_progress(reopened), reopened["balanceCents"]) == ("assessed", "pay", 380_00)
 
 
+def test_debit_returned_after_full_refund_is_billed(filer, agent, unpaid_return, payment_gateway):
+    filer.save_assessment(unpaid_return, 2_000_00)
+    filer.pay_fee(unpaid_return, SEPA, 380_00)
+    agent.refund_payment(unpaid_return, filer.get_return(unpaid_return)["payments"][0], 380_00)
+    return_debit(payment_gateway)
+    assert filer.get_return(unpaid_return)["balanceCents"] == 380_00
+
+
+def test_invoices_add_up_to_fee_after_refunded_debit_is_returned(filer, agent, unpaid_return, payment_gateway):
+    filer.save_assessment(unpaid_return, 2_000_00)
+    filer.pay_fee(unpaid_return, SEPA, 380_00)
+    agent.refund_payment(unpaid_return, filer.get_return(unpaid_return)["payments"][0], 80_00)
+    return_debit(payment_gateway)
+    filer.pay_fee(unpaid_return, amount_cents=380_00)
+    assert sum(invoice["grossCents"] for invoice in filer.list_rows(unpaid_return, "invoices")) == 300_00
+
+
 def test_returned_prepayment_blocks_filing(filer, payment_gateway):
     tax_return = filer.create_planned_return(400_00)
     filer.pay_fee(tax_return, SEPA)
@@ -169,6 +186,11 @@ def test_confirmation_of_corrected_figure_is_refused(filer, advisor, prepaid_ret
 def test_refunded_prepayment_is_not_charged_again(filer, advisor, prepaid_return):
     filer.save_assessment(prepaid_return, 600_00)
     advisor.confirm_notice(prepaid_return, 600_00)
+    assert filer.save_assessment(prepaid_return, 1_000_00).json["balanceCents"] == 0
+
+
+def test_prepayment_refunded_by_agent_is_not_charged_again(filer, agent, prepaid_return):
+    agent.refund_payment(prepaid_return, filer.save_assessment(prepaid_return, 600_00).json["payments"][0], 76_00)
     assert filer.save_assessment(prepaid_return, 1_000_00).json["balanceCents"] == 0
 
 

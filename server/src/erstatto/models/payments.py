@@ -70,7 +70,12 @@ class Payment(Entity):
         return self.state == "pending" and self.started_at is not None
 
     @property
+    def is_collected(self) -> bool:
+        """The gateway has charged the amount, whatever was refunded since."""
+        return self.state in ("paid", "refunded")
+
+    @property
     def retained_cents(self) -> int:
         """What was paid and is neither refunded nor being refunded. Negative if a refunded debit was returned too."""
-        paid_cents = self.amount_cents if self.state in ("paid", "refunded") else 0
+        paid_cents = self.amount_cents if self.is_collected else 0
         return paid_cents - sum(refund.amount_cents for refund in self.refunds)

@@ -121,7 +121,7 @@ def record_charge(tax_return: TaxReturn, payment: Payment, charge: Charge) -> No
 def record_returned_debit(tax_return: TaxReturn, payment: Payment) -> None:
     """The bank has paid back the whole debit, so a refund of it that is still pending is dropped."""
     payment.refunds = [refund for refund in payment.refunds if refund.state == "done"]
-    issue_credit_note(tax_return, payment, payment.retained_cents, "Die Lastschrift wurde von der Bank zurückgegeben.")
+    issue_credit_note(tax_return, payment, payment.amount_cents, "Die Lastschrift wurde von der Bank zurückgegeben.")
     db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="debitReturned", amount_cents=payment.amount_cents))
     payment.state = "failed"
     payment.returnable_until = None
@@ -142,14 +142,15 @@ def settle_payment(payment_id: UUID) -> None:
     if not payment.is_in_progress and not payment.returnable_until:
         return
     charge = fetch_charge(payment)
-    if (charge.state, charge.provider_ref) == (payment.state, payment.provider_ref):
+    last_charge_state = "paid" if payment.is_collected else payment.state
+    if (charge.state, charge.provider_ref) == (last_charge_state, payment.provider_ref):
         return
 
     tax_return = lock_tax_return_for_task(payment.tax_return_id)
     db.session.refresh(payment)
     if payment.state == "pending":
         record_charge(tax_return, payment, charge)
-    elif payment.state == "paid" and charge.state == "failed":
+    elif payment.is_collected and charge.state == "failed":
         record_returned_debit(tax_return, payment)
     reconcile_balance(tax_return)
     commit_tax_return(tax_return)
@@ -162,5 +163,5 @@ def list_started_payment_ids() -> list[UUID]:
 
 
 def list_returnable_payment_ids() -> list[UUID]:
-    statement = select(Payment.id).where(Payment.state == "paid", Payment.returnable_until >= get_current_date())
-    return list(db.session.scalars(statement))
+    """The bank can also return a debit that has been refunded."""
+    return list(db.session.scalars(select(Payment.id).where(Payment.returnable_until >= get_current_date())))

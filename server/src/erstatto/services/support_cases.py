@@ -8,6 +8,7 @@ from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.core.gateways import FilingAcceptance, FilingRejection
 from erstatto.models import Refund, Submission, TaxReturn, User
+from erstatto.pricing.fees import reduce_fee
 from erstatto.schemas.support_console import (
     OPEN_CASE_LIMIT,
     OpenCase,
@@ -17,7 +18,7 @@ from erstatto.schemas.support_console import (
 )
 from erstatto.services.access_log import add_access, log_read_access
 from erstatto.services.assignments import IS_WAITING, assign_advisor
-from erstatto.services.balance import calculate_balance
+from erstatto.services.balance import calculate_balance, needs_notice_confirmation
 from erstatto.services.billing import reconcile_balance
 from erstatto.services.return_access import commit_tax_return, get_return_for_agent, lock_return_for_agent
 from erstatto.services.return_status import refresh_reviewed_status
@@ -59,6 +60,9 @@ def refund_payment(tax_return_id: UUID, agent: User, request: RefundRequest) -> 
         raise ApiError(409, "refundTooHigh", f"amountCents exceeds retainedCents={payment.retained_cents}")
     overpaid_cents = max(0, -calculate_balance(tax_return))
     waived_cents = 0 if tax_return.is_editable else max(0, request.amount_cents - overpaid_cents)
+    if tax_return.frozen_fee and needs_notice_confirmation(tax_return):
+        # A prepaid fee that has been refunded must not rise again with a later correction.
+        tax_return.frozen_fee = reduce_fee(tax_return.frozen_fee, "prepaidLimit", request.amount_cents - waived_cents)
     payment.refunds.append(Refund(amount_cents=request.amount_cents, waived_cents=waived_cents, state="pending"))
     add_access(tax_return.id, agent, "refund", request.reason)
     reconcile_balance(tax_return)
