@@ -1,6 +1,8 @@
 import pytest
 
+from erstatto.tasks.submissions import enqueue_open_submissions
 from tests.api.filer import get_error, get_progress, run_concurrently
+from tests.api.staff import Advisor
 
 
 @pytest.fixture
@@ -94,6 +96,24 @@ def test_rejection_keeps_advisor_and_needs_new_consent(filer, advisor, consented
     advisor.file_return(consented_return)
     reviewed_return = filer.send_request("POST", f"/returns/{consented_return['id']}/review").json
     assert (reviewed_return["advisorId"], reviewed_return["nextAction"]) == (advisor.id, "submit")
+
+
+def test_advisor_assigned_while_sending_must_approve_rejected_return(
+    app, filer, advisor, agent, consented_return, switches
+):
+    switches.filing_outcome = "unreachable"
+    advisor.file_return(consented_return)
+    agent.send_action("PUT", consented_return, "advisor", advisorId=Advisor(app, "successor@example.org").id)
+    switches.filing_outcome = "rejected"
+    enqueue_open_submissions()
+    assert filer.send_request("POST", f"/returns/{consented_return['id']}/review").json["nextAction"] == "awaitApproval"
+
+
+def test_edit_after_rejection_clears_plan_that_no_longer_fits(filer, advisor, consented_return, switches):
+    switches.filing_outcome = "rejected"
+    advisor.file_return(consented_return)
+    filer.save_answers(consented_return, consented_return["answers"] | {"incomeTypes": ["employment", "trade"]})
+    assert advisor.get_case(consented_return).status_code == 404
 
 
 def test_timeline_names_advisor_of_each_step(filer, approved_return):

@@ -3,6 +3,7 @@
 from erstatto.core.database import db
 from erstatto.core.realtime import queue_event
 from erstatto.models import AdvisorNote, TaxReturn, TimelineEvent
+from erstatto.models.tax_returns import FILED_STATUSES
 
 
 def list_open_tasks(tax_return: TaxReturn) -> list[AdvisorNote]:
@@ -28,7 +29,7 @@ def remove_advisor(tax_return: TaxReturn) -> None:
         queue_event(tax_return.advisor_id, "returnChanged", tax_return.id)
     tax_return.advisor = None
     tax_return.advisor_id = None
-    if tax_return.is_editable:
+    if tax_return.status not in FILED_STATUSES:  # A return that is being sent can still be rejected.
         tax_return.approval_hash = None
         tax_return.approved_answers = None
 

@@ -59,10 +59,14 @@ def clear_plan(tax_return: TaxReturn, notice: PlanNotice | None) -> None:
     tax_return.plan_notice = notice
 
 
-def refresh_status(tax_return: TaxReturn) -> None:
-    """Clear a plan that no longer fits, then derive the status. For editable returns only."""
+def clear_unavailable_plan(tax_return: TaxReturn) -> None:
     if tax_return.plan_id and not get_valid_plan_id(tax_return):
         clear_plan(tax_return, PlanNotice(kind="noLongerAvailable", plan_id=tax_return.plan_id, reason=None))
+
+
+def refresh_status(tax_return: TaxReturn) -> None:
+    """Clear a plan that no longer fits, then derive the status. For editable returns only."""
+    clear_unavailable_plan(tax_return)
     set_status(tax_return, derive_status(tax_return))
 
 

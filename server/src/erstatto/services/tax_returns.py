@@ -12,6 +12,7 @@ from erstatto.services.business_totals import update_business_totals
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
+    clear_unavailable_plan,
     refresh_status,
     require_editable,
     set_status,
@@ -67,6 +68,7 @@ def apply_answers(tax_return: TaxReturn, answers: Answers) -> None:
     tax_return.summary = summarize_answers(answers, tax_return.year)
     tax_return.revision += 1
     if tax_return.status == "rejected":
+        clear_unavailable_plan(tax_return)
         set_status(tax_return, "draft")
     else:
         refresh_status(tax_return)
