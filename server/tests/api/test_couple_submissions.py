@@ -87,6 +87,16 @@ def test_change_to_accepted_form_is_refused(filer, half_rejected_return):
     assert get_error(resubmit_answers(filer, half_rejected_return, answers)) == (409, "acceptedFormChanged")
 
 
+def test_consent_on_advisor_plan_is_refused_after_change_to_accepted_form(filer, advisor, half_rejected_return):
+    answers = create_family("individual")
+    answers["taxpayer"]["homeOfficeDayCount"] = 21
+    filer.save_answers(half_rejected_return, answers)
+    filer.send_request("POST", f"/returns/{half_rejected_return['id']}/review")
+    tax_return = filer.select_plan(half_rejected_return, "premium").json
+    advisor.approve_return(tax_return)
+    assert get_error(filer.submit_return(tax_return, has_spouse_consent=True)) == (409, "acceptedFormChanged")
+
+
 def test_joint_return_after_accepted_individual_form_is_refused(filer, half_rejected_return):
     response = resubmit_answers(filer, half_rejected_return, create_family("joint"))
     assert get_error(response) == (409, "acceptedFormChanged")

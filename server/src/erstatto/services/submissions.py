@@ -5,7 +5,7 @@ from uuid import UUID
 from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.models import Submission, TaxReturn, TimelineEvent, User
-from erstatto.models.submissions import SubmissionState
+from erstatto.models.submissions import FilingForm, SubmissionState
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_consent
 from erstatto.services.balance import calculate_contract_fee, is_prepayment_outstanding
@@ -42,13 +42,22 @@ def find_spouse_receipt(tax_return: TaxReturn) -> str | None:
     return next((s.receipt_number for s in list_current_submissions(tax_return) if s.form == "spouseIncomeTax"), None)
 
 
-def queue_submissions(tax_return: TaxReturn) -> None:
+def get_accepted_payloads(tax_return: TaxReturn) -> dict[FilingForm, str]:
+    return {row.form: row.payload for row in tax_return.submissions if row.state == "accepted"}
+
+
+def require_accepted_forms_unchanged(tax_return: TaxReturn) -> None:
     """An accepted form is never sent again, so its data must not have changed since."""
-    payloads = create_filing_payloads(tax_return.answers, tax_return.year)
-    for accepted in (submission for submission in tax_return.submissions if submission.state == "accepted"):
-        if payloads.pop(accepted.form, None) != accepted.payload:
-            raise ApiError(409, "acceptedFormChanged", f"the data of the accepted form={accepted.form} has changed")
-    for form, payload in payloads.items():
+    for form, payload in get_accepted_payloads(tax_return).items():
+        if create_filing_payloads(tax_return.answers, tax_return.year).get(form) != payload:
+            raise ApiError(409, "acceptedFormChanged", f"the data of the accepted form={form} has changed")
+
+
+def queue_submissions(tax_return: TaxReturn) -> None:
+    accepted_payloads = get_accepted_payloads(tax_return)
+    for form, payload in create_filing_payloads(tax_return.answers, tax_return.year).items():
+        if form in accepted_payloads:
+            continue
         tax_return.submissions.append(
             Submission(
                 sequence_number=len(tax_return.submissions) + 1,
@@ -82,6 +91,7 @@ def require_ready_to_file(tax_return: TaxReturn, filing_hash: str) -> None:
     if is_prepayment_outstanding(tax_return):
         raise ApiError(409, "paymentRequired", "balanceCents must be paid before filing")
     require_filing_hash(tax_return, filing_hash)
+    require_accepted_forms_unchanged(tax_return)
 
 
 def start_filing(tax_return: TaxReturn) -> None:
