@@ -1,3 +1,8 @@
+from sqlalchemy import update
+
+from erstatto.core.database import db
+from erstatto.models import User
+from erstatto.tasks.advisors import assign_waiting_returns
 from tests.api.filer import PASSWORD
 from tests.api.staff import Advisor
 
@@ -34,4 +39,14 @@ def test_returns_of_disabled_advisor_go_to_another(app, filer, advisor):
     tax_return = filer.create_planned_return(600_00, "premium")
     successor = Advisor(app, "successor@example.org")
     run_command(app, "disable", "advisor@example.org")
+    assert filer.get_return(tax_return)["advisorId"] == successor.id
+
+
+def test_periodic_task_reassigns_return_left_with_disabled_advisor(app, filer, advisor):
+    tax_return = filer.create_planned_return(600_00, "premium")
+    successor = Advisor(app, "successor@example.org")
+    with app.app_context():
+        db.session.execute(update(User).where(User.id == advisor.id).values(is_disabled=True))
+        db.session.commit()
+    assign_waiting_returns()
     assert filer.get_return(tax_return)["advisorId"] == successor.id

@@ -1,7 +1,6 @@
 """Which advisor has a return."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import Row, Select, func, select
 
@@ -52,8 +51,20 @@ def assign_least_busy_advisor(tax_return: TaxReturn) -> None:
         assign_advisor(tax_return, advisor)
 
 
+def release_returns_of_disabled_advisors() -> None:
+    disabled_ids = select(User.id).where(User.role == "advisor", User.is_disabled)
+    statement = select(TaxReturn.id, TaxReturn.advisor_id).where(TaxReturn.advisor_id.in_(disabled_ids))
+    for tax_return_id, advisor_id in db.session.execute(statement).all():
+        tax_return = lock_tax_return_for_task(tax_return_id)
+        if tax_return.advisor_id == advisor_id:
+            remove_advisor(tax_return)
+            refresh_reviewed_status(tax_return)
+        commit_tax_return(tax_return)
+
+
 def assign_waiting_returns() -> None:
-    """The return that has waited longest comes first."""
+    """Those of disabled advisors wait too. The return that has waited longest comes first."""
+    release_returns_of_disabled_advisors()
     if not list_advisors_by_load():
         return
     statement = select(TaxReturn.id).where(IS_WAITING).order_by(TaxReturn.queue_state_since)
@@ -65,13 +76,3 @@ def assign_waiting_returns() -> None:
             commit_tax_return(tax_return)
         else:
             db.session.commit()
-
-
-def release_returns(advisor_id: UUID) -> None:
-    """Take all returns from an advisor. They wait for assign_waiting_returns."""
-    for tax_return_id in db.session.scalars(select(TaxReturn.id).where(TaxReturn.advisor_id == advisor_id)).all():
-        tax_return = lock_tax_return_for_task(tax_return_id)
-        if tax_return.advisor_id == advisor_id:
-            remove_advisor(tax_return)
-            refresh_reviewed_status(tax_return)
-        commit_tax_return(tax_return)

@@ -2,7 +2,7 @@ from erstatto.core.errors import ApiError
 from erstatto.models import User
 from erstatto.schemas.accounts import StaffAccount
 from erstatto.services import accounts
-from erstatto.services.assignments import assign_waiting_returns, release_returns
+from erstatto.services.assignments import assign_waiting_returns
 
 
 def create_staff_account(account: StaffAccount) -> User:
@@ -18,6 +18,5 @@ def disable_staff_account(email: str) -> User:
         raise ApiError(404, "notFound", "no staff account has this email")
     user.is_disabled = True
     accounts.revoke_all_sessions(user)
-    release_returns(user.id)
     assign_waiting_returns()
     return user
