@@ -49,6 +49,8 @@ export function previewEffect(
 ): number | null | undefined {
   if (step.sectionId === "selfEmployment") return undefined;
   const answers = setAnswer(view.answers, resolvePath(field.path, step.itemId), value);
-  const { estimate } = evaluateAnswers(answers, view.year, new Date().toISOString());
-  return estimate && view.estimate && estimate.resultCents - view.estimate.resultCents;
+  const { estimate, missingFields } = evaluateAnswers(answers, view.year, new Date().toISOString());
+  const effectCents = estimate && view.estimate && estimate.resultCents - view.estimate.resultCents;
+  const opensQuestions = missingFields.some((path) => !view.missingFields.includes(path));
+  return opensQuestions && effectCents === 0 ? null : effectCents;
 }

@@ -51,6 +51,12 @@ def test_proposal_states_its_effect(proposal):
     assert proposal["proposal"]["effectCents"] == 150_00
 
 
+def test_effect_is_unknown_for_proposal_that_only_opens_questions(advisor, tax_return):
+    topics = [*tax_return["answers"]["household"]["topics"], "medical"]
+    note = advisor.create_note(tax_return, "proposal", answerPath="household.topics", value=topics)
+    assert note["proposal"]["effectCents"] is None
+
+
 def test_effect_of_open_proposal_follows_answers(filer, tax_return, proposal):
     assert filer.change_refund(tax_return, 700_00)["advisorReview"]["notes"][0]["proposal"]["effectCents"] == 50_00
 

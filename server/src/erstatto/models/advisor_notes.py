@@ -18,7 +18,7 @@ NoteState = Literal["open", "done", "declined", "withdrawn"]
 class Proposal(CamelModel):
     previous_value: JsonValue
     value: JsonValue
-    # The change of the result. None if either side has no estimate.
+    # The change of the result. None if it depends on further answers.
     effect_cents: int | None
 
 

@@ -9,6 +9,7 @@ from erstatto.interview.paths import get_answer, resolve_path, set_answer
 from erstatto.interview.steps import Expansion
 from erstatto.models import AdvisorNote, TaxReturn
 from erstatto.models.advisor_notes import NoteContent, Proposal
+from erstatto.models.tax_returns import AnswersSummary
 from erstatto.services.filing_data import summarize_answers
 from erstatto.tax.answers import Answers, dump_answers
 
@@ -33,13 +34,21 @@ def apply_proposed_value(tax_return: TaxReturn, path: str, value: JsonValue) -> 
     return derived_answers
 
 
+def calculate_effect(before: AnswersSummary, after: AnswersSummary) -> int | None:
+    """A change that only opens further questions has an unknown effect, not one of zero."""
+    if before.estimate is None or after.estimate is None:
+        return None
+    effect_cents = after.estimate.result_cents - before.estimate.result_cents
+    opens_questions = not set(after.missing_fields) <= set(before.missing_fields)
+    return None if opens_questions and effect_cents == 0 else effect_cents
+
+
 def create_proposal(tax_return: TaxReturn, path: str, value: JsonValue) -> Proposal:
     answers = apply_proposed_value(tax_return, path, value)
-    before, after = tax_return.summary.estimate, summarize_answers(answers, tax_return.year).estimate
     return Proposal(
         previous_value=get_answer(dump_answers(tax_return.answers), path),
         value=get_answer(dump_answers(answers), path),
-        effect_cents=after.result_cents - before.result_cents if before and after else None,
+        effect_cents=calculate_effect(tax_return.summary, summarize_answers(answers, tax_return.year)),
     )
 
 
