@@ -1,7 +1,7 @@
 // The seeded advisor and agent, who use the API directly. The only advisor gets every return on an advisor plan.
 import { create } from "axios";
 
-import type { AdvisorNote, Schemas, TaxReturn } from "@/lib/api/types";
+import type { AdvisorNote, Answers, Plan, Schemas, TaxReturn } from "@/lib/api/types";
 
 import logins from "../test-logins.json";
 
@@ -45,8 +45,12 @@ export class TestAdvisor {
   }
 }
 
+/** Selects premium or bizPremium, whichever the return can use, at its current fee. */
 export async function selectPremiumPlan(filer: TestFiler, { id }: TaxReturn): Promise<TaxReturn> {
-  return (await filer.http.put(`/returns/${id}/plan`, { planId: "premium", hasPowerOfAttorney: true })).data;
+  const plans: Plan[] = (await filer.http.get(`/returns/${id}/plans`)).data;
+  const plan = plans.find(({ hasAdvisor }) => hasAdvisor)!;
+  const selection = { planId: plan.id, hasPowerOfAttorney: true, expectedFeeCents: plan.feeCents };
+  return (await filer.http.put(`/returns/${id}/plan`, selection)).data;
 }
 
 /** The queue is shared between tests, so lastName is what a test finds its return by. */
@@ -61,6 +65,15 @@ export async function createPremiumReturn(
     filer,
     await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } }, year),
   );
+}
+
+/** Crypto income asks for prepayment and raises a quote. A taxable gain makes filing compulsory. */
+export function addCrypto(answers: Answers, gainCents = 0): Answers {
+  return {
+    ...answers,
+    incomeTypes: [...(answers.incomeTypes ?? []), "crypto"],
+    taxpayer: { ...answers.taxpayer, crypto: { gainCents, lossCents: 0 } },
+  };
 }
 
 export async function payFee(filer: TestFiler, id: string): Promise<void> {

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { getSampleFile, uploadFile } from "../../dev/testing/documents";
+import { FREELANCER, TRADER } from "../../dev/testing/households";
 import {
+  addCrypto,
   getStaffLogin,
   createPremiumReturn,
   fileThroughAdvisor,
@@ -11,6 +13,8 @@ import {
   WAGE_TAX_PATH,
 } from "../../dev/testing/staff";
 import { createSampleAnswers } from "../../dev/testing/testServer";
+import { changeAnswers } from "../../dev/testing/views";
+import { addTraderTransactions } from "../../dev/testing/workshopYear";
 import { enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
 import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
@@ -19,6 +23,8 @@ import { describeVariants } from "../support/screenshots";
 const COMMENT = "Den Laptop kannst du voll absetzen, weil du ihn nur beruflich nutzt.";
 const REQUEST = "Bitte lade die Rechnung für den Laptop hoch.";
 const PROPOSAL = "In Zeile 4 deiner Lohnsteuerbescheinigung steht ein höherer Betrag.";
+const NOTICE_REQUEST = "Bitte lade deinen Steuerbescheid hoch.";
+const CAMERA_PATH = "taxpayer.businesses.item1.assets.camera";
 
 async function scrollToText(app: AppDriver, text: string): Promise<void> {
   await app.getText(text).evaluate((element) => element.scrollIntoView({ block: "center" }));
@@ -126,6 +132,94 @@ describeVariants((captureScreen) => {
     await app.pressButton("billing.title");
     await app.expectText("billing.invoices");
     await captureScreen(app, "billing");
+  });
+
+  test("a business quote that rises", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(TRADER);
+    await addTraderTransactions(filer, id);
+    await app.signIn(filer.session.user.email);
+    await app.pressButton("home.continueReturn");
+    await app.pressButton("review.confirm");
+    await app.expectText("plans.title");
+    await captureScreen(app, "plan-business");
+    await app.selectOption("radio", "plans.bizPremium.name");
+    await scrollToText(app, app.t("fee.lines.base"));
+    await captureScreen(app, "plan-quote");
+    await app.pressButton("plans.continueWith", { name: "Business Premium" });
+    await grantPowerOfAttorney(app);
+    await app.expectText("advisor.stages.review.title");
+
+    await (await TestAdvisor.signIn(server)).approveReturn(await filer.getReturn(id));
+    await payFee(filer, id);
+    const { answers } = await filer.getReturn(id);
+    await filer.saveAnswers(id, addCrypto(answers));
+    await app.expectText("advisor.stages.quote.title");
+    await captureScreen(app, "advisor-quote-raised");
+    await app.pressButton("advisor.actions.quote");
+    await app.expectText("plans.quoteRaisedTitle");
+    await captureScreen(app, "plan-quote-raised");
+  });
+
+  test("a late compulsory return", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    await filer.createReturn(addCrypto(createSampleAnswers(), 3_000_00), 2024);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await captureScreen(app, "home-late");
+    await app.pressButton("home.continueReturn");
+    await app.pressButton("review.confirm");
+    await app.expectText("plans.title");
+    await captureScreen(app, "plan-late");
+  });
+
+  test("an overpaid premium fee", async ({ app, server }) => {
+    const [filer, advisor] = [await server.createFiler(), await TestAdvisor.signIn(server)];
+    const lastName = randomUUID().slice(0, 8);
+    const answers = changeAnswers(addCrypto(createSampleAnswers(1_000_00)), { "taxpayer.lastName": lastName });
+    const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(answers));
+    await fileThroughAdvisor(filer, advisor, taxReturn);
+    await app.signIn(filer.session.user.email);
+    await app.pressButton("home.showStatus");
+    await enterNotice(app, "600");
+    await scrollToText(app, app.t("fee.overpaid"));
+    await captureScreen(app, "status-overpaid");
+    await advisor.createNote(taxReturn, { kind: "documentRequest", text: NOTICE_REQUEST });
+    await app.expectText("advisor.actions.answerAdvisor");
+    await captureScreen(app, "status-notice-requested");
+    await app.pressButton("advisor.actions.answerAdvisor");
+    await app.expectText("notes.upload");
+    await captureScreen(app, "advisor-notice-requested");
+  });
+
+  test("the advisor's view of a business return", async ({ app, server }) => {
+    const [filer, advisor] = [await server.createFiler(), await TestAdvisor.signIn(server)];
+    const lastName = randomUUID().slice(0, 8);
+    const answers = changeAnswers(FREELANCER, { "taxpayer.lastName": lastName });
+    const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(answers));
+    await app.signInStaff("advisor");
+    await openCase(app, lastName);
+    await app.expectText("case.stages.review.title");
+    await captureScreen(app, "case-business");
+    await scrollToText(app, app.t("business.assets.name"));
+    await captureScreen(app, "case-business-answers");
+    await advisor.approveReturn(taxReturn);
+    await filer.saveAnswers(taxReturn.id, changeAnswers(answers, { [`${CAMERA_PATH}.netCostCents`]: 2_900_00 }));
+    await scrollToText(app, app.t("case.changes"));
+    await captureScreen(app, "case-business-changed");
+  });
+
+  test("the advisor's check of a notice", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const lastName = randomUUID().slice(0, 8);
+    const answers = changeAnswers(addCrypto(createSampleAnswers(1_000_00)), { "taxpayer.lastName": lastName });
+    const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(answers));
+    await fileThroughAdvisor(filer, await TestAdvisor.signIn(server), taxReturn);
+    await filer.http.put(`/returns/${taxReturn.id}/assessment`, { assessedRefundCents: 600_00 });
+    await app.signInStaff("advisor");
+    await openCase(app, lastName);
+    await app.expectText("case.stages.noticeCheck.title");
+    await captureScreen(app, "case-notice-check");
   });
 
   test("the advisor's console", async ({ app, server }) => {
