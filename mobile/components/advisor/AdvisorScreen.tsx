@@ -2,6 +2,7 @@ import { Redirect, useRouter } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 
 import { StatusTimeline } from "@/components/filing/StatusTimeline";
+import { RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import {
@@ -113,11 +114,12 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
         <HeroHeading label={t("returns.title", { year: view.year })} title={t(`advisor.stages.${stage}.title`)} />
         <Text color="onHeaderSecondary">{t(`advisor.stages.${stage}.text`)}</Text>
       </Column>
-      <AdvisorPanel review={review} />
+      {stage !== "advisorLeft" && <AdvisorPanel review={review} />}
     </>
   );
   return (
     <Screen title={t("advisor.title")} onBack={router.back} hero={hero} footer={renderFooter()}>
+      {serverCopy.status === "rejected" && <RejectionNotice text={serverCopy.rejectionText} />}
       <FilerNotes view={view} title={t("advisor.tasks")} notes={notes.filter(isOpenTask)} />
       <List>
         {!!review.advisorName && (

@@ -51,6 +51,8 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
           <FeeCard taxReturn={taxReturn} />
         </>
       );
+    case "answerAdvisor":
+      return taxReturn.status === "assessed" ? <FeeCard taxReturn={taxReturn} /> : null;
     default:
       return null;
   }

@@ -17,10 +17,13 @@ export function CaseChanges(): ReactElement | null {
   const changes = listAnswerChanges(listSummaryGroups(approvedView, language, t), listSummaryGroups(view, language, t));
   const effectCents =
     view.estimate && approvedView.estimate && view.estimate.resultCents - approvedView.estimate.resultCents;
-  if (changes.length === 0 && !effectCents) return null;
+  // An asset or the category of a transaction can change while every row stays the same.
+  const isChanged = JSON.stringify(approvedView.visibleAnswers) !== JSON.stringify(view.visibleAnswers);
+  if (!isChanged) return null;
   return (
     <Section title={t("case.changes")}>
       <Card isMarked>
+        {changes.length === 0 && <Text>{t("case.bookkeepingChanged")}</Text>}
         {changes.map(({ path, label, before, after }) => (
           <Column key={path}>
             <Text variant="caption" color="textSecondary">

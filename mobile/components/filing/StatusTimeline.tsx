@@ -16,12 +16,12 @@ import { createTimelineEntries } from "./timelineEntries";
 
 /** The current step, followed by those still to come. */
 function listRemainingSteps(taxReturn: TaxReturn): string[] {
-  const { status, nextAction, advisorReview, prepayRequired, balanceCents } = taxReturn;
+  const { status, advisorReview, prepayRequired, balanceCents } = taxReturn;
   if (status === "closed" || status === "rejected") return [];
   if (status === "submitting") return ["sending", "notice", "closed"];
   if (status === "submitted") return ["notice", "closed"];
-  if (isLocked(taxReturn))
-    return [balanceCents > 0 ? "fee" : nextAction === "awaitNoticeCheck" ? "noticeCheck" : "refund", "closed"];
+  // A refund counts towards the balance once it is ordered, so an overpayment still waits for the advisor.
+  if (isLocked(taxReturn)) return [balanceCents > 0 ? "fee" : balanceCents < 0 ? "noticeCheck" : "refund", "closed"];
   return [
     ...(advisorReview?.advisorName ? [] : ["assignment"]),
     ...(advisorReview?.isApproved ? [] : ["review"]),

@@ -3,12 +3,22 @@ import { useTranslation } from "react-i18next";
 
 import { Callout } from "@/components/ui";
 import type { TaxReturn } from "@/lib/api/types";
-import { hasPayment } from "@/lib/returns/status";
+import { sumCreditedCents } from "@/lib/returns/status";
 
-export function PaymentTimingNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement {
+/** feeCents is the fee of the selected plan. */
+export function PaymentTimingNotice({ taxReturn, feeCents }: { taxReturn: TaxReturn; feeCents: number }): ReactElement {
   const { t } = useTranslation();
-  if (hasPayment(taxReturn))
+  const creditedCents = sumCreditedCents(taxReturn);
+  if (creditedCents >= feeCents)
     return <Callout tone="success" icon="card-outline" title={t("plans.paidTitle")} text={t("plans.paidText")} />;
+  if (creditedCents > 0) {
+    const text = t(taxReturn.prepayRequired ? "plans.remainderBefore" : "plans.remainderAfter", {
+      amountCents: feeCents - creditedCents,
+    });
+    return (
+      <Callout tone="info" icon="card-outline" title={t("plans.partlyPaidTitle", { creditedCents })} text={text} />
+    );
+  }
   if (!taxReturn.prepayRequired) {
     return (
       <Callout tone="success" icon="card-outline" title={t("plans.payAfterTitle")} text={t("plans.payAfterText")} />

@@ -59,7 +59,7 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
       <NeedlessFilingNotice view={view} />
       <LossOutlook view={view} />
       <Heading title={t("plans.title")} />
-      <PaymentTimingNotice taxReturn={serverCopy} />
+      <PaymentTimingNotice taxReturn={serverCopy} feeCents={feeCents} />
       {plans.map((plan) => (
         <PlanCard
           key={plan.id}

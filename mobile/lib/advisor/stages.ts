@@ -1,7 +1,7 @@
 import type { TaxReturn } from "@/lib/api/types";
 import { isLocked } from "@/lib/returns/status";
 
-/** Where a return on an advisor plan stands. The filer's screen and the advisor's have a text for each. */
+/** Where a return on an advisor plan stands. Each has a text for the filer, and one for the advisor if there is one. */
 export type AdvisorStage =
   | "unassigned"
   | "review"
@@ -15,7 +15,9 @@ export type AdvisorStage =
   | "sending"
   | "rejected"
   | "noticeCheck"
-  | "filed";
+  | "filed"
+  | "tasksAfterFiling"
+  | "advisorLeft";
 
 const STAGES_BEFORE_FILING: Partial<Record<TaxReturn["nextAction"], AdvisorStage>> = {
   awaitApproval: "review",
@@ -28,8 +30,10 @@ const STAGES_BEFORE_FILING: Partial<Record<TaxReturn["nextAction"], AdvisorStage
 };
 
 export function getAdvisorStage(taxReturn: TaxReturn): AdvisorStage {
-  const { nextAction, advisorReview } = taxReturn;
-  if (nextAction === "answerAdvisor") return "tasks";
+  const { status, nextAction, advisorId, advisorReview } = taxReturn;
+  if (nextAction === "answerAdvisor") return isLocked(taxReturn) ? "tasksAfterFiling" : "tasks";
+  // Only a closed return is not handed to another advisor.
+  if (status === "closed" && !advisorId) return "advisorLeft";
   if (nextAction === "awaitFiling") return "sending";
   if (nextAction === "awaitNoticeCheck") return "noticeCheck";
   if (isLocked(taxReturn)) return "filed";

@@ -6,9 +6,13 @@ export function isLocked(taxReturn: Pick<TaxReturn, "status">): boolean {
   return LOCKED_STATUSES.includes(taxReturn.status);
 }
 
-/** True once a payment has arrived or is on its way. */
-export function hasPayment(taxReturn: TaxReturn): boolean {
-  return taxReturn.payments.some(({ state, method }) => state === "paid" || (state === "pending" && !!method));
+/** What has arrived or is on its way, less any refund. */
+export function sumCreditedCents({ payments }: TaxReturn): number {
+  return payments.reduce(
+    (sum, { state, method, amountCents, retainedCents }) =>
+      sum + (state === "pending" && method ? amountCents : retainedCents),
+    0,
+  );
 }
 
 /** A fee that is billed and not yet paid is a payment without a method. It is no attempt. */

@@ -1,7 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPremiumReturn, fileThroughAdvisor, TestAdvisor, WAGE_TAX_PATH } from "../../../dev/testing/staff";
+import { FREELANCER } from "../../../dev/testing/households";
+import {
+  addCrypto,
+  createPremiumReturn,
+  fileThroughAdvisor,
+  payFee,
+  selectPremiumPlan,
+  TestAdvisor,
+  WAGE_TAX_PATH,
+  waitForNextAction,
+} from "../../../dev/testing/staff";
 import { createSampleAnswers } from "../../../dev/testing/testServer";
+import { changeAnswers } from "../../../dev/testing/views";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
 
@@ -61,6 +72,55 @@ it("shows the advisor which answer changed after approval", async () => {
     "€7,291.00",
     "€7,391.00",
   ]);
+});
+
+it("tells the advisor about a change that no answer shows", async () => {
+  const [filer, advisor] = [await server.createFiler(), await TestAdvisor.signIn(server)];
+  const answers = changeAnswers(FREELANCER, { "taxpayer.lastName": "Renamed" });
+  const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(answers));
+  await advisor.approveReturn(taxReturn);
+  await filer.saveAnswers(
+    taxReturn.id,
+    changeAnswers(answers, { "taxpayer.businesses.item1.assets.camera.label": "Drone" }),
+  );
+  await renderApp(server, { filer: advisor.user });
+  await pressButton(/ Renamed/);
+  expect(await screen.findByText(/^The bookkeeping has changed/)).toBeVisible();
+});
+
+it("names the rest that a raised quote leaves to pay", async () => {
+  const [filer, advisor] = [await server.createFiler(), await TestAdvisor.signIn(server)];
+  const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(FREELANCER));
+  await advisor.approveReturn(taxReturn);
+  await payFee(filer, taxReturn.id);
+  await filer.saveAnswers(taxReturn.id, addCrypto(FREELANCER));
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+  expect(await screen.findByText("The remaining €40.00 is due before submission.")).toBeVisible();
+});
+
+it("keeps the check of the notice as the current step while the advisor asks for it", async () => {
+  const [filer, advisor] = [await server.createFiler(), await TestAdvisor.signIn(server)];
+  const taxReturn = await selectPremiumPlan(filer, await filer.createReturn(addCrypto(createSampleAnswers(1_000_00))));
+  await fileThroughAdvisor(filer, advisor, taxReturn);
+  await filer.http.put(`/returns/${taxReturn.id}/assessment`, { assessedRefundCents: 600_00 });
+  await advisor.createNote(taxReturn, { kind: "documentRequest", text: "Please upload the notice." });
+  await renderApp(server, { filer });
+  await pressButton(/^2026/);
+  expect(await screen.findByText("Check of your notice")).toBeVisible();
+});
+
+it("shows the rejection beside the advisor's correction", async () => {
+  const { filer, advisor, taxReturn } = await createCase();
+  await advisor.approveReturn(taxReturn);
+  await filer.submitReturn(taxReturn);
+  await server.setSwitches({ filingOutcome: "rejected" });
+  await advisor.fileReturn(taxReturn);
+  await waitForNextAction(filer, taxReturn.id, ["fixRejection"]);
+  await advisor.createNote(taxReturn, { kind: "proposal", text: COMMENT, answerPath: WAGE_TAX_PATH, value: 7_000_00 });
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+  expect(await screen.findByText("The tax office says")).toBeVisible();
 });
 
 it("shows the support address on Welcome", async () => {
