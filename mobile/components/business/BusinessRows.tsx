@@ -10,7 +10,7 @@ import { findOpenVatQuestion } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 import { getPersonName } from "@/lib/returns/descriptions";
 import { isMarried } from "@/lib/returns/view";
-import type { PersonRole } from "@/lib/tax/types";
+import { PERSON_ROLES, type PersonRole } from "@/lib/tax/types";
 
 /** Leads to a person's VAT. It requires that the person has a VAT summary. */
 export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole }): ReactElement {
@@ -27,7 +27,7 @@ export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole })
   );
 }
 
-/** Leads to the statement of each business that keeps records. */
+/** Leads to the statement of each business that keeps records, and to each VAT return. */
 export function BusinessRows({ view }: ReturnScreenProps): ReactElement | null {
   const { t } = useText();
   const router = useRouter();
@@ -44,6 +44,9 @@ export function BusinessRows({ view }: ReturnScreenProps): ReactElement | null {
             description={describeProfit(business, t)}
             onPress={() => router.push(getBusinessPath(view.id, id, "statement"))}
           />
+        ))}
+        {PERSON_ROLES.filter((role) => view.visibleAnswers[role]?.vatSummary?.vatReturn).map((role) => (
+          <VatRow key={role} view={view} role={role} />
         ))}
       </List>
     </Section>

@@ -5,6 +5,7 @@ import { toast } from "sonner-native";
 
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { FeeNotice } from "@/components/billing/FeeNotice";
+import { BusinessRows } from "@/components/business/BusinessRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { PartialFilingNotice, RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -112,6 +113,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
           />
         )}
       </List>
+      <BusinessRows view={view} />
       <ServiceLinks view={view} />
     </Screen>
   );

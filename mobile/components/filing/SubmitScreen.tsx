@@ -1,6 +1,7 @@
 import { Redirect, useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { BusinessRows } from "@/components/business/BusinessRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { CheckboxRow, Footnote, Heading, List, Screen, TextField, ValueRow } from "@/components/ui";
@@ -123,6 +124,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>
       <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", wording)} />
       <FilingDetails view={view} />
+      <BusinessRows view={view} />
       <TextField
         label={t("pages.taxId.fields.taxId")}
         value={typedTaxId ?? formatTaxId(savedTaxId)}

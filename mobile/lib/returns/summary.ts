@@ -79,9 +79,10 @@ export function listSummaryGroups(
 ): SummaryGroup[] {
   const sectionIds = [...new Set(steps.map((step) => step.sectionId))];
   const getRank = (step: Step): number => 2 * sectionIds.indexOf(step.sectionId) + (step.parent ? 1 : 0);
+  const context = view.isAdvisorView ? "advisor" : undefined;
   const groupsByKey = new Map<string, SummaryGroup>();
   for (const step of [...steps].sort((first, second) => getRank(first) - getRank(second))) {
-    const title = [t(`sections.${step.sectionId}`), ...listStepSubjects(step, view, t)].join(" · ");
+    const title = [t(`sections.${step.sectionId}`, { context }), ...listStepSubjects(step, view, t)].join(" · ");
     const key = `${title} ${step.parent?.id} ${step.itemId}`;
     const rows = [...(groupsByKey.get(key)?.rows ?? []), ...listSummaryRows(step, view, language, t)];
     groupsByKey.set(key, { title, rows });
