@@ -1,5 +1,7 @@
 """§§ 12, 13b, 15, 16 and 18 UStG."""
 
+import pytest
+
 from erstatto.tax.answers.statements import TaxedAmount
 from tests.bookkeeping.factories import REGULAR, SMALL_BUSINESS, create_booking, derive_vat_return
 
@@ -69,6 +71,15 @@ def test_small_business_deducts_advance_payments_on_reverse_charge():
 def test_meal_gives_whole_input_vat():
     # nicolettas-muggelbude/RechnungsFee#214
     assert derive_vat_return(REGULAR, create_booking("meals", -119_00, "standard")).input_vat_cents == 19_00
+
+
+@pytest.mark.parametrize(
+    ("category", "share_percent", "expected_cents"),
+    [("lowValueAssets", 9, 0), ("assetPurchase", 9, 0), ("lowValueAssets", 10, 9_50), ("phone", 9, 8_55)],
+)
+def test_only_equipment_used_below_10_percent_gives_no_input_vat(category, share_percent, expected_cents):
+    purchase = create_booking(category, -595_00, "standard", business_share_percent=share_percent)
+    assert derive_vat_return(REGULAR, purchase).input_vat_cents == expected_cents
 
 
 def test_gift_above_limit_gives_no_input_vat():

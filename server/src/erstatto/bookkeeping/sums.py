@@ -107,7 +107,13 @@ def get_statement_month(booking: Booking, year: int) -> int | None:
     return 1 if booking.booking_date.year < year else 12
 
 
-def add_bookings(key: SumKey, bookings: Iterable[Booking]) -> BookingSum:
+def loses_input_vat(booking: Booking) -> bool:
+    """§ 15 (1) sentence 2 UStG concerns single items. The VAT on services and consumables is always divided."""
+    is_equipment = booking.category in ("lowValueAssets", "assetPurchase")
+    return is_equipment and booking.business_share_percent < law.INPUT_VAT_MINIMUM_SHARE_PERCENT
+
+
+def add_bookings(key: SumKey, bookings: list[Booking]) -> BookingSum:
     """The business share and the VAT are rounded per row, as on an invoice."""
     sign = 1 if CATEGORIES[key.category].kind == "revenue" else -1
     paid_amounts = [(sign * booking.gross_cents, booking.business_share_percent) for booking in bookings]
@@ -117,7 +123,11 @@ def add_bookings(key: SumKey, bookings: Iterable[Booking]) -> BookingSum:
         row_count=len(paid_amounts),
         paid_cents=sum(cents for cents, _ in paid_amounts),
         gross_cents=sum(gross_amounts),
-        vat_cents=sum(calculate_included_vat(cents, key.vat_treatment) for cents in gross_amounts),
+        vat_cents=sum(
+            calculate_included_vat(cents, key.vat_treatment)
+            for cents, booking in zip(gross_amounts, bookings, strict=True)
+            if not loses_input_vat(booking)
+        ),
         large_row_count=sum(
             calculate_net(cents, key.vat_treatment) > law.LOW_VALUE_NET_LIMIT_CENTS for cents, _ in paid_amounts
         ),
