@@ -1,14 +1,18 @@
+import account from "./account.json";
 import advice from "./advice.json";
 import advisor from "./advisor.json";
 import billing from "./billing.json";
 import business from "./business.json";
 import common from "./common.json";
 import consoles from "./consoles.json";
+import dataRights from "./dataRights.json";
+import deadlines from "./deadlines.json";
 import documents from "./documents.json";
 import estimate from "./estimate.json";
 import filing from "./filing.json";
 import interview from "./interview.json";
 import messages from "./messages.json";
+import notice from "./notice.json";
 import businessPages from "./pages/business.json";
 import employment from "./pages/employment.json";
 import expenses from "./pages/expenses.json";
@@ -30,5 +34,9 @@ export const TEXTS = {
   ...messages,
   ...transactions,
   ...business,
+  ...account,
+  ...dataRights,
+  ...deadlines,
+  ...notice,
   pages: { ...personal, ...employment, ...expenses, ...income, ...businessPages, ...identity },
 };
