@@ -5,6 +5,7 @@ from erstatto.bookkeeping.bank_files.errors import BankFileErrorCode
 ErrorCode = Literal[
     "invalidInput",
     "invalidCredentials",
+    "wrongPassword",
     "unauthorized",
     "forbidden",
     "notFound",

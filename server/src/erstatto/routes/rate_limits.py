@@ -3,6 +3,7 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
 
+from erstatto.routes.authentication import get_current_session
 from erstatto.schemas.accounts import LoginRequest
 from erstatto.services.accounts import calculate_email_hmac
 
@@ -19,3 +20,11 @@ def get_login_email_key() -> str:
 
 def is_unauthorized(response: Response) -> bool:
     return response.status_code == 401
+
+
+def get_user_key() -> str:
+    return str(get_current_session().user_id)
+
+
+# For routes that call require_password. Each call counts as it starts, so concurrent guesses cannot exceed the limit.
+limit_password_checks = limiter.shared_limit("10 per 15 minutes", scope="password_checks", key_func=get_user_key)

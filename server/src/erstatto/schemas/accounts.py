@@ -10,11 +10,13 @@ from erstatto.tax.answers.value_types import Text
 from erstatto.tax.camel_model import CamelModel
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Password = Annotated[str, Field(max_length=200)]
+NewPassword = Annotated[Password, Field(min_length=8)]
 
 
 class SignupRequest(CamelModel):
     email: Email
-    password: Annotated[str, Field(min_length=8, max_length=200)]
+    password: NewPassword
 
 
 class StaffAccount(SignupRequest):
@@ -24,7 +26,7 @@ class StaffAccount(SignupRequest):
 
 class LoginRequest(CamelModel):
     email: Email
-    password: Annotated[str, Field(max_length=200)]
+    password: Password
 
 
 class LanguageRequest(CamelModel):

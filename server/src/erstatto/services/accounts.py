@@ -68,6 +68,12 @@ def authenticate_user(email: str, password: str) -> User:
     return user
 
 
+def require_password(user: User, password: str) -> None:
+    """The refusal is not a 401, which signs the app out. Put limit_password_checks on the route."""
+    if not check_password_hash(user.password_hash, password):
+        raise ApiError(422, "wrongPassword", "password does not match the account")
+
+
 def create_session(user: User) -> str:
     """Return the bearer token. Only its hash is stored."""
     token = secrets.token_urlsafe(32)
