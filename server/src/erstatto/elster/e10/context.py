@@ -1,0 +1,27 @@
+from dataclasses import dataclass
+
+from erstatto.elster.entries import create_person_index
+from erstatto.elster.nodes import Entry
+from erstatto.tax.answers import Answers
+from erstatto.tax.answers.person import PersonRole
+from erstatto.tax.tax_unit import TaxUnit
+
+
+@dataclass(frozen=True)
+class ReturnContext:
+    """One income tax return: a single person's, a joint one, or one spouse's. answers are complete and normalized."""
+
+    answers: Answers
+    unit: TaxUnit
+
+    @property
+    def year(self) -> int:
+        return self.unit.parameters.year
+
+    @property
+    def is_joint(self) -> bool:
+        return len(self.unit.incomes) == 2
+
+    def create_person_index(self, role: PersonRole) -> Entry:
+        """Each spouse is person A of their own individual return."""
+        return create_person_index(is_person_b=self.is_joint and role == "spouse")
