@@ -2,6 +2,8 @@
 import type { Cipher, DeviceServices, FileDirectory, KeyValueStorage } from "@/lib/device/types";
 import { fromByteArray, toByteArray } from "base64-js";
 
+import { createFakeCalendar } from "./fakeCalendar";
+
 const ALGORITHM = "AES-GCM";
 const NONCE_BYTE_COUNT = 12;
 
@@ -62,6 +64,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     storage: createPrefixedStorage(webStorage, "storage:"),
     cipher: webCryptoCipher,
     picker: { pickFiles: async () => [], pickBankFile: async () => null, takeInterruptedPick: async () => [] },
+    calendar: createFakeCalendar(webStorage),
     openDirectory: (name) => (directoriesByName[name] ??= createMemoryDirectory()),
     createFormFile: (bytes, mime) => ({
       value: new Blob([new Uint8Array(bytes)], { type: mime }),

@@ -11,6 +11,7 @@ import * as SecureStore from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
 
+import { nativeCalendar } from "./nativeCalendar";
 import { createFormFile, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
 import { nativePicker } from "./nativePicker";
 import type { Cipher, DeviceServices, KeyValueStorage } from "./types";
@@ -64,6 +65,7 @@ export const nativeServices: DeviceServices = {
   storage: AsyncStorage,
   cipher,
   picker: nativePicker,
+  calendar: nativeCalendar,
   openDirectory,
   createFormFile,
   deleteTemporaryFiles,

@@ -53,12 +53,31 @@ export interface FormFile {
   release: () => void;
 }
 
+/** An all-day event. */
+export interface CalendarEvent {
+  title: string;
+  notes: string;
+  /** YYYY-MM-DD. */
+  date: string;
+}
+
+export interface DeviceCalendar {
+  /** Asks the user if the system still allows it. */
+  requestAccess: () => Promise<boolean>;
+  /** False without access. */
+  hasEvent: (id: string) => Promise<boolean>;
+  /** Resolves with the id, or null if no calendar is writable. An event of the same title and date is reused. */
+  addEvent: (event: CalendarEvent) => Promise<string | null>;
+  deleteEvent: (id: string) => Promise<void>;
+}
+
 /** Everything that the app needs from the phone. The entry point hands it to AppRoot. */
 export interface DeviceServices {
   keychain: KeyValueStorage;
   storage: KeyValueStorage;
   cipher: Cipher;
   picker: FilePicker;
+  calendar: DeviceCalendar;
   openDirectory: (name: string) => FileDirectory;
   createFormFile: (bytes: Uint8Array, mime: string) => FormFile;
   /** Deletes the unencrypted copies that a crash during a pick or an upload left behind. */

@@ -29,6 +29,8 @@ export interface AccountState {
   deadlines: Deadline[] | null;
   /** The server offers a tax year that this version of the app does not know. */
   needsUpdate: boolean;
+  /** The events that were added to the device's calendar. */
+  calendarEntriesByKey: Partial<Record<string, { eventId: string; date: string }>>;
 }
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
@@ -47,7 +49,7 @@ export function getAccountStorageName(userId: string): string {
 
 export function createAccountStore(userId: string, storage: KeyValueStorage): AccountStore {
   return createStore<AccountState>()(
-    persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false }), {
+    persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false, calendarEntriesByKey: {} }), {
       name: getAccountStorageName(userId),
       version: 2,
       migrate: (state) => migrateFromVersion1(state as AccountState),
