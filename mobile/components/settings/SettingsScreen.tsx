@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -25,9 +25,11 @@ const THEMES = ["system", "light", "dark"] as const;
 interface SettingsScreenProps {
   /** What signing out would lose, besides unsent messages. */
   signOutWarnings?: { title: string; text: string }[];
+  /** A filer's section for exporting the data and deleting the account. */
+  dataSection?: ReactNode;
 }
 
-export function SettingsScreen({ signOutWarnings = [] }: SettingsScreenProps): ReactElement {
+export function SettingsScreen({ signOutWarnings = [], dataSection }: SettingsScreenProps): ReactElement {
   const { t } = useTranslation();
   const { preferencesStore } = useEnvironment();
   const preferences = useStore(preferencesStore);
@@ -61,6 +63,7 @@ export function SettingsScreen({ signOutWarnings = [] }: SettingsScreenProps): R
           onChange={(theme) => preferencesStore.setState({ theme })}
         />
       </Section>
+      {dataSection}
       <ErrorCallout message={signOut.errorMessage} />
       <Button
         variant="secondary"
