@@ -24,8 +24,8 @@ const VALUES_BY_NAME: Record<string, unknown> = {
   completionYear: 1998,
   tradeTaxRatePercent: 470,
   postalCode: "20095",
-  taxNumber: "0281508156",
-  officeNumber: "2202",
+  taxNumber: "4181508154",
+  officeNumber: "2241",
   iban: "DE89370400440532013000",
 };
 

@@ -62,7 +62,7 @@ export async function answerIdentitySection(app: AppDriver, { hasJob = true } = 
     await app.selectOption("radio", "common.yes");
   }
   await app.answerInputs("address", { street: "Heidestraße", houseNumber: "17", postalCode: "20095", city: "Hamburg" });
-  await app.answerInputs("taxNumber", { taxNumber: "02/815/08156" });
+  await app.answerInputs("taxNumber", { taxNumber: "41/815/08154" });
   await app.answerInputs("iban", { iban: "de89 3704 0044 0532 0130 00" });
 }
 

@@ -11,8 +11,8 @@ import type { Condition, Field, Page } from "@/lib/interview/types";
 const AMOUNT_MAXIMUMS_CENTS = [0, 500_00, 2_000_00, 2_000_00, 20_000_00, 150_000_00];
 const FIXED_VALUES = {
   postalCode: "20095",
-  taxNumber: "0281508156",
-  officeNumber: "2202",
+  taxNumber: "4181508154",
+  officeNumber: "2241",
   taxId: "86095742719",
   iban: "DE89370400440532013000",
 };

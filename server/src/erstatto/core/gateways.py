@@ -89,6 +89,8 @@ class FilingRejection:
     error_text: str
     # Support agents see the code and not the text, which can quote the return.
     error_code: str
+    # ERiC's Feldidentifikator of each violated rule, such as /ESt1A[1]/Allg[1]/A[1]/E0100401[1].
+    field_paths: tuple[str, ...] = ()
 
 
 FilingOutcome = FilingAcceptance | FilingRejection

@@ -4,6 +4,9 @@ from dataclasses import dataclass
 from typing import Literal
 
 FilingProblemCode = Literal[
+    "taxNumberInvalid",
+    "taxNumberOfficeUnknown",
+    "taxOfficeUnknown",
     "textTooLong",
     "textNotWritable",
 ]
