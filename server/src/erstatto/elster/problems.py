@@ -9,6 +9,7 @@ FilingProblemCode = Literal[
     "taxOfficeUnknown",
     "textTooLong",
     "textNotWritable",
+    "subsidyWithoutPremium",
 ]
 
 

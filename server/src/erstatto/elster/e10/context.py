@@ -1,9 +1,11 @@
 from dataclasses import dataclass
+from functools import cached_property
 
 from erstatto.elster.entries import create_person_index
 from erstatto.elster.nodes import Entry
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.person import PersonRole
+from erstatto.tax.assessment import Assessment, assess_unit
 from erstatto.tax.tax_unit import TaxUnit
 
 
@@ -21,6 +23,11 @@ class ReturnContext:
     @property
     def is_joint(self) -> bool:
         return len(self.unit.incomes) == 2
+
+    @cached_property
+    def assessment(self) -> Assessment:
+        """The estimate of this return, which decides the applications that it makes."""
+        return assess_unit(self.unit)
 
     def create_person_index(self, role: PersonRole) -> Entry:
         """Each spouse is person A of their own individual return."""
