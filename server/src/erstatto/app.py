@@ -8,7 +8,7 @@ from flask_migrate import Migrate
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from erstatto.commands import staff_commands
+from erstatto.commands import key_commands, staff_commands
 from erstatto.core.clock import Clock, get_system_time
 from erstatto.core.database import db
 from erstatto.core.dependencies import EXTENSION_NAME, Dependencies, Operator
@@ -39,6 +39,7 @@ from erstatto.routes.authentication import login_manager, require_login
 from erstatto.routes.errors import register_error_handlers
 from erstatto.routes.files import InMemoryRequest
 from erstatto.routes.rate_limits import limiter
+from erstatto.routes.security_headers import add_security_headers
 from erstatto.routes.sockets import register_socket_handlers
 from erstatto.settings import Settings
 from erstatto.tasks.queue import create_celery
@@ -101,9 +102,11 @@ def create_app(
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
     app.cli.add_command(staff_commands)
+    app.cli.add_command(key_commands)
     login_manager.init_app(app)
     limiter.init_app(app)
     app.before_request(require_login)
+    app.after_request(add_security_headers)
     register_error_handlers(app)
     register_socket_handlers(socket_server)
     for module in (

@@ -1,5 +1,6 @@
-"""The operator's commands: flask --app erstatto.wsgi staff --help."""
+"""The operator's commands: flask --app erstatto.wsgi --help."""
 
+from collections import Counter
 from typing import Literal
 
 import click
@@ -8,9 +9,10 @@ from pydantic import ValidationError
 
 from erstatto.core.errors import ApiError
 from erstatto.schemas.accounts import StaffAccount
-from erstatto.services import staff
+from erstatto.services import key_rotation, staff
 
 staff_commands = AppGroup("staff", help="Manage the accounts of advisors and support agents.")
+key_commands = AppGroup("keys", help="Manage the encryption keys.")
 
 
 @staff_commands.command("create")
@@ -36,3 +38,20 @@ def disable_staff_account(email: str) -> None:
     except ApiError as error:
         raise click.ClickException(str(error)) from error
     click.echo(f"Disabled {user.role} {user.email}.")
+
+
+@key_commands.command("rotate")
+def rotate_keys() -> None:
+    """Encrypt all rows and objects with the first of ENCRYPTION_KEYS. It can be interrupted and run again."""
+    totals: Counter[key_rotation.Outcome] = Counter()
+    for name, counts in key_rotation.rotate_keys():
+        click.echo(
+            f"{name}: {counts['rotated']} rotated, {counts['current']} current, {counts['unreadable']} unreadable"
+        )
+        totals += counts
+    if totals["unreadable"]:
+        raise click.ClickException(f"{totals['unreadable']} values are missing or match no key. Keep all keys.")
+    if totals["rotated"]:
+        click.echo(f"Rotated {totals['rotated']} values. Run this again to check that none is left.")
+    else:
+        click.echo("Everything uses the first key. The other keys can be removed.")

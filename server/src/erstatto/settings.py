@@ -2,13 +2,16 @@ from collections.abc import Callable
 from typing import Annotated
 
 from pydantic import EmailStr, Field, ImportString, SecretStr, field_validator
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from erstatto.core.gateways import FilingGateway, PaymentGateway
 
 
 class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
+
+    # The error for a missing variable would quote the others.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
     # Fernet keys, separated by commas. The first one encrypts, and all of them decrypt.

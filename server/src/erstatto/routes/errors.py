@@ -3,6 +3,8 @@
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
+from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 
 from erstatto.core.errors import ApiError, ErrorCode
 from erstatto.schemas.errors import ErrorResponse
@@ -15,6 +17,23 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     422: "invalidInput",
     429: "rateLimited",
 }
+# Pydantic's messages for these error types, and for an invalid email address, quote a part of the input.
+QUOTING_ERROR_TYPES = ("union_tag_invalid", "uuid_parsing")
+EMAIL_MESSAGE = "value is not a valid email address"
+
+
+def describe_field_error(details: ErrorDetails) -> str:
+    if details["type"] in QUOTING_ERROR_TYPES:
+        return details["type"]
+    return EMAIL_MESSAGE if details["msg"].startswith(EMAIL_MESSAGE) else details["msg"]
+
+
+def list_field_errors(error: HTTPError) -> dict[str, list[str]]:
+    field_errors: dict[str, list[str]] = {}
+    for details in error.__cause__.errors() if isinstance(error.__cause__, ValidationError) else []:
+        path = ".".join(map(str, details["loc"])) or "_schema"
+        field_errors.setdefault(path, []).append(describe_field_error(details))
+    return field_errors
 
 
 def format_api_error(error: ApiError) -> tuple[dict[str, Any], int]:
@@ -26,7 +45,7 @@ def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int]:
     response = ErrorResponse(
         code=ERROR_CODES_BY_STATUS.get(error.status_code, "serverError"),
         message=error.message or "",
-        field_errors=error.detail.get("json") or error.detail.get("query") or error.detail.get("files", {}),
+        field_errors=list_field_errors(error),
     )
     return response.model_dump(exclude_none=True), error.status_code
 

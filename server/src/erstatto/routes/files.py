@@ -41,8 +41,6 @@ def accept_upload(view: Callable[Parameters, ResultT]) -> Callable[Parameters, R
 
 
 def send_private_file(data: bytes, mime: Mime | Literal["text/csv"], name: str) -> Response:
-    """No cache may keep the response, and no browser may open it in the API's origin."""
+    """As an attachment, so that no browser opens it in the API's origin."""
     download_name = f"{secure_filename(name) or 'file'}.{mime.partition('/')[2]}"
-    response = send_file(BytesIO(data), mimetype=mime, as_attachment=True, download_name=download_name)
-    response.headers.update({"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"})
-    return response
+    return send_file(BytesIO(data), mimetype=mime, as_attachment=True, download_name=download_name)

@@ -1,0 +1,29 @@
+from flask import Response
+from secure import (
+    CacheControl,
+    ContentSecurityPolicy,
+    CrossOriginResourcePolicy,
+    ReferrerPolicy,
+    Secure,
+    StrictTransportSecurity,
+    XContentTypeOptions,
+    XFrameOptions,
+)
+
+TWO_YEARS_SECONDS = 2 * 365 * 24 * 3600
+
+# No cache may keep a response, and no browser may run, frame or embed one.
+SECURITY_HEADERS = Secure(
+    cache=CacheControl().no_store(),
+    corp=CrossOriginResourcePolicy().same_origin(),
+    csp=ContentSecurityPolicy().default_src("'none'").frame_ancestors("'none'"),
+    hsts=StrictTransportSecurity().max_age(TWO_YEARS_SECONDS).include_subdomains(),
+    referrer=ReferrerPolicy().no_referrer(),
+    xcto=XContentTypeOptions().nosniff(),
+    xfo=XFrameOptions().deny(),
+)
+
+
+def add_security_headers(response: Response) -> Response:
+    SECURITY_HEADERS.set_headers(response)
+    return response
