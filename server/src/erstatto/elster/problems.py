@@ -10,6 +10,9 @@ FilingProblemCode = Literal[
     "textTooLong",
     "textNotWritable",
     "subsidyWithoutPremium",
+    "tooManyItems",
+    "ticketsWithoutRoute",
+    "tooManyTripDays",
 ]
 
 
