@@ -19,6 +19,7 @@ const NOTE_STYLES: Record<NoteKind, { icon: IconName; tone: Tone }> = {
   proposal: { icon: "swap-horizontal-outline", tone: "accent" },
   approval: { icon: "checkmark-circle-outline", tone: "success" },
   decline: { icon: "close-circle-outline", tone: "error" },
+  notice: { icon: "mail-open-outline", tone: "accent" },
 };
 
 interface StatusLineProps {

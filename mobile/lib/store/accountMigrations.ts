@@ -12,7 +12,7 @@ const ADDED_RETURN_FIELDS: Partial<TaxReturn> = {
   planNotice: null,
 };
 
-export function migrateFromVersion1(state: AccountState): AccountState {
+function migrateFromVersion1(state: AccountState): AccountState {
   const entries = Object.entries(state.returnsById).map(([id, cached]) => {
     const payments = cached.serverCopy.payments.map((payment) => ({
       ...payment,
@@ -22,4 +22,22 @@ export function migrateFromVersion1(state: AccountState): AccountState {
     return [id, { ...cached, serverCopy: { ...cached.serverCopy, ...ADDED_RETURN_FIELDS, payments } }];
   });
   return { ...state, returnsById: Object.fromEntries(entries) };
+}
+
+// What version 2 did not know yet. The next refresh replaces these values.
+const VERSION_3_RETURN_FIELDS: Partial<TaxReturn> = {
+  notices: [],
+  objectionDueDate: null,
+};
+
+function migrateFromVersion2(state: AccountState): AccountState {
+  const entries = Object.entries(state.returnsById).map(([id, cached]) => [
+    id,
+    { ...cached, serverCopy: { ...cached.serverCopy, ...VERSION_3_RETURN_FIELDS } },
+  ]);
+  return { ...state, returnsById: Object.fromEntries(entries) };
+}
+
+export function migrateAccountState(state: AccountState, version: number): AccountState {
+  return migrateFromVersion2(version === 1 ? migrateFromVersion1(state) : state);
 }

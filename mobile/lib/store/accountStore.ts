@@ -6,7 +6,7 @@ import type { Deadline, TaxReturn, TimelineEvent } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Edit } from "@/lib/interview/edits";
 
-import { migrateFromVersion1 } from "./accountMigrations";
+import { migrateAccountState } from "./accountMigrations";
 
 export interface RejectedEdit {
   edit: Edit;
@@ -51,8 +51,8 @@ export function createAccountStore(userId: string, storage: KeyValueStorage): Ac
   return createStore<AccountState>()(
     persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false, calendarEntriesByKey: {} }), {
       name: getAccountStorageName(userId),
-      version: 2,
-      migrate: (state) => migrateFromVersion1(state as AccountState),
+      version: 3,
+      migrate: (state, version) => migrateAccountState(state as AccountState, version),
       storage: createJSONStorage(() => storage),
       skipHydration: true,
     }),

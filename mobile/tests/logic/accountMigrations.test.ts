@@ -11,21 +11,30 @@ const VERSION_1 = {
   },
 };
 
-async function openVersion1() {
-  const storage = { getItem: async () => JSON.stringify(VERSION_1), setItem: jest.fn(), removeItem: jest.fn() };
+async function openStore(storedValue: object) {
+  const storage = { getItem: async () => JSON.stringify(storedValue), setItem: jest.fn(), removeItem: jest.fn() };
   const store = createAccountStore("user", storage);
   await store.persist.rehydrate();
   return store.getState().returnsById.a;
 }
 
 it("keeps the pending edits of version 1", async () => {
-  expect((await openVersion1()).pendingEdits).toEqual(PENDING_EDITS);
+  expect((await openStore(VERSION_1)).pendingEdits).toEqual(PENDING_EDITS);
 });
 
 it("gives a return of version 1 no advisor, no notice and no refunds", async () => {
-  expect((await openVersion1()).serverCopy).toMatchObject({
+  expect((await openStore(VERSION_1)).serverCopy).toMatchObject({
     advisorReview: null,
     assessedRefundCents: null,
     payments: [{ refunds: [], retainedCents: 39_99 }],
+  });
+});
+
+it("gives a return of version 2 no tax notice and keeps its result", async () => {
+  const state = { returnsById: { a: { serverCopy: { id: "a", assessedRefundCents: 600_00 } } } };
+  expect((await openStore({ version: 2, state })).serverCopy).toMatchObject({
+    assessedRefundCents: 600_00,
+    notices: [],
+    objectionDueDate: null,
   });
 });

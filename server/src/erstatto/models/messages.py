@@ -11,12 +11,13 @@ from erstatto.core.dependencies import get_current_time
 from erstatto.core.file_checks import Mime
 from erstatto.models.accounts import User
 from erstatto.models.tax_returns import TaxReturn
+from erstatto.notice.models import CheckedNotice
 
 ThreadKind = Literal["support", "advisor"]
 SupportState = Literal["open", "waiting", "resolved"]
 # The staff side is the return's current advisor, or all agents together.
 Side = Literal["filer", "staff"]
-MessageKind = Literal["text", "comment", "documentRequest", "proposal", "approval", "decline"]
+MessageKind = Literal["text", "comment", "documentRequest", "proposal", "approval", "decline", "notice"]
 
 
 class Attachment(Base):
@@ -45,6 +46,7 @@ class Message(Entity):
     kind: Mapped[MessageKind] = mapped_column(String(32))
     body: Mapped[str] = mapped_column(Encrypted(str))
     answer_path: Mapped[str | None] = mapped_column(Encrypted(str))
+    notice: Mapped[CheckedNotice | None] = mapped_column(Encrypted(CheckedNotice))
     tax_return_id: Mapped[UUID | None] = mapped_column(ForeignKey("tax_returns.id", ondelete="SET NULL"), index=True)
 
     return_year: Mapped[int | None] = column_property(

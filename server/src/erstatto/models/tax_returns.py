@@ -13,6 +13,7 @@ from erstatto.models.accounts import User
 from erstatto.models.advisor_notes import AdvisorNote
 from erstatto.models.payments import Payment
 from erstatto.models.submissions import Submission
+from erstatto.notice.models import CheckedNotice
 from erstatto.pricing.fees import Fee, QuoteFactors
 from erstatto.pricing.plans import PlanId
 from erstatto.pricing.prepayment import PrepayReason
@@ -92,6 +93,7 @@ class TaxReturn(Entity):
     filed_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
     # Negative for a payment due.
     assessed_refund_cents: Mapped[int | None] = mapped_column(Encrypted(int))
+    notices: Mapped[list[CheckedNotice] | None] = mapped_column(Encrypted(list[CheckedNotice]))
     is_notice_confirmed: Mapped[bool] = mapped_column(default=False)
     next_reminder_at: Mapped[datetime | None] = mapped_column(UtcDateTime, index=True)
 

@@ -5,9 +5,15 @@ from apiflask import APIBlueprint
 from erstatto.models import TaxReturn, User
 from erstatto.routes.authentication import get_current_user
 from erstatto.routes.serialization import serialize_tax_return
-from erstatto.schemas.advisor_console import AdvisorCase, DeclineRequest, FilingHashRequest, QueuePage, QueueQuery
+from erstatto.schemas.advisor_console import (
+    AdvisorCase,
+    ConfirmNoticeRequest,
+    DeclineRequest,
+    FilingHashRequest,
+    QueuePage,
+    QueueQuery,
+)
 from erstatto.schemas.advisor_notes import CreateNoteRequest
-from erstatto.schemas.tax_returns import AssessmentRequest
 from erstatto.services import advisor_decisions, advisor_notes, advisor_queue, assessments, submissions
 from erstatto.services.advisor_status import is_approved
 from erstatto.services.return_access import get_readable_return
@@ -82,9 +88,9 @@ def file_return(tax_return_id: UUID, body: FilingHashRequest) -> AdvisorCase:
 
 
 @blueprint.post("/<uuid:tax_return_id>/notice-confirmation")
-@blueprint.input(AssessmentRequest, arg_name="body")
+@blueprint.input(ConfirmNoticeRequest, arg_name="body")
 @blueprint.output(AdvisorCase)
-def confirm_notice(tax_return_id: UUID, body: AssessmentRequest) -> AdvisorCase:
+def confirm_notice(tax_return_id: UUID, body: ConfirmNoticeRequest) -> AdvisorCase:
     """Confirm the assessed result, which releases the refund of an overpaid fee."""
     tax_return = assessments.confirm_notice(tax_return_id, get_current_advisor(), body.assessed_refund_cents)
     enqueue_refunds(tax_return)

@@ -40,6 +40,7 @@ def serialize_message(message: Message) -> MessageResponse:
         kind=message.kind,
         body=message.body,
         answer_path=message.answer_path,
+        notice=message.notice,
         return_id=message.tax_return_id,
         return_year=message.return_year,
         attachment=AttachmentResponse.model_validate(attachment, from_attributes=True) if attachment else None,

@@ -6,8 +6,9 @@ from flask import Response
 from erstatto.routes.authentication import get_current_filer
 from erstatto.routes.files import send_private_file
 from erstatto.routes.serialization import serialize_tax_return
+from erstatto.schemas.notices import AssessmentRequest
 from erstatto.schemas.payments import CreatePaymentRequest, InvoiceList, InvoiceResponse
-from erstatto.schemas.tax_returns import AssessmentRequest, TaxReturnResponse
+from erstatto.schemas.tax_returns import TaxReturnResponse
 from erstatto.services import assessments, invoices, payments
 from erstatto.services.balance import has_payment_in_progress
 from erstatto.services.invoice_pdf import render_invoice
@@ -33,8 +34,8 @@ def create_payment(tax_return_id: UUID, body: CreatePaymentRequest) -> TaxReturn
 @blueprint.input(AssessmentRequest, arg_name="body")
 @blueprint.output(TaxReturnResponse)
 def save_assessment(tax_return_id: UUID, body: AssessmentRequest) -> TaxReturnResponse:
-    """Enter or correct the result of the tax notice. A fee that is not prepaid becomes a pending payment."""
-    tax_return = assessments.save_assessment(tax_return_id, get_current_filer(), body.assessed_refund_cents)
+    """Enter or correct a tax notice. Once all notices are in, a fee that is not prepaid becomes a pending payment."""
+    tax_return = assessments.save_assessment(tax_return_id, get_current_filer(), body)
     enqueue_refunds(tax_return)
     return serialize_tax_return(tax_return)
 

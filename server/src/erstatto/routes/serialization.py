@@ -5,6 +5,7 @@ from erstatto.schemas.payments import PaymentResponse
 from erstatto.schemas.tax_returns import AdvisorReview, TaxReturnResponse, TimelineEventResponse
 from erstatto.services.advisor_status import has_consent, is_approved
 from erstatto.services.balance import calculate_balance, calculate_return_fee
+from erstatto.services.notices import find_objection_due_date
 from erstatto.services.plan_availability import get_return_filer_type, get_valid_plan_id, is_past_deadline
 from erstatto.services.proposals import refresh_proposal
 from erstatto.services.return_status import get_next_action
@@ -80,5 +81,7 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         spouse_filing_receipt=find_spouse_receipt(tax_return),
         rejection_text=tax_return.rejection_text,
         assessed_refund_cents=tax_return.assessed_refund_cents,
+        notices=tax_return.notices or [],
+        objection_due_date=find_objection_due_date(tax_return),
         updated_at=tax_return.updated_at,
     )

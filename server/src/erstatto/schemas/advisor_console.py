@@ -9,6 +9,7 @@ from erstatto.pricing.plans import PlanId
 from erstatto.schemas.advisor_notes import NoteText
 from erstatto.schemas.tax_returns import TaxReturnResponse
 from erstatto.tax.answers import Answers, dump_answers
+from erstatto.tax.answers.value_types import SignedCents
 from erstatto.tax.camel_model import CamelModel
 
 QUEUE_PAGE_SIZE = 25
@@ -51,3 +52,7 @@ class FilingHashRequest(CamelModel):
 
 class DeclineRequest(CamelModel):
     reason: NoteText
+
+
+class ConfirmNoticeRequest(CamelModel):
+    assessed_refund_cents: SignedCents = Field(description="Negative for a payment due.")

@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 
 from erstatto.core.file_checks import MAX_FILE_BYTES, Mime
 from erstatto.models.messages import MessageKind, Side
+from erstatto.notice.models import CheckedNotice
 from erstatto.schemas.documents import DocumentName
 from erstatto.tax.camel_model import CamelModel
 
@@ -54,6 +55,7 @@ class MessageResponse(CamelModel):
     kind: MessageKind
     body: str
     answer_path: str | None
+    notice: CheckedNotice | None = Field(description="Set for the kind notice, which has no body.")
     return_id: UUID | None
     return_year: int | None
     attachment: AttachmentResponse | None

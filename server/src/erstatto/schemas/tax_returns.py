@@ -6,13 +6,14 @@ from pydantic import Field, PlainSerializer, RootModel, StrictBool, StrictInt
 
 from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import AnswersSummary, PlanNotice, QueueState, ReturnStatus, TimelineEventKind
+from erstatto.notice.models import CheckedNotice
 from erstatto.pricing.fees import Fee
 from erstatto.pricing.plans import FilerType, PlanId
 from erstatto.schemas.advisor_notes import NoteResponse
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.tax.answers import Answers, dump_answers
 from erstatto.tax.answers.household import Circumstance, IncomeType
-from erstatto.tax.answers.value_types import Options, SignedCents
+from erstatto.tax.answers.value_types import Options
 from erstatto.tax.camel_model import CamelModel
 
 NextAction = Literal[
@@ -50,10 +51,6 @@ class SubmitRequest(CamelModel):
     filing_hash: str
     has_consent: Literal[True]
     has_spouse_consent: StrictBool = False
-
-
-class AssessmentRequest(CamelModel):
-    assessed_refund_cents: SignedCents = Field(description="Negative for a payment due.")
 
 
 class AdvisorReview(CamelModel):
@@ -95,6 +92,8 @@ class TaxReturnResponse(AnswersSummary):
     spouse_filing_receipt: str | None
     rejection_text: str | None
     assessed_refund_cents: int | None
+    notices: list[CheckedNotice]
+    objection_due_date: date | None = Field(description="With two notices, the next of their dates.")
     updated_at: datetime
 
 

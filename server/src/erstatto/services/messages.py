@@ -10,6 +10,7 @@ from erstatto.core.dependencies import get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import Attachment, Message, TaxReturn, Thread, User
 from erstatto.models.messages import MessageKind
+from erstatto.notice.models import CheckedNotice
 from erstatto.schemas.documents import MAX_DOCUMENT_COUNT
 from erstatto.schemas.messages import MESSAGE_PAGE_SIZE, MessageDraft
 from erstatto.services.access_log import add_access
@@ -52,11 +53,18 @@ def ensure_advisor_thread(tax_return: TaxReturn) -> None:
 
 
 def add_advisor_thread_message(
-    tax_return: TaxReturn, sender: User, kind: MessageKind, body: str, answer_path: str | None = None
+    tax_return: TaxReturn,
+    sender: User,
+    kind: MessageKind,
+    body: str,
+    answer_path: str | None = None,
+    notice: CheckedNotice | None = None,
 ) -> Message:
     """Call this under the return's lock. The caller has checked the sender's access, and commits."""
     thread = lock_advisor_thread(tax_return)
-    message = Message(sender=sender, kind=kind, body=body, answer_path=answer_path, tax_return_id=tax_return.id)
+    message = Message(
+        sender=sender, kind=kind, body=body, answer_path=answer_path, notice=notice, tax_return_id=tax_return.id
+    )
     append_message(thread, message)
     return message
 

@@ -2,7 +2,7 @@
 
 from erstatto.core.database import db
 from erstatto.core.errors import ApiError
-from erstatto.models.tax_returns import PlanNotice, ReturnStatus, TaxReturn, TimelineEvent
+from erstatto.models.tax_returns import FILED_STATUSES, PlanNotice, ReturnStatus, TaxReturn, TimelineEvent
 from erstatto.schemas.tax_returns import NextAction
 from erstatto.services.advisor_status import end_advisor_plan, has_consent, has_open_tasks, is_approved
 from erstatto.services.balance import (
@@ -18,6 +18,11 @@ from erstatto.services.plan_availability import get_valid_plan_id
 def require_editable(tax_return: TaxReturn) -> None:
     if not tax_return.is_editable:
         raise ApiError(409, "returnLocked", f"status={tax_return.status} allows no change")
+
+
+def require_filed(tax_return: TaxReturn) -> None:
+    if tax_return.status not in FILED_STATUSES:
+        raise ApiError(409, "returnNotFiled", f"status={tax_return.status} is not one of {FILED_STATUSES}")
 
 
 def is_complete(tax_return: TaxReturn) -> bool:
