@@ -29,7 +29,7 @@ process.on("SIGTERM", stopChildren);
 const python = getPython();
 const api = spawn(python.path, ["-m", "erstatto_dev.serve", "--host", isPhone ? "0.0.0.0" : "127.0.0.1"], {
   cwd: SERVER_DIRECTORY,
-  env: python.env,
+  env: { ...python.env, PUBLIC_URL: apiUrl },
   stdio: ["ignore", "pipe", "inherit"],
 });
 superviseChild(api);

@@ -1,6 +1,7 @@
 import base64
+import os
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from erstatto.settings import Settings
 
@@ -20,6 +21,7 @@ def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_
         socket_queue_url=None,
         mail_server="localhost",
         mail_sender="erstatto@example.org",
+        public_url=HttpUrl(os.environ.get("PUBLIC_URL", "http://localhost:8000")),
         storage_url=storage_url,
         operator_name="Musterfirma GmbH",
         operator_address="Musterstraße 1, 10115 Berlin",

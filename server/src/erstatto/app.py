@@ -23,6 +23,7 @@ from erstatto.routes import (
     deadlines,
     documents,
     health,
+    links,
     messages,
     operator,
     payments,
@@ -80,6 +81,7 @@ def create_app(
         MAIL_USERNAME=settings.mail_username,
         MAIL_PASSWORD=settings.mail_password.get_secret_value(),
         MAIL_DEFAULT_SENDER=("Erstatto", settings.mail_sender),
+        PUBLIC_URL=str(settings.public_url),
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
@@ -124,6 +126,7 @@ def create_app(
         threads,
         messages,
         operator,
+        links,
         advisor_console,
         support_console,
     ):

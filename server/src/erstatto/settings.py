@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from typing import Annotated
 
-from pydantic import EmailStr, Field, ImportString, SecretStr, field_validator
+from pydantic import EmailStr, Field, HttpUrl, ImportString, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from erstatto.core.gateways import FilingGateway, PaymentGateway
@@ -29,6 +29,8 @@ class Settings(BaseSettings):
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
     mail_sender: EmailStr
+    # The address of this server as users reach it, for the links in mails.
+    public_url: HttpUrl
     # The directory or fsspec URL of the encrypted files. It must belong to this database alone.
     storage_url: Annotated[str, Field(min_length=1)]
     # Printed on invoices. The app shows support_email on Welcome.

@@ -37,6 +37,7 @@ def list_requests(ids):
     resolution = {"submissionId": ids["submission_id"], "outcome": {"state": "queued"}}
     return [
         ("GET", "/health", USER_NAMES, None),
+        ("GET", "/open", USER_NAMES, None),
         ("GET", "/operator", USER_NAMES, None),
         ("POST", "/auth/signup", USER_NAMES, {"email": "filer@example.org", "password": PASSWORD}),
         ("POST", "/auth/login", USER_NAMES, {"email": "filer@example.org", "password": PASSWORD}),

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.api.filer import create_answers, get_error, run_concurrently
+from tests.api.filer import Filer, create_answers, get_error, run_concurrently
 from tests.factories import create_document
 
 
@@ -73,6 +73,15 @@ def test_malformed_json_is_refused(client):
 def test_deeply_nested_json_is_refused(client):
     response = client.post("/auth/login", data="[" * 100_000, content_type="application/json")
     assert get_error(response) == (400, "invalidInput")
+
+
+@pytest.mark.parametrize(("return_year", "expected_first_year"), [(2023, 2023), (2026, 2024)])
+def test_deadlines_keep_closed_year_only_for_existing_return(app, clock, return_year, expected_first_year):
+    clock.time = datetime(2027, 12, 30, tzinfo=UTC)
+    filer = Filer(app, "late@example.org")
+    filer.create_return(return_year)
+    clock.time = datetime(2028, 1, 2, tzinfo=UTC)
+    assert filer.send_request("GET", "/deadlines").json[0]["year"] == expected_first_year
 
 
 def test_deadlines_list_three_kinds_for_each_open_year(filer):

@@ -71,6 +71,7 @@ def environment(stack, tmp_path):
         "SOCKET_QUEUE_URL": f"redis://127.0.0.1:{redis_port}/2",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_SENDER": "erstatto@example.org",
+        "PUBLIC_URL": "https://api.example.org",
         "STORAGE_URL": str(tmp_path),
         "OPERATOR_NAME": "Musterfirma GmbH",
         "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",

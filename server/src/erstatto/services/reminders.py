@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
+from erstatto.core.links import create_mail_link
 from erstatto.core.mail import send_mail
 from erstatto.models import TaxReturn
 from erstatto.services.return_access import lock_tax_return_for_task
@@ -30,7 +31,8 @@ def send_reminder(tax_return_id: UUID) -> None:
     user = tax_return.user
     db.session.commit()
 
-    send_mail(user, "notice_reminder", year=tax_return.year)
+    link = create_mail_link(user.id, user.language, f"/returns/{tax_return_id}/notice")
+    send_mail(user, "notice_reminder", year=tax_return.year, link=link)
     schedule_reminder(lock_tax_return_for_task(tax_return_id))
     db.session.commit()
 

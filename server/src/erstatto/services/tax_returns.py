@@ -92,3 +92,7 @@ def confirm_review(tax_return_id: UUID, user: User) -> TaxReturn:
     refresh_status(tax_return)
     commit_tax_return(tax_return)
     return tax_return
+
+
+def list_return_years(user: User) -> list[int]:
+    return list(db.session.scalars(select(TaxReturn.year).where(TaxReturn.user_id == user.id)))

@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
+from erstatto.core.links import create_mail_link
 from erstatto.core.mail import send_mail
 from erstatto.models import ReadState, Thread, User
 from erstatto.models.accounts import Role
@@ -17,6 +18,9 @@ from erstatto.services.thread_access import select_for_update
 from erstatto.services.threads import schedule_unread_mail
 
 logger = logging.getLogger(__name__)
+
+# The routes of the app, as in mobile/lib/messages/routes.ts.
+THREAD_ROUTES: dict[Role, str] = {"filer": "/threads", "advisor": "/client-threads", "agent": "/support-threads"}
 
 
 def list_due_thread_ids() -> Sequence[UUID]:
@@ -44,10 +48,11 @@ def is_address_refused(error: OSError) -> bool:
     return isinstance(error, SMTPRecipientsRefused) and all(code >= 500 for code, _ in error.recipients.values())
 
 
-def deliver_mail(recipient: User, sender_role: Role) -> bool:
+def deliver_mail(recipient: User, thread_id: UUID, sender_role: Role) -> bool:
     """Return False if a later attempt may succeed where this one failed."""
+    link = create_mail_link(recipient.id, recipient.language, f"{THREAD_ROUTES[recipient.role]}/{thread_id}")
     try:
-        send_mail(recipient, "unread_message", sender_role=sender_role)
+        send_mail(recipient, "unread_message", sender_role=sender_role, link=link)
     except OSError as error:
         # The text of the error can hold the address.
         logger.error("could not mail user_id=%s: %s", recipient.id, type(error).__name__)
@@ -66,7 +71,7 @@ def send_due_mail(thread_id: UUID, side: Side) -> None:
     recipients = list_recipients(thread, side)
     db.session.commit()
 
-    results = [deliver_mail(recipient, get_sender_role(thread, side)) for recipient in recipients]
+    results = [deliver_mail(recipient, thread_id, get_sender_role(thread, side)) for recipient in recipients]
     if results and not any(results):
         postpone_mail(thread_id, side)
 

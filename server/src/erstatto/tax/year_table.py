@@ -76,6 +76,7 @@ class YearParameters(CamelModel):
     fund_base_rate_basis_points: int  # § 18 (4) InvStG: the Basiszins of the previous year, at least zero
     health_refund_filing_threshold_cents: int | None = None  # § 46 (2) no. 3
     is_severance_in_gross_wage_line: bool  # layout of the wage statement, § 41b
+    interest_free_month_count: int = 15  # § 233a (2) AO, Art. 97 § 36 EGAO: from the end of the tax year
     contribution_rates: ContributionRates
 
 
@@ -107,6 +108,7 @@ YEAR_TABLE = {
         crypto_threshold_cents=600_00,
         fund_base_rate_basis_points=0,
         is_severance_in_gross_wage_line=False,
+        interest_free_month_count=18,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=87_600_00,
             health_ceiling_cents=59_850_00,
@@ -137,6 +139,7 @@ YEAR_TABLE = {
         small_business_rule=SMALL_BUSINESS_RULE_2024,
         fund_base_rate_basis_points=255,
         is_severance_in_gross_wage_line=False,
+        interest_free_month_count=17,
         contribution_rates=ContributionRates(
             pension_ceiling_cents=90_600_00,
             health_ceiling_cents=62_100_00,
