@@ -2,7 +2,8 @@
 import type { Answers, Business } from "@/lib/api/types";
 import { PERSON_ROLES, type PersonRole } from "@/lib/tax/types";
 
-const STATEMENT_INPUT_PATTERN = /^\w+\.(vat|businesses)\.(?![^.]+\.(label|kind|accounting|tradeTaxRatePercent)$)/;
+const STATEMENT_INPUT_PATTERN =
+  /^\w+\.(vat\.(?!(exemption|sendsOwnReturn)$)|businesses\.(?![^.]+\.(label|kind|accounting|tradeTaxRatePercent|investmentInterestCents)$))/;
 
 export interface BusinessEntry {
   /** The id in routes. An item id is unique per spouse only. */

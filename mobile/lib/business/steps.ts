@@ -7,6 +7,13 @@ import type { PersonRole } from "@/lib/tax/types";
 
 import type { BusinessEntry } from "./businesses";
 
+// These pages follow the figures and do not change them.
+const LATER_PAGE_IDS = ["tradeTaxRate", "investmentInterest", "vatExemption", "ownVatReturn"];
+
+function isOpenInput(step: Step, view: ReturnView): boolean {
+  return !LATER_PAGE_IDS.includes(step.entry.id) && isStepOpen(step, view.answers);
+}
+
 function isQuestion({ visibleFields: [field] }: Step): boolean {
   return field !== undefined && !isDerivedPath(field.path);
 }
@@ -20,11 +27,11 @@ export function listVatQuestions(view: ReturnView, role: PersonRole): Step[] {
 }
 
 export function findOpenVatQuestion(view: ReturnView, role: PersonRole): Step | undefined {
-  return listVatQuestions(view, role).find((step) => isStepOpen(step, view.answers));
+  return listVatQuestions(view, role).find((step) => isOpenInput(step, view));
 }
 
 /** The VAT status counts, because the pages for typed sales depend on it. */
 export function findOpenQuestion(view: ReturnView, entry: BusinessEntry): Step | undefined {
   const questions = [...listVatQuestions(view, entry.role).slice(0, 1), ...listBusinessQuestions(view, entry)];
-  return questions.find((step) => step.entry.id !== "tradeTaxRate" && isStepOpen(step, view.answers));
+  return questions.find((step) => isOpenInput(step, view));
 }

@@ -27,6 +27,8 @@ DERIVED_PATHS = {
 
 # The server derives the statements, and the asset register has screens of its own.
 BOOKKEEPING_PATH_PATTERN = re.compile(r"\.(vatSummary|businesses\.\*\.(statement|assets))\.")
+# The server derives these, and no page shows them.
+UNSHOWN_DERIVED_PATHS = (".statement.interestCents", ".vatReturn.exemptSalesCents")
 
 
 def list_answer_paths(schema, prefix=""):
@@ -55,7 +57,10 @@ def test_conditions_test_earlier_pages():
         field.path: index for index, page in reversed(list(enumerate(PAGES))) for field in page.fields
     }
     late_paths = [
-        condition.path for page, condition in CONDITIONS if first_index_by_path[condition.path] >= PAGES.index(page)
+        condition.path
+        for page, condition in CONDITIONS
+        if not condition.path.endswith(UNSHOWN_DERIVED_PATHS)
+        and first_index_by_path[condition.path] >= PAGES.index(page)
     ]
     assert late_paths == []
 

@@ -123,6 +123,7 @@ def calculate_statement(
         revenue_cents=revenue.total(),
         expense_cents=expenses.total(),
         profit_cents=revenue.total() - expenses.total(),
+        interest_cents=expenses["interest"],
         home_office_day_count=home_office_day_count,
         revenue_lines=list_lines(get_args(RevenueLineKey), revenue, Amounts()),
         expense_lines=list_lines(get_args(ExpenseLineKey), expenses, non_deductible_amounts),

@@ -66,6 +66,9 @@ def summarize_vat(sums: list[BookingSum], vat: VatAnswers, year: int) -> VatSumm
 
 
 def owes_vat_return(person: Person, year: int) -> bool:
+    """Return whether Erstatto files a VAT return for person."""
+    if person.vat and person.vat.sends_own_return:
+        return False
     has_derived_return = (person.vat_summary or VatSummary()).vat_return is not None
     return bool(person.businesses) and (has_derived_return or is_return_always_due(person.vat or VatAnswers(), year))
 

@@ -4,6 +4,13 @@ from dataclasses import dataclass
 from typing import Literal
 
 FilingProblemCode = Literal[
+    "statementMissing",
+    "negativeStatementLine",
+    "businessInterest",
+    "vatExemption",
+    "smallBusinessVatReturn",
+    "vatReturnAbroad",
+    "vatHouseNumber",
     "taxNumberInvalid",
     "taxNumberOfficeUnknown",
     "taxOfficeUnknown",

@@ -67,6 +67,9 @@ STANDARD_VAT_PERCENT = 19
 REDUCED_VAT_PERCENT = 7
 INPUT_VAT_MINIMUM_SHARE_PERCENT = 10  # § 15 (1) sentence 2 UStG
 
+# Business interest that is deductible whatever was withdrawn: § 4 (4a) EStG.
+UNRESTRICTED_BUSINESS_INTEREST_CENTS = 2_050_00
+
 # Trade tax: § 11 GewStG and § 35.
 TRADE_TAX_ALLOWANCE_CENTS = 24_500_00
 TRADE_TAX_BASE_BASIS_POINTS = 350

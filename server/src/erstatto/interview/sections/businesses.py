@@ -196,6 +196,11 @@ def create_result_pages(business: str) -> list[Page]:
                 require_above(f"{business}.statement.profitCents", law.TRADE_TAX_ALLOWANCE_CENTS),
             ],
         ),
+        create_page(
+            "investmentInterest",
+            create_amount(f"{business}.investmentInterestCents", limit_path=f"{business}.statement.interestCents"),
+            when=[require_above(f"{business}.statement.interestCents", law.UNRESTRICTED_BUSINESS_INTEREST_CENTS)],
+        ),
     ]
 
 

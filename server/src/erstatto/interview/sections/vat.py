@@ -10,6 +10,10 @@ from erstatto.interview.builders import (
 )
 from erstatto.interview.catalog_model import Page
 from erstatto.interview.sections.businesses import require_business
+from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS
+
+# Earlier VAT forms have a section for small businesses whose ELSTER identifiers are not published.
+FIRST_SMALL_BUSINESS_FILING_YEAR = 2025
 
 
 def create_vat_status_pages(person: PersonPaths) -> list[Page]:
@@ -75,6 +79,20 @@ def create_vat_return_pages(person: PersonPaths) -> list[Page]:
                 has_business,
                 require_option(f"{vat}.status", "smallBusiness", "exempt"),
                 require_above(f"{summary}.vatReturn.annualVatCents", 0),
+            ],
+        ),
+        create_page(
+            "vatExemption",
+            create_field(f"{vat}.exemption", "choice"),
+            when=[has_business, require_above(f"{summary}.vatReturn.exemptSalesCents", 0)],
+        ),
+        create_page(
+            "ownVatReturn",
+            create_field(f"{vat}.sendsOwnReturn", "boolean", last_year=FIRST_SMALL_BUSINESS_FILING_YEAR - 1),
+            when=[
+                has_business,
+                require_option(f"{vat}.status", "smallBusiness"),
+                require_above(f"{summary}.vatReturn.annualVatCents", -MAX_AMOUNT_CENTS),
             ],
         ),
     ]

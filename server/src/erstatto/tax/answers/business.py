@@ -106,6 +106,8 @@ class Business(CamelModel):
     accounting: Literal["cashBasis", "doubleEntry", "partnership"] | None = None
     record_keeping: Literal["totals", "transactions"] | None = None
     topics: Options[BusinessTopic] | None = None
+    # The part of the interest that is for loans for fixed assets.
+    investment_interest_cents: Cents | None = None
     trade_tax_rate_percent: Annotated[int, Field(strict=True, ge=200, le=1200)] | None = None
 
     # Typed yearly totals. revenue_cents are the sales of an owner who charges no VAT, and expense_cents are the costs
@@ -160,6 +162,11 @@ class VatAnswers(CamelModel):
     # What the advance returns for the year declared, whenever it was paid.
     advance_payment_cents: Cents | None = None
     advance_refund_cents: Cents | None = None
+    exemption: (
+        Literal["medicalCare", "teaching", "nursing", "youthWork", "insuranceAgent", "letting", "other"] | None
+    ) = None
+    # The owner files the VAT return outside the app.
+    sends_own_return: StrictBool | None = None
 
     @property
     def charges_vat(self) -> bool:

@@ -92,6 +92,8 @@ class IncomeSurplusStatement(CamelModel):
     revenue_cents: int | None = None
     expense_cents: int | None = None
     profit_cents: int | None = None
+    # The line of that name, for the catalog's conditions.
+    interest_cents: int = 0
     # The days that this business takes of its owner's yearly maximum.
     home_office_day_count: int = 0
     revenue_lines: Options[StatementLine] = []
