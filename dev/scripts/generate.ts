@@ -83,6 +83,9 @@ async function generateFiles(): Promise<void> {
       declareConstant("MAX_REASON_LENGTH", "number", definitions.maxReasonLength) +
       declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
       declareConstant("MAX_MESSAGE_LENGTH", "number", definitions.maxMessageLength) +
+      declareConstant("CODE_LENGTH", "number", definitions.codeLength) +
+      declareConstant("CODE_LIFETIME_MINUTES", "number", definitions.codeLifetimeMinutes) +
+      declareConstant("PROFILE_ANSWER_PATHS", "string[]", definitions.profileAnswerPaths) +
       declareConstant("MIN_PASSWORD_LENGTH", "number", definitions.minPasswordLength) +
       declareConstant("MAX_PASSWORD_LENGTH", "number", definitions.maxPasswordLength),
   );

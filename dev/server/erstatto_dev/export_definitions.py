@@ -14,11 +14,13 @@ from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.interview.sections.businesses import ASSET_FIELDS
 from erstatto.models.transactions import MAX_GIFT_RECIPIENT_COUNT
 from erstatto.routes.openapi import create_specification
-from erstatto.schemas.accounts import SignupRequest
+from erstatto.schemas.accounts import CODE_LENGTH, SignupRequest
 from erstatto.schemas.advisor_notes import MAX_NOTE_LENGTH
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
 from erstatto.schemas.support_console import MAX_REASON_LENGTH
 from erstatto.schemas.transactions import MAX_PAGE_SIZE, MAX_SEARCH_LENGTH
+from erstatto.services.profiles import PROFILE_ANSWER_PATHS
+from erstatto.services.verification_codes import CODE_LIFETIME_MINUTES
 from erstatto.tax import statutory_values, year_table
 from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, MAX_ITEM_COUNT
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
@@ -59,6 +61,9 @@ def print_definitions() -> None:
         "maxReasonLength": MAX_REASON_LENGTH,
         "maxItemCount": MAX_ITEM_COUNT,
         "maxMessageLength": MAX_MESSAGE_LENGTH,
+        "codeLength": CODE_LENGTH,
+        "codeLifetimeMinutes": CODE_LIFETIME_MINUTES,
+        "profileAnswerPaths": list(PROFILE_ANSWER_PATHS.values()),
         "minPasswordLength": password_schema["minLength"],
         "maxPasswordLength": password_schema["maxLength"],
     }

@@ -26,6 +26,10 @@ def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_
         operator_name="Musterfirma GmbH",
         operator_address="Musterstraße 1, 10115 Berlin",
         operator_vat_id="DE123456789",
+        operator_representatives="Erika Musterfrau, Max Mustermann",
+        operator_register_entry="Amtsgericht Charlottenburg, HRB 000000",
+        operator_phone="+49 30 23125000",
+        operator_privacy_officer="datenschutz@example.org",
         support_email="support@example.org",
         recovery_interval_seconds=3,
     )

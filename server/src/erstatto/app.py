@@ -20,6 +20,7 @@ from erstatto.core.storage import ObjectStorage
 from erstatto.routes import (
     accounts,
     advisor_console,
+    credentials,
     deadlines,
     documents,
     health,
@@ -93,7 +94,16 @@ def create_app(
     storage = ObjectStorage(settings.storage_url, cipher)
     socket_server = create_socket_server(app, settings.socket_queue_url, socket_mode)
     company = Operator(
-        settings.operator_name, settings.operator_address, settings.operator_vat_id, settings.support_email
+        settings.operator_name,
+        settings.operator_address,
+        settings.operator_vat_id,
+        settings.support_email,
+        settings.operator_representatives,
+        settings.operator_register_entry,
+        settings.operator_phone,
+        settings.operator_professional_details,
+        settings.operator_privacy_officer,
+        settings.operator_processors,
     )
     app.extensions[EXTENSION_NAME] = Dependencies(
         cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server, company
@@ -114,6 +124,7 @@ def create_app(
     for module in (
         health,
         accounts,
+        credentials,
         deadlines,
         tax_returns,
         plans,

@@ -38,6 +38,13 @@ class Settings(BaseSettings):
     operator_address: str
     operator_vat_id: str
     support_email: EmailStr
+    # Shown in the imprint and the privacy notice unless they are empty.
+    operator_representatives: str = ""
+    operator_register_entry: str = ""
+    operator_phone: str = ""
+    operator_professional_details: str = ""
+    operator_privacy_officer: str = ""
+    operator_processors: str = ""
     trusted_proxy_count: int = 0
     recovery_interval_seconds: float = 60
 

@@ -51,6 +51,7 @@ def ids(filer, advisor, agent, switches):
         "transaction_id": books.create_row().json["transaction"]["id"],
         "import_id": books.import_rows(SALE_ROW)["id"],
         "page_number": 1,
+        "device_id": uuid4(),
     }
 
 

@@ -23,6 +23,12 @@ class Operator:
     address: str
     vat_id: str
     support_email: str
+    representatives: str
+    register_entry: str
+    phone: str
+    professional_details: str
+    privacy_officer: str
+    processors: str
 
 
 @dataclass(frozen=True)

@@ -11,6 +11,8 @@ ErrorCode = Literal[
     "notFound",
     "methodNotAllowed",
     "emailTaken",
+    "emailUnchanged",
+    "invalidCode",
     "yearNotOpen",
     "returnExists",
     "returnLocked",

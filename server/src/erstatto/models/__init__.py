@@ -1,3 +1,4 @@
+from erstatto.models.account_mails import AccountMail, VerificationCode
 from erstatto.models.accounts import LoginSession, SessionSocket, User
 from erstatto.models.advisor_notes import AdvisorNote
 from erstatto.models.counterparty_rules import CounterpartyRule
@@ -12,6 +13,7 @@ from erstatto.models.transaction_imports import TransactionImport
 from erstatto.models.transactions import Transaction
 
 __all__ = [
+    "AccountMail",
     "AdvisorNote",
     "Attachment",
     "CounterpartyRule",
@@ -31,4 +33,5 @@ __all__ = [
     "Transaction",
     "TransactionImport",
     "User",
+    "VerificationCode",
 ]

@@ -2,14 +2,28 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import PastDate
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Base, Entity
 from erstatto.core.mail import Language
+from erstatto.tax.answers.value_types import Text
+from erstatto.tax.camel_model import CamelModel
+from erstatto.tax.identifiers import Iban, TaxId
 
 Role = Literal["filer", "advisor", "agent"]
+
+
+class Profile(CamelModel):
+    """What a filer enters once for all returns."""
+
+    first_name: Text | None = None
+    last_name: Text | None = None
+    birth_date: PastDate | None = None
+    tax_id: TaxId | None = None
+    iban: Iban | None = None
 
 
 class User(Entity):
@@ -19,8 +33,10 @@ class User(Entity):
     email: Mapped[str] = mapped_column(Encrypted(str))
     email_hmac: Mapped[str] = mapped_column(String(64), unique=True)
     password_hash: Mapped[str]
-    # Set for staff only. A filer's name is among the answers of each return.
+    # Set for staff only. Everyone in a thread sees it, so a filer's name is in profile instead.
     name: Mapped[str | None] = mapped_column(Encrypted(str))
+    # Read it with get_profile. It is deferred because every request loads its user.
+    profile: Mapped[Profile | None] = mapped_column(Encrypted(Profile), deferred=True)
     is_disabled: Mapped[bool] = mapped_column(default=False)
     # The language of mails. The app keeps it equal to its own.
     language: Mapped[Language] = mapped_column(String(8), default="de")
@@ -32,6 +48,8 @@ class LoginSession(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     token_hash: Mapped[str] = mapped_column(String(64), unique=True)
     expires_at: Mapped[datetime] = mapped_column(UtcDateTime, index=True)
+    device_name: Mapped[str | None] = mapped_column(Encrypted(str))
+    last_used_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
 
     user: Mapped[User] = relationship(lazy="joined")
 

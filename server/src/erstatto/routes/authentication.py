@@ -10,7 +10,7 @@ from flask_login import LoginManager, current_user
 from erstatto.core.errors import ApiError
 from erstatto.models import LoginSession, User
 from erstatto.models.accounts import Role
-from erstatto.services.accounts import find_session
+from erstatto.services.accounts import find_session, record_session_use
 
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
 
@@ -27,10 +27,17 @@ class Principal:
     is_authenticated: bool = True
 
 
-def load_principal(incoming_request: Request) -> Principal | None:
-    token = incoming_request.authorization and incoming_request.authorization.token
+def get_bearer_token() -> str | None:
+    return request.authorization.token if request.authorization else None
+
+
+def load_principal(_request: Request) -> Principal | None:
+    token = get_bearer_token()
     session = find_session(token) if token else None
-    return Principal(session) if session else None
+    if session is None:
+        return None
+    record_session_use(session)
+    return Principal(session)
 
 
 login_manager.request_loader(load_principal)
@@ -51,6 +58,11 @@ def require_login() -> None:
 def get_current_session() -> LoginSession:
     session: LoginSession = current_user.session
     return session
+
+
+def find_current_session() -> LoginSession | None:
+    """For a route that also admits anonymous callers."""
+    return get_current_session() if current_user.is_authenticated else None
 
 
 def get_current_user(*allowed_roles: Role) -> User:

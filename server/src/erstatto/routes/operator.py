@@ -12,6 +12,13 @@ class OperatorResponse(CamelModel):
     address: str
     vat_id: str
     support_email: str
+    # Empty unless the operator has configured them.
+    representatives: str
+    register_entry: str
+    phone: str
+    professional_details: str
+    privacy_officer: str
+    processors: str
 
 
 @blueprint.get("/operator")

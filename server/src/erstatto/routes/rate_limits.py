@@ -4,16 +4,17 @@ from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
 
 from erstatto.routes.authentication import get_current_session
-from erstatto.schemas.accounts import LoginRequest
+from erstatto.schemas.accounts import EmailRequest
 from erstatto.services.accounts import calculate_email_hmac
 
 limiter = Limiter(key_func=get_remote_address, in_memory_fallback_enabled=True)
 
 
-def get_login_email_key() -> str:
+def get_email_key() -> str:
     """Key on the normalized email, so that its spellings share one limit. The limiter runs before validation."""
+    body = request.get_json(force=True, silent=True)
     try:
-        return calculate_email_hmac(LoginRequest.model_validate(request.get_json(force=True, silent=True)).email)
+        return calculate_email_hmac(EmailRequest.model_validate(body, extra="ignore").email)
     except ValidationError:
         return get_remote_address()
 

@@ -1,12 +1,15 @@
-from erstatto.models import AdvisorNote, TaxReturn, TimelineEvent
+from erstatto.models import AdvisorNote, TaxReturn, TimelineEvent, User
 from erstatto.pricing.plans import get_min_advisor_fee
+from erstatto.schemas.accounts import UserResponse
 from erstatto.schemas.advisor_notes import NoteResponse
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.schemas.tax_returns import AdvisorReview, TaxReturnResponse, TimelineEventResponse
 from erstatto.services.advisor_status import has_consent, is_approved
 from erstatto.services.balance import calculate_balance, calculate_return_fee
+from erstatto.services.filer_names import join_words
 from erstatto.services.notices import find_objection_due_date
 from erstatto.services.plan_availability import get_return_filer_type, get_valid_plan_id, is_past_deadline
+from erstatto.services.profiles import get_profile
 from erstatto.services.proposals import refresh_proposal
 from erstatto.services.return_status import get_next_action
 from erstatto.services.submissions import find_spouse_receipt, list_open_submissions
@@ -84,4 +87,13 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         notices=tax_return.notices or [],
         objection_due_date=find_objection_due_date(tax_return),
         updated_at=tax_return.updated_at,
+    )
+
+
+def serialize_user(user: User) -> UserResponse:
+    """For the user's own requests only."""
+    profile = get_profile(user)
+    name = user.name or join_words(profile.first_name, profile.last_name) or None
+    return UserResponse(
+        id=user.id, role=user.role, email=user.email, name=name, created_at=user.created_at, **dict(profile)
     )

@@ -1,32 +1,77 @@
-from datetime import datetime
+import re
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, EmailStr, Field, RootModel
 
 from erstatto.core.mail import Language
-from erstatto.models.accounts import Role
+from erstatto.models.accounts import Profile, Role
 from erstatto.tax.answers.value_types import Text
 from erstatto.tax.camel_model import CamelModel
 
+CODE_LENGTH = 8
+MAX_RETURN_COUNT = 100
+
+
+def validate_code(text: str) -> str:
+    digits = re.sub(r"[\s-]", "", text)
+    if not re.fullmatch(f"[0-9]{{{CODE_LENGTH}}}", digits):
+        raise ValueError(f"code must have {CODE_LENGTH} digits")
+    return digits
+
+
+Code = Annotated[str, Field(max_length=40), AfterValidator(validate_code)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Password = Annotated[str, Field(max_length=200)]
 NewPassword = Annotated[Password, Field(min_length=8)]
 
 
-class SignupRequest(CamelModel):
+class EmailRequest(CamelModel):
     email: Email
+
+
+class CodeRequest(CamelModel):
+    code: Code
+
+
+class SessionRequest(EmailRequest):
+    device_name: Text | None = None
+
+
+class SignupRequest(SessionRequest):
     password: NewPassword
 
 
-class StaffAccount(SignupRequest):
+class StaffAccount(EmailRequest):
+    password: NewPassword
     role: Literal["advisor", "agent"]
     name: Text
 
 
-class LoginRequest(CamelModel):
-    email: Email
+class LoginRequest(SessionRequest):
     password: Password
+
+
+class ResetPasswordRequest(SessionRequest):
+    code: Code
+    password: NewPassword
+
+
+class ChangePasswordRequest(CamelModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class EmailChangeRequest(EmailRequest):
+    password: Password
+
+
+class UpdateProfileRequest(Profile):
+    """An omitted field stays, and null clears it."""
+
+    # The returns whose differing answers are replaced. The other editable returns get only what they lack.
+    overwritten_return_ids: Annotated[list[UUID], Field(max_length=MAX_RETURN_COUNT)] | None = None
 
 
 class LanguageRequest(CamelModel):
@@ -38,9 +83,28 @@ class UserResponse(CamelModel):
     role: Role
     email: str
     name: str | None
+    first_name: str | None
+    last_name: str | None
+    birth_date: date | None
+    tax_id: str | None
+    iban: str | None
     created_at: datetime
 
 
 class SessionResponse(CamelModel):
     token: str
     user: UserResponse
+
+
+class DeviceResponse(CamelModel):
+    """One session."""
+
+    id: UUID
+    name: str | None
+    signed_in_at: datetime
+    last_used_at: datetime | None
+    is_current: bool
+
+
+class DeviceList(RootModel[list[DeviceResponse]]):
+    pass

@@ -1,9 +1,11 @@
 import hashlib
 import secrets
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import cache
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, Select, delete, select, update
 from sqlalchemy.exc import IntegrityError
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -12,10 +14,11 @@ from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
 from erstatto.core.mail import Language
 from erstatto.core.realtime import queue_disconnect
-from erstatto.models.accounts import LoginSession, Role, SessionSocket, User
+from erstatto.models.accounts import LoginSession, Profile, Role, SessionSocket, User
 from erstatto.services.threads import add_thread
 
 SESSION_LIFETIME = timedelta(days=30)
+LAST_USE_RESOLUTION = timedelta(minutes=10)
 
 
 def calculate_email_hmac(email: str) -> str:
@@ -35,10 +38,32 @@ def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email_hmac == calculate_email_hmac(email)))
 
 
+def select_user_for_update(user_id: UUID) -> Select[User]:
+    """FOR NO KEY UPDATE, which does not hold up the insertion of rows that reference the user."""
+    return select(User).filter_by(id=user_id).with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
+def lock_user(user_id: UUID) -> User:
+    """Start every change of a signed-in user's credentials, codes or profile with this."""
+    user = db.session.scalar(select_user_for_update(user_id))
+    if user is None:
+        raise ApiError(401, "unauthorized", "the account was erased")
+    return user
+
+
+def create_email_taken_error() -> ApiError:
+    return ApiError(409, "emailTaken", "an account with this email exists")
+
+
+def create_credentials_error() -> ApiError:
+    return ApiError(401, "invalidCredentials", "email and password do not match an account")
+
+
 def create_user(email: str, password: str, role: Role, name: str | None = None) -> User:
     user = User(
         role=role,
         name=name,
+        profile=Profile(),
         email=email,
         email_hmac=calculate_email_hmac(email),
         password_hash=generate_password_hash(password),
@@ -47,7 +72,7 @@ def create_user(email: str, password: str, role: Role, name: str | None = None) 
     try:
         db.session.flush()
     except IntegrityError as error:
-        raise ApiError(409, "emailTaken", "an account with this email exists") from error
+        raise create_email_taken_error() from error
     if role == "filer":
         add_thread(user.id)
     db.session.commit()
@@ -64,7 +89,7 @@ def authenticate_user(email: str, password: str) -> User:
     user = find_user(email)
     is_password_valid = check_password_hash(user.password_hash if user else get_dummy_password_hash(), password)
     if user is None or user.is_disabled or not is_password_valid:
-        raise ApiError(401, "invalidCredentials", "email and password do not match an account")
+        raise create_credentials_error()
     return user
 
 
@@ -74,11 +99,21 @@ def require_password(user: User, password: str) -> None:
         raise ApiError(422, "wrongPassword", "password does not match the account")
 
 
-def create_session(user: User) -> str:
+def create_session(user: User, device_name: str | None = None) -> str:
     """Return the bearer token. Only its hash is stored."""
+    # A session that began after a concurrent change of the password would survive that change.
+    statement = select(User.id).filter_by(id=user.id, password_hash=user.password_hash, is_disabled=False)
+    if db.session.scalar(statement.with_for_update(read=True)) is None:
+        raise create_credentials_error()
     token = secrets.token_urlsafe(32)
-    expires_at = get_current_time() + SESSION_LIFETIME
-    db.session.add(LoginSession(user_id=user.id, token_hash=calculate_token_hash(token), expires_at=expires_at))
+    session = LoginSession(
+        user_id=user.id,
+        token_hash=calculate_token_hash(token),
+        expires_at=get_current_time() + SESSION_LIFETIME,
+        device_name=device_name,
+        last_used_at=get_current_time(),
+    )
+    db.session.add(session)
     db.session.commit()
     return token
 
@@ -89,6 +124,21 @@ def find_session(token: str) -> LoginSession | None:
             LoginSession.token_hash == calculate_token_hash(token), LoginSession.expires_at > get_current_time()
         )
     )
+
+
+def record_session_use(session: LoginSession) -> None:
+    """This writes at most once per LAST_USE_RESOLUTION."""
+    current_time = get_current_time()
+    if session.last_used_at is None or current_time - session.last_used_at >= LAST_USE_RESOLUTION:
+        db.session.execute(update(LoginSession).filter_by(id=session.id).values(last_used_at=current_time))
+        db.session.commit()
+
+
+def list_sessions(user: User) -> Sequence[LoginSession]:
+    """The one that was used last comes first."""
+    statement = select(LoginSession).filter_by(user_id=user.id).where(LoginSession.expires_at > get_current_time())
+    ordering = (LoginSession.last_used_at.desc().nulls_last(), LoginSession.created_at.desc())
+    return db.session.scalars(statement.order_by(*ordering)).all()
 
 
 def register_socket(session: LoginSession, socket_id: str) -> bool:
@@ -116,13 +166,15 @@ def delete_sessions(condition: ColumnElement[bool]) -> None:
     db.session.commit()
 
 
-def revoke_session(session: LoginSession) -> None:
-    delete_sessions(LoginSession.id == session.id)
+def revoke_session(user: User, session_id: UUID) -> None:
+    """An id that is unknown or belongs to another user changes nothing."""
+    delete_sessions((LoginSession.user_id == user.id) & (LoginSession.id == session_id))
 
 
-def revoke_all_sessions(user: User) -> None:
+def revoke_all_sessions(user: User, kept_session: LoginSession | None = None) -> None:
     """This commits, together with any pending change to the user."""
-    delete_sessions(LoginSession.user_id == user.id)
+    condition = LoginSession.user_id == user.id
+    delete_sessions(condition & (LoginSession.id != kept_session.id) if kept_session else condition)
 
 
 def delete_expired_sessions() -> None:

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,9 +8,17 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, TimelineEvent, User
+from erstatto.models.tax_returns import EDITABLE_STATUSES
 from erstatto.services.business_totals import update_business_totals
 from erstatto.services.filing_data import summarize_answers
-from erstatto.services.return_access import commit_tax_return, lock_tax_return
+from erstatto.services.profiles import (
+    ProfileValues,
+    extract_profile_values,
+    get_profile,
+    merge_profile_values,
+    update_profile,
+)
+from erstatto.services.return_access import commit_tax_return, lock_tax_return, select_for_update
 from erstatto.services.return_status import (
     clear_unavailable_plan,
     refresh_status,
@@ -42,6 +50,7 @@ def create_tax_return(
     answers = Answers(
         income_types=income_types, household=Household(circumstances=circumstances) if circumstances else None
     )
+    answers = merge_profile_values(answers, dict(get_profile(user)))
     tax_return = TaxReturn(
         user_id=user.id,
         year=year,
@@ -74,13 +83,30 @@ def apply_answers(tax_return: TaxReturn, answers: Answers) -> None:
         refresh_status(tax_return)
 
 
+def fill_editable_returns(user: User, values: ProfileValues, overwritten_ids: Collection[UUID] = ()) -> None:
+    """Give each editable return the values that it lacks. Only those of overwritten_ids lose a differing answer."""
+    statement = select(TaxReturn.id).filter_by(user_id=user.id).where(TaxReturn.status.in_(EDITABLE_STATUSES))
+    for tax_return_id in db.session.scalars(statement).all():
+        tax_return = db.session.scalar(select_for_update(tax_return_id))
+        if tax_return and tax_return.is_editable:
+            answers = merge_profile_values(tax_return.answers, values, tax_return_id in overwritten_ids)
+            if answers != tax_return.answers:
+                apply_answers(tax_return, answers)
+                commit_tax_return(tax_return)
+        db.session.commit()
+
+
 def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answers) -> TaxReturn:
     tax_return = lock_tax_return(tax_return_id, user)
     require_editable(tax_return)
     if revision != tax_return.revision:
         raise ApiError(409, "staleRevision", f"revision={revision} is not the current revision {tax_return.revision}")
+    changed_values = dict(extract_profile_values(answers).items() - extract_profile_values(tax_return.answers).items())
     apply_answers(tax_return, answers)
     commit_tax_return(tax_return)
+    if changed_values:
+        update_profile(user, changed_values)
+        fill_editable_returns(user, changed_values)
     return tax_return
 
 

@@ -1,8 +1,6 @@
 """One mail for each stretch of unread messages, unless they are read before it is due."""
 
-import logging
 from collections.abc import Sequence
-from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,14 +8,12 @@ from sqlalchemy import select
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
 from erstatto.core.links import create_mail_link
-from erstatto.core.mail import send_mail
+from erstatto.core.mail import deliver_mail
 from erstatto.models import ReadState, Thread, User
 from erstatto.models.accounts import Role
 from erstatto.models.messages import Side
 from erstatto.services.thread_access import select_for_update
 from erstatto.services.threads import schedule_unread_mail
-
-logger = logging.getLogger(__name__)
 
 # The routes of the app, as in mobile/lib/messages/routes.ts.
 THREAD_ROUTES: dict[Role, str] = {"filer": "/threads", "advisor": "/client-threads", "agent": "/support-threads"}
@@ -44,20 +40,10 @@ def get_sender_role(thread: Thread, recipient_side: Side) -> Role:
     return "advisor" if thread.kind == "advisor" else "agent"
 
 
-def is_address_refused(error: OSError) -> bool:
-    return isinstance(error, SMTPRecipientsRefused) and all(code >= 500 for code, _ in error.recipients.values())
-
-
-def deliver_mail(recipient: User, thread_id: UUID, sender_role: Role) -> bool:
+def deliver_unread_mail(recipient: User, thread_id: UUID, sender_role: Role) -> bool:
     """Return False if a later attempt may succeed where this one failed."""
     link = create_mail_link(recipient.id, recipient.language, f"{THREAD_ROUTES[recipient.role]}/{thread_id}")
-    try:
-        send_mail(recipient, "unread_message", sender_role=sender_role, link=link)
-    except OSError as error:
-        # The text of the error can hold the address.
-        logger.error("could not mail user_id=%s: %s", recipient.id, type(error).__name__)
-        return is_address_refused(error)
-    return True
+    return deliver_mail(recipient, "unread_message", sender_role=sender_role, link=link)
 
 
 def send_due_mail(thread_id: UUID, side: Side) -> None:
@@ -71,7 +57,7 @@ def send_due_mail(thread_id: UUID, side: Side) -> None:
     recipients = list_recipients(thread, side)
     db.session.commit()
 
-    results = [deliver_mail(recipient, thread_id, get_sender_role(thread, side)) for recipient in recipients]
+    results = [deliver_unread_mail(recipient, thread_id, get_sender_role(thread, side)) for recipient in recipients]
     if results and not any(results):
         postpone_mail(thread_id, side)
 

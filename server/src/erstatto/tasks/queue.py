@@ -39,6 +39,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
             for name, interval_seconds in {
                 "accounts.delete_expired_sessions": settings.recovery_interval_seconds,
+                "accounts.enqueue_account_mails": settings.recovery_interval_seconds,
                 "advisors.assign_waiting_returns": settings.recovery_interval_seconds,
                 "documents.delete_orphaned_objects": CLEANUP_INTERVAL_SECONDS,
                 "documents.recover_recognitions": settings.recovery_interval_seconds,

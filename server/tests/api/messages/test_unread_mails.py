@@ -3,7 +3,6 @@ from smtplib import SMTPRecipientsRefused
 
 import pytest
 
-from erstatto.services import unread_mails
 from erstatto.services.threads import UNREAD_MAIL_DELAY
 from erstatto.tasks.messages import enqueue_unread_mails
 from tests.api.filer import run_concurrently
@@ -91,6 +90,6 @@ def test_mail_is_sent_later_after_temporary_failure(advisor_to_filer, run_job, m
 
     advisor_to_filer.send_message()
     with monkeypatch.context() as patch:
-        patch.setattr(unread_mails, "send_mail", raise_error)
+        patch.setattr("erstatto.core.mail.send_mail", raise_error)
         assert run_job() == []
     assert run_job() == expected_recipients
