@@ -82,6 +82,11 @@ async function generateFiles(): Promise<void> {
       declareConstant("MAX_NOTE_LENGTH", "number", definitions.maxNoteLength) +
       declareConstant("MAX_REASON_LENGTH", "number", definitions.maxReasonLength) +
       declareConstant("MAX_ITEM_COUNT", "number", definitions.maxItemCount) +
+      declareConstant(
+        "LETTER_LIMITS",
+        'Record<"textLength" | "addressLineCount" | "addressLineLength" | "taxNumberLength", number>',
+        definitions.letterLimits,
+      ) +
       declareConstant("MAX_MESSAGE_LENGTH", "number", definitions.maxMessageLength) +
       declareConstant("CODE_LENGTH", "number", definitions.codeLength) +
       declareConstant("CODE_LIFETIME_MINUTES", "number", definitions.codeLifetimeMinutes) +

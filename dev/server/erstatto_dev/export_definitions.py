@@ -14,6 +14,7 @@ from erstatto.interview.catalog_model import Catalog, Field
 from erstatto.interview.sections.businesses import ASSET_FIELDS
 from erstatto.models.transactions import MAX_GIFT_RECIPIENT_COUNT
 from erstatto.routes.openapi import create_specification
+from erstatto.schemas import letters
 from erstatto.schemas.accounts import CODE_LENGTH, SignupRequest
 from erstatto.schemas.advisor_notes import MAX_NOTE_LENGTH
 from erstatto.schemas.messages import MAX_MESSAGE_LENGTH
@@ -54,6 +55,12 @@ def print_definitions() -> None:
             "giftRecipientCount": MAX_GIFT_RECIPIENT_COUNT,
             "searchLength": MAX_SEARCH_LENGTH,
             "pageSize": MAX_PAGE_SIZE,
+        },
+        "letterLimits": {
+            "textLength": letters.MAX_LETTER_TEXT_LENGTH,
+            "addressLineCount": letters.MAX_ADDRESS_LINE_COUNT,
+            "addressLineLength": letters.MAX_ADDRESS_LINE_LENGTH,
+            "taxNumberLength": letters.MAX_TAX_NUMBER_LENGTH,
         },
         "tenDayRule": {"firstDecemberDay": timing.FIRST_DECEMBER_DAY, "lastJanuaryDay": timing.LAST_JANUARY_DAY},
         "maxAmountCents": MAX_AMOUNT_CENTS,

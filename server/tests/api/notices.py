@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 
-from tests.api.filer import create_answers, load_household
+from tests.api.filer import PASSWORD, create_answers, load_household
 
 LATER = datetime(2027, 1, 20, 12, tzinfo=UTC)
 NOTICE_DATE = "2027-01-12"
@@ -31,3 +31,9 @@ def file_family(filer, assessment_type):
 
 def save_notice(filer, tax_return, **fields):
     return filer.send_request("PUT", f"/returns/{tax_return['id']}/assessment", DENIED_EXPENSES | fields)
+
+
+def renew_session(filer):
+    """A session lasts 30 days, which is less than the period for an objection."""
+    credentials = {"email": "filer@example.org", "password": PASSWORD}
+    filer.token = filer.send_request("POST", "/auth/login", credentials).json["token"]

@@ -28,6 +28,7 @@ ATTACHMENT = "/attachments/{message_id}"
 
 ROW = {"businessId": BUSINESS_ID, "bookingDate": "2026-03-02", "grossCents": -40_00}
 GROUP = {"counterpartyKey": "0" * 64, "isCredit": True}
+LETTER = {"kind": "receipts", "senderLines": ["Erika"], "recipientLines": ["Finanzamt"], "text": "Anbei"}
 REASON = {"reason": "Asked for in the thread"}
 
 
@@ -66,6 +67,9 @@ def list_requests(ids):
         ("POST", RETURN + "/filing-checks", OWNER, None),
         ("POST", RETURN + "/review", OWNER, None),
         ("PUT", RETURN + "/assessment", OWNER, {"assessedRefundCents": 0}),
+        ("GET", RETURN + "/letter-defaults", OWNER, None),
+        ("POST", RETURN + "/letter-preview", OWNER, LETTER),
+        ("POST", RETURN + "/letter-pdf", OWNER, LETTER),
         ("PUT", RETURN + "/notes/{note_id}/answer", OWNER, {"isAccepted": False}),
         ("GET", RETURN + "/documents", READERS, None),
         ("POST", RETURN + "/documents", OWNER, UPLOAD),

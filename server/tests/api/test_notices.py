@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import text
 
 from erstatto.core.database import db
-from tests.api.filer import PASSWORD, get_error, get_progress
-from tests.api.notices import LATER, file_family, file_sample, save_notice
+from tests.api.filer import Filer, get_error, get_progress, load_household
+from tests.api.notices import LATER, file_answers, file_family, file_sample, renew_session, save_notice
 from tests.api.staff import file_premium_return
 
 
@@ -52,6 +52,20 @@ def test_notice_date_gives_objection_due_date(filer, filed_return):
 
 def test_notice_posted_abroad_has_longer_period(filer, filed_return):
     assert save_notice(filer, filed_return, isPostedAbroad=True).json["objectionDueDate"] == "2027-03-12"
+
+
+@pytest.mark.parametrize(
+    ("address", "expected"),
+    [({}, "2027-05-28"), ({"postalCode": "20095", "city": "Hamburg"}, "2027-05-27")],
+    ids=["office and filer in NW", "filer has moved to HH"],
+)
+def test_corpus_christi_counts_only_if_filer_lives_in_state_of_office(app, clock, address, expected):
+    clock.time = datetime(2027, 4, 23, 12, tzinfo=UTC)
+    filer, answers = Filer(app, "april@example.org"), load_household("family")
+    answers["address"] |= address
+    assert (
+        save_notice(filer, file_answers(filer, answers), noticeDate="2027-04-23").json["objectionDueDate"] == expected
+    )
 
 
 def test_result_alone_has_no_due_date(filer, filed_return):
@@ -115,14 +129,13 @@ def test_two_notices_add_up_to_result(filer, individual_return):
     assert (saved_return["status"], saved_return["assessedRefundCents"]) == ("assessed", 2_000_00)
 
 
-def test_due_date_moves_to_second_notice_once_first_has_passed(client, filer, individual_return, clock):
+def test_due_date_moves_to_second_notice_once_first_has_passed(filer, individual_return, clock):
     save_notice(filer, individual_return, role="spouse")
     clock.time = datetime(2027, 2, 8, 12, tzinfo=UTC)
     save_notice(filer, individual_return, role="taxpayer", noticeDate="2027-02-08")
     assert filer.get_return(individual_return)["objectionDueDate"] == "2027-02-18"
     clock.time = datetime(2027, 2, 19, 12, tzinfo=UTC)
-    credentials = {"email": "filer@example.org", "password": PASSWORD}
-    filer.token = client.post("/auth/login", json=credentials).json["token"]  # A session lasts 30 days.
+    renew_session(filer)
     assert filer.get_return(individual_return)["objectionDueDate"] == "2027-03-12"
 
 

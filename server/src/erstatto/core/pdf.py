@@ -20,8 +20,8 @@ def format_date(value: date) -> str:
     return value.strftime("%d.%m.%Y")
 
 
-def create_pdf(title: str) -> FPDF:
-    """Return an A4 document that starts with title. The font covers the Latin, Greek and Cyrillic scripts."""
+def create_blank_pdf(title: str) -> FPDF:
+    """Return an A4 document with one empty page. The font covers the Latin, Greek and Cyrillic scripts."""
     pdf = FPDF(format="A4")
     pdf.add_font(FONT_FAMILY, "", font_files["Roboto"])
     pdf.add_font(FONT_FAMILY, "B", font_files["RobotoBold"])
@@ -32,6 +32,12 @@ def create_pdf(title: str) -> FPDF:
     pdf.set_text_color(NAVY)
     pdf.set_draw_color(HAIRLINE_GREY)
     pdf.add_page()
+    return pdf
+
+
+def create_pdf(title: str) -> FPDF:
+    """Return a document that starts with title."""
+    pdf = create_blank_pdf(title)
     pdf.set_font(FONT_FAMILY, "B", 20)
     pdf.multi_cell(0, 10, title, align="L", new_x="LMARGIN", new_y="NEXT")
     pdf.set_font(FONT_FAMILY, "", 10)

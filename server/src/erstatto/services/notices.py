@@ -5,6 +5,8 @@ from datetime import date
 from erstatto.core.clock import convert_to_tax_date
 from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
+from erstatto.elster.office_directory import list_states
+from erstatto.elster.tax_offices import find_tax_office
 from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models import TaxReturn
 from erstatto.notice.comparison import compare_notice, create_filed_return
@@ -12,7 +14,7 @@ from erstatto.notice.deadline import calculate_objection_due_date
 from erstatto.notice.models import CheckedNotice, TaxNotice
 from erstatto.schemas.notices import AssessmentRequest
 from erstatto.tax.answers import Answers
-from erstatto.tax.answers.household import Address, FederalState, Household
+from erstatto.tax.answers.household import Address, FederalState
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.explanation import Estimate
 
@@ -53,10 +55,11 @@ def require_plausible_date(tax_return: TaxReturn, notice_date: date) -> None:
         raise ApiError(422, "noticeDateBeforeFiling", f"noticeDate={notice_date} is before the return was filed")
 
 
-def find_holiday_state(answers: Answers) -> FederalState | None:
-    """The state of residence is also that of the tax office. For a filer abroad, the office's state is not known."""
-    is_abroad = (answers.address or Address()).postal_code is None
-    return None if is_abroad else (answers.household or Household()).federal_state
+def find_holiday_state(answers: Answers, role: PersonRole | None) -> FederalState | None:
+    """The filer's holidays move the notification and the office's the last day, so both must be in the same state."""
+    office = find_tax_office(answers, role or "taxpayer")
+    home_states = list_states((answers.address or Address()).postal_code or "")
+    return office.federal_state if office and home_states == [office.federal_state] else None
 
 
 def create_notice(request: AssessmentRequest, earlier: TaxNotice | None) -> TaxNotice:
@@ -76,7 +79,7 @@ def check_notice(tax_return: TaxReturn, notice: TaxNotice) -> CheckedNotice:
     due_date = None
     if notice.notice_date:
         require_plausible_date(tax_return, notice.notice_date)
-        state = find_holiday_state(answers)
+        state = find_holiday_state(answers, notice.role)
         due_date = calculate_objection_due_date(notice.notice_date, notice.is_posted_abroad, state)
     return CheckedNotice(**dict(notice), objection_due_date=due_date, comparison=compare_notice(filed, notice))
 
