@@ -17,6 +17,7 @@ const STABLE_PAGE_IDS = {
     ...["maritalStatus", "marriageDate", "widowedDate", "separationDate", "federalState", "religion", "spouseName"],
     ...["name", "taxId", "disabilityDegree", "disabilityMarks", "address", "taxNumber", "iban", "accountHolder"],
     ...["childName", "parentage", "otherParent", "childHousehold", "childDetails", "childRelationship"],
+    ...["divorceDate", "taxingCommunity", "bic", "absenceReason"],
   ],
   employers: ["employerName", "civilServant", "taxClass"],
   commutes: ["commuteRoute", "transportMode", "workplace"],

@@ -6,6 +6,7 @@ import type { Condition } from "./types";
 
 export function testValue({ operator, values, threshold }: Condition, value: unknown, year: number): boolean {
   if (operator === "includes") return values.some((option) => (value as unknown[]).includes(option));
+  if (operator === "startsWith") return values.some((prefix) => (value as string).startsWith(prefix as string));
   if (operator === "isOneOf" || operator === "isNoneOf")
     return values.includes(value as string) === (operator === "isOneOf");
   const number = typeof value === "string" ? year - getYear(value) : (value as number);

@@ -31,7 +31,7 @@ const ENTRY_IDS_BY_LINE: Partial<Record<LineKey, string[]>> = {
   specialExpenses: ["topics", "churchTaxSettlement", "childcare", "schoolFees", "donations", ...EDUCATION],
   extraordinaryBurdens: [
     ...["medical", "disabilityDegree", "disabilityMarks", "adultChild", "childDisability", "childHelpless"],
-    ...["caredPersons", "supportedPersons"],
+    ...["caredPersons", "carer", "supportedPersons"],
   ],
   excessRefund: ["churchTaxSettlement", "healthPremiums"],
   childAllowances: CHILDREN,

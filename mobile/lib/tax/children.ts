@@ -3,7 +3,7 @@ import * as law from "@/lib/generated/statutoryValues";
 
 import { countMonthsFromYearStart, getMonth } from "./dates";
 import { createDetail } from "./explanation";
-import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumCents } from "./money";
+import { ceilDivide, ceilToEuro, floorDivide, floorToEuro } from "./money";
 import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -103,27 +103,31 @@ export function listChildClaims(
 }
 
 /**
- * Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home.
+ * The months in which the child counts for the relief of § 24b EStG.
  * role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
  */
+function listSingleParentMonths(household: Household, claim: ChildClaim, role: PersonRole | null): number[] {
+  const { child } = claim;
+  if (!household.isSingleParent || child.livesInHousehold === false) return [];
+  if (role === "spouse" && child.parentage !== "spouse") return [];
+  let endMonth = household.singleParentEndMonth ?? 12;
+  if (household.maritalStatus === "married" && household.maritalStatusDate) {
+    endMonth = Math.min(endMonth, getMonth(household.maritalStatusDate));
+  }
+  return claim.months.filter((month) => (household.singleParentStartMonth ?? 1) <= month && month <= endMonth);
+}
+
+/** Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home. */
 export function itemizeSingleParentRelief(
   household: Household,
   claims: ChildClaim[],
   role: PersonRole | null,
 ): Details {
   if (!household.isSingleParent) return [];
-  let endMonth = household.singleParentEndMonth ?? 12;
-  if (household.maritalStatus === "married" && household.maritalStatusDate) {
-    endMonth = Math.min(endMonth, getMonth(household.maritalStatusDate));
-  }
-  const residentClaims = claims.filter(
-    ({ child }) => child.livesInHousehold !== false && (role !== "spouse" || child.parentage === "spouse"),
-  );
-  const annualAmountsCents = MONTHS.slice((household.singleParentStartMonth ?? 1) - 1, endMonth)
-    .map((month) => residentClaims.filter((claim) => claim.months.includes(month)).length)
-    .filter((childCount) => childCount > 0)
-    .map((childCount) => law.SINGLE_PARENT_RELIEF_CENTS + (childCount - 1) * law.FURTHER_CHILD_RELIEF_CENTS);
-  if (role && annualAmountsCents.length === 0) return [];
-  const amountCents = ceilToEuro(ceilDivide(sumCents(...annualAmountsCents), 12));
-  return [createDetail("singleParentRelief", amountCents, { monthCount: annualAmountsCents.length })];
+  const childMonths = claims.flatMap((claim) => listSingleParentMonths(household, claim, role));
+  const monthCount = new Set(childMonths).size;
+  if (role && monthCount === 0) return [];
+  const furtherCents = (childMonths.length - monthCount) * law.FURTHER_CHILD_RELIEF_CENTS;
+  const amountCents = ceilToEuro(ceilDivide(monthCount * law.SINGLE_PARENT_RELIEF_CENTS + furtherCents, 12));
+  return [createDetail("singleParentRelief", amountCents, { monthCount })];
 }

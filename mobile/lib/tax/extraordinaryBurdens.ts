@@ -49,11 +49,16 @@ function itemizeDisabilityTravel(unit: TaxUnit): Details {
   return dropZeroDetails([createDetail("disabilityTravel", cents)]);
 }
 
-/** § 33 EStG. */
-function itemizeGeneralBurdens(unit: TaxUnit, totalIncomeCents: number): Details {
+/** Returns the unit's part of the costs and of their refunds. */
+function calculateMedicalCosts(unit: TaxUnit): [number, number] {
   const percent = unit.shares.medicalPercent;
   const paidCents = calculateCostShare(unit, unit.deductions.medicalCents, percent);
-  const refundCents = floorToEuro(calculateShare(unit, unit.deductions.medicalRefundCents, percent));
+  return [paidCents, floorToEuro(calculateShare(unit, unit.deductions.medicalRefundCents, percent))];
+}
+
+/** § 33 EStG. */
+function itemizeGeneralBurdens(unit: TaxUnit, totalIncomeCents: number): Details {
+  const [paidCents, refundCents] = calculateMedicalCosts(unit);
   const details = [
     ...subtractFromDetails(dropZeroDetails([createDetail("medical", paidCents)]), refundCents, "medicalRefund"),
     ...itemizeDisabilityTravel(unit),
@@ -81,41 +86,64 @@ function itemizeChildBurdens({ child, label, adultMonthCount, halfCount }: Child
   ]);
 }
 
+/** Returns the carers within the unit and all carers. § 33b (6) EStG counts heads, whatever each one did. */
+function countCarers(cared: Schemas["CaredPerson"], unit: TaxUnit): [number, number] {
+  let ownCount = cared.carer === "both" ? 2 : 1;
+  let spouseCount = ownCount;
+  if (unit.individualRole) {
+    const ownPercent = calculateShare(unit, 100, unit.shares.carePercent);
+    [ownCount, spouseCount] = [ownPercent ? 1 : 0, 0 < ownPercent && ownPercent < 100 ? 2 : 1];
+  }
+  return [ownCount, (cared.carerCount ?? 1) - 1 + spouseCount];
+}
+
 /** Pflege-Pauschbetrag, § 33b (6) EStG. */
 function itemizeCare(cared: Schemas["CaredPerson"], unit: TaxUnit): EstimateDetail {
   const fullCents = cared.careLevel ? law.CARE_ALLOWANCES_CENTS[cared.careLevel] : 0;
-  const cents = calculateCostShare(unit, ceilDivide(fullCents, cared.carerCount ?? 1), unit.shares.carePercent);
+  const [ownCount, totalCount] = countCarers(cared, unit);
+  const cents = ceilToEuro(ceilDivide(fullCents * ownCount, totalCount));
   return createDetail("careAllowance", cents, { label: cared.label ?? "" });
 }
 
-/** § 33a (1) and (3) EStG. The annual amounts are prorated by month and scaled by the recipient's country. */
+/** § 33a (1) and (3) EStG: by the months of support, and if isScaled by the recipient's country. */
+function prorateAmount(annualCents: number, supported: SupportedPerson, isScaled: boolean): number {
+  const percent = isScaled ? law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence ?? "germany"] : 100;
+  return ceilToEuro(ceilDivide(annualCents * (supported.monthCount ?? 12) * percent, 12 * 100));
+}
+
+/** The maximum before the recipient's own income. */
+function calculateMaintenanceNeed(supported: SupportedPerson, parameters: YearParameters): number {
+  const basicCents = prorateAmount(parameters.tariff.basicAllowanceEuro * 100, supported, true);
+  return basicCents + ceilToEuro(supported.healthInsuranceCents ?? 0);
+}
+
 function calculateMaintenanceMaximum(supported: SupportedPerson, parameters: YearParameters): number {
-  const monthCount = supported.monthCount ?? 12;
-  const percent = law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence ?? "germany"];
-
-  function prorateAmount(annualCents: number, scalePercent: number): number {
-    return ceilToEuro(ceilDivide(annualCents * monthCount * scalePercent, 12 * 100));
-  }
-
   const [benefitCents, grantCents] = [floorToEuro(supported.benefitCents ?? 0), floorToEuro(supported.grantCents ?? 0)];
-  const allowanceCents = prorateAmount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, 100);
+  const allowanceCents = prorateAmount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, supported, false);
   const ownCents = floorToEuro(supported.incomeCents ?? 0) + Math.max(0, benefitCents - allowanceCents);
-  let countedCents = Math.max(0, ownCents - prorateAmount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, percent));
+  let countedCents = Math.max(0, ownCents - prorateAmount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, supported, true));
   countedCents += Math.max(0, grantCents - Math.max(0, allowanceCents - benefitCents));
-  const basicCents = prorateAmount(parameters.tariff.basicAllowanceEuro * 100, percent);
-  return Math.max(0, basicCents + ceilToEuro(supported.healthInsuranceCents ?? 0) - countedCents);
+  return Math.max(0, calculateMaintenanceNeed(supported, parameters) - countedCents);
 }
 
 /** For a member of the household, the maximum is presumed to have been spent (R 33a.1 EStR). */
+function calculateMaintenancePayment(supported: SupportedPerson, parameters: YearParameters): number {
+  if (supported.residence === "household") return calculateMaintenanceNeed(supported, parameters);
+  return ceilToEuro(supported.paidCents ?? 0);
+}
+
+/** § 33a (1) sentence 7 EStG: everyone who paid shares the maximum in proportion to their payments. */
 function itemizeMaintenance(supported: SupportedPerson, unit: TaxUnit): EstimateDetail {
   const label = supported.label ?? "";
   if (supported.isEligible === false) return createDetail("ineligibleMaintenance", 0, { label });
-  const maximumCents = calculateMaintenanceMaximum(supported, unit.parameters);
-  const cents = supported.residence === "household" ? maximumCents : Math.min(supported.paidCents ?? 0, maximumCents);
-  return createDetail("maintenance", calculateCostShare(unit, cents, unit.shares.maintenancePercent), {
-    label,
-    maximumCents,
-  });
+  let maximumCents = calculateMaintenanceMaximum(supported, unit.parameters);
+  const paidCents = calculateMaintenancePayment(supported, unit.parameters);
+  const otherCents = floorToEuro(supported.otherSupportCents ?? 0);
+  if (otherCents) {
+    maximumCents = 100 * ceilDivide((maximumCents / 100) * (paidCents / 100), (paidCents + otherCents) / 100);
+  }
+  const shareCents = calculateCostShare(unit, Math.min(paidCents, maximumCents), unit.shares.maintenancePercent);
+  return createDetail("maintenance", shareCents, { label, maximumCents });
 }
 
 export function itemizeExtraordinaryBurdens(unit: TaxUnit, totalIncomeCents: number): Details {

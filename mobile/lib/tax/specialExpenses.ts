@@ -68,13 +68,16 @@ export function splitPartyDonations(unit: TaxUnit): [number, number] {
   return [Math.min(paidCents, tierCents), Math.min(Math.max(0, paidCents - tierCents), tierCents)];
 }
 
+function sumBusinessRevenue(unit: TaxUnit): number {
+  return sumBy(listPersons(unit).flatMap(listBusinesses), (business) => business.revenueCents);
+}
+
 /** § 10b EStG. */
 function itemizeDonations(unit: TaxUnit, totalIncomeCents: number): Details {
   const paidCents = calculateCostShare(unit, unit.deductions.donationCents, unit.shares.donationPercent);
-  const revenueCents = sumBy(listPersons(unit).flatMap(listBusinesses), (business) => business.revenueCents);
   const maximumCents = Math.max(
     calculatePercentUp(Math.max(0, totalIncomeCents), law.DONATION_INCOME_PERCENT),
-    ceilToEuro(floorDivide(revenueCents * law.DONATION_REVENUE_BASIS_POINTS, 10_000)),
+    ceilToEuro(floorDivide(sumBusinessRevenue(unit) * law.DONATION_REVENUE_BASIS_POINTS, 10_000)),
   );
   const details = capDetails([createDetail("donations", paidCents)], maximumCents, "donationCap");
   return dropZeroDetails([...details, createDetail("partyDonations", splitPartyDonations(unit)[1])]);

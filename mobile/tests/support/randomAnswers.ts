@@ -14,7 +14,6 @@ const FIXED_VALUES = {
   taxNumber: "4181508154",
   officeNumber: "2241",
   taxId: "86095742719",
-  iban: "DE89370400440532013000",
 };
 
 function createAmount(field: Field, limitCents: unknown): number {
@@ -53,6 +52,8 @@ function createValue(field: Field, limit: unknown, year: number): unknown {
       return createDate(field, year);
     case "text":
       return faker.string.alpha(4);
+    case "iban":
+      return faker.helpers.arrayElement(["DE89370400440532013000", "CH5604835012345678009"]);
     default:
       return FIXED_VALUES[getFieldName(field.path)];
   }

@@ -3,8 +3,9 @@
 import tomllib
 from functools import cache
 from importlib.resources import files
+from typing import Self
 
-from pydantic import BaseModel
+from pydantic import BaseModel, model_validator
 
 
 class Caption(BaseModel, extra="forbid"):
@@ -16,6 +17,8 @@ class FieldDefinition(Caption):
     max_length: int | None = None
     # The captions of an enumeration's codes.
     options: dict[str, Caption] = {}
+    # The identifier of a field of the same form whose options this one shares.
+    options_source: str | None = None
 
 
 class FormDefinition(BaseModel, extra="forbid"):
@@ -23,6 +26,13 @@ class FormDefinition(BaseModel, extra="forbid"):
     # Headings, by the path of their block below the form.
     headings: dict[str, Caption] = {}
     fields: dict[str, FieldDefinition]
+
+    @model_validator(mode="after")
+    def copy_shared_options(self) -> Self:
+        for field in self.fields.values():
+            if field.options_source:
+                field.options = self.fields[field.options_source].options
+        return self
 
 
 @cache

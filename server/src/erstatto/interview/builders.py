@@ -81,6 +81,10 @@ def require_selection(path: str, *options: str) -> Condition:
     return Condition(path=path, operator="includes", values=list(options))
 
 
+def require_prefix(path: str, *prefixes: str) -> Condition:
+    return Condition(path=path, operator="startsWith", values=list(prefixes))
+
+
 def require_above(path: str, threshold: int) -> Condition:
     return Condition(path=path, operator="isAbove", threshold=threshold)
 

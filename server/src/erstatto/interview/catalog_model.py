@@ -16,13 +16,13 @@ SectionId = Literal["personal", "employment", "expenses", "selfEmployment", "cap
 
 
 class Condition(CamelModel):
-    """`isOneOf` and `isNoneOf` test a choice and `includes` a multiple choice against values.
+    """`isOneOf` and `isNoneOf` test a choice, `includes` a multiple choice and `startsWith` a text against values.
 
     `isAbove` and `isAtMost` test a number against threshold. For a date, the number is the tax year less its year.
     """
 
     path: str
-    operator: Literal["isOneOf", "isNoneOf", "includes", "isAbove", "isAtMost"]
+    operator: Literal["isOneOf", "isNoneOf", "includes", "startsWith", "isAbove", "isAtMost"]
     values: list[str | bool] = []
     threshold: int = 0
 

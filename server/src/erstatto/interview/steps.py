@@ -47,6 +47,8 @@ class Expansion:
             return None
         if condition.operator == "includes":
             return any(option in value for option in condition.values)
+        if condition.operator == "startsWith":
+            return any(value.startswith(prefix) for prefix in condition.values)
         if condition.operator in ("isOneOf", "isNoneOf"):
             return (value in condition.values) == (condition.operator == "isOneOf")
         number = self.year - int(value[:4]) if isinstance(value, str) else value

@@ -102,27 +102,30 @@ def list_child_claims(
     return sorted(claims, key=lambda claim: (str(claim.child.birth_date), -claim.allowance_cents, claim.benefit_cents))
 
 
-def itemize_single_parent_relief(household: Household, claims: list[ChildClaim], role: PersonRole | None) -> Details:
-    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home.
+def list_single_parent_months(household: Household, claim: ChildClaim, role: PersonRole | None) -> list[int]:
+    """The months in which the child counts for the relief of § 24b EStG.
 
     role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
     """
-    if not household.is_single_parent:
+    child = claim.child
+    if not household.is_single_parent or child.lives_in_household is False:
+        return []
+    if role == "spouse" and child.parentage != "spouse":
         return []
     end_month = household.single_parent_end_month or 12
     if household.marital_status == "married" and household.marital_status_date:
         end_month = min(end_month, household.marital_status_date.month)
-    resident_claims = [
-        claim
-        for claim in claims
-        if claim.child.lives_in_household is not False and (role != "spouse" or claim.child.parentage == "spouse")
-    ]
-    annual_amounts_cents = []
-    for month in range(household.single_parent_start_month or 1, end_month + 1):
-        if child_count := sum(month in claim.months for claim in resident_claims):
-            further_cents = (child_count - 1) * law.FURTHER_CHILD_RELIEF_CENTS
-            annual_amounts_cents.append(law.SINGLE_PARENT_RELIEF_CENTS + further_cents)
-    if role and not annual_amounts_cents:
+    return [month for month in claim.months if (household.single_parent_start_month or 1) <= month <= end_month]
+
+
+def itemize_single_parent_relief(household: Household, claims: list[ChildClaim], role: PersonRole | None) -> Details:
+    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home."""
+    if not household.is_single_parent:
         return []
-    amount_cents = ceil_to_euro(ceil_divide(sum(annual_amounts_cents), 12))
-    return [create_detail("singleParentRelief", amount_cents, {"monthCount": len(annual_amounts_cents)})]
+    child_months = [month for claim in claims for month in list_single_parent_months(household, claim, role)]
+    month_count = len(set(child_months))
+    if role and month_count == 0:
+        return []
+    further_cents = (len(child_months) - month_count) * law.FURTHER_CHILD_RELIEF_CENTS
+    amount_cents = ceil_to_euro(ceil_divide(month_count * law.SINGLE_PARENT_RELIEF_CENTS + further_cents, 12))
+    return [create_detail("singleParentRelief", amount_cents, {"monthCount": month_count})]

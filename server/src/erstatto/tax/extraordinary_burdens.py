@@ -63,11 +63,16 @@ def itemize_disability_travel(unit: TaxUnit) -> Details:
     return drop_zero_details([create_detail("disabilityTravel", cents)])
 
 
-def itemize_general_burdens(unit: TaxUnit, total_income_cents: int) -> Details:
-    """§ 33 EStG."""
+def calculate_medical_costs(unit: TaxUnit) -> tuple[int, int]:
+    """Return the unit's part of the costs and of their refunds."""
     percent = unit.shares.medical_percent
     paid_cents = calculate_cost_share(unit, unit.deductions.medical_cents, percent)
-    refund_cents = floor_to_euro(calculate_share(unit, unit.deductions.medical_refund_cents, percent))
+    return paid_cents, floor_to_euro(calculate_share(unit, unit.deductions.medical_refund_cents, percent))
+
+
+def itemize_general_burdens(unit: TaxUnit, total_income_cents: int) -> Details:
+    """§ 33 EStG."""
+    paid_cents, refund_cents = calculate_medical_costs(unit)
     details = drop_zero_details([create_detail("medical", paid_cents)])
     details = subtract_from_details(details, refund_cents, "medicalRefund") + itemize_disability_travel(unit)
     burden_cents = calculate_reasonable_burden(total_income_cents, len(unit.child_claims), unit.has_splitting)
@@ -96,38 +101,64 @@ def itemize_child_burdens(claim: ChildClaim) -> Details:
     )
 
 
+def count_carers(cared: CaredPerson, unit: TaxUnit) -> tuple[int, int]:
+    """Return the carers within the unit and all carers. § 33b (6) EStG counts heads, whatever each one did."""
+    if unit.individual_role is None:
+        own_count = spouse_count = 2 if cared.carer == "both" else 1
+    else:
+        own_percent = calculate_share(unit, 100, unit.shares.care_percent)
+        own_count, spouse_count = (1 if own_percent else 0), (2 if 0 < own_percent < 100 else 1)
+    return own_count, (cared.carer_count or 1) - 1 + spouse_count
+
+
 def itemize_care(cared: CaredPerson, unit: TaxUnit) -> EstimateDetail:
     """Pflege-Pauschbetrag, § 33b (6) EStG."""
     full_cents = law.CARE_ALLOWANCES_CENTS[cared.care_level] if cared.care_level else 0
-    cents = calculate_cost_share(unit, ceil_divide(full_cents, cared.carer_count or 1), unit.shares.care_percent)
+    own_count, total_count = count_carers(cared, unit)
+    cents = ceil_to_euro(ceil_divide(full_cents * own_count, total_count))
     return create_detail("careAllowance", cents, {"label": cared.label or ""})
 
 
+def prorate_amount(annual_cents: int, supported: SupportedPerson, is_scaled: bool) -> int:
+    """§ 33a (1) and (3) EStG: by the months of support, and if is_scaled by the recipient's country."""
+    percent = law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence or "germany"] if is_scaled else 100
+    return ceil_to_euro(ceil_divide(annual_cents * (supported.month_count or 12) * percent, 12 * 100))
+
+
+def calculate_maintenance_need(supported: SupportedPerson, parameters: YearParameters) -> int:
+    """The maximum before the recipient's own income."""
+    basic_cents = prorate_amount(parameters.tariff.basic_allowance_euro * 100, supported, is_scaled=True)
+    return basic_cents + ceil_to_euro(supported.health_insurance_cents or 0)
+
+
 def calculate_maintenance_maximum(supported: SupportedPerson, parameters: YearParameters) -> int:
-    """§ 33a (1) and (3) EStG. The annual amounts are prorated by month and scaled by the recipient's country."""
-    month_count = supported.month_count or 12
-    percent = law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence or "germany"]
-
-    def prorate_amount(annual_cents: int, scale_percent: int) -> int:
-        return ceil_to_euro(ceil_divide(annual_cents * month_count * scale_percent, 12 * 100))
-
     benefit_cents, grant_cents = floor_to_euro(supported.benefit_cents or 0), floor_to_euro(supported.grant_cents or 0)
-    allowance_cents = prorate_amount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, 100)
+    allowance_cents = prorate_amount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, supported, is_scaled=False)
     own_cents = floor_to_euro(supported.income_cents or 0) + max(0, benefit_cents - allowance_cents)
-    counted_cents = max(0, own_cents - prorate_amount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, percent))
+    counted_cents = max(
+        0, own_cents - prorate_amount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, supported, is_scaled=True)
+    )
     counted_cents += max(0, grant_cents - max(0, allowance_cents - benefit_cents))
-    basic_cents = prorate_amount(parameters.tariff.basic_allowance_euro * 100, percent)
-    return max(0, basic_cents + ceil_to_euro(supported.health_insurance_cents or 0) - counted_cents)
+    return max(0, calculate_maintenance_need(supported, parameters) - counted_cents)
+
+
+def calculate_maintenance_payment(supported: SupportedPerson, parameters: YearParameters) -> int:
+    """For a member of the household, the maximum is presumed to have been spent (R 33a.1 EStR)."""
+    if supported.residence == "household":
+        return calculate_maintenance_need(supported, parameters)
+    return ceil_to_euro(supported.paid_cents or 0)
 
 
 def itemize_maintenance(supported: SupportedPerson, unit: TaxUnit) -> EstimateDetail:
-    """For a member of the household, the maximum is presumed to have been spent (R 33a.1 EStR)."""
+    """§ 33a (1) sentence 7 EStG: everyone who paid shares the maximum in proportion to their payments."""
     values: DetailValues = {"label": supported.label or ""}
     if supported.is_eligible is False:
         return create_detail("ineligibleMaintenance", 0, values)
     maximum_cents = calculate_maintenance_maximum(supported, unit.parameters)
-    cents = maximum_cents if supported.residence == "household" else min(supported.paid_cents or 0, maximum_cents)
-    share_cents = calculate_cost_share(unit, cents, unit.shares.maintenance_percent)
+    paid_cents = calculate_maintenance_payment(supported, unit.parameters)
+    if other_cents := floor_to_euro(supported.other_support_cents or 0):
+        maximum_cents = 100 * ceil_divide(maximum_cents // 100 * (paid_cents // 100), (paid_cents + other_cents) // 100)
+    share_cents = calculate_cost_share(unit, min(paid_cents, maximum_cents), unit.shares.maintenance_percent)
     return create_detail("maintenance", share_cents, values | {"maximumCents": maximum_cents})
 
 

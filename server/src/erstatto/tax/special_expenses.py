@@ -75,13 +75,16 @@ def split_party_donations(unit: TaxUnit) -> tuple[int, int]:
     return min(paid_cents, tier_cents), min(max(0, paid_cents - tier_cents), tier_cents)
 
 
+def sum_business_revenue(unit: TaxUnit) -> int:
+    return sum(business.revenue_cents or 0 for person in list_persons(unit) for business in list_businesses(person))
+
+
 def itemize_donations(unit: TaxUnit, total_income_cents: int) -> Details:
     """§ 10b EStG."""
     paid_cents = calculate_cost_share(unit, unit.deductions.donation_cents, unit.shares.donation_percent)
-    revenue_cents = sum(b.revenue_cents or 0 for person in list_persons(unit) for b in list_businesses(person))
     maximum_cents = max(
         calculate_percent_up(max(0, total_income_cents), law.DONATION_INCOME_PERCENT),
-        ceil_to_euro(revenue_cents * law.DONATION_REVENUE_BASIS_POINTS // 10_000),
+        ceil_to_euro(sum_business_revenue(unit) * law.DONATION_REVENUE_BASIS_POINTS // 10_000),
     )
     details = cap_details([create_detail("donations", paid_cents)], maximum_cents, "donationCap")
     return drop_zero_details([*details, create_detail("partyDonations", split_party_donations(unit)[1])])

@@ -4,7 +4,7 @@ from functools import cached_property
 from erstatto.elster.entries import create_person_index
 from erstatto.elster.nodes import Entry
 from erstatto.tax.answers import Answers
-from erstatto.tax.answers.person import PersonRole
+from erstatto.tax.answers.person import Person, PersonRole
 from erstatto.tax.assessment import Assessment, assess_unit
 from erstatto.tax.tax_unit import TaxUnit
 
@@ -23,6 +23,12 @@ class ReturnContext:
     @property
     def is_joint(self) -> bool:
         return len(self.unit.incomes) == 2
+
+    @property
+    def partner(self) -> Person | None:
+        """The spouse who is not part of this individual return."""
+        role = self.unit.individual_role
+        return role and (self.answers.spouse if role == "taxpayer" else self.answers.taxpayer)
 
     @cached_property
     def assessment(self) -> Assessment:

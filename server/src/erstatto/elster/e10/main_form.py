@@ -2,8 +2,12 @@
 
 from erstatto.elster.e10.bank_account import create_bank_account_block
 from erstatto.elster.e10.context import ReturnContext
+from erstatto.elster.e10.item_rows import ItemRow, create_itemized_block, drop_zero_rows
+from erstatto.elster.e10.mobility_premium import has_mobility_premium
 from erstatto.elster.e10.personal_details import create_personal_blocks
-from erstatto.elster.entries import create_cross, create_euros, create_text
+from erstatto.elster.e10.religion import create_religion_change_block
+from erstatto.elster.e10.tax_ids import find_duplicate_tax_id
+from erstatto.elster.entries import create_cross
 from erstatto.elster.nodes import Block, create_block
 from erstatto.tax.explanation import sum_details
 from erstatto.tax.losses import list_remaining_losses
@@ -22,27 +26,29 @@ def create_wage_replacement_block(context: ReturnContext, income: PersonIncome) 
     """Benefits on a wage statement belong to Anlage N."""
     role, person = income.role, income.person
     rows = [
-        ("Erhaltene Leistungen", floor_to_euro(person.wage_replacement_cents or 0)),
-        ("Zurückgezahlte Leistungen", -ceil_to_euro(person.repaid_wage_replacement_cents or 0)),
+        ItemRow("Erhaltene Leistungen", floor_to_euro(person.wage_replacement_cents or 0)),
+        ItemRow("Zurückgezahlte Leistungen", -ceil_to_euro(person.repaid_wage_replacement_cents or 0)),
     ]
-    items = [
-        create_block("Einz", create_text("E0104110", label), create_euros("E0104113", cents))
-        for label, cents in rows
-        if cents
-    ]
-    total = create_euros("E0104801", sum(cents for _, cents in rows), keeps_zero=bool(items))
     return create_block(
         "Eink_Ers",
         context.create_person_index(role),
-        create_block("Inl", *items, create_block("Sum", total)),
+        create_itemized_block("Inl", ("E0104110", "E0104113", "E0104801"), drop_zero_rows(rows)),
         answer_path=f"{role}.wageReplacementCents",
     )
 
 
 def create_main_form(context: ReturnContext) -> Block | None:
+    incomes = context.unit.incomes
     return create_block(
         "ESt1A",
-        create_block("Art_Erkl", create_cross("E0100001", True), create_cross("E0100003", has_remaining_loss(context))),
+        find_duplicate_tax_id(context.answers),
+        create_block(
+            "Art_Erkl",
+            create_cross("E0100001", True),
+            create_cross("E0100003", has_remaining_loss(context)),
+            create_cross("E0100302", has_mobility_premium(context)),
+        ),
         create_block("Allg", *create_personal_blocks(context), create_bank_account_block(context)),
-        *(create_wage_replacement_block(context, income) for income in context.unit.incomes),
+        *(create_wage_replacement_block(context, income) for income in incomes),
+        *(create_religion_change_block(context, income) for income in incomes),
     )

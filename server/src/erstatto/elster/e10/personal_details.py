@@ -4,13 +4,13 @@ import re
 
 from erstatto.elster.characters import transliterate_text
 from erstatto.elster.e10.context import ReturnContext
-from erstatto.elster.entries import create_cross, create_date, create_option, create_text
+from erstatto.elster.e10.religion import create_religion_entry
+from erstatto.elster.entries import create_cross, create_date, create_text
 from erstatto.elster.nodes import Block, Node, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.household import Address, Household
 from erstatto.tax.person_income import PersonIncome
 
-RELIGION_CODES = {"none": "11", "catholic": "03", "protestant": "02", "otherTaxing": "10"}
 MARITAL_DATE_IDENTIFIERS = {
     "married": "E0100701",
     "widowed": "E0100702",
@@ -60,20 +60,20 @@ def create_person_a_block(context: ReturnContext, income: PersonIncome) -> Block
         create_date("E0100401", person.birth_date, f"{role}.birthDate"),
         create_text("E0100201", person.last_name, f"{role}.lastName"),
         create_text("E0100301", person.first_name, f"{role}.firstName"),
-        create_option("E0100402", RELIGION_CODES[person.religion or "none"], f"{role}.religion"),
+        create_religion_entry(("E0100402", "E0101105"), income, context.year),
         *list_address_entries(context.answers.address or Address(), context.year),
         create_marital_date_entry(context.unit.household),
     )
 
 
-def create_person_b_block(income: PersonIncome) -> Block | None:
+def create_person_b_block(context: ReturnContext, income: PersonIncome) -> Block | None:
     role, person = income.role, income.person
     return create_block(
         "B",
         create_date("E0101001", person.birth_date, f"{role}.birthDate"),
         create_text("E0100901", person.last_name, f"{role}.lastName"),
         create_text("E0100801", person.first_name, f"{role}.firstName"),
-        create_option("E0101002", RELIGION_CODES[person.religion or "none"], f"{role}.religion"),
+        create_religion_entry(("E0101002", "E0102302"), income, context.year),
     )
 
 
@@ -87,5 +87,5 @@ def create_personal_blocks(context: ReturnContext) -> list[Block | None]:
             create_cross("E0102602", context.unit.individual_role is not None),
             answer_path="household.assessmentType",
         ),
-        *map(create_person_b_block, other_incomes),
+        *(create_person_b_block(context, income) for income in other_incomes),
     ]

@@ -1,7 +1,8 @@
 """Anlage Vorsorgeaufwand. Riester belongs to Anlage AV, and a child's premiums to Anlage Kind."""
 
 from erstatto.elster.e10.context import ReturnContext
-from erstatto.elster.entries import create_euros, create_option, create_text, create_yes, create_yes_no
+from erstatto.elster.e10.item_rows import ItemRow, create_itemized_block, drop_zero_rows
+from erstatto.elster.entries import create_euros, create_option, create_yes, create_yes_no
 from erstatto.elster.nodes import Block, Node, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax import statutory_values as law
@@ -14,7 +15,7 @@ from erstatto.tax.wage_lines import list_employments
 PRIVATE_TYPES = ("private", "privateWithAid")
 STATUTORY_TYPES = ("statutoryWithSickPay", "statutoryWithoutSickPay")
 # One answer covers these kinds of insurance, which share one cap.
-OTHER_INSURANCE_LABEL = "Haftpflicht-, Unfall-, Risikolebens- und Berufsunfähigkeitsversicherungen"
+OTHER_INSURANCE_LABEL = "Haftpflicht, Unfall, Risikoleben, Berufsunfähigkeit oder Krankenzusatz"
 NO_CODE = "2"
 
 
@@ -33,7 +34,9 @@ def create_pension_block(context: ReturnContext, income: PersonIncome) -> Block 
         context.create_person_index(role),
         create_euros("E2000401", employee_cents, keeps_zero=has_payroll_shares),
         create_euros(
-            "E2000601", ceil_to_euro(insurance.voluntary_pension_cents or 0), f"{role}.insurance.voluntaryPensionCents"
+            "E2000501" if insurance.voluntary_pension_scheme == "professional" else "E2000601",
+            ceil_to_euro(insurance.voluntary_pension_cents or 0),
+            f"{role}.insurance.voluntaryPensionCents",
         ),
         create_euros(
             "E2000701", ceil_to_euro(insurance.basic_pension_cents or 0), f"{role}.insurance.basicPensionCents"
@@ -116,7 +119,6 @@ def create_subsidy_block(context: ReturnContext, income: PersonIncome) -> Node |
 
 def create_other_insurance_block(context: ReturnContext) -> Block | None:
     incomes = context.unit.incomes
-    cents_by_role = {i.role: ceil_to_euro(get_insurance(i.person).other_insurance_cents or 0) for i in incomes}
     unemployment_blocks = [
         create_block(
             "Pers",
@@ -126,18 +128,18 @@ def create_other_insurance_block(context: ReturnContext) -> Block | None:
         )
         for income in incomes
     ]
-    items = [
-        create_block(
-            "Einz",
-            create_text("E2001801", OTHER_INSURANCE_LABEL),
-            create_euros("E2001802", cents),
-            answer_path=f"{role}.insurance.otherInsuranceCents",
+    rows = [
+        ItemRow(
+            OTHER_INSURANCE_LABEL,
+            ceil_to_euro(get_insurance(income.person).other_insurance_cents or 0),
+            f"{income.role}.insurance.otherInsuranceCents",
         )
-        for role, cents in cents_by_role.items()
-        if cents
+        for income in incomes
     ]
-    total = create_block("Sum", create_euros("E2001803", sum(cents_by_role.values())))
-    return create_block("Weit_Sons_VorAW", *unemployment_blocks, create_block("A_B_LP/U_HP_Ris_Vers", *items, total))
+    other_block = create_itemized_block(
+        "A_B_LP/U_HP_Ris_Vers", ("E2001801", "E2001802", "E2001803"), drop_zero_rows(rows)
+    )
+    return create_block("Weit_Sons_VorAW", *unemployment_blocks, other_block)
 
 
 def create_status_block(context: ReturnContext, income: PersonIncome) -> Block | None:

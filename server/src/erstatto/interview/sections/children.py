@@ -1,6 +1,7 @@
 from erstatto.interview.builders import (
     IS_MARRIED,
     TAXPAYER,
+    create_amount,
     create_count,
     create_field,
     create_page,
@@ -67,6 +68,7 @@ CHILD_PAGES = [
     create_page(
         "childHealth",
         create_field(f"{CHILD}.healthInsuranceCents", "money"),
+        create_amount(f"{CHILD}.careInsuranceCents", limit_path=f"{CHILD}.healthInsuranceCents"),
         when=require_child_topic("healthInsurance"),
     ),
     create_page(
@@ -97,20 +99,61 @@ CHILD_ENTRIES: list[Entry] = [
     ),
 ]
 
+ABSENCE_REASON = f"{CHILD}.absenceReason"
+
+CHILD_FILING_PAGES = [
+    create_page(
+        "absenceReason", create_field(ABSENCE_REASON, "choice"), when=[require_option(f"{CHILD}.otherParent", "absent")]
+    ),
+    create_page(
+        "childDetails",
+        create_field(f"{CHILD}.lastName", "text"),
+        create_field(f"{CHILD}.taxId", "taxId"),
+        create_field(f"{CHILD}.benefitsOffice", "text"),
+        create_field(
+            f"{CHILD}.otherParentName", "text", conditions=[HAS_OTHER_PARENT, exclude_option(ABSENCE_REASON, "unknown")]
+        ),
+        create_field(f"{CHILD}.otherParentDeathDate", "date", conditions=[require_option(ABSENCE_REASON, "deceased")]),
+    ),
+    create_page("childRelationship", create_field(f"{CHILD}.relationship", "choice")),
+    create_page(
+        "parentsHousehold",
+        create_field(f"{CHILD}.parentsLiveTogether", "boolean"),
+        when=[
+            *require_child_topic("childcare"),
+            require_option(f"{CHILD}.otherParent", "sharesAllowances"),
+            require_option(f"{CHILD}.livesInHousehold", True),
+            require_option(IS_SINGLE_PARENT, False),
+            exclude_option("household.maritalStatus", "married"),
+        ],
+    ),
+    create_page(
+        "trainingStage",
+        create_field(f"{CHILD}.trainingStage", "choice"),
+        when=[require_option(f"{CHILD}.adultStatus", "training", "trainingAway")],
+    ),
+    create_page(
+        "childWorkHours",
+        create_field(f"{CHILD}.weeklyWorkHourCount", "integer"),
+        when=[require_option(f"{CHILD}.trainingStage", "furtherWithJob")],
+    ),
+    create_page(
+        "childAwayAddress",
+        create_field(f"{CHILD}.awayAddress", "text"),
+        when=[require_option(f"{CHILD}.adultStatus", "trainingAway")],
+    ),
+    create_page(
+        "childPolicyholder",
+        create_field(f"{CHILD}.policyholder", "choice"),
+        when=require_child_topic("healthInsurance"),
+    ),
+]
+
 CHILD_FILING_DETAILS = Collection(
     id="children",
     path="children",
     conditions=[HAS_CHILDREN],
     name_field="firstName",
     has_list=False,
-    pages=[
-        create_page(
-            "childDetails",
-            create_field(f"{CHILD}.lastName", "text"),
-            create_field(f"{CHILD}.taxId", "taxId"),
-            create_field(f"{CHILD}.benefitsOffice", "text"),
-            create_field(f"{CHILD}.otherParentName", "text", conditions=[HAS_OTHER_PARENT]),
-        ),
-        create_page("childRelationship", create_field(f"{CHILD}.relationship", "choice")),
-    ],
+    pages=CHILD_FILING_PAGES,
 )

@@ -13,7 +13,7 @@ from erstatto.interview.builders import (
     require_option,
     require_selection,
 )
-from erstatto.interview.catalog_model import Collection, Condition, Entry
+from erstatto.interview.catalog_model import Condition, Entry
 from erstatto.interview.sections.employment import require_church_member
 
 CARED = "deductions.caredPersons.*"
@@ -50,7 +50,8 @@ SUPPORTED_PERSON_PAGES = [
             f"{SUPPORTED}.paidCents", "money", conditions=[exclude_option(f"{SUPPORTED}.residence", "household")]
         ),
         create_count(f"{SUPPORTED}.monthCount", "months", default_value=12),
-        create_amount(f"{SUPPORTED}.healthInsuranceCents"),
+        create_amount(f"{SUPPORTED}.healthInsuranceCents", limit_path=f"{SUPPORTED}.paidCents"),
+        create_amount(f"{SUPPORTED}.otherSupportCents"),
         when=[IS_SUPPORT_ELIGIBLE],
     ),
     create_page(
@@ -92,31 +93,6 @@ DEDUCTION_ENTRIES: list[Entry] = [
         create_amount("advanceTaxPayments.soliCents"),
         create_amount("advanceTaxPayments.churchTaxCents"),
         when=[require_topic("advanceTaxPayments")],
-    ),
-]
-
-DEDUCTION_FILING_DETAILS: list[Entry] = [
-    Collection(
-        id="caredPersons",
-        path="deductions.caredPersons",
-        conditions=[require_topic("care")],
-        name_field="label",
-        has_list=False,
-        pages=[create_page("caredPersonTaxId", create_field(f"{CARED}.taxId", "taxId"))],
-    ),
-    Collection(
-        id="supportedPersons",
-        path="deductions.supportedPersons",
-        conditions=[require_topic("maintenance")],
-        name_field="label",
-        has_list=False,
-        pages=[
-            create_page(
-                "supportedPersonTaxId",
-                create_field(f"{SUPPORTED}.taxId", "taxId"),
-                when=[require_option(f"{SUPPORTED}.residence", "household", "germany")],
-            )
-        ],
     ),
 ]
 

@@ -10,12 +10,16 @@ from erstatto.interview.builders import (
     exclude_option,
     repeat_per_person,
     require_above,
+    require_at_most,
     require_option,
+    require_prefix,
     require_selection,
 )
 from erstatto.interview.catalog_model import Alternative, Collection, Entry
 from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILDREN
-from erstatto.interview.sections.deductions import DEDUCTION_FILING_DETAILS, require_topic
+from erstatto.interview.sections.deductions import require_topic
+from erstatto.interview.sections.relatives import RELATIVE_FILING_DETAILS
+from erstatto.tax.answers.person import PersonRole
 
 HAS_LEFT = require_option("household.borderMove", "left")
 HAS_ACCOUNT = exclude_option("bankAccount.hasAccount", False)
@@ -27,6 +31,24 @@ SHARE_CONDITIONS = {
     "carePercent": require_topic("care"),
     "maintenancePercent": require_topic("maintenance"),
     "advancePaymentPercent": require_topic("advanceTaxPayments"),
+}
+STATES_BY_COMMUNITY = {
+    "reformedBueckeburg": "NI",
+    "reformedStadthagen": "NI",
+    "jewishBaden": "BW",
+    "jewishWuerttemberg": "BW",
+    "jewishBavaria": "BY",
+    "jewishHamburg": "HH",
+    "jewishFrankfurt": "HE",
+    "jewishHesse": "HE",
+    "jewishNorthRhineWestphalia": "NW",
+    "jewishKoblenz": "RP",
+    "jewishSaarland": "SL",
+    "freeBaden": "BW",
+    "freeOffenbach": "HE",
+    "freeAlzey": "RP",
+    "freeMainz": "RP",
+    "freePalatinate": "RP",
 }
 
 CHOICE_ENTRIES: list[Entry] = [
@@ -44,6 +66,24 @@ CHOICE_ENTRIES: list[Entry] = [
 ]
 
 
+def create_church_pages(role: PersonRole) -> list[Entry]:
+    option_conditions = {
+        community: require_option("household.federalState", state) for community, state in STATES_BY_COMMUNITY.items()
+    }
+    return [
+        create_page(
+            "taxingCommunity",
+            create_field(f"{role}.taxingCommunity", "choice", option_conditions=option_conditions),
+            when=[require_option(f"{role}.religion", "otherTaxing")],
+        ),
+        create_page(
+            "churchChange",
+            create_field(f"{role}.churchChange", "choice"),
+            when=[require_at_most(f"{role}.churchMonthCount", 11)],
+        ),
+    ]
+
+
 def create_person_entries(person: PersonPaths) -> list[Entry]:
     role = person.role
     # The spouse's first name is asked at the start, since the questions use it.
@@ -58,6 +98,12 @@ def create_person_entries(person: PersonPaths) -> list[Entry]:
             create_field(f"{role}.nationality", "text"),
         ),
         create_page("taxId", create_field(f"{role}.taxId", "taxId")),
+        *create_church_pages(role),
+        create_page(
+            "voluntaryPensionScheme",
+            create_field(f"{role}.insurance.voluntaryPensionScheme", "choice"),
+            when=[require_above(f"{role}.insurance.voluntaryPensionCents", 0)],
+        ),
         Collection(
             id="commutes",
             path=f"{role}.commutes",
@@ -78,11 +124,21 @@ IDENTITY_ENTRIES: list[Entry] = [
     *repeat_per_person(create_person_entries),
     create_page(
         "separationDate",
+        create_field("household.maritalStatusDate", "date", latest_year_offset=-1),
+        when=[require_option("household.maritalStatus", "separated")],
+    ),
+    create_page(
+        "divorceDate",
         create_field("household.maritalStatusDate", "date"),
-        when=[require_option("household.maritalStatus", "separated", "divorced")],
+        when=[require_option("household.maritalStatus", "divorced")],
     ),
     CHILD_FILING_DETAILS,
-    *DEDUCTION_FILING_DETAILS,
+    *RELATIVE_FILING_DETAILS,
+    create_page(
+        "departureFacts",
+        create_field("household.departureFacts", "multiChoice", blocking_options=["companyStake"]),
+        when=[HAS_LEFT],
+    ),
     create_page(
         "address",
         create_field("address.street", "text"),
@@ -110,6 +166,10 @@ IDENTITY_ENTRIES: list[Entry] = [
         create_field("bankAccount.iban", "iban"),
         when=[HAS_ACCOUNT],
         alternative=Alternative(path="bankAccount.hasAccount", value=False),
+    ),
+    # ELSTER requires the BIC for these SEPA countries only.
+    create_page(
+        "bic", create_field("bankAccount.bic", "text"), when=[require_prefix("bankAccount.iban", "CH", "MC", "SM")]
     ),
     create_page("accountHolder", create_field("bankAccount.holder", "choice"), when=[HAS_ACCOUNT, IS_MARRIED]),
 ]

@@ -56,6 +56,7 @@ class Household(CamelModel):
     single_parent_end_month: Month | None = None
     border_move: Literal["arrived", "left"] | None = None
     border_move_date: date | None = None
+    departure_facts: Options[Literal["plansReturn", "lowTaxCountry", "companyStake"]] | None = None
     filing_duty_triggers: Options[FilingDutyTrigger] | None = None
     waives_loss_carry_back: StrictBool | None = None
 
@@ -82,13 +83,26 @@ class Child(CamelModel):
     benefits_office: Text | None = None  # Familienkasse
     relationship: Literal["own", "foster", "step"] | None = None
     other_parent_name: Text | None = None
+    absence_reason: Literal["noMaintenance", "abroad", "deceased", "unknown"] | None = None
+    other_parent_death_date: date | None = None
+    parents_live_together: StrictBool | None = None
+    training_stage: Literal["first", "further", "furtherWithMiniJob", "furtherWithJob"] | None = None
+    weekly_work_hour_count: Annotated[int, Field(strict=True, ge=1, le=20)] | None = None
+    away_address: Text | None = None
+    policyholder: Literal["parent", "child"] | None = None
+    care_insurance_cents: Cents | None = None  # part of health_insurance_cents
 
 
 class CaredPerson(CamelModel):
     label: Text | None = None
     tax_id: TaxId | None = None
     care_level: Literal["two", "three", "fourOrFive"] | None = None
-    carer_count: Annotated[int, Field(strict=True, ge=1, le=10)] | None = None
+    carer_count: Annotated[int, Field(strict=True, ge=1, le=10)] | None = None  # spouses count as one
+    carer: Literal["taxpayer", "spouse", "both"] | None = None  # for joint assessment
+    birth_date: date | None = None
+    relationship: Text | None = None
+    address: Text | None = None
+    lives_in_germany: StrictBool | None = None
 
 
 class SupportedPerson(CamelModel):
@@ -103,7 +117,18 @@ class SupportedPerson(CamelModel):
     income_cents: Cents | None = None
     benefit_cents: Cents | None = None
     grant_cents: Cents | None = None
+    other_support_cents: Cents | None = None  # from anyone but the spouses
+    other_supporter: Text | None = None
     tax_id: TaxId | None = None
+    birth_date: date | None = None
+    relationship: Text | None = None
+    occupation: Text | None = None  # with the marital status
+    asset_cents: Cents | None = None
+    first_month: Month | None = None
+    address: Text | None = None
+    country: Text | None = None
+    household_size: Annotated[int, Field(strict=True, ge=1, le=20)] | None = None
+    has_need_certificate: StrictBool | None = None  # Unterhaltserklärung
 
 
 class Deductions(CamelModel):
@@ -154,4 +179,5 @@ class TaxOffice(CamelModel):
 class BankAccount(CamelModel):
     has_account: StrictBool | None = None
     iban: Iban | None = None
+    bic: ShortText | None = None
     holder: Literal["taxpayer", "spouse", "both"] | None = None

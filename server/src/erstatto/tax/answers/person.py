@@ -34,6 +34,28 @@ PersonRole = Literal["taxpayer", "spouse"]
 # Merkzeichen G, aG, and H, Bl or TBl.
 DisabilityMark = Literal["walking", "severeWalking", "helpless"]
 HealthInsuranceType = Literal["none", "private", "privateWithAid", "statutoryWithSickPay", "statutoryWithoutSickPay"]
+TaxingCommunity = Literal[
+    "oldCatholic",
+    "reformed",
+    "frenchReformed",
+    "reformedBueckeburg",
+    "reformedStadthagen",
+    "jewishBaden",
+    "jewishWuerttemberg",
+    "jewishBavaria",
+    "jewishHamburg",
+    "jewishFrankfurt",
+    "jewishHesse",
+    "jewishNorthRhineWestphalia",
+    "jewishKoblenz",
+    "jewishSaarland",
+    "freeBaden",
+    "freeOffenbach",
+    "freeAlzey",
+    "freeMainz",
+    "freePalatinate",
+    "other",
+]
 
 
 class Insurance(CamelModel):
@@ -45,6 +67,7 @@ class Insurance(CamelModel):
     health_refund_cents: Cents | None = None
     basic_pension_cents: Cents | None = None  # Rürup
     voluntary_pension_cents: Cents | None = None  # state pension or professional scheme
+    voluntary_pension_scheme: Literal["state", "professional"] | None = None
     other_insurance_cents: Cents | None = None
 
 
@@ -64,7 +87,9 @@ class Person(CamelModel):
     nationality: Text | None = None
     tax_id: TaxId | None = None
     religion: Literal["none", "catholic", "protestant", "otherTaxing"] | None = None
+    taxing_community: TaxingCommunity | None = None
     church_month_count: MonthCount | None = None
+    church_change: Literal["left", "joined"] | None = None
     church_tax_refund_cents: Cents | None = None
     church_tax_arrears_cents: Cents | None = None
     disability_degree: Percent | None = None
