@@ -17,6 +17,7 @@ FilingProblemCode = Literal[
     "textTooLong",
     "textNotWritable",
     "subsidyWithoutPremium",
+    "amountTooLarge",
     "bicInvalid",
     "duplicateTaxId",
     "tooManyPeople",

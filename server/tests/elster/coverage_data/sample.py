@@ -1,4 +1,5 @@
 import json
+from copy import deepcopy
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -20,5 +21,5 @@ def create_sample(name, year, household, changes=None):
     """Start from a file of dev/households. changes holds answers by path, and None removes one."""
     document = json.loads((HOUSEHOLDS_DIRECTORY / f"{household}.json").read_text(encoding="utf-8"))
     for path, value in (changes or {}).items():
-        set_answer(document, path, value)
+        set_answer(document, path, deepcopy(value))
     return Sample(name, year, document)

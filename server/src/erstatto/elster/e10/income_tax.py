@@ -1,5 +1,6 @@
 """The income tax return, E10."""
 
+from erstatto.elster.e10.amount_limits import add_amount_problems
 from erstatto.elster.e10.border_move import create_border_move_form
 from erstatto.elster.e10.child.form import list_child_forms
 from erstatto.elster.e10.context import ReturnContext
@@ -31,4 +32,4 @@ def list_income_tax_forms(context: ReturnContext) -> list[Block]:
         create_riester_form(context),
         create_mobility_premium_form(context),
     ]
-    return [form for form in forms if form]
+    return [add_amount_problems(form) for form in forms if form]

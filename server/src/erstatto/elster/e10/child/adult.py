@@ -17,7 +17,9 @@ STATUS_FIELDS = {
 def get_adult_period(context: ChildContext) -> Period | None:
     """The months in which adult_status makes the child count. They are the last ones of the claim."""
     claim = context.claim
-    return context.get_period(claim.months[-claim.adult_month_count :]) if claim.adult_month_count else None
+    if claim.adult_month_count == 0 or context.child.adult_status not in STATUS_FIELDS:
+        return None
+    return context.get_period(claim.months[-claim.adult_month_count :])
 
 
 def create_job_block(context: ChildContext, period: Period) -> Block | None:
