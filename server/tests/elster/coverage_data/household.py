@@ -172,6 +172,7 @@ IDENTIFICATION = "§ 87d (2) AO has the operator record it, and the forms do not
 ADVANCE_PAYMENT = "The tax office credits advance payments from its own account, and the forms have no field for them."
 
 UNMAPPED_REASONS = {
+    "household.federalState": "The office number names the state. The answer only helps to read the tax number.",
     "household.filingDutyTriggers": "It decides the deadline, which no form asks for.",
     "person.birthCity": IDENTIFICATION,
     "person.nationality": IDENTIFICATION,
