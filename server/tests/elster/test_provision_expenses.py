@@ -89,3 +89,13 @@ def test_adds_up_the_rounded_other_insurance_of_spouses():
 def test_makes_the_spouse_person_a_of_an_individual_return():
     document = create_couple_document({}, {"insurance": {"basicPensionCents": 2_400_00}}, assessmentType="individual")
     assert read_form("VOR", document, return_index=1) == {"AVor/Person": "PersonA", "AVor/E2000701": "2400"}
+
+
+def test_puts_contributions_to_a_professional_scheme_into_their_own_field():
+    insurance = {"voluntaryPensionCents": 6_000_00, "voluntaryPensionScheme": "professional"}
+    assert read_block("VOR", "AVor", create_document(insurance=insurance)) == {"Person": "PersonA", "E2000501": "6000"}
+
+
+def test_blocks_care_insurance_of_five_digits():
+    document = create_document(PAYROLL | {"careInsuranceCents": 10_000_00})
+    assert list_form_problems("VOR", document) == [("amountTooLarge", "taxpayer.employments")]
