@@ -31,22 +31,44 @@ const QUESTION_RETURNS: [number, Answers][] = [
     },
   ],
   [2025, { incomeTypes: [], household: { maritalStatus: "divorced" } }],
+  [2025, { incomeTypes: [], household: { maritalStatus: "married", assessmentType: "joint" } }],
+  [
+    2023,
+    {
+      incomeTypes: [],
+      household: { maritalStatus: "separated", federalState: "RP", borderMove: "left", isSingleParent: false },
+      taxpayer: { religion: "otherTaxing", churchMonthCount: 5 },
+      children: {
+        a: { firstName: "Mia", birthDate: "2017-03-10" },
+        b: {
+          firstName: "Leon",
+          birthDate: "2002-05-04",
+          otherParent: "absent",
+          adultStatus: "trainingAway",
+          trainingStage: "furtherWithJob",
+        },
+      },
+      deductions: { supportedPersons: { a: { residence: "group3", monthCount: 6 } } },
+      bankAccount: { iban: "CH9300762011623852957" },
+    },
+  ],
 ];
 
 describeVariants((captureScreen) => {
   test("questions", async ({ app, page, server }) => {
     test.slow();
     const filer = await server.createFiler();
-    const returns = [];
-    for (const [year, fixedAnswers] of QUESTION_RETURNS) {
-      const answers = createExhaustiveAnswers(fixedAnswers, year);
-      returns.push({ id: (await filer.createReturn(answers, year)).id, view: createView(answers, year) });
+    const idsByYear = new Map<number, string>();
+    for (const year of new Set(QUESTION_RETURNS.map(([year]) => year))) {
+      idsByYear.set(year, (await filer.createReturn({ incomeTypes: [] }, year)).id);
     }
     await app.signIn(filer.session.user.email);
     await app.expectText("home.returns");
     const capturedIds = new Set<string>();
-    for (const { id, view } of returns) {
-      for (const { entry, key } of view.steps) {
+    for (const [year, fixedAnswers] of QUESTION_RETURNS) {
+      const [id, answers] = [idsByYear.get(year)!, createExhaustiveAnswers(fixedAnswers, year)];
+      await filer.saveAnswers(id, answers);
+      for (const { entry, key } of createView(answers, year).steps) {
         if (capturedIds.has(entry.id)) continue;
         capturedIds.add(entry.id);
         await page.goto(`/returns/${id}/interview?step=${key}`);

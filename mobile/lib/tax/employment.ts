@@ -28,13 +28,14 @@ function itemizeWages(person: Person): Details {
 /** § 32b (1) and (2) EStG. The employee allowance that the wage left unused reduces benefits and exempt wage. */
 function calculateProgressionIncome(person: Person, unusedAllowanceCents: number): number {
   const foreign = person.foreign ?? {};
-  const statementCents = sumStatementLines(
-    person,
-    "wageReplacementCents",
-    "treatyExemptWageCents",
-    "decreeExemptWageCents",
-  );
-  let cents = floorToEuro(sumCents(person.wageReplacementCents, foreign.exemptIncomeCents, statementCents));
+  // Each of these has a field of whole euros in the forms.
+  const amountsCents = [
+    person.wageReplacementCents,
+    sumStatementLines(person, "wageReplacementCents"),
+    foreign.exemptIncomeCents,
+    ...listEmployments(person).flatMap((e) => [e.treatyExemptWageCents, e.decreeExemptWageCents]),
+  ];
+  let cents = sumCents(...amountsCents.map((amountCents) => floorToEuro(amountCents ?? 0)));
   cents -= ceilToEuro(person.repaidWageReplacementCents ?? 0);
   if (cents > 0) cents = Math.max(0, cents - unusedAllowanceCents);
   return cents + floorToEuro(foreign.nonResidentIncomeCents ?? 0);

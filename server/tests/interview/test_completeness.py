@@ -91,3 +91,10 @@ def test_payslip_keeps_return_incomplete():
     document = load_sample_answers()
     document["taxpayer"]["employments"]["item1"]["source"] = "payslip"
     assert evaluate_document(document).missing_fields == ["taxpayer.employments.item1.source"]
+
+
+@pytest.mark.parametrize(
+    ("iban", "expected"), [("CH9300762011623852957", ["bankAccount.bic"]), ("AT611904300234573201", [])]
+)
+def test_bic_is_asked_for_a_swiss_iban_only(iban, expected):
+    assert evaluate_document(load_sample_answers() | {"bankAccount": {"iban": iban}}).missing_fields == expected

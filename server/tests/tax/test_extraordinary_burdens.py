@@ -111,3 +111,23 @@ def test_premiums_of_recipient_raise_maintenance_maximum(paid_cents, expected_ce
     # H 33a.1 EStH 2025: 12,096 + 546 + 110 - (5,970 + 690 + 1,008 - 180 - 624).
     supported = {"healthInsuranceCents": 656_00, "incomeCents": 6_660_00, "benefitCents": 1_008_00}
     assert calculate_maintenance_cents(supported | {"paidCents": paid_cents}) == expected_cents
+
+
+def test_maintenance_maximum_is_shared_in_proportion_to_the_payments():
+    # § 33a (1) sentence 7 EStG: 12,096 × 12,000 / 16,000.
+    assert calculate_maintenance_cents({"paidCents": 12_000_00, "otherSupportCents": 4_000_00}) == 9_072_00
+
+
+def test_care_allowance_counts_both_spouses_among_the_carers():
+    # § 33b (6) sentence 9 EStG: two of three carers, 1,800 × 2 / 3.
+    cared_persons = create_items({"careLevel": "fourOrFive", "carerCount": 2, "carer": "both"})
+    assert calculate_burden_cents({"caredPersons": cared_persons}, MARRIED) == 1_200_00
+
+
+def test_care_allowance_of_individually_assessed_spouses_is_divided_by_heads():
+    document = create_document(household=MARRIED | {"assessmentType": "individual"}) | {
+        "deductions": {"caredPersons": create_items({"careLevel": "fourOrFive", "carerCount": 1})},
+        "taxpayerShares": {"carePercent": 70},
+    }
+    [line] = [line for line in calculate_document(document).lines if line.key == "extraordinaryBurdens"]
+    assert [detail.amount_cents for detail in line.details] == [900_00, 900_00]

@@ -2,6 +2,8 @@
 
 import pytest
 
+from erstatto.tax.answers.person import Person
+from erstatto.tax.employment import calculate_progression_income
 from tests.factories import calculate_document, calculate_line, create_document, create_items
 
 WAGE = {"grossWageCents": 41_266_00}
@@ -46,3 +48,8 @@ def test_child_counts_only_in_months_of_residence(border_move, month_count):
     document = create_document({"grossWageCents": 150_000_00}, household)
     document["children"] = create_items({"birthDate": "2015-05-05"})
     assert calculate_line("childAllowances", document) == 400_00 * month_count
+
+
+def test_benefits_are_rounded_down_per_field():
+    person = {"wageReplacementCents": 5_000_60, "employments": {"job": {"wageReplacementCents": 4_999_60}}}
+    assert calculate_progression_income(Person.model_validate(person), unused_allowance_cents=0) == 9_999_00

@@ -38,10 +38,14 @@ def itemize_wages(person: Person) -> Details:
 def calculate_progression_income(person: Person, unused_allowance_cents: int) -> int:
     """§ 32b (1) and (2) EStG. The employee allowance that the wage left unused reduces benefits and exempt wage."""
     foreign = person.foreign or ForeignIncome()
-    statement_cents = sum_statement_lines(
-        person, "wage_replacement_cents", "treaty_exempt_wage_cents", "decree_exempt_wage_cents"
-    )
-    cents = floor_to_euro(sum_cents(person.wage_replacement_cents, foreign.exempt_income_cents, statement_cents))
+    # Each of these has a field of whole euros in the forms.
+    amounts_cents = [
+        person.wage_replacement_cents,
+        sum_statement_lines(person, "wage_replacement_cents"),
+        foreign.exempt_income_cents,
+        *(c for e in list_employments(person) for c in (e.treaty_exempt_wage_cents, e.decree_exempt_wage_cents)),
+    ]
+    cents = sum(floor_to_euro(amount_cents or 0) for amount_cents in amounts_cents)
     cents -= ceil_to_euro(person.repaid_wage_replacement_cents or 0)
     if cents > 0:
         cents = max(0, cents - unused_allowance_cents)
