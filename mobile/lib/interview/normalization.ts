@@ -103,6 +103,14 @@ function limitHomeOfficeDays(person: Person): Person["homeOfficeDayCount"] {
   return Math.min(person.homeOfficeDayCount, HOME_OFFICE_MAXIMUM_DAY_COUNT - businessDayCount);
 }
 
+/** Studies get the days that the businesses and the job leave. */
+function limitHomeStudyDays(person: Person): Person["education"] {
+  const [education, businessDayCount] = [person.education, countBusinessHomeOfficeDays(person)];
+  if (!businessDayCount || !education?.homeDayCount) return education;
+  const unusedDayCount = HOME_OFFICE_MAXIMUM_DAY_COUNT - businessDayCount - (limitHomeOfficeDays(person) ?? 0);
+  return { ...education, homeDayCount: Math.min(education.homeDayCount, unusedDayCount) };
+}
+
 function normalizePerson(person: Person, parameters: YearParameters): Person {
   return {
     ...person,
@@ -110,6 +118,7 @@ function normalizePerson(person: Person, parameters: YearParameters): Person {
     commutes: mapItems(person.commutes ?? {}, normalizeCommute),
     businesses: person.businesses && mapItems(person.businesses, normalizeBusiness),
     homeOfficeDayCount: limitHomeOfficeDays(person),
+    education: limitHomeStudyDays(person),
     capital: person.capital && normalizeCapital(person.capital),
   };
 }

@@ -1,5 +1,5 @@
 // Entfernungspauschale, § 9 (1) no. 4 and § 9 (2) EStG.
-import type { Commute, Person } from "@/lib/api/types";
+import type { Commute, Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, subtractFromDetails, sumDetails } from "./explanation";
@@ -19,6 +19,17 @@ export function calculateDistanceAllowance(distanceKm: number, dayCount: number,
 function getCarDistanceKm(commute: Commute): number {
   const distanceKm = commute.distanceKm ?? 0;
   return commute.usesCar ? distanceKm : Math.min(distanceKm, commute.carDistanceKm ?? 0);
+}
+
+export function getCampusRoute({ distanceKm, dayCount, usesCar, campusAddress }: Schemas["Education"]): Commute {
+  return { distanceKm, dayCount, usesCar, workplaceAddress: campusAddress };
+}
+
+/** § 9 (4) sentence 8 EStG: the campus of further education outside an employment is a first workplace too. */
+export function listRoutes({ commutes, education }: Person): Commute[] {
+  const routes = Object.values(commutes ?? {});
+  const hasCampusRoute = education?.stage === "further" && education.distanceKm && education.dayCount;
+  return hasCampusRoute ? [...routes, getCampusRoute(education)] : routes;
 }
 
 /** § 9 (2) sentence 3 EStG: a degree of disability of 70, or of 50 with impaired walking. */
@@ -50,7 +61,7 @@ export function calculateDrivingCost(commute: Commute): number {
 
 /** Actual costs replace the allowance only as a whole (BFH VI R 77/06). */
 export function itemizeCommutes(person: Person, parameters: YearParameters): Details {
-  const commutes = Object.values(person.commutes ?? {});
+  const commutes = listRoutes(person);
   let details = itemizeDistanceAllowances(commutes, parameters);
   const ticketCents = sumBy(commutes, (commute) => commute.ticketCents);
   let costCents = Math.max(sumDetails(details), ticketCents);

@@ -2,21 +2,23 @@
 import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
-import { calculateDrivingCost, itemizeDistanceAllowances } from "./commute";
+import { calculateDrivingCost, getCampusRoute, itemizeDistanceAllowances } from "./commute";
 import { capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
 import { ceilToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
 
+/** The way to further education is among the commutes. Within an employment, it is a business trip. */
+function calculateEducationTravel(education: Schemas["Education"], parameters: YearParameters): number {
+  const route = getCampusRoute(education);
+  if (education.stage === "further") return 0;
+  if (education.stage === "withinEmployment") return ceilToEuro(calculateDrivingCost(route));
+  return ceilToEuro(sumDetails(itemizeDistanceAllowances([route], parameters)));
+}
+
 /** Days of study at home get what the job has left of the home office maximum. */
 function itemizeEducationCosts(education: Schemas["Education"], person: Person, parameters: YearParameters): Details {
   const [distanceKm, dayCount] = [education.distanceKm ?? 0, education.dayCount ?? 0];
-  const route = { distanceKm, dayCount, usesCar: education.usesCar };
-  // § 9 (4) sentence 8 EStG: within an employment, the school is no first workplace, so the way is a business trip.
-  const travelCents = ceilToEuro(
-    education.stage === "withinEmployment"
-      ? calculateDrivingCost(route)
-      : sumDetails(itemizeDistanceAllowances([route], parameters)),
-  );
+  const travelCents = calculateEducationTravel(education, parameters);
   const unusedDayCount = Math.max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.homeOfficeDayCount ?? 0));
   const homeDayCount = Math.min(education.homeDayCount ?? 0, unusedDayCount);
   return dropZeroDetails([

@@ -1,7 +1,7 @@
 // Mobilitätsprämie, §§ 101 and 105 EStG: for long commutes whose allowance saves no tax.
 import * as law from "@/lib/generated/statutoryValues";
 
-import { calculateFarDistanceAllowance, itemizeCommutes } from "./commute";
+import { calculateFarDistanceAllowance, itemizeCommutes, listRoutes } from "./commute";
 import { createDetail, sumDetails } from "./explanation";
 import { floorDivide, sumBy } from "./money";
 import type { PersonIncome } from "./personIncome";
@@ -10,15 +10,12 @@ import type { Details, YearParameters } from "./types";
 
 /** The allowance from the 21st kilometre, as far as the work expenses exceed the employee allowance. */
 function calculateEligibleAllowance({ person, employment }: PersonIncome, parameters: YearParameters): number {
-  const commutes = Object.values(person.commutes ?? {});
+  const commutes = listRoutes(person);
   const commuteCents = sumBy(commutes, (c) => calculateFarDistanceAllowance(c.distanceKm ?? 0, c.dayCount ?? 0));
   let farCents = Math.min(commuteCents, sumDetails(itemizeCommutes(person, parameters)));
-  const [secondHome, education] = [person.doubleHousehold ?? {}, person.education ?? {}];
+  const secondHome = person.doubleHousehold ?? {};
   if (secondHome.hasMainHousehold !== false) {
     farCents += calculateFarDistanceAllowance(secondHome.distanceKm ?? 0, secondHome.tripCount ?? 0);
-  }
-  if (education.stage === "further") {
-    farCents += calculateFarDistanceAllowance(education.distanceKm ?? 0, education.dayCount ?? 0);
   }
   return Math.max(0, Math.min(farCents, employment.actualExpenseCents - law.EMPLOYEE_ALLOWANCE_CENTS));
 }

@@ -43,8 +43,8 @@ def list_answer_paths(schema, prefix=""):
     ]
 
 
-def test_page_ids_are_unique_per_person():
-    assert len({(page.id, page.person) for page in PAGES}) == len(PAGES)
+def test_page_ids_are_unique_per_person_among_single_pages_and_among_item_pages():
+    assert len({(page.id, page.person, "*" in page.fields[0].path) for page in PAGES}) == len(PAGES)
 
 
 def test_every_answer_is_asked_or_derived():

@@ -25,7 +25,8 @@ FilingProblemCode = Literal[
     "tooManyRiesterChildren",
     "tooManyItems",
     "ticketsWithoutRoute",
-    "tooManyTripDays",
+    "tooManyDays",
+    "secondHomePeriodTooShort",
 ]
 
 

@@ -72,7 +72,7 @@ class Alternative(CamelModel):
 
 
 class Page(CamelModel):
-    """id names the texts. It is unique together with person."""
+    """id names the texts. Of one person's pages, only one inside and one outside the collections may share it."""
 
     type: Literal["page"] = "page"
     id: str

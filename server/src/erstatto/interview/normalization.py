@@ -7,7 +7,7 @@ from erstatto.tax.answers import Answers, AnswersDocument
 from erstatto.tax.answers.business import Business
 from erstatto.tax.answers.income import Capital, CertificateAmounts
 from erstatto.tax.answers.person import Person
-from erstatto.tax.answers.work import Commute, Employment
+from erstatto.tax.answers.work import Commute, Education, Employment
 from erstatto.tax.business import list_businesses
 from erstatto.tax.money import sum_cents
 from erstatto.tax.year_table import YEAR_TABLE, ContributionRates, YearParameters
@@ -86,6 +86,15 @@ def limit_home_office_days(person: Person) -> int | None:
     return min(person.home_office_day_count, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - business_day_count)
 
 
+def limit_home_study_days(person: Person) -> Education | None:
+    """Studies get the days that the businesses and the job leave."""
+    education, business_day_count = person.education, count_business_home_office_days(person)
+    if not business_day_count or education is None or not education.home_day_count:
+        return education
+    unused_day_count = law.HOME_OFFICE_MAXIMUM_DAY_COUNT - business_day_count - (limit_home_office_days(person) or 0)
+    return education.model_copy(update={"home_day_count": min(education.home_day_count, unused_day_count)})
+
+
 def normalize_person(person: Person | None, parameters: YearParameters) -> Person | None:
     if person is None:
         return None
@@ -95,6 +104,7 @@ def normalize_person(person: Person | None, parameters: YearParameters) -> Perso
             "commutes": {key: normalize_commute(commute) for key, commute in (person.commutes or {}).items()},
             "businesses": person.businesses and {key: normalize_business(b) for key, b in person.businesses.items()},
             "home_office_day_count": limit_home_office_days(person),
+            "education": limit_home_study_days(person),
             "capital": normalize_capital(person.capital),
         }
     )

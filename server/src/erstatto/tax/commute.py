@@ -2,7 +2,7 @@
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
-from erstatto.tax.answers.work import Commute
+from erstatto.tax.answers.work import Commute, Education
 from erstatto.tax.explanation import Details, adjust_details, create_detail, subtract_from_details, sum_details
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.wage_lines import sum_statement_lines
@@ -21,6 +21,23 @@ def calculate_distance_allowance(distance_km: int, day_count: int, parameters: Y
 def get_car_distance_km(commute: Commute) -> int:
     distance_km = commute.distance_km or 0
     return distance_km if commute.uses_car else min(distance_km, commute.car_distance_km or 0)
+
+
+def get_campus_route(education: Education) -> Commute:
+    return Commute(
+        distance_km=education.distance_km,
+        day_count=education.day_count,
+        uses_car=education.uses_car,
+        workplace_address=education.campus_address,
+    )
+
+
+def list_routes(person: Person) -> list[Commute]:
+    """§ 9 (4) sentence 8 EStG: the campus of further education outside an employment is a first workplace too."""
+    routes, education = list((person.commutes or {}).values()), person.education
+    if education and education.stage == "further" and education.distance_km and education.day_count:
+        return [*routes, get_campus_route(education)]
+    return routes
 
 
 def may_deduct_driven_km(person: Person) -> bool:
@@ -53,7 +70,7 @@ def calculate_driving_cost(commute: Commute) -> int:
 
 def itemize_commutes(person: Person, parameters: YearParameters) -> Details:
     """Actual costs replace the allowance only as a whole (BFH VI R 77/06)."""
-    commutes = list((person.commutes or {}).values())
+    commutes = list_routes(person)
     details = itemize_distance_allowances(commutes, parameters)
     ticket_cents = sum(commute.ticket_cents or 0 for commute in commutes)
     cost_cents = max(sum_details(details), ticket_cents)

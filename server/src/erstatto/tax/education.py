@@ -2,22 +2,27 @@
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
-from erstatto.tax.answers.work import Commute, Education
-from erstatto.tax.commute import calculate_driving_cost, itemize_distance_allowances
+from erstatto.tax.answers.work import Education
+from erstatto.tax.commute import calculate_driving_cost, get_campus_route, itemize_distance_allowances
 from erstatto.tax.explanation import Details, cap_details, create_detail, drop_zero_details, sum_details
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.year_table import YearParameters
 
 
+def calculate_education_travel(education: Education, parameters: YearParameters) -> int:
+    """The way to further education is among the commutes. Within an employment, it is a business trip."""
+    route = get_campus_route(education)
+    if education.stage == "further":
+        return 0
+    if education.stage == "withinEmployment":
+        return ceil_to_euro(calculate_driving_cost(route))
+    return ceil_to_euro(sum_details(itemize_distance_allowances([route], parameters)))
+
+
 def itemize_education_costs(education: Education, person: Person, parameters: YearParameters) -> Details:
     """Days of study at home get what the job has left of the home office maximum."""
     distance_km, day_count = education.distance_km or 0, education.day_count or 0
-    route = Commute(distance_km=distance_km, day_count=day_count, uses_car=education.uses_car)
-    # § 9 (4) sentence 8 EStG: within an employment, the school is no first workplace, so the way is a business trip.
-    if education.stage == "withinEmployment":
-        travel_cents = ceil_to_euro(calculate_driving_cost(route))
-    else:
-        travel_cents = ceil_to_euro(sum_details(itemize_distance_allowances([route], parameters)))
+    travel_cents = calculate_education_travel(education, parameters)
     unused_day_count = max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.home_office_day_count or 0))
     home_day_count = min(education.home_day_count or 0, unused_day_count)
     return drop_zero_details(

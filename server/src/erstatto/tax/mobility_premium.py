@@ -1,8 +1,8 @@
 """Mobilitätsprämie, §§ 101 and 105 EStG: for long commutes whose allowance saves no tax."""
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.work import DoubleHousehold, Education
-from erstatto.tax.commute import calculate_far_distance_allowance, itemize_commutes
+from erstatto.tax.answers.work import DoubleHousehold
+from erstatto.tax.commute import calculate_far_distance_allowance, itemize_commutes, list_routes
 from erstatto.tax.explanation import Details, create_detail, sum_details
 from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.tax_unit import TaxUnit
@@ -12,14 +12,12 @@ from erstatto.tax.year_table import YearParameters
 def calculate_eligible_allowance(income: PersonIncome, parameters: YearParameters) -> int:
     """The allowance from the 21st kilometre, as far as the work expenses exceed the employee allowance."""
     person = income.person
-    commutes = (person.commutes or {}).values()
+    commutes = list_routes(person)
     commute_cents = sum(calculate_far_distance_allowance(c.distance_km or 0, c.day_count or 0) for c in commutes)
     far_cents = min(commute_cents, sum_details(itemize_commutes(person, parameters)))
-    second_home, education = person.double_household or DoubleHousehold(), person.education or Education()
+    second_home = person.double_household or DoubleHousehold()
     if second_home.has_main_household is not False:
         far_cents += calculate_far_distance_allowance(second_home.distance_km or 0, second_home.trip_count or 0)
-    if education.stage == "further":
-        far_cents += calculate_far_distance_allowance(education.distance_km or 0, education.day_count or 0)
     return max(0, min(far_cents, income.employment.actual_expense_cents - law.EMPLOYEE_ALLOWANCE_CENTS))
 
 

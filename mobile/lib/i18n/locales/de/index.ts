@@ -18,6 +18,7 @@ import employment from "./pages/employment.json";
 import expenses from "./pages/expenses.json";
 import identity from "./pages/identity.json";
 import income from "./pages/income.json";
+import incomeDetails from "./pages/incomeDetails.json";
 import personal from "./pages/personal.json";
 import transactions from "./transactions.json";
 
@@ -38,5 +39,5 @@ export const TEXTS = {
   ...dataRights,
   ...deadlines,
   ...notice,
-  pages: { ...personal, ...employment, ...expenses, ...income, ...businessPages, ...identity },
+  pages: { ...personal, ...employment, ...expenses, ...income, ...incomeDetails, ...businessPages, ...identity },
 };

@@ -18,6 +18,7 @@ from erstatto.interview.builders import (
 from erstatto.interview.catalog_model import Alternative, Collection, Entry
 from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILDREN
 from erstatto.interview.sections.deductions import require_topic
+from erstatto.interview.sections.income_details import create_income_detail_entries
 from erstatto.interview.sections.relatives import RELATIVE_FILING_DETAILS
 from erstatto.tax.answers.person import PersonRole
 
@@ -122,6 +123,7 @@ def create_person_entries(person: PersonPaths) -> list[Entry]:
 IDENTITY_ENTRIES: list[Entry] = [
     *CHOICE_ENTRIES,
     *repeat_per_person(create_person_entries),
+    *repeat_per_person(create_income_detail_entries),
     create_page(
         "separationDate",
         create_field("household.maritalStatusDate", "date", latest_year_offset=-1),

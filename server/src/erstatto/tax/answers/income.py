@@ -5,7 +5,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StrictBool
 
-from erstatto.tax.answers.value_types import Cents, Items, Month, Options, Percent, PostalCode, Text
+from erstatto.tax.answers.value_types import Cents, DayCount, Items, Month, Options, Percent, PostalCode, Text
+from erstatto.tax.answers.work_abroad import ForeignJob
 from erstatto.tax.camel_model import CamelModel
 
 
@@ -91,6 +92,14 @@ RentalFeature = Literal[
 ]
 
 
+class ShortTermLet(CamelModel):
+    area_square_meters: Annotated[int, Field(strict=True, ge=1, le=10_000)] | None = None
+    rented_day_count: DayCount | None = None
+    vacant_day_count: DayCount | None = None
+    own_use_day_count: DayCount | None = None
+    is_own_use_reserved: StrictBool | None = None
+
+
 class Rental(CamelModel):
     street: Text | None = None
     postal_code: PostalCode | None = None
@@ -109,12 +118,14 @@ class Rental(CamelModel):
     completion_year: Annotated[int, Field(strict=True, ge=1000, le=2100)] | None = None
     purchase_date: date | None = None
     depreciation_cents: Cents | None = None
+    short_term_let: ShortTermLet | None = None
 
 
 class ForeignIncome(CamelModel):
     sources: Options[Literal["exemptWage", "capital", "complexForeign"]] | None = None
     country: Text | None = None
     exempt_income_cents: Cents | None = None  # treaty-exempt wage that is on no German wage statement
+    job: ForeignJob | None = None  # behind exempt_income_cents
     non_resident_income_cents: Cents | None = None  # net income in the non-resident part of a moving year
 
 

@@ -6,10 +6,11 @@ from pydantic import Field, StringConstraints
 
 MAX_AMOUNT_CENTS = 10_000_000_00
 MAX_ITEM_COUNT = 200
+MAX_DAY_COUNT = 366
 
 Cents = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_CENTS)]
 SignedCents = Annotated[int, Field(strict=True, ge=-MAX_AMOUNT_CENTS, le=MAX_AMOUNT_CENTS)]
-DayCount = Annotated[int, Field(strict=True, ge=0, le=366)]
+DayCount = Annotated[int, Field(strict=True, ge=0, le=MAX_DAY_COUNT)]
 MonthCount = Annotated[int, Field(strict=True, ge=1, le=12)]
 Month = Annotated[int, Field(strict=True, ge=1, le=12)]
 PersonCount = Annotated[int, Field(strict=True, ge=0, le=20)]

@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field, StrictBool
 
 from erstatto.tax.answers.value_types import Cents, DayCount, DistanceKm, MonthCount, Options, PersonCount, Text
+from erstatto.tax.answers.work_abroad import Secondment
 from erstatto.tax.camel_model import CamelModel
 
 StatementLine = Literal[
@@ -59,6 +60,7 @@ class Employment(CamelModel):
     health_insurance_cents: Cents | None = None  # 25
     care_insurance_cents: Cents | None = None  # 26
     unemployment_insurance_cents: Cents | None = None  # 27
+    work_abroad: Secondment | None = None  # behind line 16
 
 
 class Commute(CamelModel):
@@ -107,6 +109,12 @@ class DoubleHousehold(CamelModel):
     trip_count: Annotated[int, Field(strict=True, ge=0, le=53)] | None = None
     travel_day_count: Annotated[int, Field(strict=True, ge=0, le=92)] | None = None
     full_day_count: Annotated[int, Field(strict=True, ge=0, le=92)] | None = None
+    reason: Text | None = None
+    work_city: Text | None = None
+    start_date: date | None = None
+    end_date: date | None = None  # asked unless month_count is 12
+    main_city: Text | None = None
+    main_start_date: date | None = None
 
 
 class WorkMove(CamelModel):
@@ -128,3 +136,4 @@ class Education(CamelModel):
     day_count: DayCount | None = None
     uses_car: StrictBool | None = None
     home_day_count: DayCount | None = None
+    campus_address: Text | None = None

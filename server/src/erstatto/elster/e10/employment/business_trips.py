@@ -5,6 +5,7 @@ from erstatto.elster.e10.item_rows import ItemRow, create_sum_block, list_row_bl
 from erstatto.elster.entries import create_count, create_euros
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
+from erstatto.tax.answers.value_types import MAX_DAY_COUNT
 from erstatto.tax.answers.work import BusinessTrips
 from erstatto.tax.money import floor_to_euro, sum_cents
 from erstatto.tax.person_income import PersonIncome
@@ -12,7 +13,6 @@ from erstatto.tax.travel import itemize_business_trips, itemize_trip_meals
 from erstatto.tax.wage_lines import sum_statement_lines
 from erstatto.tax.year_table import YearParameters
 
-MAX_DAY_COUNT = 366
 # By the key of the engine's detail.
 COST_LABELS = {"drivenKm": "{distanceKm} km mit dem privaten Pkw", "tripCosts": "Fahrkarten, Übernachtung und Parken"}
 
@@ -45,9 +45,7 @@ def create_per_diem_block(income: PersonIncome) -> Block | None:
     subsidy_cents = floor_to_euro(sum_statement_lines(income.person, "meal_subsidy_cents"))
     return create_block(
         "VMA",
-        FilingProblem("tooManyTripDays", f"{path}.partialDayCount", MAX_DAY_COUNT)
-        if day_count > MAX_DAY_COUNT
-        else None,
+        FilingProblem("tooManyDays", f"{path}.partialDayCount", MAX_DAY_COUNT) if day_count > MAX_DAY_COUNT else None,
         create_block(
             "Inl",
             create_count("E0205201", trips.partial_day_count),

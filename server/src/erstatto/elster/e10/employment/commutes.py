@@ -5,7 +5,7 @@ from erstatto.elster.entries import create_count, create_description, create_eur
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import Commute
-from erstatto.tax.commute import get_car_distance_km, may_deduct_driven_km
+from erstatto.tax.commute import get_campus_route, get_car_distance_km, may_deduct_driven_km
 from erstatto.tax.education import itemize_further_education
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.person_income import PersonIncome
@@ -16,7 +16,10 @@ FIRST_WORKPLACE_CODE = "1"
 MAX_COMMUTE_COUNT = 50
 
 
-def create_route_block(commute: Commute, answer_path: str, has_disability: bool) -> Block | FilingProblem | None:
+def create_route_block(
+    commute: Commute, answer_path: str, address_path: str, has_disability: bool
+) -> Block | FilingProblem | None:
+    """The means of transport is left out where the interview did not ask for it."""
     car_km = get_car_distance_km(commute)
     other_km = (commute.distance_km or 0) - car_km
     if commute.ticket_cents and not (commute.day_count and other_km):
@@ -26,23 +29,32 @@ def create_route_block(commute: Commute, answer_path: str, has_disability: bool)
     return create_block(
         "Erste_Taetig",
         create_option("E0203003", FIRST_WORKPLACE_CODE),
-        create_description("E0203501", commute.workplace_address, f"{answer_path}.workplaceAddress"),
+        create_description("E0203501", commute.workplace_address, address_path),
         create_yes("E0203507", has_disability),
         create_count("E0203503", commute.day_count),
         create_count("E0203504", commute.distance_km),
         create_count("E0203505", car_km),
-        create_count("E0203506", other_km),
+        create_count("E0203506", None if commute.uses_car is None else other_km),
         create_euros("E0203611", ceil_to_euro(commute.ticket_cents or 0), f"{answer_path}.ticketCents"),
         answer_path=answer_path,
     )
 
 
-def create_commute_block(income: PersonIncome) -> Block | None:
-    person, path = income.person, f"{income.role}.commutes"
-    routes = [
-        create_route_block(commute, f"{path}.{key}", may_deduct_driven_km(person))
+def list_route_blocks(income: PersonIncome) -> list[Block | FilingProblem | None]:
+    person, role, has_disability = income.person, income.role, may_deduct_driven_km(income.person)
+    blocks = [
+        create_route_block(commute, f"{role}.commutes.{key}", f"{role}.commutes.{key}.workplaceAddress", has_disability)
         for key, commute in (person.commutes or {}).items()
     ]
+    if person.education and person.education.stage == "further":
+        route, path = get_campus_route(person.education), f"{role}.education"
+        blocks.append(create_route_block(route, f"{path}.distanceKm", f"{path}.campusAddress", has_disability))
+    return blocks
+
+
+def create_commute_block(income: PersonIncome) -> Block | None:
+    person, path = income.person, f"{income.role}.commutes"
+    routes = list_route_blocks(income)
     tax_free_cents, flat_taxed_cents = floor_parts(
         sum_statement_lines(person, "tax_free_commute_subsidy_cents"),
         sum_statement_lines(person, "flat_taxed_commute_subsidy_cents"),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from erstatto.elster.e10.employment.exempt_wages import create_exempt_wage_block
 from erstatto.elster.e10.item_rows import MAX_ROW_COUNT
 from erstatto.elster.e10.rounding import floor_parts
 from erstatto.elster.entries import create_cents, create_euros, create_option
@@ -145,5 +146,6 @@ def create_wage_block(income: PersonIncome, parameters: YearParameters) -> Block
         "ArbL",
         *list_wage_nodes(income, parameters),
         create_block("Ersatzleist/Betrag/Sum", create_euros("E0202001", replacement_cents)),
+        create_exempt_wage_block(income),
         answer_path=f"{income.role}.employments",
     )
