@@ -101,6 +101,13 @@ def test_home_office_maximum_is_shared_by_businesses_and_job():
     assert owner.home_office_day_count == 30
 
 
+def test_studies_get_home_office_days_that_business_and_job_leave():
+    business = TOTALS | {"topics": ["homeOffice"], "homeOfficeDayCount": 90}
+    person = create_earner(40_000_00, homeOfficeDayCount=100, education={"stage": "further", "homeDayCount": 50})
+    answers = derive_answers(create_answers(SMALL_BUSINESS, business, **person))
+    assert evaluate_answers(answers, 2025, NOW).normalized_answers.taxpayer.education.home_day_count == 20
+
+
 def test_second_business_gets_remaining_home_office_days():
     business = TOTALS | {"topics": ["homeOffice"], "homeOfficeDayCount": 200}
     owner = derive_answers(create_answers(SMALL_BUSINESS, business, business)).taxpayer

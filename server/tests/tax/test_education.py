@@ -26,6 +26,13 @@ def test_full_time_student_has_commuting_allowance():
     assert calculate_document(document).work_expense_cents == 1_360_00
 
 
+def test_commute_subsidy_also_reduces_the_way_to_the_campus():
+    # § 3 no. 15 sentence 3 EStG: 20 × 0.30 × 100 - 588, beside fees above the employee allowance.
+    education = {"stage": "further", "feeCents": 2_000_00, "distanceKm": 20, "dayCount": 100}
+    document = create_document({"grossWageCents": 9_000_00, "taxFreeCommuteSubsidyCents": 588_00}, education=education)
+    assert calculate_document(document).work_expense_cents == 2_012_00
+
+
 def test_drive_to_school_within_employment_is_business_trip():
     # § 9 (4) sentence 8 EStG makes a school the first workplace only outside an employment: 2 × 40 × 0.30 × 100.
     document = create_student("withinEmployment", distanceKm=40, dayCount=100, usesCar=True)

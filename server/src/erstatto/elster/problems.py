@@ -27,6 +27,7 @@ FilingProblemCode = Literal[
     "ticketsWithoutRoute",
     "tooManyDays",
     "secondHomePeriodTooShort",
+    "amountTooHigh",
 ]
 
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from erstatto.elster.entries import create_description, create_euros
+from erstatto.elster.entries import create_description, create_euros, report_excess_digits
 from erstatto.elster.nodes import Block, create_block
 
 MAX_ROW_COUNT = 99
@@ -44,7 +44,10 @@ def list_row_blocks(
 
 
 def create_sum_block(identifier: str, rows: list[ItemRow]) -> Block | None:
-    return create_block("Sum", create_euros(identifier, sum(row.cents for row in rows), keeps_zero=bool(rows)))
+    if not rows:
+        return None
+    total = create_euros(identifier, sum(row.cents for row in rows), keeps_zero=True)
+    return create_block("Sum", report_excess_digits(total, max(rows, key=lambda row: row.cents).answer_path))
 
 
 def create_itemized_block(

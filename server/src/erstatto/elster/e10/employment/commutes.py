@@ -1,7 +1,14 @@
 """Anlage N: the ways to a first workplace, and the days at home."""
 
 from erstatto.elster.e10.rounding import floor_parts
-from erstatto.elster.entries import create_count, create_description, create_euros, create_option, create_yes
+from erstatto.elster.entries import (
+    create_count,
+    create_description,
+    create_euros,
+    create_option,
+    create_yes,
+    report_excess_digits,
+)
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import Commute
@@ -35,7 +42,7 @@ def create_route_block(
         create_count("E0203504", commute.distance_km),
         create_count("E0203505", car_km),
         create_count("E0203506", None if commute.uses_car is None else other_km),
-        create_euros("E0203611", ceil_to_euro(commute.ticket_cents or 0), f"{answer_path}.ticketCents"),
+        report_excess_digits(create_euros("E0203611", ceil_to_euro(commute.ticket_cents or 0)), answer_path),
         answer_path=answer_path,
     )
 
