@@ -24,13 +24,14 @@ const QUESTION_RETURNS: [number, Answers][] = [
       taxpayer: {
         employments: { a: { source: "payslip" } },
         education: { stage: "withinEmployment" },
-        rentals: { a: { depreciationMethod: "known" } },
+        rentals: { a: { depreciationMethod: "known", shortTermLet: { ownUseDayCount: 0 } } },
+        foreign: { job: { stayDayCount: 90, arrangement: "branch" } },
       },
       taxOffice: { hasTaxNumber: false },
       bankAccount: { hasAccount: false },
     },
   ],
-  [2025, { incomeTypes: [], household: { maritalStatus: "divorced" } }],
+  [2025, { incomeTypes: [], household: { maritalStatus: "divorced" }, taxpayer: { education: { stage: "further" } } }],
   [2025, { incomeTypes: [], household: { maritalStatus: "married", assessmentType: "joint" } }],
   [
     2023,

@@ -24,7 +24,8 @@ function createAmount(field: Field, limitCents: unknown): number {
 
 function createDate(field: Field, year: number): string {
   const yearCount = field.earliestYearOffset === null ? faker.helpers.arrayElement([1, 3, 27, 95]) : 0;
-  const dateYear = year + field.latestYearOffset - faker.number.int({ min: field.limitPath ? 1 : 0, max: yearCount });
+  const minYearCount = field.limitPath ? Math.min(1, yearCount) : 0;
+  const dateYear = year + field.latestYearOffset - faker.number.int({ min: minYearCount, max: yearCount });
   return `${dateYear}-${faker.helpers.arrayElement(["01-01", "01-02", "03-01", "07-15", "12-31"])}`;
 }
 
