@@ -1,5 +1,5 @@
 // The browser's stand-ins for the phone's pickers, file system and share sheet.
-import type { FileDirectory, FilePicker, PickedFile } from "@/lib/device/types";
+import type { DownloadedFile, FileDirectory, FileDownload, FilePicker, PickedFile } from "@/lib/device/types";
 
 const JPEG_QUALITY = 0.8;
 
@@ -66,4 +66,17 @@ export function openBrowserDirectory(directoryName: string): FileDirectory {
 export function downloadFile(fileName: string, content: BlobPart, type: string): void {
   const href = URL.createObjectURL(new Blob([content], { type }));
   Object.assign(document.createElement("a"), { href, download: fileName }).click();
+}
+
+export async function downloadForSharing({
+  url,
+  headers,
+  fileName,
+  mime,
+  signal,
+}: FileDownload): Promise<DownloadedFile> {
+  const response = await fetch(url, { headers, signal });
+  if (!response.ok) throw new Error(`the download answered status=${response.status}`);
+  const blob = await response.blob();
+  return { isPresent: () => true, share: async () => downloadFile(fileName, blob, mime) };
 }

@@ -77,6 +77,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     addNetworkListener: () => () => undefined,
     shareTextFile: async () => undefined,
     shareFile: async () => undefined,
+    downloadForSharing: async () => ({ isPresent: () => true, share: async () => undefined }),
     deleteSharedFiles: () => undefined,
     copyText: async () => undefined,
     triggerHaptic: () => undefined,

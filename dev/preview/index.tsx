@@ -4,7 +4,7 @@ import "@expo/metro-runtime";
 import { AppRoot } from "@/components/app/AppRoot";
 import { registerRootComponent } from "expo";
 
-import { browserPicker, downloadFile, openBrowserDirectory } from "./browserFiles";
+import { browserPicker, downloadFile, downloadForSharing, openBrowserDirectory } from "./browserFiles";
 import { createFakeDeviceServices } from "./fakeDeviceServices";
 
 const services = createFakeDeviceServices(localStorage, {
@@ -18,6 +18,7 @@ const services = createFakeDeviceServices(localStorage, {
   },
   picker: browserPicker,
   openDirectory: openBrowserDirectory,
+  downloadForSharing,
   shareTextFile: async (fileName, content) => downloadFile(fileName, content, "text/plain"),
   shareFile: async (fileName, bytes, mime) => downloadFile(fileName, new Uint8Array(bytes), mime),
 });

@@ -12,6 +12,7 @@ from sqlalchemy import QueuePool, event
 from erstatto.app import create_app
 from erstatto.core.clock import Clock
 from erstatto.core.database import db
+from erstatto.models import InvoiceCounter
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.mail_outbox import MailOutbox
 from erstatto_dev.settings import IN_MEMORY_STORAGE_URL, create_dev_settings
@@ -65,4 +66,6 @@ def create_in_memory_app(clock: Clock) -> APIFlask:
     with app.app_context():
         event.listen(db.engine, "connect", enable_foreign_keys)
         db.create_all()
+        db.session.add(InvoiceCounter(last_id=0))
+        db.session.commit()
     return app

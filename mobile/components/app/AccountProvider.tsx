@@ -1,16 +1,26 @@
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
 
 import type { User } from "@/lib/api/types";
-import { AccountContext, useAccount } from "@/lib/hooks/useAccount";
+import { AccountContext, useAccount, useAccountState } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnChanges } from "@/lib/hooks/useLiveUpdates";
+import { useMessages } from "@/lib/hooks/useMessages";
+import { removeReturnMessages } from "@/lib/sync/deletions";
 import { eraseAccountData, openAccount } from "@/lib/sync/openAccount";
 
 import { MessagesProvider } from "./MessagesProvider";
 import { StoredDataGate } from "./StoredDataGate";
 
 function AccountUpdater(): null {
-  const { sync, refreshAll } = useAccount();
+  const { sync, refreshAll, documents } = useAccount();
+  const messages = useMessages();
+  const deletedReturnIds = useAccountState((state) => state.deletedReturnIds);
+  useEffect(() => {
+    for (const returnId of deletedReturnIds) {
+      documents.removeReturn(returnId);
+      removeReturnMessages(messages, returnId);
+    }
+  }, [deletedReturnIds, documents, messages]);
   useReturnChanges(undefined, (returnId) => void (returnId ? sync.reloadReturn(returnId) : refreshAll()));
   return null;
 }

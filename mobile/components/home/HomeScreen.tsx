@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountDataFallback } from "@/components/app/AccountDataFallback";
 import { UpdateNotice } from "@/components/app/UpdateNotice";
+import { DeletionNotice } from "@/components/dataRights/DeletionNotice";
 import { Button, EmptyState, List, Logo, Screen, Section } from "@/components/ui";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
 import { useSession } from "@/lib/hooks/useEnvironment";
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
   if (!deadlines || views.length === 0) {
     return (
       <Screen title={<Logo />}>
+        <DeletionNotice />
         {deadlines ? (
           <EmptyState illustration="euro" title={t("home.emptyTitle")} text={t("home.emptyText")}>
             <Button label={t("home.startReturn")} onPress={startReturn} />
@@ -47,6 +49,7 @@ export function HomeScreen(): ReactElement {
   const hasUnusedYear = deadlines.some(({ year }) => !views.some((view) => view.year === year));
   return (
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>
+      <DeletionNotice />
       <UpdateNotice />
       <DeadlineCard deadlines={deadlines} taxReturns={taxReturns} />
       <Section title={t("home.returns")}>

@@ -8,13 +8,14 @@ interface OnlineButtonProps {
   label: string;
   action: { isRunning: boolean; errorMessage: string | undefined };
   onPress: () => void;
+  variant?: "primary" | "danger";
   isDisabled?: boolean;
   /** The button waits until the device has no pending edits. */
   hasPendingEdits?: boolean;
 }
 
 /** The primary button of an action that needs the server, with the reason why it is unavailable or has failed. */
-export function OnlineButton({ label, action, onPress, isDisabled, hasPendingEdits }: OnlineButtonProps): ReactElement {
+export function OnlineButton({ action, isDisabled, hasPendingEdits, ...buttonProps }: OnlineButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useConnection((state) => state.isOnline);
   const isWaiting = !isOnline || hasPendingEdits;
@@ -30,7 +31,7 @@ export function OnlineButton({ label, action, onPress, isDisabled, hasPendingEdi
       ) : (
         <ErrorCallout message={action.errorMessage} />
       )}
-      <Button label={label} isLoading={action.isRunning} isDisabled={isDisabled || isWaiting} onPress={onPress} />
+      <Button {...buttonProps} isLoading={action.isRunning} isDisabled={isDisabled || isWaiting} />
     </>
   );
 }

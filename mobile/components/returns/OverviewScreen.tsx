@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { BusinessRows } from "@/components/business/BusinessRows";
+import { DeleteReturnButton } from "@/components/dataRights/DeleteReturnButton";
 import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
@@ -86,6 +87,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
         </List>
       </Section>
       <ServiceLinks view={view} />
+      <DeleteReturnButton view={view} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DataSection } from "@/components/dataRights/DataSection";
 import { useAccountState } from "@/lib/hooks/useAccount";
 import { useDocumentState } from "@/lib/hooks/useDocuments";
 import { hasUnsentChanges } from "@/lib/store/documentStore";
@@ -17,5 +18,7 @@ export function FilerSettingsScreen(): ReactElement {
     hasPendingEdits && { title: t("settings.unsyncedTitle"), text: t("settings.unsyncedText") },
     count > 0 && { title: t("documents.signOut.title"), text: t("documents.signOut.text", { count }) },
   ];
-  return <SettingsScreen signOutWarnings={warnings.filter((warning) => warning !== false)} />;
+  return (
+    <SettingsScreen dataSection={<DataSection />} signOutWarnings={warnings.filter((warning) => warning !== false)} />
+  );
 }

@@ -63,3 +63,8 @@ export type ImportPreview = Schemas["ImportPreviewResponse"];
 export type SkippedRow = Schemas["SkippedRowResponse"];
 export type ColumnSuggestion = Schemas["ColumnSuggestion"];
 export type TableDescription = Schemas["TableDescription"];
+
+export type DataExport = Schemas["ExportResponse"];
+export type DeletionSchedule = Schemas["DeletionSchedule"];
+export type DeletionSummary = Schemas["DeletionSummary"];
+export type KeptRecords = Schemas["KeptRecords"];

@@ -12,6 +12,7 @@ import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
 
 import { nativeCalendar } from "./nativeCalendar";
+import { downloadToDirectory } from "./nativeDownload";
 import { createFormFile, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
 import { nativePicker } from "./nativePicker";
 import type { Cipher, DeviceServices, KeyValueStorage } from "./types";
@@ -72,6 +73,7 @@ export const nativeServices: DeviceServices = {
   openSystemSettings: openSettings,
   shareTextFile,
   shareFile,
+  downloadForSharing: (download) => downloadToDirectory(exportDirectory, download),
   deleteSharedFiles,
   createId: randomUUID,
   getLanguageCode: () => getLocales()[0].languageCode,

@@ -71,6 +71,23 @@ export interface DeviceCalendar {
   deleteEvent: (id: string) => Promise<void>;
 }
 
+export interface FileDownload {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mime: string;
+  /** A file of another size counts as a failed download. */
+  sizeBytes: number;
+  signal: AbortSignal;
+  onProgress: (receivedBytes: number) => void;
+}
+
+export interface DownloadedFile {
+  /** The system can clear the cache that holds it. */
+  isPresent: () => boolean;
+  share: () => Promise<void>;
+}
+
 /** Everything that the app needs from the phone. The entry point hands it to AppRoot. */
 export interface DeviceServices {
   keychain: KeyValueStorage;
@@ -89,6 +106,8 @@ export interface DeviceServices {
   addNetworkListener: (listener: (isConnected: boolean) => void) => () => void;
   shareTextFile: (fileName: string, content: string) => Promise<void>;
   shareFile: (fileName: string, bytes: Uint8Array, mime: string) => Promise<void>;
+  /** Writes the response straight to one of the shared files, so that it can be larger than the memory. */
+  downloadForSharing: (download: FileDownload) => Promise<DownloadedFile | "noSpace">;
   deleteSharedFiles: () => void;
   copyText: (text: string) => Promise<void>;
   triggerHaptic: (kind: "selection" | "success") => void;

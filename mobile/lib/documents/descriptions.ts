@@ -36,7 +36,8 @@ export function createFileName(name: string, mime: string): string {
 export function formatFileSize(sizeBytes: number, language: Language): string {
   const kilobyteCount = Math.ceil(sizeBytes / 1000);
   if (kilobyteCount < 1000) return `${kilobyteCount} KB`;
-  return `${(kilobyteCount / 1000).toLocaleString(language, { maximumFractionDigits: 1 })} MB`;
+  const [value, unit] = kilobyteCount < 1_000_000 ? [kilobyteCount / 1000, "MB"] : [kilobyteCount / 1_000_000, "GB"];
+  return `${value.toLocaleString(language, { maximumFractionDigits: 1 })} ${unit}`;
 }
 
 /** code is an API error code or one of the phone's own reasons. */

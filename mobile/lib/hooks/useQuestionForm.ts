@@ -85,7 +85,8 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
     const texts = textsRef.current;
     const changedFields = fields.filter((field) => getText(texts, field) !== getText(savedTextsRef.current, field));
     savedTextsRef.current = texts;
-    if (changedFields.length === 0) return;
+    // The page also closes because another device has deleted the return.
+    if (changedFields.length === 0 || !(view.id in store.getState().returnsById)) return;
 
     const { answers, invalidTexts: storedTexts } = createReturnView(store.getState().returnsById[view.id]);
     const invalidTexts = { ...storedTexts };

@@ -2,7 +2,7 @@
 import { createStore, type Mutate, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import type { Deadline, TaxReturn, TimelineEvent } from "@/lib/api/types";
+import type { Deadline, DeletionSchedule, TaxReturn, TimelineEvent } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Edit } from "@/lib/interview/edits";
 
@@ -25,6 +25,10 @@ export interface CachedReturn {
 
 export interface AccountState {
   returnsById: Record<string, CachedReturn>;
+  /** A late response must not bring these back, and their documents and messages follow them. */
+  deletedReturnIds: string[];
+  /** Null unless the account's deletion is requested. */
+  deletionSchedule: DeletionSchedule | null;
   /** Null until the first refresh has succeeded. */
   deadlines: Deadline[] | null;
   /** The server offers a tax year that this version of the app does not know. */
@@ -49,31 +53,54 @@ export function getAccountStorageName(userId: string): string {
 
 export function createAccountStore(userId: string, storage: KeyValueStorage): AccountStore {
   return createStore<AccountState>()(
-    persist((): AccountState => ({ returnsById: {}, deadlines: null, needsUpdate: false, calendarEntriesByKey: {} }), {
-      name: getAccountStorageName(userId),
-      version: 3,
-      migrate: (state, version) => migrateAccountState(state as AccountState, version),
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
+    persist(
+      (): AccountState => ({
+        returnsById: {},
+        deletedReturnIds: [],
+        deletionSchedule: null,
+        deadlines: null,
+        needsUpdate: false,
+        calendarEntriesByKey: {},
+      }),
+      {
+        name: getAccountStorageName(userId),
+        version: 3,
+        migrate: (state, version) => migrateAccountState(state as AccountState, version),
+        storage: createJSONStorage(() => storage),
+        skipHydration: true,
+      },
+    ),
   );
 }
 
+function insertCachedReturn(store: AccountStore, id: string, cached: CachedReturn): void {
+  store.setState(({ returnsById }) => ({ returnsById: { ...returnsById, [id]: cached } }));
+}
+
+/** Does nothing if the return is gone. */
 export function updateCachedReturn(
   store: AccountStore,
   id: string,
   getChanges: (cached: CachedReturn) => Partial<CachedReturn>,
 ): void {
-  store.setState(({ returnsById }) => ({
-    returnsById: { ...returnsById, [id]: { ...returnsById[id], ...getChanges(returnsById[id]) } },
+  const cached: CachedReturn | undefined = store.getState().returnsById[id];
+  if (cached) insertCachedReturn(store, id, { ...cached, ...getChanges(cached) });
+}
+
+/** For a return that the server has deleted. Its pending edits go with it. */
+export function removeCachedReturn(store: AccountStore, id: string): void {
+  store.setState(({ returnsById: { [id]: _removed, ...returnsById }, deletedReturnIds }) => ({
+    returnsById,
+    deletedReturnIds: [...new Set([...deletedReturnIds, id])],
   }));
 }
 
 /** Responses can arrive out of order, so an older copy never replaces a newer one. */
 export function storeServerCopy(store: AccountStore, taxReturn: TaxReturn): void {
+  if (store.getState().deletedReturnIds.includes(taxReturn.id)) return;
   const cached: CachedReturn | undefined = store.getState().returnsById[taxReturn.id];
   if (!cached) {
-    updateCachedReturn(store, taxReturn.id, () => ({ ...EMPTY_LOCAL_STATE, serverCopy: taxReturn }));
+    insertCachedReturn(store, taxReturn.id, { ...EMPTY_LOCAL_STATE, serverCopy: taxReturn });
     return;
   }
   const revisionDifference = taxReturn.revision - cached.serverCopy.revision;

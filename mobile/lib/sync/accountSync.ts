@@ -1,11 +1,13 @@
 import type { StoreApi } from "zustand";
 
 import type { Client } from "@/lib/api/client";
+import { fetchDeletionSchedule } from "@/lib/api/dataRights";
 import { fetchDeadlines } from "@/lib/api/deadlines";
+import { getErrorCode } from "@/lib/api/errors";
 import { fetchTaxReturn, fetchTaxReturns } from "@/lib/api/taxReturns";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import type { Edit } from "@/lib/interview/edits";
-import { enqueueEdits, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
+import { enqueueEdits, removeCachedReturn, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
 import type { ConnectionState } from "@/lib/store/connectionStore";
 
 import { coalesceCalls } from "./coalesceCalls";
@@ -54,7 +56,23 @@ export function createAccountSync(
   }
 
   function hasPendingEdits(id: string): boolean {
-    return !isStopped && store.getState().returnsById[id].pendingEdits.length > 0;
+    return !isStopped && store.getState().returnsById[id]?.pendingEdits.length > 0;
+  }
+
+  async function reloadReturns(): Promise<void> {
+    // A return that is created during the request is not in the list yet.
+    const earlierIds = Object.keys(store.getState().returnsById);
+    const taxReturns = await fetchTaxReturns(client);
+    taxReturns.filter(isYearKnown).forEach((taxReturn) => storeServerCopy(store, taxReturn));
+    for (const id of earlierIds)
+      if (!taxReturns.some((taxReturn) => taxReturn.id === id)) removeCachedReturn(store, id);
+  }
+
+  /** Rethrows error unless the return is deleted. A proxy can answer 404 too, so only the list proves that. */
+  async function acceptDeletion(id: string, error: unknown): Promise<void> {
+    if (getErrorCode(error) !== "notFound") throw error;
+    await reloadReturns();
+    if (id in store.getState().returnsById) throw error;
   }
 
   /** Keeps one request per return in flight. */
@@ -62,14 +80,21 @@ export function createAccountSync(
     while (hasPendingEdits(id)) {
       const flush = flushesById.get(id) ?? pushEdits(client, store, id).finally(() => flushesById.delete(id));
       flushesById.set(id, flush);
-      await flush;
+      await flush.catch((error: unknown) => acceptDeletion(id, error));
     }
   }
 
   async function reloadCachedData(): Promise<void> {
-    const [taxReturns, deadlines] = await Promise.all([fetchTaxReturns(client), fetchDeadlines(client)]);
-    taxReturns.filter(isYearKnown).forEach((taxReturn) => storeServerCopy(store, taxReturn));
-    store.setState({ deadlines: deadlines.filter(isYearKnown), needsUpdate: !deadlines.every(isYearKnown) });
+    const [deadlines, deletionSchedule] = await Promise.all([
+      fetchDeadlines(client),
+      fetchDeletionSchedule(client),
+      reloadReturns(),
+    ]);
+    store.setState({
+      deletionSchedule,
+      deadlines: deadlines.filter(isYearKnown),
+      needsUpdate: !deadlines.every(isYearKnown),
+    });
   }
 
   async function refreshAccount(): Promise<void> {
@@ -92,8 +117,8 @@ export function createAccountSync(
       // Most events follow this device's own save, whose response has brought the same copy.
       const isKnown = store.getState().returnsById[id]?.serverCopy.updatedAt === taxReturn.updatedAt;
       if (!isKnown && isYearKnown(taxReturn)) storeServerCopy(store, taxReturn);
-    } catch {
-      scheduleRetry();
+    } catch (error) {
+      await acceptDeletion(id, error).catch(scheduleRetry);
     }
   }
 

@@ -6,7 +6,9 @@ import { createEncryptedStorage } from "@/lib/store/encryptedStorage";
 import type { AppEnvironment } from "@/lib/store/environment";
 
 import { createAccountSync, type AccountSync } from "./accountSync";
+import { hasPendingEdits, hasStoredOutbox, hasUnsentDocuments, isErasureDue } from "./deletions";
 import { openDocuments, type Documents } from "./openDocuments";
+import { eraseMessageData } from "./openMessages";
 
 export interface Account {
   store: AccountStore;
@@ -14,7 +16,7 @@ export interface Account {
   documents: Documents;
   /** Sends what is pending and reloads the rest. It never rejects. */
   refreshAll: () => Promise<void>;
-  /** Stops syncing. The stored data stays for the same user's next sign-in. */
+  /** Stops syncing. The stored data stays for the same user's next sign-in, unless the account is erased. */
   close: () => Promise<void>;
   /** Closes the account and removes its data and key from the device. */
   erase: () => Promise<void>;
@@ -31,7 +33,7 @@ export async function eraseAccountData(services: DeviceServices, userId: string)
 
 /** Loads the user's data from the device, and starts syncing it. */
 export async function openAccount(environment: AppEnvironment, userId: string): Promise<Account> {
-  const { services, client, connectionStore } = environment;
+  const { services, client, connectionStore, sessionStore } = environment;
   const storage = createEncryptedStorage(services, (isSaved) =>
     connectionStore.setState({ hasStorageError: !isSaved }),
   );
@@ -54,10 +56,19 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
 
   void refreshAll();
 
+  /** A 401 after the erasure date means that the account is gone, or that another device has cancelled the request. */
+  async function isDataObsolete(): Promise<boolean> {
+    if (!sessionStore.getState().isExpired || !isErasureDue(store.getState().deletionSchedule)) return false;
+    if (hasPendingEdits(store.getState()) || hasUnsentDocuments(documentStore.getState())) return false;
+    return !(await hasStoredOutbox(services, userId));
+  }
+
   async function close(): Promise<void> {
     sync.stop();
     await documents.close();
     await storage.close();
+    if (await isDataObsolete())
+      await Promise.all([eraseAccountData(services, userId), eraseMessageData(services, userId)]);
   }
 
   async function erase(): Promise<void> {

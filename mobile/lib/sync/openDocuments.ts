@@ -4,6 +4,7 @@ import {
   createActivityStore,
   getContentFileName,
   getThumbnailFileName,
+  removeCachedDocument,
   storeDocumentList,
   updateCachedDocument,
   type DocumentStore,
@@ -22,6 +23,8 @@ export interface Documents extends DocumentContext {
   changeDetails: (id: string, changes: Partial<DocumentDetails>) => void;
   retryUpload: (id: string) => void;
   deleteDocument: (id: string) => void;
+  /** For a return that the server has deleted. Unsent documents go too. */
+  removeReturn: (returnId: string) => void;
   close: () => Promise<void>;
 }
 
@@ -83,6 +86,13 @@ export async function openDocuments(
       updateCachedDocument(store, id, () => ({ isDeleted: true }));
       queue.resetItem(id);
       deleteFiles(id);
+    },
+    removeReturn(returnId) {
+      for (const { id } of Object.values(store.getState().documentsById).filter((d) => d.returnId === returnId)) {
+        removeCachedDocument(store, id);
+        queue.resetItem(id);
+        deleteFiles(id);
+      }
     },
     close() {
       isClosed = true;

@@ -1,6 +1,6 @@
 import type { Edit } from "@/lib/interview/edits";
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
-import { createAccountStore, enqueueEdits } from "@/lib/store/accountStore";
+import { createAccountStore, enqueueEdits, storeServerCopy } from "@/lib/store/accountStore";
 import { createEnvironment } from "@/lib/store/environment";
 import { createAccountSync, type AccountSync } from "@/lib/sync/accountSync";
 
@@ -119,4 +119,32 @@ it("leaves out a tax year that the app's engine does not know", async () => {
 
   expect(store.getState()).toMatchObject({ deadlines: [], needsUpdate: true });
   expect(store.getState().returnsById).not.toHaveProperty("future");
+});
+
+it("drops the pending edits of a return that another device has deleted", async () => {
+  const { filer, taxReturn, sendEdits, getCached } = await openReturn();
+  await filer.http.delete(`/returns/${taxReturn.id}`);
+
+  await sendEdits([HOME_OFFICE_EDIT]);
+
+  expect(getCached()).toBeUndefined();
+});
+
+it("ignores a late response about a deleted return", async () => {
+  const { filer, taxReturn, store, getCached } = await openReturn();
+  await filer.http.delete(`/returns/${taxReturn.id}`);
+  await sync.reloadReturn(taxReturn.id);
+
+  storeServerCopy(store, taxReturn);
+
+  expect(getCached()).toBeUndefined();
+});
+
+it("keeps pending edits when a proxy answers every request with 404", async () => {
+  const { sendEdits, getCached } = await openReturn();
+  await server.setSwitches({ forcedStatusCode: 404 });
+
+  await expect(sendEdits([HOME_OFFICE_EDIT])).rejects.toThrow();
+
+  expect(getCached().pendingEdits).toEqual([HOME_OFFICE_EDIT]);
 });

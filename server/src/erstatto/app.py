@@ -8,7 +8,7 @@ from flask_migrate import Migrate
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from erstatto.commands import key_commands, staff_commands
+from erstatto.commands import key_commands, retention_commands, staff_commands
 from erstatto.core.clock import Clock, get_system_time
 from erstatto.core.database import db
 from erstatto.core.dependencies import EXTENSION_NAME, Dependencies, Operator
@@ -21,7 +21,9 @@ from erstatto.routes import (
     accounts,
     advisor_console,
     credentials,
+    data_exports,
     deadlines,
+    deletions,
     documents,
     health,
     letters,
@@ -116,6 +118,7 @@ def create_app(
     Mail(app)
     app.cli.add_command(staff_commands)
     app.cli.add_command(key_commands)
+    app.cli.add_command(retention_commands)
     login_manager.init_app(app)
     limiter.init_app(app)
     app.before_request(require_login)
@@ -142,6 +145,8 @@ def create_app(
         links,
         advisor_console,
         support_console,
+        data_exports,
+        deletions,
     ):
         app.register_blueprint(module.blueprint)
     return app

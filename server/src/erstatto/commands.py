@@ -9,10 +9,11 @@ from pydantic import ValidationError
 
 from erstatto.core.errors import ApiError
 from erstatto.schemas.accounts import StaffAccount
-from erstatto.services import key_rotation, staff
+from erstatto.services import key_rotation, retention, staff
 
 staff_commands = AppGroup("staff", help="Manage the accounts of advisors and support agents.")
 key_commands = AppGroup("keys", help="Manage the encryption keys.")
+retention_commands = AppGroup("retention", help="Read the records that are kept of erased accounts.")
 
 
 @staff_commands.command("create")
@@ -55,3 +56,11 @@ def rotate_keys() -> None:
         click.echo(f"Rotated {totals['rotated']} values. Run this again to check that none is left.")
     else:
         click.echo("Everything uses the first key. The other keys can be removed.")
+
+
+@retention_commands.command("print")
+@click.argument("year", type=click.IntRange(2000, 9000))
+def print_retention_records(year: int) -> None:
+    """Print the records that arose in the calendar year YEAR as JSON Lines, decrypted."""
+    for item in retention.iterate_records(year):
+        click.echo(item.model_dump_json())

@@ -82,7 +82,7 @@ def reset_state(app, clock, switches, payment_gateway, filing_gateway, mail_outb
     mail_outbox.messages.clear()
     limiter.reset()
     with app.app_context():
-        db.session.execute(text("TRUNCATE users CASCADE"))
+        db.session.execute(text("TRUNCATE users, retention_records CASCADE"))
         db.session.commit()
 
 

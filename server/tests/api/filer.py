@@ -63,6 +63,9 @@ class Filer(ApiClient):
     def get_return(self, tax_return):
         return self.send_request("GET", f"/returns/{tax_return['id']}").json
 
+    def delete_return(self, tax_return):
+        return self.send_request("DELETE", f"/returns/{tax_return['id']}")
+
     def save_answers(self, tax_return, answers):
         body = {"revision": tax_return["revision"], "answers": answers}
         return self.send_request("PUT", f"/returns/{tax_return['id']}/answers", body)

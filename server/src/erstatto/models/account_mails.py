@@ -10,7 +10,9 @@ from erstatto.core.database import Entity
 from erstatto.core.dependencies import get_current_time
 
 CodePurpose = Literal["password_reset", "email_change"]
-AccountMailTemplate = Literal[CodePurpose, "password_changed", "email_changed"]
+AccountMailTemplate = Literal[
+    CodePurpose, "password_changed", "email_changed", "deletion_requested", "deletion_cancelled"
+]
 
 
 class VerificationCode(Entity):

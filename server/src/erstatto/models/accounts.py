@@ -40,6 +40,7 @@ class User(Entity):
     is_disabled: Mapped[bool] = mapped_column(default=False)
     # The language of mails. The app keeps it equal to its own.
     language: Mapped[Language] = mapped_column(String(8), default="de")
+    deletion_requested_at: Mapped[datetime | None] = mapped_column(UtcDateTime, index=True)
 
 
 class LoginSession(Entity):

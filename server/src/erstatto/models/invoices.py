@@ -28,12 +28,22 @@ class InvoiceContent(CamelModel):
     payment_note: str
 
 
+class InvoiceCounter(Base):
+    """Its one row holds the last invoice's id. Unlike a sequence, it leaves no gap after a rollback."""
+
+    __tablename__ = "invoice_counters"
+
+    last_id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+
+
 class Invoice(Base):
     __tablename__ = "invoices"
 
-    id: Mapped[int] = mapped_column(primary_key=True)
-    tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id"), index=True)
-    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # Both are NULL once the return is deleted.
+    tax_return_id: Mapped[UUID | None] = mapped_column(ForeignKey("tax_returns.id"), index=True)
+    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), index=True)
     kind: Mapped[InvoiceKind] = mapped_column(String(32))
     issue_date: Mapped[date]
     content: Mapped[InvoiceContent] = mapped_column(Encrypted(InvoiceContent))

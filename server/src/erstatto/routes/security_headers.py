@@ -25,5 +25,9 @@ SECURITY_HEADERS = Secure(
 
 
 def add_security_headers(response: Response) -> Response:
+    """A route that serves a page sets the Content-Security-Policy that the page needs."""
+    page_policy = response.headers.get("Content-Security-Policy")
     SECURITY_HEADERS.set_headers(response)
+    if page_policy:
+        response.headers["Content-Security-Policy"] = page_policy
     return response

@@ -95,5 +95,11 @@ def serialize_user(user: User) -> UserResponse:
     profile = get_profile(user)
     name = user.name or join_words(profile.first_name, profile.last_name) or None
     return UserResponse(
-        id=user.id, role=user.role, email=user.email, name=name, created_at=user.created_at, **dict(profile)
+        id=user.id,
+        role=user.role,
+        email=user.email,
+        name=name,
+        created_at=user.created_at,
+        deletion_requested_at=user.deletion_requested_at,
+        **dict(profile),
     )

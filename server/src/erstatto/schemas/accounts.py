@@ -89,6 +89,7 @@ class UserResponse(CamelModel):
     tax_id: str | None
     iban: str | None
     created_at: datetime
+    deletion_requested_at: datetime | None
 
 
 class SessionResponse(CamelModel):

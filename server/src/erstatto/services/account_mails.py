@@ -13,6 +13,7 @@ from erstatto.core.mail import Language, deliver_mail
 from erstatto.models import AccountMail, User, VerificationCode
 from erstatto.models.account_mails import AccountMailTemplate
 from erstatto.services.accounts import select_user_for_update
+from erstatto.services.deletion_schedule import get_erasure_date
 from erstatto.services.verification_codes import CODE_LIFETIME_MINUTES, generate_digits
 
 RETRY_DELAY = timedelta(minutes=2)
@@ -56,6 +57,7 @@ def send_due_mail(mail_id: UUID) -> None:
         mail.template_name,
         digits=digits,
         lifetime_minutes=CODE_LIFETIME_MINUTES,
+        erasure_date=get_erasure_date(user),
         support_email=get_dependencies().operator.support_email,
     )
     if is_finished:

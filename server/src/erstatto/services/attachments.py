@@ -57,4 +57,4 @@ def get_attachment(message_id: UUID, user: User) -> Attachment:
 
 
 def delete_orphaned_objects() -> None:
-    delete_orphans(STORAGE_NAMESPACE, Attachment)
+    delete_orphans(STORAGE_NAMESPACE, Attachment.storage_key)

@@ -108,4 +108,4 @@ def delete_document(document_id: UUID, user: User) -> None:
 
 
 def delete_orphaned_objects() -> None:
-    delete_orphans(STORAGE_NAMESPACE, Document)
+    delete_orphans(STORAGE_NAMESPACE, Document.storage_key)

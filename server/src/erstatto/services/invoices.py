@@ -1,16 +1,17 @@
 """Each payment has an invoice (§ 14 UStG), and each refund or returned debit a credit note that corrects it."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from erstatto.core.clock import convert_to_tax_date
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_dependencies
 from erstatto.core.errors import ApiError
 from erstatto.core.pdf import format_date
-from erstatto.models import Invoice, Payment, TaxReturn
-from erstatto.models.invoices import InvoiceContent
+from erstatto.models import Invoice, InvoiceCounter, Payment, TaxReturn, User
+from erstatto.models.invoices import InvoiceContent, InvoiceKind
 from erstatto.pricing.fees import calculate_included_vat
 from erstatto.pricing.plans import VAT_PERCENT, PlanId
 from erstatto.services.filer_names import list_address_lines
@@ -23,6 +24,7 @@ PLAN_NAMES: dict[PlanId | None, str] = {
     # The answers can rule the plan out while a debit is in progress.
     None: "Erstatto",
 }
+REFUND_REASON = "Der Betrag wurde auf das Zahlungsmittel erstattet."
 
 
 def describe_payment(payment: Payment) -> str:
@@ -53,17 +55,23 @@ def create_content(tax_return: TaxReturn, payment: Payment) -> InvoiceContent:
     )
 
 
-def issue_invoice(tax_return: TaxReturn, payment: Payment) -> Invoice:
-    invoice = Invoice(
-        tax_return_id=tax_return.id,
-        payment_id=payment.id,
-        kind="invoice",
-        issue_date=get_current_date(),
-        content=create_content(tax_return, payment),
-    )
+def create_invoice(kind: InvoiceKind, content: InvoiceContent, user_id: UUID | None) -> Invoice:
+    """Take the next number. The caller stores the invoice in the same transaction."""
+    statement = update(InvoiceCounter).values(last_id=InvoiceCounter.last_id + 1).returning(InvoiceCounter.last_id)
+    invoice_id = db.session.scalars(statement).one()
+    return Invoice(id=invoice_id, user_id=user_id, kind=kind, issue_date=get_current_date(), content=content)
+
+
+def add_invoice(tax_return: TaxReturn, payment: Payment, kind: InvoiceKind, content: InvoiceContent) -> Invoice:
+    invoice = create_invoice(kind, content, tax_return.user_id)
+    invoice.tax_return_id = tax_return.id
+    invoice.payment_id = payment.id
     db.session.add(invoice)
-    db.session.flush()  # This assigns the number.
     return invoice
+
+
+def issue_invoice(tax_return: TaxReturn, payment: Payment) -> Invoice:
+    return add_invoice(tax_return, payment, "invoice", create_content(tax_return, payment))
 
 
 def ensure_invoice(tax_return: TaxReturn, payment: Payment) -> Invoice:
@@ -71,22 +79,23 @@ def ensure_invoice(tax_return: TaxReturn, payment: Payment) -> Invoice:
     return invoice or issue_invoice(tax_return, payment)
 
 
-def issue_credit_note(tax_return: TaxReturn, payment: Payment, amount_cents: int, reason: str) -> None:
-    invoice = ensure_invoice(tax_return, payment)
+def create_credit_note_content(invoice: Invoice, amount_cents: int, reason: str) -> InvoiceContent:
     changes = {
         "gross_cents": -amount_cents,
         "vat_cents": -calculate_included_vat(amount_cents),
         "payment_note": f"Korrektur der Rechnung {invoice.number} vom {format_date(invoice.issue_date)}. {reason}",
     }
-    db.session.add(
-        Invoice(
-            tax_return_id=tax_return.id,
-            payment_id=payment.id,
-            kind="creditNote",
-            issue_date=get_current_date(),
-            content=invoice.content.model_copy(update=changes),
-        )
-    )
+    return invoice.content.model_copy(update=changes)
+
+
+def issue_credit_note(tax_return: TaxReturn, payment: Payment, amount_cents: int, reason: str) -> None:
+    content = create_credit_note_content(ensure_invoice(tax_return, payment), amount_cents, reason)
+    add_invoice(tax_return, payment, "creditNote", content)
+
+
+def list_account_invoices(user: User) -> Sequence[Invoice]:
+    """Those of deleted returns too."""
+    return db.session.scalars(select(Invoice).where(Invoice.user_id == user.id).order_by(Invoice.id)).all()
 
 
 def list_invoices(tax_return: TaxReturn) -> Sequence[Invoice]:

@@ -30,6 +30,7 @@ from erstatto.services.balance import (
     is_prepayment_outstanding,
 )
 from erstatto.services.billing import add_payment, reconcile_balance
+from erstatto.services.deletion_schedule import require_no_deletion_request
 from erstatto.services.invoices import issue_credit_note, issue_invoice
 from erstatto.services.plan_availability import get_valid_plan_id
 from erstatto.services.return_access import (
@@ -80,6 +81,7 @@ def check_charge_needed(tax_return: TaxReturn, expected_amount_cents: int) -> bo
     if tax_return.is_editable:
         if get_valid_plan_id(tax_return) and not is_prepayment_outstanding(tax_return):
             return False
+        require_no_deletion_request(tax_return.user)
         require_confirmed_plan(tax_return)
     elif not find_unstarted_payment(tax_return):
         return False

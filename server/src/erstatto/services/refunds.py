@@ -9,7 +9,7 @@ from erstatto.core.dependencies import get_dependencies
 from erstatto.core.gateways import redact_gateway_errors
 from erstatto.models import Payment, Refund, TaxReturn, TimelineEvent
 from erstatto.services.billing import reconcile_balance
-from erstatto.services.invoices import issue_credit_note
+from erstatto.services.invoices import REFUND_REASON, issue_credit_note
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
 
 
@@ -19,7 +19,7 @@ def record_refund(tax_return: TaxReturn, payment: Payment, refund: Refund, provi
     if sum(other.amount_cents for other in payment.refunds if other.state == "done") == payment.amount_cents:
         payment.state = "refunded"
     db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="refunded", amount_cents=refund.amount_cents))
-    issue_credit_note(tax_return, payment, refund.amount_cents, "Der Betrag wurde auf das Zahlungsmittel erstattet.")
+    issue_credit_note(tax_return, payment, refund.amount_cents, REFUND_REASON)
     reconcile_balance(tax_return)
 
 

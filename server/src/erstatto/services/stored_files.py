@@ -6,6 +6,7 @@ from pathlib import PureWindowsPath
 
 from pypdfium2 import PdfiumError
 from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
@@ -56,8 +57,8 @@ def render_page(file: StoredFile, page_number: int) -> bytes:
         raise ApiError(422, "fileDamaged", f"page_number={page_number} cannot be drawn") from error
 
 
-def delete_orphans(namespace: str, model: type[StoredFile]) -> None:
+def delete_orphans(namespace: str, key_column: InstrumentedAttribute[str]) -> None:
     storage = get_dependencies().storage
     old_keys = storage.list_keys(namespace, created_before=get_current_time() - ORPHAN_MIN_AGE)
-    for storage_key in set(old_keys).difference(db.session.scalars(select(model.storage_key))):
+    for storage_key in set(old_keys).difference(db.session.scalars(select(key_column))):
         storage.delete_object(storage_key)

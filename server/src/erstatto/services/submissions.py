@@ -9,6 +9,7 @@ from erstatto.models.submissions import FilingForm, SubmissionState
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_consent
 from erstatto.services.balance import calculate_contract_fee, is_prepayment_outstanding
+from erstatto.services.deletion_schedule import require_no_deletion_request
 from erstatto.services.filing_data import create_filing_payloads, is_same_summary, list_filing_forms, summarize_answers
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
@@ -85,6 +86,7 @@ def require_current_summary(tax_return: TaxReturn) -> None:
 
 
 def require_ready_to_file(tax_return: TaxReturn, filing_hash: str) -> None:
+    require_no_deletion_request(tax_return.user)
     require_reviewed(tax_return)
     require_current_summary(tax_return)
     require_confirmed_plan(tax_return)

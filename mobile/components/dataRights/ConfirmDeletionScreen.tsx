@@ -1,0 +1,71 @@
+import { useRouter } from "expo-router";
+import { useFormik } from "formik";
+import type { ReactElement } from "react";
+import { toast } from "sonner-native";
+
+import { bindField } from "@/components/app/formFields";
+import { OnlineButton } from "@/components/returns/OnlineButton";
+import { Callout, Heading, Screen, TextField } from "@/components/ui";
+import { requestDeletion } from "@/lib/api/dataRights";
+import { useAction } from "@/lib/hooks/useAction";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useHasUnsentData } from "@/lib/hooks/useHasUnsentData";
+import { useUser } from "@/lib/hooks/useMessages";
+import { useSignOut } from "@/lib/hooks/useSignOut";
+import { useText } from "@/lib/hooks/useText";
+import { formatDate } from "@/lib/i18n/format";
+
+const TOAST_DURATION_MS = 12_000;
+
+export function ConfirmDeletionScreen(): ReactElement {
+  const { t, language } = useText();
+  const router = useRouter();
+  const { client } = useEnvironment();
+  const { email } = useUser();
+  const hasUnsentData = useHasUnsentData();
+  const signOut = useSignOut();
+  const deletion = useAction(async (password: string) => {
+    const { erasureAt } = await requestDeletion(client, password);
+    await signOut.run();
+    toast(t("deletion.pendingTitle", { date: formatDate(erasureAt, language) }), {
+      description: t("deletion.confirm.done"),
+      duration: TOAST_DURATION_MS,
+    });
+  });
+  const formik = useFormik({
+    initialValues: { password: "" },
+    validate: ({ password }) => (password ? {} : { password: t("form.required") }),
+    onSubmit: ({ password }) => deletion.run(password),
+  });
+  return (
+    <Screen
+      title={t("deletion.open")}
+      onBack={router.back}
+      footer={
+        <OnlineButton
+          variant="danger"
+          label={t("deletion.confirm.submit")}
+          action={deletion}
+          onPress={formik.submitForm}
+        />
+      }
+    >
+      <Heading title={t("deletion.confirm.title")} text={t("deletion.confirm.text", { email })} />
+      {hasUnsentData && (
+        <Callout
+          tone="error"
+          icon="cloud-offline-outline"
+          title={t("dataRights.unsentTitle")}
+          text={t("deletion.confirm.unsentText")}
+        />
+      )}
+      <TextField
+        {...bindField(formik, "password")}
+        label={t("welcome.password")}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+      />
+    </Screen>
+  );
+}

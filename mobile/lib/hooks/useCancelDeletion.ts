@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { cancelDeletion } from "@/lib/api/dataRights";
+
+import { useAccount } from "./useAccount";
+import { useAction, type Action } from "./useAction";
+import { useEnvironment } from "./useEnvironment";
+
+export function useCancelDeletion(onSuccess?: () => void): Action<[]> {
+  const { t } = useTranslation();
+  const { client } = useEnvironment();
+  const { store } = useAccount();
+  return useAction(async () => {
+    await cancelDeletion(client);
+    onSuccess?.();
+    store.setState({ deletionSchedule: null });
+    toast(t("deletion.cancelled"));
+  });
+}
