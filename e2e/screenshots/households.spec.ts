@@ -31,13 +31,26 @@ const QUESTION_RETURNS: [number, Answers][] = [
       bankAccount: { hasAccount: false },
     },
   ],
-  [2025, { incomeTypes: [], household: { maritalStatus: "divorced" }, taxpayer: { education: { stage: "further" } } }],
+  [
+    2025,
+    {
+      incomeTypes: [],
+      household: { maritalStatus: "divorced", maritalStatusDate: "2021-06-01" },
+      taxpayer: { education: { stage: "further" } },
+    },
+  ],
   [2025, { incomeTypes: [], household: { maritalStatus: "married", assessmentType: "joint" } }],
   [
     2023,
     {
       incomeTypes: [],
-      household: { maritalStatus: "separated", federalState: "RP", borderMove: "left", isSingleParent: false },
+      household: {
+        maritalStatus: "separated",
+        maritalStatusDate: "2021-06-01",
+        federalState: "RP",
+        borderMove: "left",
+        isSingleParent: false,
+      },
       taxpayer: { religion: "otherTaxing", churchMonthCount: 5 },
       children: {
         a: { firstName: "Mia", birthDate: "2017-03-10" },
