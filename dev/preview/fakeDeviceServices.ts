@@ -73,6 +73,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     deleteTemporaryFiles: () => undefined,
     openSystemSettings: async () => undefined,
     createId: () => crypto.randomUUID(),
+    getDeviceName: () => "iPhone 16",
     getLanguageCode: () => "en",
     addNetworkListener: () => () => undefined,
     shareTextFile: async () => undefined,

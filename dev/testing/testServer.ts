@@ -40,6 +40,12 @@ export class TestFiler {
     this.http = create({ baseURL, proxy: false, headers: { Authorization: `Bearer ${session.token}` } });
   }
 
+  /** Signs the same account in once more. */
+  async addDevice(deviceName?: string): Promise<TestFiler> {
+    const credentials = { email: this.session.user.email, password: TEST_PASSWORD, deviceName };
+    return new TestFiler(this.http.getUri(), (await this.http.post("/auth/login", credentials)).data);
+  }
+
   async listReturns(): Promise<TaxReturn[]> {
     return (await this.http.get("/returns")).data;
   }

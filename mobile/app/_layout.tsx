@@ -13,6 +13,8 @@ export default function RootLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={role === undefined}>
           <Stack.Screen name="(auth)/welcome" />
+          <Stack.Screen name="(auth)/password-reset" />
+          <Stack.Screen name="(auth)/legal/[page]" />
         </Stack.Protected>
         <Stack.Protected guard={role === "filer"}>
           <Stack.Screen name="(filer)" />
@@ -22,6 +24,9 @@ export default function RootLayout(): ReactElement {
         </Stack.Protected>
         <Stack.Protected guard={role === "agent"}>
           <Stack.Screen name="(support)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role !== undefined}>
+          <Stack.Screen name="account" />
         </Stack.Protected>
       </Stack>
     </AppShell>

@@ -1,10 +1,12 @@
 import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
 
+import { getProfileVersion } from "@/lib/account/profile";
 import type { User } from "@/lib/api/types";
 import { AccountContext, useAccount, useAccountState } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnChanges } from "@/lib/hooks/useLiveUpdates";
 import { useMessages } from "@/lib/hooks/useMessages";
+import { useUserRefresh } from "@/lib/hooks/useUserRefresh";
 import { removeReturnMessages } from "@/lib/sync/deletions";
 import { eraseAccountData, openAccount } from "@/lib/sync/openAccount";
 
@@ -22,6 +24,7 @@ function AccountUpdater(): null {
     }
   }, [deletedReturnIds, documents, messages]);
   useReturnChanges(undefined, (returnId) => void (returnId ? sync.reloadReturn(returnId) : refreshAll()));
+  useUserRefresh(useAccountState((state) => getProfileVersion(Object.values(state.returnsById))));
   return null;
 }
 

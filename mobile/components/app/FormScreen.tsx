@@ -20,18 +20,20 @@ interface FormExit {
   isSavedRef: { current: boolean };
   /** Leaves the screen without asking. */
   finish: () => void;
+  /** The same, to another destination. */
+  leaveWith: (navigate: () => void) => void;
 }
 
 export function useFormExit(leave?: () => void): FormExit {
   const router = useRouter();
   const isSavedRef = useRef(false);
-  return {
-    isSavedRef,
-    finish() {
-      isSavedRef.current = true;
-      (leave ?? router.back)();
-    },
-  };
+
+  function leaveWith(navigate: () => void): void {
+    isSavedRef.current = true;
+    navigate();
+  }
+
+  return { isSavedRef, leaveWith, finish: () => leaveWith(leave ?? router.back) };
 }
 
 /** A form that is sent to the server. Leaving it with typed text asks first. */

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 
 import { saveMailLanguage } from "@/lib/api/accounts";
 import type { User } from "@/lib/api/types";
@@ -14,7 +14,9 @@ import { StoredDataGate } from "./StoredDataGate";
 export function MessagesProvider({ user, children }: { user: User; children: ReactNode }): ReactElement {
   const environment = useEnvironment();
   const { language } = useText();
-  const openData = useCallback(() => openMessages(environment, user), [environment, user]);
+  // A changed profile or address must not reopen the stores.
+  const [initialUser] = useState(user);
+  const openData = useCallback(() => openMessages(environment, initialUser), [environment, initialUser]);
   useRequest(useCallback(() => saveMailLanguage(environment.client, language), [environment, language]));
   return (
     <StoredDataGate

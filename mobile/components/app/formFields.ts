@@ -8,6 +8,9 @@ interface BoundField {
 
 export const PROSE_INPUT_PROPS = { multiline: true, autoCorrect: true, autoCapitalize: "sentences" } as const;
 
+/** The return key moves on without closing the keyboard. */
+export const NEXT_FIELD_PROPS = { enterKeyHint: "next", submitBehavior: "submit" } as const;
+
 /** The props that tie a text input to a form. Its error shows from the first attempt to send. */
 export function bindField<Values>(formik: FormikProps<Values>, name: keyof Values & string): BoundField {
   return {

@@ -1,23 +1,16 @@
 import { openURL } from "expo-linking";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
-import { useStore } from "zustand";
 
 import { Row, TextButton } from "@/components/ui";
-import { fetchOperator } from "@/lib/api/operator";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useOperator } from "@/lib/hooks/useOperator";
 
 export function SupportAddress(): ReactElement | null {
   const { t } = useTranslation();
-  const { client, preferencesStore, services } = useEnvironment();
-  const address = useStore(preferencesStore, (state) => state.supportEmail);
-  useEffect(() => {
-    fetchOperator(client).then(
-      ({ supportEmail }) => preferencesStore.setState({ supportEmail }),
-      () => undefined, // The stored address stays on screen.
-    );
-  }, [client, preferencesStore]);
+  const { services } = useEnvironment();
+  const address = useOperator().result?.supportEmail;
   if (!address) return null;
 
   async function copyAddress(text: string): Promise<void> {

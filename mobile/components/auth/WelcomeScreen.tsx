@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Callout, CheckList, Column, Footnote, Logo, Screen, Text, TextButton } from "@/components/ui";
+import { LegalLinks } from "@/components/legal/LegalLinks";
+import { Callout, CheckList, Column, Footnote, Logo, Screen, Text } from "@/components/ui";
 import { useSession } from "@/lib/hooks/useEnvironment";
 
 import { CredentialsForm } from "./CredentialsForm";
@@ -10,7 +11,6 @@ import { SupportAddress } from "./SupportAddress";
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const isExpired = useSession((state) => state.isExpired);
-  const [isSignup, setIsSignup] = useState(false);
 
   const hero = (
     <Column gap="xl" padding="sm">
@@ -30,15 +30,12 @@ export function WelcomeScreen(): ReactElement {
     <Screen hero={hero} hasConnectionBanner={false}>
       <Column gap="sm" padding="sm">
         {isExpired && <Callout tone="info" icon="time-outline" text={t("welcome.sessionExpired")} />}
-        <CredentialsForm isSignup={isSignup} />
-        <TextButton
-          label={t(isSignup ? "welcome.switchToSignIn" : "welcome.switchToSignUp")}
-          onPress={() => setIsSignup(!isSignup)}
-        />
+        <CredentialsForm />
       </Column>
       <Column isFlexible />
       <Column>
         <SupportAddress />
+        <LegalLinks />
         <Footnote text={t("common.notGovernment")} />
       </Column>
     </Screen>

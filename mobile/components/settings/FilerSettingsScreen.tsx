@@ -6,6 +6,7 @@ import { useAccountState } from "@/lib/hooks/useAccount";
 import { useDocumentState } from "@/lib/hooks/useDocuments";
 import { hasUnsentChanges } from "@/lib/store/documentStore";
 
+import { ProfileSection } from "./ProfileSection";
 import { SettingsScreen } from "./SettingsScreen";
 
 export function FilerSettingsScreen(): ReactElement {
@@ -19,6 +20,10 @@ export function FilerSettingsScreen(): ReactElement {
     count > 0 && { title: t("documents.signOut.title"), text: t("documents.signOut.text", { count }) },
   ];
   return (
-    <SettingsScreen dataSection={<DataSection />} signOutWarnings={warnings.filter((warning) => warning !== false)} />
+    <SettingsScreen
+      profileSection={<ProfileSection />}
+      dataSection={<DataSection />}
+      signOutWarnings={warnings.filter((warning) => warning !== false)}
+    />
   );
 }

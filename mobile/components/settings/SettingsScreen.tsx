@@ -1,39 +1,69 @@
 import Constants from "expo-constants";
+import { useIsFocused } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { LegalSection } from "@/components/legal/LegalLinks";
 import {
+  Avatar,
   Button,
   Column,
   ConfirmationSheet,
   ErrorCallout,
   Footnote,
-  List,
-  ListRow,
+  Row,
   Screen,
   Section,
   SegmentedControl,
+  Text,
 } from "@/components/ui";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useOutboxState, useUser } from "@/lib/hooks/useMessages";
 import { useSignOut } from "@/lib/hooks/useSignOut";
+import { useUserRefresh } from "@/lib/hooks/useUserRefresh";
+
+import { SecuritySection } from "./SecuritySection";
 
 const LANGUAGES = ["system", "de", "en"] as const;
 const THEMES = ["system", "light", "dark"] as const;
 
+function AccountHero(): ReactElement {
+  const { t } = useTranslation();
+  const { email, name } = useUser();
+  return (
+    <Row>
+      <Avatar name={name} icon="person-outline" />
+      <Column isFlexible>
+        <Text variant="header" color="onHeader">
+          {name ?? t("settings.account")}
+        </Text>
+        <Text variant="caption" color="onHeaderSecondary">
+          {email}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 interface SettingsScreenProps {
   /** What signing out would lose, besides unsent messages. */
   signOutWarnings?: { title: string; text: string }[];
+  profileSection?: ReactNode;
   /** A filer's section for exporting the data and deleting the account. */
   dataSection?: ReactNode;
 }
 
-export function SettingsScreen({ signOutWarnings = [], dataSection }: SettingsScreenProps): ReactElement {
+export function SettingsScreen({
+  signOutWarnings = [],
+  profileSection,
+  dataSection,
+}: SettingsScreenProps): ReactElement {
   const { t } = useTranslation();
   const { preferencesStore } = useEnvironment();
   const preferences = useStore(preferencesStore);
-  const { email, name } = useUser();
+  // The address or the profile may have changed on another device.
+  useUserRefresh(String(useIsFocused()));
   const count = useOutboxState((state) => state.messages.length);
   const outboxWarning = { title: t("messages.signOut.title"), text: t("messages.signOut.text", { count }) };
   const warnings = count > 0 ? [...signOutWarnings, outboxWarning] : signOutWarnings;
@@ -41,12 +71,9 @@ export function SettingsScreen({ signOutWarnings = [], dataSection }: SettingsSc
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <Screen title={t("settings.title")}>
-      <Section title={t("settings.account")}>
-        <List>
-          <ListRow icon="person-outline" title={name ?? email} description={name ? email : t("settings.signedIn")} />
-        </List>
-      </Section>
+    <Screen title={t("settings.title")} hero={<AccountHero />}>
+      {profileSection}
+      <SecuritySection />
       <Section title={t("settings.language")}>
         <SegmentedControl
           label={t("settings.language")}
@@ -64,6 +91,7 @@ export function SettingsScreen({ signOutWarnings = [], dataSection }: SettingsSc
         />
       </Section>
       {dataSection}
+      <LegalSection />
       <ErrorCallout message={signOut.errorMessage} />
       <Button
         variant="secondary"

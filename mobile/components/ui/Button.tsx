@@ -91,9 +91,11 @@ const useStyles = createStyles((palette) => ({
   disabled: { backgroundColor: palette.divider },
   textButton: {
     minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     alignSelf: "flex-start",
     gap: SPACING.sm,
   },

@@ -35,7 +35,7 @@ export function RowFrame({ onPress, label, isCompact, isExpanded, children }: Ro
   );
 }
 
-interface ListRowProps {
+interface ListRowProps extends Pick<RowFrameProps, "label"> {
   title: string;
   description?: string;
   descriptionColor?: ColorName;
@@ -51,10 +51,11 @@ export function ListRow({
   descriptionColor = "textSecondary",
   icon,
   trailing,
+  label,
   onPress,
 }: ListRowProps): ReactElement {
   return (
-    <RowFrame onPress={onPress}>
+    <RowFrame onPress={onPress} label={label}>
       {icon && <IconTile name={icon} />}
       <Column isFlexible>
         <Text variant="strong">{title}</Text>

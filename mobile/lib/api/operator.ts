@@ -1,6 +1,6 @@
 import type { Client } from "./client";
-import type { Schemas } from "./types";
+import type { Operator } from "./types";
 
-export function fetchOperator(client: Client): Promise<Schemas["OperatorResponse"]> {
+export function fetchOperator(client: Client): Promise<Operator> {
   return client.get("/operator");
 }

@@ -28,6 +28,8 @@ export type Payment = Schemas["PaymentResponse"];
 export type Deadline = Schemas["DeadlineResponse"];
 export type Session = Schemas["SessionResponse"];
 export type Credentials = Schemas["LoginRequest"];
+export type Device = Schemas["DeviceResponse"];
+export type Operator = Schemas["OperatorResponse"];
 
 export type StoredDocument = Schemas["DocumentResponse"];
 export type DocumentType = StoredDocument["type"];

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { toByteArray } from "base64-js";
 import { setStringAsync } from "expo-clipboard";
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from "expo-crypto";
+import { modelName } from "expo-device";
 import { Directory, Paths } from "expo-file-system";
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
 import { openSettings } from "expo-linking";
@@ -76,6 +77,7 @@ export const nativeServices: DeviceServices = {
   downloadForSharing: (download) => downloadToDirectory(exportDirectory, download),
   deleteSharedFiles,
   createId: randomUUID,
+  getDeviceName: () => modelName || null,
   getLanguageCode: () => getLocales()[0].languageCode,
   hideSplashScreen: SplashScreen.hide,
   addNetworkListener(listener) {

@@ -101,6 +101,8 @@ export interface DeviceServices {
   deleteTemporaryFiles: () => void;
   openSystemSettings: () => Promise<void>;
   createId: () => string;
+  /** The model, such as "Pixel 9". The name that the owner gave the phone is not read. */
+  getDeviceName: () => string | null;
   getLanguageCode: () => string | null;
   /** Returns the function that removes the listener. */
   addNetworkListener: (listener: (isConnected: boolean) => void) => () => void;

@@ -6,6 +6,8 @@ import type { OutboxState } from "@/lib/store/outboxStore";
 import type { ThreadState } from "@/lib/store/threadStore";
 import type { Messages } from "@/lib/sync/openMessages";
 
+import { useSession } from "./useEnvironment";
+
 export const MessagesContext = createContext<Messages | null>(null);
 
 export function useMessages(): Messages {
@@ -16,7 +18,8 @@ export function useMessages(): Messages {
 
 /** Unlike the session's user, this one stays while the screens leave after a sign-out. */
 export function useUser(): User {
-  return useMessages().user;
+  const { user } = useMessages();
+  return useSession((state) => state.session?.user) ?? user;
 }
 
 export function useThreadState<Selection>(selector: (state: ThreadState) => Selection): Selection {

@@ -1,14 +1,15 @@
 import { createStore, type Mutate, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import type { Operator } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Language } from "@/lib/i18n/format";
 
 export interface Preferences {
   language: Language | "system";
   theme: "light" | "dark" | "system";
-  /** The last one that the server named. It is needed most when the server cannot be reached. */
-  supportEmail?: string;
+  /** As last fetched, so that the support address and the legal pages are there offline. */
+  operator?: Operator;
 }
 
 export type PreferencesStore = Mutate<StoreApi<Preferences>, [["zustand/persist", unknown]]>;

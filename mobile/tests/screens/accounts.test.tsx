@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { getAccountStorageName } from "@/lib/store/accountStore";
 
+import { findMailedCode } from "../../../dev/testing/mails";
 import { createSampleAnswers, TEST_PASSWORD, type TestFiler } from "../../../dev/testing/testServer";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { createDevice } from "../support/device";
@@ -60,6 +61,24 @@ it("sends the edits that were pending at a 401 after the same user signs in agai
   const filer = await expireSessionWithPendingEdit();
   await signIn(filer.session.user.email);
   await waitFor(async () => expect((await filer.listReturns())[0].answers.household?.maritalStatus).toBe("single"));
+});
+
+it("sends the edits that were pending at a 401 after a password reset", async () => {
+  const filer = await expireSessionWithPendingEdit();
+  const { email } = filer.session.user;
+  await typeText("Email", email);
+  await pressButton("Forgot password?");
+  await pressButton("Send code");
+  await waitFor(() => expect(findMailedCode(email)).toBeDefined());
+  await typeText("Code from the email", ` ${findMailedCode(email)} `);
+  await typeText("New password (at least 8 characters)", TEST_PASSWORD);
+  await pressButton("Save new password");
+  await screen.findByText("Continue return");
+
+  const otherDevice = await filer.addDevice();
+  await waitFor(async () =>
+    expect((await otherDevice.listReturns())[0].answers.household?.maritalStatus).toBe("single"),
+  );
 });
 
 it("shows another user nothing of the expired account", async () => {

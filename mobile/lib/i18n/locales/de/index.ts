@@ -11,6 +11,7 @@ import documents from "./documents.json";
 import estimate from "./estimate.json";
 import filing from "./filing.json";
 import interview from "./interview.json";
+import legal from "./legal.json";
 import messages from "./messages.json";
 import notice from "./notice.json";
 import businessPages from "./pages/business.json";
@@ -36,6 +37,7 @@ export const TEXTS = {
   ...transactions,
   ...business,
   ...account,
+  ...legal,
   ...dataRights,
   ...deadlines,
   ...notice,
