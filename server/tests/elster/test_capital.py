@@ -28,8 +28,9 @@ def test_sends_an_unused_allowance_and_no_withholding_as_zero():
 
 
 def test_reports_an_allowance_with_more_digits_than_its_field():
-    document = create_document(capital={"incomeCents": 12_000_00, "usedAllowanceCents": 10_000_00})
-    assert list_form_problems("KAP", document) == [("amountTooHigh", "taxpayer.capital.certificates")]
+    bank = {"incomeCents": 12_000_00, "usedAllowanceCents": 10_000_00}
+    document = create_document(capital=bank | {"certificates": create_items(bank)})
+    assert list_form_problems("KAP", document) == [("amountTooLarge", "taxpayer.capital.certificates")]
 
 
 @pytest.mark.parametrize(

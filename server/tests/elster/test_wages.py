@@ -21,15 +21,18 @@ def test_lists_a_statement_with_cents_and_its_sum_in_whole_euros():
         "LStB_1_5_Einz/E0200204": "50000,60",
         "LStB_1_5_Einz/E0200304": "7000,25",
         "LStB_1_5_Einz/E0200404": "12,05",
-        "LStB_1_5_Einz/E0200504": "0,00",
         "LStB_1_5_Einz/E0200604": "300,00",
         "LStB_1_5_Sum/E0200002": "1",
         "LStB_1_5_Sum/E0200201": "50000",
         "LStB_1_5_Sum/E0200301": "7000,25",
         "LStB_1_5_Sum/E0200401": "12,05",
-        "LStB_1_5_Sum/E0200501": "0,00",
         "LStB_1_5_Sum/E0200601": "300,00",
     }
+
+
+def test_sends_a_members_church_tax_even_if_none_was_withheld():
+    values = read_block("N", "ArbL", create_document(religion="catholic"))
+    assert (values["LStB_1_5_Einz/E0200504"], values["LStB_1_5_Sum/E0200501"]) == ("0,00", "0,00")
 
 
 def test_sums_tax_class_six_apart_from_the_other_employers():

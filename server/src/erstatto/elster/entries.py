@@ -41,16 +41,6 @@ def create_euros(
     return Entry(identifier, "money", str(cents // 100), answer_path)
 
 
-def report_excess_digits(entry: Entry | None, answer_path: str | None) -> Entry | FilingProblem | None:
-    """For an amount in whole euros whose field has a max_length that an answer can exceed."""
-    if entry is None:
-        return None
-    max_length = load_fields()[entry.identifier].max_length
-    if max_length and len(entry.xml_text) > max_length:
-        return FilingProblem("amountTooHigh", answer_path, 10**max_length - 1)
-    return entry
-
-
 def create_cents(
     identifier: str, cents: int | None, answer_path: str | None = None, *, keeps_zero: bool = False
 ) -> Entry | None:

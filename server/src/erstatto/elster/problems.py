@@ -27,7 +27,6 @@ FilingProblemCode = Literal[
     "ticketsWithoutRoute",
     "tooManyDays",
     "secondHomePeriodTooShort",
-    "amountTooHigh",
 ]
 
 

@@ -3,7 +3,7 @@
 from erstatto.elster.e10.context import ReturnContext
 from erstatto.elster.e10.details import sum_details_by_key
 from erstatto.elster.e10.funds import create_fund_form
-from erstatto.elster.entries import create_cents, create_euros, create_yes, report_excess_digits
+from erstatto.elster.entries import create_cents, create_euros, create_yes
 from erstatto.elster.nodes import Block, create_block
 from erstatto.tax.answers.income import Capital
 from erstatto.tax.capital import CapitalReceipts, calculate_capital_receipts
@@ -74,16 +74,14 @@ def create_capital_form(context: ReturnContext, income: PersonIncome) -> Block |
         return None
     capital, path = income.person.capital or Capital(), f"{income.role}.capital"
     receipts = calculate_capital_receipts(income.person, context.unit.parameters)
-    allowance = create_euros(
-        "E1901401", floor_to_euro(capital.used_allowance_cents or 0), keeps_zero=has_bank_income(capital)
-    )
+    allowance_cents = floor_to_euro(capital.used_allowance_cents or 0)
     return create_block(
         "KAP",
         context.create_person_index(income.role),
         create_block("Ant", create_yes("E1900401", is_set=True), create_yes("E1900501", has_bank_income(capital))),
         create_block("KiSt_Pfl", create_yes("E1900601", lacks_church_tax(income))),
         create_bank_block(capital),
-        create_block("Sp_PB", report_excess_digits(allowance, f"{path}.certificates")),
+        create_block("Sp_PB", create_euros("E1901401", allowance_cents, keeps_zero=has_bank_income(capital))),
         create_broker_block(capital, receipts, f"{path}.broker.interestCents"),
         create_withholding_block(capital, receipts),
         answer_path=f"{path}.certificates" if capital.certificates else None,

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from erstatto.elster.entries import create_description, create_euros, report_excess_digits
+from erstatto.elster.entries import create_description, create_euros
 from erstatto.elster.nodes import Block, create_block
 
 MAX_ROW_COUNT = 99
@@ -44,10 +44,11 @@ def list_row_blocks(
 
 
 def create_sum_block(identifier: str, rows: list[ItemRow]) -> Block | None:
+    """A sum that is too large points to its largest row."""
     if not rows:
         return None
-    total = create_euros(identifier, sum(row.cents for row in rows), keeps_zero=True)
-    return create_block("Sum", report_excess_digits(total, max(rows, key=lambda row: row.cents).answer_path))
+    answer_path = max(rows, key=lambda row: row.cents).answer_path
+    return create_block("Sum", create_euros(identifier, sum(row.cents for row in rows), answer_path, keeps_zero=True))
 
 
 def create_itemized_block(

@@ -7,7 +7,6 @@ from erstatto.elster.entries import (
     create_euros,
     create_option,
     create_yes,
-    report_excess_digits,
 )
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
@@ -42,7 +41,7 @@ def create_route_block(
         create_count("E0203504", commute.distance_km),
         create_count("E0203505", car_km),
         create_count("E0203506", None if commute.uses_car is None else other_km),
-        report_excess_digits(create_euros("E0203611", ceil_to_euro(commute.ticket_cents or 0)), answer_path),
+        create_euros("E0203611", ceil_to_euro(commute.ticket_cents or 0), f"{answer_path}.ticketCents"),
         answer_path=answer_path,
     )
 

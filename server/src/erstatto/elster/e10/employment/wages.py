@@ -11,6 +11,7 @@ from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import Employment
 from erstatto.tax.money import floor_to_euro, sum_cents
 from erstatto.tax.person_income import PersonIncome
+from erstatto.tax.surcharges import is_church_member
 from erstatto.tax.wage_lines import sum_statement_lines
 from erstatto.tax.year_table import YearParameters
 
@@ -23,7 +24,8 @@ CLASS_SIX_ROW_TAXES = ("E0200302", "E0200402", "E0200502", "E0200602")
 CLASS_SIX_SUM_TAXES = ("E0200303", "E0200403", "E0200503", "E0200603")
 SEVERANCE_SUM_TAXES = ("E0201201", "E0201202", "E0201301", "E0201302")
 
-TaxAmounts = list[int]
+# None for a tax that is not declared.
+TaxAmounts = list[int | None]
 
 
 @dataclass(frozen=True)
@@ -39,7 +41,14 @@ class StatementRow:
 
 
 def add_taxes(amounts: list[TaxAmounts]) -> TaxAmounts:
-    return [sum(column) for column in zip(*amounts, strict=True)]
+    columns = zip(*amounts, strict=True)
+    return [None if all(cents is None for cents in column) else sum_cents(*column) for column in columns]
+
+
+def read_taxes(employment: Employment, prefix: str, is_member: bool) -> TaxAmounts:
+    """ELSTER requires wage tax, and a member's church tax, even if they are zero."""
+    defaults = {"wage_tax": 0, "soli": None, "church_tax": 0 if is_member else None, "spouse_church_tax": None}
+    return [getattr(employment, f"{prefix}{name}_cents") or default for name, default in defaults.items()]
 
 
 def calculate_separate_severance(employment: Employment, parameters: YearParameters) -> int:
@@ -49,10 +58,11 @@ def calculate_separate_severance(employment: Employment, parameters: YearParamet
     return max(0, (employment.severance_pay_cents or 0) - (employment.included_severance_cents or 0))
 
 
-def create_statement_row(employment: Employment, answer_path: str, parameters: YearParameters) -> StatementRow:
-    names = ("wage_tax_cents", "soli_cents", "church_tax_cents", "spouse_church_tax_cents")
-    taxes_cents = [getattr(employment, name) or 0 for name in names]
-    severance_taxes_cents = [getattr(employment, f"severance_{name}") or 0 for name in names]
+def create_statement_row(
+    employment: Employment, answer_path: str, is_member: bool, parameters: YearParameters
+) -> StatementRow:
+    taxes_cents = read_taxes(employment, "", is_member)
+    severance_taxes_cents = read_taxes(employment, "severance_", is_member)
     separate_cents = calculate_separate_severance(employment, parameters)
     return StatementRow(
         answer_path=answer_path,
@@ -60,16 +70,13 @@ def create_statement_row(employment: Employment, answer_path: str, parameters: Y
         gross_cents=sum_cents(employment.gross_wage_cents, employment.severance_pay_cents) - separate_cents,
         taxes_cents=taxes_cents if separate_cents else add_taxes([taxes_cents, severance_taxes_cents]),
         separate_severance_cents=separate_cents,
-        severance_taxes_cents=severance_taxes_cents if separate_cents else [0] * len(names),
+        severance_taxes_cents=severance_taxes_cents if separate_cents else [None] * len(taxes_cents),
     )
 
 
 def list_tax_entries(identifiers: tuple[str, str, str, str], taxes_cents: TaxAmounts) -> list[Entry | None]:
-    """ELSTER requires wage tax and church tax even if they are zero."""
-    return [
-        create_cents(identifier, cents, keeps_zero=is_required)
-        for identifier, cents, is_required in zip(identifiers, taxes_cents, (True, False, True, False), strict=True)
-    ]
+    pairs = zip(identifiers, taxes_cents, strict=True)
+    return [create_cents(identifier, cents, keeps_zero=True) for identifier, cents in pairs]
 
 
 def list_statement_blocks(
@@ -100,7 +107,8 @@ def list_sum_entries(
 def list_wage_nodes(income: PersonIncome, parameters: YearParameters) -> list[Node | None]:
     path = f"{income.role}.employments"
     rows = [
-        create_statement_row(e, f"{path}.{key}", parameters) for key, e in (income.person.employments or {}).items()
+        create_statement_row(e, f"{path}.{key}", is_church_member(income.person), parameters)
+        for key, e in (income.person.employments or {}).items()
     ]
     if not rows:
         return []
@@ -134,9 +142,7 @@ def list_severance_blocks(rows: list[StatementRow], separate_cents: int, include
     return [
         create_block("Erm_best/Sum", create_euros("E0201002", separate_cents, keeps_zero=has_separate)),
         create_block("Nicht_erm_best/Sum", create_euros("E0201806", included_cents)),
-        create_block("Erm_best_Abz_Betr/Sum", *list_tax_entries(SEVERANCE_SUM_TAXES, taxes_cents))
-        if has_separate
-        else None,
+        create_block("Erm_best_Abz_Betr/Sum", *list_tax_entries(SEVERANCE_SUM_TAXES, taxes_cents)),
     ]
 
 
