@@ -3,6 +3,7 @@ import type { Cipher, DeviceServices, FileDirectory, KeyValueStorage } from "@/l
 import { fromByteArray, toByteArray } from "base64-js";
 
 import { createFakeCalendar } from "./fakeCalendar";
+import { createFakeReminders } from "./fakeReminders";
 
 const ALGORITHM = "AES-GCM";
 const NONCE_BYTE_COUNT = 12;
@@ -65,6 +66,8 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     cipher: webCryptoCipher,
     picker: { pickFiles: async () => [], pickBankFile: async () => null, takeInterruptedPick: async () => [] },
     calendar: createFakeCalendar(webStorage),
+    reminders: createFakeReminders(webStorage),
+    hideFromAppSwitcher: () => () => undefined,
     openDirectory: (name) => (directoriesByName[name] ??= createMemoryDirectory()),
     createFormFile: (bytes, mime) => ({
       value: new Blob([new Uint8Array(bytes)], { type: mime }),

@@ -1,6 +1,1 @@
-import { Redirect } from "expo-router";
-import type { ReactElement } from "react";
-
-export default function NotFoundRoute(): ReactElement {
-  return <Redirect href="/" />;
-}
+export { UnknownLinkScreen as default } from "@/components/links/UnknownLinkScreen";

@@ -28,6 +28,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={role !== undefined}>
           <Stack.Screen name="account" />
         </Stack.Protected>
+        <Stack.Screen name="open" options={{ animation: "none" }} />
       </Stack>
     </AppShell>
   );

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AccountProvider } from "@/components/app/AccountProvider";
+import { LinkOpener } from "@/components/links/LinkOpener";
 import { useSession } from "@/lib/hooks/useEnvironment";
 
 // Home lies beneath a screen that a link opens.
@@ -17,6 +18,7 @@ export default function FilerLayout(): ReactElement | null {
         {/* A swipe would leave the whole interview, whereas the back button goes back one question. */}
         <Stack.Screen name="returns/[id]/interview" options={{ gestureEnabled: false }} />
       </Stack>
+      <LinkOpener user={user} />
     </AccountProvider>
   );
 }

@@ -3,13 +3,14 @@ import type { ReactElement } from "react";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Callout, Text } from "@/components/ui";
 import { listPaymentReasons } from "@/lib/advice/paymentReasons";
+import { isLate } from "@/lib/deadlines/schedule";
 import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
-import { useAccountState } from "@/lib/hooks/useAccount";
+import { useSchedules, useToday } from "@/lib/hooks/useDeadlines";
 import { useText } from "@/lib/hooks/useText";
 import type { Step } from "@/lib/interview/types";
-import { isFilingNeedless, isLocked, isOverdue } from "@/lib/returns/status";
+import { isFilingNeedless } from "@/lib/returns/status";
 
-function Reasons({ texts }: { texts: string[] }): ReactElement[] {
+export function Reasons({ texts }: { texts: string[] }): ReactElement[] {
   return texts.map((text) => (
     <Text key={text} variant="caption">
       • {text}
@@ -20,33 +21,30 @@ function Reasons({ texts }: { texts: string[] }): ReactElement[] {
 /** Whether the user must file, why, and by when. The server decides it, so offline it is as of the last sync. */
 export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | null {
   const { t } = useText();
-  const { serverCopy, year } = view;
-  const reasons = serverCopy.filingDutyReasons;
-  const kind = reasons.length > 0 ? "selfFiled" : "voluntary";
-  const deadline = useAccountState((state) => state.deadlines?.find((d) => d.year === year && d.kind === kind));
-  if (!deadline || isLocked(serverCopy)) return null;
+  const today = useToday();
+  const reasons = view.serverCopy.filingDutyReasons;
+  const schedule = useSchedules([view]).find(({ year }) => year === view.year);
+  if (!schedule || schedule.duty === "filed") return null;
 
-  if (reasons.length === 0 && view.pendingEdits.length > 0) {
+  const { duty, dueDates, ownKind } = schedule;
+  const dueDate = dueDates[ownKind];
+  if (duty === "voluntary") {
+    const text = t("filingDuty.voluntaryText", { dueDate });
+    return <Callout tone="success" icon="calendar-outline" title={t("filingDuty.voluntaryTitle")} text={text} />;
+  }
+  if (duty === "unknown" && view.pendingEdits.length > 0) {
     return <Callout tone="info" icon="calendar-outline" text={t("filingDuty.pendingText")} />;
   }
-  if (reasons.length === 0) {
-    const isSettled = view.missingFields.length === 0;
-    const title = t(isSettled ? "filingDuty.voluntaryTitle" : "filingDuty.openTitle");
-    return (
-      <Callout
-        tone="success"
-        icon="calendar-outline"
-        title={title}
-        text={t("filingDuty.voluntaryText", { ...deadline })}
-      />
-    );
+  if (duty === "unknown") {
+    const text = t("deadlines.duty.openText", { dueDate, voluntaryDate: dueDates.voluntary });
+    return <Callout tone="info" icon="calendar-outline" title={t("filingDuty.openTitle")} text={text} />;
   }
-  const isLate = isOverdue(serverCopy);
+  const hasPassed = isLate(schedule, today);
   return (
     <Callout
-      tone={isLate ? "error" : "info"}
+      tone={hasPassed ? "error" : "info"}
       icon="calendar-outline"
-      title={t(isLate ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { ...deadline })}
+      title={t(hasPassed ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { dueDate })}
       text={t("filingDuty.because")}
     >
       <Reasons texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />

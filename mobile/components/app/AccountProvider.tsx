@@ -1,5 +1,6 @@
 import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
 
+import { ReminderScheduler } from "@/components/deadlines/ReminderScheduler";
 import { getProfileVersion } from "@/lib/account/profile";
 import type { User } from "@/lib/api/types";
 import { AccountContext, useAccount, useAccountState } from "@/lib/hooks/useAccount";
@@ -41,6 +42,7 @@ export function AccountProvider({ user, children }: { user: User; children: Reac
     >
       <MessagesProvider user={user}>
         <AccountUpdater />
+        <ReminderScheduler userId={user.id} />
         {children}
       </MessagesProvider>
     </StoredDataGate>

@@ -13,6 +13,7 @@ import { PaperProvider, useTheme } from "react-native-paper";
 import { Toaster } from "sonner-native";
 
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { parseLink } from "@/lib/links/links";
 import { usePalette } from "@/lib/theme/theme";
 import { TEXT_STYLES } from "@/lib/theme/tokens";
 
@@ -41,6 +42,12 @@ function useStartup(): boolean {
 export function AppShell({ children }: { children: ReactNode }): ReactElement | null {
   const theme = useTheme();
   const palette = usePalette();
+  const { services, linkStore } = useEnvironment();
+  useEffect(() => services.hideFromAppSwitcher(), [services]);
+  useEffect(
+    () => services.reminders.addTapListener((link) => linkStore.setState({ pendingLink: parseLink(link) })),
+    [services, linkStore],
+  );
   if (!useStartup()) return null;
 
   const navigationTheme = {

@@ -43,6 +43,7 @@ export function FilerTabs(): ReactElement {
     { name: "index", label: t("home.tab"), icon: "home-outline", activeIcon: "home" },
     { name: "documents", label: t("documents.title"), icon: "folder-outline", activeIcon: "folder" },
     useMessagesTab("messages"),
+    { name: "deadlines", label: t("deadlines.tab"), icon: "calendar-outline", activeIcon: "calendar" },
   ];
   return <TabNavigator tabs={tabs} settingsName="settings" />;
 }

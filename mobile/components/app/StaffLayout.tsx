@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { LinkOpener } from "@/components/links/LinkOpener";
 import { useSession } from "@/lib/hooks/useEnvironment";
 
 import { MessagesProvider } from "./MessagesProvider";
@@ -13,6 +14,7 @@ export function StaffLayout(): ReactElement | null {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <LinkOpener user={user} />
     </MessagesProvider>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LegalLinks } from "@/components/legal/LegalLinks";
+import { PendingLinkNotice } from "@/components/links/PendingLinkNotice";
 import { Callout, CheckList, Column, Footnote, Logo, Screen, Text } from "@/components/ui";
 import { useSession } from "@/lib/hooks/useEnvironment";
 
@@ -30,6 +31,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen hero={hero} hasConnectionBanner={false}>
       <Column gap="sm" padding="sm">
         {isExpired && <Callout tone="info" icon="time-outline" text={t("welcome.sessionExpired")} />}
+        <PendingLinkNotice />
         <CredentialsForm />
       </Column>
       <Column isFlexible />

@@ -22,10 +22,11 @@ import {
 import { getCasePath } from "@/lib/advisor/routes";
 import type { QueueState } from "@/lib/api/advisorConsole";
 import type { QueueEntry } from "@/lib/api/types";
+import { countDaysUntil } from "@/lib/deadlines/dates";
+import { useToday } from "@/lib/hooks/useDeadlines";
 import { useQueue } from "@/lib/hooks/useQueue";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
-import { countDaysUntil } from "@/lib/returns/deadlines";
 import { isLocked } from "@/lib/returns/status";
 
 const QUEUE_STATES: QueueState[] = ["advisorTurn", "filerTurn", "readyToFile", "filed"];
@@ -36,7 +37,7 @@ function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): R
   const { t, language } = useText();
   const router = useRouter();
   const isFiled = isLocked(entry);
-  const remainingDayCount = countDaysUntil(entry.dueDate, dayjs());
+  const remainingDayCount = countDaysUntil(entry.dueDate, useToday());
   const waitingDayCount = Math.max(0, dayjs().startOf("day").diff(dayjs(entry.queueStateSince).startOf("day"), "day"));
   return (
     <RowFrame onPress={() => router.push(getCasePath(entry.id))}>

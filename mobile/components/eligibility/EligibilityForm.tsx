@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,7 +19,9 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
   const router = useRouter();
   const views = useReturnViews();
   const unusedYears = years.filter((candidate) => !views.some((view) => view.year === candidate));
-  const [year, setYear] = useState(Math.max(...(unusedYears.length > 0 ? unusedYears : years)));
+  const params = useLocalSearchParams<{ year?: string }>();
+  const requestedYear = years.find((candidate) => String(candidate) === params.year);
+  const [year, setYear] = useState(requestedYear ?? Math.max(...(unusedYears.length > 0 ? unusedYears : years)));
   const [situations, setSituations] = useState<string[]>([]);
   const blockReasons = listBlockingSituations(situations);
   const creation = useReturnAction(

@@ -1,56 +1,47 @@
-import dayjs from "dayjs";
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Card, Column, Footnote, Row, Text } from "@/components/ui";
-import type { Deadline, TaxReturn } from "@/lib/api/types";
+import { Column, DateTile, Footnote, Icon, List, RowFrame, Text } from "@/components/ui";
+import { describeDeadline, describeUrgency } from "@/lib/deadlines/descriptions";
+import { getDeadlinesPath } from "@/lib/deadlines/routes";
+import { findMostUrgentDeadline, type YearSchedule } from "@/lib/deadlines/schedule";
+import { useToday } from "@/lib/hooks/useDeadlines";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate } from "@/lib/i18n/format";
-import { countDaysUntil, findNextDeadline } from "@/lib/returns/deadlines";
 
 interface DeadlineProps {
-  deadlines: Deadline[];
-  taxReturns: TaxReturn[];
+  schedules: YearSchedule[];
 }
 
-export function DeadlineCard({ deadlines, taxReturns }: DeadlineProps): ReactElement | null {
-  const { t, language } = useText();
-  const advisedYears = taxReturns.filter(({ advisorReview }) => advisorReview).map(({ year }) => year);
-  const ownDeadlines = deadlines.filter(
-    ({ year, kind }) => kind === (advisedYears.includes(year) ? "advised" : "selfFiled"),
-  );
-  const deadline = findNextDeadline(ownDeadlines, taxReturns, dayjs());
+export function DeadlineCard({ schedules }: DeadlineProps): ReactElement | null {
+  const { t } = useText();
+  const router = useRouter();
+  const today = useToday();
+  const deadline = findMostUrgentDeadline(schedules, today);
   if (!deadline) return null;
 
-  const isCompulsory = taxReturns.some(
-    ({ year, filingDutyReasons }) => year === deadline.year && filingDutyReasons.length > 0,
-  );
-  const remainingTime = t("deadlines.remaining", { count: countDaysUntil(deadline.dueDate, dayjs()) });
   return (
-    <Card isMarked>
-      <Row gap="lg">
-        <Column align="center">
-          <Text variant="figure">{formatDate(deadline.dueDate, language, "day")}</Text>
-          <Text variant="label" color="textSecondary">
-            {formatDate(deadline.dueDate, language, "month")}
-          </Text>
-        </Column>
+    <List isMarked>
+      <RowFrame isCompact onPress={() => router.navigate(getDeadlinesPath(deadline.year))}>
+        <DateTile date={deadline.dueDate} />
         <Column isFlexible>
-          <Text variant="strong">{t("deadlines.title", { year: deadline.year })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(isCompulsory ? "deadlines.compulsory" : "deadlines.conditional", { remainingTime })}
+          <Text variant="strong">{describeDeadline(deadline, today, t)}</Text>
+          <Text variant="caption" color={deadline.dueDate < today ? "error" : "textSecondary"}>
+            {describeUrgency(deadline, today, t)}
           </Text>
         </Column>
-      </Row>
-    </Card>
+        <Icon name="chevron-forward" color="textSecondary" />
+      </RowFrame>
+    </List>
   );
 }
 
-export function VoluntaryDeadlineNote({ deadlines, taxReturns }: DeadlineProps): ReactElement | null {
+/** Names the oldest year that may still be filed voluntarily. */
+export function VoluntaryDeadlineNote({ schedules }: DeadlineProps): ReactElement | null {
   const { t } = useText();
-  const compulsoryYears = taxReturns.filter((r) => r.filingDutyReasons.length > 0).map((r) => r.year);
-  const voluntaryDeadlines = deadlines.filter(
-    ({ year, kind }) => kind === "voluntary" && !compulsoryYears.includes(year),
+  const today = useToday();
+  const schedule = schedules.filter(({ duty, dueDates }) => duty === "unknown" && dueDates.voluntary >= today).at(-1);
+  if (!schedule) return null;
+  return (
+    <Footnote text={t("deadlines.voluntaryNote", { year: schedule.year, dueDate: schedule.dueDates.voluntary })} />
   );
-  const deadline = findNextDeadline(voluntaryDeadlines, taxReturns, dayjs());
-  return deadline ? <Footnote text={t("deadlines.voluntary", { ...deadline })} /> : null;
 }

@@ -7,6 +7,7 @@ import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { DeletionNotice } from "@/components/dataRights/DeletionNotice";
 import { Button, EmptyState, List, Logo, Screen, Section } from "@/components/ui";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
+import { useSchedules } from "@/lib/hooks/useDeadlines";
 import { useSession } from "@/lib/hooks/useEnvironment";
 import { isLocked, needsFiler } from "@/lib/returns/status";
 
@@ -18,7 +19,8 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const views = useReturnViews();
-  const deadlines = useAccountState((state) => state.deadlines);
+  const isLoaded = useAccountState((state) => state.deadlines !== null);
+  const schedules = useSchedules(views);
   const { isNewAccount, clearNewAccount } = useSession((state) => state);
 
   useEffect(() => {
@@ -28,11 +30,11 @@ export function HomeScreen(): ReactElement {
   }, [isNewAccount, clearNewAccount, router]);
 
   const startReturn = (): void => router.push("/eligibility");
-  if (!deadlines || views.length === 0) {
+  if (!isLoaded || views.length === 0) {
     return (
       <Screen title={<Logo />}>
         <DeletionNotice />
-        {deadlines ? (
+        {isLoaded ? (
           <EmptyState illustration="euro" title={t("home.emptyTitle")} text={t("home.emptyText")}>
             <Button label={t("home.startReturn")} onPress={startReturn} />
           </EmptyState>
@@ -43,15 +45,14 @@ export function HomeScreen(): ReactElement {
     );
   }
 
-  const taxReturns = views.map((view) => view.serverCopy);
   const featuredView =
     views.find((view) => needsFiler(view.serverCopy)) ?? views.find((view) => !isLocked(view.serverCopy)) ?? views[0];
-  const hasUnusedYear = deadlines.some(({ year }) => !views.some((view) => view.year === year));
+  const hasUnusedYear = schedules.some(({ view }) => !view);
   return (
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>
       <DeletionNotice />
       <UpdateNotice />
-      <DeadlineCard deadlines={deadlines} taxReturns={taxReturns} />
+      <DeadlineCard schedules={schedules} />
       <Section title={t("home.returns")}>
         <List>
           {views.map((view) => (
@@ -60,7 +61,7 @@ export function HomeScreen(): ReactElement {
         </List>
       </Section>
       {hasUnusedYear && <Button variant="secondary" icon="add" label={t("home.startReturn")} onPress={startReturn} />}
-      <VoluntaryDeadlineNote deadlines={deadlines} taxReturns={taxReturns} />
+      <VoluntaryDeadlineNote schedules={schedules} />
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import { getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
+import { MissingReturn } from "./MissingReturn";
+
 export interface ReturnScreenProps {
   view: ReturnView;
 }
@@ -19,7 +21,7 @@ interface ReturnRouteProps {
 /** Renders a screen for the return that the route's id names. */
 export function ReturnRoute({ screen: ReturnScreen, allowsLocked }: ReturnRouteProps): ReactElement {
   const view = useReturnView(useLocalSearchParams<{ id: string }>().id);
-  if (!view) return <Redirect href="/" />;
+  if (!view) return <MissingReturn />;
   if (!allowsLocked && isLocked(view.serverCopy)) return <Redirect href={getReturnPath(view.id, "status")} />;
   return <ReturnScreen view={view} />;
 }

@@ -9,17 +9,24 @@ import { Text } from "./Text";
 
 export function Card({ children, isMarked }: { children: ReactNode; isMarked?: boolean }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.surface, styles.card, isMarked && styles.marked]}>{children}</View>;
+  return <View style={[styles.surface, styles.card, isMarked && [styles.marker, styles.marked]]}>{children}</View>;
 }
 
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
+interface ListProps {
+  children: ReactNode;
+  isDivided?: boolean;
+  isMarked?: boolean;
+}
+
 /** Rows on one surface. With isDivided, the default, a hairline separates them. */
-export function List({ children, isDivided = true }: { children: ReactNode; isDivided?: boolean }): ReactElement {
+export function List({ children, isDivided = true, isMarked }: ListProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().surface}>
+    <View style={[styles.surface, isMarked && styles.marker]}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as ReactElement).key}>
           {isDivided && index > 0 && <Divider />}
@@ -48,7 +55,8 @@ export function Inset({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStyles((palette) => ({
   surface: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.divider },
   card: { padding: SPACING.lg, gap: SPACING.md },
-  marked: { borderLeftWidth: SPACING.xs, borderLeftColor: palette.accent, paddingVertical: SPACING.md },
+  marker: { borderLeftWidth: SPACING.xs, borderLeftColor: palette.accent },
+  marked: { paddingVertical: SPACING.md },
   divider: { height: 1, backgroundColor: palette.divider },
   inset: {
     backgroundColor: palette.background,

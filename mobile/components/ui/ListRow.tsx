@@ -35,6 +35,11 @@ export function RowFrame({ onPress, label, isCompact, isExpanded, children }: Ro
   );
 }
 
+/** Controls that belong to the row above. They are not nested in it, where a screen reader could not reach them. */
+export function RowFooter({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().footer}>{children}</View>;
+}
+
 interface ListRowProps extends Pick<RowFrameProps, "label"> {
   title: string;
   description?: string;
@@ -104,5 +109,6 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   compact: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
 }));

@@ -46,7 +46,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
           >
             {isActive && <View style={styles.marker} />}
             <Icon name={isActive ? activeIcon : icon} color={color} size="large" />
-            <Text variant="tag" color={color}>
+            <Text variant="tab" color={color}>
               {label}
             </Text>
             {!!badge?.count && (
@@ -66,7 +66,7 @@ const useStyles = createStyles((palette) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: SIZES.control,
+    minWidth: SIZES.touchTarget,
     minHeight: SIZES.control,
     alignItems: "center",
     gap: 2,

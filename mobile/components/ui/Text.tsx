@@ -12,6 +12,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   question: 1.4,
   figure: 1.5,
   header: 1.4,
+  // Five labels share the width of the screen.
+  tab: 1.1,
 };
 
 interface TextProps extends Omit<NativeTextProps, "style"> {

@@ -16,6 +16,8 @@ import { nativeCalendar } from "./nativeCalendar";
 import { downloadToDirectory } from "./nativeDownload";
 import { createFormFile, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
 import { nativePicker } from "./nativePicker";
+import { hideFromAppSwitcher } from "./nativePrivacy";
+import { nativeReminders } from "./nativeReminders";
 import type { Cipher, DeviceServices, KeyValueStorage } from "./types";
 
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -68,6 +70,8 @@ export const nativeServices: DeviceServices = {
   cipher,
   picker: nativePicker,
   calendar: nativeCalendar,
+  reminders: nativeReminders,
+  hideFromAppSwitcher,
   openDirectory,
   createFormFile,
   deleteTemporaryFiles,

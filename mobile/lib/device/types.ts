@@ -71,6 +71,25 @@ export interface DeviceCalendar {
   deleteEvent: (id: string) => Promise<void>;
 }
 
+export interface Reminder {
+  timeMs: number;
+  title: string;
+  body: string;
+  /** What a tap opens, as the parameters of a link. */
+  link: { account: string; path: string };
+}
+
+/** Local notifications. */
+export interface DeviceReminders {
+  hasAccess: () => Promise<boolean>;
+  /** Asks the user if the system still allows it. Android lists the reminders under channelName. */
+  requestAccess: (channelName: string) => Promise<boolean>;
+  /** Cancels what is scheduled, and schedules reminders. Calls run in order. */
+  replaceAll: (reminders: Reminder[]) => Promise<void>;
+  /** Also reports, once, the tap that started the app. Returns the function that removes the listener. */
+  addTapListener: (listener: (link: Record<string, unknown>) => void) => () => void;
+}
+
 export interface FileDownload {
   url: string;
   headers: Record<string, string>;
@@ -95,6 +114,9 @@ export interface DeviceServices {
   cipher: Cipher;
   picker: FilePicker;
   calendar: DeviceCalendar;
+  reminders: DeviceReminders;
+  /** Returns the function that undoes it. */
+  hideFromAppSwitcher: () => () => void;
   openDirectory: (name: string) => FileDirectory;
   createFormFile: (bytes: Uint8Array, mime: string) => FormFile;
   /** Deletes the unencrypted copies that a crash during a pick or an upload left behind. */

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 import type { CalendarEvent } from "@/lib/device/types";
 
 import { useAccount, useAccountState } from "./useAccount";
 import { useAction, type Action } from "./useAction";
+import { useActivationCount } from "./useActivationCount";
 import { useEnvironment } from "./useEnvironment";
 
 export type CalendarRefusal = "denied" | "noCalendar";
@@ -24,15 +24,14 @@ export function useCalendarEvent(eventKey: string, event: CalendarEvent): Calend
   const [refusal, setRefusal] = useState<CalendarRefusal>();
 
   // The user can delete the event or change the permission while the app is in the background.
+  const activationCount = useActivationCount();
   useEffect(() => {
-    async function checkEvent(): Promise<void> {
-      const exists = entry && (await calendar.hasEvent(entry.eventId).catch(() => false));
-      setExistingId(exists ? entry.eventId : undefined);
-    }
-    void checkEvent();
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && void checkEvent());
-    return () => subscription.remove();
-  }, [calendar, entry]);
+    if (!entry) return;
+    calendar.hasEvent(entry.eventId).then(
+      (exists) => setExistingId(exists ? entry.eventId : undefined),
+      () => setExistingId(undefined),
+    );
+  }, [calendar, entry, activationCount]);
 
   const add = useAction(async () => {
     if (!(await calendar.requestAccess())) return setRefusal("denied");

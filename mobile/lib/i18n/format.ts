@@ -27,6 +27,7 @@ const DATE_PATTERNS = {
   time: { de: "HH:mm", en: "HH:mm" },
   day: { de: "D", en: "D" },
   month: { de: "MMM", en: "MMM" },
+  year: { de: "YYYY", en: "YYYY" },
   monthYear: { de: "MMMM YYYY", en: "MMMM YYYY" },
 };
 

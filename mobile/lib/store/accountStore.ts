@@ -35,6 +35,7 @@ export interface AccountState {
   needsUpdate: boolean;
   /** The events that were added to the device's calendar. */
   calendarEntriesByKey: Partial<Record<string, { eventId: string; date: string }>>;
+  areRemindersEnabled: boolean;
 }
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
@@ -61,6 +62,7 @@ export function createAccountStore(userId: string, storage: KeyValueStorage): Ac
         deadlines: null,
         needsUpdate: false,
         calendarEntriesByKey: {},
+        areRemindersEnabled: false,
       }),
       {
         name: getAccountStorageName(userId),

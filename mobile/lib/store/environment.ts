@@ -4,6 +4,7 @@ import { createClient, type Client } from "@/lib/api/client";
 import type { DeviceServices } from "@/lib/device/types";
 
 import { createConnectionStore, type ConnectionState } from "./connectionStore";
+import { createLinkStore, type LinkState } from "./linkStore";
 import { createPreferencesStore, type PreferencesStore } from "./preferencesStore";
 import { createSessionStore, type SessionState } from "./sessionStore";
 
@@ -15,6 +16,7 @@ export interface AppEnvironment {
   sessionStore: StoreApi<SessionState>;
   connectionStore: StoreApi<ConnectionState>;
   preferencesStore: PreferencesStore;
+  linkStore: StoreApi<LinkState>;
 }
 
 export function createEnvironment(services: DeviceServices, apiUrl: string): AppEnvironment {
@@ -33,5 +35,6 @@ export function createEnvironment(services: DeviceServices, apiUrl: string): App
     sessionStore,
     connectionStore,
     preferencesStore: createPreferencesStore(services.storage),
+    linkStore: createLinkStore(),
   };
 }

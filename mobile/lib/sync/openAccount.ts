@@ -29,6 +29,7 @@ export async function eraseAccountData(services: DeviceServices, userId: string)
   await createEncryptedFiles(services, userId).erase();
   services.deleteTemporaryFiles();
   services.deleteSharedFiles();
+  await services.reminders.replaceAll([]);
 }
 
 /** Loads the user's data from the device, and starts syncing it. */

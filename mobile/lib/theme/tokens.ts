@@ -106,6 +106,7 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },
   // Inter draws 4x9 as 4×9, and React Native cannot turn that off.
   code: { fontFamily: FONTS.monospace, fontWeight: "bold", fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
   tag: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 

@@ -16,12 +16,18 @@ configure({ asyncUtilTimeout: 20_000 });
 interface RenderOptions {
   filer?: TestFiler;
   device?: Device;
+  /** The link that starts the app. */
+  initialUrl?: string;
 }
 
 /** Starts the app on Home, signed in as filer, or on Welcome without one. */
-export async function renderApp(server: TestServer, { filer, device = createDevice() }: RenderOptions = {}) {
+export async function renderApp(
+  server: TestServer,
+  { filer, device = createDevice(), initialUrl }: RenderOptions = {},
+) {
   if (filer) await createSessionStore(device.services.keychain).getState().startSession(filer.session, false);
   renderRouter(`${__dirname}/../../app`, {
+    initialUrl,
     wrapper: ({ children }) => (
       <AppProviders services={device.services} apiUrl={server.url}>
         {children}

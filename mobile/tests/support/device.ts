@@ -10,7 +10,7 @@ export function createDevice(overrides: Partial<DeviceServices> = {}) {
     setItem: (key: string, value: string) => void items.set(key, value),
     removeItem: (key: string) => void items.delete(key),
   };
-  return { items, services: createFakeDeviceServices(webStorage, overrides) };
+  return { items, webStorage, services: createFakeDeviceServices(webStorage, overrides) };
 }
 
 export type Device = ReturnType<typeof createDevice>;

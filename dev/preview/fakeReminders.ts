@@ -1,0 +1,18 @@
+import type { DeviceReminders, Reminder } from "@/lib/device/types";
+
+type WebStorage = Pick<Storage, "getItem" | "setItem">;
+
+export function readReminders(webStorage: WebStorage): Reminder[] {
+  return JSON.parse(webStorage.getItem("reminders") ?? "[]");
+}
+
+/** Keeps what is scheduled in the item reminders, and denies access while the item areRemindersDenied is set. */
+export function createFakeReminders(webStorage: WebStorage): DeviceReminders {
+  const hasAccess = async () => !webStorage.getItem("areRemindersDenied");
+  return {
+    hasAccess,
+    requestAccess: hasAccess,
+    replaceAll: async (reminders) => webStorage.setItem("reminders", JSON.stringify(reminders)),
+    addTapListener: () => () => undefined,
+  };
+}

@@ -1,0 +1,1 @@
+export { DeadlinesScreen as default } from "@/components/deadlines/DeadlinesScreen";

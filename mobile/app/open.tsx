@@ -1,0 +1,1 @@
+export { LinkRoute as default } from "@/components/links/LinkRoute";
