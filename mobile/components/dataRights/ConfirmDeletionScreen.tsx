@@ -4,16 +4,19 @@ import type { ReactElement } from "react";
 import { toast } from "sonner-native";
 
 import { bindField } from "@/components/app/formFields";
+import { PasswordField } from "@/components/auth/CredentialFields";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Callout, Heading, Screen, TextField } from "@/components/ui";
+import { Callout, Heading, Screen } from "@/components/ui";
 import { requestDeletion } from "@/lib/api/dataRights";
-import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useFormAction } from "@/lib/hooks/useFormAction";
 import { useHasUnsentData } from "@/lib/hooks/useHasUnsentData";
 import { useUser } from "@/lib/hooks/useMessages";
 import { useSignOut } from "@/lib/hooks/useSignOut";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
+import { validatePassword } from "@/lib/input/credentials";
+import { dropValidFields } from "@/lib/input/requiredText";
 
 const TOAST_DURATION_MS = 12_000;
 
@@ -24,7 +27,7 @@ export function ConfirmDeletionScreen(): ReactElement {
   const { email } = useUser();
   const hasUnsentData = useHasUnsentData();
   const signOut = useSignOut();
-  const deletion = useAction(async (password: string) => {
+  const deletion = useFormAction(async ({ password }: { password: string }) => {
     const { erasureAt } = await requestDeletion(client, password);
     await signOut.run();
     toast(t("deletion.pendingTitle", { date: formatDate(erasureAt, language) }), {
@@ -34,8 +37,8 @@ export function ConfirmDeletionScreen(): ReactElement {
   });
   const formik = useFormik({
     initialValues: { password: "" },
-    validate: ({ password }) => (password ? {} : { password: t("form.required") }),
-    onSubmit: ({ password }) => deletion.run(password),
+    validate: ({ password }) => dropValidFields({ password: validatePassword(password, t) }),
+    onSubmit: deletion.run,
   });
   return (
     <Screen
@@ -59,13 +62,7 @@ export function ConfirmDeletionScreen(): ReactElement {
           text={t("deletion.confirm.unsentText")}
         />
       )}
-      <TextField
-        {...bindField(formik, "password")}
-        label={t("welcome.password")}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-      />
+      <PasswordField {...bindField(formik, "password")} enterKeyHint="done" />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@
 
 import json
 import os
+import shutil
 import socket
 import subprocess
 import sys
@@ -9,6 +10,7 @@ import time
 from contextlib import ExitStack
 from io import BytesIO
 from pathlib import Path
+from urllib.error import HTTPError
 from urllib.request import Request, urlopen
 from uuid import uuid4
 
@@ -21,6 +23,7 @@ from werkzeug.test import encode_multipart
 
 from erstatto_dev.databases import create_temporary_database
 from erstatto_dev.wage_statements.samples import create_sample_photo
+from tests.api.documents import INVOICE_PDF
 from tests.api.filer import CARD, PASSWORD, create_answers
 
 pytestmark = pytest.mark.infrastructure
@@ -135,6 +138,24 @@ def test_return_is_paid_and_filed_across_processes(send_request):
     wait_until(lambda: send_request("GET", path)["status"] != "submitting")
 
     assert send_request("GET", path)["status"] == "submitted"
+
+
+def test_logs_of_api_and_worker_omit_query_string_and_error_text(request, environment, tmp_path, capfd):
+    environment["GUNICORN_CMD_ARGS"] = "--access-logfile -"
+    send_request = request.getfixturevalue("send_request")  # Started here, the processes write to capfd.
+    return_id = send_request("POST", "/returns", {"year": 2026, "incomeTypes": ["employment"]})["id"]
+    form = {"type": "invoice", "file": FileStorage(BytesIO(INVOICE_PDF), "invoice.pdf")}
+    document_id = send_request("POST", f"/returns/{return_id}/documents", form=form)["id"]
+    shutil.rmtree(tmp_path / "documents")
+
+    with pytest.raises(HTTPError):
+        send_request("GET", f"/documents/{document_id}?search=Mustermann")
+    send_request("POST", "/me/export")
+    wait_until(lambda: send_request("GET", "/me/export")["state"] == "failed")
+
+    output = "".join(capfd.readouterr())
+    assert (output.count("FileNotFoundError errno=2"), f'{document_id} HTTP/1.1" 500' in output) == (2, True)
+    assert [text for text in ("Mustermann", "No such file", send_request.token) if text in output] == []
 
 
 def test_socket_process_relays_message_and_logout_from_api_process(stack, environment, send_request):
