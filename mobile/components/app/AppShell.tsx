@@ -72,6 +72,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
                 borderColor: palette.inputBorder,
               },
               titleStyle: { ...TEXT_STYLES.strong, fontWeight: "normal", color: palette.text },
+              descriptionStyle: { ...TEXT_STYLES.caption, color: palette.textSecondary },
             }}
           />
         </PaperProvider>

@@ -38,8 +38,7 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
   const isPaying = serverCopy.payments.some(({ state, method }) => state === "pending" && method);
   const paidCents = sumCreditedCents(serverCopy);
   const consequences = [
-    t("returnDeletion.text", { year }),
-    documentCount > 0 && t("returnDeletion.documents", { count: documentCount }),
+    t(documentCount > 0 ? "returnDeletion.textWithDocuments" : "returnDeletion.text", { year, count: documentCount }),
     serverCopy.advisorReview && t("returnDeletion.advisor"),
     paidCents > 0 && t("returnDeletion.refund", { amount: formatMoney(paidCents, language) }),
   ];
@@ -54,7 +53,7 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
       <Sheet
         isVisible={isAsking}
         title={t(isPaying ? "returnDeletion.payingTitle" : "returnDeletion.title", { year })}
-        text={isPaying ? t("returnDeletion.payingText") : consequences.filter(Boolean).join(" ")}
+        text={isPaying ? t("returnDeletion.payingText") : consequences.filter(Boolean).join("\n\n")}
         onClose={() => setIsAsking(false)}
       >
         {!isPaying && (
