@@ -31,5 +31,5 @@ test("a deleted return leaves the other device too", async ({ app, secondApp, se
   await app.pressButton("returnDeletion.confirm");
 
   await app.expectText("home.emptyTitle");
-  await secondApp.expectText("home.emptyTitle");
+  await secondApp.expectText("links.returnGoneTitle");
 });
