@@ -1,6 +1,6 @@
 import type { DeviceReminders, Reminder } from "@/lib/device/types";
 
-type WebStorage = Pick<Storage, "getItem" | "setItem">;
+type WebStorage = Pick<Storage, "getItem" | "setItem" | "removeItem">;
 
 export function readReminders(webStorage: WebStorage): Reminder[] {
   return JSON.parse(webStorage.getItem("reminders") ?? "[]");
@@ -12,7 +12,10 @@ export function createFakeReminders(webStorage: WebStorage): DeviceReminders {
   return {
     hasAccess,
     requestAccess: hasAccess,
-    replaceAll: async (reminders) => webStorage.setItem("reminders", JSON.stringify(reminders)),
+    async replaceAll(reminders) {
+      if (reminders.length > 0) webStorage.setItem("reminders", JSON.stringify(reminders));
+      else webStorage.removeItem("reminders");
+    },
     addTapListener: () => () => undefined,
   };
 }
