@@ -6,7 +6,7 @@ import { createPremiumReturn } from "../../dev/testing/staff";
 import { createSampleAnswers, type TestServer } from "../../dev/testing/testServer";
 import {
   confirmDecision,
-  enterNotice,
+  enterDifferingNotice,
   giveConsent,
   grantPowerOfAttorney,
   openCase,
@@ -68,7 +68,7 @@ test("without prepayment, a return goes from plan choice through the fee to clos
   await app.pressButton("home.showStatus");
   await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
 
-  await enterNotice(app, "2.000");
+  await enterDifferingNotice(app, "2.000");
   await app.pressButton("status.pay", { balanceCents: 380_00 });
   await app.fillCard();
   await app.pressButton("payment.order");
@@ -97,7 +97,7 @@ test("with prepayment, a return goes from plan choice through a refund of the fe
   await app.pressButton("home.showStatus");
 
   // 19% of 1,000.00 was paid, and the lower refund brings the fee down to the minimum of 99.00.
-  await enterNotice(app, "300");
+  await enterDifferingNotice(app, "300");
   await app.expectText("fee.notices.awaitNoticeCheck", { amountCents: 91_00 });
   await confirmDecision(advisorApp, "noticeCheck");
   await app.expectText("status.headlines.closed");

@@ -15,7 +15,13 @@ import {
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { changeAnswers } from "../../dev/testing/views";
 import { addTraderTransactions } from "../../dev/testing/workshopYear";
-import { enterNotice, giveConsent, grantPowerOfAttorney, openCase, openPowerOfAttorney } from "../support/advisors";
+import {
+  enterDifferingNotice,
+  giveConsent,
+  grantPowerOfAttorney,
+  openCase,
+  openPowerOfAttorney,
+} from "../support/advisors";
 import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
@@ -120,7 +126,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("notice.save");
     await captureScreen(app, "notice-error");
     await app.pressButton("common.back");
-    await enterNotice(app, "300");
+    await enterDifferingNotice(app, "300");
     await app.expectText("status.headlines.assessed");
     await captureScreen(app, "status-assessed");
     await app.pressButton("status.pay", { balanceCents: 99_00 });
@@ -181,7 +187,7 @@ describeVariants((captureScreen) => {
     await fileThroughAdvisor(filer, advisor, taxReturn);
     await app.signIn(filer.session.user.email);
     await app.pressButton("home.showStatus");
-    await enterNotice(app, "600");
+    await enterDifferingNotice(app, "600");
     await scrollToText(app, app.t("fee.overpaid"));
     await captureScreen(app, "status-overpaid");
     await advisor.createNote(taxReturn, { kind: "documentRequest", text: NOTICE_REQUEST });

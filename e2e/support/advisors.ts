@@ -29,8 +29,16 @@ export async function giveConsent(app: AppDriver): Promise<void> {
   await app.pressButton("submit.send_advisor");
 }
 
-export async function enterNotice(app: AppDriver, amountText: string): Promise<void> {
+export async function enterNotice(app: AppDriver, amountText: string, dateText = ""): Promise<void> {
   await app.pressButton("status.enterNotice");
   await app.getInput("notice.amount").fill(amountText);
+  await app.getInput("notice.date").fill(dateText);
   await app.pressButton("notice.save");
+}
+
+/** A notice that differs from the estimate opens its check. This goes on to the status screen. */
+export async function enterDifferingNotice(app: AppDriver, amountText: string): Promise<void> {
+  await enterNotice(app, amountText);
+  await app.expectText("notice.deadline.unknown");
+  await app.pressButton("common.back");
 }

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { CaseNotices } from "@/components/notice/CaseNotices";
 import { RejectionNotice } from "@/components/returns/ReturnNotices";
 import { Callout, Column, HeaderTitle, HeroHeading, IconButton, Screen, SegmentedControl, Text } from "@/components/ui";
 import { getAdvisorStage } from "@/lib/advisor/stages";
@@ -90,6 +91,7 @@ export function CaseScreen(): ReactElement {
         text={t(`case.stages.${stage}.text`, { amountCents: Math.abs(serverCopy.balanceCents) })}
       />
       <RejectionNotice text={serverCopy.rejectionText} />
+      <CaseNotices view={view} />
       <CaseChanges />
       <SegmentedControl
         label={t("case.header")}

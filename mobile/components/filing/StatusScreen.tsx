@@ -6,6 +6,7 @@ import { toast } from "sonner-native";
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { FeeNotice } from "@/components/billing/FeeNotice";
 import { BusinessRows } from "@/components/business/BusinessRows";
+import { LetterRows } from "@/components/notice/LetterRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { PartialFilingNotice, RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -113,6 +114,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
           />
         )}
       </List>
+      <LetterRows view={view} />
       <BusinessRows view={view} />
       <ServiceLinks view={view} />
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { NoticeSummary } from "@/components/notice/NoticeSummary";
 import { Bubble, Column, Icon, Row, Text, type IconName } from "@/components/ui";
 import { describeFileError } from "@/lib/documents/descriptions";
 import { useConnection } from "@/lib/hooks/useEnvironment";
@@ -83,6 +84,7 @@ function NoteCard({ item, kind, answerLabel, ...handlers }: MessageBubbleProps &
       </Row>
       {!!answerLabel && <Text variant="strong">{answerLabel}</Text>}
       {!!text && <Text>{text}</Text>}
+      {item.notice && <NoticeSummary notice={item.notice} />}
       <Row gap="xs">
         <Text variant="captionStrong" color="accentText">
           {t(isFiler ? `messages.noteActions.${kind}` : "messages.openCase")}

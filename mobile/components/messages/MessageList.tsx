@@ -10,6 +10,7 @@ import { useText } from "@/lib/hooks/useText";
 import type { ChatItem } from "@/lib/messages/chatItems";
 import { formatDayAndTime } from "@/lib/messages/descriptions";
 import { getAttachmentPath } from "@/lib/messages/routes";
+import { getNoticePath } from "@/lib/notice/routes";
 import { CHAT_CONTENT_STYLE, createChatTheme } from "@/lib/theme/chatTheme";
 import { usePalette } from "@/lib/theme/theme";
 
@@ -60,9 +61,10 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
     toast(t("messages.copied"));
   });
 
-  function getPressHandler({ id, kind, attachment, outgoing }: ChatItem): (() => void) | undefined {
+  function getPressHandler({ id, kind, attachment, outgoing, notice }: ChatItem): (() => void) | undefined {
     if (outgoing) return () => setUnsentId(id);
     if (attachment) return () => router.push(getAttachmentPath(threadId, id, user.role));
+    if (notice && user.role === "filer") return () => router.push(getNoticePath(threadId, "notice-check", notice.role));
     return kind !== "text" && notePath ? () => router.push(notePath) : undefined;
   }
 

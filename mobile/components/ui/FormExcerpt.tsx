@@ -8,32 +8,50 @@ import { List } from "./Card";
 import { Text } from "./Text";
 
 export interface FormLine {
-  number: string;
+  number?: string;
   label: string;
   isHighlighted: boolean;
+  /** The amounts side by side. One unless given. */
+  columnCount?: number;
 }
 
 /** A drawing of some lines of an official form. */
-export function FormExcerpt({ lines }: { lines: FormLine[] }): ReactElement {
+export function FormExcerpt({ title, lines }: { title?: string; lines: FormLine[] }): ReactElement {
   const styles = useStyles();
   return (
     <List>
-      {lines.map(({ number, label, isHighlighted }) => {
+      {!!title && (
+        <View style={styles.line}>
+          <Text variant="captionStrong" accessibilityLanguage="de">
+            {title}
+          </Text>
+        </View>
+      )}
+      {lines.map(({ number, label, isHighlighted, columnCount = 1 }) => {
         const textProps = isHighlighted
           ? ({ variant: "captionStrong" } as const)
           : ({ variant: "caption", color: "textSecondary" } as const);
         return (
           <View
-            key={number}
+            key={number ?? label}
             accessible
             accessibilityLanguage="de"
             style={[styles.line, isHighlighted && styles.highlightedLine]}
           >
-            <Text {...textProps} isTabular>{`${number}.`}</Text>
+            {!!number && <Text {...textProps} isTabular>{`${number}.`}</Text>}
             <Text {...textProps} isFlexible>
               {label}
             </Text>
-            <View style={[styles.amount, isHighlighted && styles.highlightedAmount]} />
+            {Array.from({ length: columnCount }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.amount,
+                  columnCount > 1 && styles.narrowAmount,
+                  isHighlighted && styles.highlightedAmount,
+                ]}
+              />
+            ))}
           </View>
         );
       })}
@@ -54,5 +72,6 @@ const useStyles = createStyles((palette) => ({
   },
   highlightedLine: { backgroundColor: palette.accentContainer, borderLeftColor: palette.accent },
   amount: { width: SIZES.iconTile, height: SPACING.sm, backgroundColor: palette.divider },
+  narrowAmount: { width: SPACING.xl },
   highlightedAmount: { backgroundColor: palette.accent },
 }));

@@ -27,7 +27,8 @@ export interface Client {
   put: <Result>(path: string, body: object) => Promise<Result>;
   patch: <Result>(path: string, body: object) => Promise<Result>;
   delete: <Result = void>(path: string) => Promise<Result>;
-  download: (path: string) => Promise<Uint8Array>;
+  /** With body, the request is a POST. */
+  download: (path: string, body?: object) => Promise<Uint8Array>;
   upload: <Result>(path: string, form: FormData, options: UploadOptions) => Promise<Result>;
 }
 
@@ -103,8 +104,11 @@ export function createClient(options: ClientOptions): Client {
     put: async (path, body) => (await instance.put(path, body)).data,
     patch: async (path, body) => (await instance.patch(path, body)).data,
     delete: async (path) => (await instance.delete(path)).data,
-    download: async (path) =>
-      new Uint8Array((await instance.get(path, { responseType: "arraybuffer", timeout: DOWNLOAD_TIMEOUT_MS })).data),
+    async download(url, data) {
+      const method = data ? "POST" : "GET";
+      const response = await instance({ url, method, data, responseType: "arraybuffer", timeout: DOWNLOAD_TIMEOUT_MS });
+      return new Uint8Array(response.data);
+    },
     upload: (path, form, uploadOptions) => uploadForm(instance, path, form, uploadOptions),
   };
 }

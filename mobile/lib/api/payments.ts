@@ -9,10 +9,6 @@ export function createPayment(
   return client.post(`/returns/${taxReturnId}/payments`, body);
 }
 
-export function saveAssessment(client: Client, taxReturnId: string, assessedRefundCents: number): Promise<TaxReturn> {
-  return client.put(`/returns/${taxReturnId}/assessment`, { assessedRefundCents });
-}
-
 export function fetchInvoices(client: Client, taxReturnId: string): Promise<Invoice[]> {
   return client.get(`/returns/${taxReturnId}/invoices`);
 }

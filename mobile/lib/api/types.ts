@@ -31,6 +31,15 @@ export type Credentials = Schemas["LoginRequest"];
 export type Device = Schemas["DeviceResponse"];
 export type Operator = Schemas["OperatorResponse"];
 
+export type TaxNotice = Schemas["CheckedNotice"];
+export type FiledLine = Schemas["FiledLine"];
+export type FigureKey = FiledLine["key"];
+export type NoticeDifference = Schemas["Difference"];
+export type Letter = Schemas["Letter"];
+export type LetterDefaults = Schemas["LetterDefaults"];
+export type LetterRequest = Schemas["LetterRequest"];
+export type LetterKind = LetterRequest["kind"];
+
 export type StoredDocument = Schemas["DocumentResponse"];
 export type DocumentType = StoredDocument["type"];
 export type DocumentDetails = Pick<StoredDocument, "name" | "type" | "linkedAnswer">;

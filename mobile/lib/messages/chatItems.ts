@@ -14,6 +14,7 @@ export interface ChatItem extends Pick<Message, "id" | "threadId" | "kind" | "bo
   /** Set where a support thread turns to a return. */
   subjectYear: number | null;
   attachment: { name: string; sizeBytes: number } | null;
+  notice?: Message["notice"];
   /** Set while the message is in the outbox. */
   outgoing?: OutgoingMessage;
   /** Set on the newest message that the server has, if it is an own one. */

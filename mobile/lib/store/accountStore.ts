@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { Deadline, DeletionSchedule, TaxReturn, TimelineEvent } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Edit } from "@/lib/interview/edits";
+import type { LetterDraft } from "@/lib/notice/letterDraft";
 
 import { migrateAccountState } from "./accountMigrations";
 
@@ -36,6 +37,7 @@ export interface AccountState {
   /** The events that were added to the device's calendar. */
   calendarEntriesByKey: Partial<Record<string, { eventId: string; date: string }>>;
   areRemindersEnabled: boolean;
+  letterDraftsByKey: Partial<Record<string, LetterDraft>>;
 }
 
 export type AccountStore = Mutate<StoreApi<AccountState>, [["zustand/persist", unknown]]>;
@@ -63,6 +65,7 @@ export function createAccountStore(userId: string, storage: KeyValueStorage): Ac
         needsUpdate: false,
         calendarEntriesByKey: {},
         areRemindersEnabled: false,
+        letterDraftsByKey: {},
       }),
       {
         name: getAccountStorageName(userId),

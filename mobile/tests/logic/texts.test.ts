@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import type { TimelineEvent } from "@/lib/api/types";
+import type { FigureKey, TimelineEvent } from "@/lib/api/types";
 import { CATALOG } from "@/lib/generated/catalog";
 import { createI18n, TRANSLATIONS } from "@/lib/i18n";
 import { getFieldName } from "@/lib/interview/paths";
 import type { Page } from "@/lib/interview/types";
+import { getLineText } from "@/lib/notice/descriptions";
 import { listMilestones } from "@/lib/returns/timeline";
 
 import specification from "../../../server/openapi.json";
@@ -90,6 +91,14 @@ it("has a text for every code of advisors, support and billing", () => {
     ...events.flatMap(listMilestones).map(({ kind }) => `timeline.${kind}`),
   ];
   expect(listUnknownKeys(keys)).toEqual([]);
+});
+
+it("has the texts of every line of a tax notice", () => {
+  const lineKeys = specification.components.schemas.FiledLine.properties.key.enum as FigureKey[];
+  const texts = lineKeys.flatMap((key) =>
+    (["label", "hint", "cause"] as const).map((name) => getLineText(key, name, i18n.t)),
+  );
+  expect(texts.filter((text) => text.startsWith("notice."))).toEqual([]);
 });
 
 it("has every key that a component names", () => {

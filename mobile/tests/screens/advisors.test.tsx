@@ -57,6 +57,8 @@ it.each([
   await pressButton("I got my tax notice");
   await typeText("Amount on the notice", typedAmount);
   await pressButton("Save the result");
+  await screen.findByText(/^Your estimate was/);
+  await pressButton("Back");
   expect(await screen.findByRole("button", { name: `Pay the fee of ${expectedFee}` })).toBeVisible();
 });
 

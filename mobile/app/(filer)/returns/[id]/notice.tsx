@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { NoticeScreen } from "@/components/filing/NoticeScreen";
+import { NoticeScreen } from "@/components/notice/NoticeScreen";
 import { ReturnRoute } from "@/components/returns/ReturnRoute";
 
 export default function NoticeRoute(): ReactElement {

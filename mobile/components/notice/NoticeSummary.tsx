@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { Column, Row, Text } from "@/components/ui";
+import type { TaxNotice } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { describeVerdict, formatChange, getLineLabel } from "@/lib/notice/descriptions";
+
+/** A notice as it was when it was reported to the advisor's thread. */
+export function NoticeSummary({ notice }: { notice: TaxNotice }): ReactElement {
+  const { t, language } = useText();
+  const { differences, unexplainedCents } = notice.comparison;
+  const rows = differences.map(({ key, taxEffectCents }) => ({
+    label: getLineLabel(key, notice, undefined, t),
+    cents: taxEffectCents,
+  }));
+  if (rows.length > 0 && unexplainedCents !== 0)
+    rows.push({ label: t("notice.check.unexplained"), cents: unexplainedCents });
+  return (
+    <Column gap="xs">
+      <Text variant="strong">
+        {notice.role === "spouse" && `${t("interview.spouse")}: `}
+        {describeVerdict(notice, t)}
+      </Text>
+      {rows.map(({ label, cents }) => (
+        <Row key={label} align="flex-start">
+          <Text variant="caption" isFlexible>
+            {label}
+          </Text>
+          {cents !== 0 && (
+            <Text variant="captionStrong" isTabular>
+              {formatChange(cents, language)}
+            </Text>
+          )}
+        </Row>
+      ))}
+      {!!notice.objectionDueDate && (
+        <Text variant="caption" color="textSecondary">
+          {t("notice.deadline.open", { dueDate: notice.objectionDueDate })}
+        </Text>
+      )}
+    </Column>
+  );
+}
