@@ -1,5 +1,6 @@
 """A filer with rows in every table. A test of the erasure fails until a new table is filled here."""
 
+import json
 from io import BytesIO
 from unittest.mock import patch
 from zipfile import ZipFile
@@ -66,3 +67,7 @@ def load_tables(app):
 def create_export(filer):
     filer.send_request("POST", "/me/export")
     return ZipFile(BytesIO(filer.send_request("GET", "/me/export/archive").data))
+
+
+def read_exported_rows(filer, table_name):
+    return json.loads(create_export(filer).read(f"data/{table_name}.json"))

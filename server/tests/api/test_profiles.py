@@ -7,6 +7,7 @@ from erstatto.core.database import db
 from erstatto.models import User
 from erstatto.services import tax_returns
 from tests.api.filer import create_answers
+from tests.api.full_account import read_exported_rows
 from tests.api.messages.clients import ThreadClient
 
 TAX_ID = "86095742719"
@@ -58,6 +59,11 @@ def test_profile_is_encrypted(app, filer):
     update_profile(filer, **PROFILE)
     with app.app_context():
         assert TAX_ID not in db.session.scalar(text("SELECT encode(profile, 'escape') FROM users"))
+
+
+def test_export_holds_profile(filer):
+    update_profile(filer, **PROFILE)
+    assert read_exported_rows(filer, "users")[0]["profile"] == PROFILE
 
 
 def test_message_does_not_carry_name_of_filer(filer):

@@ -6,6 +6,7 @@ from erstatto.core.database import db
 from erstatto.models import LoginSession
 from tests.api.credentials.clients import add_device, is_signed_in
 from tests.api.filer import Filer
+from tests.api.full_account import read_exported_rows
 from tests.factories import NOW
 
 
@@ -63,3 +64,8 @@ def test_all_other_devices_are_signed_out(app, filer):
 def test_device_of_other_user_stays_signed_in(app, filer):
     Filer(app, "other@example.org").send_request("DELETE", f"/me/devices/{get_current_device(filer)['id']}")
     assert is_signed_in(filer)
+
+
+def test_export_holds_devices(app, filer):
+    add_device(app, deviceName="Pixel 9")
+    assert {row.get("deviceName") for row in read_exported_rows(filer, "login_sessions")} == {None, "Pixel 9"}
