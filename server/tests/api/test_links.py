@@ -9,6 +9,7 @@ import pytest
 from erstatto.services.threads import UNREAD_MAIL_DELAY
 from erstatto.tasks.messages import enqueue_unread_mails
 from erstatto.tasks.reminders import enqueue_due_reminders
+from tests.api.filer import PASSWORD
 from tests.api.messages.clients import ThreadClient
 
 VALID_QUERY = {"account": str(uuid4()), "path": "/settings", "language": "en"}
@@ -35,6 +36,11 @@ def test_unread_mail_links_to_thread_of_recipient_role(client, filer, agent, clo
     enqueue_unread_mails()
     expected_link = {"account": agent.id, "path": f"/support-threads/{filer.id}"}
     assert follow_mail_link(client, mail_outbox.messages[-1]) == expected_link
+
+
+def test_deletion_mail_links_to_cancellation(client, filer, mail_outbox):
+    filer.send_request("POST", "/me/deletion", {"password": PASSWORD})
+    assert follow_mail_link(client, mail_outbox.messages[-1]) == {"account": filer.id, "path": "/delete-account"}
 
 
 @pytest.mark.parametrize(("language", "expected_label"), [("de", "Erstatto öffnen"), ("en", "Open Erstatto")])

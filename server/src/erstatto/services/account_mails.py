@@ -9,6 +9,7 @@ from sqlalchemy import delete, select
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
+from erstatto.core.links import create_mail_link
 from erstatto.core.mail import Language, deliver_mail
 from erstatto.models import AccountMail, User, VerificationCode
 from erstatto.models.account_mails import AccountMailTemplate
@@ -58,6 +59,7 @@ def send_due_mail(mail_id: UUID) -> None:
         digits=digits,
         lifetime_minutes=CODE_LIFETIME_MINUTES,
         erasure_date=get_erasure_date(user),
+        deletion_link=create_mail_link(user.id, user.language, "/delete-account"),
         support_email=get_dependencies().operator.support_email,
     )
     if is_finished:
