@@ -39,7 +39,7 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
     const text = t("deadlines.duty.openText", { dueDate, voluntaryDate: dueDates.voluntary });
     return <Callout tone="info" icon="calendar-outline" title={t("filingDuty.openTitle")} text={text} />;
   }
-  const hasPassed = isLate(schedule, today);
+  const hasPassed = view.serverCopy.isPastDeadline && isLate(schedule, today);
   return (
     <Callout
       tone={hasPassed ? "error" : "info"}
