@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createSampleAnswers } from "../../dev/testing/testServer";
 import { RECEIPT_PATTERN } from "../support/AppDriver";
 import { expect, test } from "../support/fixtures";
 import { answerInterview, startReturn } from "../support/interview";
@@ -101,4 +102,21 @@ test("going back from the receipt leads to Home", async ({ app, server }) => {
   await app.pressButton("common.back");
 
   await expect(app.getButton("home.showStatus")).toBeVisible();
+});
+
+test("a wrong tax number stops Review, and the filer finds the office by postcode instead", async ({ app, server }) => {
+  const filer = await server.createFiler();
+  const { id } = await filer.createReturn({ ...createSampleAnswers(), taxOffice: { taxNumber: "4181508155" } });
+  await app.signIn(filer.session.user.email);
+  await app.pressButton("home.continueReturn");
+  await app.pressButton("review.solveProblem");
+  await app.pressButton("pages.taxNumber.alternative");
+  await app.selectOption("radio", "offices.name", { name: "Hamburg-Mitte" });
+
+  await app.pressButton("review.confirm");
+  await app.pressButton("plans.continueWith", { name: "Standard" });
+  await app.submitReturn();
+
+  await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
+  expect((await filer.getReturn(id)).answers.taxOffice?.officeNumber).toBe("2248");
 });

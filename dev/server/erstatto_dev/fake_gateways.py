@@ -18,6 +18,7 @@ from erstatto_dev.switches import Switches
 CARD_BRANDS_BY_FIRST_DIGIT = {"2": "Mastercard", "3": "American Express", "4": "Visa", "5": "Mastercard"}
 RECEIPT_ALPHABET = "0123456789abcdefghijkmnopqrstuvwxyz"
 REJECTION_CODE = "610001002"
+REJECTED_FIELD_PATHS = ("/Vorsatz[1]/ID[1]",)
 REJECTION_TEXT = (
     "Die angegebene Identifikationsnummer passt nicht zum Geburtsdatum. "
     "Bitte prüfen Sie beide Angaben und übermitteln Sie die Erklärung erneut."
@@ -71,7 +72,7 @@ class FakeFilingGateway:
         self.received_payloads.append(payload)
         is_rejected = self.switches.filing_outcome == "rejected"
         outcome = (
-            FilingRejection(REJECTION_TEXT, REJECTION_CODE)
+            FilingRejection(REJECTION_TEXT, REJECTION_CODE, REJECTED_FIELD_PATHS)
             if is_rejected
             else FilingAcceptance(create_receipt_number())
         )

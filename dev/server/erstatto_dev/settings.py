@@ -31,5 +31,7 @@ def create_dev_settings(database_url: str, storage_url: str = IN_MEMORY_STORAGE_
         operator_phone="+49 30 23125000",
         operator_privacy_officer="datenschutz@example.org",
         support_email="support@example.org",
+        elster_manufacturer_id="00000",
+        elster_is_test=True,
         recovery_interval_seconds=3,
     )

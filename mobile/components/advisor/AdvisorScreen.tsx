@@ -1,8 +1,8 @@
 import { Redirect, useRouter } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 
+import { RejectionNotices } from "@/components/filing/FilingNotices";
 import { StatusTimeline } from "@/components/filing/StatusTimeline";
-import { RejectionNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import {
@@ -119,7 +119,7 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen title={t("advisor.title")} onBack={router.back} hero={hero} footer={renderFooter()}>
-      {serverCopy.status === "rejected" && <RejectionNotice text={serverCopy.rejectionText} />}
+      {serverCopy.status === "rejected" && <RejectionNotices view={view} />}
       <FilerNotes view={view} title={t("advisor.tasks")} notes={notes.filter(isOpenTask)} />
       <List>
         {!!review.advisorName && (

@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { RejectionNotices } from "@/components/filing/FilingNotices";
 import { CaseNotices } from "@/components/notice/CaseNotices";
-import { RejectionNotice } from "@/components/returns/ReturnNotices";
 import { Callout, Column, HeaderTitle, HeroHeading, IconButton, Screen, SegmentedControl, Text } from "@/components/ui";
 import { getAdvisorStage } from "@/lib/advisor/stages";
 import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
@@ -18,6 +18,7 @@ import { CaseCalculation } from "./CaseCalculation";
 import { CaseChanges } from "./CaseChanges";
 import { CaseDecision, DECISION_STAGES } from "./CaseDecision";
 import { CaseDocuments } from "./CaseDocuments";
+import { CaseFilings } from "./CaseFilings";
 
 const PANELS = { answers: CaseAnswers, documents: CaseDocuments, calculation: CaseCalculation };
 
@@ -90,9 +91,10 @@ export function CaseScreen(): ReactElement {
         title={t(`case.stages.${stage}.title`)}
         text={t(`case.stages.${stage}.text`, { amountCents: Math.abs(serverCopy.balanceCents) })}
       />
-      <RejectionNotice text={serverCopy.rejectionText} />
+      <RejectionNotices view={view} />
       <CaseNotices view={view} />
       <CaseChanges />
+      <CaseFilings view={view} />
       <SegmentedControl
         label={t("case.header")}
         options={(Object.keys(PANELS) as PanelName[]).map((value) => ({ value, label: t(`case.panels.${value}`) }))}

@@ -8,7 +8,7 @@ import { FeeNotice } from "@/components/billing/FeeNotice";
 import { BusinessRows } from "@/components/business/BusinessRows";
 import { LetterRows } from "@/components/notice/LetterRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { PartialFilingNotice, RejectedEditsNotice, RejectionNotice } from "@/components/returns/ReturnNotices";
+import { RejectedEditsNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
@@ -21,6 +21,8 @@ import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
 import { AssessmentResult } from "./AssessmentResult";
+import { PartialFilingNotice, RejectionNotices } from "./FilingNotices";
+import { FilingOutcomes } from "./FilingOutcomes";
 import { ReceiptPanel } from "./ReceiptPanel";
 import { StatusTimeline } from "./StatusTimeline";
 
@@ -44,11 +46,13 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
 
   if (!isLocked(serverCopy) && status !== "rejected") return <Redirect href={getReturnPath(id, "overview")} />;
 
+  const openReview = (): void => router.replace(getReturnPath(id, "review"));
+
   function renderFooter(): ReactNode {
     const openNextAction = (): void => router.push(getNextActionPath(serverCopy));
     switch (serverCopy.nextAction) {
       case "fixRejection":
-        return <Button label={t("status.edit")} onPress={() => router.replace(getReturnPath(id, "review"))} />;
+        return <Button label={t("status.edit")} onPress={openReview} />;
       case "awaitFiling":
         return <OnlineButton label={t("status.checkAgain")} action={check} onPress={check.run} />;
       case "awaitNotice":
@@ -83,7 +87,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
       hero={hero}
       footer={renderFooter()}
     >
-      <RejectionNotice text={serverCopy.rejectionText} />
+      <RejectionNotices view={view} onCorrect={openReview} />
       <PartialFilingNotice view={view} />
       <RejectedEditsNotice view={view} />
       {status === "submitting" && (
@@ -96,6 +100,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
       <AssessmentResult view={view} />
       <FeeNotice taxReturn={serverCopy} />
       <StatusTimeline view={view} />
+      <FilingOutcomes view={view} />
       <AdvisorLink view={view} />
       <List>
         {estimate && (

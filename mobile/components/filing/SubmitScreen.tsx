@@ -1,21 +1,24 @@
 import { Redirect, useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
-import { BusinessRows } from "@/components/business/BusinessRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { CheckboxRow, Footnote, Heading, List, Screen, TextField, ValueRow } from "@/components/ui";
+import { CheckboxRow, Footnote, Heading, List, Screen, Section, TextField, ValueRow } from "@/components/ui";
 import { submitTaxReturn } from "@/lib/api/submissions";
 import type { Person } from "@/lib/api/types";
 import { useAccount } from "@/lib/hooks/useAccount";
+import { useFilings } from "@/lib/hooks/useFilings";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate, formatMoney } from "@/lib/i18n/format";
+import { formatMoney } from "@/lib/i18n/format";
 import { parseTaxId } from "@/lib/input/fields";
 import { formatIban, formatTaxId } from "@/lib/input/identifiers";
 import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath, getCorrectionPath } from "@/lib/returns/routes";
 import { isMarried } from "@/lib/returns/view";
+
+import { FilingPreviews } from "./FilingPreviews";
+import { PrivacyNotices } from "./PrivacyNotices";
 
 function FilingDetails({ view }: ReturnScreenProps): ReactElement {
   const { t, language } = useText();
@@ -23,20 +26,22 @@ function FilingDetails({ view }: ReturnScreenProps): ReactElement {
   const { estimate, visibleAnswers: answers } = view;
   const { address, bankAccount, household, spouse, taxOffice } = answers;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
-  const describePerson = (person: Person | null | undefined): string =>
-    `${person?.firstName} ${person?.lastName}, ${formatDate(person?.birthDate ?? "", language)}`;
+  const describePerson = (person: Person | null | undefined): string => `${person?.firstName} ${person?.lastName}`;
+  const describeOrigin = (person: Person | null | undefined): string => t("submit.origin", { ...person });
   const city = [address?.postalCode ?? address?.foreignPostalCode, address?.city].join(" ");
   return (
     <List>
       <ValueRow
         label={t("submit.person")}
         value={describePerson(answers.taxpayer)}
+        note={describeOrigin(answers.taxpayer)}
         onPress={() => correctStep("name")}
       />
       {isMarried(view) && (
         <ValueRow
           label={t("submit.spouse")}
           value={describePerson(spouse)}
+          note={describeOrigin(spouse)}
           onPress={() => correctStep("spouse-name")}
         />
       )}
@@ -90,6 +95,15 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const hasSpouseConsent = spouseConsentedHash === filingHash;
   const taxIdError = typedTaxId === null ? undefined : parseTaxId(typedTaxId).error;
 
+  const filings = useFilings(view);
+  const isPreviewCurrent = filings.result?.filingHash === filingHash;
+  const isOutdated = filings.errorCode === "returnIncomplete" || (!!filings.result && !isPreviewCurrent);
+  const canSend = isPreviewCurrent && !filings.result?.filings.some(({ isChanged }) => isChanged);
+  // Fetching the filings brings the server's copy up to date with a new release.
+  useEffect(() => {
+    if (isOutdated) void sync.reloadReturn(view.id);
+  }, [isOutdated, sync, view.id]);
+
   const submission = useReturnAction(
     (client) => submitTaxReturn(client, view.id, { filingHash, hasConsent: true, hasSpouseConsent }),
     (taxReturn) => {
@@ -110,11 +124,11 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const isConsentMissing = !hasConsent || (isMarried(view) && !hasSpouseConsent);
   const footer = (
     <>
-      {isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
+      {filings.result && isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
       <OnlineButton
         label={t("submit.send", wording)}
         action={submission}
-        isDisabled={isConsentMissing || taxIdError !== undefined}
+        isDisabled={!canSend || isConsentMissing || taxIdError !== undefined}
         hasPendingEdits={view.pendingEdits.length > 0}
         onPress={submission.run}
       />
@@ -123,8 +137,10 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   return (
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>
       <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", wording)} />
-      <FilingDetails view={view} />
-      <BusinessRows view={view} />
+      <FilingPreviews view={view} request={filings} />
+      <Section title={t("submit.detailsTitle")}>
+        <FilingDetails view={view} />
+      </Section>
       <TextField
         label={t("pages.taxId.fields.taxId")}
         value={typedTaxId ?? formatTaxId(savedTaxId)}
@@ -133,12 +149,15 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
         inputMode="numeric"
         enterKeyHint="done"
       />
-      <CheckboxRow
-        label={t("submit.consent", wording)}
-        isSelected={hasConsent}
-        onPress={() => setConsentedHash(hasConsent ? null : filingHash)}
-      />
-      {isMarried(view) && (
+      <PrivacyNotices />
+      {filings.result && (
+        <CheckboxRow
+          label={t("submit.consent", wording)}
+          isSelected={hasConsent}
+          onPress={() => setConsentedHash(hasConsent ? null : filingHash)}
+        />
+      )}
+      {filings.result && isMarried(view) && (
         <CheckboxRow
           label={t("submit.spouseConsent", { ...wording, name: getPersonName("spouse", view, t) })}
           isSelected={hasSpouseConsent}

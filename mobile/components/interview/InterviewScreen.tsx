@@ -16,6 +16,7 @@ import { ChoicePage } from "./ChoicePage";
 import { CollectionPage } from "./CollectionPage";
 import { InputPage } from "./InputPage";
 import { MultiChoicePage } from "./MultiChoicePage";
+import { OfficePage } from "./OfficePage";
 import type { PageProps } from "./QuestionLayout";
 import { SectionProgressBar } from "./SectionProgressBar";
 
@@ -26,6 +27,7 @@ function StepPage(props: PageProps): ReactElement {
   if (entry.id === "vatReturn" || entry.id === "smallBusinessLimit") return <VatPage {...props} />;
   const [field] = visibleFields;
   if (entry.id === "assessmentType" && props.view.estimate) return <AssessmentPage {...props} field={field} />;
+  if (entry.id === "officeNumber") return <OfficePage {...props} field={field} />;
   if (field.kind === "choice" || field.kind === "boolean") return <ChoicePage {...props} field={field} />;
   if (field.kind === "multiChoice") return <MultiChoicePage {...props} field={field} />;
   return <InputPage {...props} />;

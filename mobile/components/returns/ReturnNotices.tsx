@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 
+import { PartialFilingNotice, RejectionNotices } from "@/components/filing/FilingNotices";
 import { Callout, Text, TextButton } from "@/components/ui";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { resolvePath } from "@/lib/interview/paths";
-import { formatAnswer, getFieldLabel, getPersonName } from "@/lib/returns/descriptions";
-import { isLocked, isOverdue } from "@/lib/returns/status";
+import { formatAnswer, getFieldLabel } from "@/lib/returns/descriptions";
+import { isOverdue } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn, type RejectedEdit } from "@/lib/store/accountStore";
 
@@ -75,35 +76,12 @@ export function PlanNotice({ view }: { view: ReturnView }): ReactElement | null 
   );
 }
 
-export function RejectionNotice({ text }: { text: string | null }): ReactElement | null {
-  const { t } = useText();
-  if (!text) return null;
-  return (
-    <Callout tone="error" icon="close-circle-outline" title={t("status.rejectionTitle")}>
-      <Text selectable accessibilityLanguage="de">
-        {text}
-      </Text>
-    </Callout>
-  );
-}
-
-/** With individual assessment, the tax office can accept one spouse's return and reject the other's. */
-export function PartialFilingNotice({ view }: { view: ReturnView }): ReactElement | null {
-  const { t } = useText();
-  const { filingReceipt, spouseFilingReceipt } = view.serverCopy;
-  if (isLocked(view.serverCopy) || !(filingReceipt || spouseFilingReceipt)) return null;
-  const text = t(filingReceipt ? "status.ownAccepted" : "status.spouseAccepted", {
-    name: getPersonName("spouse", view, t),
-  });
-  return <Callout tone="info" icon="checkmark-circle-outline" text={text} />;
-}
-
 /** Everything about a return that needs the user's attention. */
 export function ReturnNotices({ view }: { view: ReturnView }): ReactElement {
   return (
     <>
       {view.blockReasons.length > 0 && <BlockMessage reasons={view.blockReasons} />}
-      <RejectionNotice text={view.serverCopy.rejectionText} />
+      <RejectionNotices view={view} />
       <PartialFilingNotice view={view} />
       <PlanNotice view={view} />
       <PastDeadlineNotice view={view} />

@@ -16,6 +16,7 @@ import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Button, Callout, Heading, Screen } from "@/components/ui";
 import { listNotesAt, listShownNotes, listUnplacedNotes } from "@/lib/advisor/notes";
 import { confirmReview } from "@/lib/api/taxReturns";
+import { findQuestion, listFilingProblems } from "@/lib/filing/problems";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
@@ -24,6 +25,8 @@ import { getNextActionPath, getCorrectionPath } from "@/lib/returns/routes";
 import { listSummaryGroups } from "@/lib/returns/summary";
 
 import { DoubleHealthNotice } from "./DoubleHealthNotice";
+import { FilingProblems } from "./FilingProblems";
+import { OwnNumberOffer } from "./OwnNumberOffer";
 import { SummaryGroups } from "./SummaryGroups";
 
 export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
@@ -42,12 +45,16 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   const notes = listShownNotes(view.serverCopy);
   const unplacedNotes = listUnplacedNotes(notes, groups);
   const isBlocked = view.blockReasons.length > 0;
+  const problems = listFilingProblems(view);
+  const problemStep = problems.map(({ answerPath }) => findQuestion(view.steps, answerPath)).find(Boolean)?.step;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
 
   function renderFooter(): ReactElement {
     if (isBlocked) return <ReturnExportButton view={view} />;
     if (openSteps.length > 0)
       return <Button label={t("review.answerMissing")} onPress={() => correctStep(openSteps[0].key)} />;
+    if (problemStep) return <Button label={t("review.solveProblem")} onPress={() => correctStep(problemStep.key)} />;
+    if (problems.length > 0) return <ReturnExportButton view={view} />;
     return <OnlineButton label={t("review.confirm")} action={confirmation} onPress={confirmation.run} />;
   }
 
@@ -68,6 +75,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("review.missingText")}
         />
       )}
+      <FilingProblems view={view} />
       <UnsortedNotice view={view} />
       <DoubleHealthNotice view={view} />
       <StaleStatementsNotice view={view} />
@@ -89,6 +97,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
           listNotesAt(notes, path).map((note) => <FilerNote key={note.id} note={note} view={view} isInline />)
         }
       />
+      <OwnNumberOffer view={view} />
       <Suggestions view={view} />
     </Screen>
   );

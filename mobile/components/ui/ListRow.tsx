@@ -78,11 +78,12 @@ export function ListRow({
 interface ValueRowProps {
   label: string;
   value: string;
+  note?: string;
   isError?: boolean;
   onPress?: () => void;
 }
 
-export function ValueRow({ label, value, isError, onPress }: ValueRowProps): ReactElement {
+export function ValueRow({ label, value, note, isError, onPress }: ValueRowProps): ReactElement {
   return (
     <RowFrame onPress={onPress} isCompact>
       <Column isFlexible>
@@ -92,6 +93,11 @@ export function ValueRow({ label, value, isError, onPress }: ValueRowProps): Rea
         <Text variant="strong" color={isError ? "error" : "text"}>
           {value}
         </Text>
+        {!!note && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )}
       </Column>
       {onPress && (
         <Icon name={isError ? "alert-circle" : "chevron-forward"} color={isError ? "error" : "textSecondary"} />

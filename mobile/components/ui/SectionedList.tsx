@@ -10,6 +10,8 @@ import { Text } from "./Text";
 
 export interface ListSection<Item> {
   key: string;
+  /** Starts a group of sections. */
+  groupTitle?: string;
   title: string;
   /** Stands opposite the title. */
   detail?: string;
@@ -52,14 +54,23 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
       )}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <Row justify="space-between">
-            <Text variant="label" color="textSecondary" role="heading">
-              {section.title}
-            </Text>
-            <Text variant="caption" color="textSecondary" isTabular>
-              {section.detail}
-            </Text>
-          </Row>
+          {!!section.groupTitle && (
+            <View style={styles.groupTitle}>
+              <Text variant="figure" role="heading">
+                {section.groupTitle}
+              </Text>
+            </View>
+          )}
+          {!!section.title && (
+            <Row justify="space-between">
+              <Text variant="label" color="textSecondary" role="heading" isFlexible>
+                {section.title}
+              </Text>
+              <Text variant="caption" color="textSecondary" isTabular>
+                {section.detail}
+              </Text>
+            </Row>
+          )}
           {!!section.description && (
             <Text variant="caption" color="textSecondary">
               {section.description}
@@ -83,6 +94,7 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
 const useStyles = createStyles((palette) => ({
   content: { flexGrow: 1, width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
   sectionHeader: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  groupTitle: { paddingVertical: SPACING.sm },
   footer: { paddingTop: SPACING.lg },
   row: { backgroundColor: palette.surface, borderWidth: 1, borderTopWidth: 0, borderColor: palette.divider },
   firstRow: { borderTopWidth: 1 },

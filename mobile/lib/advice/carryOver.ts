@@ -21,7 +21,15 @@ const STABLE_PAGE_IDS = {
   ],
   employers: ["employerName", "civilServant", "taxClass"],
   commutes: ["commuteRoute", "transportMode", "workplace"],
-  businesses: ["businessKind", "businessName", "accounting", "recordKeeping", "tradeTaxRate"],
+  businesses: [
+    "businessKind",
+    "businessName",
+    "accounting",
+    "recordKeeping",
+    "tradeTaxRate",
+    "hasBusinessTaxNumber",
+    "businessTaxNumber",
+  ],
   properties: [
     "rentalAddress",
     "rentalFeatures",

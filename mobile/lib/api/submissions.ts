@@ -12,3 +12,15 @@ export function submitTaxReturn(
 export function checkFiling(client: Client, taxReturnId: string): Promise<TaxReturn> {
   return client.post(`/returns/${taxReturnId}/filing-checks`);
 }
+
+export function fetchFilings(client: Client, taxReturnId: string): Promise<Schemas["FilingPreviewList"]> {
+  return client.get(`/returns/${taxReturnId}/filings`);
+}
+
+export function downloadReturnPdf(client: Client, taxReturnId: string): Promise<Uint8Array> {
+  return client.download(`/returns/${taxReturnId}/pdf`);
+}
+
+export function searchTaxOffices(client: Client, search: string): Promise<Schemas["OfficeList"]> {
+  return client.get(`/tax-offices?search=${encodeURIComponent(search)}`);
+}

@@ -40,6 +40,13 @@ export type LetterDefaults = Schemas["LetterDefaults"];
 export type LetterRequest = Schemas["LetterRequest"];
 export type LetterKind = LetterRequest["kind"];
 
+export type FilingStatus = Schemas["FilingStatus"];
+export type FilingKey = Pick<FilingStatus, "form" | "businessId">;
+export type FilingPreview = Schemas["FilingPreview"];
+export type FilingContents = Schemas["FilingContents"];
+export type ContentField = Schemas["ContentField"];
+export type FilingProblem = Schemas["SummaryProblem"];
+
 export type StoredDocument = Schemas["DocumentResponse"];
 export type DocumentType = StoredDocument["type"];
 export type DocumentDetails = Pick<StoredDocument, "name" | "type" | "linkedAnswer">;

@@ -1,3 +1,4 @@
+import { getCasePath } from "@/lib/advisor/routes";
 import type { TaxReturn } from "@/lib/api/types";
 import { findResumeStep } from "@/lib/interview/navigation";
 
@@ -44,6 +45,10 @@ export function getReturnPath(id: string, screen: ReturnScreen): string {
 
 export function getNextActionPath(taxReturn: TaxReturn): string {
   return getReturnPath(taxReturn.id, SCREENS_BY_NEXT_ACTION[taxReturn.nextAction]);
+}
+
+export function getFilingPath({ id, isAdvisorView }: ReturnView, filingId: string): string {
+  return `${isAdvisorView ? getCasePath(id) : `/returns/${id}`}/filings/${filingId}`;
 }
 
 export function getStepPath(id: string, stepKey: string): string {

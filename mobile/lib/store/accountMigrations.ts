@@ -26,6 +26,8 @@ function migrateFromVersion1(state: AccountState): AccountState {
 
 // What version 2 did not know yet. The next refresh replaces these values.
 const VERSION_3_RETURN_FIELDS: Partial<TaxReturn> = {
+  filingProblems: [],
+  filings: [],
   notices: [],
   objectionDueDate: null,
 };

@@ -69,10 +69,13 @@ it("names every answer that an estimate can wait for", () => {
 });
 
 it("has a text for every code that the API sends", () => {
-  const { ErrorResponse, TaxReturnResponse } = specification.components.schemas;
+  const { ErrorResponse, FilingStatus, SummaryProblem, TaxReturnResponse } = specification.components.schemas;
   const { status, nextAction, prepayReasons, filingDutyReasons } = TaxReturnResponse.properties;
   const keys = [
     ...ErrorResponse.properties.code.enum.map((code) => `errors.${code}`),
+    ...SummaryProblem.properties.code.enum.map((code) => `filingProblems.${code}`),
+    ...FilingStatus.properties.form.enum.map((code) => `filings.forms.${code}`),
+    ...FilingStatus.properties.state.enum.map((code) => `filings.states.${code}`),
     ...status.enum.map((code) => `statuses.${code}`),
     ...nextAction.enum.map((code) => `nextActions.${code}`),
     ...prepayReasons.items.enum.map((code) => `plans.prepayReasons.${code}`),

@@ -125,3 +125,30 @@ it("shows the gateway's text for a rejected filing and lets the user edit the re
   await pressButton("Continue");
   await waitFor(async () => expect((await getReturn()).status).toBe("draft"));
 });
+
+it("opens the question that a rejection names", async () => {
+  await continuePlannedReturn(600_00, { filingOutcome: "rejected" });
+  await selectOption("checkbox", CONSENT_LABEL);
+  await pressButton(SUBMIT_LABEL);
+
+  await pressButton("Tax ID");
+
+  expect(await screen.findByText("What is your tax ID?")).toBeVisible();
+});
+
+it("leads from Submit to the fields that will be sent", async () => {
+  await continuePlannedReturn(600_00);
+  await pressButton(/^Income tax return/);
+  expect(await screen.findByText("Main form")).toBeVisible();
+});
+
+it("keeps a tax number with a wrong check digit on its page", async () => {
+  await continuePlannedReturn(600_00);
+  await pressButton(/^Tax number/);
+
+  await typeText("Tax number", "41/815/08155");
+  await pressButton("Continue");
+
+  expect(await screen.findByText(/not a valid tax number/)).toBeVisible();
+  expect(screen.getByText("What is your tax number?")).toBeVisible();
+});

@@ -17,6 +17,7 @@ from erstatto.core.gateways import FilingGateway, PaymentGateway
 from erstatto.core.smtp import MailTransport, deliver_by_smtp
 from erstatto.core.socket_server import SocketMode, create_socket_server
 from erstatto.core.storage import ObjectStorage
+from erstatto.elster.envelope import Sender
 from erstatto.routes import (
     accounts,
     advisor_console,
@@ -35,6 +36,7 @@ from erstatto.routes import (
     statements,
     submissions,
     support_console,
+    tax_offices,
     tax_returns,
     threads,
     transaction_imports,
@@ -108,8 +110,9 @@ def create_app(
         settings.operator_privacy_officer,
         settings.operator_processors,
     )
+    sender = Sender(settings.elster_manufacturer_id, settings.operator_name, settings.elster_is_test)
     app.extensions[EXTENSION_NAME] = Dependencies(
-        cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server, company
+        cipher, clock, payment_gateway, filing_gateway, storage, mail_transport, socket_server, company, sender
     )
     app.extensions["celery"] = create_celery(app, settings)
 
@@ -135,6 +138,7 @@ def create_app(
         payments,
         submissions,
         letters,
+        tax_offices,
         documents,
         statements,
         transactions,

@@ -45,6 +45,10 @@ class Settings(BaseSettings):
     operator_professional_details: str = ""
     operator_privacy_officer: str = ""
     operator_processors: str = ""
+    # The HerstellerID that ELSTER has issued to the operator.
+    elster_manufacturer_id: Annotated[str, Field(pattern=r"^[0-9]{5}$")]
+    # Marks every filing as a test, which the tax administration discards.
+    elster_is_test: bool = False
     trusted_proxy_count: int = 0
     recovery_interval_seconds: float = 60
 

@@ -1,49 +1,25 @@
-import json
-
 import pytest
 
-from erstatto.core.gateways import FilingRejection
-from erstatto_dev.seed import DEV_DIRECTORY
-from tests.api.filer import get_error
+from tests.api.filer import get_error, load_household
+from tests.api.filings import create_family, list_outcomes, read_texts, reject_payloads, resubmit_answers
 
 OTHER_TAX_ID = "36574261809"
-
-
-def create_family(assessment_type):
-    answers = json.loads((DEV_DIRECTORY / "households" / "family.json").read_text(encoding="utf-8"))
-    answers["household"]["assessmentType"] = assessment_type
-    answers["taxpayerShares"] = dict.fromkeys(["childCostPercent", "householdServicePercent", "donationPercent"], 50)
-    return answers
+TAXPAYER_TAX_ID, SPOUSE_TAX_ID = (load_household("family")[role]["taxId"] for role in ("taxpayer", "spouse"))
 
 
 def create_planned_family(filer, assessment_type):
     return filer.select_plan(filer.save_answers(filer.create_return().json, create_family(assessment_type)).json).json
 
 
-def resubmit_answers(filer, tax_return, answers):
-    filer.save_answers(tax_return, answers)
-    reviewed_return = filer.send_request("POST", f"/returns/{tax_return['id']}/review").json
-    return filer.submit_return(reviewed_return, has_spouse_consent=True)
-
-
-def list_sent_forms(filing_gateway):
-    return [json.loads(payload)["form"] for payload in filing_gateway.received_payloads]
+def list_sent_tax_ids(filing_gateway):
+    return [read_texts(payload, "ID")[0] for payload in filing_gateway.received_payloads]
 
 
 @pytest.fixture
-def half_rejected_return(filer, filing_gateway, monkeypatch):
+def half_rejected_return(filer, filing_gateway):
     """The gateway accepts the taxpayer's return and rejects the spouse's."""
-    send_filing = filing_gateway.send_filing
-
-    def reject_spouse(submission_id, payload):
-        outcome = send_filing(submission_id, payload)
-        return (
-            FilingRejection("Identifikationsnummer unbekannt", "610001002") if "spouseIncomeTax" in payload else outcome
-        )
-
     tax_return = create_planned_family(filer, "individual")
-    with monkeypatch.context() as patch:
-        patch.setattr(filing_gateway, "send_filing", reject_spouse)
+    with reject_payloads(filing_gateway, f"<ID>{SPOUSE_TAX_ID}"):
         filer.submit_return(tax_return, has_spouse_consent=True)
     return filer.get_return(tax_return)
 
@@ -54,7 +30,7 @@ def test_joint_return_needs_consent_of_spouse(filer):
 
 def test_joint_return_is_one_form(filer, filing_gateway):
     filer.submit_return(create_planned_family(filer, "joint"), has_spouse_consent=True)
-    assert list_sent_forms(filing_gateway) == ["incomeTax"]
+    assert list_sent_tax_ids(filing_gateway) == [TAXPAYER_TAX_ID]
 
 
 def test_individual_assessment_gets_one_receipt_per_spouse(filer):
@@ -67,7 +43,7 @@ def test_individual_assessment_gets_one_receipt_per_spouse(filer):
 
 def test_individual_return_omits_wage_of_other_spouse(filer, filing_gateway):
     filer.submit_return(create_planned_family(filer, "individual"), has_spouse_consent=True)
-    assert ["Nordlicht" in payload for payload in filing_gateway.received_payloads] == [True, False]
+    assert [len(read_texts(payload, "E0200201")) for payload in filing_gateway.received_payloads] == [1, 1]
 
 
 def test_one_rejected_form_rejects_return(half_rejected_return):
@@ -78,7 +54,7 @@ def test_accepted_form_is_not_sent_again(filer, filing_gateway, half_rejected_re
     answers = create_family("individual")
     answers["spouse"]["taxId"] = OTHER_TAX_ID
     resubmit_answers(filer, half_rejected_return, answers)
-    assert list_sent_forms(filing_gateway) == ["taxpayerIncomeTax", "spouseIncomeTax", "spouseIncomeTax"]
+    assert list_sent_tax_ids(filing_gateway) == [TAXPAYER_TAX_ID, SPOUSE_TAX_ID, OTHER_TAX_ID]
 
 
 def test_change_to_accepted_form_is_refused(filer, half_rejected_return):
@@ -100,3 +76,21 @@ def test_consent_on_advisor_plan_is_refused_after_change_to_accepted_form(filer,
 def test_joint_return_after_accepted_individual_form_is_refused(filer, half_rejected_return):
     response = resubmit_answers(filer, half_rejected_return, create_family("joint"))
     assert get_error(response) == (409, "acceptedFormChanged")
+
+
+def test_spouse_is_filed_under_their_own_tax_number(filer, filing_gateway, half_rejected_return):
+    answers = create_family("individual")
+    answers["taxOffice"] |= {"hasSpouseTaxNumber": True, "spouseTaxNumber": "9181081508155"}
+    resubmit_answers(filer, half_rejected_return, answers)
+    assert read_texts(filing_gateway.received_payloads[-1], "StNr") == ["9181081508155"]
+
+
+def test_rejected_joint_return_can_be_filed_individually(filer, switches):
+    tax_return = create_planned_family(filer, "joint")
+    switches.filing_outcome = "rejected"
+    filer.submit_return(tax_return, has_spouse_consent=True)
+    switches.filing_outcome = "accepted"
+
+    resubmit_answers(filer, tax_return, create_family("individual"))
+
+    assert list_outcomes(filer, tax_return) == [("taxpayerIncomeTax", "accepted"), ("spouseIncomeTax", "accepted")]

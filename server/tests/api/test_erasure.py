@@ -88,6 +88,13 @@ def test_filed_payload_is_retained(app, filer, clock, filing_gateway):
     assert [record["payload"] for record in list_records(app, "filing")] == filing_gateway.received_payloads
 
 
+def test_identity_of_the_client_is_retained(app, filer, clock):
+    filer.submit_return(filer.create_planned_return(600_00))
+    erase_account(filer, clock)
+    [client] = list_records(app, "filing")[0]["clients"]
+    assert (client["birthCity"], client["nationality"]) == ("Berlin", "deutsch")
+
+
 def test_rejected_payload_is_erased(app, filer, clock, switches):
     switches.filing_outcome = "rejected"
     filer.submit_return(filer.create_planned_return(600_00))

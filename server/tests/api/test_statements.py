@@ -11,9 +11,8 @@ from erstatto.core.database import db
 from erstatto.models import TaxReturn, Transaction
 from erstatto.models.transactions import TransactionDetails
 from erstatto.services.bookkeeping import refresh_bookkeeping
-from erstatto.services.filing_data import create_filing_payloads
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
-from erstatto.tax.answers import Answers
+from tests.api.filings import pay_for_return, read_texts
 from tests.api.messages.clients import StaffClient, list_accesses, set_advisor
 
 HOUSEHOLDS_DIRECTORY = Path(__file__).parents[3] / "dev" / "households"
@@ -122,12 +121,11 @@ def test_moving_amount_between_categories_changes_filing_hash(app, filer, trader
     assert changed_return["filingHash"] != trader_return["filingHash"]
 
 
-def test_payload_holds_statement_and_vat_return(app, trader_return):
-    with app.app_context():
-        [payload] = create_filing_payloads(Answers.model_validate(trader_return["answers"]), 2026).values()
-    filed_return = json.loads(payload)
-    assert get_business(filed_return)["statement"]["profitCents"] == 47_600_00
-    assert filed_return["answers"]["taxpayer"]["vatSummary"]["vatReturn"]["balanceCents"] == 7_600_00 - 9_000_00
+def test_accepted_filings_hold_profit_and_vat_balance(filer, trader_return, filing_gateway):
+    filer.submit_return(pay_for_return(filer, trader_return))
+    _, statement, vat_return = filing_gateway.received_payloads
+    assert filer.get_return(trader_return)["status"] == "submitted"
+    assert read_texts(statement, "E6007202") + read_texts(vat_return, "E3011401") == ["47600,00", "-1400,00"]
 
 
 def test_removing_business_deletes_its_rows(app, filer, trader_return):

@@ -1,4 +1,3 @@
-import json
 from datetime import timedelta
 
 import pytest
@@ -9,6 +8,7 @@ from erstatto.models import Submission, TaxReturn
 from erstatto.tasks.submissions import enqueue_open_submissions
 from erstatto_dev.fake_gateways import REJECTION_TEXT
 from tests.api.filer import create_answers, get_error, run_concurrently
+from tests.api.filings import read_texts
 
 
 @pytest.fixture
@@ -30,10 +30,9 @@ def test_accepted_filing_stores_receipt(filer, tax_return):
     assert (filed_return["status"], len(filed_return["filingReceipt"])) == ("submitted", 32)
 
 
-def test_gateway_receives_normalized_answers(filer, tax_return, filing_gateway):
+def test_gateway_receives_the_wage_as_elster_xml(filer, tax_return, filing_gateway):
     filer.submit_return(tax_return)
-    payload = json.loads(filing_gateway.received_payloads[0])
-    assert payload["answers"]["taxpayer"]["employments"]["item1"]["grossWageCents"] == 52_000_00
+    assert read_texts(filing_gateway.received_payloads[0], "E0200201") == ["52000"]
 
 
 def test_filed_return_is_locked(filer, tax_return):

@@ -16,10 +16,10 @@ from erstatto.elster.nodes import Entry, list_problems, walk_nodes
 from erstatto.interview.evaluation import evaluate_answers
 from erstatto.tax.answers import Answers
 from tests.elster.answer_variations import iterate_variations, list_leaf_schemas
-from tests.elster.coverage_data import business, household, income
+from tests.elster.coverage_data import business, household, income, tax_office
 from tests.factories import NOW
 
-SAMPLES = {sample.name: sample for module in (household, income, business) for sample in module.SAMPLES}
+SAMPLES = {sample.name: sample for module in (household, income, business, tax_office) for sample in module.SAMPLES}
 UNMAPPED_REASONS = household.UNMAPPED_REASONS | income.UNMAPPED_REASONS | business.UNMAPPED_REASONS
 LEAF_SCHEMAS = list_leaf_schemas()
 

@@ -79,6 +79,7 @@ def environment(stack, tmp_path):
         "OPERATOR_NAME": "Musterfirma GmbH",
         "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",
         "OPERATOR_VAT_ID": "DE123456789",
+        "ELSTER_MANUFACTURER_ID": "00000",
         "SUPPORT_EMAIL": "support@example.org",
         "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
         "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",

@@ -11,6 +11,7 @@ from erstatto.core.encryption import Cipher
 from erstatto.core.gateways import FilingGateway, PaymentGateway
 from erstatto.core.smtp import MailTransport
 from erstatto.core.storage import ObjectStorage
+from erstatto.elster.envelope import Sender
 
 EXTENSION_NAME = "erstatto"
 
@@ -41,6 +42,7 @@ class Dependencies:
     mail_transport: MailTransport
     socket_server: SocketIO
     operator: Operator
+    filing_sender: Sender
 
 
 def get_dependencies() -> Dependencies:

@@ -1,15 +1,17 @@
 """The page layout that all PDFs share."""
 
+import unicodedata
 from datetime import date
 
 from babel.numbers import format_currency
 from font_roboto import font_files
-from fpdf import FPDF
+from fpdf import FPDF, FontFace
 
 FONT_FAMILY = "Roboto"
 NAVY = (16, 41, 63)
 GREY = (86, 98, 115)
 HAIRLINE_GREY = (200, 206, 214)
+FOOTER_HEIGHT_MM = 14
 
 
 def format_money(amount_cents: int) -> str:
@@ -20,9 +22,21 @@ def format_date(value: date) -> str:
     return value.strftime("%d.%m.%Y")
 
 
+class PdfDocument(FPDF):
+    def normalize_text(self, text: str) -> str:
+        """The font draws a composed letter better than it places a combining accent."""
+        return super().normalize_text(unicodedata.normalize("NFC", text))
+
+    def footer(self) -> None:
+        if self.page_no() > 1:
+            self.set_y(-FOOTER_HEIGHT_MM)
+            with self.use_font_face(FontFace(emphasis="", size_pt=8, color=GREY)):
+                self.cell(0, 5, f"{self.title} · Seite {self.page_no()}", align="R")
+
+
 def create_blank_pdf(title: str) -> FPDF:
     """Return an A4 document with one empty page. The font covers the Latin, Greek and Cyrillic scripts."""
-    pdf = FPDF(format="A4")
+    pdf = PdfDocument(format="A4")
     pdf.add_font(FONT_FAMILY, "", font_files["Roboto"])
     pdf.add_font(FONT_FAMILY, "B", font_files["RobotoBold"])
     pdf.alias_nb_pages("")  # By default, "{nb}" in a user's text becomes the page count.

@@ -12,7 +12,7 @@ from erstatto.elster.e77 import create_statement_forms
 from erstatto.elster.envelope import Recipient
 from erstatto.elster.nodes import Block
 from erstatto.elster.problems import FilingProblem
-from erstatto.elster.tax_offices import TaxAccount, resolve_tax_account
+from erstatto.elster.tax_offices import TaxAccount, resolve_business_account, resolve_tax_account, resolve_vat_account
 from erstatto.elster.vorsatz import create_vorsatz
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.person import Person, PersonRole
@@ -47,11 +47,15 @@ class Filing:
     # A problem here is among the problems of root too.
     account: TaxAccount | FilingProblem
 
+    def get_account(self) -> TaxAccount:
+        if isinstance(self.account, FilingProblem):
+            raise ValueError(f"form={self.key.form} has no account because of code={self.account.code}")
+        return self.account
+
     @property
     def recipient(self) -> Recipient:
-        if isinstance(self.account, FilingProblem):
-            raise ValueError(f"form={self.key.form} has no recipient because of code={self.account.code}")
-        return Recipient(self.account.office.federal_state, self.account.office.number)
+        office = self.get_account().office
+        return Recipient(office.federal_state, office.number)
 
 
 def create_root(name: str, forms: list[Block], vorsatz: Block | None) -> Block:
@@ -73,12 +77,12 @@ def list_business_filings(answers: Answers, role: PersonRole, year: int) -> list
     person = getattr(answers, role) or Person()
     filings = []
     for item_id, business in (person.businesses or {}).items():
-        account = resolve_tax_account(answers, role)
+        account = resolve_business_account(answers, role, item_id)
         forms = create_statement_forms(business, f"{role}.businesses.{item_id}", role, answers, year)
         root = create_root("E77", forms, create_vorsatz("E77", answers, [role], account, year))
         filings.append(Filing(FilingKey("statement", create_business_id(role, item_id)), root, [role], account))
     if owes_vat_return(person, year):
-        account = resolve_tax_account(answers, role)
+        account = resolve_vat_account(answers, role)
         forms = create_vat_forms(person, role, answers, year)
         root = create_root("E50", forms, create_vorsatz("E50", answers, [role], account, year))
         filings.append(Filing(FilingKey(VAT_FORMS[role]), root, [role], account))
@@ -86,6 +90,6 @@ def list_business_filings(answers: Answers, role: PersonRole, year: int) -> list
 
 
 def list_filings(normalized_answers: Answers, year: int) -> list[Filing]:
-    """Return one E10 per tax unit, one E77 per business and one E50 per person who owes it. The answers are complete."""
+    """Return one E10 per tax unit, one E77 per business and one E50 per person who owes it, for complete answers."""
     business_filings = [filing for role in ROLES for filing in list_business_filings(normalized_answers, role, year)]
     return list_income_tax_filings(normalized_answers, year) + business_filings

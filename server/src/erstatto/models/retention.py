@@ -13,12 +13,23 @@ from erstatto.models.invoices import InvoiceContent
 from erstatto.tax.camel_model import CamelModel
 
 
+class RetainedClient(CamelModel):
+    """Who gave the order to file, § 87d (2) AO. The XML has the address, but no place of birth or nationality."""
+
+    first_name: str | None
+    last_name: str | None
+    birth_date: date | None
+    birth_city: str | None
+    nationality: str | None
+
+
 class RetainedFiling(CamelModel):
     kind: Literal["filing"]
     submission_id: UUID
     tax_year: int
     form: str
     payload: str
+    clients: list[RetainedClient]
     # None if the outcome was still unknown.
     receipt_number: str | None
     sent_at: datetime | None

@@ -7,10 +7,17 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Entity
+from erstatto.elster.contents import FilingContents
+from erstatto.elster.filings import FilingForm, FilingKey
+from erstatto.tax.camel_model import CamelModel
 
 SubmissionState = Literal["queued", "sending", "accepted", "rejected", "unknown"]
-# Spouses who are assessed individually file one income tax return each.
-FilingForm = Literal["incomeTax", "taxpayerIncomeTax", "spouseIncomeTax"]
+
+
+class Rejection(CamelModel):
+    text: str
+    # The answers, items or collections behind the rejected fields.
+    answer_paths: list[str]
 
 
 class Submission(Entity):
@@ -22,10 +29,18 @@ class Submission(Entity):
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id"))
     sequence_number: Mapped[int]
     form: Mapped[FilingForm] = mapped_column(String(32))
+    business_id: Mapped[str | None] = mapped_column(String(64))
     state: Mapped[SubmissionState] = mapped_column(String(32), index=True)
     payload: Mapped[str] = mapped_column(Encrypted(str), deferred=True)
+    # None for a payload from before the XML.
+    contents: Mapped[FilingContents | None] = mapped_column(Encrypted(FilingContents), deferred=True)
     consent_hash: Mapped[str] = mapped_column(String(64))
     has_spouse_consent: Mapped[bool]
     receipt_number: Mapped[str | None] = mapped_column(Encrypted(str))
     rejection_code: Mapped[str | None]
+    rejection: Mapped[Rejection | None] = mapped_column(Encrypted(Rejection))
     sent_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
+
+    @property
+    def key(self) -> FilingKey:
+        return FilingKey(self.form, self.business_id)

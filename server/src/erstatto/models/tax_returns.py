@@ -9,6 +9,7 @@ from erstatto.bookkeeping.sums import TransactionSums
 from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Base, Entity
 from erstatto.core.dependencies import get_current_time
+from erstatto.elster.problems import FilingProblemCode
 from erstatto.models.accounts import User
 from erstatto.models.advisor_notes import AdvisorNote
 from erstatto.models.payments import Payment
@@ -43,12 +44,21 @@ EDITABLE_STATUSES: tuple[ReturnStatus, ...] = ("draft", "ready", "inAdvisorRevie
 FILED_STATUSES: tuple[ReturnStatus, ...] = ("submitted", "assessed", "closed")
 
 
+class SummaryProblem(CamelModel):
+    """A FilingProblem as it is stored and served."""
+
+    code: FilingProblemCode
+    answer_path: str | None
+    limit: int | None
+
+
 class AnswersSummary(CamelModel):
     """Everything derived from the answers. It is rewritten on each change until the status is submitting."""
 
     estimate: Estimate | None
     missing_fields: list[str]
     block_reasons: list[str]
+    filing_problems: list[SummaryProblem] = []
     prepay_reasons: list[PrepayReason]
     filing_duty_reasons: list[FilingDutyReason]
     filing_hash: str

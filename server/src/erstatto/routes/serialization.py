@@ -1,7 +1,8 @@
-from erstatto.models import AdvisorNote, TaxReturn, TimelineEvent, User
+from erstatto.models import AdvisorNote, Submission, TaxReturn, TimelineEvent, User
 from erstatto.pricing.plans import get_min_advisor_fee
 from erstatto.schemas.accounts import UserResponse
 from erstatto.schemas.advisor_notes import NoteResponse
+from erstatto.schemas.filings import FilingStatus
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.schemas.tax_returns import AdvisorReview, TaxReturnResponse, TimelineEventResponse
 from erstatto.services.advisor_status import has_consent, is_approved
@@ -12,7 +13,7 @@ from erstatto.services.plan_availability import get_return_filer_type, get_valid
 from erstatto.services.profiles import get_profile
 from erstatto.services.proposals import refresh_proposal
 from erstatto.services.return_status import get_next_action
-from erstatto.services.submissions import find_spouse_receipt, list_open_submissions
+from erstatto.services.submission_states import get_receipt_number, list_current_submissions, list_open_submissions
 from erstatto.services.tax_returns import list_timeline_events
 
 
@@ -58,7 +59,21 @@ def serialize_advisor_review(tax_return: TaxReturn) -> AdvisorReview:
     )
 
 
+def serialize_filing(tax_return: TaxReturn, submission: Submission) -> FilingStatus:
+    rejection = submission.rejection
+    return FilingStatus(
+        form=submission.form,
+        business_id=submission.business_id,
+        state=submission.state,
+        sent_at=submission.sent_at,
+        receipt_number=get_receipt_number(tax_return, submission),
+        rejection_text=rejection and rejection.text,
+        rejected_answer_paths=rejection.answer_paths if rejection else [],
+    )
+
+
 def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
+    filings = [serialize_filing(tax_return, submission) for submission in list_current_submissions(tax_return)]
     return TaxReturnResponse(
         **dict(tax_return.summary),
         id=tax_return.id,
@@ -80,8 +95,9 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         balance_cents=calculate_balance(tax_return),
         payments=serialize_payments(tax_return),
         submission_state=next((submission.state for submission in list_open_submissions(tax_return)), None),
+        filings=filings,
         filing_receipt=tax_return.filing_receipt,
-        spouse_filing_receipt=find_spouse_receipt(tax_return),
+        spouse_filing_receipt=next((f.receipt_number for f in filings if f.form == "spouseIncomeTax"), None),
         rejection_text=tax_return.rejection_text,
         assessed_refund_cents=tax_return.assessed_refund_cents,
         notices=tax_return.notices or [],

@@ -1,15 +1,33 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, FileSchema
+from flask import Response
 
-from erstatto.routes.authentication import get_current_filer
+from erstatto.routes.authentication import get_current_filer, get_current_user
+from erstatto.routes.files import send_private_file
 from erstatto.routes.serialization import serialize_tax_return
+from erstatto.schemas.filings import FilingPreviewList
 from erstatto.schemas.tax_returns import SubmitRequest, TaxReturnResponse
-from erstatto.services import submissions
-from erstatto.services.return_access import get_tax_return
+from erstatto.services import filing_previews, submissions
+from erstatto.services.return_access import get_readable_return, get_tax_return
+from erstatto.services.return_pdf import render_return_pdf
 from erstatto.tasks.submissions import enqueue_submissions
 
 blueprint = APIBlueprint("submissions", __name__)
+
+
+@blueprint.get("/returns/<uuid:tax_return_id>/filings")
+@blueprint.output(FilingPreviewList)
+def list_filings(tax_return_id: UUID) -> FilingPreviewList:
+    """Return every field of every filing: what would be sent, or for a locked return what was sent."""
+    return filing_previews.preview_filings(tax_return_id, get_current_user("filer", "advisor"))
+
+
+@blueprint.get("/returns/<uuid:tax_return_id>/pdf")
+@blueprint.output(FileSchema(), content_type="application/pdf")
+def download_return(tax_return_id: UUID) -> Response:
+    tax_return = get_readable_return(tax_return_id, get_current_user("filer", "advisor"), "viewReturn")
+    return send_private_file(render_return_pdf(tax_return), "application/pdf", f"Steuererklaerung-{tax_return.year}")
 
 
 @blueprint.post("/returns/<uuid:tax_return_id>/submit")

@@ -6,7 +6,8 @@ from uuid import UUID
 
 from pydantic import Field, RootModel, StringConstraints
 
-from erstatto.models.submissions import FilingForm, SubmissionState
+from erstatto.elster.filings import FilingForm
+from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import QueueState, ReturnStatus
 from erstatto.pricing.plans import PlanId
 from erstatto.schemas.payments import PaymentResponse

@@ -10,6 +10,7 @@ from erstatto.notice.models import CheckedNotice
 from erstatto.pricing.fees import Fee
 from erstatto.pricing.plans import FilerType, PlanId
 from erstatto.schemas.advisor_notes import NoteResponse
+from erstatto.schemas.filings import FilingStatus
 from erstatto.schemas.payments import PaymentResponse
 from erstatto.tax.answers import Answers, dump_answers
 from erstatto.tax.answers.household import Circumstance, IncomeType
@@ -87,6 +88,7 @@ class TaxReturnResponse(AnswersSummary):
     balance_cents: int
     payments: list[PaymentResponse]
     submission_state: SubmissionState | None
+    filings: list[FilingStatus] = Field(description="The accepted filings and those of the last attempt.")
     filing_receipt: str | None
     # With individual assessment, filing_receipt is that of the taxpayer's return.
     spouse_filing_receipt: str | None

@@ -6,6 +6,7 @@ from erstatto.models import TaxReturn, TimelineEvent, User
 from erstatto.models.tax_returns import PlanNotice
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_open_tasks, is_approved
+from erstatto.services.current_returns import lock_current_return
 from erstatto.services.messages import add_advisor_thread_message
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
@@ -19,7 +20,7 @@ from erstatto.services.return_status import (
 
 
 def approve_return(tax_return_id: UUID, advisor: User, filing_hash: str) -> TaxReturn:
-    tax_return = lock_tax_return(tax_return_id, advisor)
+    tax_return = lock_current_return(tax_return_id, advisor)
     require_editable(tax_return)
     require_reviewed(tax_return)
     require_filing_hash(tax_return, filing_hash)

@@ -19,7 +19,7 @@ from erstatto.services.invoices import list_account_invoices
 from erstatto.services.retention import create_invoice_record
 from erstatto.services.return_deletion import delete_threads, erase_tax_return
 from erstatto.services.stored_files import discard_object
-from erstatto.services.submissions import list_open_submissions
+from erstatto.services.submission_states import list_open_submissions
 
 
 def list_due_user_ids() -> Sequence[UUID]:

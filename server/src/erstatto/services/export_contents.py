@@ -12,9 +12,11 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_dependencies
 from erstatto.core.errors import ApiError
 from erstatto.models import Attachment, Document, TaxReturn, User
+from erstatto.models.tax_returns import FILED_STATUSES
 from erstatto.services.export_tables import create_row_conditions, create_statements, encode_rows
 from erstatto.services.invoice_pdf import render_invoice
 from erstatto.services.invoices import list_account_invoices
+from erstatto.services.return_pdf import render_return_pdf
 from erstatto.services.stored_files import StoredFile, read_file
 from erstatto.services.tax_returns import list_tax_returns
 
@@ -35,6 +37,9 @@ def write_return_files(archive: Archive, tax_return: TaxReturn) -> Iterator[File
         extension = "json" if submission.payload.startswith("{") else "xml"
         path = archive.write_text(f"{tax_return.year}/filings", name, extension, [submission.payload.encode()])
         yield {"path": path, "table": "submissions", "id": submission.id}
+    if tax_return.status in FILED_STATUSES:
+        path = archive.write_file(str(tax_return.year), "tax-return", "pdf", render_return_pdf(tax_return))
+        yield {"path": path, "table": "tax_returns", "id": tax_return.id}
     statement = select(Document).filter_by(tax_return_id=tax_return.id).order_by(Document.created_at)
     for document in db.session.scalars(statement).all():
         yield from write_stored_file(archive, f"{tax_return.year}/documents", document, document.id)

@@ -30,12 +30,13 @@ from erstatto.services.balance import (
     is_prepayment_outstanding,
 )
 from erstatto.services.billing import add_payment, reconcile_balance
+from erstatto.services.current_returns import lock_current_return
 from erstatto.services.deletion_schedule import require_no_deletion_request
+from erstatto.services.filing_previews import require_accepted_filings_unchanged
 from erstatto.services.invoices import issue_credit_note, issue_invoice
 from erstatto.services.plan_availability import get_valid_plan_id
 from erstatto.services.return_access import (
     commit_tax_return,
-    get_tax_return,
     lock_tax_return,
     lock_tax_return_for_task,
 )
@@ -83,6 +84,7 @@ def check_charge_needed(tax_return: TaxReturn, expected_amount_cents: int) -> bo
             return False
         require_no_deletion_request(tax_return.user)
         require_confirmed_plan(tax_return)
+        require_accepted_filings_unchanged(tax_return)
     elif not find_unstarted_payment(tax_return):
         return False
     balance_cents = calculate_balance(tax_return)
@@ -94,10 +96,10 @@ def check_charge_needed(tax_return: TaxReturn, expected_amount_cents: int) -> bo
 def create_payment(
     tax_return_id: UUID, user: User, expected_amount_cents: int, method: CardInput | SepaInput
 ) -> TaxReturn:
-    tax_return = get_tax_return(tax_return_id, user)
+    tax_return = lock_current_return(tax_return_id, user)
     if not check_charge_needed(tax_return, expected_amount_cents):
         return tax_return
-    db.session.commit()  # Release the connection during the gateway call.
+    db.session.commit()  # Release the lock and the connection during the gateway call.
     gateway_token, stored_method = tokenize_method(method)
 
     tax_return = lock_tax_return(tax_return_id, user)

@@ -7,6 +7,7 @@ from erstatto.pricing.plans import PLANS, Plan
 from erstatto.schemas.plans import SelectPlanRequest
 from erstatto.services.assignments import assign_least_busy_advisor
 from erstatto.services.balance import calculate_plan_fee, has_payment_in_progress
+from erstatto.services.current_returns import lock_current_return
 from erstatto.services.plan_availability import list_available_plans
 from erstatto.services.return_access import commit_tax_return, lock_tax_return
 from erstatto.services.return_status import (
@@ -36,7 +37,7 @@ def switch_plan(tax_return: TaxReturn, plan: Plan, has_power_of_attorney: bool) 
 
 def select_plan(tax_return_id: UUID, user: User, request: SelectPlanRequest) -> TaxReturn:
     """Selecting the current plan again accepts its current quote, and keeps the advisor."""
-    tax_return = lock_tax_return(tax_return_id, user)
+    tax_return = lock_current_return(tax_return_id, user)
     require_editable(tax_return)
     require_reviewed(tax_return)
     plan = PLANS[request.plan_id]

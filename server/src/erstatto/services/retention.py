@@ -8,8 +8,16 @@ from sqlalchemy import delete, select
 from erstatto.core.clock import convert_to_tax_date
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date
+from erstatto.interview.evaluation import select_visible_answers
 from erstatto.models import Invoice, RetentionRecord, Submission, TaxReturn
-from erstatto.models.retention import RetainedBalance, RetainedContent, RetainedFiling, RetainedInvoice, RetainedItem
+from erstatto.models.retention import (
+    RetainedBalance,
+    RetainedClient,
+    RetainedContent,
+    RetainedFiling,
+    RetainedInvoice,
+    RetainedItem,
+)
 from erstatto.models.submissions import SubmissionState
 from erstatto.services.balance import calculate_balance
 from erstatto.services.filer_names import list_address_lines
@@ -52,12 +60,19 @@ def create_invoice_record(invoice: Invoice) -> RetentionRecord:
 
 
 def create_filing_record(tax_return: TaxReturn, submission: Submission) -> RetentionRecord:
+    answers = select_visible_answers(tax_return.answers, tax_return.year)
+    persons = (answers.taxpayer, answers.spouse)
     item = RetainedFiling(
         kind="filing",
         submission_id=submission.id,
         tax_year=tax_return.year,
         form=submission.form,
         payload=submission.payload,
+        clients=[
+            RetainedClient.model_validate(person, from_attributes=True)
+            for person in persons
+            if person and person.last_name
+        ],
         receipt_number=submission.receipt_number,
         sent_at=submission.sent_at,
     )

@@ -25,12 +25,16 @@ def require_filed(tax_return: TaxReturn) -> None:
         raise ApiError(409, "returnNotFiled", f"status={tax_return.status} is not one of {FILED_STATUSES}")
 
 
-def is_complete(tax_return: TaxReturn) -> bool:
+def is_answered(tax_return: TaxReturn) -> bool:
     return not tax_return.summary.missing_fields and not tax_return.summary.block_reasons
 
 
+def is_complete(tax_return: TaxReturn) -> bool:
+    return is_answered(tax_return) and not tax_return.summary.filing_problems
+
+
 def require_reviewed(tax_return: TaxReturn) -> None:
-    """A draft is incomplete, or was rejected and needs its Review confirmed again."""
+    """A draft is incomplete, has a filing problem, or was rejected and needs its Review confirmed again."""
     if tax_return.status in ("draft", "rejected"):
         raise ApiError(409, "returnIncomplete", f"status={tax_return.status} needs complete and reviewed answers")
 
@@ -113,7 +117,7 @@ def get_next_action(tax_return: TaxReturn) -> NextAction:
     if tax_return.status == "rejected":
         return "fixRejection"
     if tax_return.status == "draft":
-        return "review" if is_complete(tax_return) else "answerQuestions"
+        return "review" if is_answered(tax_return) else "answerQuestions"
     return get_action_before_filing(tax_return) if tax_return.is_editable else get_action_after_filing(tax_return)
 
 

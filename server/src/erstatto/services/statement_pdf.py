@@ -1,62 +1,14 @@
 """A business's income-surplus statement as a PDF, with its asset register and its owner's VAT return."""
 
-from collections.abc import Sequence
+from fpdf import FPDF
 
-from fpdf import FPDF, FontFace
-
-from erstatto.core.pdf import FONT_FAMILY, GREY, NAVY, create_pdf, format_date, format_money
+from erstatto.core.pdf import create_pdf, format_date, format_money
+from erstatto.core.pdf_tables import Row, write_heading, write_note, write_table
 from erstatto.models import TaxReturn
 from erstatto.schemas.statements import OwnerStatements
 from erstatto.services.statement_labels import LINE_LABELS, VAT_STATUS_LABELS
 from erstatto.tax.answers.business import Business
 from erstatto.tax.answers.statements import IncomeSurplusStatement, StatementLine, VatReturn
-
-BOLD = FontFace(emphasis="BOLD")
-HEADING = FontFace(emphasis="BOLD", color=GREY, size_pt=8)
-# A heading stays with the first rows of its table.
-MIN_SECTION_HEIGHT_MM = 35
-
-Row = Sequence[str | int | None]
-
-
-def format_cell(value: str | int | None) -> str:
-    return format_money(value) if isinstance(value, int) else value or ""
-
-
-def write_table(pdf: FPDF, headings: Sequence[str], widths: Sequence[int], rows: list[Row], total: Row | None) -> None:
-    """The first column is text. An integer is an amount in cents."""
-    if pdf.will_page_break(MIN_SECTION_HEIGHT_MM):
-        pdf.add_page()
-    alignments = ("LEFT", *["RIGHT"] * (len(widths) - 1))
-    with pdf.table(
-        col_widths=widths,
-        text_align=alignments,
-        borders_layout="HORIZONTAL_LINES",
-        headings_style=HEADING,
-        line_height=5,
-        padding=(1, 0, 1, 0),
-    ) as table:
-        table.row([heading.upper() for heading in headings])
-        for row in rows:
-            table.row([format_cell(value) for value in row])
-        if total:
-            table.row([format_cell(value) for value in total], style=BOLD)
-    pdf.ln(7)
-
-
-def write_heading(pdf: FPDF, text: str) -> None:
-    if pdf.will_page_break(MIN_SECTION_HEIGHT_MM + 10):
-        pdf.add_page()
-    pdf.set_font(FONT_FAMILY, "B", 13)
-    pdf.multi_cell(0, 9, text, align="L", new_x="LMARGIN", new_y="NEXT")
-    pdf.set_font(FONT_FAMILY, "", 10)
-
-
-def write_note(pdf: FPDF, text: str) -> None:
-    pdf.set_text_color(GREY)
-    pdf.multi_cell(0, 5, text, align="L", new_x="LMARGIN", new_y="NEXT")
-    pdf.set_text_color(NAVY)
-    pdf.ln(5)
 
 
 def describe_line(line: StatementLine) -> Row:

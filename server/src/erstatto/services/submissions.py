@@ -1,70 +1,47 @@
 """Consent and the start of a filing. The payloads are stored in the transaction that sets `submitting`."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from erstatto.core.database import db
+from erstatto.core.dependencies import get_dependencies
 from erstatto.core.errors import ApiError
+from erstatto.elster.contents import create_contents
+from erstatto.elster.envelope import create_xml
 from erstatto.models import Submission, TaxReturn, TimelineEvent, User
-from erstatto.models.submissions import FilingForm, SubmissionState
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_consent
 from erstatto.services.balance import calculate_contract_fee, is_prepayment_outstanding
+from erstatto.services.current_returns import lock_current_return
 from erstatto.services.deletion_schedule import require_no_deletion_request
-from erstatto.services.filing_data import create_filing_payloads, is_same_summary, list_filing_forms, summarize_answers
-from erstatto.services.return_access import commit_tax_return, lock_tax_return
+from erstatto.services.filing_previews import (
+    list_unsent_filings,
+    normalize_return_answers,
+    require_accepted_filings_unchanged,
+)
+from erstatto.services.return_access import commit_tax_return
 from erstatto.services.return_status import (
-    refresh_status,
     require_confirmed_plan,
     require_filing_hash,
-    require_reviewed,
     set_status,
 )
+from erstatto.services.submission_states import list_open_submissions
+from erstatto.services.transmission import finish_filing
 from erstatto.tax.answers.household import Household
-
-OPEN_STATES: tuple[SubmissionState, ...] = ("queued", "sending", "unknown")
-
-
-def list_current_submissions(tax_return: TaxReturn) -> list[Submission]:
-    """Return the latest submission of each form that the answers call for."""
-    latest_by_form = {submission.form: submission for submission in tax_return.submissions}
-    return [latest_by_form[form] for form in list_filing_forms(tax_return.answers) if form in latest_by_form]
-
-
-def list_open_submissions(tax_return: TaxReturn) -> list[Submission]:
-    submissions = tax_return.submissions if tax_return.status == "submitting" else []
-    return [submission for submission in submissions if submission.state in OPEN_STATES]
-
-
-def find_spouse_receipt(tax_return: TaxReturn) -> str | None:
-    """Only a return that was sent can have one, so the others cost no query."""
-    was_sent = not tax_return.is_editable or tax_return.rejection_text is not None
-    if not was_sent or "spouseIncomeTax" not in list_filing_forms(tax_return.answers):
-        return None
-    return next((s.receipt_number for s in list_current_submissions(tax_return) if s.form == "spouseIncomeTax"), None)
-
-
-def get_accepted_payloads(tax_return: TaxReturn) -> dict[FilingForm, str]:
-    return {row.form: row.payload for row in tax_return.submissions if row.state == "accepted"}
-
-
-def require_accepted_forms_unchanged(tax_return: TaxReturn) -> None:
-    """An accepted form is never sent again, so its data must not have changed since."""
-    for form, payload in get_accepted_payloads(tax_return).items():
-        if create_filing_payloads(tax_return.answers, tax_return.year).get(form) != payload:
-            raise ApiError(409, "acceptedFormChanged", f"the data of the accepted form={form} has changed")
 
 
 def queue_submissions(tax_return: TaxReturn) -> None:
-    accepted_payloads = get_accepted_payloads(tax_return)
-    for form, payload in create_filing_payloads(tax_return.answers, tax_return.year).items():
-        if form in accepted_payloads:
-            continue
+    answers, sender = normalize_return_answers(tax_return), get_dependencies().filing_sender
+    for filing in list_unsent_filings(tax_return, answers):
+        submission_id = uuid4()
         tax_return.submissions.append(
             Submission(
+                id=submission_id,
                 sequence_number=len(tax_return.submissions) + 1,
-                form=form,
+                form=filing.key.form,
+                business_id=filing.key.business_id,
                 state="queued",
-                payload=payload,
+                payload=create_xml(filing.root, tax_return.year, filing.recipient, sender, submission_id.hex),
+                contents=create_contents(filing, answers),
                 consent_hash=tax_return.summary.filing_hash,
                 has_spouse_consent=is_married(tax_return),
             )
@@ -75,25 +52,13 @@ def is_married(tax_return: TaxReturn) -> bool:
     return (tax_return.answers.household or Household()).marital_status == "married"
 
 
-def require_current_summary(tax_return: TaxReturn) -> None:
-    """A new release can derive something else from the same answers. That is stored, so that the app can show it."""
-    summary = summarize_answers(tax_return.answers, tax_return.year)
-    if not is_same_summary(summary, tax_return.summary):
-        tax_return.summary = summary
-        refresh_status(tax_return)
-        commit_tax_return(tax_return)
-        raise ApiError(409, "filingDataChanged", "the summary of the answers was out of date")
-
-
 def require_ready_to_file(tax_return: TaxReturn, filing_hash: str) -> None:
     require_no_deletion_request(tax_return.user)
-    require_reviewed(tax_return)
-    require_current_summary(tax_return)
     require_confirmed_plan(tax_return)
     if is_prepayment_outstanding(tax_return):
         raise ApiError(409, "paymentRequired", "balanceCents must be paid before filing")
     require_filing_hash(tax_return, filing_hash)
-    require_accepted_forms_unchanged(tax_return)
+    require_accepted_filings_unchanged(tax_return)
 
 
 def start_filing(tax_return: TaxReturn) -> None:
@@ -102,6 +67,8 @@ def start_filing(tax_return: TaxReturn) -> None:
     tax_return.consent_hash = None
     tax_return.frozen_fee = calculate_contract_fee(tax_return)
     set_status(tax_return, "submitting")
+    if not list_open_submissions(tax_return):  # The rejected filing is no longer due, and the others are accepted.
+        finish_filing(tax_return, is_accepted=True)
 
 
 def is_sent(tax_return: TaxReturn) -> bool:
@@ -111,7 +78,7 @@ def is_sent(tax_return: TaxReturn) -> bool:
 
 def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str, has_spouse_consent: bool = False) -> TaxReturn:
     """Take the filer's consent. A self-service return is queued at once; on an advisor plan, the advisor files."""
-    tax_return = lock_tax_return(tax_return_id, user)
+    tax_return = lock_current_return(tax_return_id, user)
     if is_sent(tax_return):
         db.session.commit()
         return tax_return
@@ -129,7 +96,7 @@ def submit_tax_return(tax_return_id: UUID, user: User, filing_hash: str, has_spo
 
 
 def file_as_advisor(tax_return_id: UUID, advisor: User, filing_hash: str) -> TaxReturn:
-    tax_return = lock_tax_return(tax_return_id, advisor)
+    tax_return = lock_current_return(tax_return_id, advisor)
     if is_sent(tax_return):
         add_access(tax_return.id, advisor, "viewReturn")
     else:

@@ -10,6 +10,7 @@ from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, TimelineEvent, User
 from erstatto.models.tax_returns import EDITABLE_STATUSES
 from erstatto.services.business_totals import update_business_totals
+from erstatto.services.current_returns import update_derived_data
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.profiles import (
     ProfileValues,
@@ -114,7 +115,7 @@ def confirm_review(tax_return_id: UUID, user: User) -> TaxReturn:
     """Recompute the summary and the status. This also lets a rejected return be sent again without an edit."""
     tax_return = lock_tax_return(tax_return_id, user)
     require_editable(tax_return)
-    tax_return.summary = summarize_answers(tax_return.answers, tax_return.year)
+    update_derived_data(tax_return)
     refresh_status(tax_return)
     commit_tax_return(tax_return)
     return tax_return

@@ -11,19 +11,20 @@ from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.gateways import (
     FilingAcceptance,
     FilingOutcome,
+    FilingRejection,
     GatewayCallError,
     GatewayUnavailableError,
     redact_gateway_errors,
 )
+from erstatto.elster.contents import find_answer_path
 from erstatto.models import Submission, TaxReturn
-from erstatto.models.submissions import SubmissionState
+from erstatto.models.submissions import Rejection, SubmissionState
 from erstatto.services.billing import reconcile_balance
+from erstatto.services.json_payloads import OUTDATED_PAYLOAD_REJECTION
 from erstatto.services.reminders import schedule_reminder
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
-from erstatto.services.return_status import (
-    set_status,
-)
-from erstatto.services.submissions import OPEN_STATES, list_current_submissions
+from erstatto.services.return_status import set_status
+from erstatto.services.submission_states import OPEN_STATES, list_current_submissions
 
 logger = logging.getLogger(__name__)
 
@@ -33,7 +34,7 @@ SENDING_TIMEOUT = timedelta(minutes=10)
 
 def lock_submission(submission: Submission) -> TaxReturn:
     tax_return = lock_tax_return_for_task(submission.tax_return_id)
-    # Another worker may have changed this submission, or that of the other spouse, before the lock.
+    # Another worker may have changed this submission, or another one of the return, before the lock.
     for current in {submission, *tax_return.submissions}:
         db.session.refresh(current)
     return tax_return
@@ -61,15 +62,22 @@ def finish_filing(tax_return: TaxReturn, is_accepted: bool) -> None:
         tax_return.frozen_fee = None
 
 
+def create_rejection(submission: Submission, outcome: FilingRejection) -> Rejection:
+    contents = submission.contents
+    answer_paths = [find_answer_path(contents, path) for path in outcome.field_paths] if contents else []
+    return Rejection(text=outcome.error_text, answer_paths=list(dict.fromkeys(filter(None, answer_paths))))
+
+
 def apply_outcome(tax_return: TaxReturn, submission: Submission, outcome: FilingOutcome) -> None:
     if isinstance(outcome, FilingAcceptance):
         submission.state = "accepted"
         submission.receipt_number = outcome.receipt_number
-        if submission.form != "spouseIncomeTax":
+        if submission.form in ("incomeTax", "taxpayerIncomeTax"):
             tax_return.filing_receipt = outcome.receipt_number
     else:
         submission.state = "rejected"
         submission.rejection_code = outcome.error_code
+        submission.rejection = create_rejection(submission, outcome)
         tax_return.rejection_text = "\n\n".join(
             dict.fromkeys(filter(None, [tax_return.rejection_text, outcome.error_text]))
         )
@@ -86,6 +94,9 @@ def record_outcome(submission: Submission, outcome: FilingOutcome) -> None:
 
 
 def send_submission(submission: Submission) -> None:
+    if submission.contents is None:
+        record_outcome(submission, OUTDATED_PAYLOAD_REJECTION)
+        return
     payload = submission.payload
     if not transition_state(submission, "queued", "sending"):
         return

@@ -4,7 +4,7 @@ from celery import shared_task
 
 from erstatto.models import TaxReturn
 from erstatto.services import transmission
-from erstatto.services.submissions import list_open_submissions
+from erstatto.services.submission_states import list_open_submissions
 from erstatto.tasks.queue import enqueue_task
 
 

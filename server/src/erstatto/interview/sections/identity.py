@@ -16,6 +16,7 @@ from erstatto.interview.builders import (
     require_selection,
 )
 from erstatto.interview.catalog_model import Alternative, Collection, Entry
+from erstatto.interview.sections.businesses import require_business
 from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILDREN
 from erstatto.interview.sections.deductions import require_topic
 from erstatto.interview.sections.income_details import create_income_detail_entries
@@ -24,6 +25,8 @@ from erstatto.tax.answers.person import PersonRole
 
 HAS_LEFT = require_option("household.borderMove", "left")
 HAS_ACCOUNT = exclude_option("bankAccount.hasAccount", False)
+IS_INDIVIDUAL = require_option("household.assessmentType", "individual")
+HAS_SPOUSE_NUMBER = "taxOffice.hasSpouseTaxNumber"
 SHARE_CONDITIONS = {
     "childCostPercent": HAS_CHILDREN,
     "householdServicePercent": require_topic("householdServices"),
@@ -60,7 +63,7 @@ CHOICE_ENTRIES: list[Entry] = [
             create_count(f"taxpayerShares.{name}", "percent", default_value=50, conditions=[condition])
             for name, condition in SHARE_CONDITIONS.items()
         ),
-        when=[require_option("household.assessmentType", "individual")],
+        when=[IS_INDIVIDUAL],
     ),
     create_page("lossCarryBack", create_field("household.waivesLossCarryBack", "boolean", is_optional=True)),
     create_page("filingDuty", create_field("household.filingDutyTriggers", "multiChoice")),
@@ -120,6 +123,30 @@ def create_person_entries(person: PersonPaths) -> list[Entry]:
     ]
 
 
+def create_business_number_entries(person: PersonPaths) -> list[Entry]:
+    """Review offers these pages. Without an answer, a business is filed under its owner's tax number."""
+    business = f"{person.role}.businesses.*"
+    pages = [
+        create_page("hasBusinessTaxNumber", create_field(f"{business}.hasTaxNumber", "boolean", is_optional=True)),
+        create_page(
+            "businessTaxNumber",
+            create_field(f"{business}.taxNumber", "digits"),
+            when=[require_option(f"{business}.hasTaxNumber", True)],
+        ),
+    ]
+    path = f"{person.role}.businesses"
+    return [
+        Collection(
+            id="businesses",
+            path=path,
+            conditions=[require_business(person)],
+            has_list=False,
+            name_field="label",
+            pages=pages,
+        )
+    ]
+
+
 IDENTITY_ENTRIES: list[Entry] = [
     *CHOICE_ENTRIES,
     *repeat_per_person(create_person_entries),
@@ -162,6 +189,15 @@ IDENTITY_ENTRIES: list[Entry] = [
         create_field("taxOffice.officeNumber", "digits"),
         when=[require_option("taxOffice.hasTaxNumber", False)],
     ),
+    create_page(
+        "hasSpouseTaxNumber", create_field(HAS_SPOUSE_NUMBER, "boolean", is_optional=True), when=[IS_INDIVIDUAL]
+    ),
+    create_page(
+        "spouseTaxNumber",
+        create_field("taxOffice.spouseTaxNumber", "digits"),
+        when=[require_option(HAS_SPOUSE_NUMBER, True)],
+    ),
+    *repeat_per_person(create_business_number_entries),
     create_page("hasAccount", create_field("bankAccount.hasAccount", "boolean", is_optional=True)),
     create_page(
         "iban",

@@ -6,7 +6,7 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, StrictBool, model_validator
 
 from erstatto.tax.answers.statements import IncomeSurplusStatement
-from erstatto.tax.answers.value_types import Cents, DayCount, DistanceKm, Items, Options, Text
+from erstatto.tax.answers.value_types import Cents, DayCount, DistanceKm, Items, Options, TaxNumber, Text
 from erstatto.tax.camel_model import CamelModel
 
 BusinessTopic = Literal[
@@ -139,6 +139,9 @@ class Business(CamelModel):
     commutes_by_car: StrictBool | None = None
     withdrawal_cents: Cents | None = None
     contribution_cents: Cents | None = None
+
+    has_tax_number: StrictBool | None = None
+    tax_number: TaxNumber | None = None
 
     statement: IncomeSurplusStatement | None = None
 

@@ -14,6 +14,7 @@ from erstatto.tax.answers.value_types import (
     Percent,
     PostalCode,
     ShortText,
+    TaxNumber,
     Text,
 )
 from erstatto.tax.camel_model import CamelModel
@@ -172,8 +173,11 @@ class Address(CamelModel):
 
 class TaxOffice(CamelModel):
     has_tax_number: StrictBool | None = None
-    tax_number: Annotated[str, StringConstraints(pattern=r"^([0-9]{10,11}|[0-9]{13})$")] | None = None
+    tax_number: TaxNumber | None = None
     office_number: Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")] | None = None
+    # With individual assessment.
+    has_spouse_tax_number: StrictBool | None = None
+    spouse_tax_number: TaxNumber | None = None
 
 
 class BankAccount(CamelModel):

@@ -19,6 +19,7 @@ DistanceKm = Annotated[int, Field(strict=True, ge=0, le=1000)]
 Text = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=12)]
 PostalCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{5}$")]
+TaxNumber = Annotated[str, StringConstraints(pattern=r"^([0-9]{10,11}|[0-9]{13})$")]
 ItemId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9_-]{0,39}$")]
 
 ItemT = TypeVar("ItemT")

@@ -1,0 +1,83 @@
+import type { Answers } from "@/lib/api/types";
+import { setAnswer } from "@/lib/interview/paths";
+
+import family from "../../dev/households/family.json";
+import freelancer from "../../dev/households/freelancer.json";
+import { payFee } from "../../dev/testing/staff";
+import { createSampleAnswers } from "../../dev/testing/testServer";
+import type { AppDriver } from "../support/AppDriver";
+import { test } from "../support/fixtures";
+import { describeVariants } from "../support/screenshots";
+
+async function scrollTo(app: AppDriver, text: string): Promise<void> {
+  await app.getText(text).evaluate((element) => element.scrollIntoView());
+}
+
+describeVariants((captureScreen) => {
+  test("filing problems", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const answers = setAnswer(createSampleAnswers(), "address.street", "Bürgermeister-Wilhelm-Kaisen-Allee");
+    const { id } = await filer.createReturn({ ...answers, taxOffice: { taxNumber: "4181508155" } });
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/review`);
+    await app.expectText("review.problemCount", { count: 2 });
+    await captureScreen(app, "filing-problems");
+    await app.pressButton("review.solveProblem");
+    await app.expectText("filingProblems.taxNumberInvalid");
+    await captureScreen(app, "filing-wrong-number");
+    await app.pressButton("pages.taxNumber.alternative");
+    await app.getText("Hamburg-Mitte").waitFor();
+    await captureScreen(app, "filing-offices");
+    await app.getInput("pages.officeNumber.fields.officeNumber").fill("Atlantis");
+    await app.pressButton("common.continue");
+    await app.expectText("offices.empty");
+    await captureScreen(app, "filing-offices-empty");
+  });
+
+  test("filing fields", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(setAnswer(family as Answers, "taxpayer.lastName", "Şahin-Łukasik"));
+    await filer.http.put(`/returns/${id}/plan`, { planId: "standard" });
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/submit`);
+    await app.expectText("filings.forms.incomeTax");
+    await captureScreen(app, "filing-submit");
+    await scrollTo(app, app.t("submit.noticesTitle"));
+    await captureScreen(app, "filing-submit-consent");
+    await app.pressButton("submit.noticesTitle");
+    await captureScreen(app, "filing-notices");
+    await page.goto(`/returns/${id}/filings/incomeTax`);
+    await app.getText("Sahin-Lukasik").waitFor();
+    await captureScreen(app, "filing-fields");
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 2400);
+    await captureScreen(app, "filing-fields-further");
+  });
+
+  test("filing outcomes", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const taxReturn = await filer.createReturn(freelancer as Answers);
+    const { id } = taxReturn;
+    await filer.http.put(`/returns/${id}/plan`, { planId: "bizStandard" });
+    await payFee(filer, id);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/review`);
+    await scrollTo(app, app.t("review.sharedNumber"));
+    await captureScreen(app, "filing-own-number");
+    await server.setSwitches({ filingOutcome: "rejected" });
+    await page.goto(`/returns/${id}/submit`);
+    await app.submitReturn();
+    await app.expectText("status.rejectionTitle");
+    await captureScreen(app, "filing-rejected");
+    await server.setSwitches({});
+    await app.pressButton("status.edit");
+    await app.pressButton("review.confirm");
+    await app.submitReturn();
+    await app.expectText("filings.sharePdf");
+    await scrollTo(app, app.t("filings.outcomeTitle"));
+    await captureScreen(app, "filing-outcomes");
+  });
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+
+import { FilingOutcomes } from "@/components/filing/FilingOutcomes";
+import { FilingPreviews } from "@/components/filing/FilingPreviews";
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { FilingProblems } from "@/components/review/FilingProblems";
+import { useFilings } from "@/lib/hooks/useFilings";
+import { isLocked } from "@/lib/returns/status";
+
+function UnsentFilings({ view }: ReturnScreenProps): ReactElement {
+  return <FilingPreviews view={view} request={useFilings(view)} />;
+}
+
+/** What the client sees on Submit and on the status screen. */
+export function CaseFilings({ view }: ReturnScreenProps): ReactElement {
+  if (isLocked(view.serverCopy)) return <FilingOutcomes view={view} />;
+  return view.status === "draft" ? <FilingProblems view={view} /> : <UnsentFilings view={view} />;
+}

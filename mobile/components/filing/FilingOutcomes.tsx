@@ -1,0 +1,64 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Button, ErrorCallout, List, ListRow, Section } from "@/components/ui";
+import { downloadReturnPdf } from "@/lib/api/submissions";
+import type { FilingStatus } from "@/lib/api/types";
+import { getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
+import { useAction } from "@/lib/hooks/useAction";
+import { useEnvironment } from "@/lib/hooks/useEnvironment";
+import { useText } from "@/lib/hooks/useText";
+import { getFilingPath } from "@/lib/returns/routes";
+import { isLocked } from "@/lib/returns/status";
+import type { ReturnView } from "@/lib/returns/view";
+
+function PdfButton({ view: { id, year } }: { view: ReturnView }): ReactElement {
+  const { t } = useText();
+  const { client, services } = useEnvironment();
+  const sharing = useAction(async () =>
+    services.shareFile(`Steuererklaerung-${year}.pdf`, await downloadReturnPdf(client, id), "application/pdf"),
+  );
+  return (
+    <>
+      <ErrorCallout message={sharing.errorMessage} />
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t("filings.sharePdf")}
+        isLoading={sharing.isRunning}
+        onPress={sharing.run}
+      />
+    </>
+  );
+}
+
+/** Each filing that was sent, with its outcome and receipt. A filed return also offers its PDF. */
+export function FilingOutcomes({ view }: { view: ReturnView }): ReactElement | null {
+  const { t } = useText();
+  const router = useRouter();
+  const { filings, status } = view.serverCopy;
+  if (filings.length === 0) return null;
+  const canOpen = isLocked(view.serverCopy);
+
+  function describeOutcome({ state, sentAt, receiptNumber }: FilingStatus): string {
+    const outcome = t(`filings.states.${state}`, { sentAt: sentAt ?? view.serverCopy.updatedAt });
+    return receiptNumber ? `${outcome}\n${receiptNumber}` : outcome;
+  }
+
+  return (
+    <Section title={t("filings.outcomeTitle")}>
+      <List>
+        {filings.map((filing) => (
+          <ListRow
+            key={getFilingId(filing)}
+            title={getFilingTitle(filing, view, t)}
+            description={describeOutcome(filing)}
+            descriptionColor={filing.state === "rejected" ? "error" : undefined}
+            onPress={canOpen ? () => router.push(getFilingPath(view, getFilingId(filing))) : undefined}
+          />
+        ))}
+      </List>
+      {canOpen && status !== "submitting" && <PdfButton view={view} />}
+    </Section>
+  );
+}
