@@ -94,3 +94,7 @@ def test_rejected_joint_return_can_be_filed_individually(filer, switches):
     resubmit_answers(filer, tax_return, create_family("individual"))
 
     assert list_outcomes(filer, tax_return) == [("taxpayerIncomeTax", "accepted"), ("spouseIncomeTax", "accepted")]
+
+
+def test_return_with_accepted_form_cannot_be_deleted(filer, half_rejected_return):
+    assert get_error(filer.delete_return(half_rejected_return)) == (409, "returnFiled")

@@ -61,7 +61,7 @@ def test_export_has_every_file(full_account, filing_gateway):
 
 def test_export_has_the_pdf_of_a_filed_return(filer):
     filer.submit_return(filer.create_planned_return(600_00))
-    assert create_export(filer).read("2026/tax-return.pdf").startswith(b"%PDF")
+    assert create_export(filer).read("2026/filings/tax-return.pdf").startswith(b"%PDF")
 
 
 def test_export_has_no_secret(app, full_account):

@@ -38,7 +38,7 @@ def write_return_files(archive: Archive, tax_return: TaxReturn) -> Iterator[File
         path = archive.write_text(f"{tax_return.year}/filings", name, extension, [submission.payload.encode()])
         yield {"path": path, "table": "submissions", "id": submission.id}
     if tax_return.status in FILED_STATUSES:
-        path = archive.write_file(str(tax_return.year), "tax-return", "pdf", render_return_pdf(tax_return))
+        path = archive.write_file(f"{tax_return.year}/filings", "tax-return", "pdf", render_return_pdf(tax_return))
         yield {"path": path, "table": "tax_returns", "id": tax_return.id}
     statement = select(Document).filter_by(tax_return_id=tax_return.id).order_by(Document.created_at)
     for document in db.session.scalars(statement).all():
