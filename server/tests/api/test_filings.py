@@ -163,6 +163,12 @@ def test_preview_shows_a_transliterated_name_as_typed_too(filer):
     assert ("Sahin", "Şahin") in [(field["text"], field["typedText"]) for field in list_fields(preview)]
 
 
+def test_preview_words_the_code_for_no(filer):
+    _, statement = filer.list_rows(prepare_return(filer, load_household("freelancer")), "filings")["filings"]
+    (land_sale,) = [field for field in list_fields(statement) if "E6000019" in field["path"]]
+    assert (land_sale["text"], land_sale["option"]["en"]) == ("2", "No")
+
+
 def test_advisor_sees_the_preview_of_the_filer(filer, advisor):
     tax_return = filer.create_planned_return(600_00, "premium")
     response = advisor.send_request("GET", f"/returns/{tax_return['id']}/filings")

@@ -12,6 +12,9 @@ from erstatto.tax.answers.person import Person
 from erstatto.tax.camel_model import CamelModel
 
 INDEX_PATTERN = re.compile(r"\[\d+\]")
+YES = Caption(de="Ja", en="Yes")
+# The formats X, J and Y, whose fields list no options.
+YES_NO_OPTIONS = {"X": YES, "1": YES, "2": Caption(de="Nein", en="No")}
 
 
 class ContentField(CamelModel):
@@ -66,7 +69,7 @@ def create_field(path: str, entry: Entry) -> ContentField:
         caption=Caption(de=definition.de, en=definition.en),
         text=entry.xml_text,
         amount_cents=int(Decimal(entry.xml_text.replace(",", ".")) * 100) if entry.kind == "money" else None,
-        option=definition.options.get(entry.xml_text, Caption(de="Ja", en="Yes")) if entry.kind == "option" else None,
+        option=(definition.options or YES_NO_OPTIONS).get(entry.xml_text) if entry.kind == "option" else None,
         typed_text=entry.typed_text if entry.typed_text != entry.xml_text else None,
         answer_path=entry.answer_path,
     )

@@ -37,7 +37,7 @@ def resolve_tax_number(answers: Answers, text: str, answer_path: str) -> TaxAcco
 def resolve_tax_account(answers: Answers, role: PersonRole = "taxpayer") -> TaxAccount | FilingProblem:
     """Return the account of role's income tax. answers are without hidden ones."""
     tax_office = answers.tax_office or TaxOffice()
-    if role == "spouse" and tax_office.spouse_tax_number:
+    if role == "spouse" and tax_office.has_spouse_tax_number and tax_office.spouse_tax_number:
         return resolve_tax_number(answers, tax_office.spouse_tax_number, "taxOffice.spouseTaxNumber")
     if tax_office.tax_number and tax_office.has_tax_number is not False:
         return resolve_tax_number(answers, tax_office.tax_number, "taxOffice.taxNumber")
