@@ -13,6 +13,7 @@ from erstatto.core.gateways import (
     PaymentToken,
     SepaMandate,
 )
+from erstatto_dev.elster_checks.validation import validate_filing
 from erstatto_dev.switches import Switches
 
 CARD_BRANDS_BY_FIRST_DIGIT = {"2": "Mastercard", "3": "American Express", "4": "Visa", "5": "Mastercard"}
@@ -71,7 +72,7 @@ class FakeFilingGateway:
             raise GatewayUnavailableError("filing_outcome=unreachable")
         self.received_payloads.append(payload)
         is_rejected = self.switches.filing_outcome == "rejected"
-        outcome = (
+        outcome = validate_filing(payload) or (
             FilingRejection(REJECTION_TEXT, REJECTION_CODE, REJECTED_FIELD_PATHS)
             if is_rejected
             else FilingAcceptance(create_receipt_number())
