@@ -105,3 +105,10 @@ def test_text_of_gateway_exception_is_not_logged(filer, tax_return, payment_gate
     filer.pay_fee(tax_return)
     assert "TimeoutError" in caplog.text
     assert CARD["number"] not in caplog.text
+
+
+def test_repeated_request_settles_a_pending_payment(filer, tax_return, switches):
+    switches.payment_outcome = "pending"
+    filer.pay_fee(tax_return)
+    switches.payment_outcome = "paid"
+    assert [payment["state"] for payment in filer.pay_fee(tax_return).json["payments"]] == ["paid"]

@@ -97,9 +97,10 @@ def create_payment(
     tax_return_id: UUID, user: User, expected_amount_cents: int, method: CardInput | SepaInput
 ) -> TaxReturn:
     tax_return = lock_current_return(tax_return_id, user)
-    if not check_charge_needed(tax_return, expected_amount_cents):
+    is_charge_needed = check_charge_needed(tax_return, expected_amount_cents)
+    db.session.commit()  # Release the lock and the connection before the gateway call or the caller's task.
+    if not is_charge_needed:
         return tax_return
-    db.session.commit()  # Release the lock and the connection during the gateway call.
     gateway_token, stored_method = tokenize_method(method)
 
     tax_return = lock_tax_return(tax_return_id, user)
