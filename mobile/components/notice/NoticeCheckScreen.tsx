@@ -80,9 +80,10 @@ function NoticeAdvice({ view, notice }: NoticeProps): ReactElement | null {
 function DeadlineCard({ view, notice, dueDate }: NoticeProps & { dueDate: string }): ReactElement {
   const { t } = useText();
   const hasPassed = dueDate < useToday();
-  const event = createCalendarEvent({ kind: "objection", year: view.year, dueDate, isConditional: false }, t);
-  // Spouses' notices can have different dates, and the one of the Deadlines tab shares its event.
-  const eventKey = view.serverCopy.objectionDueDate === dueDate ? event.eventKey : `${event.eventKey}.${notice.role}`;
+  const event = createCalendarEvent(
+    { kind: "objection", year: view.year, dueDate, isConditional: false, role: notice.role },
+    t,
+  );
   return (
     <Card>
       <ObjectionDeadline dueDate={dueDate} />
@@ -91,7 +92,7 @@ function DeadlineCard({ view, notice, dueDate }: NoticeProps & { dueDate: string
           {t(hasPassed ? "notice.deadline.passedText" : "notice.deadline.openText")}
         </Text>
       )}
-      {!hasPassed && <CalendarButton {...event} eventKey={eventKey} />}
+      {!hasPassed && <CalendarButton {...event} />}
     </Card>
   );
 }

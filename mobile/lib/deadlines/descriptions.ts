@@ -21,12 +21,12 @@ export function describeUrgency({ kind, dueDate, isConditional }: OwnDeadline, t
 }
 
 export function createCalendarEvent(
-  { kind, year, dueDate }: OwnDeadline,
+  { kind, year, dueDate, role }: OwnDeadline,
   t: TFunction,
 ): CalendarEvent & { eventKey: string } {
   return {
-    // A year's filing dates replace one another.
-    eventKey: `${kind === "objection" ? "objection" : "filing"}.${year}`,
+    // A year's filing dates replace one another. Each spouse's notice has its own event.
+    eventKey: [kind === "objection" ? "objection" : "filing", year, role].filter(Boolean).join("."),
     title: t(`deadlines.eventTitles.${kind}`, { year }),
     notes: t(`deadlines.kinds.${kind}.explanation`),
     date: dueDate,

@@ -1,5 +1,6 @@
 // Which of a year's dates applies to the user.
 import type { Deadline } from "@/lib/api/types";
+import type { NoticeRole } from "@/lib/notice/notices";
 import { isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
@@ -21,6 +22,8 @@ export interface OwnDeadline {
   dueDate: string;
   /** The date applies only if the answers turn out that way. */
   isConditional: boolean;
+  /** For an objection with individual assessment, the spouse whose notice it is. */
+  role?: NoticeRole;
 }
 
 /** The server finds the reasons, so their absence counts only once it has all answers. */
@@ -49,7 +52,9 @@ export function listSchedules(deadlines: Deadline[], views: ReturnView[]): YearS
 export function getOwnDeadline({ year, view, duty, dueDates, ownKind }: YearSchedule): OwnDeadline | undefined {
   if (duty !== "filed") return { year, kind: ownKind, dueDate: dueDates[ownKind], isConditional: duty === "unknown" };
   const dueDate = view?.serverCopy.objectionDueDate;
-  return dueDate ? { year, kind: "objection", dueDate, isConditional: false } : undefined;
+  if (!dueDate) return undefined;
+  const role = view.serverCopy.notices.find((notice) => notice.objectionDueDate === dueDate)?.role;
+  return { year, kind: "objection", dueDate, isConditional: false, role };
 }
 
 /** Earliest first. A deadline is upcoming through its last day. */

@@ -1,5 +1,6 @@
 import type { Deadline, TaxReturn } from "@/lib/api/types";
 import { countDaysUntil, getTaxDate } from "@/lib/deadlines/dates";
+import { createCalendarEvent } from "@/lib/deadlines/descriptions";
 import { listReminders } from "@/lib/deadlines/reminders";
 import {
   findCalendarDeadline,
@@ -22,7 +23,7 @@ const DEADLINES: Deadline[] = [
 const COMPULSORY = { filingDutyReasons: ["business"] };
 
 function createSchedules(year: number, returnFields: object = {}, viewFields: object = {}) {
-  const serverCopy = { status: "ready", filingDutyReasons: [], ...returnFields } as unknown as TaxReturn;
+  const serverCopy = { status: "ready", filingDutyReasons: [], notices: [], ...returnFields } as unknown as TaxReturn;
   const view = { year, serverCopy, pendingEdits: [], missingFields: [], blockReasons: [], ...viewFields };
   return listSchedules(DEADLINES, [view as unknown as ReturnView]);
 }
@@ -78,6 +79,18 @@ describe("the date that applies", () => {
 });
 
 describe("the date for the calendar", () => {
+  it("has an event of its own for each spouse's notice", () => {
+    const notices = [
+      { role: "taxpayer", objectionDueDate: "2027-03-18" },
+      { role: "spouse", objectionDueDate: "2027-02-18" },
+    ];
+    const eventKeys = notices.map(({ objectionDueDate }) => {
+      const schedules = createSchedules(2025, { status: "closed", notices, objectionDueDate });
+      return createCalendarEvent(listUpcomingDeadlines(schedules, TODAY)[0], createI18n("en").t).eventKey;
+    });
+    expect(eventKeys).toEqual(["objection.2025.taxpayer", "objection.2025.spouse"]);
+  });
+
   it("is the voluntary one once the other has passed with an unknown duty", () => {
     expect(findCalendarDeadline(listSchedules(DEADLINES, [])[1], TODAY)?.dueDate).toBe("2029-12-31");
   });
