@@ -13,7 +13,9 @@ from tests.api.documents import DocumentClient
 from tests.api.filer import PASSWORD, SEPA, Filer, get_error
 from tests.api.full_account import FullAccount, load_tables
 from tests.api.messages.clients import ThreadClient
+from tests.api.notices import file_family
 from tests.api.sockets import connect_socket, list_events
+from tests.api.staff import file_premium_return
 from tests.factories import NOW
 
 # These name no user. Any other table must be filled by FullAccount and emptied by the erasure.
@@ -93,6 +95,19 @@ def test_identity_of_the_client_is_retained(app, filer, clock):
     erase_account(filer, clock)
     [client] = list_records(app, "filing")[0]["clients"]
     assert (client["birthCity"], client["nationality"]) == ("Berlin", "deutsch")
+
+
+def test_consent_of_both_spouses_is_retained(app, filer, clock):
+    tax_return = file_family(filer, "joint")
+    erase_account(filer, clock)
+    [record] = list_records(app, "filing")
+    assert (record["consentHash"], record["hasSpouseConsent"]) == (tax_return["filingHash"], True)
+
+
+def test_power_of_attorney_is_retained(app, filer, advisor, clock):
+    file_premium_return(filer, advisor, 600_00)
+    erase_account(filer, clock)
+    assert list_records(app, "filing")[0]["powerOfAttorneyAt"] == "2027-01-10T12:00:00Z"
 
 
 def test_rejected_payload_is_erased(app, filer, clock, switches):

@@ -30,6 +30,11 @@ class RetainedFiling(CamelModel):
     form: str
     payload: str
     clients: list[RetainedClient]
+    # The approval of payload, § 87d (3) AO, which the XML has no field for.
+    consent_hash: str
+    has_spouse_consent: bool
+    # None without an advisor plan.
+    power_of_attorney_at: datetime | None
     # None if the outcome was still unknown.
     receipt_number: str | None
     sent_at: datetime | None

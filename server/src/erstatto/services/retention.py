@@ -73,6 +73,9 @@ def create_filing_record(tax_return: TaxReturn, submission: Submission) -> Reten
             for person in persons
             if person and person.last_name
         ],
+        consent_hash=submission.consent_hash,
+        has_spouse_consent=submission.has_spouse_consent,
+        power_of_attorney_at=tax_return.power_of_attorney_at,
         receipt_number=submission.receipt_number,
         sent_at=submission.sent_at,
     )
