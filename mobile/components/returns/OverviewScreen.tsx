@@ -13,6 +13,7 @@ import { findResumeStep, listSections, type SectionProgress } from "@/lib/interv
 import type { SectionId } from "@/lib/interview/types";
 import { describeMissingEstimate } from "@/lib/returns/descriptions";
 import { getContinuationPath, getReturnPath, getStepPath } from "@/lib/returns/routes";
+import { hasAcceptedFiling } from "@/lib/returns/status";
 import { describeSection } from "@/lib/returns/summary";
 
 import { ReturnNotices } from "./ReturnNotices";
@@ -87,7 +88,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
         </List>
       </Section>
       <ServiceLinks view={view} />
-      <DeleteReturnButton view={view} />
+      {!hasAcceptedFiling(view.serverCopy) && <DeleteReturnButton view={view} />}
     </Screen>
   );
 }

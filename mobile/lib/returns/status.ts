@@ -6,6 +6,11 @@ export function isLocked(taxReturn: Pick<TaxReturn, "status">): boolean {
   return LOCKED_STATUSES.includes(taxReturn.status);
 }
 
+/** One form of a rejected return can be with the tax office already. */
+export function hasAcceptedFiling({ filings }: TaxReturn): boolean {
+  return filings.some(({ state }) => state === "accepted");
+}
+
 /** What has arrived or is on its way, less any refund. */
 export function sumCreditedCents({ payments }: TaxReturn): number {
   return payments.reduce(
