@@ -143,6 +143,7 @@ describeVariants((captureScreen) => {
     );
     await app.signInStaff("advisor");
     await app.page.goto(`/cases/${taxReturn.id}`);
+    await app.expectText("case.stages.objection.title");
     await app.expectText("notice.case.task");
     await captureScreen(app, "notice-case");
   });

@@ -43,6 +43,7 @@ const LINKED_STAGES: AdvisorStage[] = [
   "sending",
   "rejected",
   "noticeCheck",
+  "objection",
   "filed",
 ];
 

@@ -61,7 +61,8 @@ export function CaseScreen(): ReactElement {
   const [panelName, setPanelName] = useState<PanelName>("answers");
   const { id, serverCopy, answers } = view;
   const stage = getAdvisorStage(serverCopy);
-  const isOwnTurn = DECISION_STAGES.includes(stage);
+  const hasDecision = DECISION_STAGES.includes(stage);
+  const isOwnTurn = hasDecision || stage === "objection";
   const name = [answers.taxpayer?.firstName, answers.taxpayer?.lastName].join(" ").trim() || t("case.header");
   const Panel = PANELS[panelName];
 
@@ -83,7 +84,7 @@ export function CaseScreen(): ReactElement {
         />
       }
       hero={<CaseHero view={view} />}
-      footer={isOwnTurn && <CaseDecision stage={stage} />}
+      footer={hasDecision && <CaseDecision stage={stage} />}
     >
       <Callout
         tone={isOwnTurn ? "accent" : "info"}

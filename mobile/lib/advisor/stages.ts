@@ -15,6 +15,7 @@ export type AdvisorStage =
   | "sending"
   | "rejected"
   | "noticeCheck"
+  | "objection"
   | "filed"
   | "tasksAfterFiling"
   | "advisorLeft";
@@ -31,11 +32,12 @@ const STAGES_BEFORE_FILING: Partial<Record<TaxReturn["nextAction"], AdvisorStage
 
 export function getAdvisorStage(taxReturn: TaxReturn): AdvisorStage {
   const { status, nextAction, advisorId, advisorReview } = taxReturn;
+  if (nextAction === "awaitNoticeCheck") return "noticeCheck";
+  if (isLocked(taxReturn) && advisorReview?.queueState === "advisorTurn") return "objection";
   if (nextAction === "answerAdvisor") return isLocked(taxReturn) ? "tasksAfterFiling" : "tasks";
   // Only a closed return is not handed to another advisor.
   if (status === "closed" && !advisorId) return "advisorLeft";
   if (nextAction === "awaitFiling") return "sending";
-  if (nextAction === "awaitNoticeCheck") return "noticeCheck";
   if (isLocked(taxReturn)) return "filed";
   const stage = STAGES_BEFORE_FILING[nextAction] ?? "draft";
   return stage === "review" && advisorReview?.queueState === "unassigned" ? "unassigned" : stage;

@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from erstatto.core.database import db
 from tests.api.filer import Filer, get_error, get_progress, load_household
+from tests.api.messages.clients import ThreadClient
 from tests.api.notices import LATER, file_answers, file_family, file_sample, renew_session, save_notice
 from tests.api.staff import file_premium_return
 
@@ -33,6 +34,10 @@ def advised_return(filer, advisor, clock):
 def list_reported_notices(advisor, tax_return):
     messages = advisor.send_request("GET", f"/threads/{tax_return['id']}/messages").json["messages"]
     return [message["notice"] for message in messages if message["kind"] == "notice"]
+
+
+def get_queue_state(filer, tax_return):
+    return filer.get_return(tax_return)["advisorReview"]["queueState"]
 
 
 def test_notice_is_compared_with_filed_estimate(filer, filed_return):
@@ -170,3 +175,38 @@ def test_correction_that_removes_difference_is_reported(filer, advisor, advised_
 def test_case_shows_notice(filer, advisor, advised_return):
     save_notice(filer, advised_return)
     assert advisor.get_case(advised_return).json["taxReturn"]["notices"][0]["objectionDueDate"] == "2027-02-18"
+
+
+def test_worse_notice_is_advisors_turn(filer, advisor, advised_return):
+    save_notice(filer, advised_return)
+    assert [entry["id"] for entry in advisor.load_queue()["entries"]] == [advised_return["id"]]
+
+
+def test_worse_notice_is_queued_by_objection_due_date(filer, advisor, advised_return):
+    save_notice(filer, advised_return)
+    assert advisor.load_queue()["entries"][0]["dueDate"] == "2027-02-18"
+
+
+def test_better_notice_is_not_advisors_turn(filer, advised_return):
+    filer.save_assessment(advised_return, 900_00)
+    assert get_queue_state(filer, advised_return) == "filed"
+
+
+def test_advisors_reply_ends_turn(filer, advisor, advised_return):
+    save_notice(filer, advised_return)
+    ThreadClient(advisor, advised_return["id"]).send_message("I will object")
+    assert get_queue_state(filer, advised_return) == "filed"
+
+
+def test_filers_message_does_not_end_advisors_turn(filer, advised_return):
+    save_notice(filer, advised_return)
+    ThreadClient(filer, advised_return["id"]).send_message("What now?")
+    filer.pay_fee(advised_return, amount_cents=99_00)
+    assert get_queue_state(filer, advised_return) == "advisorTurn"
+
+
+def test_changed_notice_is_advisors_turn_again(filer, advisor, advised_return):
+    save_notice(filer, advised_return)
+    ThreadClient(advisor, advised_return["id"]).send_message("I will object")
+    save_notice(filer, advised_return, assessedRefundCents=100_00)
+    assert get_queue_state(filer, advised_return) == "advisorTurn"

@@ -12,6 +12,7 @@ from erstatto.services.notices import find_objection_due_date
 from erstatto.services.plan_availability import get_return_filer_type, get_valid_plan_id, is_past_deadline
 from erstatto.services.profiles import get_profile
 from erstatto.services.proposals import refresh_proposal
+from erstatto.services.queue_state import calculate_filing_due_date
 from erstatto.services.return_status import get_next_action
 from erstatto.services.submission_states import get_receipt_number, list_current_submissions, list_open_submissions
 from erstatto.services.tax_returns import list_timeline_events
@@ -50,7 +51,7 @@ def serialize_advisor_review(tax_return: TaxReturn) -> AdvisorReview:
         advisor_name=tax_return.advisor and tax_return.advisor.name,
         queue_state=tax_return.queue_state,
         queue_state_since=tax_return.queue_state_since,
-        due_date=tax_return.due_date,
+        due_date=calculate_filing_due_date(tax_return),
         power_of_attorney_at=tax_return.power_of_attorney_at,
         is_approved=is_approved(tax_return),
         has_consent=has_consent(tax_return),

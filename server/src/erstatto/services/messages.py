@@ -14,7 +14,7 @@ from erstatto.notice.models import CheckedNotice
 from erstatto.schemas.documents import MAX_DOCUMENT_COUNT
 from erstatto.schemas.messages import MESSAGE_PAGE_SIZE, MessageDraft
 from erstatto.services.access_log import add_access
-from erstatto.services.return_access import get_tax_return, lock_tax_return
+from erstatto.services.return_access import commit_tax_return, get_tax_return, lock_tax_return
 from erstatto.services.thread_access import get_other_side, get_side, get_thread, lock_thread, select_for_update
 from erstatto.services.threads import add_thread, is_writable, queue_thread_event, schedule_unread_mail, set_state
 
@@ -97,8 +97,9 @@ def get_subject_return_id(thread: Thread, sender: User, draft: MessageDraft) -> 
 
 def create_message(thread_id: UUID, sender: User, draft: MessageDraft, attachment: Attachment | None = None) -> Message:
     """Return the new message, or the one that an earlier request has stored under the same id."""
-    if tax_return_id := get_thread(thread_id, sender).tax_return_id:
-        lock_tax_return(tax_return_id, sender)  # The advisor cannot change until the message is stored.
+    tax_return_id = get_thread(thread_id, sender).tax_return_id
+    # The advisor cannot change until the message is stored.
+    tax_return = lock_tax_return(tax_return_id, sender) if tax_return_id else None
     thread = lock_thread(thread_id, sender)
     if earlier_message := find_earlier_message(thread, sender, draft.id):
         db.session.commit()
@@ -112,7 +113,10 @@ def create_message(thread_id: UUID, sender: User, draft: MessageDraft, attachmen
     )
     try:
         append_message(thread, message)
-        db.session.commit()
+        if tax_return and tax_return.notices and sender.role == "advisor":
+            commit_tax_return(tax_return)  # The reply to a notice ends the advisor's turn.
+        else:
+            db.session.commit()
     except IntegrityError as error:
         raise ApiError(409, "invalidInput", f"id={draft.id} belongs to a message of another thread or user") from error
     return message
