@@ -137,3 +137,13 @@ def test_applies_to_determine_a_loss_that_remains():
 def test_blocks_a_child_with_a_parents_tax_id():
     document = {"taxpayer": create_earner(0, taxId="86095742719"), "children": {"a": {"taxId": "86095742719"}}}
     assert list_form_problems("ESt1A", document) == [("duplicateTaxId", "children.a.taxId")]
+
+
+def test_names_the_spouse_first_who_is_person_a():
+    values = read_block("ESt1A", "Allg", create_couple(personA="spouse"))
+    assert (values["A/E0100301"], values["B/E0100801"]) == ("Emre", "Erika")
+
+
+def test_ignores_the_order_of_spouses_in_an_individual_return():
+    document = create_couple(assessmentType="individual", personA="spouse")
+    assert read_block("ESt1A", "Allg", document)["A/E0100301"] == "Erika"

@@ -4,6 +4,7 @@ from collections import Counter
 from dataclasses import dataclass
 
 from erstatto.elster.aveuer import create_asset_register, list_registered_assets
+from erstatto.elster.e10.context import is_person_b
 from erstatto.elster.entries import create_cents, create_description, create_option, create_yes_no
 from erstatto.elster.nodes import Block, Node, create_block
 from erstatto.elster.problems import FilingProblem
@@ -56,14 +57,13 @@ def create_line(name: str, identifier: str, cents: int | None, *, keeps_zero: bo
 
 def create_general_block(business: Business, path: str, role: PersonRole, answers: Answers) -> Block | None:
     owner: Person = getattr(answers, role)
-    is_person_b = role == "spouse" and (answers.household or Household()).assessment_type != "individual"
     return create_block(
         "Allg",
         create_description("E6000016", f"{owner.first_name} {owner.last_name}", f"{role}.lastName"),
         create_description("E6000017", business.label, f"{path}.label"),
         create_option("E6000602", LEGAL_FORM_CODES[str(business.kind)], f"{path}.kind"),
         create_option("E6000603", INCOME_TYPE_CODES[str(business.kind)], f"{path}.kind"),
-        create_option("E6000604", "2" if is_person_b else "1"),
+        create_option("E6000604", "2" if is_person_b(answers.household or Household(), role) else "1"),
         # Selling or withdrawing land is part of the blocking topic businessClosed.
         create_yes_no("E6000019", False, f"{path}.topics"),
     )

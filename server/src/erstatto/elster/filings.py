@@ -65,9 +65,10 @@ def create_root(name: str, forms: list[Block], vorsatz: Block | None) -> Block:
 def list_income_tax_filings(answers: Answers, year: int) -> list[Filing]:
     filings = []
     for unit in list_tax_units(answers, YEAR_TABLE[year]):
-        roles = [income.role for income in unit.incomes]
+        context = ReturnContext(answers, unit)
+        roles = [income.role for income in context.incomes]
         account = resolve_tax_account(answers, roles[0])
-        forms = list_income_tax_forms(ReturnContext(answers, unit))
+        forms = list_income_tax_forms(context)
         root = create_root("E10", forms, create_vorsatz("E10", answers, roles, account, year))
         filings.append(Filing(FilingKey(INCOME_TAX_FORMS[unit.individual_role]), root, roles, account))
     return filings

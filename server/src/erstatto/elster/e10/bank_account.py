@@ -21,12 +21,12 @@ def create_bic_entry(text: str | None) -> Node | None:
 def create_holder_block(context: ReturnContext, account: BankAccount) -> Block | None:
     """An individual return has no person B, so it names a spouse who holds the account alone."""
     holder, partner = account.holder or "taxpayer", context.partner
-    is_own_account = holder in (context.unit.incomes[0].role, "both")
+    is_own_account = holder in (context.incomes[0].role, "both")
     other_name = f"{partner.first_name} {partner.last_name}" if partner and not is_own_account else None
     return create_block(
         "Kto_Inh",
         create_cross("E0101601", is_own_account),
-        create_cross("E0102402", context.is_joint and holder != "taxpayer"),
+        create_cross("E0102402", context.is_joint if holder == "both" else context.is_person_b(holder)),
         create_description("E0101602", other_name),
         answer_path="bankAccount.holder" if account.holder else None,
     )

@@ -13,7 +13,7 @@ RESIDENCE_IDENTIFIERS = ("E0105102", "E0105103", "E0105104", "E0105105")
 
 
 def create_residence_block(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     days = [*get_residence_period(context.unit.household, context.year)] * len(incomes)
     income_cents = sum(
         floor_to_euro((income.person.foreign or ForeignIncome()).non_resident_income_cents or 0) for income in incomes
@@ -47,5 +47,5 @@ def create_border_move_form(context: ReturnContext) -> Block | None:
     return create_block(
         "WA_ESt",
         create_residence_block(context),
-        *(create_departure_block(context, income.role) for income in context.unit.incomes),
+        *(create_departure_block(context, income.role) for income in context.incomes),
     )

@@ -70,7 +70,7 @@ def declares_capital_income(context: ReturnContext, income: PersonIncome) -> boo
 
 def create_capital_form(context: ReturnContext, income: PersonIncome) -> Block | None:
     """The Günstigerprüfung can only lower the tax. Spouses must both apply, even if only one has capital income."""
-    if not any(declares_capital_income(context, own) for own in context.unit.incomes):
+    if not any(declares_capital_income(context, own) for own in context.incomes):
         return None
     capital, path = income.person.capital or Capital(), f"{income.role}.capital"
     receipts = calculate_capital_receipts(income.person, context.unit.parameters)

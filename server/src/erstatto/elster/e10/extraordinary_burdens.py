@@ -12,7 +12,6 @@ from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.tax_unit import TaxUnit
 
 CARED_PERSONS_PATH = "deductions.caredPersons"
-CARER_CODES = {"taxpayer": "1", "spouse": "2", "both": "3"}
 CARE_LEVEL_CODES = {"two": "2", "three": "3", "fourOrFive": "4"}
 RESIDENCE_FIELD_FIRST_YEAR = 2024
 MAX_CARED_PERSON_COUNT = 5
@@ -47,6 +46,12 @@ def create_disability_travel_block(context: ReturnContext, income: PersonIncome)
     )
 
 
+def get_carer_code(context: ReturnContext, cared: CaredPerson) -> str:
+    if cared.carer == "both":
+        return "3"
+    return "2" if context.is_person_b(cared.carer or "taxpayer") else "1"
+
+
 def create_cared_person_block(context: ReturnContext, cared: CaredPerson, path: str) -> Node | None:
     own_count, total_count = count_carers(cared, context.unit)
     if own_count == 0:
@@ -57,7 +62,7 @@ def create_cared_person_block(context: ReturnContext, cared: CaredPerson, path: 
     has_residence_field = context.year >= RESIDENCE_FIELD_FIRST_YEAR
     return create_block(
         "Einz",
-        create_option("E0106507", CARER_CODES[cared.carer or "taxpayer"]),
+        create_option("E0106507", get_carer_code(context, cared)),
         create_count("E0106603", total_count - own_count, f"{path}.carerCount"),
         create_text("E0110601", description, f"{path}.address"),
         create_text("E0161506", cared.tax_id, f"{path}.taxId"),
@@ -100,7 +105,7 @@ def create_medical_block(unit: TaxUnit) -> Block | None:
 
 
 def create_extraordinary_burdens_form(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     return create_block(
         "AgB",
         *(create_disability_block(context, income) for income in incomes),

@@ -26,7 +26,7 @@ PERSONAL_FORM_BUILDERS = [
 
 def list_income_forms(context: ReturnContext) -> list[Block | None]:
     return [
-        *(create_form(context, income) for create_form in PERSONAL_FORM_BUILDERS for income in context.unit.incomes),
+        *(create_form(context, income) for create_form in PERSONAL_FORM_BUILDERS for income in context.incomes),
         create_other_income_form(context),
         *list_rental_forms(context),
         *list_short_term_let_forms(context),

@@ -22,7 +22,7 @@ def create_losses_form(context: ReturnContext) -> Block | None:
     has_loss = calculate_loss(context.assessment.base.incomes_cents) > 0
     return create_block(
         "Sonst/Verl_Abz",
-        *(create_carried_loss_block(context, income) for income in context.unit.incomes),
+        *(create_carried_loss_block(context, income) for income in context.incomes),
         create_block(
             "Ruecktrag",
             create_yes("E0190802", has_loss and context.unit.household.waives_loss_carry_back),

@@ -38,7 +38,7 @@ def create_wage_replacement_block(context: ReturnContext, income: PersonIncome) 
 
 
 def create_main_form(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     return create_block(
         "ESt1A",
         find_duplicate_tax_id(context.answers),

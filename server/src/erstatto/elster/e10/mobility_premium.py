@@ -21,7 +21,7 @@ def create_mobility_premium_form(context: ReturnContext) -> Block | None:
             create_yes_no("E0420601", False),
             answer_path=f"{income.role}.commutes",
         )
-        for income in context.unit.incomes
+        for income in context.incomes
         if calculate_eligible_allowance(income, context.unit.parameters)
     ]
     return create_block("Mob", create_block("Antr", create_yes("E0420401", True)), *person_blocks)

@@ -102,7 +102,7 @@ def create_crypto_block(context: ReturnContext, income: PersonIncome) -> Block |
 
 
 def create_other_income_form(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     return create_block(
         "SO",
         *(create_service_block(context, income) for income in incomes),

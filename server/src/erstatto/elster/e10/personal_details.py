@@ -78,7 +78,7 @@ def create_person_b_block(context: ReturnContext, income: PersonIncome) -> Block
 
 
 def create_personal_blocks(context: ReturnContext) -> list[Block | None]:
-    first_income, *other_incomes = context.unit.incomes
+    first_income, *other_incomes = context.incomes
     return [
         create_person_a_block(context, first_income),
         create_block(

@@ -118,7 +118,7 @@ def create_subsidy_block(context: ReturnContext, income: PersonIncome) -> Node |
 
 
 def create_other_insurance_block(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     unemployment_blocks = [
         create_block(
             "Pers",
@@ -161,7 +161,7 @@ def create_status_block(context: ReturnContext, income: PersonIncome) -> Block |
 
 
 def create_provision_expenses_form(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     return create_block(
         "VOR",
         *(create_pension_block(context, income) for income in incomes),

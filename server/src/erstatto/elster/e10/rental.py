@@ -118,7 +118,7 @@ def create_expenses_block(item: RentalItem, details: Details) -> Block | None:
 def create_result_block(context: ReturnContext, item: RentalItem, details: Details) -> Block | None:
     """In an individual return, person B is the other spouse."""
     surplus_cents, partner_cents = sum_details(details), calculate_partner_share(item.rental, details)
-    is_entered_by_person_a = item.role == context.unit.incomes[0].role
+    is_entered_by_person_a = item.role == context.incomes[0].role
     person_a_cents = surplus_cents - partner_cents if is_entered_by_person_a else partner_cents
     return create_block(
         "Erm_Zuord_Ek",

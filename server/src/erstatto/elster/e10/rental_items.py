@@ -26,7 +26,7 @@ class RentalItem:
 
 def list_rental_items(context: ReturnContext) -> list[RentalItem]:
     """A property that spouses own together appears in both of their individual returns."""
-    own_roles = [income.role for income in context.unit.incomes]
+    own_roles = [income.role for income in context.incomes]
     persons: dict[PersonRole, Person | None] = {"taxpayer": context.answers.taxpayer, "spouse": context.answers.spouse}
     rentals = [
         (role, f"{role}.rentals.{key}", rental)

@@ -49,7 +49,7 @@ def create_children_block(context: ReturnContext, contracts: list[Riester | None
     contract_a, contract_b, *_ = [contract or Riester() for contract in (*contracts, None)]
     older_counts = (contract_a.older_child_count or 0, contract_b.older_child_count or 0)
     younger_counts = (contract_a.younger_child_count or 0, contract_b.younger_child_count or 0)
-    role = context.unit.incomes[0 if older_counts[0] or younger_counts[0] else -1].role
+    role = context.incomes[0 if older_counts[0] or younger_counts[0] else -1].role
     path = f"{role}.riester.youngerChildCount"
     claims = context.unit.child_claims
     if context.unit.individual_role is None and sum(older_counts + younger_counts) > len(claims):
@@ -65,7 +65,7 @@ def create_children_block(context: ReturnContext, contracts: list[Riester | None
 
 
 def create_riester_form(context: ReturnContext) -> Block | None:
-    incomes = context.unit.incomes
+    incomes = context.incomes
     contracts = [get_subsidized_contract(context, income) for income in incomes]
     return create_block(
         "AV",

@@ -66,5 +66,5 @@ def create_special_expenses_form(context: ReturnContext) -> Block | None:
         "SA",
         create_church_tax_block(context.unit),
         create_donation_block(context.unit),
-        *(create_first_education_block(context, income) for income in context.unit.incomes),
+        *(create_first_education_block(context, income) for income in context.incomes),
     )

@@ -25,6 +25,7 @@ from erstatto.tax.answers.person import PersonRole
 
 HAS_LEFT = require_option("household.borderMove", "left")
 HAS_ACCOUNT = exclude_option("bankAccount.hasAccount", False)
+IS_JOINT = require_option("household.assessmentType", "joint")
 IS_INDIVIDUAL = require_option("household.assessmentType", "individual")
 HAS_SPOUSE_NUMBER = "taxOffice.hasSpouseTaxNumber"
 SHARE_CONDITIONS = {
@@ -149,6 +150,7 @@ def create_business_number_entries(person: PersonPaths) -> list[Entry]:
 
 IDENTITY_ENTRIES: list[Entry] = [
     *CHOICE_ENTRIES,
+    create_page("personA", create_field("household.personA", "choice"), when=[IS_JOINT]),
     *repeat_per_person(create_person_entries),
     *repeat_per_person(create_income_detail_entries),
     create_page(

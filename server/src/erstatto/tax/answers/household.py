@@ -46,6 +46,7 @@ class Household(CamelModel):
     marital_status: Literal["single", "married", "separated", "divorced", "widowed"] | None = None
     marital_status_date: date | None = None
     assessment_type: Literal["joint", "individual"] | None = None
+    person_a: Literal["taxpayer", "spouse"] | None = None  # whom a joint return names first
     federal_state: FederalState | None = None
     circumstances: Options[Circumstance] | None = None
     topics: Options[Topic] | None = None

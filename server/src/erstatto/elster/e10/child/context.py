@@ -37,6 +37,11 @@ class ChildContext:
         """Whether both spouses are the parents."""
         return self.child.parentage == "both"
 
+    @property
+    def is_only_of_person_b(self) -> bool:
+        parentage = self.child.parentage or "both"
+        return parentage != "both" and self.tax_return.is_person_b(parentage)
+
     def get_period(self, months: list[int]) -> Period:
         """Return the days of resident_period from the first to the last of months."""
         return limit_period(get_month_period(self.year, months[0], months[-1]), self.resident_period)

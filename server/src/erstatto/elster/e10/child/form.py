@@ -19,6 +19,7 @@ from erstatto.elster.entries import (
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax import statutory_values as law
+from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.children import list_single_parent_months
 from erstatto.tax.extraordinary_burdens import get_disability_travel_allowance
 
@@ -28,7 +29,7 @@ MAX_CHILD_COUNT = 14
 def create_identity_block(context: ChildContext) -> Block | None:
     """The child benefit is the entitlement that goes with this return's halves of the allowances."""
     child, path = context.child, context.path
-    has_other_name = child.last_name != context.tax_return.unit.incomes[0].person.last_name
+    has_other_name = child.last_name != context.tax_return.incomes[0].person.last_name
     return create_block(
         "Ang_Kind",
         create_block(
@@ -50,7 +51,8 @@ def create_single_parent_block(context: ChildContext) -> Block | None:
     months = list_single_parent_months(unit.household, context.claim, unit.individual_role)
     if not months:
         return None
-    person_code = "2" if context.child.parentage == "spouse" else "1"
+    parent_role: PersonRole = "spouse" if context.child.parentage == "spouse" else "taxpayer"
+    person_code = "2" if context.tax_return.is_person_b(parent_role) else "1"
     return create_block(
         "EfA",
         create_period("E0503801", *context.get_period(months)),
