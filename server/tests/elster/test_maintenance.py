@@ -74,3 +74,11 @@ def test_claims_nothing_for_an_ineligible_person():
 def test_blocks_months_of_support_after_december():
     problems = list_form_problems("ESt1A_U", create_supporter(monthCount=6, firstMonth=8))
     assert problems == [("supportAfterYearEnd", "deductions.supportedPersons.a.firstMonth")]
+
+
+def test_lists_all_households_in_one_form_from_2025():
+    document = create_supporter()
+    document["deductions"]["supportedPersons"]["b"] = FATHER | {"paidCents": 1_000_00}
+    values = read_form("ESt1A_U", document, 2025)
+    assert values["Ang_HH_unt_P_Unt_Leist/AW_U/U_Ztr/E0120103"] == "4000"
+    assert values["Ang_HH_unt_P_Unt_Leist[2]/AW_U/U_Ztr/E0120103"] == "1000"

@@ -1,4 +1,4 @@
-"""Anlage Unterhalt, one per supported person."""
+"""Anlage Unterhalt. Each supported person has a form of their own until 2024, and a block of one form from 2025."""
 
 from erstatto.elster.e10.context import ReturnContext
 from erstatto.elster.e10.periods import Period, get_month_period
@@ -19,6 +19,7 @@ from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.tax_unit import calculate_cost_share
 
 SUPPORTED_PERSONS_PATH = "deductions.supportedPersons"
+SINGLE_FORM_FIRST_YEAR = 2025
 
 
 def format_own_address(context: ReturnContext) -> str:
@@ -126,7 +127,7 @@ def list_payer_blocks(
     ]
 
 
-def create_maintenance_form(context: ReturnContext, supported: SupportedPerson, path: str) -> Block | None:
+def create_support_block(name: str, context: ReturnContext, supported: SupportedPerson, path: str) -> Block | None:
     unit = context.unit
     paid_cents = calculate_maintenance_payment(supported, unit.parameters)
     own_cents = calculate_cost_share(unit, paid_cents, unit.shares.maintenance_percent)
@@ -135,10 +136,10 @@ def create_maintenance_form(context: ReturnContext, supported: SupportedPerson, 
     first_month = supported.first_month or 1
     last_month = first_month + (supported.month_count or 12) - 1
     if last_month > 12:
-        return create_block("ESt1A_U", FilingProblem("supportAfterYearEnd", f"{path}.firstMonth"))
+        return create_block(name, FilingProblem("supportAfterYearEnd", f"{path}.firstMonth"))
     period = get_month_period(context.year, first_month, last_month)
     return create_block(
-        "ESt1A_U",
+        name,
         create_household_block(context, supported, path),
         create_block(
             "AW_U/U_Ztr",
@@ -157,8 +158,14 @@ def create_maintenance_form(context: ReturnContext, supported: SupportedPerson, 
     )
 
 
-def list_maintenance_forms(context: ReturnContext) -> list[Block | None]:
+def list_support_blocks(name: str, context: ReturnContext) -> list[Block | None]:
     return [
-        create_maintenance_form(context, supported, f"{SUPPORTED_PERSONS_PATH}.{key}")
+        create_support_block(name, context, supported, f"{SUPPORTED_PERSONS_PATH}.{key}")
         for key, supported in (context.unit.deductions.supported_persons or {}).items()
     ]
+
+
+def list_maintenance_forms(context: ReturnContext) -> list[Block | None]:
+    if context.year < SINGLE_FORM_FIRST_YEAR:
+        return list_support_blocks("ESt1A_U", context)
+    return [create_block("ESt1A_U", *list_support_blocks("Ang_HH_unt_P_Unt_Leist", context))]
