@@ -119,6 +119,7 @@ def test_claims_the_single_parent_relief_for_its_months():
     household = {"isSingleParent": True, "singleParentStartMonth": 2, "singleParentEndMonth": 4}
     assert read_block("Kind", "EfA", create_single_parent(household)) == {
         "E0503801": "01.02-30.04",
+        "E0503802": "01.02-30.04",
         "E0503701": "2",
         "E0503821": "2",
     }

@@ -46,7 +46,7 @@ def create_identity_block(context: ChildContext) -> Block | None:
 
 
 def create_single_parent_block(context: ChildContext) -> Block | None:
-    """The block covers only the months without another adult in the household."""
+    """The block covers the months without another adult. § 64 (2) EStG pays child benefit to the parent at home."""
     unit = context.tax_return.unit
     months = list_single_parent_months(unit.household, context.claim, unit.individual_role)
     if not months:
@@ -56,6 +56,7 @@ def create_single_parent_block(context: ChildContext) -> Block | None:
     return create_block(
         "EfA",
         create_period("E0503801", *context.get_period(months)),
+        create_period("E0503802", *context.get_period(months)),
         create_yes_no("E0503701", False),
         create_yes_no("E0503821", False),
         create_block("ZV_Pers", create_option("E0505002", person_code if context.tax_return.is_joint else None)),
