@@ -1,9 +1,9 @@
 // Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG).
 import * as law from "@/lib/generated/statutoryValues";
 
-import { countMonthsFromYearStart, getMonth } from "./dates";
+import { countMonthsFromYearStart, getMonth, getYear } from "./dates";
 import { createDetail } from "./explanation";
-import { ceilDivide, ceilToEuro, floorDivide, floorToEuro } from "./money";
+import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
 import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -15,6 +15,8 @@ export interface ChildClaim {
   months: number[];
   adultMonthCount: number;
   halfCount: number;
+  /** The halves of all adult months, added up. */
+  adultHalfCount: number;
   annualAllowanceCents: number;
   allowanceCents: number;
   benefitCents: number;
@@ -52,6 +54,13 @@ function countHalves(child: Child, roles: PersonRole[], isMarried: boolean): [nu
   return child.otherParent === "careAllowanceTransferred" ? [1, 2] : [1, 1];
 }
 
+/** § 32 (6) sentence 3 EStG: the other parent's half passes on from the month of their death. */
+function sumMonthlyHalves(child: Child, halfCount: number, months: number[], year: number): number {
+  const deathDate = child.otherParentDeathDate;
+  const deathMonth = deathDate && getYear(deathDate) === year ? getMonth(deathDate) : 1;
+  return sumBy(months, (month) => (month >= deathMonth ? halfCount : 1));
+}
+
 /** Returns null for a child that does not count in this return. */
 function createChildClaim(
   child: Child,
@@ -68,21 +77,24 @@ function createChildClaim(
   const statusMonths = livingMonths.filter((month) => isStatusMonth(child, birthDate, year, month));
   const months = livingMonths.filter((month) => month <= lastMinorMonth || statusMonths.includes(month));
   if (months.length === 0) return null;
-  const ownCents = halfCount * (parameters.childAllowanceCents + law.CHILD_CARE_ALLOWANCE_CENTS);
+  const halfCents = parameters.childAllowanceCents + law.CHILD_CARE_ALLOWANCE_CENTS;
+  const monthlyHalfCount = sumMonthlyHalves(child, halfCount, months, year);
   // § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
   const minorMonthCount = months.filter((month) => month <= lastMinorMonth).length;
   const transferredCents = minorMonthCount ? (careHalfCount - halfCount) * law.CHILD_CARE_ALLOWANCE_CENTS : 0;
   // R 33a.2 EStR: the month of the 18th birthday counts.
   const firstAdultMonth = getBirthdayMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
+  const adultMonths = statusMonths.filter((month) => month >= firstAdultMonth);
   return {
     child,
     label: child.firstName ?? "",
     months,
-    adultMonthCount: statusMonths.filter((month) => month >= firstAdultMonth).length,
+    adultMonthCount: adultMonths.length,
     halfCount,
-    annualAllowanceCents: ownCents + transferredCents,
-    allowanceCents: ceilToEuro(ceilDivide(ownCents * months.length + transferredCents * minorMonthCount, 12)),
-    benefitCents: floorToEuro(floorDivide(parameters.childBenefitMonthCents * months.length * halfCount, 2)),
+    adultHalfCount: sumMonthlyHalves(child, halfCount, adultMonths, year),
+    annualAllowanceCents: halfCount * halfCents + transferredCents,
+    allowanceCents: ceilToEuro(ceilDivide(halfCents * monthlyHalfCount + transferredCents * minorMonthCount, 12)),
+    benefitCents: floorToEuro(floorDivide(parameters.childBenefitMonthCents * monthlyHalfCount, 2)),
   };
 }
 

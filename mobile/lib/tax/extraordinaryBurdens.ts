@@ -73,9 +73,9 @@ function itemizeDisability(person: Person): Details {
 }
 
 /** The education allowance of § 33a (2) EStG and the child's disability allowance, half per parent. */
-function itemizeChildBurdens({ child, label, adultMonthCount, halfCount }: ChildClaim): Details {
+function itemizeChildBurdens({ child, label, adultMonthCount, halfCount, adultHalfCount }: ChildClaim): Details {
   const monthCount = child.adultStatus === "trainingAway" ? adultMonthCount : 0;
-  const educationCents = floorDivide(law.EDUCATION_ALLOWANCE_CENTS * monthCount * halfCount, 24);
+  const educationCents = monthCount ? floorDivide(law.EDUCATION_ALLOWANCE_CENTS * adultHalfCount, 24) : 0;
   const disabilityCents = floorDivide(
     getDisabilityAllowance(child.disabilityDegree ?? 0, !!child.isHelpless) * halfCount,
     2,

@@ -166,3 +166,22 @@ def test_education_allowance_omits_birthday_month_before_training():
     # § 33a (2) and (3) EStG: the child is 18 in June, but away in training only from October to December.
     child = {"birthDate": "2007-06-15", "adultStatus": "trainingAway", "statusStartMonth": 10}
     assert calculate_document(create_family(child)).extraordinary_burden_cents == 300_00
+
+
+def create_bereaved_child(child, death_date):
+    return child | {"otherParent": "absent", "absenceReason": "deceased", "otherParentDeathDate": death_date}
+
+
+@pytest.mark.parametrize(
+    ("death_date", "expected_cents"), [("2024-10-20", (9_600_00, 3_060_00)), ("2025-07-20", (7_200_00, 2_295_00))]
+)
+def test_other_half_counts_from_month_of_other_parents_death(death_date, expected_cents):
+    # § 32 (6) sentences 3 and 5 EStG. With a death in July: 6 × 400 + 6 × 800, and 6 × 127.50 + 6 × 255.
+    document = create_unmarried_parent(create_bereaved_child(MINOR, death_date))
+    assert calculate_allowance_and_benefit(document) == expected_cents
+
+
+def test_education_allowance_is_half_until_other_parents_death():
+    # 6 × 50 + 6 × 100.
+    child = create_bereaved_child(STUDENT | {"adultStatus": "trainingAway"}, "2025-07-20")
+    assert calculate_line("extraordinaryBurdens", create_unmarried_parent(child)) == 900_00

@@ -20,6 +20,8 @@ class ChildClaim:
     months: list[int]
     adult_month_count: int
     half_count: int
+    # The halves of all adult months, added up.
+    adult_half_count: int
     annual_allowance_cents: int
     allowance_cents: int
     benefit_cents: int
@@ -62,6 +64,13 @@ def count_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tup
     return (1, 2) if child.other_parent == "careAllowanceTransferred" else (1, 1)
 
 
+def sum_monthly_halves(child: Child, half_count: int, months: list[int], year: int) -> int:
+    """§ 32 (6) sentence 3 EStG: the other parent's half passes on from the month of their death."""
+    death_date = child.other_parent_death_date
+    death_month = death_date.month if death_date and death_date.year == year else 1
+    return sum(half_count if month >= death_month else 1 for month in months)
+
+
 def create_child_claim(
     child: Child, household: Household, roles: list[PersonRole], parameters: YearParameters
 ) -> ChildClaim | None:
@@ -76,21 +85,26 @@ def create_child_claim(
     months = [m for m in living_months if m <= last_minor_month or m in status_months]
     if not months:
         return None
-    own_cents = half_count * (parameters.child_allowance_cents + law.CHILD_CARE_ALLOWANCE_CENTS)
+    half_cents = parameters.child_allowance_cents + law.CHILD_CARE_ALLOWANCE_CENTS
+    monthly_half_count = sum_monthly_halves(child, half_count, months, year)
     # § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
     minor_month_count = sum(month <= last_minor_month for month in months)
     transferred_cents = (care_half_count - half_count) * law.CHILD_CARE_ALLOWANCE_CENTS if minor_month_count else 0
     # R 33a.2 EStR: the month of the 18th birthday counts.
     first_adult_month = get_birthday_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
+    adult_months = [month for month in status_months if month >= first_adult_month]
     return ChildClaim(
         child=child,
         label=child.first_name or "",
         months=months,
-        adult_month_count=sum(month >= first_adult_month for month in status_months),
+        adult_month_count=len(adult_months),
         half_count=half_count,
-        annual_allowance_cents=own_cents + transferred_cents,
-        allowance_cents=ceil_to_euro(ceil_divide(own_cents * len(months) + transferred_cents * minor_month_count, 12)),
-        benefit_cents=floor_to_euro(parameters.child_benefit_month_cents * len(months) * half_count // 2),
+        adult_half_count=sum_monthly_halves(child, half_count, adult_months, year),
+        annual_allowance_cents=half_count * half_cents + transferred_cents,
+        allowance_cents=ceil_to_euro(
+            ceil_divide(half_cents * monthly_half_count + transferred_cents * minor_month_count, 12)
+        ),
+        benefit_cents=floor_to_euro(parameters.child_benefit_month_cents * monthly_half_count // 2),
     )
 
 

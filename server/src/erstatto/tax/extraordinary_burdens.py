@@ -89,7 +89,7 @@ def itemize_child_burdens(claim: ChildClaim) -> Details:
     """The education allowance of § 33a (2) EStG and the child's disability allowance, half per parent."""
     child = claim.child
     month_count = claim.adult_month_count if child.adult_status == "trainingAway" else 0
-    education_cents = law.EDUCATION_ALLOWANCE_CENTS * month_count * claim.half_count // 24
+    education_cents = law.EDUCATION_ALLOWANCE_CENTS * claim.adult_half_count // 24 if month_count else 0
     disability_cents = (
         get_disability_allowance(child.disability_degree, bool(child.is_helpless)) * claim.half_count // 2
     )
