@@ -3,7 +3,7 @@ import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
-import { itemizeFund } from "./funds";
+import { itemizeFunds } from "./funds";
 import { allocateEuros, ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
 import type { Details, YearParameters } from "./types";
 
@@ -43,7 +43,7 @@ function calculateCapitalReceipts(person: Person, parameters: YearParameters): C
     createDetail("brokerDividends", floorToEuro(broker.dividendCents ?? 0)),
     createDetail("brokerShareGains", brokerShareGainCents),
     createDetail("brokerOtherGains", floorToEuro(broker.otherGainCents ?? 0)),
-    ...Object.values(capital.funds ?? {}).flatMap((fund) => itemizeFund(fund, parameters)),
+    ...itemizeFunds(Object.values(capital.funds ?? {}), parameters),
     createDetail("shareLosses", -shareLossCents),
     createDetail("capitalLosses", -ceilToEuro(sumCents(capital.otherLossCents, broker.otherLossCents))),
   ]);

@@ -21,16 +21,22 @@ function calculateAdvanceLumpSum(fund: Fund, parameters: YearParameters): number
   return floorDivide(annualCents * (13 - (fund.purchaseMonth ?? 1)), 12);
 }
 
-/** The Teilfreistellung applies to losses as well. */
-export function itemizeFund(fund: Fund, parameters: YearParameters): Details {
+function itemizeFund(fund: Fund, parameters: YearParameters): Details {
   const label = fund.label ?? "";
   const gainCents = (fund.proceedsCents ?? 0) - (fund.costCents ?? 0) - (fund.taxedAdvanceCents ?? 0);
-  const details = dropZeroDetails([
+  return dropZeroDetails([
     createDetail("fundDistributions", floorToEuro(fund.distributionCents ?? 0), { label }),
     createDetail("fundAdvance", floorToEuro(calculateAdvanceLumpSum(fund, parameters)), { label }),
     createDetail("fundSale", floorToEuro(gainCents), { label }),
   ]);
-  const percent = law.FUND_EXEMPTION_PERCENTS[fund.fundType ?? "other"];
-  const taxableCents = floorToEuro(floorDivide(sumDetails(details) * (100 - percent), 100));
-  return adjustDetails(details, taxableCents, "fundExemption", { percent });
+}
+
+/** The Teilfreistellung applies to the sum of each fund type, and to losses as well. */
+export function itemizeFunds(funds: Fund[], parameters: YearParameters): Details {
+  return Object.entries(law.FUND_EXEMPTION_PERCENTS).flatMap(([fundType, percent]) => {
+    const ownFunds = funds.filter((fund) => (fund.fundType ?? "other") === fundType);
+    const ownDetails = ownFunds.flatMap((fund) => itemizeFund(fund, parameters));
+    const taxableCents = floorToEuro(floorDivide(sumDetails(ownDetails) * (100 - percent), 100));
+    return adjustDetails(ownDetails, taxableCents, "fundExemption", { percent });
+  });
 }

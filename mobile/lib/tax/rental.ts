@@ -35,6 +35,11 @@ function itemizeBuildingDepreciation(rental: Rental, baseCents: number, year: nu
   return [createDetail("buildingDepreciation", -amountCents, { baseCents, basisPoints, monthCount })];
 }
 
+/** Anlage V takes the cut for a low rent as a percentage with two decimals. */
+function calculateCutBasisPoints(receiptCents: number, marketCents: number): number {
+  return ceilDivide((marketCents - receiptCents) * 10_000, marketCents);
+}
+
 /** The amounts are negative. § 21 (2) EStG cuts them in proportion if the rent is well below the market rent. */
 function itemizeRentalExpenses(rental: Rental, receiptCents: number, year: number): Details {
   const repairCents = rental.repairCents ?? 0;
@@ -49,7 +54,8 @@ function itemizeRentalExpenses(rental: Rental, receiptCents: number, year: numbe
   const marketCents = rental.marketRentCents ?? 0;
   const requiredPercent = rental.expectsSurplus ? law.FORECAST_RENT_PERCENT : law.FULL_DEDUCTION_RENT_PERCENT;
   if (receiptCents * 100 >= marketCents * requiredPercent) return details;
-  const deductibleCents = floorToEuro(multiplyAndDivide(sumDetails(details), receiptCents, marketCents));
+  const keptBasisPoints = 10_000 - calculateCutBasisPoints(receiptCents, marketCents);
+  const deductibleCents = floorToEuro(multiplyAndDivide(sumDetails(details), keptBasisPoints, 10_000));
   return adjustDetails(details, deductibleCents, "reducedRent", {
     percent: floorDivide(receiptCents * 100, marketCents),
   });

@@ -58,3 +58,10 @@ def test_sale_loss_is_partly_exempt_and_no_share_loss():
     funds = create_items({"fundType": "equity", "proceedsCents": 8_000_00, "costCents": 10_000_00})
     losses = calculate_document({"taxpayer": {"capital": {"funds": funds}}}).remaining_losses["taxpayer"]
     assert (losses.share_cents, losses.capital_cents) == (0, 1_400_00)
+
+
+def test_exemption_applies_to_sum_of_fund_type():
+    # 70% of 2 × 105, and not 2 × 73.
+    fund = {"fundType": "equity", "distributionCents": 105_00}
+    document = {"taxpayer": {"capital": {"incomeCents": 1_000_00, "funds": create_items(fund, fund)}}}
+    assert calculate_line("capitalIncome", document) == 147_00

@@ -81,3 +81,9 @@ def test_spouses_divide_income_by_ownership():
     rentals = create_items({"rentCents": 60_072_00, "partnerSharePercent": 50})
     document = create_couple_document({"rentals": rentals}, {}, assessmentType="individual")
     assert calculate_document(document).individual_results_cents == {"taxpayer": -4_303_00, "spouse": -4_303_00}
+
+
+def test_cut_is_percentage_with_two_decimals():
+    # Line 87 of Anlage V takes 66.67%, which leaves 33.33% of 30,000.
+    rental = {"rentCents": 4_000_00, "marketRentCents": 12_000_00, "expenseCents": 30_000_00}
+    assert calculate_rental_income(rental) == 4_000_00 - 9_999_00

@@ -6,7 +6,7 @@ from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.income import BrokerTotals, Capital, Losses
 from erstatto.tax.answers.person import Person
 from erstatto.tax.explanation import Details, adjust_details, create_detail, drop_zero_details, sum_details
-from erstatto.tax.funds import itemize_fund
+from erstatto.tax.funds import itemize_funds
 from erstatto.tax.money import allocate_euros, ceil_to_euro, floor_to_euro, sum_cents
 from erstatto.tax.year_table import YearParameters
 
@@ -45,7 +45,7 @@ def calculate_capital_receipts(person: Person, parameters: YearParameters) -> Ca
             create_detail("brokerDividends", floor_to_euro(broker.dividend_cents or 0)),
             create_detail("brokerShareGains", broker_share_gain_cents),
             create_detail("brokerOtherGains", floor_to_euro(broker.other_gain_cents or 0)),
-            *(detail for fund in (capital.funds or {}).values() for detail in itemize_fund(fund, parameters)),
+            *itemize_funds(list((capital.funds or {}).values()), parameters),
             create_detail("shareLosses", -share_loss_cents),
             create_detail("capitalLosses", -ceil_to_euro(sum_cents(capital.other_loss_cents, broker.other_loss_cents))),
         ]

@@ -18,16 +18,23 @@ def calculate_advance_lump_sum(fund: Fund, parameters: YearParameters) -> int:
 
 
 def itemize_fund(fund: Fund, parameters: YearParameters) -> Details:
-    """The Teilfreistellung applies to losses as well."""
     label = fund.label or ""
     gain_cents = (fund.proceeds_cents or 0) - (fund.cost_cents or 0) - (fund.taxed_advance_cents or 0)
-    details = drop_zero_details(
+    return drop_zero_details(
         [
             create_detail("fundDistributions", floor_to_euro(fund.distribution_cents or 0), {"label": label}),
             create_detail("fundAdvance", floor_to_euro(calculate_advance_lump_sum(fund, parameters)), {"label": label}),
             create_detail("fundSale", floor_to_euro(gain_cents), {"label": label}),
         ]
     )
-    percent = law.FUND_EXEMPTION_PERCENTS[fund.fund_type or "other"]
-    taxable_cents = floor_to_euro(sum_details(details) * (100 - percent) // 100)
-    return adjust_details(details, taxable_cents, "fundExemption", {"percent": percent})
+
+
+def itemize_funds(funds: list[Fund], parameters: YearParameters) -> Details:
+    """The Teilfreistellung applies to the sum of each fund type, and to losses as well."""
+    details = []
+    for fund_type, percent in law.FUND_EXEMPTION_PERCENTS.items():
+        own_funds = [fund for fund in funds if (fund.fund_type or "other") == fund_type]
+        own_details = [detail for fund in own_funds for detail in itemize_fund(fund, parameters)]
+        taxable_cents = floor_to_euro(sum_details(own_details) * (100 - percent) // 100)
+        details += adjust_details(own_details, taxable_cents, "fundExemption", {"percent": percent})
+    return details

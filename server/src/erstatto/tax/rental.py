@@ -38,6 +38,11 @@ def itemize_building_depreciation(rental: Rental, base_cents: int, year: int) ->
     return [create_detail("buildingDepreciation", -amount_cents, values)]
 
 
+def calculate_cut_basis_points(receipt_cents: int, market_cents: int) -> int:
+    """Anlage V takes the cut for a low rent as a percentage with two decimals."""
+    return ceil_divide((market_cents - receipt_cents) * 10_000, market_cents)
+
+
 def itemize_rental_expenses(rental: Rental, receipt_cents: int, year: int) -> Details:
     """The amounts are negative. § 21 (2) EStG cuts them in proportion if the rent is well below the market rent."""
     repair_cents = rental.repair_cents or 0
@@ -55,7 +60,8 @@ def itemize_rental_expenses(rental: Rental, receipt_cents: int, year: int) -> De
     required_percent = law.FORECAST_RENT_PERCENT if rental.expects_surplus else law.FULL_DEDUCTION_RENT_PERCENT
     if receipt_cents * 100 >= market_cents * required_percent:
         return details
-    deductible_cents = floor_to_euro(sum_details(details) * receipt_cents // market_cents)
+    kept_basis_points = 10_000 - calculate_cut_basis_points(receipt_cents, market_cents)
+    deductible_cents = floor_to_euro(sum_details(details) * kept_basis_points // 10_000)
     return adjust_details(details, deductible_cents, "reducedRent", {"percent": receipt_cents * 100 // market_cents})
 
 
