@@ -63,7 +63,7 @@ export function calculateDrivingCost(commute: Commute): number {
 export function itemizeCommutes(person: Person, parameters: YearParameters): Details {
   const commutes = listRoutes(person);
   let details = itemizeDistanceAllowances(commutes, parameters);
-  const ticketCents = sumBy(commutes, (commute) => commute.ticketCents);
+  const ticketCents = sumBy(commutes, (commute) => ceilToEuro(commute.ticketCents ?? 0));
   let costCents = Math.max(sumDetails(details), ticketCents);
   details = adjustDetails(details, costCents, "ticketExcess", { ticketCents });
   if (mayDeductDrivenKm(person)) {

@@ -3,6 +3,7 @@ import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { calculateDistanceAllowance } from "./commute";
+import { getMonth, getYear } from "./dates";
 import { capDetails, createDetail, dropZeroDetails, subtractFromDetails } from "./explanation";
 import { ceilToEuro, floorToEuro, sumCents } from "./money";
 import type { Details, YearParameters } from "./types";
@@ -33,10 +34,16 @@ export function itemizeBusinessTrips(person: Person, parameters: YearParameters)
     createDetail("tripCosts", ceilToEuro(trips.costCents ?? 0)),
     createDetail("vehicleNights", nightCount * parameters.vehicleNightCents, { nightCount }),
   ]);
-  return [
-    ...subtractFromDetails(details, floorToEuro(trips.reimbursedCents ?? 0), "tripReimbursement"),
-    ...itemizeTripMeals(trips, person),
-  ];
+  details.push(...itemizeTripMeals(trips, person));
+  return subtractFromDetails(details, floorToEuro(trips.reimbursedCents ?? 0), "tripReimbursement");
+}
+
+/** The cap counts each calendar month that the dates reach into. */
+function countSecondHomeMonths(household: Schemas["DoubleHousehold"], year: number): number {
+  const [monthCount, { startDate, endDate }] = [household.monthCount ?? 12, household];
+  if (!startDate || !endDate) return monthCount;
+  const firstMonth = getYear(startDate) === year ? getMonth(startDate) : 1;
+  return Math.max(monthCount, getMonth(endDate) - firstMonth + 1);
 }
 
 export function itemizeDoubleHousehold(person: Person, parameters: YearParameters): Details {
@@ -45,7 +52,7 @@ export function itemizeDoubleHousehold(person: Person, parameters: YearParameter
   const [distanceKm, tripCount] = [household.distanceKm ?? 0, household.tripCount ?? 0];
   const tripCents = ceilToEuro(calculateDistanceAllowance(distanceKm, tripCount, parameters));
   const lodging = createDetail("secondHome", ceilToEuro(household.lodgingCents ?? 0));
-  const maximumCents = (household.monthCount ?? 12) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;
+  const maximumCents = countSecondHomeMonths(household, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;
   const details = [
     ...capDetails([lodging], maximumCents, "secondHomeCap"),
     createDetail("secondHomeFurniture", ceilToEuro(household.furnitureCents ?? 0)),

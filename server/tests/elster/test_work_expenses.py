@@ -162,3 +162,9 @@ def test_omits_a_second_home_without_a_main_household():
 def test_reports_dates_that_cover_fewer_months_or_days_than_claimed(change):
     problems = list_form_problems("N_DHH", create_document(doubleHousehold=DOUBLE_HOUSEHOLD | change))
     assert problems == [("secondHomePeriodTooShort", "taxpayer.doubleHousehold.startDate")]
+
+
+def test_takes_a_reimbursement_beyond_the_trip_costs_from_the_per_diems():
+    trips = {"costCents": 100_00, "reimbursedCents": 130_00, "fullDayCount": 5}
+    values = read_block("N", "Wk", create_document({"mealSubsidyCents": 20_00}, businessTrips=trips))
+    assert (values["AWT/Rk_Ersatz/E0205608"], values["VMA/VMA_Ersatz/E0205108"]) == ("100", "50")

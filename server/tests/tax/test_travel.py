@@ -85,3 +85,15 @@ def test_day_before_loading_decides_moving_allowance(loading_date, expected_cent
 def test_mover_without_own_dwelling_has_reduced_allowance_beside_costs():
     move = {"loadingDate": "2025-05-05", "hasOwnDwelling": False, "costCents": 700_00}
     assert calculate_expense_cents(workMove=move) == 193_00 + 700_00
+
+
+def test_reimbursement_beyond_trip_costs_reduces_per_diems():
+    # 100 + 5 × 28 - 130.
+    trips = {"costCents": 100_00, "reimbursedCents": 130_00, "fullDayCount": 5}
+    assert calculate_expense_cents(businessTrips=trips) == 110_00
+
+
+def test_each_calendar_month_of_second_home_counts_for_cap():
+    # March to September are 7 calendar months.
+    second_home = {"monthCount": 6, "startDate": "2025-03-15", "endDate": "2025-09-14", "lodgingCents": 9_000_00}
+    assert calculate_expense_cents(doubleHousehold=second_home) == 7_000_00

@@ -124,3 +124,8 @@ def test_disabled_commuter_takes_either_allowance_or_actual_costs(ticket_cents, 
     commute = {"distanceKm": 99, "carDistanceKm": 17, "dayCount": 220, "ticketCents": ticket_cents}
     actual_cents = calculate_work_expense_cents(disabilityDegree=90, commutes={"c": commute})
     assert actual_cents == expected_cents
+
+
+def test_tickets_are_rounded_up_per_commute():
+    commute = {"distanceKm": 2, "dayCount": 100, "ticketCents": 700_10}
+    assert calculate_work_expense_cents(commutes={"a": commute, "b": commute}) == 2 * 701_00

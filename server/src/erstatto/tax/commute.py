@@ -72,7 +72,7 @@ def itemize_commutes(person: Person, parameters: YearParameters) -> Details:
     """Actual costs replace the allowance only as a whole (BFH VI R 77/06)."""
     commutes = list_routes(person)
     details = itemize_distance_allowances(commutes, parameters)
-    ticket_cents = sum(commute.ticket_cents or 0 for commute in commutes)
+    ticket_cents = sum(ceil_to_euro(commute.ticket_cents or 0) for commute in commutes)
     cost_cents = max(sum_details(details), ticket_cents)
     details = adjust_details(details, cost_cents, "ticketExcess", {"ticketCents": ticket_cents})
     if may_deduct_driven_km(person):

@@ -2,7 +2,7 @@
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
-from erstatto.tax.answers.work import BusinessTrips
+from erstatto.tax.answers.work import BusinessTrips, DoubleHousehold
 from erstatto.tax.commute import calculate_distance_allowance
 from erstatto.tax.explanation import (
     Details,
@@ -45,8 +45,17 @@ def itemize_business_trips(person: Person, parameters: YearParameters) -> Detail
             create_detail("vehicleNights", night_count * parameters.vehicle_night_cents, {"nightCount": night_count}),
         ]
     )
-    details = subtract_from_details(details, floor_to_euro(trips.reimbursed_cents or 0), "tripReimbursement")
-    return details + itemize_trip_meals(trips, person)
+    details += itemize_trip_meals(trips, person)
+    return subtract_from_details(details, floor_to_euro(trips.reimbursed_cents or 0), "tripReimbursement")
+
+
+def count_second_home_months(household: DoubleHousehold, year: int) -> int:
+    """The cap counts each calendar month that the dates reach into."""
+    month_count, start_date, end_date = household.month_count or 12, household.start_date, household.end_date
+    if start_date is None or end_date is None:
+        return month_count
+    first_month = start_date.month if start_date.year == year else 1
+    return max(month_count, end_date.month - first_month + 1)
 
 
 def itemize_double_household(person: Person, parameters: YearParameters) -> Details:
@@ -56,7 +65,7 @@ def itemize_double_household(person: Person, parameters: YearParameters) -> Deta
     distance_km, trip_count = household.distance_km or 0, household.trip_count or 0
     trip_cents = ceil_to_euro(calculate_distance_allowance(distance_km, trip_count, parameters))
     lodging = create_detail("secondHome", ceil_to_euro(household.lodging_cents or 0))
-    maximum_cents = (household.month_count or 12) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS
+    maximum_cents = count_second_home_months(household, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS
     details = [
         *cap_details([lodging], maximum_cents, "secondHomeCap"),
         create_detail("secondHomeFurniture", ceil_to_euro(household.furniture_cents or 0)),

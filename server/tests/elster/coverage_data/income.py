@@ -218,7 +218,7 @@ UNMAPPED_REASONS = {
     "person.employments.*.grossWageCents": DERIVED,
     "person.miniJobTaxation": "a flat-taxed mini-job is not declared, and any other has a wage statement",
     "person.commutes.*.usesCar": DERIVED,
-    "person.doubleHousehold.monthCount": "the dates are sent instead, and a problem is reported if they cover less",
+    "person.doubleHousehold.monthCount": "the dates are sent: fewer months are blocked, and more raise the cap",
     **{f"person.capital.{field.alias}": DERIVED for field in CertificateAmounts.model_fields.values()},
     "person.capital.certificates.*.label": "Anlage KAP takes the sum of all banks",
     "person.capital.funds.*.label": "Anlage KAP-INV takes the sum of each fund type",

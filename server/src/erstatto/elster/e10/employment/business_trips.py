@@ -17,6 +17,14 @@ from erstatto.tax.year_table import YearParameters
 COST_LABELS = {"drivenKm": "{distanceKm} km mit dem privaten Pkw", "tripCosts": "Fahrkarten, Übernachtung und Parken"}
 
 
+def split_reimbursement(income: PersonIncome, parameters: YearParameters) -> tuple[int, int]:
+    """Return the part that covers the costs of the trips, and the rest, which covers per diems."""
+    details = itemize_business_trips(income.person, parameters)
+    reimbursed_cents = -sum_details_by_key(details, "tripReimbursement")
+    cost_cents = min(reimbursed_cents, sum_details_by_key(details, *COST_LABELS, "vehicleNights"))
+    return cost_cents, reimbursed_cents - cost_cents
+
+
 def create_travel_cost_block(income: PersonIncome, parameters: YearParameters) -> Block | None:
     trips, path = income.person.business_trips or BusinessTrips(), f"{income.role}.businessTrips"
     rows = [
@@ -29,12 +37,12 @@ def create_travel_cost_block(income: PersonIncome, parameters: YearParameters) -
         *list_row_blocks("Fahrt", "E0205003", "E0205004", rows),
         create_sum_block("E0205518", rows),
         create_block("PB_Kraftf", create_count("E0206501", trips.vehicle_night_count, f"{path}.vehicleNightCount")),
-        create_block("Rk_Ersatz", create_euros("E0205608", floor_to_euro(trips.reimbursed_cents or 0))),
+        create_block("Rk_Ersatz", create_euros("E0205608", split_reimbursement(income, parameters)[0])),
         answer_path=f"{path}.costCents",
     )
 
 
-def create_per_diem_block(income: PersonIncome) -> Block | None:
+def create_per_diem_block(income: PersonIncome, parameters: YearParameters) -> Block | None:
     """The reduction for meals must not exceed the domestic per diems, so its remainder lowers the foreign ones."""
     trips, path = income.person.business_trips or BusinessTrips(), f"{income.role}.businessTrips"
     details = itemize_trip_meals(trips, income.person)
@@ -43,6 +51,7 @@ def create_per_diem_block(income: PersonIncome) -> Block | None:
     foreign_cents = sum_details_by_key(details, "foreignPerDiems") - (reduction_cents - domestic_reduction_cents)
     day_count = sum_cents(trips.partial_day_count, trips.travel_day_count, trips.full_day_count)
     subsidy_cents = floor_to_euro(sum_statement_lines(income.person, "meal_subsidy_cents"))
+    subsidy_cents += split_reimbursement(income, parameters)[1]
     return create_block(
         "VMA",
         FilingProblem("tooManyDays", f"{path}.partialDayCount", MAX_DAY_COUNT) if day_count > MAX_DAY_COUNT else None,

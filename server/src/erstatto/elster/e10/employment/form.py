@@ -29,6 +29,6 @@ def create_employment_form(context: ReturnContext, income: PersonIncome) -> Bloc
             create_training_block(income, parameters),
             create_other_expense_block(income, context.year),
             create_travel_cost_block(income, parameters),
-            create_per_diem_block(income),
+            create_per_diem_block(income, parameters),
         ),
     )
