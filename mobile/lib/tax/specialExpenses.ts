@@ -33,15 +33,25 @@ function calculateChurchTaxFlows(unit: TaxUnit, isCapitalInTariff: boolean): [nu
   return [ceilToEuro(paidCents), floorToEuro(sumBy(persons, (person) => person.churchTaxRefundCents))];
 }
 
-/** Childcare and school fees, § 10 (1) nos. 5 and 9 EStG. Each cap applies per child, not per parent. */
+function subtractOtherParent(totalCents: number, otherParentCents?: number | null): number {
+  return Math.max(0, totalCents - (otherParentCents ?? 0));
+}
+
+/**
+ * Childcare and school fees, § 10 (1) nos. 5 and 9 EStG.
+ * Each cap applies per child, so two parents who can both deduct have half of it each (BMF, 14 March 2012).
+ */
 function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
   const { child, label } = claim;
-  const { childcareFraction, childcareMaximumCents: maximumCents, year } = unit.parameters;
+  const { childcareFraction, childcareMaximumCents, year } = unit.parameters;
   const details: Details = [];
   if (child.childcareCents && child.birthDate) {
     const [numerator, denominator] = childcareFraction;
-    const cents = Math.min(ceilDivide(child.childcareCents * numerator, denominator), maximumCents);
-    const values = { label, paidCents: child.childcareCents, fraction: `${numerator}/${denominator}`, maximumCents };
+    const paidCents = subtractOtherParent(child.childcareCents, child.otherParentChildcareCents);
+    const parentCount = child.otherParentChildcareCents && child.parentsLiveTogether ? 2 : 1;
+    const maximumCents = floorDivide(childcareMaximumCents, parentCount);
+    const cents = Math.min(ceilDivide(ceilToEuro(paidCents) * numerator, denominator), maximumCents);
+    const values = { label, paidCents, fraction: `${numerator}/${denominator}`, maximumCents };
     if (child.livesInHousehold === false) {
       details.push(createDetail("childcareOutsideHousehold", 0, { label }));
     } else if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
@@ -51,11 +61,10 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
     }
   }
   if (child.schoolFeeCents) {
-    const cents = Math.min(
-      calculatePercentUp(child.schoolFeeCents, law.SCHOOL_FEE_PERCENT),
-      law.SCHOOL_FEE_MAXIMUM_CENTS,
-    );
-    const values = { label, paidCents: child.schoolFeeCents };
+    const paidCents = subtractOtherParent(child.schoolFeeCents, child.otherParentSchoolFeeCents);
+    const maximumCents = floorDivide(law.SCHOOL_FEE_MAXIMUM_CENTS, child.otherParentSchoolFeeCents ? 2 : 1);
+    const cents = Math.min(calculatePercentUp(ceilToEuro(paidCents), law.SCHOOL_FEE_PERCENT), maximumCents);
+    const values = { label, paidCents, maximumCents };
     details.push(createDetail("schoolFees", calculateChildCostShare(unit, claim, cents), values));
   }
   return details;

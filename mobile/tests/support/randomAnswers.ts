@@ -12,6 +12,7 @@ const AMOUNT_MAXIMUMS_CENTS = [0, 500_00, 2_000_00, 2_000_00, 20_000_00, 150_000
 const FIXED_VALUES = {
   postalCode: "20095",
   taxNumber: "4181508154",
+  spouseTaxNumber: "4181508154",
   officeNumber: "2241",
   taxId: "86095742719",
 };

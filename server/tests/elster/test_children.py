@@ -165,3 +165,14 @@ def test_claims_the_disability_allowance_and_the_flat_amount_for_journeys():
 def test_blocks_a_15th_child():
     document = create_document() | {"children": create_items(*[MIA] * 15)}
     assert list_form_problems("Kind", document) == [("tooManyPeople", "children")]
+
+
+def test_declares_childcare_of_both_parents_and_the_own_part():
+    values = read_block("Kind", "KBK", create_single_parent(**CHILDCARE, otherParentChildcareCents=1_000_00))
+    assert (values["Art/Sum/E0506105"], values["Elt_k_ZV/Kosten/Sum/E0506604"]) == ("3001", "2001")
+
+
+def test_declares_school_fees_of_both_parents_and_the_own_part():
+    document = create_single_parent(schoolFeeCents=2_400_00, otherParentSchoolFeeCents=400_00, schoolName="Schule")
+    values = read_block("Kind", "Schulgeld", document)
+    assert (values["Sum/E0505607"], values["Elt_k_ZV/E0504505"]) == ("2400", "2000")

@@ -185,3 +185,16 @@ def test_education_allowance_is_half_until_other_parents_death():
     # 6 × 50 + 6 × 100.
     child = create_bereaved_child(STUDENT | {"adultStatus": "trainingAway"}, "2025-07-20")
     assert calculate_line("extraordinaryBurdens", create_unmarried_parent(child)) == 900_00
+
+
+@pytest.mark.parametrize(("lives_together", "expected_cents"), [(False, 3_200_00), (True, 2_400_00)])
+def test_parent_deducts_own_childcare_payments(lives_together, expected_cents):
+    # 80% of 4,000. In one household both parents can deduct, so each has half of the 4,800.
+    costs = {"childcareCents": 5_000_00, "otherParentChildcareCents": 1_000_00, "parentsLiveTogether": lives_together}
+    assert calculate_line("specialExpenses", create_unmarried_parent(MINOR | costs)) == expected_cents
+
+
+@pytest.mark.parametrize(("fee_cents", "expected_cents"), [(5_000_00, 1_200_00), (12_000_00, 2_500_00)])
+def test_parent_deducts_own_school_fees_up_to_half_of_cap(fee_cents, expected_cents):
+    costs = {"schoolFeeCents": fee_cents, "otherParentSchoolFeeCents": 1_000_00}
+    assert calculate_line("specialExpenses", create_unmarried_parent(MINOR | costs)) == expected_cents

@@ -41,17 +41,26 @@ def calculate_church_tax_flows(unit: TaxUnit, is_capital_in_tariff: bool) -> tup
     return ceil_to_euro(paid_cents), floor_to_euro(refund_cents)
 
 
+def subtract_other_parent(total_cents: int | None, other_parent_cents: int | None) -> int:
+    return max(0, (total_cents or 0) - (other_parent_cents or 0))
+
+
 def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
-    """Childcare and school fees, § 10 (1) nos. 5 and 9 EStG. Each cap applies per child, not per parent."""
+    """Childcare and school fees, § 10 (1) nos. 5 and 9 EStG.
+
+    Each cap applies per child, so two parents who can both deduct have half of it each (BMF, 14 March 2012).
+    """
     child, parameters = claim.child, unit.parameters
     details = []
     if child.childcare_cents and child.birth_date:
         numerator, denominator = parameters.childcare_fraction
-        maximum_cents = parameters.childcare_maximum_cents
-        cents = min(ceil_divide(child.childcare_cents * numerator, denominator), maximum_cents)
+        paid_cents = subtract_other_parent(child.childcare_cents, child.other_parent_childcare_cents)
+        parent_count = 2 if child.other_parent_childcare_cents and child.parents_live_together else 1
+        maximum_cents = parameters.childcare_maximum_cents // parent_count
+        cents = min(ceil_divide(ceil_to_euro(paid_cents) * numerator, denominator), maximum_cents)
         values: DetailValues = {
             "label": claim.label,
-            "paidCents": child.childcare_cents,
+            "paidCents": paid_cents,
             "fraction": f"{numerator}/{denominator}",
             "maximumCents": maximum_cents,
         }
@@ -62,8 +71,10 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
         else:
             details.append(create_detail("childcareAboveAge", 0, {"label": claim.label}))
     if child.school_fee_cents:
-        cents = min(calculate_percent_up(child.school_fee_cents, law.SCHOOL_FEE_PERCENT), law.SCHOOL_FEE_MAXIMUM_CENTS)
-        values = {"label": claim.label, "paidCents": child.school_fee_cents}
+        paid_cents = subtract_other_parent(child.school_fee_cents, child.other_parent_school_fee_cents)
+        maximum_cents = law.SCHOOL_FEE_MAXIMUM_CENTS // (2 if child.other_parent_school_fee_cents else 1)
+        cents = min(calculate_percent_up(ceil_to_euro(paid_cents), law.SCHOOL_FEE_PERCENT), maximum_cents)
+        values = {"label": claim.label, "paidCents": paid_cents, "maximumCents": maximum_cents}
         details.append(create_detail("schoolFees", calculate_child_cost_share(unit, claim, cents), values))
     return details
 

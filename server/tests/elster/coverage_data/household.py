@@ -14,7 +14,12 @@ CHILD = {
     "livesInHousehold": True,
     "topics": [],
 }
-CHILDCARE = {"topics": ["childcare"], "childcareCents": 3_000_00, "childcareProvider": "Kita Sonnenschein, Köln"}
+CHILDCARE = {
+    "topics": ["childcare"],
+    "childcareCents": 3_000_00,
+    "otherParentChildcareCents": 1_000_00,
+    "childcareProvider": "Kita Sonnenschein, Köln",
+}
 STUDYING_CHILD = CHILD | {
     "birthDate": "2002-05-04",
     "taxId": "57549285017",
@@ -29,6 +34,7 @@ STUDYING_CHILD = CHILD | {
     "awayAddress": "Am Hof 1, 53113 Bonn",
     "topics": ["schoolFees", "healthInsurance", "disability"],
     "schoolFeeCents": 2_400_00,
+    "otherParentSchoolFeeCents": 400_00,
     "schoolName": "Freie Schule Bonn",
     "healthInsuranceCents": 1_400_00,
     "careInsuranceCents": 300_00,

@@ -12,7 +12,7 @@ from erstatto.interview.builders import (
     require_option,
     require_selection,
 )
-from erstatto.interview.catalog_model import Collection, Condition, Entry
+from erstatto.interview.catalog_model import Collection, Condition, Entry, Field
 
 CHILD = "children.*"
 HAS_CHILDREN = require_selection(TAXPAYER.circumstances, "children")
@@ -22,6 +22,10 @@ IS_SINGLE_PARENT = "household.isSingleParent"
 
 def require_child_topic(topic: str) -> list[Condition]:
     return [require_selection(f"{CHILD}.topics", topic)]
+
+
+def create_other_parent_amount(name: str, total_name: str) -> Field:
+    return create_amount(f"{CHILD}.{name}", limit_path=f"{CHILD}.{total_name}", conditions=[HAS_OTHER_PARENT])
 
 
 CHILD_PAGES = [
@@ -56,12 +60,14 @@ CHILD_PAGES = [
     create_page(
         "childcare",
         create_field(f"{CHILD}.childcareCents", "money"),
+        create_other_parent_amount("otherParentChildcareCents", "childcareCents"),
         create_field(f"{CHILD}.childcareProvider", "text"),
         when=require_child_topic("childcare"),
     ),
     create_page(
         "schoolFees",
         create_field(f"{CHILD}.schoolFeeCents", "money"),
+        create_other_parent_amount("otherParentSchoolFeeCents", "schoolFeeCents"),
         create_field(f"{CHILD}.schoolName", "text"),
         when=require_child_topic("schoolFees"),
     ),

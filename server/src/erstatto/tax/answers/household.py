@@ -74,8 +74,10 @@ class Child(CamelModel):
     status_end_month: Month | None = None
     topics: Options[Literal["childcare", "schoolFees", "healthInsurance", "disability"]] | None = None
     childcare_cents: Cents | None = None
+    other_parent_childcare_cents: Cents | None = None  # part of childcare_cents
     childcare_provider: Text | None = None
     school_fee_cents: Cents | None = None
+    other_parent_school_fee_cents: Cents | None = None  # part of school_fee_cents
     school_name: Text | None = None
     health_insurance_cents: Cents | None = None
     disability_degree: Percent | None = None

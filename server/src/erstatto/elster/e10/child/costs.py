@@ -9,7 +9,7 @@ from erstatto.elster.nodes import Block, Entry, create_block
 from erstatto.tax import statutory_values as law
 from erstatto.tax.children import get_last_younger_month, list_single_parent_months
 from erstatto.tax.money import ceil_to_euro
-from erstatto.tax.special_expenses import itemize_child_costs
+from erstatto.tax.special_expenses import itemize_child_costs, subtract_other_parent
 from erstatto.tax.tax_unit import calculate_child_cost_share
 
 # The block and the identifiers of health and care insurance, by policyholder.
@@ -48,9 +48,10 @@ def create_school_block(context: ChildContext) -> Block | None:
     if not child.school_fee_cents:
         return None
     rows = [ItemRow(child.school_name or "", ceil_to_euro(child.school_fee_cents))]
+    paid_cents = subtract_other_parent(child.school_fee_cents, child.other_parent_school_fee_cents)
     own_share = create_block(
         "Elt_k_ZV",
-        create_euros("E0504505", calculate_own_cost(context, child.school_fee_cents), keeps_zero=True),
+        create_euros("E0504505", calculate_own_cost(context, paid_cents), keeps_zero=True),
         create_cap_share_entry("E0504603", context),
     )
     return create_block(
@@ -92,7 +93,8 @@ def create_parents_household_block(context: ChildContext, months: list[int]) -> 
 
 
 def create_own_childcare_block(context: ChildContext, period: Period) -> Block | None:
-    own_cents = calculate_own_cost(context, context.child.childcare_cents)
+    paid_cents = subtract_other_parent(context.child.childcare_cents, context.child.other_parent_childcare_cents)
+    own_cents = calculate_own_cost(context, paid_cents)
     return create_block(
         "Elt_k_ZV",
         create_block(
