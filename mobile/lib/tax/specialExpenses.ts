@@ -50,12 +50,13 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
     const paidCents = subtractOtherParent(child.childcareCents, child.otherParentChildcareCents);
     const parentCount = child.otherParentChildcareCents && child.parentsLiveTogether ? 2 : 1;
     const maximumCents = floorDivide(childcareMaximumCents, parentCount);
-    const cents = Math.min(ceilDivide(ceilToEuro(paidCents) * numerator, denominator), maximumCents);
+    const ownCents = ceilToEuro(ceilDivide(calculateChildCostShare(unit, claim, paidCents) * numerator, denominator));
+    const cents = Math.min(ownCents, calculateChildCostShare(unit, claim, maximumCents));
     const values = { label, paidCents, fraction: `${numerator}/${denominator}`, maximumCents };
     if (child.livesInHousehold === false) {
       details.push(createDetail("childcareOutsideHousehold", 0, { label }));
     } else if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
-      details.push(createDetail("childcare", calculateChildCostShare(unit, claim, cents), values));
+      details.push(createDetail("childcare", cents, values));
     } else {
       details.push(createDetail("childcareAboveAge", 0, { label }));
     }
@@ -63,9 +64,10 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
   if (child.schoolFeeCents) {
     const paidCents = subtractOtherParent(child.schoolFeeCents, child.otherParentSchoolFeeCents);
     const maximumCents = floorDivide(law.SCHOOL_FEE_MAXIMUM_CENTS, child.otherParentSchoolFeeCents ? 2 : 1);
-    const cents = Math.min(calculatePercentUp(ceilToEuro(paidCents), law.SCHOOL_FEE_PERCENT), maximumCents);
+    const ownCents = calculatePercentUp(calculateChildCostShare(unit, claim, paidCents), law.SCHOOL_FEE_PERCENT);
+    const cents = Math.min(ownCents, calculateChildCostShare(unit, claim, maximumCents));
     const values = { label, paidCents, maximumCents };
-    details.push(createDetail("schoolFees", calculateChildCostShare(unit, claim, cents), values));
+    details.push(createDetail("schoolFees", cents, values));
   }
   return details;
 }

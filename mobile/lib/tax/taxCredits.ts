@@ -21,9 +21,9 @@ function itemizeTradeTaxCredit(unit: TaxUnit, base: IncomeBase, taxCents: number
   return adjustDetails(details, Math.min(sumDetails(details), maximumCents), "tradeTaxCreditCap");
 }
 
-/** § 35a EStG. The caps apply per household, so individually assessed spouses divide the credit. */
+/** § 35a EStG. The caps apply per household, so individually assessed spouses divide them like the costs. */
 function itemizeHouseholdCredits(unit: TaxUnit): Details {
-  const { deductions } = unit;
+  const [{ deductions }, percent] = [unit, unit.shares.householdServicePercent];
   const rows = [
     ["householdMiniJob", deductions.householdMiniJobCents, law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS],
     ["householdServices", deductions.householdServiceCents, law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS],
@@ -32,9 +32,9 @@ function itemizeHouseholdCredits(unit: TaxUnit): Details {
   const details: Details = [];
   for (const [key, paidCents, maximumCents] of rows) {
     if (!paidCents) continue;
-    const cents = Math.min(calculatePercentUp(ceilToEuro(paidCents), law.HOUSEHOLD_CREDIT_PERCENT), maximumCents);
-    const shareCents = calculateCostShare(unit, cents, unit.shares.householdServicePercent);
-    details.push(createDetail(key, shareCents, { paidCents, maximumCents }));
+    const ownCents = calculatePercentUp(calculateCostShare(unit, paidCents, percent), law.HOUSEHOLD_CREDIT_PERCENT);
+    const cents = Math.min(ownCents, calculateCostShare(unit, maximumCents, percent));
+    details.push(createDetail(key, cents, { paidCents, maximumCents }));
   }
   return details;
 }

@@ -5,7 +5,14 @@ A wage less 1,230 and 36 is the taxable income.
 
 import pytest
 
-from tests.factories import calculate_document, create_couple_document, create_document, create_earner, create_items
+from tests.factories import (
+    calculate_document,
+    calculate_line,
+    create_couple_document,
+    create_document,
+    create_earner,
+    create_items,
+)
 
 
 def create_couple(assessment_type, **sections):
@@ -100,3 +107,9 @@ def test_widowed_splitting_leaves_saver_allowance_single():
     # 14,640 + (3,000 - 1,000) × 25%.
     document = create_widowed_document("2024-06-01", capital={"incomeCents": 3_000_00})
     assert calculate_document(document).income_tax_cents == 15_140_00
+
+
+def test_credit_follows_from_each_spouses_own_costs():
+    # 20% of 701 and of 301, each rounded up.
+    costs = {"deductions": {"craftsmanLaborCents": 1_001_00}, "taxpayerShares": {"householdServicePercent": 70}}
+    assert calculate_line("taxCredits", create_couple("individual", **costs)) == 141_00 + 61_00

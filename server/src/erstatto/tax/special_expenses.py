@@ -57,7 +57,8 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
         paid_cents = subtract_other_parent(child.childcare_cents, child.other_parent_childcare_cents)
         parent_count = 2 if child.other_parent_childcare_cents and child.parents_live_together else 1
         maximum_cents = parameters.childcare_maximum_cents // parent_count
-        cents = min(ceil_divide(ceil_to_euro(paid_cents) * numerator, denominator), maximum_cents)
+        cents = ceil_to_euro(ceil_divide(calculate_child_cost_share(unit, claim, paid_cents) * numerator, denominator))
+        cents = min(cents, calculate_child_cost_share(unit, claim, maximum_cents))
         values: DetailValues = {
             "label": claim.label,
             "paidCents": paid_cents,
@@ -67,15 +68,16 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
         if child.lives_in_household is False:
             details.append(create_detail("childcareOutsideHousehold", 0, {"label": claim.label}))
         elif parameters.year - child.birth_date.year <= law.CHILDCARE_AGE_LIMIT or child.disability_degree:
-            details.append(create_detail("childcare", calculate_child_cost_share(unit, claim, cents), values))
+            details.append(create_detail("childcare", cents, values))
         else:
             details.append(create_detail("childcareAboveAge", 0, {"label": claim.label}))
     if child.school_fee_cents:
         paid_cents = subtract_other_parent(child.school_fee_cents, child.other_parent_school_fee_cents)
         maximum_cents = law.SCHOOL_FEE_MAXIMUM_CENTS // (2 if child.other_parent_school_fee_cents else 1)
-        cents = min(calculate_percent_up(ceil_to_euro(paid_cents), law.SCHOOL_FEE_PERCENT), maximum_cents)
+        cents = calculate_percent_up(calculate_child_cost_share(unit, claim, paid_cents), law.SCHOOL_FEE_PERCENT)
+        cents = min(cents, calculate_child_cost_share(unit, claim, maximum_cents))
         values = {"label": claim.label, "paidCents": paid_cents, "maximumCents": maximum_cents}
-        details.append(create_detail("schoolFees", calculate_child_cost_share(unit, claim, cents), values))
+        details.append(create_detail("schoolFees", cents, values))
     return details
 
 

@@ -30,8 +30,8 @@ def itemize_trade_tax_credit(unit: TaxUnit, base: IncomeBase, tax_cents: int) ->
 
 
 def itemize_household_credits(unit: TaxUnit) -> Details:
-    """§ 35a EStG. The caps apply per household, so individually assessed spouses divide the credit."""
-    deductions = unit.deductions
+    """§ 35a EStG. The caps apply per household, so individually assessed spouses divide them like the costs."""
+    deductions, percent = unit.deductions, unit.shares.household_service_percent
     rows = [
         ("householdMiniJob", deductions.household_mini_job_cents, law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS),
         ("householdServices", deductions.household_service_cents, law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS),
@@ -40,10 +40,10 @@ def itemize_household_credits(unit: TaxUnit) -> Details:
     details = []
     for key, paid_cents, maximum_cents in rows:
         if paid_cents:
-            cents = min(calculate_percent_up(ceil_to_euro(paid_cents), law.HOUSEHOLD_CREDIT_PERCENT), maximum_cents)
+            cents = calculate_percent_up(calculate_cost_share(unit, paid_cents, percent), law.HOUSEHOLD_CREDIT_PERCENT)
+            cents = min(cents, calculate_cost_share(unit, maximum_cents, percent))
             values: DetailValues = {"paidCents": paid_cents, "maximumCents": maximum_cents}
-            share_cents = calculate_cost_share(unit, cents, unit.shares.household_service_percent)
-            details.append(create_detail(key, share_cents, values))
+            details.append(create_detail(key, cents, values))
     return details
 
 
