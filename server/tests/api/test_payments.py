@@ -111,4 +111,5 @@ def test_repeated_request_settles_a_pending_payment(filer, tax_return, switches)
     switches.payment_outcome = "pending"
     filer.pay_fee(tax_return)
     switches.payment_outcome = "paid"
-    assert [payment["state"] for payment in filer.pay_fee(tax_return).json["payments"]] == ["paid"]
+    filer.pay_fee(tax_return)
+    assert list_payment_states(filer, tax_return) == ["paid"]
