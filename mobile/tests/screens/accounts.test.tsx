@@ -106,6 +106,7 @@ it("warns before a sign-out that would discard unsynced answers", async () => {
   await server.setSwitches({ isOffline: true });
   await answerFirstQuestion();
   await pressButton("Overview");
+  await screen.findByText("Review and file");
   await pressButton("Back");
   await selectOption("tab", "Settings");
   await pressButton("Sign out");

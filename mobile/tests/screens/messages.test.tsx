@@ -95,9 +95,9 @@ it("takes an open thread from an advisor who loses the return", async () => {
 it("sends a message that was waiting at a 401 after the same user signs in again", async () => {
   const filer = await server.createFiler();
   await openSupportThread(filer);
-  await typeText("Message", "Still there");
+  await server.setSwitches({ isOffline: true });
+  await sendText("Still there");
   await server.setSwitches({ forcedStatusCode: 401 });
-  await pressButton("Send");
   await screen.findByText(/Your session has ended/);
   await server.setSwitches({});
 
