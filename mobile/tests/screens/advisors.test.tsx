@@ -13,7 +13,7 @@ import {
 } from "../../../dev/testing/staff";
 import { createSampleAnswers } from "../../../dev/testing/testServer";
 import { changeAnswers } from "../../../dev/testing/views";
-import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { pressButton, pressReturnRow, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -108,7 +108,7 @@ it("keeps the check of the notice as the current step while the advisor asks for
   await filer.http.put(`/returns/${taxReturn.id}/assessment`, { assessedRefundCents: 600_00 });
   await advisor.createNote(taxReturn, { kind: "documentRequest", text: "Please upload the notice." });
   await renderApp(server, { filer });
-  await pressButton(/^2026/);
+  await pressReturnRow(2026);
   expect(await screen.findByText("Check of your notice")).toBeVisible();
 });
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { deleteAnswer } from "@/lib/interview/paths";
 
 import { FREELANCER } from "../../../dev/testing/households";
-import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { pressButton, pressReturnRow, renderApp, selectOption, typeText } from "../support/app";
 import { createDevice } from "../support/device";
 import { setUpServer } from "../support/server";
 
@@ -13,7 +13,7 @@ async function openStatement(device = createDevice()) {
   const filer = await server.createFiler();
   await filer.createReturn(deleteAnswer(FREELANCER, "taxpayer.businesses.item1.assets"));
   await renderApp(server, { filer, device });
-  await pressButton(/^2026/);
+  await pressReturnRow(2026);
   await pressButton(/ profit$/);
   await screen.findByText("€10,290.00");
 }

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { fileReturn, saveNotice } from "../../../dev/testing/notices";
 import { createPremiumReturn, fileThroughAdvisor, TestAdvisor } from "../../../dev/testing/staff";
-import { pressButton, renderApp, typeText } from "../support/app";
+import { pressButton, pressReturnRow, renderApp, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -61,6 +61,6 @@ it("tells the filer that the advisor handles the objection", async () => {
   await fileThroughAdvisor(filer, await TestAdvisor.signIn(server), taxReturn);
   await saveNotice(filer, taxReturn);
   await renderApp(server, { filer });
-  await pressButton(/^2026/);
+  await pressReturnRow(2026);
   expect(await screen.findByText("Martina Musterfrau handles the objection")).toBeVisible();
 });

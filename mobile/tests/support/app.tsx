@@ -54,6 +54,11 @@ export async function pressButton(name: string | RegExp) {
   await pressElement("button", { name, disabled: false });
 }
 
+/** The deadline card on Home starts with the year too. */
+export async function pressReturnRow(year: number) {
+  await pressButton(new RegExp(`^${year}(?! return)`));
+}
+
 export async function selectOption(role: "radio" | "checkbox" | "tab", name: string | RegExp) {
   await pressElement(role, { name });
 }
