@@ -1,101 +1,32 @@
 """Runs the production entry points: the API, the sockets and a Celery worker, with Redis between them."""
 
 import json
-import os
 import shutil
-import socket
 import subprocess
 import sys
-import time
-from contextlib import ExitStack
 from io import BytesIO
-from pathlib import Path
 from urllib.error import HTTPError
 from urllib.request import Request, urlopen
 from uuid import uuid4
 
 import pytest
 import websocket
-from cryptography.fernet import Fernet
 from redis import Redis
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
-from erstatto_dev.databases import create_temporary_database
+from erstatto_dev.processes import wait_until
 from erstatto_dev.wage_statements.samples import create_sample_photo
 from tests.api.documents import INVOICE_PDF
 from tests.api.filer import CARD, PASSWORD, create_answers
 
 pytestmark = pytest.mark.infrastructure
 
-DEV_SERVER_DIRECTORY = Path(__file__).parents[3] / "dev" / "server"
-PYTHON = [sys.executable, "-m"]
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def wait_until(predicate, timeout_seconds=60):
-    deadline = time.monotonic() + timeout_seconds
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate was not met within timeout_seconds={timeout_seconds}"
-        time.sleep(0.2)
-
-
-def is_listening(port):
-    with socket.socket() as connection:
-        return connection.connect_ex(("127.0.0.1", port)) == 0
-
-
-def start_process(stack, command, environment=None):
-    process = stack.enter_context(subprocess.Popen(command, env=environment))
-    stack.callback(process.terminate)
-
 
 @pytest.fixture
-def stack():
-    with ExitStack() as exit_stack:
-        yield exit_stack
-
-
-@pytest.fixture
-def environment(stack, tmp_path):
-    """Start Redis, create the database, and return the settings of the processes."""
-    redis_port = find_free_port()
-    environment = os.environ | {
-        "PYTHONPATH": str(DEV_SERVER_DIRECTORY),
-        "DATABASE_URL": stack.enter_context(create_temporary_database()),
-        "ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-        "LOOKUP_KEY": Fernet.generate_key().decode(),
-        "BROKER_URL": f"redis://127.0.0.1:{redis_port}/0",
-        "RATE_LIMIT_STORAGE_URL": f"redis://127.0.0.1:{redis_port}/1",
-        "SOCKET_QUEUE_URL": f"redis://127.0.0.1:{redis_port}/2",
-        "MAIL_SERVER": "127.0.0.1",
-        "MAIL_SENDER": "erstatto@example.org",
-        "PUBLIC_URL": "https://api.example.org",
-        "STORAGE_URL": str(tmp_path),
-        "OPERATOR_NAME": "Musterfirma GmbH",
-        "OPERATOR_ADDRESS": "Musterstraße 1, 10115 Berlin",
-        "OPERATOR_VAT_ID": "DE123456789",
-        "ELSTER_MANUFACTURER_ID": "00000",
-        "SUPPORT_EMAIL": "support@example.org",
-        "PAYMENT_GATEWAY": "erstatto_dev.fake_gateways:FakePaymentGateway",
-        "FILING_GATEWAY": "erstatto_dev.fake_gateways:FakeFilingGateway",
-    }
-    start_process(stack, ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""])
-    subprocess.run([*PYTHON, "flask", "--app", "erstatto.wsgi", "db", "upgrade"], env=environment, check=True)
-    return environment
-
-
-@pytest.fixture
-def api_url(stack, environment):
-    api_port = find_free_port()
-    start_process(stack, [*PYTHON, "gunicorn", "-w2", f"-b127.0.0.1:{api_port}", "erstatto.wsgi:app"], environment)
-    start_process(stack, [*PYTHON, "celery", "--app", "erstatto.worker", "worker", "-c2"], environment)
-    wait_until(lambda: is_listening(api_port))
-    return f"http://127.0.0.1:{api_port}"
+def api_url(cluster):
+    cluster.start_worker()
+    return cluster.start_api()
 
 
 @pytest.fixture
@@ -141,13 +72,13 @@ def test_return_is_paid_and_filed_across_processes(send_request):
     assert send_request("GET", path)["status"] == "submitted"
 
 
-def test_logs_of_api_and_worker_omit_query_string_and_error_text(request, environment, tmp_path, capfd):
-    environment["GUNICORN_CMD_ARGS"] = "--access-logfile -"
+def test_logs_of_api_and_worker_omit_query_string_and_error_text(request, cluster, capfd):
+    cluster.environment["GUNICORN_CMD_ARGS"] = "--access-logfile -"
     send_request = request.getfixturevalue("send_request")  # Started here, the processes write to capfd.
     return_id = send_request("POST", "/returns", {"year": 2026, "incomeTypes": ["employment"]})["id"]
     form = {"type": "invoice", "file": FileStorage(BytesIO(INVOICE_PDF), "invoice.pdf")}
     document_id = send_request("POST", f"/returns/{return_id}/documents", form=form)["id"]
-    shutil.rmtree(tmp_path / "documents")
+    shutil.rmtree(cluster.directory / "storage" / "documents")
 
     with pytest.raises(HTTPError):
         send_request("GET", f"/documents/{document_id}?search=Mustermann")
@@ -159,18 +90,15 @@ def test_logs_of_api_and_worker_omit_query_string_and_error_text(request, enviro
     assert [text for text in ("Mustermann", "No such file", send_request.token) if text in output] == []
 
 
-def test_socket_process_relays_message_and_logout_from_api_process(stack, environment, send_request):
-    port = find_free_port()
-    command = [*PYTHON, "gunicorn", "-kgevent", "-w2", f"-b127.0.0.1:{port}", "erstatto.socket_wsgi:app"]
-    start_process(stack, command, environment)
-    wait_until(lambda: is_listening(port))
-    client = websocket.create_connection(f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket", timeout=60)
-    stack.callback(client.close)
+def test_socket_process_relays_message_and_logout_from_api_process(request, cluster, send_request):
+    socket_url = cluster.start_socket_server()
+    client = websocket.create_connection(f"{socket_url}/socket.io/?EIO=4&transport=websocket", timeout=60)
+    request.addfinalizer(client.close)
     # The packet types of Socket.IO: 0 opens, 40 connects, 41 disconnects and 42 is an event.
     assert client.recv().startswith("0")
     client.send("40" + json.dumps({"token": send_request.token}))
     assert client.recv().startswith("40")
-    queue = Redis.from_url(environment["SOCKET_QUEUE_URL"])
+    queue = Redis.from_url(cluster.environment["SOCKET_QUEUE_URL"])
     wait_until(queue.pubsub_channels)
 
     thread_id = send_request("GET", "/me")["id"]
