@@ -18,4 +18,5 @@ def render_item(item_type: str, item: object, _context: object) -> str | Literal
 with db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
     with context.begin_transaction():
+        context.execute("SET LOCAL statement_timeout = 0")  # A migration may rewrite a large table.
         context.run_migrations()

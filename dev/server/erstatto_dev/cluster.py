@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import BinaryIO
 
 from cryptography.fernet import Fernet
 
@@ -18,10 +19,12 @@ PYTHON = (sys.executable, "-m")
 
 
 class Cluster:
-    """A process reads `environment` when it starts."""
+    """A process reads `environment` when it starts. It writes to log_file, or else to the caller's output."""
 
-    def __init__(self, stack: ExitStack) -> None:
+    def __init__(self, stack: ExitStack, log_file: BinaryIO | None = None) -> None:
         self._stack = stack
+        self._log_file = log_file
+        self.processes: list[ProcessGroup] = []
         self._redis_port = find_free_port()
         self.directory = Path(stack.enter_context(TemporaryDirectory()))
         self.environment = os.environ | {
@@ -48,12 +51,17 @@ class Cluster:
         self.redis = self.start_redis()
 
     def start_process(self, *command: str) -> ProcessGroup:
-        process_group = ProcessGroup(command, self.environment)
+        process_group = ProcessGroup(command, self.environment, self._log_file)
+        self.processes.append(process_group)
         self._stack.callback(process_group.kill)
         return process_group
 
     def run_flask_command(self, *arguments: str) -> None:
-        subprocess.run([*PYTHON, "flask", "--app", "erstatto.wsgi", *arguments], env=self.environment, check=True)
+        command = (*PYTHON, "flask", "--app", "erstatto.wsgi", *arguments)
+        subprocess.run(command, env=self.environment, stdout=self._log_file, stderr=self._log_file, check=True)
+
+    def create_staff_account(self, role: str, email: str, password: str) -> None:
+        self.run_flask_command("staff", "create", role, email, "--name=Max Mustermann", f"--password={password}")
 
     def start_redis(self) -> ProcessGroup:
         options = ("--bind", "127.0.0.1", "--port", str(self._redis_port), "--save", "", "--loglevel", "warning")
@@ -64,19 +72,22 @@ class Cluster:
     def start_gunicorn(self, *arguments: str) -> str:
         """Return the server's host and port."""
         port = find_free_port()
-        self.start_process(*PYTHON, "gunicorn", f"--bind=127.0.0.1:{port}", *arguments)
+        self.start_process(*PYTHON, "gunicorn", f"--bind=127.0.0.1:{port}", "--no-control-socket", *arguments)
         wait_until(lambda: is_listening(port))
         return f"127.0.0.1:{port}"
 
     def start_api(self, worker_count: int = 1) -> str:
-        return "http://" + self.start_gunicorn(f"--workers={worker_count}", "--threads=4", "erstatto.wsgi:app")
+        options = (f"--workers={worker_count}", "--threads=4", "--keep-alive=75")
+        return "http://" + self.start_gunicorn(*options, "erstatto.wsgi:app")
 
     def start_socket_server(self, worker_count: int = 1) -> str:
         options = (f"--workers={worker_count}", "--worker-class=gevent", "--worker-connections=5000")
         return "ws://" + self.start_gunicorn(*options, "erstatto.socket_wsgi:app")
 
-    def start_worker(self) -> ProcessGroup:
-        return self.start_process(*PYTHON, "celery", "--app=erstatto.worker", "worker", "--concurrency=2")
+    def start_worker(self, *queue_names: str) -> ProcessGroup:
+        """Without queue_names, the worker takes the tasks of all queues."""
+        options = [f"--queues={','.join(queue_names)}", f"--hostname={queue_names[0]}@%h"] if queue_names else []
+        return self.start_process(*PYTHON, "celery", "--app=erstatto.worker", "worker", "--concurrency=2", *options)
 
     def start_beat(self) -> ProcessGroup:
         schedule_path = self.directory / "schedule"
@@ -84,9 +95,9 @@ class Cluster:
 
 
 @contextmanager
-def create_cluster() -> Iterator[Cluster]:
+def create_cluster(log_file: BinaryIO | None = None) -> Iterator[Cluster]:
     """Start Redis and migrate the database. Every process that the cluster starts is killed on exit."""
     with ExitStack() as stack:
-        cluster = Cluster(stack)
+        cluster = Cluster(stack, log_file)
         cluster.run_flask_command("db", "upgrade")
         yield cluster

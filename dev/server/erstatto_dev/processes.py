@@ -7,6 +7,7 @@ import subprocess
 import time
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
+from typing import BinaryIO
 
 POLLING_INTERVAL_SECONDS = 0.1
 
@@ -32,8 +33,13 @@ def wait_until(predicate: Callable[[], object], timeout_seconds: float = 90) -> 
 class ProcessGroup:
     """A command and all of its child processes."""
 
-    def __init__(self, command: Sequence[str], environment: Mapping[str, str]) -> None:
-        self._leader = subprocess.Popen(command, env=environment, start_new_session=True)
+    def __init__(
+        self, command: Sequence[str], environment: Mapping[str, str], log_file: BinaryIO | None = None
+    ) -> None:
+        self._leader = subprocess.Popen(
+            command, env=environment, stdout=log_file, stderr=log_file, start_new_session=True
+        )
+        self.command = command
         self.id = self._leader.pid
 
     def kill(self) -> None:

@@ -14,6 +14,8 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
+    # The most connections that one production process opens. An API process needs one per thread.
+    database_pool_size: Annotated[int, Field(ge=1)] = 4
     # Fernet keys, separated by commas. The first one encrypts, and all of them decrypt.
     encryption_keys: Annotated[list[SecretStr], NoDecode, Field(min_length=1)]
     # HMAC key of the look-up columns. Changing it makes existing accounts unreachable.

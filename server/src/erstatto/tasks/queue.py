@@ -7,6 +7,7 @@ from flask import Flask
 from kombu.exceptions import OperationalError
 
 from erstatto.settings import Settings
+from erstatto.tasks.routing import ROUTING_OPTIONS
 
 logger = logging.getLogger(__name__)
 
@@ -37,9 +38,11 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         imports=[f"erstatto.tasks.{name}" for name in TASK_MODULE_NAMES],
         task_ignore_result=True,
         task_publish_retry=False,
+        **ROUTING_OPTIONS,
         beat_schedule={
-            name: {"task": f"erstatto.tasks.{name}", "schedule": interval_seconds}
-            for name, interval_seconds in {
+            # A run that is still waiting when the next one is due is discarded, so that a backlog does not multiply.
+            name: {"task": f"erstatto.tasks.{name}", "schedule": interval, "options": {"expires": interval}}
+            for name, interval in {
                 "accounts.delete_expired_sessions": settings.recovery_interval_seconds,
                 "accounts.enqueue_account_mails": settings.recovery_interval_seconds,
                 "advisors.assign_waiting_returns": settings.recovery_interval_seconds,
