@@ -49,6 +49,15 @@ def student():
     return file_document(load_household("student"))
 
 
+@pytest.fixture(scope="module")
+def saver():
+    """3,000 of interest, of which 2,000 fall under the flat rate."""
+    answers = load_sample_answers()
+    answers["incomeTypes"].append("capital")
+    answers["taxpayer"]["capital"] = {"sources": ["foreignBroker"], "broker": {"interestCents": 3_000_00, "shareGainCents": 0}}
+    return file_document(answers)
+
+
 def test_every_figure_has_its_term_in_order():
     assert list(TERMS) == list(get_args(FigureKey))
 
@@ -156,6 +165,28 @@ def test_reasonable_burden_follows_higher_income():
     burden_cents = filed.figures["extraordinaryBurdens"] - 60_00
     comparison = compare_figures(filed, 0, workExpenses=2_165_00, extraordinaryBurdens=burden_cents)
     assert [difference.key for difference in comparison.differences] == ["workExpenses"]
+
+
+def test_hardship_adjustment_follows_lower_side_income():
+    # § 70 EStDV: 600 beside the wage are reduced by 820 - 600, so that 38,347 + 380 are taxable.
+    answers = load_sample_answers()
+    answers["incomeTypes"].append("side")
+    answers["taxpayer"]["sideIncome"] = {"sources": ["services"], "serviceIncomeCents": 900_00}
+    figures = {"otherIncome": 600_00, "totalIncome": 49_435_00, "taxableIncome": 38_727_00}
+    comparison = compare_figures(file_document(answers), 0, **figures)
+    assert [difference.key for difference in comparison.differences] == ["otherIncome"]
+
+
+def test_capital_income_can_be_typed_under_either_rate(saver):
+    assert {"capitalIncome", "capitalTax"} <= {line.key for line in compare_figures(saver, 0).lines}
+
+
+def test_move_of_capital_income_to_tariff_is_not_objectionable(saver):
+    comparison = compare_figures(saver, 0, capitalIncome=2_000_00, capitalTax=0)
+    assert [(each.key, each.is_objectionable) for each in comparison.differences] == [
+        ("capitalIncome", False),
+        ("capitalTax", False),
+    ]
 
 
 @pytest.mark.parametrize(("expense_cents", "expected"), [(2_165_00, True), (3_163_00, False), (4_000_00, False)])

@@ -51,7 +51,9 @@ def trace_differences(filed: FiledReturn, figures: Figures, offsets: Figures) ->
         previous, projected = projected, project_figures(filed, offsets)
         tax_effect_cents = calculate_refund(projected) - calculate_refund(previous)
         loss_effect_cents = calculate_year_loss(projected) - calculate_year_loss(previous)
-        is_adverse = tax_effect_cents < 0 or loss_effect_cents < 0
+        # § 32d (6) EStG moves capital income from the flat rate to the tariff only if that lowers the tax.
+        is_moved_to_tariff = key == "capitalIncome" and previous["capitalTax"] > 0 and figures.get("capitalTax", 0) == 0
+        is_adverse = (tax_effect_cents < 0 or loss_effect_cents < 0) and not is_moved_to_tariff
         differences.append(
             Difference(
                 key=key,

@@ -44,6 +44,8 @@ TERMS: dict[FigureKey, str] = {
 }
 # The other lines are listed only if the return has an amount in them.
 ALWAYS_LISTED_KEYS: tuple[FigureKey, ...] = ("totalIncome", "taxableIncome", "tariffTax", "incomeTax")
+# § 32d (6) EStG: with other figures, the tax office can move capital income from one of these lines to the other.
+CAPITAL_KEYS: tuple[FigureKey, ...] = ("capitalIncome", "capitalTax")
 SIGNED_KEYS: tuple[FigureKey, ...] = ("businessIncome", "rentalIncome")
 # The estimate shows these as side income, and a notice as income from self-employment.
 CHARITY_DETAIL_KEYS = ("instructor", "volunteer", "charityAllowance", "charityExpenses")
@@ -106,6 +108,7 @@ def collect_filed_figures(estimate: Estimate, role: PersonRole | None) -> Figure
 
 def list_filed_lines(filed: Figures) -> list[FiledLine]:
     can_have_loss = filed["totalIncome"] <= 0 or any(filed[key] for key in SIGNED_KEYS)
+    has_capital = any(filed[key] for key in CAPITAL_KEYS)
     return [
         FiledLine(
             key=key,
@@ -114,5 +117,5 @@ def list_filed_lines(filed: Figures) -> list[FiledLine]:
             can_be_negative=key in SIGNED_KEYS or (key == "totalIncome" and can_have_loss),
         )
         for key, term in TERMS.items()
-        if filed[key] or key in ALWAYS_LISTED_KEYS
+        if filed[key] or key in ALWAYS_LISTED_KEYS or (key in CAPITAL_KEYS and has_capital)
     ]

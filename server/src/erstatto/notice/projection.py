@@ -1,6 +1,6 @@
 """What the rest of a notice says once some of its lines differ from the filed ones. The rules are the engine's."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from erstatto.notice.models import FigureKey, Figures
 from erstatto.tax.assessment import calculate_tariff_tax, compare_child_allowances, itemize_credits, itemize_surcharges
@@ -8,6 +8,7 @@ from erstatto.tax.explanation import sum_details
 from erstatto.tax.extraordinary_burdens import itemize_extraordinary_burdens
 from erstatto.tax.losses import calculate_loss, itemize_loss_deduction
 from erstatto.tax.money import floor_to_euro
+from erstatto.tax.person_income import itemize_hardship_adjustment
 from erstatto.tax.special_expenses import itemize_special_expenses
 from erstatto.tax.tax_unit import TaxUnit
 from erstatto.tax.taxable_income import IncomeBase
@@ -27,6 +28,7 @@ INCOME_SIGNS: Signs = {
     "oldAgeRelief": -1,
     "singleParentRelief": -1,
 }
+NON_WAGE_SIGNS: Signs = {"businessIncome": 1, "rentalIncome": 1, "otherIncome": 1}
 DEDUCTION_SIGNS: Signs = {
     "lossDeduction": -1,
     "provisionExpenses": -1,
@@ -69,6 +71,13 @@ def calculate_year_loss(figures: Figures) -> int:
     return calculate_loss([figures["totalIncome"] + figures["oldAgeRelief"] + figures["singleParentRelief"]])
 
 
+def calculate_hardship_adjustment(unit: TaxUnit, added_income_cents: int) -> int:
+    """The adjustment depends on the sum of both spouses' incomes, so added_income_cents goes to the first."""
+    first, *others = unit.incomes
+    raised = replace(first, non_wage_amounts_cents=[*first.non_wage_amounts_cents, added_income_cents])
+    return sum_details(itemize_hardship_adjustment([raised, *others], unit.parameters.year))
+
+
 def project_figures(filed: FiledReturn, offsets: Figures) -> Figures:
     """Return all lines, each with its offset added. A line depends only on the lines before it in TERMS."""
     unit, base = filed.unit, filed.base
@@ -84,6 +93,7 @@ def project_figures(filed: FiledReturn, offsets: Figures) -> Figures:
         "specialExpenses", sum_details(itemize_special_expenses(unit, total_cents, base.is_capital_in_tariff)[0])
     )
     set_figure("extraordinaryBurdens", sum_details(itemize_extraordinary_burdens(unit, total_cents)))
+    set_figure("hardshipAdjustment", calculate_hardship_adjustment(unit, sum_figures(offsets, NON_WAGE_SIGNS)))
     income_cents = max(0, total_cents) + sum_figures(figures, DEDUCTION_SIGNS)
 
     claimed_cents, benefit_cents = map(sum_details, compare_child_allowances(unit, income_cents))
