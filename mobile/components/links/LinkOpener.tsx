@@ -36,7 +36,7 @@ export function LinkOpener({ user }: { user: User }): ReactElement {
       text={t("links.otherAccountText", { email: user.email })}
       onClose={close}
     >
-      <Button label={t("links.understood")} onPress={close} />
+      <Button label={t("common.understood")} onPress={close} />
     </Sheet>
   );
 }

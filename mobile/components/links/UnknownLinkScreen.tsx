@@ -13,7 +13,7 @@ export function UnknownLinkScreen(): ReactElement {
   return (
     <Screen title={<Logo />}>
       <EmptyState illustration="alert" title={t("links.unknownTitle")} text={t("links.unknownText")}>
-        <Button label={t("links.goHome")} onPress={() => router.dismissTo(getHomePath(role))} />
+        <Button label={t("common.toHome")} onPress={() => router.dismissTo(getHomePath(role))} />
       </EmptyState>
     </Screen>
   );

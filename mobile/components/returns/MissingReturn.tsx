@@ -20,7 +20,7 @@ export function MissingReturn(): ReactElement {
     <Screen title={<Logo />} onBack={router.back}>
       {isRefreshed && !hasSyncError ? (
         <EmptyState illustration="alert" title={t("links.returnGoneTitle")} text={t("links.returnGoneText")}>
-          <Button label={t("links.goHome")} onPress={() => router.dismissTo("/")} />
+          <Button label={t("common.toHome")} onPress={() => router.dismissTo("/")} />
         </EmptyState>
       ) : (
         <AccountDataFallback />

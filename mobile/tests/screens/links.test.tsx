@@ -73,6 +73,6 @@ it.each(["//example.org", "/unknown-screen"])("explains a link to %s and leads H
   const filer = await server.createFiler();
   await renderApp(server, { filer, initialUrl: createLink(filer, path) });
   await screen.findByText("This link leads nowhere");
-  await pressButton("Go to the start");
+  await pressButton("Back to Home");
   expect(await screen.findByText("No returns yet")).toBeVisible();
 });
