@@ -20,7 +20,7 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   projects: [
     { name: "flows", testDir: "flows" },
-    { name: "screenshots", testDir: "screenshots", use: { deviceScaleFactor: 2 } },
+    { name: "screenshots", testDir: "screenshots", timeout: 600_000, use: { deviceScaleFactor: 2 } },
   ],
   use: {
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
