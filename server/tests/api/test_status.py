@@ -28,6 +28,13 @@ def test_low_refund_needs_prepayment(filer):
     assert (tax_return["prepayReasons"], *get_progress(tax_return)) == (["lowRefund"], "awaitingPayment", "pay")
 
 
+def test_crypto_income_needs_prepayment_despite_refund_of_1000(filer):
+    tax_return = filer.create_planned_return(1_000_00)
+    answers = tax_return["answers"] | {"incomeTypes": ["employment", "crypto"]}
+    answers["taxpayer"]["crypto"] = {"gainCents": 500_00, "lossCents": 0}
+    assert filer.save_answers(tax_return, answers).json["prepayReasons"] == ["crypto"]
+
+
 def test_refund_of_522_needs_no_prepayment(filer):
     assert get_progress(filer.create_planned_return(522_00)) == ("ready", "submit")
 
