@@ -27,6 +27,7 @@ from erstatto.routes import (
     deletions,
     documents,
     health,
+    income_items,
     letters,
     links,
     messages,
@@ -130,6 +131,7 @@ def create_app(
     register_socket_handlers(socket_server)
     for module in (
         health,
+        income_items,
         accounts,
         credentials,
         deadlines,

@@ -64,6 +64,7 @@ def list_requests(ids):
         ("GET", RETURN, OWNER, None),
         ("PUT", RETURN + "/answers", OWNER, {"revision": 0, "answers": {}}),
         ("GET", RETURN + "/timeline", OWNER, None),
+        ("GET", RETURN + "/income-items", OWNER, None),
         ("GET", RETURN + "/access-log", OWNER, None),
         ("GET", RETURN + "/plans", OWNER, None),
         ("PUT", RETURN + "/plan", OWNER, {"planId": "standard"}),

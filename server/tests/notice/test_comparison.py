@@ -54,7 +54,10 @@ def saver():
     """3,000 of interest, of which 2,000 fall under the flat rate."""
     answers = load_sample_answers()
     answers["incomeTypes"].append("capital")
-    answers["taxpayer"]["capital"] = {"sources": ["foreignBroker"], "broker": {"interestCents": 3_000_00, "shareGainCents": 0}}
+    answers["taxpayer"]["capital"] = {
+        "sources": ["foreignBroker"],
+        "broker": {"interestCents": 3_000_00, "shareGainCents": 0},
+    }
     return file_document(answers)
 
 

@@ -2,6 +2,7 @@
 
 from typing import Literal
 
+from erstatto.tax.answers.business import TotalCategory
 from erstatto.tax.camel_model import CamelModel
 
 Category = Literal[
@@ -9,24 +10,8 @@ Category = Literal[
     "otherRevenue",
     "assetSale",
     "vatRefund",
-    "goods",
-    "subcontractors",
-    "wages",
-    "rent",
-    "phone",
-    "software",
-    "supplies",
-    "lowValueAssets",
+    TotalCategory,
     "assetPurchase",
-    "transport",
-    "accommodation",
-    "meals",
-    "gifts",
-    "advertising",
-    "training",
-    "advice",
-    "feesAndInsurance",
-    "interest",
     "otherExpense",
     "vatPayment",
     "neutral",
