@@ -83,10 +83,15 @@ def list_other_items(role: str, person: Person, parameters: YearParameters) -> I
         )
 
 
+def has_amount(item: IncomeItem) -> bool:
+    return any((item.gross_cents, item.withheld_tax_cents, item.expenses_cents))
+
+
 def list_income_items(answers: Answers, parameters: YearParameters) -> Iterator[IncomeItem]:
     """answers are normalized."""
     for role, person in (("taxpayer", answers.taxpayer), ("spouse", answers.spouse)):
         if person:
             yield from list_employment_items(role, person, parameters)
             yield from list_business_and_rental_items(role, person, parameters.year)
-            yield from list_other_items(role, person, parameters)
+            # Hidden answers leave an empty group behind.
+            yield from filter(has_amount, list_other_items(role, person, parameters))
