@@ -1,9 +1,11 @@
 // The documents of one account. Those with unsent changes are the upload queue.
 import { createStore, type Mutate, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import type { DocumentDetails, StoredDocument } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
+
+import { createPersistOptions } from "./persistOptions";
 
 export interface CachedDocument extends Omit<StoredDocument, "mime" | "uploadState" | "requestId"> {
   /** The advisor's request that the upload completes. */
@@ -57,12 +59,10 @@ export function getThumbnailFileName(id: string): string {
 
 export function createDocumentStore(userId: string, storage: KeyValueStorage): DocumentStore {
   return createStore<DocumentState>()(
-    persist((): DocumentState => ({ documentsById: {}, loadedReturnIds: [], pendingDraft: null }), {
-      name: getDocumentStorageName(userId),
-      version: 1,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
+    persist(
+      (): DocumentState => ({ documentsById: {}, loadedReturnIds: [], pendingDraft: null }),
+      createPersistOptions(storage, getDocumentStorageName(userId), 1),
+    ),
   );
 }
 

@@ -1,8 +1,10 @@
 // What the user has written and the server has not confirmed: drafts and the outbox.
 import { createStore, type Mutate, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import type { KeyValueStorage } from "@/lib/device/types";
+
+import { createPersistOptions } from "./persistOptions";
 
 /** id names its files on the device, and becomes the id of its message. */
 export interface LocalAttachment {
@@ -49,12 +51,10 @@ export function getOutboxStorageName(userId: string): string {
 
 export function createOutboxStore(userId: string, storage: KeyValueStorage): OutboxStore {
   return createStore<OutboxState>()(
-    persist((): OutboxState => ({ messages: [], draftsByThreadId: {} }), {
-      name: getOutboxStorageName(userId),
-      version: 1,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
+    persist(
+      (): OutboxState => ({ messages: [], draftsByThreadId: {} }),
+      createPersistOptions(storage, getOutboxStorageName(userId), 1),
+    ),
   );
 }
 

@@ -1,9 +1,11 @@
 import { createStore, type Mutate, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import type { Operator } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
 import type { Language } from "@/lib/i18n/format";
+
+import { createPersistOptions } from "./persistOptions";
 
 export interface Preferences {
   language: Language | "system";
@@ -16,11 +18,9 @@ export type PreferencesStore = Mutate<StoreApi<Preferences>, [["zustand/persist"
 
 export function createPreferencesStore(storage: KeyValueStorage): PreferencesStore {
   return createStore<Preferences>()(
-    persist((): Preferences => ({ language: "system", theme: "system" }), {
-      name: "erstatto.preferences",
-      version: 1,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
+    persist(
+      (): Preferences => ({ language: "system", theme: "system" }),
+      createPersistOptions(storage, "erstatto.preferences", 1),
+    ),
   );
 }

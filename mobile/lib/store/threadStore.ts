@@ -1,9 +1,11 @@
 // What the server has sent of the user's threads.
 import { createStore, type Mutate, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import type { Message, Schemas, SupportState, Thread, User } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
+
+import { createPersistOptions } from "./persistOptions";
 
 const PERSISTED_MESSAGE_COUNT = 30;
 
@@ -52,11 +54,8 @@ function trimHistories(state: ThreadState): ThreadState {
 export function createThreadStore(user: User, storage: KeyValueStorage): ThreadStore {
   return createStore<ThreadState>()(
     persist(() => EMPTY_STATE, {
-      name: getThreadStorageName(user.id),
-      version: 1,
-      storage: createJSONStorage(() => storage),
+      ...createPersistOptions(storage, getThreadStorageName(user.id), 1),
       partialize: (state) => (user.role === "filer" ? trimHistories(state) : EMPTY_STATE),
-      skipHydration: true,
     }),
   );
 }
