@@ -1,6 +1,6 @@
 // The cached data and the pending edits of one account.
 import { createStore, type Mutate, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
 import type { Deadline, DeletionSchedule, TaxReturn, TimelineEvent } from "@/lib/api/types";
 import type { KeyValueStorage } from "@/lib/device/types";
@@ -8,6 +8,10 @@ import type { Edit } from "@/lib/interview/edits";
 import type { LetterDraft } from "@/lib/notice/letterDraft";
 
 import { migrateAccountState } from "./accountMigrations";
+import { createPersistOptions } from "./persistOptions";
+
+/** An edit that is only previewed, or that an earlier release has queued, has no sequenceNumber. */
+export type PendingEdit = Edit & { sequenceNumber?: number };
 
 export interface RejectedEdit {
   edit: Edit;
@@ -16,7 +20,8 @@ export interface RejectedEdit {
 
 export interface CachedReturn {
   serverCopy: TaxReturn;
-  pendingEdits: Edit[];
+  /** Oldest first. */
+  pendingEdits: PendingEdit[];
   rejectedEdits: RejectedEdit[];
   /** Typed text that is not a valid answer yet, by path. */
   invalidTexts: Partial<Record<string, string>>;
@@ -25,6 +30,9 @@ export interface CachedReturn {
 }
 
 export interface AccountState {
+  /** The server records the last saved edit of a return under this id. */
+  clientId: string;
+  lastSequenceNumber: number;
   returnsById: Record<string, CachedReturn>;
   /** A late response must not bring these back, and their documents and messages follow them. */
   deletedReturnIds: string[];
@@ -54,10 +62,13 @@ export function getAccountStorageName(userId: string): string {
   return `erstatto.account.${userId}`;
 }
 
-export function createAccountStore(userId: string, storage: KeyValueStorage): AccountStore {
+/** newClientId is used unless storage holds one. */
+export function createAccountStore(userId: string, storage: KeyValueStorage, newClientId: string): AccountStore {
   return createStore<AccountState>()(
     persist(
       (): AccountState => ({
+        clientId: newClientId,
+        lastSequenceNumber: 0,
         returnsById: {},
         deletedReturnIds: [],
         deletionSchedule: null,
@@ -68,11 +79,8 @@ export function createAccountStore(userId: string, storage: KeyValueStorage): Ac
         letterDraftsByKey: {},
       }),
       {
-        name: getAccountStorageName(userId),
-        version: 3,
+        ...createPersistOptions(storage, getAccountStorageName(userId), 3),
         migrate: (state, version) => migrateAccountState(state as AccountState, version),
-        storage: createJSONStorage(() => storage),
-        skipHydration: true,
       },
     ),
   );
@@ -100,25 +108,44 @@ export function removeCachedReturn(store: AccountStore, id: string): void {
   }));
 }
 
-/** Responses can arrive out of order, so an older copy never replaces a newer one. */
-export function storeServerCopy(store: AccountStore, taxReturn: TaxReturn): void {
-  if (store.getState().deletedReturnIds.includes(taxReturn.id)) return;
-  const cached: CachedReturn | undefined = store.getState().returnsById[taxReturn.id];
-  if (!cached) {
-    insertCachedReturn(store, taxReturn.id, { ...EMPTY_LOCAL_STATE, serverCopy: taxReturn });
-    return;
-  }
-  const revisionDifference = taxReturn.revision - cached.serverCopy.revision;
-  const timeDifference = Date.parse(taxReturn.updatedAt) - Date.parse(cached.serverCopy.updatedAt);
-  if ((revisionDifference || timeDifference) >= 0)
-    updateCachedReturn(store, taxReturn.id, () => ({ serverCopy: taxReturn }));
+function isOlderCopy(first: TaxReturn, second: TaxReturn): boolean {
+  return (first.revision - second.revision || Date.parse(first.updatedAt) - Date.parse(second.updatedAt)) < 0;
+}
+
+/** Sending a saved edit again, after a lost response, would overwrite what another device has saved since. */
+function listUnsavedEdits(edits: PendingEdit[], taxReturn: TaxReturn, clientId: string): PendingEdit[] {
+  const savedNumber = taxReturn.lastEditNumbers[clientId] ?? 0;
+  return edits.slice(edits.findLastIndex(({ sequenceNumber = Infinity }) => sequenceNumber <= savedNumber) + 1);
+}
+
+/**
+ * Also dequeues the edits that taxReturn includes, and sentEdits if it is the response to them. Responses can arrive
+ * out of order, so an older copy never replaces a newer one.
+ */
+export function storeServerCopy(store: AccountStore, taxReturn: TaxReturn, sentEdits: Edit[] = []): void {
+  const { clientId, deletedReturnIds, returnsById } = store.getState();
+  if (deletedReturnIds.includes(taxReturn.id)) return;
+  const cached: CachedReturn = returnsById[taxReturn.id] ?? { ...EMPTY_LOCAL_STATE, serverCopy: taxReturn };
+  insertCachedReturn(store, taxReturn.id, {
+    ...cached,
+    serverCopy: isOlderCopy(taxReturn, cached.serverCopy) ? cached.serverCopy : taxReturn,
+    pendingEdits: listUnsavedEdits(cached.pendingEdits, taxReturn, clientId).filter((e) => !sentEdits.includes(e)),
+  });
 }
 
 export function enqueueEdits(store: AccountStore, id: string, edits: Edit[]): void {
-  updateCachedReturn(store, id, ({ pendingEdits, rejectedEdits }) => ({
-    pendingEdits: [...pendingEdits, ...edits],
-    rejectedEdits: rejectedEdits.filter((rejected) => !edits.some((edit) => edit.path === rejected.edit.path)),
-  }));
+  const { returnsById, lastSequenceNumber } = store.getState();
+  const cached: CachedReturn | undefined = returnsById[id];
+  if (!cached) return;
+  // A plain counter would repeat a number that was sent but not yet written to the device when the app ended.
+  const firstNumber = Math.max(lastSequenceNumber + 1, Date.now());
+  const numberedEdits = edits.map((edit, index) => ({ ...edit, sequenceNumber: firstNumber + index }));
+  const pendingEdits = [...cached.pendingEdits, ...numberedEdits];
+  const rejectedEdits = cached.rejectedEdits.filter(({ edit }) => !edits.some(({ path }) => path === edit.path));
+  store.setState({
+    lastSequenceNumber: firstNumber + edits.length - 1,
+    returnsById: { ...returnsById, [id]: { ...cached, pendingEdits, rejectedEdits } },
+  });
 }
 
 export function dequeueEdits(store: AccountStore, id: string, edits: Edit[]): void {

@@ -38,7 +38,7 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
   const storage = createEncryptedStorage(services, (isSaved) =>
     connectionStore.setState({ hasStorageError: !isSaved }),
   );
-  const store = createAccountStore(userId, storage);
+  const store = createAccountStore(userId, storage, services.createId());
   const documentStore = createDocumentStore(userId, storage);
   await Promise.all([store.persist.rehydrate(), documentStore.persist.rehydrate()]);
   // Starting with an empty store would overwrite the pending edits and uploads that could not be read.

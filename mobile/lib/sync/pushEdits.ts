@@ -30,7 +30,8 @@ function findRefusedEdits(edits: Edit[], fieldErrors: ApiError["fieldErrors"]): 
  * It throws if the edits have to wait for a later attempt.
  */
 export async function pushEdits(client: Client, store: AccountStore, id: string): Promise<void> {
-  const { serverCopy, pendingEdits } = store.getState().returnsById[id];
+  const { clientId, returnsById } = store.getState();
+  const { serverCopy, pendingEdits } = returnsById[id];
   if (isLocked(serverCopy)) {
     const lostEdits = pendingEdits.filter((edit) => !isEditApplied(serverCopy.answers, edit));
     rejectEdits(store, id, lostEdits, "returnLocked");
@@ -43,15 +44,19 @@ export async function pushEdits(client: Client, store: AccountStore, id: string)
     return;
   }
 
+  const { sequenceNumber } = pendingEdits[pendingEdits.length - 1];
+  const lastEdit = sequenceNumber ? { clientId, sequenceNumber } : null;
   try {
-    storeServerCopy(store, await saveAnswers(client, id, { revision: serverCopy.revision, answers }));
-    dequeueEdits(store, id, pendingEdits);
+    const savedCopy = await saveAnswers(client, id, { revision: serverCopy.revision, answers, lastEdit });
+    storeServerCopy(store, savedCopy, pendingEdits);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.code === "staleRevision" || error.code === "returnLocked") {
       const currentCopy = await fetchTaxReturn(client, id);
-      // Not storeServerCopy: the server's copy wins here even if it is older, as after a restored backup.
-      updateCachedReturn(store, id, () => ({ serverCopy: currentCopy }));
+      storeServerCopy(store, currentCopy);
+      // The refused copy gives way even to an older one, as after a restored backup.
+      if (store.getState().returnsById[id]?.serverCopy === serverCopy)
+        updateCachedReturn(store, id, () => ({ serverCopy: currentCopy }));
       return;
     }
     const refusedEdits = findRefusedEdits(pendingEdits, error.fieldErrors);

@@ -13,7 +13,7 @@ const VERSION_1 = {
 
 async function openStore(storedValue: object) {
   const storage = { getItem: async () => JSON.stringify(storedValue), setItem: jest.fn(), removeItem: jest.fn() };
-  const store = createAccountStore("user", storage);
+  const store = createAccountStore("user", storage, "client");
   await store.persist.rehydrate();
   return store.getState().returnsById.a;
 }

@@ -1,7 +1,8 @@
-"""Socket events. They carry ids only and tell the app what to fetch again, so a lost one loses no data."""
+"""Socket events. They carry no user data and tell the app what to fetch again, so a lost one loses nothing."""
 
 import logging
 from collections.abc import Callable
+from datetime import datetime
 from functools import partial
 from typing import Literal
 from uuid import UUID
@@ -32,13 +33,17 @@ def queue_call(call: Callable[[], object]) -> None:
     session.info.setdefault(PENDING_CALLS_KEY, []).append(call)
 
 
-def queue_room_event(room: str, name: EventName, row_id: UUID) -> None:
-    queue_call(partial(get_dependencies().socket_server.emit, name, {ID_FIELDS[name]: str(row_id)}, to=room))
+def queue_room_event(room: str, name: EventName, row_id: UUID, updated_at: datetime | None = None) -> None:
+    """With updated_at, an app that has this state of the row already does not fetch it."""
+    payload = {ID_FIELDS[name]: str(row_id)}
+    if updated_at:
+        payload["updatedAt"] = updated_at.isoformat()
+    queue_call(partial(get_dependencies().socket_server.emit, name, payload, to=room))
 
 
-def queue_event(user_id: UUID, name: EventName, row_id: UUID) -> None:
+def queue_event(user_id: UUID, name: EventName, row_id: UUID, updated_at: datetime | None = None) -> None:
     """Send the event to the user's sockets once the current transaction commits. A rollback drops it."""
-    queue_room_event(get_user_room(user_id), name, row_id)
+    queue_room_event(get_user_room(user_id), name, row_id, updated_at)
 
 
 def queue_disconnect(socket_id: str) -> None:

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from erstatto.bookkeeping.sums import TransactionSums
@@ -85,6 +85,8 @@ class TaxReturn(Entity):
     status: Mapped[ReturnStatus] = mapped_column(String(32))
     plan_id: Mapped[PlanId | None] = mapped_column(String(32))
     revision: Mapped[int]
+    # By client id, in the order of their last saves.
+    last_edit_numbers: Mapped[dict[str, int]] = mapped_column(JSON, default=dict, server_default="{}")
     answers: Mapped[Answers] = mapped_column(Encrypted(Answers))
     summary: Mapped[AnswersSummary] = mapped_column(Encrypted(AnswersSummary))
     filing_receipt: Mapped[str | None] = mapped_column(Encrypted(str))

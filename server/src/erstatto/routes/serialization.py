@@ -84,6 +84,7 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
         status=tax_return.status,
         next_action=get_next_action(tax_return),
         revision=tax_return.revision,
+        last_edit_numbers=tax_return.last_edit_numbers,
         answers=tax_return.answers,
         plan_id=get_valid_plan_id(tax_return),
         plan_notice=tax_return.plan_notice,

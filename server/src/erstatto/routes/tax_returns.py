@@ -44,7 +44,9 @@ def get_tax_return(tax_return_id: UUID) -> TaxReturnResponse:
 @blueprint.input(SaveAnswersRequest, arg_name="body")
 @blueprint.output(TaxReturnResponse)
 def save_answers(tax_return_id: UUID, body: SaveAnswersRequest) -> TaxReturnResponse:
-    tax_return = tax_returns.save_answers(tax_return_id, get_current_filer(), body.revision, body.answers)
+    tax_return = tax_returns.save_answers(
+        tax_return_id, get_current_filer(), body.revision, body.answers, body.last_edit
+    )
     return serialize_tax_return(tax_return)
 
 

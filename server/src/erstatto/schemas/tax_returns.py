@@ -17,6 +17,8 @@ from erstatto.tax.answers.household import Circumstance, IncomeType
 from erstatto.tax.answers.value_types import Options
 from erstatto.tax.camel_model import CamelModel
 
+MAX_SAFE_INTEGER = 2**53 - 1
+
 NextAction = Literal[
     "answerQuestions",
     "review",
@@ -43,9 +45,17 @@ class CreateReturnRequest(CamelModel):
     circumstances: Options[Circumstance] | None = None
 
 
+class LastEdit(CamelModel):
+    """The newest of the client's edits that the answers include."""
+
+    client_id: UUID
+    sequence_number: StrictInt = Field(ge=0, le=MAX_SAFE_INTEGER)
+
+
 class SaveAnswersRequest(CamelModel):
     revision: StrictInt
     answers: Answers
+    last_edit: LastEdit | None = None
 
 
 class SubmitRequest(CamelModel):
@@ -76,6 +86,7 @@ class TaxReturnResponse(AnswersSummary):
     status: ReturnStatus
     next_action: NextAction
     revision: int
+    last_edit_numbers: dict[str, int] = Field(description="The sequenceNumber of the last saved lastEdit, by clientId.")
     answers: Annotated[Answers, PlainSerializer(dump_answers)]
     plan_id: PlanId | None
     plan_notice: PlanNotice | None

@@ -1,5 +1,6 @@
 """The only way to load a return by id."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
@@ -12,6 +13,8 @@ from erstatto.models import TaxReturn, User
 from erstatto.models.staff_accesses import StaffAction
 from erstatto.services.access_log import log_read_access
 from erstatto.services.queue_state import refresh_queue_state
+
+APP_TIME_RESOLUTION = timedelta(milliseconds=1)
 
 
 def select_for_update(tax_return_id: UUID) -> Select[TaxReturn]:
@@ -67,9 +70,9 @@ def lock_tax_return_for_task(tax_return_id: UUID) -> TaxReturn:
 
 
 def commit_tax_return(tax_return: TaxReturn) -> None:
-    """The app orders responses by updated_at, so it changes with the child rows too."""
-    tax_return.updated_at = get_current_time()
+    """The app orders responses by updated_at, so it rises with each change, even on a host whose clock is behind."""
+    tax_return.updated_at = max(get_current_time(), tax_return.updated_at + APP_TIME_RESOLUTION)
     refresh_queue_state(tax_return)
     for user_id in filter(None, (tax_return.user_id, tax_return.advisor_id)):
-        queue_event(user_id, "returnChanged", tax_return.id)
+        queue_event(user_id, "returnChanged", tax_return.id, tax_return.updated_at)
     db.session.commit()

@@ -9,8 +9,10 @@ from erstatto.core.dependencies import get_current_date, get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, TimelineEvent, User
 from erstatto.models.tax_returns import EDITABLE_STATUSES
+from erstatto.schemas.tax_returns import LastEdit
 from erstatto.services.business_totals import update_business_totals
 from erstatto.services.current_returns import update_derived_data
+from erstatto.services.edit_numbers import record_last_edit
 from erstatto.services.filing_data import summarize_answers
 from erstatto.services.profiles import (
     ProfileValues,
@@ -97,13 +99,17 @@ def fill_editable_returns(user: User, values: ProfileValues, overwritten_ids: Co
         db.session.commit()
 
 
-def save_answers(tax_return_id: UUID, user: User, revision: int, answers: Answers) -> TaxReturn:
+def save_answers(
+    tax_return_id: UUID, user: User, revision: int, answers: Answers, last_edit: LastEdit | None = None
+) -> TaxReturn:
     tax_return = lock_tax_return(tax_return_id, user)
     require_editable(tax_return)
     if revision != tax_return.revision:
         raise ApiError(409, "staleRevision", f"revision={revision} is not the current revision {tax_return.revision}")
     changed_values = dict(extract_profile_values(answers).items() - extract_profile_values(tax_return.answers).items())
     apply_answers(tax_return, answers)
+    if last_edit:
+        record_last_edit(tax_return, last_edit)
     commit_tax_return(tax_return)
     if changed_values:
         update_profile(user, changed_values)

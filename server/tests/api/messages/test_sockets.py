@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import pytest
@@ -41,7 +41,15 @@ def test_socket_with_expired_token_is_refused(app, filer, clock):
 
 def test_change_to_return_reaches_its_filer(filer, socket):
     tax_return = filer.save_answers(filer.create_return().json, create_answers(400_00)).json
-    assert list_events(socket) == [("returnChanged", {"returnId": tax_return["id"]})]
+    updated_at = datetime.fromisoformat(tax_return["updatedAt"]).isoformat()
+    assert list_events(socket) == [("returnChanged", {"returnId": tax_return["id"], "updatedAt": updated_at})]
+
+
+def test_updated_at_rises_when_clock_is_behind(filer, clock):
+    created = filer.create_return().json
+    clock.time -= timedelta(seconds=5)
+    saved = filer.save_answers(created, {}).json
+    assert datetime.fromisoformat(saved["updatedAt"]) > datetime.fromisoformat(created["updatedAt"])
 
 
 def test_server_handles_no_client_event(app):

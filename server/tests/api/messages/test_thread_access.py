@@ -1,5 +1,6 @@
 """Tries every route and socket event of messages as each kind of user. A new route fails here until it is listed."""
 
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -113,7 +114,7 @@ def test_thread_event_reaches_participants_only(app, clients, threads, kind):
 
 def test_return_event_reaches_filer_and_assigned_advisor_only(app, clients, filer, return_id, filer_to_advisor):
     events = collect_events(app, clients, lambda: filer.send_request("POST", f"/returns/{return_id}/review"))
-    expected_events = [("returnChanged", {"returnId": return_id})]
+    expected_events = [("returnChanged", {"returnId": return_id, "updatedAt": ANY})]
     assert events == {"filer": expected_events, "advisor": expected_events}
 
 
