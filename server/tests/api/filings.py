@@ -15,10 +15,32 @@ def read_texts(payload, element_name):
     return [element.text for element in etree.fromstring(payload.encode()).iter(f"{{*}}{element_name}")]
 
 
+def list_sent_types(filing_gateway):
+    return [read_texts(payload, "DatenArt")[0] for payload in filing_gateway.received_payloads]
+
+
 def create_family(assessment_type):
     answers = load_household("family")
     answers["household"]["assessmentType"] = assessment_type
     answers["taxpayerShares"] = dict.fromkeys(["childCostPercent", "householdServicePercent", "donationPercent"], 50)
+    return answers
+
+
+def create_freelancer():
+    """A freelancer who charges VAT, and so has three filings."""
+    answers = load_household("freelancer")
+    answers["taxpayer"]["vat"] = {
+        "status": "regular",
+        "isFirstYear": True,
+        "method": "cash",
+        "advancePaymentCents": 0,
+        "advanceRefundCents": 0,
+        "openingInputVatCents": 0,
+        "closingInputVatCents": 0,
+    }
+    vat_totals = dict.fromkeys(["inputVatCents", "vatPaymentCents", "vatRefundCents"], 0)
+    sales = dict.fromkeys(["reducedCents", "exemptCents", "euBusinessCents", "nonEuBusinessCents"], 0)
+    answers["taxpayer"]["businesses"]["item1"] |= vat_totals | {"sales": sales | {"standardCents": 12_400_00}}
     return answers
 
 

@@ -14,8 +14,10 @@ from erstatto.models import Submission
 from tests.api.filer import create_answers, get_error, get_progress, load_household
 from tests.api.filings import (
     REJECTION_TEXT,
+    create_freelancer,
     file_answers,
     list_outcomes,
+    list_sent_types,
     prepare_return,
     read_texts,
     reject_payloads,
@@ -27,31 +29,9 @@ WRONG_TAX_OFFICE = {"taxNumber": "4181508155"}
 UNUSUAL_NAME = 'Şahin & <"O\'Łuk">'
 
 
-def create_freelancer():
-    """A freelancer who charges VAT, and so has three filings."""
-    answers = load_household("freelancer")
-    answers["taxpayer"]["vat"] = {
-        "status": "regular",
-        "isFirstYear": True,
-        "method": "cash",
-        "advancePaymentCents": 0,
-        "advanceRefundCents": 0,
-        "openingInputVatCents": 0,
-        "closingInputVatCents": 0,
-    }
-    vat_totals = dict.fromkeys(["inputVatCents", "vatPaymentCents", "vatRefundCents"], 0)
-    sales = dict.fromkeys(["reducedCents", "exemptCents", "euBusinessCents", "nonEuBusinessCents"], 0)
-    answers["taxpayer"]["businesses"]["item1"] |= vat_totals | {"sales": sales | {"standardCents": 12_400_00}}
-    return answers
-
-
 def list_fields(preview):
     forms = preview["contents"]["forms"]
     return [field for form in forms for section in form["sections"] for field in section["fields"]]
-
-
-def list_sent_types(filing_gateway):
-    return [read_texts(payload, "DatenArt")[0] for payload in filing_gateway.received_payloads]
 
 
 @pytest.fixture

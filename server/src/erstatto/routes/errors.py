@@ -1,13 +1,19 @@
 """Gives every failure the shape of ErrorResponse."""
 
+import logging
+from contextlib import suppress
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
+from sqlalchemy import exc
 
+from erstatto.core.database import db
 from erstatto.core.errors import ApiError, ErrorCode
 from erstatto.schemas.errors import ErrorResponse
+
+logger = logging.getLogger(__name__)
 
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     400: "invalidInput",
@@ -50,6 +56,22 @@ def format_http_error(error: HTTPError) -> tuple[dict[str, Any], int]:
     return response.model_dump(exclude_none=True), error.status_code
 
 
+def format_database_error(error: exc.SQLAlchemyError) -> tuple[dict[str, Any], int]:
+    logger.error("the database is unavailable", exc_info=error)
+    return format_api_error(ApiError(503, "serverError", "the database is unavailable; repeat the request"))
+
+
+def close_session(_error: BaseException | None) -> None:
+    """Flask-SQLAlchemy's own teardown raises if the connection is lost, which would replace a finished response."""
+    with suppress(exc.OperationalError):
+        db.session.close()
+
+
 def register_error_handlers(app: APIFlask) -> None:
+    """Call this after db.init_app, because teardown functions run in reverse order."""
     app.register_error_handler(ApiError, format_api_error)
+    # A lost or refused connection or a deadlock, and an exhausted connection pool.
+    app.register_error_handler(exc.OperationalError, format_database_error)
+    app.register_error_handler(exc.TimeoutError, format_database_error)
+    app.teardown_appcontext(close_session)
     app.error_processor(format_http_error)
