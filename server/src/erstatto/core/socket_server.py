@@ -1,23 +1,43 @@
+import logging
+from concurrent.futures import ThreadPoolExecutor
+from threading import BoundedSemaphore
 from typing import Literal
 
 from flask import Flask
 from flask_socketio import SocketIO
 from socketio import RedisManager
 
+from erstatto.core.redis_options import REDIS_TIMEOUT_OPTIONS
+
+logger = logging.getLogger(__name__)
+
 # How a process serves sockets. With None it serves none, and sends its events to the queue.
 SocketMode = Literal["threading", "gevent"] | None
 
-PUBLISH_TIMEOUT_SECONDS = 1
+PUBLISHER_THREAD_COUNT = 4
+MAX_PENDING_EVENT_COUNT = 1000
 # A client sends nothing but its token.
 MAX_PACKET_BYTES = 4096
 
 
+class BackgroundPublisher(RedisManager):  # type: ignore[misc]  # socketio has no types.
+    """Publishes from threads of its own, so that no request waits for the queue. Events can change their order."""
+
+    def __init__(self, queue_url: str) -> None:
+        super().__init__(queue_url, write_only=True, redis_options=dict(REDIS_TIMEOUT_OPTIONS))
+        self._executor = ThreadPoolExecutor(PUBLISHER_THREAD_COUNT)
+        self._capacity = BoundedSemaphore(MAX_PENDING_EVENT_COUNT)
+
+    def _publish(self, data: object) -> None:
+        """PubSubManager has its subclasses implement this method."""
+        if not self._capacity.acquire(blocking=False):
+            logger.error("dropped a socket event at MAX_PENDING_EVENT_COUNT=%d", MAX_PENDING_EVENT_COUNT)
+            return
+        self._executor.submit(super()._publish, data).add_done_callback(lambda _: self._capacity.release())
+
+
 def create_queue_manager(queue_url: str, mode: SocketMode) -> RedisManager:
-    if mode:
-        return RedisManager(queue_url)
-    # A request must not wait long for a queue that does not answer.
-    timeouts = {"socket_connect_timeout": PUBLISH_TIMEOUT_SECONDS, "socket_timeout": PUBLISH_TIMEOUT_SECONDS}
-    return RedisManager(queue_url, write_only=True, redis_options=timeouts)
+    return RedisManager(queue_url) if mode else BackgroundPublisher(queue_url)
 
 
 def create_socket_server(app: Flask, queue_url: str | None, mode: SocketMode) -> SocketIO:

@@ -3,11 +3,18 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
 
+from erstatto.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from erstatto.routes.authentication import get_current_session
 from erstatto.schemas.accounts import EmailRequest
 from erstatto.services.accounts import calculate_email_hmac
 
-limiter = Limiter(key_func=get_remote_address, in_memory_fallback_enabled=True)
+limiter = Limiter(
+    key_func=get_remote_address,
+    storage_options=dict(REDIS_TIMEOUT_OPTIONS),
+    in_memory_fallback_enabled=True,
+    # Of the requests in flight when Redis fails, only the first reaches the fallback. The others pass uncounted.
+    swallow_errors=True,
+)
 
 
 def get_email_key() -> str:

@@ -37,6 +37,4 @@ def enqueue_pending_refunds() -> None:
 
 
 def enqueue_refunds(tax_return: TaxReturn) -> None:
-    for refund in list_refunds(tax_return):
-        if refund.state == "pending":
-            enqueue_task(settle_refund, refund.id)
+    enqueue_task(settle_refund, *(refund.id for refund in list_refunds(tax_return) if refund.state == "pending"))

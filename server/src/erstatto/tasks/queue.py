@@ -6,6 +6,7 @@ from celery import Celery, Task
 from flask import Flask
 from kombu.exceptions import OperationalError
 
+from erstatto.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from erstatto.settings import Settings
 from erstatto.tasks.routing import ROUTING_OPTIONS
 
@@ -37,7 +38,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery.conf.update(
         imports=[f"erstatto.tasks.{name}" for name in TASK_MODULE_NAMES],
         task_ignore_result=True,
+        # A request makes one attempt to reach the broker. The worker and beat reconnect without a limit.
         task_publish_retry=False,
+        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        broker_connection_max_retries=None,
         **ROUTING_OPTIONS,
         beat_schedule={
             # A run that is still waiting when the next one is due is discarded, so that a backlog does not multiply.
@@ -68,9 +72,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     return celery
 
 
-def enqueue_task(task: "Task[[UUID], None]", row_id: UUID) -> None:
-    """Call this after the commit. If the broker is down, a periodic task finds the work from its row."""
+def enqueue_task(task: "Task[[UUID], None]", *row_ids: UUID) -> None:
+    """Call this after the commit. If the broker is down, a periodic task finds the work from its rows."""
     try:
-        task.delay(row_id)
+        for row_id in row_ids:
+            task.delay(row_id)
     except OperationalError:
         logger.exception("could not enqueue task=%s for row_id=%s", task.name, row_id)

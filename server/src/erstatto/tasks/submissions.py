@@ -20,5 +20,4 @@ def enqueue_open_submissions() -> None:
 
 
 def enqueue_submissions(tax_return: TaxReturn) -> None:
-    for submission in list_open_submissions(tax_return):
-        enqueue_task(process_submission, submission.id)
+    enqueue_task(process_submission, *(submission.id for submission in list_open_submissions(tax_return)))
