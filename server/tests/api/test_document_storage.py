@@ -5,6 +5,7 @@ import pytest
 
 from erstatto.core.storage import ObjectStorage
 from erstatto.services import documents as document_service
+from erstatto.services import stored_files
 from erstatto.tasks.documents import delete_orphaned_objects
 from erstatto_dev.wage_statements.samples import create_sample_pdf
 from tests.api.documents import INVOICE_PDF
@@ -52,6 +53,18 @@ def test_storage_failure_leaves_no_row(documents, monkeypatch):
     monkeypatch.setattr(ObjectStorage, "create_object", raise_os_error)
     assert documents.upload_file().status_code == 500
     assert documents.list_documents() == []
+
+
+@pytest.mark.usefixtures("crash_upload")
+def test_cleanup_in_batches_removes_only_orphan(documents, list_objects, clock, monkeypatch):
+    monkeypatch.setattr(stored_files, "KEY_BATCH_SIZE", 1)
+    orphan_paths = list_objects()
+    clock.time += timedelta(days=1)
+    documents.upload_file()
+    documents.upload_file()
+    expected_paths = set(list_objects()).difference(orphan_paths)
+    run_cleanup_after(clock, timedelta(minutes=61))
+    assert (len(expected_paths), set(list_objects())) == (2, expected_paths)
 
 
 @pytest.mark.usefixtures("crash_upload")

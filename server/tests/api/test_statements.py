@@ -5,13 +5,14 @@ from uuid import UUID
 
 import pypdfium2
 import pytest
-from sqlalchemy import event, func, select
+from sqlalchemy import func, select
 
 from erstatto.core.database import db
 from erstatto.models import TaxReturn, Transaction
 from erstatto.models.transactions import TransactionDetails
 from erstatto.services.bookkeeping import refresh_bookkeeping
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
+from erstatto_dev.queries import record_queries
 from tests.api.filings import pay_for_return, read_texts
 from tests.api.messages.clients import StaffClient, list_accesses, set_advisor
 
@@ -101,17 +102,10 @@ def test_invented_statement_is_discarded(filer):
 
 
 def test_saving_answer_reads_no_transaction(app, filer, trader_return):
-    queries = []
-
-    def record_query(_connection, _cursor, query, *_):
-        queries.append(query)
-
-    with app.app_context():
-        event.listen(db.engine, "before_cursor_execute", record_query)
+    with record_queries(app) as queries:
         response = filer.save_answers(trader_return, trader_return["answers"])
-        event.remove(db.engine, "before_cursor_execute", record_query)
 
-    assert (response.status_code, [query for query in queries if "transactions.details" in query]) == (200, [])
+    assert (response.status_code, [sql for sql, _ in queries if "transactions.details" in sql]) == (200, [])
 
 
 def test_moving_amount_between_categories_changes_filing_hash(app, filer, trader_return):

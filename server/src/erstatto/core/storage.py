@@ -83,8 +83,9 @@ class ObjectStorage:
         with suppress(FileNotFoundError):
             self._filesystem.rm_file(self._get_path(key))
 
-    def list_keys(self, namespace: str, created_before: datetime) -> list[str]:
-        """Files whose name is no key are left out."""
+    def iterate_keys(self, namespace: str, created_before: datetime) -> Iterator[str]:
+        """One day's directory is listed at a time. Files whose name is no key are left out."""
         time_limit = format_key_time(created_before)
-        matches = map(KEY_SUFFIX_PATTERN.search, self._filesystem.find(self._get_path(namespace)))
-        return [namespace + match[0] for match in matches if match and match["time"] < time_limit]
+        for directory, _, file_names in self._filesystem.walk(self._get_path(namespace)):
+            matches = (KEY_SUFFIX_PATTERN.search(posixpath.join(directory, name)) for name in file_names)
+            yield from (namespace + match[0] for match in matches if match and match["time"] < time_limit)

@@ -29,7 +29,7 @@ class Profile(CamelModel):
 class User(Entity):
     __tablename__ = "users"
 
-    role: Mapped[Role] = mapped_column(String(32))
+    role: Mapped[Role] = mapped_column(String(32), index=True)
     email: Mapped[str] = mapped_column(Encrypted(str))
     email_hmac: Mapped[str] = mapped_column(String(64), unique=True)
     password_hash: Mapped[str]

@@ -36,7 +36,7 @@ class AdvisorNote(Entity):
 
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id"))
     sequence_number: Mapped[int]
-    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[NoteKind] = mapped_column(String(32))
     state: Mapped[NoteState] = mapped_column(String(32))
     content: Mapped[NoteContent] = mapped_column(Encrypted(NoteContent))

@@ -35,7 +35,7 @@ class StaffAccess(Base):
 
     id: Mapped[int] = mapped_column(primary_key=True)
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id", ondelete="CASCADE"), index=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[StaffAction] = mapped_column(String(32))
     reason: Mapped[str | None] = mapped_column(Encrypted(str))
     occurred_at: Mapped[datetime] = mapped_column(UtcDateTime, default=get_current_time)

@@ -146,7 +146,7 @@ class TimelineEvent(Base):
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id", ondelete="CASCADE"), index=True)
     kind: Mapped[TimelineEventKind] = mapped_column(String(32))
     amount_cents: Mapped[int | None]
-    advisor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    advisor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     occurred_at: Mapped[datetime] = mapped_column(UtcDateTime, default=get_current_time)
 
     advisor: Mapped[User | None] = relationship(lazy="selectin")

@@ -13,7 +13,6 @@ from erstatto.schemas.threads import (
     InboxResponse,
     MarkReadRequest,
     MessagePreview,
-    StateCounts,
     ThreadListResponse,
     ThreadPageResponse,
     ThreadQuery,
@@ -78,7 +77,7 @@ def list_inbox(query: InboxQuery) -> InboxResponse:
     """List the support threads in one state."""
     agent = get_current_user("agent")
     page = serialize_page(thread_lists.list_inbox(query.state, query.cursor), agent)
-    return InboxResponse(**dict(page), counts=StateCounts.model_validate(thread_lists.count_threads_by_state()))
+    return InboxResponse(**dict(page), counts=thread_lists.count_threads_by_state())
 
 
 @blueprint.put("/threads/<uuid:thread_id>/read-position")

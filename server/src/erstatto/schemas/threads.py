@@ -80,9 +80,10 @@ class ThreadListResponse(ThreadPageResponse):
 
 
 class StateCounts(CamelModel):
+    """Resolved threads are not counted: their number grows with every filer who has ever written."""
+
     open: int
     waiting: int
-    resolved: int
 
 
 class InboxResponse(ThreadPageResponse):

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select, update
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import lazyload
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from erstatto.core.database import db
@@ -19,6 +20,8 @@ from erstatto.services.threads import add_thread
 
 SESSION_LIFETIME = timedelta(days=30)
 LAST_USE_RESOLUTION = timedelta(minutes=10)
+# delete_sessions binds one parameter per session, and PostgreSQL takes at most 65,535.
+EXPIRY_BATCH_SIZE = 10_000
 
 
 def calculate_email_hmac(email: str) -> str:
@@ -138,7 +141,7 @@ def list_sessions(user: User) -> Sequence[LoginSession]:
     """The one that was used last comes first."""
     statement = select(LoginSession).filter_by(user_id=user.id).where(LoginSession.expires_at > get_current_time())
     ordering = (LoginSession.last_used_at.desc().nulls_last(), LoginSession.created_at.desc())
-    return db.session.scalars(statement.order_by(*ordering)).all()
+    return db.session.scalars(statement.options(lazyload(LoginSession.user)).order_by(*ordering)).all()
 
 
 def register_socket(session: LoginSession, socket_id: str) -> bool:
@@ -178,4 +181,6 @@ def revoke_all_sessions(user: User, kept_session: LoginSession | None = None) ->
 
 
 def delete_expired_sessions() -> None:
-    delete_sessions(LoginSession.expires_at <= get_current_time())
+    """Those beyond EXPIRY_BATCH_SIZE are left to the next run. find_session refuses them already."""
+    expired_ids = select(LoginSession.id).where(LoginSession.expires_at <= get_current_time())
+    delete_sessions(LoginSession.id.in_(expired_ids.order_by(LoginSession.expires_at).limit(EXPIRY_BATCH_SIZE)))

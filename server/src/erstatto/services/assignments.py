@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, Select, exists, func, select
 
 from erstatto.core.database import db
 from erstatto.models import StaffAccess, TaxReturn, TimelineEvent, User
@@ -15,6 +15,7 @@ from erstatto.services.return_status import refresh_reviewed_status
 OPEN_QUEUE_STATES: tuple[QueueState, ...] = ("advisorTurn", "filerTurn", "readyToFile")
 # The first term lets the database use the index of the queue.
 IS_WAITING = TaxReturn.advisor_id.is_(None) & (TaxReturn.queue_state == "unassigned")
+IS_ACTIVE_ADVISOR = (User.role == "advisor") & ~User.is_disabled
 
 
 def select_advisors_by_load() -> Select[User, int]:
@@ -25,8 +26,7 @@ def select_advisors_by_load() -> Select[User, int]:
         .scalar_subquery()
         .label("open_count")
     )
-    statement = select(User, open_count).where(User.role == "advisor", ~User.is_disabled)
-    return statement.order_by(open_count, User.created_at, User.id)
+    return select(User, open_count).where(IS_ACTIVE_ADVISOR).order_by(open_count, User.created_at, User.id)
 
 
 def list_advisors_by_load() -> Sequence[Row[User, int]]:
@@ -65,7 +65,7 @@ def release_returns_of_disabled_advisors() -> None:
 def assign_waiting_returns() -> None:
     """Those of disabled advisors wait too. The return that has waited longest comes first."""
     release_returns_of_disabled_advisors()
-    if not list_advisors_by_load():
+    if not db.session.scalar(select(exists().where(IS_ACTIVE_ADVISOR))):
         return
     statement = select(TaxReturn.id).where(IS_WAITING).order_by(TaxReturn.queue_state_since)
     for tax_return_id in db.session.scalars(statement).all():

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from itertools import islice
 from pathlib import PureWindowsPath
 
 from pypdfium2 import PdfiumError
@@ -22,6 +23,7 @@ StoredFile = Document | Attachment
 PAGE_SIDE_PIXELS = 2000
 # A younger object without a row may belong to an upload that is about to commit.
 ORPHAN_MIN_AGE = timedelta(hours=1)
+KEY_BATCH_SIZE = 1000
 
 
 def get_default_name(file_name: str | None) -> str:
@@ -59,6 +61,9 @@ def render_page(file: StoredFile, page_number: int) -> bytes:
 
 def delete_orphans(namespace: str, key_column: InstrumentedAttribute[str]) -> None:
     storage = get_dependencies().storage
-    old_keys = storage.list_keys(namespace, created_before=get_current_time() - ORPHAN_MIN_AGE)
-    for storage_key in set(old_keys).difference(db.session.scalars(select(key_column))):
-        storage.delete_object(storage_key)
+    old_keys = storage.iterate_keys(namespace, created_before=get_current_time() - ORPHAN_MIN_AGE)
+    while keys := set(islice(old_keys, KEY_BATCH_SIZE)):
+        orphaned_keys = keys.difference(db.session.scalars(select(key_column).where(key_column.in_(keys))))
+        db.session.commit()  # Release the connection while the storage is read and written.
+        for storage_key in orphaned_keys:
+            storage.delete_object(storage_key)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import joinedload, selectinload
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_current_time
@@ -35,7 +36,8 @@ from erstatto.tax.deadlines import list_open_years
 
 def list_tax_returns(user: User) -> Sequence[TaxReturn]:
     statement = select(TaxReturn).where(TaxReturn.user_id == user.id).order_by(TaxReturn.year.desc())
-    return db.session.scalars(statement).all()
+    loaders = (joinedload(TaxReturn.advisor), selectinload(TaxReturn.notes), selectinload(TaxReturn.submissions))
+    return db.session.scalars(statement.options(*loaders)).all()
 
 
 def list_timeline_events(tax_return: TaxReturn) -> Sequence[TimelineEvent]:

@@ -3,15 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import get_args
 
 from sqlalchemy import ColumnElement, Select, func, select, tuple_
-from sqlalchemy.orm import InstrumentedAttribute, joinedload, lazyload
+from sqlalchemy.orm import InstrumentedAttribute, joinedload, lazyload, load_only
 
 from erstatto.core.database import db
 from erstatto.models import ReadState, TaxReturn, Thread, User
 from erstatto.models.messages import SupportState
-from erstatto.schemas.threads import THREAD_PAGE_SIZE, ThreadCursor
+from erstatto.schemas.threads import THREAD_PAGE_SIZE, StateCounts, ThreadCursor
 from erstatto.services.thread_access import create_access_condition, get_side
 
 SortColumn = InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None]
@@ -30,7 +29,11 @@ def select_threads(condition: ColumnElement[bool]) -> Select[Thread]:
         .options(
             joinedload(Thread.user),
             joinedload(Thread.last_message),
-            joinedload(Thread.tax_return).options(joinedload(TaxReturn.advisor), lazyload("*")),
+            joinedload(Thread.tax_return).options(
+                load_only(TaxReturn.year, TaxReturn.advisor_id, TaxReturn.filer_name),
+                joinedload(TaxReturn.advisor),
+                lazyload("*"),
+            ),
         )
     )
 
@@ -66,7 +69,7 @@ def count_unread_messages(user: User) -> int:
     return db.session.scalar(statement.where(create_access_condition(user), ReadState.side == get_side(user))) or 0
 
 
-def count_threads_by_state() -> dict[SupportState, int]:
-    statement = select(Thread.state, func.count()).where(Thread.state.is_not(None)).group_by(Thread.state)
+def count_threads_by_state() -> StateCounts:
+    statement = select(Thread.state, func.count()).where(Thread.state.in_(("open", "waiting"))).group_by(Thread.state)
     counts = dict(db.session.execute(statement).all())
-    return {state: counts.get(state, 0) for state in get_args(SupportState)}
+    return StateCounts(open=counts.get("open", 0), waiting=counts.get("waiting", 0))

@@ -31,9 +31,7 @@ def get_partner_name(thread: Thread, side: Side) -> str | None:
     tax_return = thread.tax_return
     if side == "filer":
         return tax_return.advisor.name if tax_return and tax_return.advisor else None
-    taxpayer = tax_return and tax_return.answers.taxpayer
-    name_parts = (taxpayer.first_name, taxpayer.last_name) if taxpayer else ()
-    return " ".join(filter(None, name_parts)) or thread.user.email
+    return (tax_return.filer_name if tax_return else None) or thread.user.email
 
 
 def is_writable(thread: Thread) -> bool:

@@ -1,9 +1,10 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from erstatto.core.database import db
 from erstatto.models import LoginSession
+from erstatto.services import accounts
 from tests.api.credentials.clients import add_device, is_signed_in
 from tests.api.filer import Filer
 from tests.api.full_account import read_exported_rows
@@ -29,6 +30,18 @@ def test_list_names_own_devices_and_marks_current_one(app, filer, clock):
 def test_list_leaves_out_expired_session(app, filer, clock):
     clock.time += timedelta(days=30)
     assert len(list_devices(add_device(app))) == 1
+
+
+def test_expired_sessions_beyond_one_batch_are_left_to_next_run(app, filer, clock, monkeypatch):
+    monkeypatch.setattr(accounts, "EXPIRY_BATCH_SIZE", 1)
+    add_device(app)
+    clock.time += accounts.SESSION_LIFETIME
+    session_counts = []
+    with app.app_context():
+        for _ in range(2):
+            accounts.delete_expired_sessions()
+            session_counts.append(db.session.scalar(select(func.count(LoginSession.id))))
+    assert session_counts == [1, 0]
 
 
 def test_list_holds_session_without_recorded_use(app, filer):

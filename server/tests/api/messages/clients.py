@@ -4,6 +4,7 @@ from io import BytesIO
 from uuid import UUID, uuid4
 
 from erstatto.core.database import db
+from erstatto.core.dependencies import get_current_time
 from erstatto.services import accounts, messages
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
 from tests.api.documents import INVOICE_PDF
@@ -28,6 +29,7 @@ def set_advisor(app, return_id, advisor):
         tax_return = lock_tax_return_for_task(UUID(return_id))
         tax_return.advisor_id = advisor_id
         if advisor:
+            tax_return.power_of_attorney_at = get_current_time()
             messages.ensure_advisor_thread(tax_return)
         commit_tax_return(tax_return)
 
