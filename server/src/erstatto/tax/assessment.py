@@ -11,7 +11,7 @@ from erstatto.tax.explanation import (
     DetailValues,
     adjust_details,
     create_detail,
-    drop_zero_details,
+    itemize_amount,
     join_details,
     sum_details,
 )
@@ -110,7 +110,7 @@ def itemize_taxes(unit: TaxUnit, base: IncomeBase, riester_details: Details, sub
         "unusedDeductions": adjust_details([], taxable_cents - remainder_cents, "unusedDeductions"),
         "incomeTax": tariff_details,
         "taxCredits": itemize_credits(unit, base, taxable_cents),
-        "benefitOffset": drop_zero_details([create_detail("riesterSubsidy", subsidy_cents)]) + benefits,
+        "benefitOffset": itemize_amount("riesterSubsidy", subsidy_cents) + benefits,
         **itemize_surcharges(unit, base, income_cents, subsidy_cents),
         "withheld": itemize_withholding(unit),
         "mobilityPremium": itemize_mobility_premium(unit, taxable_cents),

@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.income import BrokerTotals, Capital, Losses
 from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.unanswered import EMPTY_BROKER_TOTALS, EMPTY_CAPITAL, EMPTY_LOSSES
 from erstatto.tax.explanation import Details, adjust_details, create_detail, drop_zero_details, sum_details
 from erstatto.tax.funds import itemize_funds
 from erstatto.tax.money import allocate_euros, ceil_to_euro, floor_to_euro, sum_cents
@@ -34,8 +34,8 @@ class CapitalIncome:
 
 
 def calculate_capital_receipts(person: Person, parameters: YearParameters) -> CapitalReceipts:
-    capital = person.capital or Capital()
-    broker = capital.broker or BrokerTotals()
+    capital = person.capital or EMPTY_CAPITAL
+    broker = capital.broker or EMPTY_BROKER_TOTALS
     share_loss_cents = ceil_to_euro(sum_cents(capital.share_loss_cents, broker.share_loss_cents))
     broker_share_gain_cents = floor_to_euro(broker.share_gain_cents or 0)
     details = drop_zero_details(
@@ -57,7 +57,7 @@ def calculate_capital_receipts(person: Person, parameters: YearParameters) -> Ca
         capital.creditable_foreign_tax_cents,
         min(broker.dividend_tax_cents or 0, treaty_maximum_cents),
     )
-    carried = person.carried_losses or Losses()
+    carried = person.carried_losses or EMPTY_LOSSES
     return CapitalReceipts(
         details=details,
         share_cents=share_cents,

@@ -44,13 +44,13 @@ def get_last_younger_month(birth_date: date, age: int, year: int) -> int:
     return get_birthday_month(birth_date, age, year) - (1 if birth_date.day == 1 else 0)
 
 
-def is_status_month(child: Child, birth_date: date, year: int, month: int) -> bool:
-    """Whether the training, job search or disability makes the child count in this month."""
+def list_status_months(child: Child, birth_date: date, year: int) -> range:
+    """The months in which the training, job search or disability makes the child count."""
     status = child.adult_status or "none"
     last_age_month = (
         12 if status == "disabled" else get_last_younger_month(birth_date, law.CHILD_AGE_LIMITS[status], year)
     )
-    return (child.status_start_month or 1) <= month <= min(child.status_end_month or 12, last_age_month)
+    return range(child.status_start_month or 1, min(child.status_end_month or 12, last_age_month) + 1)
 
 
 def count_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tuple[int, int]:
@@ -80,8 +80,9 @@ def create_child_claim(
     if birth_date is None or half_count == 0:
         return None
     last_minor_month = get_last_younger_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
-    living_months = [m for m in list_resident_months(household) if m >= get_birthday_month(birth_date, 0, year)]
-    status_months = [m for m in living_months if is_status_month(child, birth_date, year, m)]
+    birth_month = get_birthday_month(birth_date, 0, year)
+    living_months = [m for m in list_resident_months(household) if m >= birth_month]
+    status_months = [m for m in list_status_months(child, birth_date, year) if m in living_months]
     months = [m for m in living_months if m <= last_minor_month or m in status_months]
     if not months:
         return None

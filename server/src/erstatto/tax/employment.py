@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.income import ForeignIncome
 from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.unanswered import EMPTY_FOREIGN_INCOME
 from erstatto.tax.explanation import Details, adjust_details, create_detail, sum_details
 from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
 from erstatto.tax.wage_lines import list_employments, sum_statement_lines
@@ -37,7 +37,7 @@ def itemize_wages(person: Person) -> Details:
 
 def calculate_progression_income(person: Person, unused_allowance_cents: int) -> int:
     """§ 32b (1) and (2) EStG. The employee allowance that the wage left unused reduces benefits and exempt wage."""
-    foreign = person.foreign or ForeignIncome()
+    foreign = person.foreign or EMPTY_FOREIGN_INCOME
     # Each of these has a field of whole euros in the forms.
     amounts_cents = [
         person.wage_replacement_cents,

@@ -1,7 +1,10 @@
 """The estimate and its explanation. Each rule returns details, and every total is the sum of its details."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
+
+from pydantic import with_config
 
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.camel_model import CamelModel
@@ -41,7 +44,10 @@ LineKey = Literal[
 DetailValues = dict[str, int | str]
 
 
-class EstimateDetail(CamelModel):
+# Details and lines are dataclasses: one estimate creates about a hundred, and a model would validate each.
+@with_config(CamelModel.model_config)
+@dataclass(slots=True)
+class EstimateDetail:
     """One term of a line. The app words it from key and values. For spouses, values["person"] names whose it is."""
 
     key: str
@@ -49,7 +55,9 @@ class EstimateDetail(CamelModel):
     values: DetailValues
 
 
-class EstimateLine(CamelModel):
+@with_config(CamelModel.model_config)
+@dataclass(slots=True)
+class EstimateLine:
     """amount_cents is the sum of the details, negated for a deduction. Totals have no statute and no details."""
 
     key: LineKey
@@ -99,11 +107,20 @@ DetailsByLine = dict[LineKey, Details]
 
 
 def create_detail(key: str, amount_cents: int, values: DetailValues | None = None) -> EstimateDetail:
-    return EstimateDetail(key=key, amount_cents=amount_cents, values=values or {})
+    return EstimateDetail(key, amount_cents, values or {})
 
 
 def sum_details(details: Details) -> int:
-    return sum(detail.amount_cents for detail in details)
+    # The engine's sums have a few terms each, for which a loop takes a third of the time of a generator.
+    total_cents = 0
+    for detail in details:
+        total_cents += detail.amount_cents
+    return total_cents
+
+
+def itemize_amount(key: str, amount_cents: int, values: DetailValues | None = None) -> Details:
+    """Return one detail, or none for an amount of zero."""
+    return [create_detail(key, amount_cents, values)] if amount_cents else []
 
 
 def drop_zero_details(details: Details) -> Details:

@@ -11,6 +11,7 @@ from erstatto.tax.explanation import (
     adjust_details,
     create_detail,
     drop_zero_details,
+    itemize_amount,
     subtract_from_details,
     sum_details,
 )
@@ -60,7 +61,7 @@ def itemize_disability_travel(unit: TaxUnit) -> Details:
     for claim in unit.child_claims:
         marks = ["helpless"] if claim.child.is_helpless else []
         cents += get_disability_travel_allowance(claim.child.disability_degree, marks) * claim.half_count // 2
-    return drop_zero_details([create_detail("disabilityTravel", cents)])
+    return itemize_amount("disabilityTravel", cents)
 
 
 def calculate_medical_costs(unit: TaxUnit) -> tuple[int, int]:
@@ -73,7 +74,7 @@ def calculate_medical_costs(unit: TaxUnit) -> tuple[int, int]:
 def itemize_general_burdens(unit: TaxUnit, total_income_cents: int) -> Details:
     """§ 33 EStG."""
     paid_cents, refund_cents = calculate_medical_costs(unit)
-    details = drop_zero_details([create_detail("medical", paid_cents)])
+    details = itemize_amount("medical", paid_cents)
     details = subtract_from_details(details, refund_cents, "medicalRefund") + itemize_disability_travel(unit)
     burden_cents = calculate_reasonable_burden(total_income_cents, len(unit.child_claims), unit.has_splitting)
     deductible_cents = max(0, sum_details(details) - burden_cents)
@@ -82,7 +83,7 @@ def itemize_general_burdens(unit: TaxUnit, total_income_cents: int) -> Details:
 
 def itemize_disability(person: Person) -> Details:
     cents = get_disability_allowance(person.disability_degree, "helpless" in (person.disability_marks or []))
-    return drop_zero_details([create_detail("disabilityAllowance", cents)])
+    return itemize_amount("disabilityAllowance", cents)
 
 
 def itemize_child_burdens(claim: ChildClaim) -> Details:

@@ -5,8 +5,8 @@ from typing import Literal
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.household import Household
-from erstatto.tax.answers.income import Capital, Losses
-from erstatto.tax.answers.person import Insurance, Person
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.unanswered import EMPTY_CAPITAL, EMPTY_INSURANCE, EMPTY_LOSSES
 from erstatto.tax.assessment import sum_progression_income
 from erstatto.tax.capital import CapitalIncome
 from erstatto.tax.explanation import sum_details
@@ -74,7 +74,7 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
         assumed_cents = sum(map(calculate_payroll_insurance_minimum, unit.incomes))
         has_payroll_excess, has_refund = assumed_cents > sum_details(itemize_insurance(unit)[0]), False
     else:
-        refund_cents = sum((person.insurance or Insurance()).health_refund_cents or 0 for person in persons)
+        refund_cents = sum((person.insurance or EMPTY_INSURANCE).health_refund_cents or 0 for person in persons)
         has_payroll_excess, has_refund = False, refund_cents > refund_threshold_cents
     return {
         "otherIncome": other_cents > law.HARDSHIP_THRESHOLD_CENTS,  # no. 1
@@ -89,7 +89,7 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
 
 
 def has_unwithheld_church_tax(person: Person) -> bool:
-    capital = person.capital or Capital()
+    capital = person.capital or EMPTY_CAPITAL
     return is_church_member(person) and bool(capital.withheld_tax_cents) and not capital.withheld_church_tax_cents
 
 
@@ -113,7 +113,7 @@ def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
         "vatReturn": any(person.vat_summary and person.vat_summary.vat_return for person in persons),  # § 18 (3) UStG
         "untaxedCapitalIncome": any(map(has_foreign_account_income, unit.capital_incomes)),
         "capitalChurchTax": any(map(has_unwithheld_church_tax, persons)),
-        "carriedLoss": any(any(dict(person.carried_losses or Losses()).values()) for person in persons),
+        "carriedLoss": any(any(dict(person.carried_losses or EMPTY_LOSSES).values()) for person in persons),
         "requestedByTaxOffice": "requestedByTaxOffice" in (unit.household.filing_duty_triggers or []),  # § 149 (1) AO
     }
 

@@ -40,7 +40,11 @@ CREDITED_LINES: list[LineDefinition] = [("withheld", 1, "§ 36 EStG"), ("mobilit
 
 
 def sum_lines(details: DetailsByLine, definitions: list[LineDefinition]) -> int:
-    return sum(sign * sum_details(details.get(key, [])) for key, sign, _ in definitions)
+    total_cents = 0
+    for key, sign, _ in definitions:
+        for detail in details.get(key, ()):
+            total_cents += sign * detail.amount_cents
+    return total_cents
 
 
 def calculate_result(details: DetailsByLine) -> int:

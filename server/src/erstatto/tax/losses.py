@@ -1,9 +1,14 @@
 """Verlustabzug, § 10d EStG."""
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.income import Losses
 from erstatto.tax.answers.person import PersonRole
-from erstatto.tax.explanation import Details, LossBalances, adjust_details, create_detail, drop_zero_details
+from erstatto.tax.answers.unanswered import EMPTY_LOSSES
+from erstatto.tax.explanation import (
+    Details,
+    LossBalances,
+    adjust_details,
+    itemize_amount,
+)
 from erstatto.tax.money import allocate_euros, calculate_percent_up, ceil_to_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
 
@@ -15,12 +20,12 @@ def calculate_loss(incomes_cents: list[int]) -> int:
 
 def itemize_loss_transfer(total_income_cents: int, loss_cents: int) -> Details:
     """A negative total income leaves the year, so the remaining steps start from zero (BFH IX R 6/21)."""
-    details = drop_zero_details([create_detail("lossTransfer", loss_cents)])
+    details = itemize_amount("lossTransfer", loss_cents)
     return adjust_details(details, max(0, -total_income_cents), "unusedRelief")
 
 
 def list_carried_losses(unit: TaxUnit) -> list[int]:
-    return [ceil_to_euro((person.carried_losses or Losses()).general_cents or 0) for person in list_persons(unit)]
+    return [ceil_to_euro((person.carried_losses or EMPTY_LOSSES).general_cents or 0) for person in list_persons(unit)]
 
 
 def itemize_loss_deduction(unit: TaxUnit, total_income_cents: int) -> Details:
@@ -31,7 +36,7 @@ def itemize_loss_deduction(unit: TaxUnit, total_income_cents: int) -> Details:
         income_cents - unrestricted_cents, unit.parameters.loss_deduction_excess_percent
     )
     carried_cents = sum(list_carried_losses(unit))
-    details = drop_zero_details([create_detail("lossCarryForward", carried_cents)])
+    details = itemize_amount("lossCarryForward", carried_cents)
     return adjust_details(details, min(carried_cents, unrestricted_cents + excess_cents), "remainingLoss")
 
 

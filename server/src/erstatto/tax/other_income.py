@@ -3,14 +3,16 @@
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.income import Crypto, CryptoSale, Losses, SideIncome
+from erstatto.tax.answers.income import CryptoSale
 from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.unanswered import EMPTY_CRYPTO, EMPTY_LOSSES, EMPTY_SIDE_INCOME
 from erstatto.tax.explanation import (
     Details,
     EstimateDetail,
     adjust_details,
     create_detail,
     drop_zero_details,
+    itemize_amount,
     sum_details,
 )
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
@@ -63,26 +65,26 @@ def offset_spouse_losses(own: RestrictedIncome, partner: RestrictedIncome) -> Re
 
 
 def calculate_crypto_income(person: Person, parameters: YearParameters) -> RestrictedIncome:
-    crypto = person.crypto or Crypto()
+    crypto = person.crypto or EMPTY_CRYPTO
     report_details = [
         create_detail("cryptoGains", crypto.gain_cents or 0),
         create_detail("cryptoLosses", -(crypto.loss_cents or 0)),
     ]
     details = [*map(itemize_crypto_sale, (crypto.sales or {}).values()), *drop_zero_details(report_details)]
     details = adjust_details(details, floor_to_euro(sum_details(details)), "rounding")
-    carried_loss_cents = (person.carried_losses or Losses()).crypto_cents or 0
+    carried_loss_cents = (person.carried_losses or EMPTY_LOSSES).crypto_cents or 0
     return restrict_income(details, parameters.crypto_threshold_cents, carried_loss_cents)
 
 
 def calculate_service_income(person: Person) -> RestrictedIncome:
     """Staking rewards share the threshold with all other occasional services."""
-    side = person.side_income or SideIncome()
+    side = person.side_income or EMPTY_SIDE_INCOME
     details = [
         create_detail("services", floor_to_euro(side.service_income_cents or 0)),
-        create_detail("staking", floor_to_euro((person.crypto or Crypto()).staking_cents or 0)),
+        create_detail("staking", floor_to_euro((person.crypto or EMPTY_CRYPTO).staking_cents or 0)),
         create_detail("serviceExpenses", -ceil_to_euro(side.service_expense_cents or 0)),
     ]
-    carried_loss_cents = (person.carried_losses or Losses()).service_cents or 0
+    carried_loss_cents = (person.carried_losses or EMPTY_LOSSES).service_cents or 0
     return restrict_income(drop_zero_details(details), law.SERVICE_THRESHOLD_CENTS, carried_loss_cents)
 
 
@@ -90,7 +92,7 @@ def itemize_charity_work(
     key: str, receipt_cents: int | None, expense_cents: int | None, allowance_cents: int
 ) -> Details:
     """Expenses count only as far as they exceed the tax-free amount. No loss is claimed."""
-    details = drop_zero_details([create_detail(key, floor_to_euro(receipt_cents or 0))])
+    details = itemize_amount(key, floor_to_euro(receipt_cents or 0))
     income_cents = sum_details(details)
     details = adjust_details(
         details, max(0, income_cents - allowance_cents), "charityAllowance", {"allowanceCents": allowance_cents}

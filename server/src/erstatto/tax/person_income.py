@@ -6,7 +6,7 @@ from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person, PersonRole
 from erstatto.tax.business import calculate_profit, itemize_businesses, list_trades
 from erstatto.tax.employment import EmploymentIncome, calculate_employment_income
-from erstatto.tax.explanation import Details, create_detail, drop_zero_details, sum_details
+from erstatto.tax.explanation import Details, itemize_amount, sum_details
 from erstatto.tax.money import ceil_divide, ceil_to_euro
 from erstatto.tax.other_income import (
     RestrictedIncome,
@@ -102,4 +102,4 @@ def itemize_hardship_adjustment(incomes: list[PersonIncome], year: int) -> Detai
         return []
     side_cents = sum_income_beside_wage(incomes, year)
     amount_cents = max(0, min(side_cents, 2 * law.HARDSHIP_THRESHOLD_CENTS - side_cents))
-    return drop_zero_details([create_detail("hardshipAdjustment", amount_cents, {"incomeCents": side_cents})])
+    return itemize_amount("hardshipAdjustment", amount_cents, {"incomeCents": side_cents})

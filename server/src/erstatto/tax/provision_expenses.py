@@ -6,7 +6,8 @@ Notices work in whole euros: each person's contributions are rounded up, and sub
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.person import Insurance, Person
+from erstatto.tax.answers.person import Person
+from erstatto.tax.answers.unanswered import EMPTY_INSURANCE
 from erstatto.tax.explanation import (
     Details,
     DetailValues,
@@ -57,7 +58,7 @@ def itemize_pension(persons: list[Person], parameters: YearParameters) -> Detail
     """The employer's share counts against the maximum but is not deductible."""
     payroll_cents = direct_cents = employer_cents = maximum_cents = 0
     for person in persons:
-        insurance = person.insurance or Insurance()
+        insurance = person.insurance or EMPTY_INSURANCE
         payroll_cents += sum_paid(person, "pension_employee_cents", "professional_pension_employee_cents")
         direct_cents += ceil_to_euro(insurance.basic_pension_cents or 0)
         direct_cents += ceil_to_euro(insurance.voluntary_pension_cents or 0)
@@ -70,7 +71,7 @@ def itemize_pension(persons: list[Person], parameters: YearParameters) -> Detail
 
 def get_insurance_maximum(person: Person) -> int:
     """§ 10 (4) EStG: only a person who pays for health cover alone has the higher cap."""
-    insurance = person.insurance or Insurance()
+    insurance = person.insurance or EMPTY_INSURANCE
     is_subsidized = (
         not insurance.basic_health_cents
         or insurance.health_insurance_type == "privateWithAid"
@@ -81,7 +82,7 @@ def get_insurance_maximum(person: Person) -> int:
 
 
 def calculate_contributions(person: Person) -> Contributions:
-    insurance = person.insurance or Insurance()
+    insurance = person.insurance or EMPTY_INSURANCE
     direct_cents = ceil_to_euro(insurance.basic_health_cents or 0)
     refund_cents = floor_to_euro(insurance.health_refund_cents or 0)
     payroll_cents = sum_paid(person, "health_insurance_cents") - sum_received(person, "statutory_health_subsidy_cents")

@@ -9,6 +9,7 @@ from erstatto.tax.explanation import (
     adjust_details,
     create_detail,
     drop_zero_details,
+    itemize_amount,
     sum_details,
 )
 from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro, sum_cents
@@ -81,8 +82,8 @@ def itemize_rentals(person: Person, partner: Person | None, year: int) -> Detail
     for rental in (person.rentals or {}).values():
         own_details = itemize_rental(rental, year)
         partner_cents = calculate_partner_share(rental, own_details) if partner else 0
-        details += own_details + drop_zero_details([create_detail("partnerRentalShare", -partner_cents)])
+        details += own_details + itemize_amount("partnerRentalShare", -partner_cents)
     for rental in (partner.rentals or {}).values() if partner else []:
         share_cents = calculate_partner_share(rental, itemize_rental(rental, year))
-        details += drop_zero_details([create_detail("rentalShare", share_cents, {"label": rental.street or ""})])
+        details += itemize_amount("rentalShare", share_cents, {"label": rental.street or ""})
     return details

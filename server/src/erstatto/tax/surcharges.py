@@ -9,7 +9,7 @@ from erstatto.tax.explanation import (
     DetailValues,
     adjust_details,
     create_detail,
-    drop_zero_details,
+    itemize_amount,
     join_details,
 )
 from erstatto.tax.tariff import calculate_basic_tax_euro
@@ -21,7 +21,7 @@ def itemize_soli(unit: TaxUnit, base_cents: int, flat_tax_cents: int) -> Details
     threshold_cents = unit.parameters.soli_threshold_cents * (2 if unit.has_splitting else 1)
     values: DetailValues = {"thresholdCents": threshold_cents}
     flat_cents = flat_tax_cents * law.SOLI_BASIS_POINTS // 10_000
-    flat_details = drop_zero_details([create_detail("capitalSoli", flat_cents, {"baseCents": flat_tax_cents})])
+    flat_details = itemize_amount("capitalSoli", flat_cents, {"baseCents": flat_tax_cents})
     if base_cents <= threshold_cents:
         return [create_detail("soliExempt", 0, values), *flat_details]
     full_cents = base_cents * law.SOLI_BASIS_POINTS // 10_000
@@ -107,6 +107,6 @@ def itemize_church_tax(
         details_by_role[income.role] = [
             *itemize_period_tax(unit, person, shared, base_cents, taxable_income_cents),
             *itemize_period_tax(unit, person, sole, base_cents, taxable_income_cents),
-            *drop_zero_details([create_detail("capitalChurchTax", flat_cents, {"baseCents": flat_tax_cents})]),
+            *itemize_amount("capitalChurchTax", flat_cents, {"baseCents": flat_tax_cents}),
         ]
     return join_details(details_by_role)

@@ -7,7 +7,7 @@ from erstatto.tax.explanation import (
     DetailValues,
     adjust_details,
     create_detail,
-    drop_zero_details,
+    itemize_amount,
     sum_details,
 )
 from erstatto.tax.money import calculate_percent_up, ceil_divide, ceil_to_euro
@@ -53,9 +53,9 @@ def itemize_tax_credits(
     """The base of the church tax is computed without the trade tax credit, § 51a (2) EStG."""
     party_cents = split_party_donations(unit)[0]
     details = [
-        *drop_zero_details([create_detail("foreignTaxCredit", foreign_credit_cents)]),
+        *itemize_amount("foreignTaxCredit", foreign_credit_cents),
         *(itemize_trade_tax_credit(unit, base, tariff_tax_cents - foreign_credit_cents) if has_trade_credit else []),
-        *drop_zero_details([create_detail("partyCredit", ceil_to_euro(ceil_divide(party_cents, 2)))]),
+        *itemize_amount("partyCredit", ceil_to_euro(ceil_divide(party_cents, 2))),
         *itemize_household_credits(unit),
     ]
     return adjust_details(details, min(sum_details(details), tariff_tax_cents), "creditsAboveTax")

@@ -3,7 +3,15 @@
 from dataclasses import dataclass
 
 from erstatto.tax.children import itemize_single_parent_relief
-from erstatto.tax.explanation import Details, DetailsByLine, create_detail, drop_zero_details, join_details, sum_details
+from erstatto.tax.explanation import (
+    Details,
+    DetailsByLine,
+    create_detail,
+    drop_zero_details,
+    itemize_amount,
+    join_details,
+    sum_details,
+)
 from erstatto.tax.extraordinary_burdens import itemize_extraordinary_burdens
 from erstatto.tax.lines import TAXABLE_INCOME_LINES, TOTAL_INCOME_LINES, sum_lines
 from erstatto.tax.losses import calculate_loss, itemize_loss_deduction, itemize_loss_transfer
@@ -36,7 +44,7 @@ def itemize_old_age_relief(unit: TaxUnit, capital_amounts_cents: list[int]) -> D
         cents = calculate_old_age_relief(
             income, sum(income.non_wage_amounts_cents) + capital_cents, unit.parameters.year
         )
-        details_by_role[income.role] = drop_zero_details([create_detail("oldAgeRelief", cents)])
+        details_by_role[income.role] = itemize_amount("oldAgeRelief", cents)
     return join_details(details_by_role)
 
 

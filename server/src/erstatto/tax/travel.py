@@ -10,6 +10,7 @@ from erstatto.tax.explanation import (
     cap_details,
     create_detail,
     drop_zero_details,
+    itemize_amount,
     subtract_from_details,
 )
 from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
@@ -20,12 +21,12 @@ from erstatto.tax.year_table import YearParameters
 def itemize_per_diems(partial_day_count: int, full_day_count: int) -> Details:
     amount_cents = partial_day_count * law.PARTIAL_PER_DIEM_CENTS + full_day_count * law.FULL_PER_DIEM_CENTS
     values: DetailValues = {"partialDayCount": partial_day_count, "fullDayCount": full_day_count}
-    return drop_zero_details([create_detail("perDiems", amount_cents, values)])
+    return itemize_amount("perDiems", amount_cents, values)
 
 
 def itemize_trip_meals(trips: BusinessTrips, person: Person) -> Details:
     details = itemize_per_diems(sum_cents(trips.partial_day_count, trips.travel_day_count), trips.full_day_count or 0)
-    details += drop_zero_details([create_detail("foreignPerDiems", ceil_to_euro(trips.foreign_per_diem_cents or 0))])
+    details += itemize_amount("foreignPerDiems", ceil_to_euro(trips.foreign_per_diem_cents or 0))
     breakfast_cents = (trips.breakfast_count or 0) * law.BREAKFAST_REDUCTION_CENTS
     meal_cents = (trips.meal_count or 0) * law.MEAL_REDUCTION_CENTS
     details = subtract_from_details(details, floor_to_euro(breakfast_cents + meal_cents), "providedMeals")

@@ -7,7 +7,13 @@ from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.work import WorkExpense
 from erstatto.tax.commute import itemize_commutes
 from erstatto.tax.education import itemize_further_education
-from erstatto.tax.explanation import Details, DetailValues, EstimateDetail, create_detail, drop_zero_details
+from erstatto.tax.explanation import (
+    Details,
+    DetailValues,
+    EstimateDetail,
+    create_detail,
+    itemize_amount,
+)
 from erstatto.tax.money import ceil_divide, ceil_to_euro
 from erstatto.tax.travel import itemize_business_trips, itemize_double_household, itemize_work_move
 from erstatto.tax.year_table import YearParameters
@@ -50,10 +56,9 @@ def itemize_work_expense(expense: WorkExpense, year: int) -> EstimateDetail:
 def itemize_work_expenses(person: Person, parameters: YearParameters) -> tuple[Details, Details]:
     """Return the expenses that compete with the employee allowance, and those that are deducted on top of it."""
     day_count = person.home_office_day_count or 0
-    home_office = create_detail("homeOffice", calculate_home_office_allowance(day_count), {"dayCount": day_count})
     ordinary_details = [
         *itemize_commutes(person, parameters),
-        *drop_zero_details([home_office]),
+        *itemize_amount("homeOffice", calculate_home_office_allowance(day_count), {"dayCount": day_count}),
         *itemize_business_trips(person, parameters),
         *itemize_double_household(person, parameters),
         *itemize_work_move(person),
