@@ -3,7 +3,7 @@
 import pytest
 
 from erstatto.bookkeeping.vat_status import has_vat_return
-from erstatto.interview.evaluation import evaluate_answers
+from erstatto.interview.evaluation import evaluate_answers, select_visible_answers
 from erstatto.tax.filing_duty import list_filing_duty_reasons
 from tests.bookkeeping.factories import (
     REGULAR,
@@ -99,7 +99,8 @@ def test_reverse_charge_makes_small_business_file():
 
 
 def test_hidden_business_needs_no_vat_return():
-    assert not has_vat_return(create_answers(REGULAR, {}).model_copy(update={"income_types": ["employment"]}), 2025)
+    answers = create_answers(REGULAR, {}).model_copy(update={"income_types": ["employment"]})
+    assert not has_vat_return(select_visible_answers(answers, 2025), 2025)
 
 
 def test_vat_return_makes_filing_compulsory_despite_loss():

@@ -82,5 +82,8 @@ def derive_statements(answers: Answers, transaction_sums: TransactionSums, year:
     persons = [getattr(answers, role) or Person() for role in ROLES]
     if not any(person.businesses or person.vat or person.vat_summary for person in persons):
         return answers
+    derived_answers = derive_persons(answers, transaction_sums, year)
+    if derived_answers == answers:
+        return answers
     # The derived VAT decides whether a small business is asked for advance payments, so a second pass applies them.
-    return derive_persons(derive_persons(answers, transaction_sums, year), transaction_sums, year)
+    return derive_persons(derived_answers, transaction_sums, year)

@@ -3,7 +3,6 @@
 from erstatto.bookkeeping.businesses import ROLES
 from erstatto.bookkeeping.sums import VAT_PERCENTS, BookingSum, calculate_net, sum_gross
 from erstatto.bookkeeping.vat_return import calculate_vat_return
-from erstatto.interview.evaluation import select_visible_answers
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.business import VatAnswers
 from erstatto.tax.answers.person import Person
@@ -73,7 +72,6 @@ def owes_vat_return(person: Person, year: int) -> bool:
     return bool(person.businesses) and (has_derived_return or is_return_always_due(person.vat or VatAnswers(), year))
 
 
-def has_vat_return(answers: Answers, year: int) -> bool:
-    """Return whether either spouse has to file a VAT return. answers are as stored, with their derived parts."""
-    visible_answers = select_visible_answers(answers, year)
+def has_vat_return(visible_answers: Answers, year: int) -> bool:
+    """Return whether either spouse has to file a VAT return. visible_answers include their derived parts."""
     return any(owes_vat_return(getattr(visible_answers, role) or Person(), year) for role in ROLES)

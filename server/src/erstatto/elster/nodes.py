@@ -34,8 +34,8 @@ Node = Entry | Block | FilingProblem
 
 def create_block(path: str, *children: Node | None, answer_path: str | None = None) -> Block | None:
     """Return None for a block without content. A path such as "Wk/EP" nests one block in the other."""
-    present = tuple(child for child in children if child is not None)
-    if all(isinstance(child, Entry) and child.kind == "index" for child in present):
+    present = tuple(filter(None, children))
+    if not present or all(isinstance(child, Entry) and child.kind == "index" for child in present):
         return None
     *outer_names, name = path.split("/")
     block = Block(name, present, answer_path)
@@ -57,11 +57,17 @@ def walk_nodes(block: Block, parent_path: str = "") -> Iterator[tuple[str, Node]
         name = child.name if isinstance(child, Block) else child.identifier
         counts_by_name[name] = counts_by_name.get(name, 0) + 1
         path = f"{parent_path}/{name}[{counts_by_name[name]}]"
-        node = child if child.answer_path else replace(child, answer_path=block.answer_path)
+        node = replace(child, answer_path=block.answer_path) if block.answer_path and not child.answer_path else child
         yield path, node
         if isinstance(node, Block):
             yield from walk_nodes(node, path)
 
 
 def list_problems(block: Block) -> list[FilingProblem]:
-    return list(dict.fromkeys(node for _, node in walk_nodes(block) if isinstance(node, FilingProblem)))
+    problems: list[FilingProblem] = []
+    for child in block.children:
+        if isinstance(child, Block):
+            problems += list_problems(child)
+        elif isinstance(child, FilingProblem):
+            problems.append(child)
+    return list(dict.fromkeys(problems))

@@ -49,10 +49,18 @@ def load_offices() -> dict[str, Office]:
     }
 
 
+@cache
+def index_states_by_postal_code() -> dict[str, set[FederalState]]:
+    states_by_postal_code: dict[str, set[FederalState]] = {}
+    for office in load_offices().values():
+        for postal_code in office.served_postal_codes:
+            states_by_postal_code.setdefault(postal_code, set()).add(office.federal_state)
+    return states_by_postal_code
+
+
 def list_states(postal_code: str) -> list[FederalState]:
     """A few postcodes span two states."""
-    offices = load_offices().values()
-    return sorted({office.federal_state for office in offices if postal_code in office.served_postal_codes})
+    return sorted(index_states_by_postal_code().get(postal_code, ()))
 
 
 def fold_text(text: str) -> str:

@@ -1,6 +1,6 @@
 """What still stands between the answers and an estimate or a filing."""
 
-from erstatto.interview.catalog_model import Collection, Field
+from erstatto.interview.catalog_model import Field
 from erstatto.interview.paths import get_answer, resolve_path
 from erstatto.interview.steps import Step
 from erstatto.tax.answers import AnswersDocument
@@ -22,7 +22,7 @@ def list_missing_fields(steps: list[Step], document: AnswersDocument) -> list[st
     paths = []
     for step in steps:
         entry = step.entry
-        if isinstance(entry, Collection) and not entry.item_conditions and get_answer(document, entry.path) is None:
+        if entry.type == "collection" and not entry.item_conditions and get_answer(document, entry.path) is None:
             paths.append(entry.path)
         for field in step.visible_fields:
             if not is_field_answered(field, step.item_id, document):

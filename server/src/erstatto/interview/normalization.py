@@ -14,8 +14,8 @@ from erstatto.tax.year_table import YEAR_TABLE, ContributionRates, YearParameter
 
 
 def drop_hidden_answers(document: AnswersDocument, expansion: Expansion) -> None:
-    for path, is_excluded in expansion.is_excluded_by_path.items():
-        if is_excluded:
+    for path in expansion.answers_by_path:
+        if expansion.is_excluded_by_path.get(path):
             delete_answer(document, path)
 
 

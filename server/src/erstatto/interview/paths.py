@@ -18,6 +18,16 @@ def get_answer(document: AnswersDocument, path: str) -> Any:
     return value
 
 
+def index_answers(document: AnswersDocument, prefix: str = "") -> dict[str, Any]:
+    """Return every answer, item and group of answers by its path."""
+    answers_by_path = {}
+    for name, value in document.items():
+        answers_by_path[prefix + name] = value
+        if isinstance(value, dict):
+            answers_by_path |= index_answers(value, f"{prefix}{name}.")
+    return answers_by_path
+
+
 def delete_answer(document: AnswersDocument, path: str) -> None:
     parent_path, _, name = path.rpartition(".")
     parent = get_answer(document, parent_path) if parent_path else document

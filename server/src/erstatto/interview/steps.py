@@ -1,15 +1,14 @@
 """Expands the catalog into the steps of one return."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Collection, Condition, Entry, Field, Page
-from erstatto.interview.paths import get_answer, resolve_path
+from erstatto.interview.paths import index_answers, resolve_path
 from erstatto.tax.answers import AnswersDocument
 
 
-@dataclass(frozen=True)
-class Step:
+class Step(NamedTuple):
     """A page for one item, or the list page of a collection."""
 
     entry: Entry
@@ -25,14 +24,14 @@ class Expansion:
     """
 
     def __init__(self, document: AnswersDocument, year: int) -> None:
-        self.document = document
+        self.answers_by_path = index_answers(document)
         self.year = year
         self.steps: list[Step] = []
         # A path that several pages ask is ruled out only if all of them are.
         self.is_excluded_by_path: dict[str, bool] = {}
         for section in CATALOG.sections:
             for entry in section.entries:
-                if isinstance(entry, Page):
+                if entry.type == "page":
                     self.add_page(entry, None)
                 else:
                     self.add_collection(entry)
@@ -42,11 +41,11 @@ class Expansion:
         path = resolve_path(condition.path, item_id)
         if self.is_excluded_by_path.get(path):
             return condition.operator == "isNoneOf"
-        value = get_answer(self.document, path)
+        value = self.answers_by_path.get(path)
         if value is None:
             return None
         if condition.operator == "includes":
-            return any(option in value for option in condition.values)
+            return not set(value).isdisjoint(condition.values)
         if condition.operator == "startsWith":
             return any(value.startswith(prefix) for prefix in condition.values)
         if condition.operator in ("isOneOf", "isNoneOf"):
@@ -65,20 +64,24 @@ class Expansion:
 
     def record_visibility(self, path: str, result: bool | None) -> bool:
         self.is_excluded_by_path[path] = result is False and self.is_excluded_by_path.get(path, True)
-        return get_answer(self.document, path) is not None if result is None else result
+        return self.answers_by_path.get(path) is not None if result is None else result
 
     def evaluate_field(self, field: Field, item_id: str | None) -> bool | None:
         if not (field.first_year or self.year) <= self.year <= (field.last_year or self.year):
             return False
         if field.is_optional:
-            return get_answer(self.document, resolve_path(field.path, item_id)) is not None
+            return self.answers_by_path.get(resolve_path(field.path, item_id)) is not None
         return self.evaluate_conditions(field.conditions, item_id)
 
     def add_page(self, page: Page, item_id: str | None) -> None:
         page_result = self.evaluate_conditions(page.conditions, item_id)
+        if page_result is False:
+            for field in page.fields:
+                self.is_excluded_by_path.setdefault(resolve_path(field.path, item_id), True)
+            return
         visible_fields = []
         for field in page.fields:
-            result = page_result is not False and self.evaluate_field(field, item_id) and page_result
+            result = self.evaluate_field(field, item_id) and page_result
             if self.record_visibility(resolve_path(field.path, item_id), result):
                 visible_fields.append(field)
         if visible_fields:
@@ -88,7 +91,7 @@ class Expansion:
         if not self.record_visibility(collection.path, self.evaluate_conditions(collection.conditions, None)):
             return
         required_count = sum(self.evaluate_condition(c, None) is True for c in collection.item_conditions)
-        for item_id in list_item_ids(list(get_answer(self.document, collection.path) or {}), required_count):
+        for item_id in list_item_ids(list(self.answers_by_path.get(collection.path) or {}), required_count):
             for page in collection.pages:
                 self.add_page(page, item_id)
         if collection.has_list:

@@ -35,13 +35,14 @@ def summarize_answers(answers: Answers, year: int) -> AnswersSummary:
     is_complete = not evaluation.missing_fields and not evaluation.block_reasons
     filings = list_filings(normalized_answers, year) if is_complete else []
     problems = list_number_problems(normalized_answers) + [p for filing in filings for p in list_problems(filing.root)]
-    needs_vat_return = get_filer_type(list_income_types(answers)) == "business" and has_vat_return(answers, year)
+    income_types = list_income_types(answers)
+    needs_vat_return = get_filer_type(income_types) == "business" and has_vat_return(evaluation.visible_answers, year)
     return AnswersSummary(
         estimate=estimate,
         missing_fields=evaluation.missing_fields,
         block_reasons=evaluation.block_reasons,
         filing_problems=[SummaryProblem(**vars(problem)) for problem in dict.fromkeys(problems)],
-        prepay_reasons=list_prepay_reasons(list_income_types(answers), estimate.result_cents if estimate else None),
+        prepay_reasons=list_prepay_reasons(income_types, estimate.result_cents if estimate else None),
         filing_duty_reasons=list_filing_duty_reasons(evaluation.visible_answers, normalized_answers, year),
         filing_hash=calculate_filing_hash(normalized_answers, year, filings),
         quote_factors=collect_quote_factors(normalized_answers, needs_vat_return),
