@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import undefer
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
@@ -19,7 +20,7 @@ APP_TIME_RESOLUTION = timedelta(milliseconds=1)
 
 def select_for_update(tax_return_id: UUID) -> Select[TaxReturn]:
     # Without populate_existing, a row that the session already holds would keep its values from before the lock.
-    statement = select(TaxReturn).where(TaxReturn.id == tax_return_id)
+    statement = select(TaxReturn).where(TaxReturn.id == tax_return_id).options(undefer(TaxReturn.transaction_sums))
     return statement.with_for_update().execution_options(populate_existing=True)
 
 

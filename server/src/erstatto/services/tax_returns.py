@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload, selectinload, undefer
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_date, get_current_time
@@ -35,8 +35,14 @@ from erstatto.tax.deadlines import list_open_years
 
 
 def list_tax_returns(user: User) -> Sequence[TaxReturn]:
+    """Load all that a TaxReturnResponse needs, so that the query count does not grow with the returns."""
     statement = select(TaxReturn).where(TaxReturn.user_id == user.id).order_by(TaxReturn.year.desc())
-    loaders = (joinedload(TaxReturn.advisor), selectinload(TaxReturn.notes), selectinload(TaxReturn.submissions))
+    loaders = (
+        undefer(TaxReturn.transaction_sums),
+        joinedload(TaxReturn.advisor),
+        selectinload(TaxReturn.notes),
+        selectinload(TaxReturn.submissions),
+    )
     return db.session.scalars(statement.options(*loaders)).all()
 
 
