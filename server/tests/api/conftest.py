@@ -2,14 +2,17 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import text
+from werkzeug.security import generate_password_hash
 
 from erstatto.app import create_app
 from erstatto.core.database import db
+from erstatto.models import InvoiceCounter
 from erstatto.routes.rate_limits import limiter
+from erstatto.services import accounts
 from erstatto_dev.databases import create_temporary_database
 from erstatto_dev.fake_gateways import FakeFilingGateway, FakePaymentGateway
 from erstatto_dev.mail_outbox import MailOutbox
@@ -82,8 +85,17 @@ def reset_state(app, clock, switches, payment_gateway, filing_gateway, mail_outb
     mail_outbox.messages.clear()
     limiter.reset()
     with app.app_context():
-        db.session.execute(text("TRUNCATE users, retention_records CASCADE"))
+        # TRUNCATE would take many times longer, since it creates a new file for each table and index.
+        for table in reversed(db.metadata.sorted_tables):
+            if table is not InvoiceCounter.__table__:
+                db.session.execute(table.delete())
         db.session.commit()
+
+
+@pytest.fixture(autouse=True)
+def reduce_scrypt_cost(monkeypatch):
+    """At the default cost, each sign-up and sign-in takes a tenth of a second. A hash names its own parameters."""
+    monkeypatch.setattr(accounts, "generate_password_hash", partial(generate_password_hash, method="scrypt:256:8:1"))
 
 
 @pytest.fixture
