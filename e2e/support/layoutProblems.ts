@@ -1,8 +1,8 @@
 /** Runs in the browser, so it uses nothing outside its body. Returns one sentence per faulty text on the screen. */
 export function listLayoutProblems(): string[] {
   const placeholderPattern = /{{|\$t\(|\bundefined\b|\bNaN\b|\[object |^[a-z]\w+(\.[a-z]\w+){2,}$/;
-  // Longer words, such as addresses and receipt numbers, may break anywhere.
-  const wordPattern = /(?<![\p{L}\d@])\p{L}{2,32}(?![\p{L}\d@])/gu;
+  // Email addresses and receipt numbers may break anywhere.
+  const wordPattern = /(?<![\p{L}\d]|@\S*)\p{L}{2,}(?![\p{L}\d]|\S*@)/gu;
 
   function listLineBoxes(node: Text, startIndex: number, endIndex: number): DOMRect[] {
     const range = document.createRange();
@@ -13,8 +13,8 @@ export function listLayoutProblems(): string[] {
 
   function isClipped(element: Element, box: DOMRect): boolean {
     for (let ancestor: Element | null = element; ancestor; ancestor = ancestor.parentElement) {
-      const { overflowX } = getComputedStyle(ancestor);
-      if (overflowX === "auto" || overflowX === "scroll") return false;
+      const { overflowX, textOverflow } = getComputedStyle(ancestor);
+      if (overflowX === "auto" || overflowX === "scroll" || textOverflow === "ellipsis") return false;
       const { left, right } = ancestor.getBoundingClientRect();
       if (overflowX === "hidden" && (box.left < left - 1 || box.right > right + 1)) return true;
     }
@@ -30,8 +30,10 @@ export function listLayoutProblems(): string[] {
     if (placeholderPattern.test(text)) problems.push(`placeholder in "${text}"`);
     if (listLineBoxes(node, 0, text.trimEnd().length).some((box) => isClipped(parentElement, box)))
       problems.push(`clipped text "${text}"`);
-    for (const { 0: word, index } of text.matchAll(wordPattern))
-      if (listLineBoxes(node, index, index + word.length).length > 1) problems.push(`line break inside "${word}"`);
+    for (const { 0: word, index } of text.matchAll(wordPattern)) {
+      const lineTops = new Set(listLineBoxes(node, index, index + word.length).map(({ top }) => top));
+      if (lineTops.size > 1) problems.push(`line break inside "${word}"`);
+    }
   }
   return problems;
 }

@@ -10,7 +10,7 @@ const PHONES = [
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
 const ANIMATION_DURATION_MS = 600;
-const THEME_CHANGE_DURATION_MS = 250;
+const THEME_CHANGE_DURATION_MS = 100;
 const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
 
 type CaptureScreen = (app: AppDriver, name: string) => Promise<void>;
@@ -26,7 +26,7 @@ async function captureThemes({ page, language }: AppDriver, name: string, width:
   await page.screenshot({ path: getPath(firstTheme) });
   await page.emulateMedia({ colorScheme: secondTheme });
   await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
-  await page.screenshot({ path: getPath(secondTheme) });
+  await page.screenshot({ path: getPath(secondTheme), animations: "disabled" });
 }
 
 /** Defines the tests per language and phone. captureScreen writes screenshots/<language>-<theme>-<width>/<name>.png. */

@@ -34,11 +34,13 @@ export function NoteCard({ note, view, isInline, children }: NoteProps & { child
 
   const content = (
     <Column gap="sm">
-      <Row gap="sm">
-        <Icon name={NOTE_ICONS[kind]} size="small" color="accentText" />
-        <Text variant="label" color="accentText" isFlexible>
-          {t(`notes.kinds.${kind}`)}
-        </Text>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="sm">
+          <Icon name={NOTE_ICONS[kind]} size="small" color="accentText" />
+          <Text variant="label" color="accentText">
+            {t(`notes.kinds.${kind}`)}
+          </Text>
+        </Row>
         {kind !== "comment" && state !== "open" && (
           <Badge tone={state === "done" ? "success" : "info"} label={t(`notes.states.${kind}.${state}`)} />
         )}

@@ -34,11 +34,7 @@ function Figure({ resultEuro }: { resultEuro: number }): ReactElement {
   const shownChangeEuro = isPayment ? -changeEuro : changeEuro;
   return (
     <>
-      <Icon
-        name={isPayment ? "trending-down" : "trending-up"}
-        size="small"
-        color={isPayment ? "onHeaderError" : "accent"}
-      />
+      {!isPayment && <Icon name="trending-up" size="small" color="accent" />}
       <Text variant="captionStrong" color={isPayment ? "onHeaderError" : "onHeader"} isTabular>
         {isPayment ? t("estimate.chipPayment", { amount }) : amount}
       </Text>

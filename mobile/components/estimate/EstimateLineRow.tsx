@@ -44,17 +44,18 @@ function Details({ details, view }: { details: EstimateDetail[]; view: ReturnVie
   });
 }
 
-function TotalRow({ line }: { line: EstimateLine }): ReactElement {
+function TotalRow({ line, view }: { line: EstimateLine; view: ReturnView }): ReactElement {
   const { t, language } = useText();
   const isPayment = line.key === "result" && line.amountCents < 0;
   const resultColor = isPayment ? "error" : "success";
   const color = line.key === "result" ? resultColor : "text";
+  const context = view.isAdvisorView ? "advisor" : undefined;
   return (
     <>
       <Divider />
       <RowFrame isCompact>
         <Text variant="button" color={color} isFlexible>
-          {t(`estimate.lines.${isPayment ? "payment" : line.key}.label`)}
+          {t(`estimate.lines.${isPayment ? "payment" : line.key}.label`, { context })}
         </Text>
         <Text variant="button" color={color} isTabular>
           {formatAmount(Math.abs(line.amountCents), language)}
@@ -68,7 +69,7 @@ function TotalRow({ line }: { line: EstimateLine }): ReactElement {
 export function EstimateLineRow({ line, view }: { line: EstimateLine; view: ReturnView }): ReactElement {
   const { t, language } = useText();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!line.statute) return <TotalRow line={line} />;
+  if (!line.statute) return <TotalRow line={line} view={view} />;
 
   return (
     <>

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { usePalette } from "@/lib/theme/theme";
 
+// Below this window height, the drawing shrinks so that the action under it stays in view.
+const MIN_FULL_SIZE_HEIGHT = 700;
 // Strokes on the coin, centred on (128, 122).
 const SYMBOL_PATHS = {
   euro: "M137 113a12 12 0 1 0 0 18M113 119h17M113 125.5h15",
@@ -18,8 +21,9 @@ export type IllustrationName = keyof typeof SYMBOL_PATHS;
 /** A tax form with a coin that shows the state. */
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const palette = usePalette();
+  const scale = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT ? 0.6 : 1;
   return (
-    <Svg width={160} height={156} viewBox="0 0 160 156" aria-hidden>
+    <Svg width={160 * scale} height={156 * scale} viewBox="0 0 160 156" aria-hidden>
       <Path d="M6 18l100-14 18 134-100 14z" fill={palette.divider} />
       <Rect x={21} y={4} width={104} height={134} fill={palette.surface} stroke={palette.selected} strokeWidth={2} />
       <Rect x={35} y={20} width={43} height={9} fill={palette.selected} />
