@@ -3,6 +3,7 @@ import "@expo/metro-runtime";
 
 import { AppRoot } from "@/components/app/AppRoot";
 import { registerRootComponent } from "expo";
+import { router } from "expo-router";
 
 import { browserPicker, downloadFile, downloadForSharing, openBrowserDirectory } from "./browserFiles";
 import { createFakeDeviceServices } from "./fakeDeviceServices";
@@ -28,5 +29,8 @@ document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: c
 
 // The end-to-end tests start their server on a free port and name it in localStorage.
 const apiUrl = localStorage.getItem("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL ?? "";
+
+// The screenshots open some hundred questions, which would take too long with a restart for each.
+Object.assign(globalThis, { router });
 
 registerRootComponent(() => <AppRoot services={services} apiUrl={apiUrl} />);

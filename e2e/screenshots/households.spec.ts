@@ -82,10 +82,11 @@ describeVariants((captureScreen) => {
     for (const [year, fixedAnswers] of QUESTION_RETURNS) {
       const [id, answers] = [idsByYear.get(year)!, createExhaustiveAnswers(fixedAnswers, year)];
       await filer.saveAnswers(id, answers);
+      await page.reload();
       for (const { entry, key } of createView(answers, year).steps) {
         if (capturedIds.has(entry.id)) continue;
         capturedIds.add(entry.id);
-        await page.goto(`/returns/${id}/interview?step=${key}`);
+        await app.replaceRoute(`/returns/${id}/interview?step=${key}`);
         await app.expectText("interview.why");
         await captureScreen(app, `question-${String(capturedIds.size).padStart(3, "0")}-${entry.id}`);
       }

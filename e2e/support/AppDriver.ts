@@ -47,6 +47,11 @@ export class AppDriver {
       .click();
   }
 
+  /** Unlike page.goto, this does not restart the app. */
+  async replaceRoute(path: string): Promise<void> {
+    await this.page.evaluate(`router.replace(${JSON.stringify(path)})`);
+  }
+
   async signIn(email: string, password = TEST_PASSWORD): Promise<void> {
     await this.page.goto("/");
     await this.getInput("welcome.email").fill(email);

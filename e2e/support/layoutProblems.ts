@@ -2,7 +2,7 @@
 export function listLayoutProblems(): string[] {
   const placeholderPattern = /{{|\$t\(|\bundefined\b|\bNaN\b|\[object |^[a-z]\w+(\.[a-z]\w+){2,}$/;
   // Email addresses and receipt numbers may break anywhere.
-  const wordPattern = /(?<![\p{L}\d]|@\S*)\p{L}{2,}(?![\p{L}\d]|\S*@)/gu;
+  const wordPattern = /(?<![\p{L}\d]|[@.]\S*)\p{L}{2,}(?![\p{L}\d]|\S*@)/gu;
 
   function listLineBoxes(node: Text, startIndex: number, endIndex: number): DOMRect[] {
     const range = document.createRange();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, Text } from "@/components/ui";
+import { Callout, Row, Text } from "@/components/ui";
 import { listPaymentReasons } from "@/lib/advice/paymentReasons";
 import { isLate } from "@/lib/deadlines/schedule";
 import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
@@ -12,9 +12,16 @@ import { isFilingNeedless } from "@/lib/returns/status";
 
 export function Reasons({ texts }: { texts: string[] }): ReactElement[] {
   return texts.map((text) => (
-    <Text key={text} variant="caption">
-      • {text}
-    </Text>
+    <Row key={text} gap="sm" align="flex-start">
+      {texts.length > 1 && (
+        <Text variant="caption" aria-hidden>
+          •
+        </Text>
+      )}
+      <Text variant="caption" isFlexible>
+        {text}
+      </Text>
+    </Row>
   ));
 }
 

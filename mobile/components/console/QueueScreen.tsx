@@ -83,7 +83,7 @@ export function QueueScreen(): ReactElement {
     const key = search ? "queue.noMatch" : `queue.states.${state}`;
     return (
       <EmptyState
-        illustration={search ? "alert" : "check"}
+        illustration={search ? undefined : "check"}
         title={t(`${key}.emptyTitle`)}
         text={t(`${key}.emptyText`)}
       />

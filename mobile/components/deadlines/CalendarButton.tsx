@@ -12,7 +12,8 @@ import { formatDate } from "@/lib/i18n/format";
 function ManualEntry({ refusal, date }: { refusal: CalendarRefusal; date: string }): ReactElement {
   const { t, language } = useText();
   const { services } = useEnvironment();
-  const dateText = formatDate(date, language);
+  // Other apps do not parse a pasted date with a no-break space.
+  const dateText = formatDate(date, language).replaceAll("\u00a0", " ");
   const explanation = t(`calendar.${refusal}`);
   useAnnouncement(`${explanation} ${dateText}`);
 

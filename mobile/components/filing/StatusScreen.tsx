@@ -16,6 +16,7 @@ import { checkFiling } from "@/lib/api/submissions";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
+import { isAdverse } from "@/lib/notice/notices";
 import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
@@ -66,9 +67,14 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
     }
   }
 
+  // "All done" would be wrong while an objection may be needed.
+  const hasAdverseNotice = status === "closed" && serverCopy.notices.some(isAdverse);
   const hero = (
     <>
-      <HeroHeading label={t(`statuses.${status}`)} title={t(`status.headlines.${status}`)} />
+      <HeroHeading
+        label={t(`statuses.${status}`)}
+        title={t(`status.headlines.${hasAdverseNotice ? "assessed" : status}`)}
+      />
       {!!filingReceipt && (
         <ReceiptPanel label={t(isIndividual ? "status.ownReceipt" : "status.receipt")} receiptNumber={filingReceipt} />
       )}

@@ -79,9 +79,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
     if (!items && errorCode) return <FailureState errorCode={errorCode} onRetry={retry} />;
     if (!items) return <Skeleton rowCount={5} />;
     if (isFiltered && hasRows) {
-      return (
-        <EmptyState illustration="euro" title={t("transactions.noMatch.title")} text={t("transactions.noMatch.text")} />
-      );
+      return <EmptyState title={t("transactions.noMatch.title")} text={t("transactions.noMatch.text")} />;
     }
     return (
       <EmptyState

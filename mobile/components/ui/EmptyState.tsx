@@ -9,7 +9,8 @@ import { Column } from "./Layout";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  /** A search without a match has none, so that its text stays in view above the keyboard. */
+  illustration?: IllustrationName;
   title: string;
   text: string;
   /** The actions. */
@@ -19,9 +20,11 @@ interface EmptyStateProps {
 export function EmptyState({ illustration, title, text, children }: EmptyStateProps): ReactElement {
   return (
     <View style={useStyles().container}>
-      <Column align="center">
-        <Illustration name={illustration} />
-      </Column>
+      {illustration && (
+        <Column align="center">
+          <Illustration name={illustration} />
+        </Column>
+      )}
       <Column gap="sm">
         <Text variant="question" align="center" role="heading">
           {title}

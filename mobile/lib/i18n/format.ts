@@ -19,11 +19,12 @@ const NUMBER_FORMATS = { de: createNumberFormats("de-DE"), en: createNumberForma
 
 const DAYJS_LOCALES = { de: "de", en: "en-gb" };
 
+// A no-break space keeps the day with its month.
 const DATE_PATTERNS = {
-  date: { de: "D. MMMM YYYY", en: "D MMMM YYYY" },
-  dateTime: { de: "D. MMMM YYYY, HH:mm", en: "D MMMM YYYY, HH:mm" },
-  shortDate: { de: "D. MMM YYYY", en: "D MMM YYYY" },
-  dayMonth: { de: "D. MMM", en: "D MMM" },
+  date: { de: "D.\u00a0MMMM YYYY", en: "D\u00a0MMMM YYYY" },
+  dateTime: { de: "D.\u00a0MMMM YYYY, HH:mm", en: "D\u00a0MMMM YYYY, HH:mm" },
+  shortDate: { de: "D.\u00a0MMM YYYY", en: "D\u00a0MMM YYYY" },
+  dayMonth: { de: "D.\u00a0MMM", en: "D\u00a0MMM" },
   time: { de: "HH:mm", en: "HH:mm" },
   day: { de: "D", en: "D" },
   month: { de: "MMM", en: "MMM" },
