@@ -8,7 +8,7 @@ from flask_migrate import Migrate
 from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from erstatto.commands import key_commands, retention_commands, staff_commands
+from erstatto.commands import key_commands, restore_commands, retention_commands, staff_commands
 from erstatto.core.clock import Clock, get_system_time
 from erstatto.core.database import db
 from erstatto.core.dependencies import EXTENSION_NAME, Dependencies, Operator
@@ -122,6 +122,7 @@ def create_app(
     Mail(app)
     app.cli.add_command(staff_commands)
     app.cli.add_command(key_commands)
+    app.cli.add_command(restore_commands)
     app.cli.add_command(retention_commands)
     login_manager.init_app(app)
     limiter.init_app(app)

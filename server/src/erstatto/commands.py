@@ -9,10 +9,11 @@ from pydantic import ValidationError
 
 from erstatto.core.errors import ApiError
 from erstatto.schemas.accounts import StaffAccount
-from erstatto.services import key_rotation, retention, staff
+from erstatto.services import key_rotation, restores, retention, staff
 
 staff_commands = AppGroup("staff", help="Manage the accounts of advisors and support agents.")
 key_commands = AppGroup("keys", help="Manage the encryption keys.")
+restore_commands = AppGroup("restore", help="Put a restored database back into service.")
 retention_commands = AppGroup("retention", help="Read the records that are kept of erased accounts.")
 
 
@@ -56,6 +57,22 @@ def rotate_keys() -> None:
         click.echo(f"Rotated {totals['rotated']} values. Run this again to check that none is left.")
     else:
         click.echo("Everything uses the first key. The other keys can be removed.")
+
+
+@restore_commands.command("reconcile")
+@click.option(
+    "--last-invoice-number",
+    type=click.IntRange(min=0),
+    required=True,
+    help="The highest serial number that an invoice or credit note may have had before the restore.",
+)
+def reconcile_restored_database(last_invoice_number: int) -> None:
+    """Run this once after a restore, before any other process starts."""
+    counts = restores.reconcile_database(last_invoice_number)
+    click.echo(
+        f"Marked {counts.submission_count} open filings as unknown, and restarted {counts.deletion_count} "
+        "deletion requests. All users are signed out."
+    )
 
 
 @retention_commands.command("print")

@@ -1,12 +1,13 @@
 """Consent and the start of a filing. The payloads are stored in the transaction that sets `submitting`."""
 
-from uuid import UUID, uuid4
+from uuid import UUID, uuid5
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_dependencies
 from erstatto.core.errors import ApiError
 from erstatto.elster.contents import create_contents
 from erstatto.elster.envelope import create_xml
+from erstatto.elster.filings import FilingKey
 from erstatto.models import Submission, TaxReturn, TimelineEvent, User
 from erstatto.services.access_log import add_access
 from erstatto.services.advisor_status import has_consent
@@ -29,10 +30,17 @@ from erstatto.services.transmission import finish_filing
 from erstatto.tax.answers.household import Household
 
 
+def derive_submission_id(tax_return: TaxReturn, key: FilingKey) -> UUID:
+    """A filing that a restore has lost gets its id again, by which the gateway finds that it was sent."""
+    filing_hash = tax_return.summary.filing_hash
+    attempt_count = sum(row.key == key and row.consent_hash == filing_hash for row in tax_return.submissions)
+    return uuid5(tax_return.id, f"{filing_hash}/{key.form}/{key.business_id}/{attempt_count}")
+
+
 def queue_submissions(tax_return: TaxReturn) -> None:
     answers, sender = normalize_return_answers(tax_return), get_dependencies().filing_sender
     for filing in list_unsent_filings(tax_return, answers):
-        submission_id = uuid4()
+        submission_id = derive_submission_id(tax_return, filing.key)
         tax_return.submissions.append(
             Submission(
                 id=submission_id,

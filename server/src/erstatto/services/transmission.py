@@ -93,6 +93,12 @@ def record_outcome(submission: Submission, outcome: FilingOutcome) -> None:
     commit_tax_return(tax_return)
 
 
+def find_outcome(submission: Submission) -> FilingOutcome | None:
+    db.session.commit()  # Release the connection during the gateway call.
+    with redact_gateway_errors():
+        return get_dependencies().filing_gateway.find_outcome(str(submission.id))
+
+
 def send_submission(submission: Submission) -> None:
     if submission.contents is None:
         record_outcome(submission, OUTDATED_PAYLOAD_REJECTION)
@@ -115,21 +121,19 @@ def send_submission(submission: Submission) -> None:
 def process_submission(submission_id: UUID) -> None:
     """Move an open submission forward. Safe to run repeatedly and concurrently."""
     submission = db.session.get_one(Submission, submission_id)
-    if submission.state == "queued":
-        send_submission(submission)
-        return
     if (
         submission.state == "sending"
         and submission.sent_at
         and get_current_time() > submission.sent_at + SENDING_TIMEOUT
     ):
         transition_state(submission, "sending", "unknown")
-    if submission.state == "unknown":
-        db.session.commit()  # Release the connection during the gateway call.
-        with redact_gateway_errors():
-            outcome = get_dependencies().filing_gateway.find_outcome(str(submission.id))
-        if outcome:
-            record_outcome(submission, outcome)
+    if submission.state not in ("queued", "unknown"):
+        return
+    # After a restore of the database, the gateway can know a submission that is queued.
+    if outcome := find_outcome(submission):
+        record_outcome(submission, outcome)
+    elif submission.state == "queued":
+        send_submission(submission)
 
 
 def list_open_submission_ids() -> list[UUID]:
