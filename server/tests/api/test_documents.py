@@ -1,12 +1,15 @@
 from datetime import timedelta
+from functools import cache
 from io import BytesIO
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from PIL import Image
 
-from erstatto.core.file_checks import MAX_FILE_BYTES
+from erstatto.core.file_checks import MAX_FILE_BYTES, check_file
 from erstatto.schemas.documents import MAX_DOCUMENT_COUNT
+from erstatto.services import documents as document_service
 from erstatto_dev.sample_files import create_invoice_pdf, create_receipt_photo
 from tests.api.documents import INVOICE_PDF, DocumentClient
 from tests.api.filer import Filer, get_error, run_concurrently
@@ -15,7 +18,9 @@ LINKED_ANSWER = "taxpayer.workExpenses.laptop.amountCents"
 
 
 def fill_return(documents, document_count):
-    return [documents.upload_file().json for _ in range(document_count)]
+    # Each check starts a process.
+    with patch.object(document_service, "check_file", cache(check_file)):
+        return [documents.upload_file().json for _ in range(document_count)]
 
 
 def test_upload_is_listed_with_its_details(documents):

@@ -4,11 +4,11 @@ from uuid import UUID
 
 import pytest
 
+from erstatto.core.isolation import run_isolated
 from erstatto.routes import documents as document_routes
 from erstatto.services import recognitions
 from erstatto.tasks.documents import recover_recognitions, run_recognition
 from erstatto.wage_statement.errors import MultipleStatementsError, OcrTimeoutError, OcrUnavailableError
-from erstatto.wage_statement.recognition import recognize_statement
 from erstatto_dev.wage_statements.samples import create_sample_pdf, create_sample_photo
 from tests.api.documents import INVOICE_PDF
 from tests.api.filer import run_concurrently
@@ -37,8 +37,8 @@ def without_tesseract(monkeypatch):
 
 @pytest.fixture
 def recognizer(monkeypatch):
-    spy = Mock(wraps=recognize_statement)
-    monkeypatch.setattr(recognitions, "recognize_statement", spy)
+    spy = Mock(wraps=run_isolated)
+    monkeypatch.setattr(recognitions, "run_isolated", spy)
     return spy
 
 

@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image
 
 from erstatto.core.errors import ApiError
-from erstatto.core.file_checks import check_file
+from erstatto.core.file_checks import check_file, decode_file
 from erstatto_dev.sample_files import create_invoice_pdf, create_receipt_photo, encode_image
 
 PDF = create_invoice_pdf()
@@ -115,9 +115,10 @@ def test_thumbnail_keeps_brightness(mode, color, image_format, expected_gray):
     assert thumbnail.convert("L").getpixel((0, 0)) == pytest.approx(expected_gray, abs=2)
 
 
-@settings(deadline=None, max_examples=300)
+@settings(derandomize=True, deadline=None, max_examples=300)
 @given(st.sampled_from(list(FILES_BY_MIME)), st.integers(0, 1500), st.binary(min_size=1, max_size=8))
 def test_corrupted_file_is_refused_or_has_thumbnail(mime, offset, replacement):
     data = FILES_BY_MIME[mime]
     with suppress(ApiError):
-        assert open_thumbnail(data[:offset] + replacement + data[offset + len(replacement) :]).format == "JPEG"
+        _, thumbnail = decode_file(data[:offset] + replacement + data[offset + len(replacement) :], mime)
+        assert Image.open(BytesIO(thumbnail)).format == "JPEG"

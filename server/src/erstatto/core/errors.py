@@ -47,6 +47,7 @@ ErrorCode = Literal[
     "fileTypeUnsupported",
     "fileDamaged",
     "filePasswordProtected",
+    "fileTooComplex",
     "tooManyPages",
     "tooManyPixels",
     "tooManyDocuments",
@@ -77,3 +78,7 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.details = details
+
+    def __reduce__(self) -> tuple[object, ...]:
+        """The default pickles message alone."""
+        return ApiError, (self.status_code, self.code, self.message, self.details)

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import partial
 from io import BytesIO
 from typing import Literal
 
@@ -10,7 +11,8 @@ from pypdfium2 import PdfiumError
 from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
 from erstatto.core.errors import ApiError
-from erstatto.core.file_previews import IMAGE_FORMATS, render_preview
+from erstatto.core.file_previews import DECODING_LIMITS, IMAGE_FORMATS, render_preview
+from erstatto.core.isolation import run_isolated
 from erstatto.wage_statement.pdf import open_pdf
 
 Mime = Literal["application/pdf", "image/jpeg", "image/png", "image/webp"]
@@ -81,15 +83,21 @@ def check_size(data: bytes) -> None:
         raise ApiError(413, "fileTooLarge", f"size_bytes={len(data)} exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}")
 
 
-def check_file(data: bytes) -> CheckedFile:
-    """Raise an ApiError that names the cause unless data is within the limits and its first page can be drawn."""
-    check_size(data)
-    mime = detect_mime(data)
+def decode_file(data: bytes, mime: Mime) -> tuple[int, bytes]:
+    """Return the page count and the thumbnail."""
     try:
         page_count = check_pdf(data) if mime == "application/pdf" else check_photo(data)
-        return CheckedFile(data, mime, page_count, render_preview(data, mime, THUMBNAIL_SIDE_PIXELS))
+        return page_count, render_preview(data, mime, THUMBNAIL_SIDE_PIXELS)
     except (ApiError, MemoryError):
         raise
     # Pillow raises errors of many types for malformed input, and a 500 would have the app send it again and again.
     except Exception as error:
         raise ApiError(422, "fileDamaged", f"file cannot be decoded as mime={mime}") from error
+
+
+def check_file(data: bytes) -> CheckedFile:
+    """Raise an ApiError that names the cause unless data is within the limits and its first page can be drawn."""
+    check_size(data)
+    mime = detect_mime(data)
+    page_count, thumbnail = run_isolated(partial(decode_file, data, mime), DECODING_LIMITS)
+    return CheckedFile(data, mime, page_count, thumbnail)

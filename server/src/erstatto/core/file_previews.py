@@ -1,14 +1,17 @@
-"""Renders a page of a PDF or a photo as JPEG."""
+"""Renders a page of a PDF or a photo as JPEG. For a user's file, call it through run_isolated."""
 
 from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
 
+from erstatto.core.isolation import ProcessLimits
 from erstatto.wage_statement.pdf import open_pdf
 
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP"]
 JPEG_QUALITY = 80
+# A WebP image of 50 megapixels needs 600 MB.
+DECODING_LIMITS = ProcessLimits(cpu_seconds=10, memory_bytes=1_000_000_000)
 
 
 def render_pdf_page(data: bytes, page_index: int, max_side_pixels: int) -> Image.Image:

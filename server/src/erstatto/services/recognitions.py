@@ -2,12 +2,14 @@
 
 import logging
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select, update
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
+from erstatto.core.isolation import ProcessLimits, run_isolated
 from erstatto.models import Document, TaxReturn, User
 from erstatto.models.documents import RecognitionState
 from erstatto.services.document_access import lock_document
@@ -21,6 +23,7 @@ logger = logging.getLogger(__name__)
 # The other outcomes depend on the file alone, so a second attempt would repeat them.
 REPEATABLE_STATES: list[RecognitionState | None] = [None, "ocrUnavailable", "interrupted"]
 RECOGNITION_TIMEOUT = timedelta(minutes=5)
+RECOGNITION_LIMITS = ProcessLimits(cpu_seconds=120, memory_bytes=2_000_000_000)
 
 
 def request_recognition(document_id: UUID, user: User) -> Document:
@@ -33,7 +36,8 @@ def request_recognition(document_id: UUID, user: User) -> Document:
 
 def read_statement(document: Document, year: int) -> tuple[RecognitionState, RecognizedStatement | None]:
     try:
-        statement = recognize_statement(get_dependencies().storage.read_object(document.storage_key), document.mime)
+        data = get_dependencies().storage.read_object(document.storage_key)
+        statement = run_isolated(partial(recognize_statement, data, document.mime), RECOGNITION_LIMITS)
     except NotAStatementError:
         return "notAStatement", None
     except MultipleStatementsError:

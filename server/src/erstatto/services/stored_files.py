@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from functools import partial
 from itertools import islice
 from pathlib import PureWindowsPath
 
@@ -12,7 +13,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.core.file_previews import render_preview
+from erstatto.core.file_previews import DECODING_LIMITS, render_preview
+from erstatto.core.isolation import run_isolated
 from erstatto.models import Attachment, Document
 from erstatto.schemas.documents import MAX_NAME_LENGTH
 
@@ -53,8 +55,9 @@ def read_file(file: StoredFile) -> bytes:
 def render_page(file: StoredFile, page_number: int) -> bytes:
     if not 1 <= page_number <= file.page_count:
         raise ApiError(404, "notFound", f"page_number={page_number} is not within 1 to {file.page_count}")
+    call = partial(render_preview, read_file(file), file.mime, PAGE_SIDE_PIXELS, page_number - 1)
     try:
-        return render_preview(read_file(file), file.mime, PAGE_SIDE_PIXELS, page_number - 1)
+        return run_isolated(call, DECODING_LIMITS)
     except PdfiumError as error:
         raise ApiError(422, "fileDamaged", f"page_number={page_number} cannot be drawn") from error
 
