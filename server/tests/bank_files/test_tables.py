@@ -113,6 +113,8 @@ def test_spreadsheet_day_number_is_read_as_date():
         (["03.03.2026;Shop;Nr;17;-5,00"], ("bankRowMalformed", 3, "03.03.2026 Shop Nr 17 -5,00")),
         (["03.03.2026;Sho"], ("bankRowMalformed", 3, "03.03.2026 Sho")),
         (['3.3.26;"A;;-5', '4.3.26;B";;-6'], ("bankRowMalformed", 3, "3.3.26 A;;-5 4.3.26;B -6")),
+        (['3.3.26;"A;;-5\r4.3.26;B";;-6'], ("bankRowMalformed", 3, "3.3.26 A;;-5 4.3.26;B -6")),
+        (["03.03.2026;Shop;;-5,00", "04.03.2026;Shop;;-12"], ("bankRowMalformed", 4, "04.03.2026 Shop -12")),
     ],
 )
 def test_error_names_line_and_value(rows, expected_error):

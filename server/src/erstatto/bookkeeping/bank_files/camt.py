@@ -2,21 +2,30 @@
 
 import re
 from decimal import Decimal
+from itertools import chain
 
 from lxml import etree
 
 from erstatto.bookkeeping.bank_files.amounts import check_amount_limit
 from erstatto.bookkeeping.bank_files.dates import parse_date
-from erstatto.bookkeeping.bank_files.errors import BankFileError
-from erstatto.bookkeeping.bank_files.models import EURO, BankFile, BookedRow, Cell, SkippedRow
+from erstatto.bookkeeping.bank_files.errors import BankFileError, check_file_limit
+from erstatto.bookkeeping.bank_files.models import EURO, MAX_FILE_ROW_COUNT, BankFile, BookedRow, Cell, SkippedRow
 from erstatto.bookkeeping.bank_files.texts import clean_text, extract_counterparty
 
 Element = etree._Element
 
 STATEMENT_TAG = "BkToCstmrStmt"
 REPORT_TAG = "BkToCstmrAcctRpt"
+# An element or attribute takes up to 400 bytes in the parsed tree.
+MAX_DOCUMENT_NODE_COUNT = 750_000
+MAX_FILE_NODE_COUNT = 2_000_000
 AMOUNT_PATTERN = re.compile(r"[0-9]{1,18}(?:\.(?:[0-9]{1,2}0*)?)?|\.[0-9]{1,2}0*")
 SIGNS_BY_INDICATOR = {"CRDT": 1, "DBIT": -1}
+
+
+def count_nodes(text: str) -> int:
+    """Return an upper bound of the elements, attributes and entity references, without parsing."""
+    return text.count("<") - text.count("</") + text.count("=") + text.count("&")
 
 
 def parse_message(text: str) -> Element | None:
@@ -85,14 +94,23 @@ def read_entry(entry: Element) -> BookedRow | SkippedRow:
     return BookedRow(line_number, booking_date, amount_cents, counterparty, purpose)
 
 
+def read_document(text: str) -> list[BookedRow | SkippedRow] | None:
+    """Return None for XML without a message. The tree is freed on return, so only one exists at a time."""
+    message = parse_message(text)
+    return None if message is None else list(map(read_entry, message.iterfind("*/Ntry")))
+
+
 def read_camt_documents(texts: list[str]) -> BankFile:
-    messages = [message for message in map(parse_message, texts) if message is not None]
-    if not messages:
-        raise BankFileError("notABankExport", "the file is not a bank export: it has no camt.053 or camt.052 message")
+    node_counts = list(map(count_nodes, texts))
+    check_file_limit(max(node_counts, default=0), "MAX_DOCUMENT_NODE_COUNT", MAX_DOCUMENT_NODE_COUNT)
+    check_file_limit(sum(node_counts), "MAX_FILE_NODE_COUNT", MAX_FILE_NODE_COUNT)
     # Reports announce the entries that the statement of the day repeats.
-    statements = [message for message in messages if message.tag == STATEMENT_TAG]
-    bank_file = BankFile("CAMT.053" if statements else "CAMT.052")
-    for message in statements or messages:
-        for entry in message.iterfind("*/Ntry"):
-            bank_file.add_row(read_entry(entry))
+    statement_texts = [text for text in texts if STATEMENT_TAG in text]
+    documents = [rows for rows in map(read_document, statement_texts or texts) if rows is not None]
+    if not documents:
+        raise BankFileError("notABankExport", "the file is not a bank export: it has no camt.053 or camt.052 message")
+    check_file_limit(sum(map(len, documents)), "MAX_FILE_ROW_COUNT", MAX_FILE_ROW_COUNT)
+    bank_file = BankFile("CAMT.053" if statement_texts else "CAMT.052")
+    for row in chain.from_iterable(documents):
+        bank_file.add_row(row)
     return bank_file

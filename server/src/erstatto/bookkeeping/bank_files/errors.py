@@ -30,3 +30,8 @@ class BankFileError(Exception):
         self.line_number = line_number
         self.value = value[:MAX_QUOTED_LENGTH]
         super().__init__(cause if line_number is None else f"line_number={line_number}, value={self.value!r}: {cause}")
+
+
+def check_file_limit(count: int, limit_name: str, limit: int) -> None:
+    if count > limit:
+        raise BankFileError("bankFileTooLong", f"the file exceeds {limit_name}={limit}")

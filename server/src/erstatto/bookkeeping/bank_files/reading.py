@@ -2,18 +2,19 @@
 
 import zlib
 from io import BytesIO
-from zipfile import BadZipFile, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
 from bs4 import UnicodeDammit
 
 from erstatto.bookkeeping.bank_files.camt import read_camt_documents
-from erstatto.bookkeeping.bank_files.errors import BankFileError
+from erstatto.bookkeeping.bank_files.errors import BankFileError, check_file_limit
 from erstatto.bookkeeping.bank_files.mapping import apply_mapping, describe_table
 from erstatto.bookkeeping.bank_files.models import BankFile, ColumnMapping, TableDescription
 from erstatto.bookkeeping.bank_files.table_rows import read_table_rows
 from erstatto.bookkeeping.bank_files.tables import read_tables
 
 MAX_UNPACKED_BYTES = 50_000_000
+MAX_MEMBER_COUNT = 10_000
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 SPREADSHEET_MEMBERS = {"xl/workbook.xml", "content.xml", "Index/Document.iwa"}
@@ -34,11 +35,14 @@ def unpack_xml_documents(data: bytes) -> list[str]:
             if SPREADSHEET_MEMBERS.intersection(archive.namelist()):
                 raise create_spreadsheet_error()
             members = [member for member in archive.infolist() if member.filename.lower().endswith(".xml")]
-            if sum(member.file_size for member in members) > MAX_UNPACKED_BYTES:
-                raise BankFileError("bankFileTooLong", f"the archive exceeds MAX_UNPACKED_BYTES={MAX_UNPACKED_BYTES}")
+            check_file_limit(len(members), "MAX_MEMBER_COUNT", MAX_MEMBER_COUNT)
+            check_file_limit(sum(member.file_size for member in members), "MAX_UNPACKED_BYTES", MAX_UNPACKED_BYTES)
+            # zipfile decompresses bzip2 and LZMA without a bound, whatever size is asked for.
+            if any(member.compress_type not in (ZIP_STORED, ZIP_DEFLATED) for member in members):
+                raise BankFileError("bankFileDamaged", "the ZIP archive uses a compression other than deflate")
             # Without a size, read decompresses all data, even if the member declares less.
             return [decode_text(archive.open(member).read(member.file_size)) for member in members]
-    # RuntimeError stands for a password or an unsupported compression.
+    # RuntimeError stands for a password or an unsupported ZIP feature.
     except (BadZipFile, EOFError, OSError, RuntimeError, ValueError, zlib.error) as error:
         raise BankFileError("bankFileDamaged", "the ZIP archive cannot be unpacked") from error
 

@@ -21,6 +21,7 @@ from erstatto.bookkeeping.bank_files.vocabulary import (
 )
 
 SUMMARY_PATTERN = re.compile(r"saldo|kontostand|summe|gesamt|balance|total", re.IGNORECASE)
+CENTS_PATTERN = re.compile(r"[.,]\d\d(?!\d)")
 DIGIT_PATTERN = re.compile(r"\d")
 
 
@@ -82,10 +83,29 @@ def check_structure(table: Table, records: list[Record]) -> None:
     for record in records:
         cells = record.cells
         is_shifted = len(cells) > max(header_width, usual_width) or any(map(str.strip, cells[header_width:]))
-        is_joined = any("\n" in cell and cell.count(table.delimiter) >= usual_width - 1 for cell in cells)
+        is_joined = any(
+            ("\n" in cell or "\r" in cell) and cell.count(table.delimiter) >= usual_width - 1 for cell in cells
+        )
         if is_shifted or is_joined or len(cells) < min_width:
             cause = f"the row has cell_count={len(cells)} and does not fit the {header_width} columns of the table"
             raise BankFileError("bankRowMalformed", cause, record.line_number, record.join_cells())
+
+
+def check_last_row(table: Table, records: list[Record]) -> None:
+    """A file that is cut off within its last row lacks cells or cents that all earlier rows have."""
+    if table.is_terminated or len(records) < 3 or records[-1] is not table.records[-1]:
+        return
+    *earlier_records, record = records
+    amount_text = table.get_amount_text(record)
+    lacks_cells = all(len(earlier.cells) > len(record.cells) for earlier in earlier_records)
+    lacks_cents = (
+        amount_text == record.get_text(len(record.cells) - 1)
+        and amount_text[-1].isdigit()
+        and not CENTS_PATTERN.search(amount_text)
+        and all(CENTS_PATTERN.search(table.get_amount_text(earlier)) for earlier in earlier_records)
+    )
+    if lacks_cells or lacks_cents:
+        raise BankFileError("bankRowMalformed", "the file ends within the row", record.line_number, record.join_cells())
 
 
 def check_statuses(table: Table, records: list[Record]) -> None:
@@ -124,6 +144,7 @@ def read_table_rows(table: Table, mapping: ColumnMapping | None) -> Iterator[Boo
     yield from (create_skipped_row(table, record, reason) for record, reason in pairs if reason)
 
     records = [record for record, reason in pairs if reason is None]
+    check_last_row(table, records)
     if mapping is None:
         check_statuses(table, records)
     date_cells = [Cell(record.line_number, table.get_preferred_text(record, "date")) for record in records]

@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 from erstatto.bookkeeping.bank_files.amounts import parse_amount
 from erstatto.bookkeeping.bank_files.dates import is_date
-from erstatto.bookkeeping.bank_files.errors import BankFileError
+from erstatto.bookkeeping.bank_files.errors import BankFileError, check_file_limit
 from erstatto.bookkeeping.bank_files.layouts import GENERAL_LAYOUT, Columns, Layout, find_headerless_layout, find_layout
 from erstatto.bookkeeping.bank_files.models import MAX_COLUMN_COUNT, MAX_FILE_ROW_COUNT
 from erstatto.bookkeeping.bank_files.texts import clean_text, create_label_key
@@ -19,6 +19,11 @@ from erstatto.bookkeeping.bank_files.vocabulary import AMOUNT_ROLES, ColumnRole
 DELIMITERS = ";,\t|"
 SAMPLE_CHARACTER_COUNT = 50_000
 SAMPLE_RECORD_COUNT = 100
+MAX_LINE_COUNT = 1_000_000
+MAX_CELL_COUNT = 3_000_000
+# A spreadsheet may pad each row to its full width.
+MAX_ROW_CELL_COUNT = 16_384
+MAX_TABLE_COUNT = 1000
 # No header holds a date or an amount, so this spares most rows the comparison with the layouts.
 DATA_PATTERN = re.compile(r"\d[-./,]\d")
 
@@ -42,6 +47,8 @@ class Table:
     columns: Columns
     is_recognized: bool
     records: list[Record] = field(default_factory=list)
+    # False if the file ends within the last record's line.
+    is_terminated: bool = True
 
     def get_preferred_text(self, record: Record, role: ColumnRole) -> str:
         """For a role that only one column may fill, such as the date."""
@@ -64,6 +71,9 @@ def read_records(text: str, delimiter: str) -> Iterator[Record]:
             # A spreadsheet that expects another delimiter saves each row as one quoted cell.
             if len(cells) == 1 and delimiter in cells[0] and reader.line_num == line_number:
                 cells = next(csv.reader(cells, delimiter=delimiter))
+            if len(cells) > MAX_ROW_CELL_COUNT:
+                cause = f"the row exceeds MAX_ROW_CELL_COUNT={MAX_ROW_CELL_COUNT}"
+                raise BankFileError("bankRowMalformed", cause, line_number)
             if any(map(str.strip, cells)):
                 yield Record(line_number, cells)
             line_number = reader.line_num + 1
@@ -122,18 +132,22 @@ def read_tables(text: str) -> list[Table]:
     delimiter = max(ratings, key=ratings.__getitem__)
     if not any(ratings[delimiter]):
         raise create_no_export_error()
+    check_file_limit(text.count("\n") + text.count("\r") - text.count("\r\n"), "MAX_LINE_COUNT", MAX_LINE_COUNT)
+    check_file_limit(text.count(delimiter), "MAX_CELL_COUNT", MAX_CELL_COUNT)
     records = list(islice(read_records(text, delimiter), MAX_FILE_ROW_COUNT + 1))
-    if len(records) > MAX_FILE_ROW_COUNT:
-        raise BankFileError("bankFileTooLong", f"the file exceeds MAX_FILE_ROW_COUNT={MAX_FILE_ROW_COUNT}")
+    check_file_limit(len(records), "MAX_FILE_ROW_COUNT", MAX_FILE_ROW_COUNT)
 
     tables: list[Table] = []
     title_records: list[Record] = []
     for record in records:
         if match := match_header(record):
             tables.append(Table(record.cells, delimiter, *match, is_recognized=True))
+            check_file_limit(len(tables), "MAX_TABLE_COUNT", MAX_TABLE_COUNT)
         else:
             (tables[-1].records if tables else title_records).append(record)
-    if not tables:
-        return [create_fallback_table(records, delimiter)]
-    check_title_rows(tables[0], title_records)
+    if tables:
+        check_title_rows(tables[0], title_records)
+    else:
+        tables = [create_fallback_table(records, delimiter)]
+    tables[-1].is_terminated = text.endswith(("\n", "\r"))
     return tables

@@ -7,6 +7,8 @@ MAX_PURPOSE_LENGTH = 500
 
 SPACING_PATTERN = re.compile(r"[\s\x00-\x1f\x7f]+")
 INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
+# Any run of more than 30 combining marks, the limit of stream-safe text in UAX #15, or of rare symbols.
+MARK_RUN_PATTERN = re.compile(r"([^\x00-\u02ff\w]{30})[^\x00-\u02ff\w]+")
 NON_WORD_PATTERN = re.compile(r"\W+")
 PLACEHOLDERS = frozenset({"-", "--", "n/a", "#n/a", "null"})
 
@@ -18,8 +20,13 @@ NAME_PATTERN = re.compile(
 )
 
 
+def compose_characters(text: str) -> str:
+    """Return the NFC form. Long runs of marks are cut first, because sorting them takes quadratic time."""
+    return text if text.isascii() else unicodedata.normalize("NFC", MARK_RUN_PATTERN.sub(r"\1", text))
+
+
 def normalize_spacing(text: str) -> str:
-    return SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", unicodedata.normalize("NFC", text))).strip()
+    return SPACING_PATTERN.sub(" ", INVISIBLE_PATTERN.sub("", compose_characters(text))).strip()
 
 
 def clean_text(text: str) -> str:
@@ -31,7 +38,7 @@ def clean_text(text: str) -> str:
 @lru_cache(maxsize=1024)
 def create_label_key(label: str) -> str:
     """Reduce a column name or a status so that Währung, WAEHRUNG and a damaged W?hrung are equal."""
-    return re.sub(r"[aou]e|[^a-z0-9]", "", unicodedata.normalize("NFC", label).lower())
+    return re.sub(r"[aou]e|[^a-z0-9]", "", compose_characters(label).lower())
 
 
 def create_label_keys(*labels: str) -> frozenset[str]:
