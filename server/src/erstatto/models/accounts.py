@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import PastDate
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import ForeignKey, String, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from erstatto.core.column_types import Encrypted, UtcDateTime
@@ -37,9 +37,9 @@ class User(Entity):
     name: Mapped[str | None] = mapped_column(Encrypted(str))
     # Read it with get_profile. It is deferred because every request loads its user.
     profile: Mapped[Profile | None] = mapped_column(Encrypted(Profile), deferred=True)
-    is_disabled: Mapped[bool] = mapped_column(default=False)
+    is_disabled: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The language of mails. The app keeps it equal to its own.
-    language: Mapped[Language] = mapped_column(String(8), default="de")
+    language: Mapped[Language] = mapped_column(String(8), default="de", server_default="de")
     deletion_requested_at: Mapped[datetime | None] = mapped_column(UtcDateTime, index=True)
 
 

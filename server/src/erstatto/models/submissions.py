@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String, UniqueConstraint
+from sqlalchemy import ForeignKey, String, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from erstatto.core.column_types import Encrypted, UtcDateTime
@@ -28,14 +28,14 @@ class Submission(Entity):
 
     tax_return_id: Mapped[UUID] = mapped_column(ForeignKey("tax_returns.id"))
     sequence_number: Mapped[int]
-    form: Mapped[FilingForm] = mapped_column(String(32))
+    form: Mapped[FilingForm] = mapped_column(String(32), server_default="incomeTax")
     business_id: Mapped[str | None] = mapped_column(String(64))
     state: Mapped[SubmissionState] = mapped_column(String(32), index=True)
     payload: Mapped[str] = mapped_column(Encrypted(str), deferred=True)
     # None for a payload from before the XML.
     contents: Mapped[FilingContents | None] = mapped_column(Encrypted(FilingContents), deferred=True)
     consent_hash: Mapped[str] = mapped_column(String(64))
-    has_spouse_consent: Mapped[bool]
+    has_spouse_consent: Mapped[bool] = mapped_column(server_default=false())
     receipt_number: Mapped[str | None] = mapped_column(Encrypted(str))
     rejection_code: Mapped[str | None]
     rejection: Mapped[Rejection | None] = mapped_column(Encrypted(Rejection))

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from erstatto.bookkeeping.sums import TransactionSums
@@ -93,8 +93,8 @@ class TaxReturn(Entity):
     rejection_text: Mapped[str | None] = mapped_column(Encrypted(str))
     updated_at: Mapped[datetime] = mapped_column(UtcDateTime)
     # What the quote of bizPremium counts. Whoever adds or removes such a row updates the count.
-    business_document_count: Mapped[int] = mapped_column(default=0)
-    business_transaction_count: Mapped[int] = mapped_column(default=0)
+    business_document_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    business_transaction_count: Mapped[int] = mapped_column(default=0, server_default="0")
     transaction_sums: Mapped[TransactionSums | None] = mapped_column(Encrypted(TransactionSums), deferred=True)
 
     plan_notice: Mapped[PlanNotice | None] = mapped_column(Encrypted(PlanNotice))
@@ -106,7 +106,7 @@ class TaxReturn(Entity):
     # Negative for a payment due.
     assessed_refund_cents: Mapped[int | None] = mapped_column(Encrypted(int))
     notices: Mapped[list[CheckedNotice] | None] = mapped_column(Encrypted(list[CheckedNotice]))
-    is_notice_confirmed: Mapped[bool] = mapped_column(default=False)
+    is_notice_confirmed: Mapped[bool] = mapped_column(default=False, server_default=false())
     next_reminder_at: Mapped[datetime | None] = mapped_column(UtcDateTime, index=True)
 
     # The following columns are set on advisor plans only.
