@@ -2,10 +2,8 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
-from flask.json.provider import DefaultJSONProvider
 from flask_mail import Mail
 from flask_migrate import Migrate
-from pydantic_core import from_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from erstatto.commands import key_commands, restore_commands, retention_commands, staff_commands
@@ -45,24 +43,14 @@ from erstatto.routes import (
 )
 from erstatto.routes.authentication import login_manager, require_login
 from erstatto.routes.errors import register_error_handlers
-from erstatto.routes.files import InMemoryRequest
+from erstatto.routes.json_bodies import MAX_CONTENT_LENGTH, ApiRequest, JsonProvider
 from erstatto.routes.rate_limits import limiter
 from erstatto.routes.security_headers import add_security_headers
 from erstatto.routes.sockets import register_socket_handlers
 from erstatto.settings import Settings
 from erstatto.tasks.queue import create_celery
 
-MAX_JSON_BYTES = 1_000_000
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
-
-
-class JsonProvider(DefaultJSONProvider):
-    # The key order of a collection is the order in which the user added its items.
-    sort_keys = False
-
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        """Unlike json.loads, from_json raises ValueError for deep nesting and unpaired surrogates."""
-        return from_json(s, allow_inf_nan=False)
 
 
 def create_app(
@@ -76,7 +64,7 @@ def create_app(
 ) -> APIFlask:
     app = APIFlask("erstatto", title="Erstatto API", version="0.1.0", docs_path=None, spec_path=None)
     app.json = JsonProvider(app)
-    app.request_class = InMemoryRequest
+    app.request_class = ApiRequest
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
@@ -89,7 +77,7 @@ def create_app(
         MAIL_PASSWORD=settings.mail_password.get_secret_value(),
         MAIL_DEFAULT_SENDER=("Erstatto", settings.mail_sender),
         PUBLIC_URL=str(settings.public_url),
-        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        MAX_CONTENT_LENGTH=MAX_CONTENT_LENGTH,
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
         AUTO_404_RESPONSE=False,

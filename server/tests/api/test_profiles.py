@@ -43,7 +43,14 @@ def test_identifiers_are_stored_in_compact_form(filer):
 
 
 @pytest.mark.parametrize(
-    ("name", "value"), [("taxId", TAX_ID[:10]), ("iban", IBAN[:-1] + "1"), ("birthDate", "2999-01-01")]
+    ("name", "value"),
+    [
+        ("taxId", TAX_ID[:10]),
+        ("iban", IBAN[:-1] + "1"),
+        ("birthDate", "2999-01-01"),
+        ("birthDate", "0001-01-01"),
+        ("firstName", "Eri\0ka"),
+    ],
 )
 def test_invalid_value_is_named(filer, name, value):
     assert list(update_profile(filer, **{name: value}).json["fieldErrors"]) == [name]

@@ -25,6 +25,7 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 }
 # Pydantic's messages for these error types, and for an invalid email address, quote a part of the input.
 QUOTING_ERROR_TYPES = ("union_tag_invalid", "uuid_parsing")
+MAX_FIELD_ERROR_COUNT = 100
 EMAIL_MESSAGE = "value is not a valid email address"
 
 
@@ -36,7 +37,9 @@ def describe_field_error(details: ErrorDetails) -> str:
 
 def list_field_errors(error: HTTPError) -> dict[str, list[str]]:
     field_errors: dict[str, list[str]] = {}
-    for details in error.__cause__.errors() if isinstance(error.__cause__, ValidationError) else []:
+    if not isinstance(error.__cause__, ValidationError):
+        return field_errors
+    for details in error.__cause__.errors(include_url=False, include_input=False)[:MAX_FIELD_ERROR_COUNT]:
         path = ".".join(map(str, details["loc"])) or "_schema"
         field_errors.setdefault(path, []).append(describe_field_error(details))
     return field_errors

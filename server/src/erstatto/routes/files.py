@@ -35,7 +35,8 @@ def accept_upload(view: Callable[Parameters, ResultT]) -> Callable[Parameters, R
         try:
             return view(*args, **kwargs)
         except RequestEntityTooLarge as error:
-            raise ApiError(413, "fileTooLarge", f"the request exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}") from error
+            limits = f"MAX_FILE_BYTES={MAX_FILE_BYTES} or max_form_parts={request.max_form_parts}"
+            raise ApiError(413, "fileTooLarge", f"the request exceeds {limits}") from error
 
     return call_view
 

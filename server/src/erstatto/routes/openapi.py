@@ -8,7 +8,7 @@ from erstatto.routes.authentication import anonymous_views
 from erstatto.schemas.errors import ErrorResponse
 
 ERROR_RESPONSE = {
-    "description": "Error",
+    "description": "The request was refused or has failed. code names the cause.",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
 }
 
@@ -29,10 +29,11 @@ def create_specification(app: APIFlask) -> dict[str, Any]:
     """Return APIFlask's specification with this API's error shape and bearer authentication."""
     specification = merge_nested_schemas(dict(app.spec))  # type: ignore[arg-type]  # A dict, as SPEC_FORMAT is json.
     specification["components"]["schemas"]["ErrorResponse"] = ErrorResponse.model_json_schema()
+    specification["components"]["responses"] = {"Error": ERROR_RESPONSE}
     specification["components"]["securitySchemes"] = {"bearerToken": {"type": "http", "scheme": "bearer"}}
     anonymous_paths = {r.rule for r in app.url_map.iter_rules() if app.view_functions[r.endpoint] in anonymous_views}
     for path, operations in specification["paths"].items():
         for operation in operations.values():
-            operation["responses"]["default"] = ERROR_RESPONSE
+            operation["responses"] |= {codes: {"$ref": "#/components/responses/Error"} for codes in ("4XX", "5XX")}
             operation["security"] = [] if path in anonymous_paths else [{"bearerToken": []}]
     return specification

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, RootModel
+from pydantic import AfterValidator, EmailStr, Field, PastDate, RootModel
 
 from erstatto.core.mail import Language
 from erstatto.models.accounts import Profile, Role
@@ -12,6 +12,7 @@ from erstatto.tax.camel_model import CamelModel
 
 CODE_LENGTH = 8
 MAX_RETURN_COUNT = 100
+MIN_BIRTH_DATE = date(1900, 1, 1)
 
 
 def validate_code(text: str) -> str:
@@ -21,6 +22,14 @@ def validate_code(text: str) -> str:
     return digits
 
 
+def validate_birth_date(birth_date: date) -> date:
+    if birth_date < MIN_BIRTH_DATE:
+        raise ValueError(f"the date is before MIN_BIRTH_DATE={MIN_BIRTH_DATE}")
+    return birth_date
+
+
+BirthDate = Annotated[PastDate, AfterValidator(validate_birth_date)]
+PersonName = Annotated[Text, Field(pattern=r"^[^\x00-\x1f\x7f]*$")]
 Code = Annotated[str, Field(max_length=40), AfterValidator(validate_code)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Password = Annotated[str, Field(max_length=200)]
@@ -70,6 +79,10 @@ class EmailChangeRequest(EmailRequest):
 class UpdateProfileRequest(Profile):
     """An omitted field stays, and null clears it."""
 
+    # Stricter than Profile, which must load whatever is stored.
+    first_name: PersonName | None = None
+    last_name: PersonName | None = None
+    birth_date: BirthDate | None = None
     # The returns whose differing answers are replaced. The other editable returns get only what they lack.
     overwritten_return_ids: Annotated[list[UUID], Field(max_length=MAX_RETURN_COUNT)] | None = None
 

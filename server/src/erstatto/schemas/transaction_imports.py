@@ -5,7 +5,7 @@ from uuid import UUID
 from apiflask.fields import UploadFile
 from pydantic import Field, Json, RootModel, StringConstraints
 
-from erstatto.bookkeeping.bank_files.models import ColumnMapping, SkipReason
+from erstatto.bookkeeping.bank_files.models import MAX_FILE_ROW_COUNT, ColumnMapping, SkipReason
 from erstatto.core.file_checks import MAX_FILE_BYTES
 from erstatto.schemas.tax_returns import TaxReturnResponse
 from erstatto.schemas.transactions import BusinessId
@@ -57,7 +57,9 @@ class ImportPreviewResponse(CamelModel):
 
 class ConfirmImportRequest(CamelModel):
     business_id: BusinessId
-    included_row_indexes: list[Annotated[int, Field(strict=True)]] = Field([], description="Skipped rows to import.")
+    included_row_indexes: list[Annotated[int, Field(strict=True)]] = Field(
+        [], max_length=MAX_FILE_ROW_COUNT, description="Skipped rows to import."
+    )
 
 
 class ConfirmedImportResponse(CamelModel):
