@@ -1,4 +1,5 @@
-const CURRENCY_PATTERN = /€|euro?/gi;
+// At the ends only: without its sign, "12€50" would be 1250.
+const CURRENCY_PATTERN = /^(?:€|euro?)|(?:€|euro?)$/gi;
 // A wage statement prints a dash for "nothing".
 const DASHES_PATTERN = /^[-–—][-–— ]*$/;
 // "52000,-" and a separator with nothing after it mean zero cents.
@@ -9,21 +10,19 @@ const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d{1,2}))?$/;
 // Groups of three digits with one kind of separator, and optionally cents after the other kind.
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 
-/** Parses German and English notation into cents. Returns null for text that is not an amount of zero or more. */
-export function parseMoneyInput(input: string): number | null {
-  const text = input
-    .replace(CURRENCY_PATTERN, "")
-    .replace(/\s+/g, " ")
-    .trim()
-    .replace(EMPTY_CENTS_PATTERN, "$1")
-    .replace(CENTS_COLUMN_PATTERN, "$1,$2");
-  if (text === "") return null;
-  if (DASHES_PATTERN.test(text)) return 0;
-
+/** Parses a number with up to two decimals, in German or English notation, into hundredths. */
+function parseHundredths(input: string): number | null {
+  const text = input.replace(/\s+/g, " ").trim().replace(EMPTY_CENTS_PATTERN, "$1");
   const grouped = GROUPED_PATTERN.exec(text);
   if (grouped) return combineCents(grouped[1].replace(/\D/g, ""), grouped[3]);
-  const ungrouped = UNGROUPED_PATTERN.exec(text);
+  const ungrouped = text === "" ? null : UNGROUPED_PATTERN.exec(text);
   return ungrouped && combineCents(ungrouped[1], ungrouped[2]);
+}
+
+/** Returns cents, or null for text that is not an amount of zero or more. */
+export function parseMoneyInput(input: string): number | null {
+  const text = input.trim().replace(CURRENCY_PATTERN, "").replace(/\s+/g, " ").trim();
+  return DASHES_PATTERN.test(text) ? 0 : parseHundredths(text.replace(CENTS_COLUMN_PATTERN, "$1,$2"));
 }
 
 function combineCents(euroDigits: string, centDigits = ""): number {
@@ -37,6 +36,6 @@ export function parseIntegerInput(input: string): number | null {
 
 /** Only full kilometres count (§ 9 (1) no. 4 EStG), so a fraction is dropped. */
 export function parseDistanceInput(input: string): number | null {
-  const cents = parseMoneyInput(input.replace(/km\s*$/i, ""));
-  return cents === null ? null : Math.floor(cents / 100);
+  const hundredths = parseHundredths(input.replace(/km\s*$/i, ""));
+  return hundredths === null ? null : Math.floor(hundredths / 100);
 }

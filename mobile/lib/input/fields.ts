@@ -7,8 +7,6 @@ import { parseDistanceInput, parseIntegerInput, parseMoneyInput } from "./amount
 import { formatDateInput, parseDateInput } from "./dates";
 import { compactTaxId, formatIban, formatTaxId, isValidTaxId, parseIbanInput } from "./identifiers";
 
-const MIN_DATE = "1900-01-01";
-
 /** key is a translation key under `validation`. */
 export interface InputError {
   key: string;
@@ -37,7 +35,7 @@ function checkRange(value: number | null, field: Field): ParsedInput {
 
 function parseDate(text: string, field: Field, year: number): ParsedInput {
   const date = parseDateInput(text);
-  if (date === null || date < MIN_DATE) return createFailure("date");
+  if (date === null) return createFailure("date");
   const latestYear = year + field.latestYearOffset;
   const isTooLate = date > `${latestYear}-12-31`;
   if (field.earliestYearOffset === null) {
