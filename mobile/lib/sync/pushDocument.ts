@@ -1,7 +1,7 @@
 import type { StoreApi } from "zustand";
 
 import type { Client } from "@/lib/api/client";
-import { deleteDocument, updateDocument, uploadDocument } from "@/lib/api/documents";
+import { deleteDocument, fetchDocuments, updateDocument, uploadDocument } from "@/lib/api/documents";
 import { ApiError, getErrorCode } from "@/lib/api/errors";
 import type { DeviceServices, FileDirectory } from "@/lib/device/types";
 import {
@@ -89,6 +89,8 @@ export async function pushDocument(
     await deleteDocument(context.client, document.id);
   } catch (error) {
     if (getErrorCode(error) !== "notFound") throw error;
+    // A proxy can answer 404 too, so only the list proves that the document is gone.
+    if ((await fetchDocuments(context.client, document.returnId)).some(({ id }) => id === document.id)) throw error;
   }
   removeCachedDocument(context.store, document.id);
 }
