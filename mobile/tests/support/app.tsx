@@ -37,6 +37,8 @@ export async function renderApp(
   // renderRouter installs fake timers, under which no HTTP response arrives.
   jest.useRealTimers();
   await act(async () => undefined);
+  // Responses and socket events update the app whenever they arrive, which no act() scope can enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return device;
 }
 
