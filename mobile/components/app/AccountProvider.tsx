@@ -15,7 +15,7 @@ import { MessagesProvider } from "./MessagesProvider";
 import { StoredDataGate } from "./StoredDataGate";
 
 function AccountUpdater(): null {
-  const { sync, refreshAll, documents } = useAccount();
+  const { handleChange, documents } = useAccount();
   const messages = useMessages();
   const deletedReturnIds = useAccountState((state) => state.deletedReturnIds);
   useEffect(() => {
@@ -24,7 +24,7 @@ function AccountUpdater(): null {
       removeReturnMessages(messages, returnId);
     }
   }, [deletedReturnIds, documents, messages]);
-  useReturnChanges(undefined, (returnId) => void (returnId ? sync.reloadReturn(returnId) : refreshAll()));
+  useReturnChanges(undefined, handleChange);
   useUserRefresh(useAccountState((state) => getProfileVersion(Object.values(state.returnsById))));
   return null;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 
 import { saveMailLanguage } from "@/lib/api/accounts";
 import type { User } from "@/lib/api/types";
@@ -17,7 +17,15 @@ export function MessagesProvider({ user, children }: { user: User; children: Rea
   // A changed profile or address must not reopen the stores.
   const [initialUser] = useState(user);
   const openData = useCallback(() => openMessages(environment, initialUser), [environment, initialUser]);
-  useRequest(useCallback(() => saveMailLanguage(environment.client, language), [environment, language]));
+  const savedLanguageRef = useRef<string>(undefined);
+  useRequest(
+    useCallback(async () => {
+      if (savedLanguageRef.current === language) return;
+      savedLanguageRef.current = undefined;
+      await saveMailLanguage(environment.client, language);
+      savedLanguageRef.current = language;
+    }, [environment, language]),
+  );
   return (
     <StoredDataGate
       context={MessagesContext}

@@ -13,8 +13,8 @@ import { Text } from "./Text";
 
 const ICONS = { storageError: "warning-outline", offline: "cloud-offline-outline", syncError: "sync-outline" } as const;
 
-function selectProblem({ hasStorageError, isOnline, hasSyncError }: ConnectionState): keyof typeof ICONS | null {
-  if (hasStorageError) return "storageError";
+function selectProblem({ unsavedItemNames, isOnline, hasSyncError }: ConnectionState): keyof typeof ICONS | null {
+  if (unsavedItemNames.length > 0) return "storageError";
   if (!isOnline) return "offline";
   return hasSyncError ? "syncError" : null;
 }

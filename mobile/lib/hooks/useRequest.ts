@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from "react";
 
 import { getErrorCode } from "@/lib/api/errors";
 
-import { useConnection } from "./useEnvironment";
+import { useEnvironment } from "./useEnvironment";
 
 export interface Request<Result> {
   result?: Result;
@@ -19,7 +19,7 @@ export interface ReloadableRequest<Result> extends Request<Result> {
 
 /** Runs a memoized request on mount, when it or version changes, and when the connection returns. */
 export function useRequest<Result>(request: () => Promise<Result>, version?: string): ReloadableRequest<Result> {
-  const isOnline = useConnection((state) => state.isOnline);
+  const { connectionStore } = useEnvironment();
   const [attemptCount, setAttemptCount] = useState(0);
   const [outcome, setOutcome] = useState<Pick<Request<Result>, "result" | "errorCode">>({});
 
@@ -32,9 +32,16 @@ export function useRequest<Result>(request: () => Promise<Result>, version?: str
     return () => {
       isCurrent = false;
     };
-  }, [request, version, attemptCount, isOnline]);
+  }, [request, version, attemptCount]);
 
   const reload = useCallback(() => setAttemptCount((count) => count + 1), []);
+  useEffect(
+    () =>
+      connectionStore.subscribe((state, previousState) => {
+        if (state.isOnline && !previousState.isOnline) reload();
+      }),
+    [connectionStore, reload],
+  );
 
   function retry(): void {
     setOutcome({});

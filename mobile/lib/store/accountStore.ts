@@ -108,8 +108,9 @@ export function removeCachedReturn(store: AccountStore, id: string): void {
   }));
 }
 
-function isOlderCopy(first: TaxReturn, second: TaxReturn): boolean {
-  return (first.revision - second.revision || Date.parse(first.updatedAt) - Date.parse(second.updatedAt)) < 0;
+/** The server raises updatedAt with each change to a return. */
+export function isOlderThan(taxReturn: TaxReturn, updatedAt: string): boolean {
+  return Date.parse(taxReturn.updatedAt) < Date.parse(updatedAt);
 }
 
 /** Sending a saved edit again, after a lost response, would overwrite what another device has saved since. */
@@ -128,7 +129,7 @@ export function storeServerCopy(store: AccountStore, taxReturn: TaxReturn, sentE
   const cached: CachedReturn = returnsById[taxReturn.id] ?? { ...EMPTY_LOCAL_STATE, serverCopy: taxReturn };
   insertCachedReturn(store, taxReturn.id, {
     ...cached,
-    serverCopy: isOlderCopy(taxReturn, cached.serverCopy) ? cached.serverCopy : taxReturn,
+    serverCopy: isOlderThan(taxReturn, cached.serverCopy.updatedAt) ? cached.serverCopy : taxReturn,
     pendingEdits: listUnsavedEdits(cached.pendingEdits, taxReturn, clientId).filter((e) => !sentEdits.includes(e)),
   });
 }

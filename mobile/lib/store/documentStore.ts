@@ -32,6 +32,8 @@ export interface DocumentState {
   documentsById: Record<string, CachedDocument>;
   /** The returns whose list has been loaded at least once. */
   loadedReturnIds: string[];
+  /** The return's updatedAt that its list is at least as new as. */
+  listUpdatedAtByReturnId: Partial<Record<string, string>>;
   /** Set while a picker is open. */
   pendingDraft: DocumentDraft | null;
 }
@@ -60,7 +62,12 @@ export function getThumbnailFileName(id: string): string {
 export function createDocumentStore(userId: string, storage: KeyValueStorage): DocumentStore {
   return createStore<DocumentState>()(
     persist(
-      (): DocumentState => ({ documentsById: {}, loadedReturnIds: [], pendingDraft: null }),
+      (): DocumentState => ({
+        documentsById: {},
+        loadedReturnIds: [],
+        listUpdatedAtByReturnId: {},
+        pendingDraft: null,
+      }),
       createPersistOptions(storage, getDocumentStorageName(userId), 1),
     ),
   );

@@ -1,19 +1,23 @@
 import type { DeviceServices, KeyValueStorage } from "@/lib/device/types";
 
+const WRITE_RETRY_DELAY_MS = 5_000;
+
 export interface EncryptedStorage extends KeyValueStorage {
-  /** Ignores all later writes, and resolves once the earlier ones are done. */
+  /** Ignores all later writes, and resolves once the earlier ones are done. Failed ones get a last attempt. */
   close: () => Promise<void>;
 }
 
 /**
  * Device storage in which each item has its own key in the keychain.
- * Operations run in call order, so a slow write never overwrites a later one.
+ * Operations run in call order, so a slow write never overwrites a later one. A failed write is retried.
  */
 export function createEncryptedStorage(
   { keychain, storage, cipher }: DeviceServices,
-  onWriteResult: (isSaved: boolean) => void,
+  onWriteResult: (name: string, isSaved: boolean) => void,
 ): EncryptedStorage {
   let queue: Promise<unknown> = Promise.resolve();
+  const latestValuesByName = new Map<string, string>();
+  const retryTimersByName = new Map<string, ReturnType<typeof setTimeout>>();
   let isClosed = false;
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -43,18 +47,46 @@ export function createEncryptedStorage(
     await keychain.removeItem(`${name}.key`);
   }
 
+  async function saveLatestValue(name: string, value: string | undefined): Promise<void> {
+    // A later write is in the queue, or the item is removed.
+    if (value === undefined || value !== latestValuesByName.get(name)) return;
+    const isSaved = await writeItem(name, value).then(
+      () => true,
+      () => false,
+    );
+    clearTimeout(retryTimersByName.get(name));
+    retryTimersByName.delete(name);
+    if (!isSaved && !isClosed)
+      retryTimersByName.set(
+        name,
+        setTimeout(() => enqueueWrite(name), WRITE_RETRY_DELAY_MS),
+      );
+    onWriteResult(name, isSaved);
+  }
+
+  function enqueueWrite(name: string): Promise<void> {
+    const value = latestValuesByName.get(name);
+    return enqueueOperation(() => saveLatestValue(name, value));
+  }
+
   return {
     getItem: (name) => enqueueOperation(() => readItem(name)),
-    removeItem: (name) => enqueueOperation(() => deleteItem(name)),
+    removeItem(name) {
+      latestValuesByName.delete(name);
+      return enqueueOperation(() => deleteItem(name));
+    },
     async setItem(name, value) {
       if (isClosed) return;
-      await enqueueOperation(() => writeItem(name, value)).then(
-        () => onWriteResult(true),
-        () => onWriteResult(false),
-      );
+      latestValuesByName.set(name, value);
+      await enqueueWrite(name);
     },
     async close() {
       isClosed = true;
+      for (const [name, timer] of retryTimersByName) {
+        clearTimeout(timer);
+        void enqueueWrite(name);
+      }
+      retryTimersByName.clear();
       await queue;
     },
   };

@@ -7,7 +7,13 @@ import { getErrorCode } from "@/lib/api/errors";
 import { fetchTaxReturn, fetchTaxReturns } from "@/lib/api/taxReturns";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import type { Edit } from "@/lib/interview/edits";
-import { enqueueEdits, removeCachedReturn, storeServerCopy, type AccountStore } from "@/lib/store/accountStore";
+import {
+  enqueueEdits,
+  isOlderThan,
+  removeCachedReturn,
+  storeServerCopy,
+  type AccountStore,
+} from "@/lib/store/accountStore";
 import type { ConnectionState } from "@/lib/store/connectionStore";
 
 import { coalesceCalls } from "./coalesceCalls";
@@ -15,6 +21,7 @@ import { pushEdits } from "./pushEdits";
 
 const MIN_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_SCHEDULE_AGE_MS = 60_000;
 
 export interface AccountSync {
   /** Stores the edits on the device and starts sending them. */
@@ -23,8 +30,10 @@ export interface AccountSync {
   flushEdits: (id: string) => Promise<void>;
   /** Sends all pending edits and reloads the cached data. It never rejects: a failure schedules a retry. */
   refreshAccount: () => Promise<void>;
-  /** Reloads one return after a change on the server. It never rejects: a failure schedules a retry. */
-  reloadReturn: (id: string) => Promise<void>;
+  /** The same, but it keeps the deadlines and the deletion schedule if they are younger than MAX_SCHEDULE_AGE_MS. */
+  catchUp: () => Promise<void>;
+  /** Reloads one return unless its copy is as new as updatedAt. It never rejects: a failure schedules a retry. */
+  reloadReturn: (id: string, updatedAt?: string) => Promise<void>;
   stop: () => void;
 }
 
@@ -41,11 +50,12 @@ export function createAccountSync(
   const flushesById = new Map<string, Promise<void>>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let schedulesLoadedAtMs = -Infinity;
   let isStopped = false;
 
   function scheduleRetry(): void {
     if (isStopped || retryTimer !== undefined) return;
-    retryTimer = setTimeout(refreshAccount, retryDelayMs);
+    retryTimer = setTimeout(catchUp, retryDelayMs);
     retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
@@ -84,12 +94,10 @@ export function createAccountSync(
     }
   }
 
-  async function reloadCachedData(): Promise<void> {
-    const [deadlines, deletionSchedule] = await Promise.all([
-      fetchDeadlines(client),
-      fetchDeletionSchedule(client),
-      reloadReturns(),
-    ]);
+  async function reloadOutdatedSchedules(): Promise<void> {
+    if (isStopped || Math.abs(Date.now() - schedulesLoadedAtMs) < MAX_SCHEDULE_AGE_MS) return;
+    const [deadlines, deletionSchedule] = await Promise.all([fetchDeadlines(client), fetchDeletionSchedule(client)]);
+    schedulesLoadedAtMs = Date.now();
     store.setState({
       deletionSchedule,
       deadlines: deadlines.filter(isYearKnown),
@@ -97,12 +105,14 @@ export function createAccountSync(
     });
   }
 
-  async function refreshAccount(): Promise<void> {
+  async function catchUp(): Promise<void> {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     if (isStopped) return;
     try {
-      await Promise.all([reloadCachedData(), ...Object.keys(store.getState().returnsById).map(flushEdits)]);
+      // Alone, so that a failing server gets one request per attempt, and the edits start from the current revision.
+      await reloadReturns();
+      await Promise.all([reloadOutdatedSchedules(), ...Object.keys(store.getState().returnsById).map(flushEdits)]);
       retryDelayMs = MIN_RETRY_DELAY_MS;
       connectionStore.setState({ hasSyncError: false });
     } catch {
@@ -110,16 +120,21 @@ export function createAccountSync(
     }
   }
 
-  async function reloadReturn(id: string): Promise<void> {
+  const loadReturn = coalesceCalls(async (id: string) => {
     if (isStopped) return;
     try {
       const taxReturn = await fetchTaxReturn(client, id);
-      // Most events follow this device's own save, whose response has brought the same copy.
-      const isKnown = store.getState().returnsById[id]?.serverCopy.updatedAt === taxReturn.updatedAt;
-      if (!isKnown && isYearKnown(taxReturn)) storeServerCopy(store, taxReturn);
+      if (isYearKnown(taxReturn)) storeServerCopy(store, taxReturn);
     } catch (error) {
       await acceptDeletion(id, error).catch(scheduleRetry);
     }
+  });
+
+  async function reloadReturn(id: string, updatedAt?: string): Promise<void> {
+    // The event of this device's own save can arrive before the response that brings the same copy.
+    await flushesById.get(id)?.catch(() => undefined);
+    const serverCopy = store.getState().returnsById[id]?.serverCopy;
+    if (!updatedAt || !serverCopy || isOlderThan(serverCopy, updatedAt)) await loadReturn(id);
   }
 
   // Any request can find the server unreachable. The retry is what detects its return.
@@ -129,8 +144,12 @@ export function createAccountSync(
 
   return {
     flushEdits,
-    refreshAccount,
-    reloadReturn: coalesceCalls(reloadReturn),
+    catchUp,
+    reloadReturn,
+    refreshAccount() {
+      schedulesLoadedAtMs = -Infinity;
+      return catchUp();
+    },
     saveEdits(id, edits) {
       if (edits.length === 0) return;
       enqueueEdits(store, id, edits);

@@ -22,13 +22,14 @@ export function hasUnsentDocuments({ documentsById }: DocumentState): boolean {
   return Object.values(documentsById).some(hasUnsentChanges);
 }
 
+/** An unreadable outbox may hold messages too. */
 export async function hasStoredOutbox(services: DeviceServices, userId: string): Promise<boolean> {
   const outboxStore = createOutboxStore(
     userId,
     createEncryptedStorage(services, () => undefined),
   );
   await outboxStore.persist.rehydrate();
-  return outboxStore.getState().messages.length > 0;
+  return !outboxStore.persist.hasHydrated() || outboxStore.getState().messages.length > 0;
 }
 
 /** The advisor thread, which has the return's id, goes with it. A message to support only loses its subject. */

@@ -6,12 +6,12 @@ import type { AppEnvironment } from "@/lib/store/environment";
 const RECONNECT_DELAY_MS = 5_000;
 
 interface ServerEvents {
-  returnChanged: (ids: { returnId: string }) => void;
-  threadChanged: (ids: { threadId: string }) => void;
+  returnChanged: (change: { returnId: string; updatedAt?: string }) => void;
+  threadChanged: (change: { threadId: string }) => void;
 }
 
 /** Gets the id of what has changed. Without an id, events may have been missed, and anything may have changed. */
-export type ChangeListener = (id?: string) => void;
+export type ChangeListener = (id?: string, updatedAt?: string) => void;
 
 export interface LiveUpdates {
   /** Returns the function that removes the listener. */
@@ -31,7 +31,9 @@ export function openLiveUpdates({ apiUrl, services, sessionStore, connectionStor
   }
 
   socket.on("connect", catchUp);
-  socket.on("returnChanged", ({ returnId }) => listeners.returnChanged.forEach((listener) => listener(returnId)));
+  socket.on("returnChanged", ({ returnId, updatedAt }) =>
+    listeners.returnChanged.forEach((listener) => listener(returnId, updatedAt)),
+  );
   socket.on("threadChanged", ({ threadId }) => listeners.threadChanged.forEach((listener) => listener(threadId)));
   // The client reconnects by itself unless the server has ended or refused the connection.
   socket.on("disconnect", (reason) => {

@@ -1,11 +1,13 @@
 import type { DeviceServices } from "@/lib/device/types";
 import { createAccountStore, getAccountStorageName, type AccountStore } from "@/lib/store/accountStore";
+import { recordWriteResult } from "@/lib/store/connectionStore";
 import { createDocumentStore, getDocumentStorageName } from "@/lib/store/documentStore";
 import { createEncryptedFiles } from "@/lib/store/encryptedFiles";
 import { createEncryptedStorage } from "@/lib/store/encryptedStorage";
 import type { AppEnvironment } from "@/lib/store/environment";
 
 import { createAccountSync, type AccountSync } from "./accountSync";
+import { coalesceCalls } from "./coalesceCalls";
 import { hasPendingEdits, hasStoredOutbox, hasUnsentDocuments, isErasureDue } from "./deletions";
 import { openDocuments, type Documents } from "./openDocuments";
 import { eraseMessageData } from "./openMessages";
@@ -14,8 +16,8 @@ export interface Account {
   store: AccountStore;
   sync: AccountSync;
   documents: Documents;
-  /** Sends what is pending and reloads the rest. It never rejects. */
-  refreshAll: () => Promise<void>;
+  /** Reloads the changed return. Without one, it sends what is pending and reloads the rest. It never rejects. */
+  handleChange: (returnId?: string, updatedAt?: string) => Promise<void>;
   /** Stops syncing. The stored data stays for the same user's next sign-in, unless the account is erased. */
   close: () => Promise<void>;
   /** Closes the account and removes its data and key from the device. */
@@ -35,8 +37,8 @@ export async function eraseAccountData(services: DeviceServices, userId: string)
 /** Loads the user's data from the device, and starts syncing it. */
 export async function openAccount(environment: AppEnvironment, userId: string): Promise<Account> {
   const { services, client, connectionStore, sessionStore } = environment;
-  const storage = createEncryptedStorage(services, (isSaved) =>
-    connectionStore.setState({ hasStorageError: !isSaved }),
+  const storage = createEncryptedStorage(services, (name, isSaved) =>
+    recordWriteResult(connectionStore, name, isSaved),
   );
   const store = createAccountStore(userId, storage, services.createId());
   const documentStore = createDocumentStore(userId, storage);
@@ -48,12 +50,14 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
   const documents = await openDocuments(environment, documentStore, createEncryptedFiles(services, userId));
   const sync = createAccountSync(client, store, connectionStore);
 
-  async function refreshAll(): Promise<void> {
-    await sync.refreshAccount();
+  // The network, the socket and the app often come back together.
+  const refreshAll = coalesceCalls<void>(async () => {
+    await sync.catchUp();
     documents.queue.resume();
+    const serverCopies = Object.values(store.getState().returnsById).map(({ serverCopy }) => serverCopy);
     // A list that fails to load here is loaded again by the screens that show it.
-    await Promise.allSettled(Object.keys(store.getState().returnsById).map(documents.refreshList));
-  }
+    await Promise.allSettled(serverCopies.map(documents.refreshOutdatedList));
+  });
 
   void refreshAll();
 
@@ -68,6 +72,7 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
     sync.stop();
     await documents.close();
     await storage.close();
+    connectionStore.setState({ unsavedItemNames: [] });
     if (await isDataObsolete())
       await Promise.all([eraseAccountData(services, userId), eraseMessageData(services, userId)]);
   }
@@ -77,5 +82,12 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
     await eraseAccountData(services, userId);
   }
 
-  return { store, sync, documents, refreshAll, close, erase };
+  return {
+    store,
+    sync,
+    documents,
+    close,
+    erase,
+    handleChange: (returnId, updatedAt) => (returnId ? sync.reloadReturn(returnId, updatedAt) : refreshAll()),
+  };
 }

@@ -1,5 +1,5 @@
 import { fetchDocuments } from "@/lib/api/documents";
-import type { DocumentDetails } from "@/lib/api/types";
+import type { DocumentDetails, TaxReturn } from "@/lib/api/types";
 import {
   createActivityStore,
   getContentFileName,
@@ -20,6 +20,8 @@ import { startRetryQueue, type RetryQueue } from "./retryQueue";
 export interface Documents extends DocumentContext {
   queue: RetryQueue;
   refreshList: (returnId: string) => Promise<void>;
+  /** Each change to a document raises its return's updatedAt, so the list of an unchanged return is not requested. */
+  refreshOutdatedList: (taxReturn: TaxReturn) => Promise<void>;
   changeDetails: (id: string, changes: Partial<DocumentDetails>) => void;
   retryUpload: (id: string) => void;
   deleteDocument: (id: string) => void;
@@ -62,13 +64,20 @@ export async function openDocuments(
     void Promise.allSettled([getContentFileName(id), getThumbnailFileName(id)].map(files.deleteFile));
   }
 
+  async function refreshList(returnId: string): Promise<void> {
+    if (isClosed) return;
+    const earlierById = store.getState().documentsById;
+    storeDocumentList(store, returnId, await fetchDocuments(client, returnId), earlierById).forEach(deleteFiles);
+  }
+
   return {
     ...context,
     queue,
-    async refreshList(returnId) {
-      if (isClosed) return;
-      const earlierById = store.getState().documentsById;
-      storeDocumentList(store, returnId, await fetchDocuments(client, returnId), earlierById).forEach(deleteFiles);
+    refreshList,
+    async refreshOutdatedList({ id, updatedAt }) {
+      if (isClosed || store.getState().listUpdatedAtByReturnId[id] === updatedAt) return;
+      await refreshList(id);
+      store.setState((state) => ({ listUpdatedAtByReturnId: { ...state.listUpdatedAtByReturnId, [id]: updatedAt } }));
     },
     changeDetails(id, changes) {
       updateCachedDocument(store, id, ({ pendingChanges }) => ({

@@ -2,6 +2,7 @@ import { createStore } from "zustand";
 
 import type { User } from "@/lib/api/types";
 import type { DeviceServices } from "@/lib/device/types";
+import { recordWriteResult } from "@/lib/store/connectionStore";
 import { createEncryptedFiles, type EncryptedFiles } from "@/lib/store/encryptedFiles";
 import { createEncryptedStorage } from "@/lib/store/encryptedStorage";
 import type { AppEnvironment } from "@/lib/store/environment";
@@ -51,8 +52,8 @@ export async function eraseMessageData(services: DeviceServices, userId: string)
 
 export async function openMessages(environment: AppEnvironment, user: User): Promise<Messages> {
   const { services, client, connectionStore } = environment;
-  const storage = createEncryptedStorage(services, (isSaved) =>
-    connectionStore.setState({ hasStorageError: !isSaved }),
+  const storage = createEncryptedStorage(services, (name, isSaved) =>
+    recordWriteResult(connectionStore, name, isSaved),
   );
   const threadStore = createThreadStore(user, storage);
   const outboxStore = createOutboxStore(user.id, storage);
@@ -93,6 +94,7 @@ export async function openMessages(environment: AppEnvironment, user: User): Pro
     liveUpdates.close();
     queue.stop();
     await Promise.all([files.close(), storage.close()]);
+    connectionStore.setState({ unsavedItemNames: [] });
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { StoreApi } from "zustand";
 
 import type { Client } from "@/lib/api/client";
-import { sendAttachment, sendMessage } from "@/lib/api/messages";
+import { fetchMessages, sendAttachment, sendMessage } from "@/lib/api/messages";
 import type { Message } from "@/lib/api/types";
 import type { DeviceServices, FileDirectory } from "@/lib/device/types";
 import { getContentFileName, getThumbnailFileName } from "@/lib/store/documentStore";
@@ -30,7 +30,7 @@ export function deleteAttachmentFiles(files: FileDirectory, id: string): void {
   void Promise.allSettled([getContentFileName(id), getThumbnailFileName(id)].map(files.deleteFile));
 }
 
-/** Resolves with null if the attachment's file cannot be read. */
+/** Resolves with null if the attachment's file cannot be read and the server does not have the message. */
 async function sendOutgoingMessage(
   { client, services, uploadStore, files }: MessageContext,
   { id, threadId, body, subject, attachment }: OutgoingMessage,
@@ -40,7 +40,8 @@ async function sendOutgoingMessage(
   if (!attachment) return sendMessage(client, threadId, fields);
 
   const bytes = await files.readFile(getContentFileName(id)).catch(() => null);
-  if (!bytes) return null;
+  // The app may have ended after it deleted the sent file and before it wrote the outbox.
+  if (!bytes) return (await fetchMessages(client, threadId, {})).messages.find((sent) => sent.id === id) ?? null;
   const formFile = services.createFormFile(bytes, attachment.mime);
   const onProgress = (fraction: number): void => uploadStore.setState({ upload: { id, fraction } });
   try {

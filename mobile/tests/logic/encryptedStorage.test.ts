@@ -4,6 +4,8 @@ import { createDevice } from "../support/device";
 
 const SECRET = "Şahin 86095742719";
 
+afterEach(() => jest.useRealTimers());
+
 function createStorage(device = createDevice()) {
   const onWriteResult = jest.fn();
   return { ...device, onWriteResult, storage: createEncryptedStorage(device.services, onWriteResult) };
@@ -38,7 +40,24 @@ it("reports a failed write", async () => {
   const { storage, services, onWriteResult } = createStorage();
   jest.spyOn(services.storage, "setItem").mockRejectedValue(new Error("disk full"));
   await storage.setItem("account", SECRET);
-  expect(onWriteResult).toHaveBeenCalledWith(false);
+  await storage.close();
+  expect(onWriteResult).toHaveBeenCalledWith("account", false);
+});
+
+it("retries a failed write", async () => {
+  jest.useFakeTimers();
+  const { storage, services } = createStorage();
+  jest.spyOn(services.storage, "setItem").mockRejectedValueOnce(new Error("disk full"));
+  await storage.setItem("account", SECRET);
+  jest.runOnlyPendingTimers();
+  expect(await storage.getItem("account")).toBe(SECRET);
+});
+
+it("skips a write that a later one has replaced in the queue", async () => {
+  const { storage, services } = createStorage();
+  const setItem = jest.spyOn(services.storage, "setItem");
+  await Promise.all(["first", "second", "third"].map((value) => storage.setItem("account", value)));
+  expect(setItem).toHaveBeenCalledTimes(1);
 });
 
 it("ignores writes after it is closed", async () => {
