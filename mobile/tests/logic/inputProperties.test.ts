@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { composeIBAN } from "ibantools";
 
 import { CATALOG } from "@/lib/generated/catalog";

@@ -1,5 +1,5 @@
 // Random histories of two phones, beside a model in which each edit reaches the server once, in its phone's order.
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import type { Answers } from "@/lib/api/types";
 import type { Edit } from "@/lib/interview/edits";
