@@ -5,7 +5,7 @@ from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import lazyload
 from werkzeug.security import check_password_hash, generate_password_hash
@@ -22,6 +22,10 @@ SESSION_LIFETIME = timedelta(days=30)
 LAST_USE_RESOLUTION = timedelta(minutes=10)
 # delete_sessions binds one parameter per session, and PostgreSQL takes at most 65,535.
 EXPIRY_BATCH_SIZE = 10_000
+# Every request runs this statement, so it is built once.
+SELECT_VALID_SESSION = select(LoginSession).where(
+    LoginSession.token_hash == bindparam("token_hash"), LoginSession.expires_at > bindparam("current_time")
+)
 
 
 def calculate_email_hmac(email: str) -> str:
@@ -122,11 +126,8 @@ def create_session(user: User, device_name: str | None = None) -> str:
 
 
 def find_session(token: str) -> LoginSession | None:
-    return db.session.scalar(
-        select(LoginSession).where(
-            LoginSession.token_hash == calculate_token_hash(token), LoginSession.expires_at > get_current_time()
-        )
-    )
+    parameters = {"token_hash": calculate_token_hash(token), "current_time": get_current_time()}
+    return db.session.scalar(SELECT_VALID_SESSION, parameters)
 
 
 def record_session_use(session: LoginSession) -> None:
