@@ -10,11 +10,11 @@ from sqlalchemy import func, select
 from erstatto.core.database import db
 from erstatto.models import TaxReturn, Transaction
 from erstatto.models.transactions import TransactionDetails
-from erstatto.services.bookkeeping import refresh_bookkeeping
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
 from erstatto_dev.queries import record_queries
 from tests.api.filings import pay_for_return, read_texts
 from tests.api.messages.clients import StaffClient, list_accesses, set_advisor
+from tests.api.transactions.sums import refresh_bookkeeping
 
 HOUSEHOLDS_DIRECTORY = Path(__file__).parents[3] / "dev" / "households"
 ROWS = [("sales", 59_500_00), ("goods", -11_900_00), ("private", -800_00), (None, -70_00)]

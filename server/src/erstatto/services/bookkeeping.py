@@ -1,7 +1,7 @@
-"""Keeps the totals in the answers in step with the transactions.
+"""Reads the transactions from which the totals in the answers follow.
 
-A write to transactions is: lock_tax_return, require_editable, get_business, the write, refresh_bookkeeping,
-commit_tax_return. sum_tracking.track_sums around the write replaces refresh_bookkeeping, and reads fewer rows.
+A write to transactions is: lock_tax_return, require_editable, get_business, the write within sum_tracking.track_sums,
+commit_tax_return.
 """
 
 from collections import defaultdict
@@ -10,11 +10,10 @@ from sqlalchemy import ColumnElement, select
 
 from erstatto.bookkeeping.businesses import index_businesses
 from erstatto.bookkeeping.categories import BUSINESS_CATEGORIES
-from erstatto.bookkeeping.sums import Booking, TransactionSums, sum_bookings
+from erstatto.bookkeeping.sums import Booking
 from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.models import TaxReturn, Transaction
-from erstatto.services.tax_returns import apply_answers
 from erstatto.tax.answers.business import Business
 
 
@@ -52,18 +51,3 @@ def load_bookings(tax_return: TaxReturn, *conditions: ColumnElement[bool]) -> di
             )
         )
     return bookings
-
-
-def refresh_bookkeeping(tax_return: TaxReturn) -> None:
-    """Add up the transactions again, and derive the totals, the summary and the status from them. No commit.
-
-    tax_return must be locked and editable. Call it once per request: it decrypts every revenue and expense row.
-    It raises tax_return.revision, so the app fetches the return again after a write.
-    """
-    tax_return.transaction_sums = TransactionSums(
-        sums_by_business_id={
-            business_id: sum_bookings(bookings, tax_return.year)
-            for business_id, bookings in load_bookings(tax_return).items()
-        }
-    )
-    apply_answers(tax_return, tax_return.answers)

@@ -7,8 +7,8 @@ from contextlib import contextmanager
 from sqlalchemy import ColumnElement
 
 from erstatto.bookkeeping.sums import BookingSum, SumKey, TransactionSums, sum_bookings
-from erstatto.models import TaxReturn
-from erstatto.services.bookkeeping import load_bookings, refresh_bookkeeping
+from erstatto.models import TaxReturn, Transaction
+from erstatto.services.bookkeeping import load_bookings
 from erstatto.services.tax_returns import apply_answers
 
 ADDITIVE_FIELDS = [name for name in BookingSum.model_fields if name != "key"]
@@ -28,14 +28,19 @@ def combine_sums(base: list[BookingSum], removed: list[BookingSum], added: list[
 
 @contextmanager
 def track_sums(tax_return: TaxReturn, condition: ColumnElement[bool]) -> Iterator[None]:
-    """Replaces refresh_bookkeeping. condition must hold for each row that the block writes, before and after."""
+    """condition must hold for each row that the block writes, before and after. tax_return must be locked.
+
+    It raises tax_return.revision, so the app fetches the return again after a write.
+    """
     before = load_bookings(tax_return, condition)
     yield
     after = load_bookings(tax_return, condition)
     # Whether a gift is deductible depends on the other gifts to its recipient.
     if any(booking.category == "gifts" for bookings in (*before.values(), *after.values()) for booking in bookings):
-        refresh_bookkeeping(tax_return)
-        return
+        other_gifts = load_bookings(tax_return, Transaction.category == "gifts", condition.is_not(True))
+        for business_id, gifts in other_gifts.items():
+            before[business_id] = before.get(business_id, []) + gifts
+            after[business_id] = after.get(business_id, []) + gifts
     sums = dict((tax_return.transaction_sums or TransactionSums()).sums_by_business_id)
     for business_id in before.keys() | after.keys():
         removed, added = (sum_bookings(bookings.get(business_id, []), tax_return.year) for bookings in (before, after))

@@ -1,6 +1,9 @@
 """The transactions of a business as CSV. It is German, like the statement, because it goes to advisors and offices."""
 
-from sqlalchemy import select
+from itertools import chain
+from typing import Any
+
+from sqlalchemy import Row, select
 
 from erstatto.bookkeeping.categories import CATEGORIES, Category, VatTreatment
 from erstatto.bookkeeping.spreadsheet import CellValue, convert_to_euros, write_csv
@@ -9,7 +12,7 @@ from erstatto.bookkeeping.timing import get_statement_year
 from erstatto.core.database import db
 from erstatto.models import Document, TaxReturn, Transaction
 from erstatto.services.statement_labels import LINE_LABELS
-from erstatto.services.transaction_rows import create_business_condition
+from erstatto.services.transaction_rows import READ_BATCH_SIZE, create_business_condition
 from erstatto.tax.money import divide_rounded
 
 HEADER = (
@@ -41,9 +44,20 @@ VAT_LABELS: dict[VatTreatment, str] = {
     "euBusiness": "Unternehmen in der EU",
     "nonEuBusiness": "Unternehmen außerhalb der EU",
 }
+COLUMNS = (
+    Transaction.booking_date,
+    Transaction.details,
+    Transaction.category,
+    Transaction.vat_treatment,
+    Transaction.business_share_percent,
+    Transaction.is_for_adjacent_year,
+    Document.name.label("receipt_name"),
+)
+
+TransactionRow = Row[*tuple[Any, ...]]
 
 
-def list_business_cells(row: Transaction) -> list[CellValue]:
+def list_business_cells(row: TransactionRow) -> list[CellValue]:
     """Empty for a row that does not count, so that the columns add up to the business's figures."""
     if row.category is None or CATEGORIES[row.category].kind == "neither":
         return [None] * 5
@@ -57,7 +71,7 @@ def list_business_cells(row: Transaction) -> list[CellValue]:
     ]
 
 
-def list_cells(row: Transaction, receipt_name: str | None) -> list[CellValue]:
+def list_cells(row: TransactionRow) -> list[CellValue]:
     return [
         row.booking_date,
         row.details.counterparty,
@@ -65,15 +79,16 @@ def list_cells(row: Transaction, receipt_name: str | None) -> list[CellValue]:
         convert_to_euros(row.details.gross_cents),
         CATEGORY_LABELS[row.category],
         *list_business_cells(row),
-        receipt_name,
+        row.receipt_name,
     ]
 
 
 def create_transactions_csv(tax_return: TaxReturn, business_id: str) -> bytes:
     statement = (
-        select(Transaction, Document.name)
+        select(*COLUMNS)
         .outerjoin(Document, Document.id == Transaction.receipt_id)
         .where(create_business_condition(tax_return, business_id))
         .order_by(Transaction.booking_date, Transaction.id)
+        .execution_options(yield_per=READ_BATCH_SIZE)
     )
-    return write_csv([HEADER, *(list_cells(row, receipt_name) for row, receipt_name in db.session.execute(statement))])
+    return write_csv(chain([HEADER], map(list_cells, db.session.execute(statement))))

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import delete, exists, func, insert, select, update
 
@@ -21,6 +21,7 @@ from erstatto.services.sum_tracking import track_sums
 from erstatto.services.transaction_rows import create_detail_values, lock_editable_return, require_capacity
 
 PREVIEW_LIFETIME = timedelta(days=1)
+INSERT_BATCH_SIZE = 200
 
 
 def find_import(tax_return: TaxReturn, import_id: UUID) -> TransactionImport | None:
@@ -32,7 +33,6 @@ def find_import(tax_return: TaxReturn, import_id: UUID) -> TransactionImport | N
 def create_row_values(tax_return: TaxReturn, row: ImportRow) -> dict[str, Any]:
     details = TransactionDetails(counterparty=row.counterparty, purpose=row.purpose, gross_cents=row.amount_cents)
     return {
-        "id": uuid4(),
         "booking_date": row.booking_date,
         "is_for_adjacent_year": row.booking_date.year != tax_return.year,
         **create_detail_values(tax_return.user_id, details),
@@ -55,13 +55,12 @@ def add_rows(tax_return: TaxReturn, bank_import: TransactionImport, request: Con
         "import_id": bank_import.id,
         "created_at": get_current_time(),
     }
-    db.session.execute(
-        insert(Transaction),
-        [
+    for start in range(0, len(indexes), INSERT_BATCH_SIZE):
+        values = [
             {**shared_values, **create_row_values(tax_return, rows[index]), "fingerprint": fingerprints[index]}
-            for index in indexes
-        ],
-    )
+            for index in indexes[start : start + INSERT_BATCH_SIZE]
+        ]
+        db.session.connection().execute(insert(Transaction), values)
     bank_import.added_count = len(indexes)
     bank_import.matched_ids = [row_id for index, row_id in plan.matched_ids.items() if index not in included]
 

@@ -13,10 +13,9 @@ from erstatto.core.database import db
 from erstatto.models import TaxReturn, Transaction
 from erstatto.models.transactions import TransactionDetails
 from erstatto.schemas.transactions import TransactionCounts, TransactionCursor, TransactionQuery
-from erstatto.services.transaction_rows import create_business_condition
+from erstatto.services.transaction_rows import READ_BATCH_SIZE, create_business_condition
 
 NEWEST_FIRST: tuple[ColumnElement[Any], ...] = (Transaction.booking_date.desc(), Transaction.id.desc())
-SEARCH_BATCH_SIZE = 1000
 
 
 def list_filter_conditions(query: TransactionQuery) -> list[ColumnElement[bool]]:
@@ -48,8 +47,8 @@ def create_matcher(search: str) -> Callable[[TransactionDetails], bool]:
 def create_search_condition(conditions: list[ColumnElement[bool]], search: str, limit: int) -> ColumnElement[bool]:
     is_match = create_matcher(search)
     statement = select(Transaction.id, Transaction.details).where(*conditions).order_by(*NEWEST_FIRST)
-    with db.session.execute(statement.execution_options(yield_per=SEARCH_BATCH_SIZE)) as rows:
-        return Transaction.id.in_(list(islice((row.id for row in rows if is_match(row.details)), limit)))
+    with db.session.execute(statement.execution_options(yield_per=READ_BATCH_SIZE)) as rows:
+        return Transaction.id.in_(list(islice((row_id for row_id, details in rows if is_match(details)), limit)))
 
 
 def list_transactions(

@@ -16,6 +16,9 @@ from erstatto.services.bookkeeping import get_business
 from erstatto.services.return_access import lock_tax_return
 from erstatto.services.return_status import require_editable
 
+# Rows of a larger batch outlive the garbage collector's young generations, which causes full collections.
+READ_BATCH_SIZE = 200
+
 
 def lock_editable_return(tax_return_id: UUID, user: User) -> TaxReturn:
     tax_return = lock_tax_return(tax_return_id, user)

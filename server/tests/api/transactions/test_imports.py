@@ -5,7 +5,7 @@ from sqlalchemy import select, text
 
 from erstatto.core.database import db
 from erstatto.models import TransactionImport
-from erstatto.services import transaction_rows
+from erstatto.services import transaction_imports, transaction_rows
 from erstatto.services.import_previews import MAX_PREVIEW_COUNT
 from erstatto.tasks.transaction_imports import delete_unused_imports
 from tests.api.filer import Filer, get_error, run_concurrently
@@ -192,3 +192,9 @@ def test_suggested_columns_read_unknown_layout(books):
 
 def test_mapping_without_amount_is_refused(books):
     assert get_error(books.upload_file(DUTCH_FILE, mapping={"dateColumn": 0})) == (422, "invalidInput")
+
+
+def test_import_of_several_batches_adds_each_row_once(books, monkeypatch):
+    monkeypatch.setattr(transaction_imports, "INSERT_BATCH_SIZE", 2)
+    books.import_rows(*[f"0{day}.03.2026;Shop;;-{day}" for day in range(1, 6)])
+    assert books.list_amounts() == [-5_00, -4_00, -3_00, -2_00, -1_00]

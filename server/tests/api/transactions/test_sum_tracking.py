@@ -4,11 +4,12 @@ from uuid import UUID
 from erstatto.bookkeeping.categories import CATEGORIES
 from erstatto.core.database import db
 from erstatto.models import TaxReturn
-from erstatto.services.bookkeeping import refresh_bookkeeping
 from tests.api.transactions.client import BUSINESS_ID, OTHER_BUSINESS_ID
+from tests.api.transactions.sums import refresh_bookkeeping
 
 DATES = ["2025-12-28", "2026-01-05", "2026-06-15", "2026-12-30", "2027-01-08"]
 TRIED_CATEGORIES = ["sales", "phone", "meals", "lowValueAssets", "private"]
+GIFT = {"category": "gifts", "vatTreatment": "none"}
 
 
 def list_sums(tax_return):
@@ -51,5 +52,27 @@ def test_tracked_sums_equal_sums_of_all_rows(app, books):
 
 def test_second_gift_reclassifies_first(app, books):
     for _ in range(2):
-        books.create_row(grossCents=-30_00, giftRecipient="Anna", sorting={"category": "gifts", "vatTreatment": "none"})
+        books.create_row(grossCents=-30_00, giftRecipient="Anna", sorting=GIFT)
+    assert_sums_match_rows(app, books)
+
+
+def test_deleting_gift_reclassifies_other(app, books):
+    for _ in range(2):
+        books.create_row(grossCents=-30_00, giftRecipient="Anna", sorting=GIFT)
+    books.send_request("DELETE", f"/transactions/{books.list_rows()[0]['id']}")
+    assert_sums_match_rows(app, books)
+
+
+def test_moving_gift_to_other_business_reclassifies_gifts_of_both(app, books):
+    for business_id in (OTHER_BUSINESS_ID, BUSINESS_ID, BUSINESS_ID):
+        books.create_row(businessId=business_id, grossCents=-30_00, giftRecipient="Anna", sorting=GIFT)
+    books.update_row(books.list_rows()[0], businessId=OTHER_BUSINESS_ID)
+    assert_sums_match_rows(app, books)
+
+
+def test_undoing_import_reclassifies_typed_gift(app, books):
+    preview = books.import_rows("05.03.2026;Blumen Meier;Strauß;-30,00")
+    books.update_row(books.list_rows()[0], giftRecipient="Anna", sorting=GIFT)
+    books.create_row(grossCents=-30_00, giftRecipient="Anna", sorting=GIFT)
+    books.undo_import(preview)
     assert_sums_match_rows(app, books)
