@@ -84,10 +84,12 @@ class Cluster:
         options = (f"--workers={worker_count}", "--worker-class=gevent", "--worker-connections=5000")
         return "ws://" + self.start_gunicorn(*options, "erstatto.socket_wsgi:app")
 
-    def start_worker(self, *queue_names: str) -> ProcessGroup:
+    def start_worker(self, *queue_names: str, concurrency: int = 2) -> ProcessGroup:
         """Without queue_names, the worker takes the tasks of all queues."""
         options = [f"--queues={','.join(queue_names)}", f"--hostname={queue_names[0]}@%h"] if queue_names else []
-        return self.start_process(*PYTHON, "celery", "--app=erstatto.worker", "worker", "--concurrency=2", *options)
+        return self.start_process(
+            *PYTHON, "celery", "--app=erstatto.worker", "worker", f"--concurrency={concurrency}", *options
+        )
 
     def start_beat(self) -> ProcessGroup:
         schedule_path = self.directory / "schedule"

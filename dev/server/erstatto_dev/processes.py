@@ -39,8 +39,10 @@ class ProcessGroup:
         self._leader = subprocess.Popen(
             command, env=environment, stdout=log_file, stderr=log_file, start_new_session=True
         )
-        self.command = command
         self.id = self._leader.pid
+
+    def wait(self) -> None:
+        self._leader.wait()
 
     def kill(self) -> None:
         """End every process without a chance to clean up, as a power failure would."""
