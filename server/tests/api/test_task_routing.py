@@ -29,6 +29,11 @@ def test_task_goes_to_queue_of_its_kind(celery, name, expected_queue_name):
     assert celery.amqp.router.route({}, task.name)["queue"].name == expected_queue_name
 
 
+def test_check_of_old_debit_yields_to_payments(celery):
+    route = celery.amqp.router.route({}, celery.tasks["erstatto.tasks.payments.check_debit"].name)
+    assert (route["queue"].name, route["priority"]) == ("gateways", 9)
+
+
 def test_periodic_task_expires_when_next_run_is_due(celery):
     entries = celery.conf.beat_schedule.values()
     assert [entry["options"]["expires"] for entry in entries] == [entry["schedule"] for entry in entries]

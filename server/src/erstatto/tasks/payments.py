@@ -20,9 +20,15 @@ def enqueue_pending_payments() -> None:
 
 
 @shared_task
+def check_debit(payment_id: UUID) -> None:
+    """A task of its own, because thousands are queued at once and routing.py lets the others overtake them."""
+    payments.settle_payment(payment_id)
+
+
+@shared_task
 def enqueue_returnable_debits() -> None:
     for payment_id in payments.list_returnable_payment_ids():
-        enqueue_task(settle_payment, payment_id)
+        enqueue_task(check_debit, payment_id)
 
 
 @shared_task

@@ -10,6 +10,8 @@ TASK_PATTERNS_BY_QUEUE_NAME = {
     "files": ("documents.*", "data_exports.*", "messages.delete_orphaned_objects"),
 }
 QUEUE_NAMES = (*TASK_PATTERNS_BY_QUEUE_NAME, DEFAULT_QUEUE_NAME)
+# Redis delivers 0, the default, first.
+LOWEST_PRIORITY = 9
 
 # Below transmission.SENDING_TIMEOUT, so that no call is still sending a filing that an agent may queue again.
 TIME_LIMIT_SECONDS = 300
@@ -28,7 +30,8 @@ ROUTING_OPTIONS = {
         f"erstatto.tasks.{pattern}": {"queue": queue_name}
         for queue_name, patterns in TASK_PATTERNS_BY_QUEUE_NAME.items()
         for pattern in patterns
-    },
+    }
+    | {"erstatto.tasks.payments.check_debit": {"queue": "gateways", "priority": LOWEST_PRIORITY}},
     "task_time_limit": TIME_LIMIT_SECONDS,
     "task_annotations": {f"erstatto.tasks.{name}": {"time_limit": LONG_TIME_LIMIT_SECONDS} for name in LONG_TASK_NAMES},
     # A busy worker leaves the waiting tasks to the others.
