@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { useRef, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { ConfirmationSheet, Screen } from "@/components/ui";
+import { Screen } from "@/components/ui";
 import type { Action } from "@/lib/hooks/useAction";
-import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
+
+import { DiscardGuard } from "./DiscardGuard";
 
 interface FormScreenProps {
   title: string;
@@ -38,9 +38,7 @@ export function useFormExit(leave?: () => void): FormExit {
 
 /** A form that is sent to the server. Leaving it with typed text asks first. */
 export function FormScreen({ title, submitLabel, action, form, exit, children }: FormScreenProps): ReactElement {
-  const { t } = useTranslation();
   const router = useRouter();
-  const guard = useDiscardGuard(form.dirty, exit.isSavedRef);
   return (
     <Screen
       title={title}
@@ -48,14 +46,7 @@ export function FormScreen({ title, submitLabel, action, form, exit, children }:
       footer={<OnlineButton label={submitLabel} action={action} onPress={form.submitForm} />}
     >
       {children}
-      <ConfirmationSheet
-        isVisible={guard.isAsking}
-        title={t("form.discardTitle")}
-        text={t("form.discardText")}
-        confirmLabel={t("form.discard")}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <DiscardGuard hasChanges={form.dirty} isSavedRef={exit.isSavedRef} textKey="form" />
     </Screen>
   );
 }

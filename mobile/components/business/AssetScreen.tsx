@@ -2,11 +2,11 @@ import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
 import { useFormik } from "formik";
 import { useRef, useState, type ReactElement } from "react";
 
+import { DiscardGuard } from "@/components/app/DiscardGuard";
 import { Button, ConfirmationSheet, ErrorCallout, IconButton, Screen } from "@/components/ui";
 import { createAssetInputs, parseAssetInputs, type AssetInputs } from "@/lib/business/assetForm";
 import { getBusinessPath, NEW_ASSET_ID } from "@/lib/business/routes";
 import { useAccount } from "@/lib/hooks/useAccount";
-import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useText } from "@/lib/hooks/useText";
 import type { Edit } from "@/lib/interview/edits";
@@ -40,7 +40,6 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
     validate: (inputs) => parseAssetInputs(inputs, view.year, t).errors,
     onSubmit: (inputs) => saveAndClose({ type: "set", path, value: parseAssetInputs(inputs, view.year, t).asset }),
   });
-  const guard = useDiscardGuard(formik.dirty, isSavedRef);
   if (isLocked(view.serverCopy) || (!asset && assetId !== NEW_ASSET_ID)) {
     return <Redirect href={getBusinessPath(view.id, entry.id, "assets")} />;
   }
@@ -75,14 +74,7 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
         onConfirm={() => saveAndClose({ type: "removeItem", path })}
         onClose={() => setIsDeleting(false)}
       />
-      <ConfirmationSheet
-        isVisible={guard.isAsking}
-        title={t("business.asset.discardTitle")}
-        text={t("business.asset.discardText")}
-        confirmLabel={t("business.asset.discard")}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <DiscardGuard hasChanges={formik.dirty} isSavedRef={isSavedRef} textKey="business.asset" />
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useRouter } from "expo-router";
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 
+import { DiscardGuard } from "@/components/app/DiscardGuard";
 import {
   Button,
   Column,
-  ConfirmationSheet,
   Heading,
   List,
   ScreenBody,
@@ -18,7 +18,6 @@ import {
 import type { RecognizedStatement } from "@/lib/api/types";
 import { mapStatementFields, type StatementLine } from "@/lib/documents/statementFields";
 import { useAccount } from "@/lib/hooks/useAccount";
-import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
 import { getLineInputName, useStatementForm } from "@/lib/hooks/useStatementForm";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -66,7 +65,6 @@ export function StatementForm({ view, document, step, statement }: StatementForm
     documents.activityStore.setState({ isScanConfirmed: true });
     router.back();
   });
-  const guard = useDiscardGuard(formik.dirty, isConfirmedRef);
 
   /** Moves the focus to the first invalid input, which may be out of view. */
   async function submitForm(): Promise<void> {
@@ -154,14 +152,7 @@ export function StatementForm({ view, document, step, statement }: StatementForm
           {t("documents.check.omitted", { numbers: omittedLines.map(({ number }) => number).join(", ") })}
         </Text>
       )}
-      <ConfirmationSheet
-        isVisible={guard.isAsking}
-        title={t("documents.check.discardTitle")}
-        text={t("documents.check.discardText")}
-        confirmLabel={t("documents.check.discard")}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <DiscardGuard hasChanges={formik.dirty} isSavedRef={isConfirmedRef} textKey="documents.check" />
     </ScreenBody>
   );
 }

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useFormik } from "formik";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 
+import { DiscardGuard } from "@/components/app/DiscardGuard";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ConfirmationSheet, IconButton, Screen, Section } from "@/components/ui";
@@ -9,7 +10,6 @@ import { createTransaction, deleteTransaction, updateTransaction } from "@/lib/a
 import type { Transaction, TransactionFields } from "@/lib/api/types";
 import { listBusinessEntries } from "@/lib/business/businesses";
 import { useAccount } from "@/lib/hooks/useAccount";
-import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
 import { useDocumentState } from "@/lib/hooks/useDocuments";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
@@ -54,7 +54,6 @@ export function TransactionForm({ view, entry, transaction, hero }: TransactionF
     onSubmit: (inputs) => save.run(parseTransactionInputs(inputs)),
   });
   const { values, setFieldValue } = formik;
-  const guard = useDiscardGuard(formik.dirty, isSavedRef);
   const isUploading = useDocumentState((state) => state.documentsById[values.receiptId ?? ""]?.uploadState === "local");
   const inputError = formik.submitCount > 0 && !formik.isValid ? t("transactions.form.invalid") : undefined;
 
@@ -111,14 +110,7 @@ export function TransactionForm({ view, entry, transaction, hero }: TransactionF
         }}
         onClose={() => setIsDeleting(false)}
       />
-      <ConfirmationSheet
-        isVisible={guard.isAsking}
-        title={t("transactions.form.discardTitle")}
-        text={t("transactions.form.discardText")}
-        confirmLabel={t("transactions.form.discard")}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <DiscardGuard hasChanges={formik.dirty} isSavedRef={isSavedRef} textKey="transactions.form" />
     </Screen>
   );
 }

@@ -15,10 +15,12 @@ interface RowFrameProps {
   label?: string;
   isCompact?: boolean;
   isExpanded?: boolean;
+  /** Makes a pressable row a switch in this state. */
+  isOn?: boolean;
   children: ReactNode;
 }
 
-export function RowFrame({ onPress, label, isCompact, isExpanded, children }: RowFrameProps): ReactElement {
+export function RowFrame({ onPress, label, isCompact, isExpanded, isOn, children }: RowFrameProps): ReactElement {
   const styles = useStyles();
   const style = [styles.row, isCompact && styles.compact];
   if (!onPress) {
@@ -29,7 +31,14 @@ export function RowFrame({ onPress, label, isCompact, isExpanded, children }: Ro
     );
   }
   return (
-    <Touchable onPress={() => onPress()} aria-label={label} aria-expanded={isExpanded} style={style}>
+    <Touchable
+      role={isOn === undefined ? "button" : "switch"}
+      aria-checked={isOn}
+      onPress={() => onPress()}
+      aria-label={label}
+      aria-expanded={isExpanded}
+      style={style}
+    >
       {children}
     </Touchable>
   );
@@ -40,7 +49,7 @@ export function RowFooter({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().footer}>{children}</View>;
 }
 
-interface ListRowProps extends Pick<RowFrameProps, "label"> {
+interface ListRowProps extends Pick<RowFrameProps, "label" | "isOn"> {
   title: string;
   description?: string;
   descriptionColor?: ColorName;
@@ -57,10 +66,11 @@ export function ListRow({
   icon,
   trailing,
   label,
+  isOn,
   onPress,
 }: ListRowProps): ReactElement {
   return (
-    <RowFrame onPress={onPress} label={label}>
+    <RowFrame onPress={onPress} label={label} isOn={isOn}>
       {icon && <IconTile name={icon} />}
       <Column isFlexible>
         <Text variant="strong">{title}</Text>

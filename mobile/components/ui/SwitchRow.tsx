@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
-import { createStyles, usePalette } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { usePalette } from "@/lib/theme/theme";
 
-import { Column } from "./Layout";
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { ListRow } from "./ListRow";
 
 interface SwitchRowProps {
   title: string;
@@ -17,31 +14,13 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the control. */
-export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
-      <Column isFlexible>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </Column>
-      <View aria-hidden style={styles.indicator}>
-        <Switch value={isOn} color={usePalette().accent} />
-      </View>
-    </Touchable>
+export function SwitchRow({ onChange, ...props }: SwitchRowProps): ReactElement {
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={props.isOn} color={usePalette().accent} />
+    </View>
   );
+  return <ListRow {...props} trailing={indicator} onPress={() => onChange(!props.isOn)} />;
 }
 
-const useStyles = createStyles(() => ({
-  row: {
-    minHeight: SIZES.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  indicator: { pointerEvents: "none" },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: "none" } });
