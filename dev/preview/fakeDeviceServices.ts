@@ -77,7 +77,7 @@ export function createFakeDeviceServices(webStorage: WebStorage, overrides: Part
     openSystemSettings: async () => undefined,
     createId: () => crypto.randomUUID(),
     getDeviceName: () => "iPhone 16",
-    getLanguageCode: () => "en",
+    getLanguageCodes: () => ["en"],
     addNetworkListener: () => () => undefined,
     shareTextFile: async () => undefined,
     shareFile: async () => undefined,

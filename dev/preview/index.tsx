@@ -9,7 +9,7 @@ import { browserPicker, downloadFile, downloadForSharing, openBrowserDirectory }
 import { createFakeDeviceServices } from "./fakeDeviceServices";
 
 const services = createFakeDeviceServices(localStorage, {
-  getLanguageCode: () => new Intl.Locale(navigator.language).language,
+  getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
   copyText: (text) => navigator.clipboard.writeText(text),
   addNetworkListener(listener) {
     const controller = new AbortController();

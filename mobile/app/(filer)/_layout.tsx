@@ -15,8 +15,6 @@ export default function FilerLayout(): ReactElement | null {
     <AccountProvider key={user.id} user={user}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
-        {/* A swipe would leave the whole interview, whereas the back button goes back one question. */}
-        <Stack.Screen name="returns/[id]/interview" options={{ gestureEnabled: false }} />
       </Stack>
       <LinkOpener user={user} />
     </AccountProvider>

@@ -5,6 +5,7 @@ import { ThemeProvider } from "react-native-paper";
 import { useStore } from "zustand";
 
 import type { DeviceServices } from "@/lib/device/types";
+import { useActivationCount } from "@/lib/hooks/useActivationCount";
 import { EnvironmentContext } from "@/lib/hooks/useEnvironment";
 import { createI18n } from "@/lib/i18n";
 import { createEnvironment } from "@/lib/store/environment";
@@ -21,7 +22,9 @@ export function AppProviders({ services, apiUrl, children }: AppProvidersProps):
   const [environment] = useState(() => createEnvironment(services, apiUrl));
   const preferences = useStore(environment.preferencesStore);
 
-  const systemLanguage = services.getLanguageCode() === "de" ? "de" : "en";
+  // Android does not restart the app when its language changes in the system settings.
+  useActivationCount();
+  const systemLanguage = services.getLanguageCodes().find((code) => code === "de" || code === "en") ?? "en";
   const language = preferences.language === "system" ? systemLanguage : preferences.language;
   const [i18n] = useState(() => createI18n(language));
   useEffect(() => void i18n.changeLanguage(language), [i18n, language]);

@@ -10,12 +10,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider, useTheme } from "react-native-paper";
-import { Toaster } from "sonner-native";
 
+import { ConnectionAnnouncer, ToastArea } from "@/components/ui";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { parseLink } from "@/lib/links/links";
 import { usePalette } from "@/lib/theme/theme";
-import { TEXT_STYLES } from "@/lib/theme/tokens";
 
 const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
 
@@ -61,20 +60,8 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
         <PaperProvider theme={theme}>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
           <StatusBar style="light" />
-          <Toaster
-            position="bottom-center"
-            theme={theme.dark ? "dark" : "light"}
-            toastOptions={{
-              style: {
-                borderRadius: 0,
-                backgroundColor: palette.surface,
-                borderWidth: 1,
-                borderColor: palette.inputBorder,
-              },
-              titleStyle: { ...TEXT_STYLES.strong, fontWeight: "normal", color: palette.text },
-              descriptionStyle: { ...TEXT_STYLES.caption, color: palette.textSecondary },
-            }}
-          />
+          <ToastArea />
+          <ConnectionAnnouncer />
         </PaperProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

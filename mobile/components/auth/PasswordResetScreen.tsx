@@ -3,15 +3,16 @@ import { useFormik } from "formik";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
-import { toast } from "sonner-native";
 
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { Button, Callout, ErrorCallout, Heading, Screen, TextButton } from "@/components/ui";
 import { requestPasswordReset, resetPassword } from "@/lib/api/accounts";
+import { showToast } from "@/lib/feedback/showToast";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@/lib/generated/limits";
 import type { Action } from "@/lib/hooks/useAction";
 import { useEnvironment, useSession } from "@/lib/hooks/useEnvironment";
 import { useFormAction } from "@/lib/hooks/useFormAction";
+import { useStepBack } from "@/lib/hooks/useStepBack";
 import { compactCode, validateCode, validateEmail, validateNewPassword } from "@/lib/input/credentials";
 import { dropValidFields } from "@/lib/input/requiredText";
 
@@ -85,7 +86,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   const reset = useFormAction(async ({ code, password }: { code: string; password: string }) => {
     const body = { email, code: compactCode(code), password, deviceName: services.getDeviceName() };
     const session = await resetPassword(client, body);
-    toast(t("password.changed"));
+    showToast(t("password.changed"));
     if (sessionStore.getState().session) router.back();
     else await sessionStore.getState().startSession(session, false);
   });
@@ -120,6 +121,8 @@ export function PasswordResetScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ email?: string }>();
   const [email, setEmail] = useState(ownEmail ?? parameters.email ?? "");
   const [hasCode, setHasCode] = useState(false);
+  const closeCodeStep = (): void => setHasCode(false);
+  useStepBack(hasCode ? closeCodeStep : undefined);
 
   function openCodeStep(typedEmail: string): void {
     setEmail(typedEmail);
@@ -127,7 +130,7 @@ export function PasswordResetScreen(): ReactElement {
   }
 
   return hasCode ? (
-    <CodeStep email={email} onBack={() => setHasCode(false)} />
+    <CodeStep email={email} onBack={closeCodeStep} />
   ) : (
     <EmailStep initialEmail={email} onDone={openCodeStep} />
   );

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { Column, ErrorCallout, Text, TextButton } from "@/components/ui";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAction } from "@/lib/hooks/useAction";
 
 // A new code ends the earlier one, which needs time to arrive.
@@ -19,7 +19,7 @@ export function ResendButton({ requestCode }: { requestCode: () => Promise<void>
   const resending = useAction(async () => {
     await requestCode();
     setIsWaiting(true);
-    toast(t("code.resent"));
+    showToast(t("code.resent"));
   });
 
   return (

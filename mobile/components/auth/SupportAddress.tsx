@@ -1,9 +1,9 @@
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { Row, TextButton } from "@/components/ui";
+import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useOperator } from "@/lib/hooks/useOperator";
 
@@ -15,7 +15,7 @@ export function SupportAddress(): ReactElement | null {
 
   async function copyAddress(text: string): Promise<void> {
     await services.copyText(text);
-    toast(t("welcome.addressCopied"));
+    showToast(t("welcome.addressCopied"));
   }
 
   // openURL rejects on a phone without a mail app.

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Card, Column, Divider, Row, Text } from "@/components/ui";
+import { Card, Divider, FigureRow, Text } from "@/components/ui";
 import type { TaxReturn } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -15,15 +15,12 @@ export function FeeCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement |
   const paidCents = fee.totalCents - balanceCents;
   return (
     <Card>
-      <Row align="flex-start">
-        <Column isFlexible>
-          <Text variant="strong">{t("payment.product", { plan: t(`plans.${planId}.name`), year })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t("payment.productDescription")}
-          </Text>
-        </Column>
-        <Text variant="figure">{formatMoney(fee.totalCents, language)}</Text>
-      </Row>
+      <FigureRow figure={<Text variant="figure">{formatMoney(fee.totalCents, language)}</Text>}>
+        <Text variant="strong">{t("payment.product", { plan: t(`plans.${planId}.name`), year })}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t("payment.productDescription")}
+        </Text>
+      </FigureRow>
       {(fee.lines.length > 1 || fee.lines[0].kind !== "base") && (
         <>
           <Divider />
@@ -34,14 +31,16 @@ export function FeeCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement |
         <>
           <Divider />
           <AmountRow label={t("fee.paid")} amountCents={-paidCents} />
-          <Row>
-            <Text variant="strong" isFlexible>
-              {t(balanceCents < 0 ? "fee.overpaid" : "fee.outstanding")}
-            </Text>
-            <Text variant="strong" isTabular>
-              {formatMoney(Math.abs(balanceCents), language)}
-            </Text>
-          </Row>
+          <FigureRow
+            align="center"
+            figure={
+              <Text variant="strong" isTabular>
+                {formatMoney(Math.abs(balanceCents), language)}
+              </Text>
+            }
+          >
+            <Text variant="strong">{t(balanceCents < 0 ? "fee.overpaid" : "fee.outstanding")}</Text>
+          </FigureRow>
         </>
       )}
     </Card>

@@ -1,20 +1,23 @@
 import type { ReactElement } from "react";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Column, FigureRow, Text } from "@/components/ui";
 import type { FeeLine } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 
 export function AmountRow({ label, amountCents }: { label: string; amountCents: number }): ReactElement {
   return (
-    <Row align="flex-start">
-      <Text variant="caption" color="textSecondary" isFlexible>
+    <FigureRow
+      figure={
+        <Text variant="caption" isTabular>
+          {formatMoney(amountCents, useText().language)}
+        </Text>
+      }
+    >
+      <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="caption" isTabular>
-        {formatMoney(amountCents, useText().language)}
-      </Text>
-    </Row>
+    </FigureRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Column, Icon, List, RowFrame, Text } from "@/components/ui";
+import { Column, FigureRow, Icon, List, RowFrame, Text } from "@/components/ui";
 import type { Asset, Business, Schemas } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -20,7 +20,22 @@ function AssetRow({ asset, values, year, onPress }: AssetRowProps): ReactElement
   const state = asset.disposalDate ? "gone" : values && keptState;
   return (
     <RowFrame onPress={onPress}>
-      <Column isFlexible>
+      <FigureRow
+        isFlexible
+        align="center"
+        figure={
+          values && (
+            <Column align="flex-end">
+              <Text variant="strong" isTabular>
+                {formatMoney(values.deductibleCents + values.disposalCents, language)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t("business.assets.deducted", { year })}
+              </Text>
+            </Column>
+          )
+        }
+      >
         <Text variant="strong">{asset.label}</Text>
         <Text variant="caption" color="textSecondary">
           {t("business.assets.bought", { ...asset, costCents })}
@@ -30,17 +45,7 @@ function AssetRow({ asset, values, year, onPress }: AssetRowProps): ReactElement
             {t(`business.assets.states.${state}`, { ...asset, ...values })}
           </Text>
         )}
-      </Column>
-      {values && (
-        <Column align="flex-end">
-          <Text variant="strong" isTabular>
-            {formatMoney(values.deductibleCents + values.disposalCents, language)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t("business.assets.deducted", { year })}
-          </Text>
-        </Column>
-      )}
+      </FigureRow>
       {onPress && <Icon name="chevron-forward" color="textSecondary" />}
     </RowFrame>
   );

@@ -1,13 +1,13 @@
 import { useRouter } from "expo-router";
 import { useFormik } from "formik";
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { bindField } from "@/components/app/formFields";
 import { PasswordField } from "@/components/auth/CredentialFields";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Callout, Heading, Screen } from "@/components/ui";
 import { requestDeletion } from "@/lib/api/dataRights";
+import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useFormAction } from "@/lib/hooks/useFormAction";
 import { useHasUnsentData } from "@/lib/hooks/useHasUnsentData";
@@ -30,7 +30,7 @@ export function ConfirmDeletionScreen(): ReactElement {
   const deletion = useFormAction(async ({ password }: { password: string }) => {
     const { erasureAt } = await requestDeletion(client, password);
     await signOut.run();
-    toast(t("deletion.pendingTitle", { date: formatDate(erasureAt, language) }), {
+    showToast(t("deletion.pendingTitle", { date: formatDate(erasureAt, language) }), {
       description: t("deletion.confirm.done"),
       duration: TOAST_DURATION_MS,
     });

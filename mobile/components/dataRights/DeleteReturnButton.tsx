@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, Sheet, TextButton } from "@/components/ui";
 import { deleteTaxReturn } from "@/lib/api/dataRights";
 import { getErrorCode } from "@/lib/api/errors";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useAction } from "@/lib/hooks/useAction";
 import { useDocumentState } from "@/lib/hooks/useDocuments";
@@ -32,7 +32,7 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
     setIsAsking(false);
     router.dismissTo("/");
     removeCachedReturn(store, id);
-    toast(t("returnDeletion.done", { year }));
+    showToast(t("returnDeletion.done", { year }));
   });
 
   const isPaying = serverCopy.payments.some(({ state, method }) => state === "pending" && method);

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { Button, Callout, Column, ErrorCallout, Text, TextButton } from "@/components/ui";
 import type { CalendarEvent } from "@/lib/device/types";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { useCalendarEvent, type CalendarRefusal } from "@/lib/hooks/useCalendarEvent";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -19,7 +19,7 @@ function ManualEntry({ refusal, date }: { refusal: CalendarRefusal; date: string
 
   async function copyDate(): Promise<void> {
     await services.copyText(dateText);
-    toast(t("calendar.dateCopied"));
+    showToast(t("calendar.dateCopied"));
   }
 
   return (

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { listReminders } from "@/lib/deadlines/reminders";
 import { listUpcomingDeadlines } from "@/lib/deadlines/schedule";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
 import { useActivationCount } from "@/lib/hooks/useActivationCount";
 import { useSchedules, useToday } from "@/lib/hooks/useDeadlines";
@@ -17,7 +17,7 @@ function ScheduledReminders({ userId, dueDateList }: { userId: string; dueDateLi
   const activationCount = useActivationCount();
   useEffect(() => {
     const dueDates = dueDateList.split(",").filter(Boolean);
-    reminders.replaceAll(listReminders(dueDates, userId, Date.now(), t)).catch(() => toast(t("reminders.failed")));
+    reminders.replaceAll(listReminders(dueDates, userId, Date.now(), t)).catch(() => showToast(t("reminders.failed")));
   }, [reminders, userId, dueDateList, activationCount, t]);
   return null;
 }

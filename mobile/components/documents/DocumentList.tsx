@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { FailureState } from "@/components/app/FailureState";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -9,6 +8,7 @@ import { Callout, Column, EmptyState, SectionedList, Skeleton, TextButton } from
 import { MAX_DOCUMENT_COUNT } from "@/lib/documents/limits";
 import { findLinkTarget, listLinkTargets } from "@/lib/documents/links";
 import { getDocumentPath } from "@/lib/documents/routes";
+import { showToast } from "@/lib/feedback/showToast";
 import { useDocumentPicker } from "@/lib/hooks/useDocumentPicker";
 import { useDocumentRefresh, useDocuments, useDocumentState, useScanConfirmation } from "@/lib/hooks/useDocuments";
 import { useConnection } from "@/lib/hooks/useEnvironment";
@@ -33,7 +33,7 @@ export function DocumentList({ view }: ReturnScreenProps): ReactElement {
       if (addedDocuments.length === 1 && refusedFiles.length === 0) router.push(getDocumentPath(addedDocuments[0]));
     },
   });
-  useScanConfirmation(() => toast.success(t("documents.scan.saved")));
+  useScanConfirmation(() => showToast(t("documents.scan.saved")));
 
   const storedDocuments = documents.filter(({ uploadState }) => uploadState === "stored");
   const unsentDocuments = documents.filter(({ uploadState }) => uploadState !== "stored");

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { Stack, useRouter } from "expo-router";
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -61,6 +61,8 @@ export function PageViewer({ name, pageCount, loadPageUri, action, notice }: Pag
   const label = t("documents.viewer.page", { pageNumber, pageCount });
   return (
     <ScreenFrame title={<HeaderTitle title={name} />} onBack={router.back} trailing={action}>
+      {/* From iOS 26, a swipe anywhere goes back by default, also one that pans a zoomed page. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {notice}
       <Page key={pageNumber} loadPageUri={loadPageUri} pageNumber={pageNumber} label={label} />
       {pageCount > 1 && (

@@ -1,13 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ErrorCallout } from "@/components/ui";
+import { ErrorCallout, Row, Spinner, Text } from "@/components/ui";
 import { describeFileError } from "@/lib/documents/descriptions";
 import type { FilePicker } from "@/lib/hooks/useFilePicker";
 
-/** Says which files of the last pick were not added, and why. */
+/** Shows that a pick is running, and afterwards which files were not added, and why. */
 export function PickerNotice({ picker }: { picker: FilePicker }): ReactElement {
   const { t } = useTranslation();
+  if (picker.isPicking) {
+    return (
+      <Row>
+        <Spinner label={t("common.loading")} />
+        <Text variant="caption" color="textSecondary" isFlexible>
+          {t("documents.picking")}
+        </Text>
+      </Row>
+    );
+  }
   const lines = picker.refusedFiles.map(({ name, errorCode }) =>
     t("documents.refused", { name, reason: describeFileError(errorCode, t) }),
   );

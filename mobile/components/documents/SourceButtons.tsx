@@ -12,12 +12,7 @@ export function SourceButtons({ picker }: { picker: FilePicker }): ReactElement 
   return (
     <Layout gap="sm" align="stretch">
       <Column isFlexible={!isNarrow}>
-        <Button
-          icon="camera-outline"
-          label={t("documents.takePhoto")}
-          isLoading={picker.activeSource === "camera"}
-          onPress={() => picker.pickFiles("camera")}
-        />
+        <Button icon="camera-outline" label={t("documents.takePhoto")} onPress={() => picker.pickFiles("camera")} />
       </Column>
       <Column isFlexible={!isNarrow}>
         <Button

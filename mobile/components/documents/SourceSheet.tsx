@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Column, List, ListRow, Sheet, Spinner, type IconName } from "@/components/ui";
+import { Button, Column, List, ListRow, Sheet, type IconName } from "@/components/ui";
 import type { FileSource } from "@/lib/device/types";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import type { FilePicker } from "@/lib/hooks/useFilePicker";
@@ -38,6 +38,7 @@ export function SourceSheet({
       title={isCameraDenied ? t("documents.cameraDenied.title") : title}
       text={isCameraDenied ? t("documents.cameraDenied.text") : (text ?? t("documents.sources.text"))}
       onClose={picker.closeSheet}
+      onDismiss={picker.onSheetDismiss}
     >
       <Column gap="lg">
         <List>
@@ -49,8 +50,7 @@ export function SourceSheet({
                 icon={SOURCE_ICONS[source]}
                 title={t(`documents.sources.${source}.title`)}
                 description={t(`documents.sources.${source}.description`)}
-                trailing={picker.activeSource === source ? <Spinner label={t("common.loading")} /> : undefined}
-                onPress={() => picker.pickFiles(source)}
+                onPress={() => picker.selectSource(source)}
               />
             ))}
         </List>

@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import type { PageProps } from "@/components/interview/QuestionLayout";
 import { List, ListRow } from "@/components/ui";
 import { getStatementPath } from "@/lib/documents/links";
 import { getScanPath } from "@/lib/documents/routes";
+import { showToast } from "@/lib/feedback/showToast";
 import { useDocumentPicker } from "@/lib/hooks/useDocumentPicker";
 import { useScanConfirmation } from "@/lib/hooks/useDocuments";
 import { findNextStep, isStepOpen } from "@/lib/interview/navigation";
@@ -38,7 +38,7 @@ export function StatementScanOffer({ view, navigation }: PageProps): ReactElemen
 
   // The interview goes on with what the statement left open, or else with the page after this employment.
   useScanConfirmation(() => {
-    if (!statementPath) return void toast.success(t("documents.scan.saved"));
+    if (!statementPath) return showToast(t("documents.scan.saved"));
     const itemSteps = view.steps.filter((step) => getStatementPath(step) === statementPath);
     const nextStep =
       itemSteps.find((step) => isStepOpen(step, view.answers)) ??

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from "react";
 
-import { Column, Divider, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
+import { Column, Divider, FigureRow, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
 import type { EstimateDetail, EstimateLine } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
@@ -15,14 +15,17 @@ function DetailRow({ detail }: { detail: EstimateDetail }): ReactElement {
   const { key, values } = detail;
   const label = values.label || t([`estimate.unnamed.${key}`, "estimate.unnamed.item"]);
   return (
-    <Row align="flex-start">
-      <Text variant="caption" isFlexible>
+    <FigureRow
+      figure={
+        <Text variant="caption" isTabular>
+          {formatAmount(detail.amountCents, language)}
+        </Text>
+      }
+    >
+      <Text variant="caption">
         {t(`estimate.details.${key}`, { ...values, label, count: Number(values.dayCount ?? 0) })}
       </Text>
-      <Text variant="caption" isTabular>
-        {formatAmount(detail.amountCents, language)}
-      </Text>
-    </Row>
+    </FigureRow>
   );
 }
 
@@ -54,12 +57,19 @@ function TotalRow({ line, view }: { line: EstimateLine; view: ReturnView }): Rea
     <>
       <Divider />
       <RowFrame isCompact>
-        <Text variant="button" color={color} isFlexible>
-          {t(`estimate.lines.${isPayment ? "payment" : line.key}.label`, { context })}
-        </Text>
-        <Text variant="button" color={color} isTabular>
-          {formatAmount(Math.abs(line.amountCents), language)}
-        </Text>
+        <FigureRow
+          isFlexible
+          align="center"
+          figure={
+            <Text variant="button" color={color} isTabular>
+              {formatAmount(Math.abs(line.amountCents), language)}
+            </Text>
+          }
+        >
+          <Text variant="button" color={color}>
+            {t(`estimate.lines.${isPayment ? "payment" : line.key}.label`, { context })}
+          </Text>
+        </FigureRow>
         <Column padding="sm" />
       </RowFrame>
     </>
@@ -74,8 +84,9 @@ export function EstimateLineRow({ line, view }: { line: EstimateLine; view: Retu
   return (
     <>
       <RowFrame isCompact isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <Text isFlexible>{t(`estimate.lines.${line.key}.label`)}</Text>
-        <Text isTabular>{formatAmount(line.amountCents, language)}</Text>
+        <FigureRow isFlexible align="center" figure={<Text isTabular>{formatAmount(line.amountCents, language)}</Text>}>
+          <Text>{t(`estimate.lines.${line.key}.label`)}</Text>
+        </FigureRow>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size="small" color="textSecondary" />
       </RowFrame>
       {isExpanded && (

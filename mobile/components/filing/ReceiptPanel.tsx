@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { Column, HeaderPanel, IconButton, Text } from "@/components/ui";
+import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 
 export function ReceiptPanel({ label, receiptNumber }: { label: string; receiptNumber: string }): ReactElement {
@@ -11,7 +11,7 @@ export function ReceiptPanel({ label, receiptNumber }: { label: string; receiptN
 
   async function copyReceiptNumber(): Promise<void> {
     await services.copyText(receiptNumber);
-    toast(t("status.receiptCopied"));
+    showToast(t("status.receiptCopied"));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { Redirect, useRouter } from "expo-router";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { FeeNotice } from "@/components/billing/FeeNotice";
@@ -13,6 +12,7 @@ import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
 import { checkFiling } from "@/lib/api/submissions";
+import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
@@ -36,7 +36,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
   const isIndividual = view.visibleAnswers.household?.assessmentType === "individual";
   const check = useReturnAction(
     (client) => checkFiling(client, id),
-    () => toast(t("status.checking")),
+    () => showToast(t("status.checking")),
   );
   useReturnPolling(id, status === "submitting");
 

@@ -7,7 +7,8 @@ import { AnswerDocuments } from "@/components/documents/AnswerDocuments";
 import { StatementScanOffer } from "@/components/documents/StatementScanOffer";
 import { BlockMessage, ReturnExportButton } from "@/components/returns/BlockMessage";
 import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
-import { Button, Column, Heading, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
+import { Button, Column, Heading, IconButton, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
+import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
 import { findItemStep, isStartOfFilingDetails, isStepOpen } from "@/lib/interview/navigation";
@@ -43,6 +44,7 @@ export function QuestionLayout({
   const { t } = useTranslation();
   const router = useRouter();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const OverviewButton = useHasLargeText() ? IconButton : TextButton;
   const { step } = navigation;
   const { parent, itemId } = findItemStep(view.steps, step, view.answers);
   const topic = listStepSubjects(step, view, t).join(" · ") || t("returns.title", { year: view.year });
@@ -61,8 +63,9 @@ export function QuestionLayout({
           <Text variant="label" color="textSecondary" isFlexible>
             {topic}
           </Text>
-          <TextButton
+          <OverviewButton
             isSmall
+            color="accentText"
             icon="list-outline"
             label={t("interview.overview")}
             onPress={() => router.dismissTo(getReturnPath(view.id, "overview"))}

@@ -110,7 +110,14 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
       {kind === "text" ? (
         <Bubble variant={isOwn ? "own" : "other"} onPress={onPress} onLongPress={onLongPress}>
           {attachment && <AttachmentSummary {...attachment} id={id} isSent={!item.outgoing} isOnOwnBubble={isOwn} />}
-          {!!body && <Text color={isOwn ? "onHeader" : "text"}>{body}</Text>}
+          {!!body && (
+            <Text
+              color={isOwn ? "onHeader" : "text"}
+              aria-label={isOwn ? t("messages.fromYou", { text: body }) : undefined}
+            >
+              {body}
+            </Text>
+          )}
         </Bubble>
       ) : (
         <NoteCard {...props} kind={kind} />

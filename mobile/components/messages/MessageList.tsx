@@ -1,9 +1,9 @@
 import { Chat, type MessageType } from "@flyerhq/react-native-chat-ui";
 import { useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { Button, Column, ErrorCallout } from "@/components/ui";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAction } from "@/lib/hooks/useAction";
 import { useMessages } from "@/lib/hooks/useMessages";
 import { useText } from "@/lib/hooks/useText";
@@ -58,7 +58,7 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
   const copy = useAction(async (text: string) => {
     if (!text) return;
     await services.copyText(text);
-    toast(t("messages.copied"));
+    showToast(t("messages.copied"));
   });
 
   function getPressHandler({ id, kind, attachment, outgoing, notice }: ChatItem): (() => void) | undefined {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Callout, Column, List, Row, Section, Text } from "@/components/ui";
+import { Callout, Column, FigureRow, List, Section, Text } from "@/components/ui";
 import type { NoticeDifference } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatChange, getLineLabel, getLineText } from "@/lib/notice/descriptions";
@@ -12,16 +12,17 @@ function EffectRow({ label, cents, isTotal }: { label: string; cents?: number; i
   const { language } = useText();
   const variant = isTotal ? "button" : "strong";
   return (
-    <Row align="flex-start">
-      <Text variant={variant} isFlexible>
-        {label}
-      </Text>
-      {cents !== undefined && (
-        <Text variant={variant} color={cents === 0 ? "text" : cents < 0 ? "error" : "success"} isTabular>
-          {formatChange(cents, language)}
-        </Text>
-      )}
-    </Row>
+    <FigureRow
+      figure={
+        cents !== undefined && (
+          <Text variant={variant} color={cents === 0 ? "text" : cents < 0 ? "error" : "success"} isTabular>
+            {formatChange(cents, language)}
+          </Text>
+        )
+      }
+    >
+      <Text variant={variant}>{label}</Text>
+    </FigureRow>
   );
 }
 

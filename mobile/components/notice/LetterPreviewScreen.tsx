@@ -1,6 +1,5 @@
 import { Redirect, useRouter } from "expo-router";
 import { useCallback, useMemo, type ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { FailureState } from "@/components/app/FailureState";
 import { OnlineButton } from "@/components/returns/OnlineButton";
@@ -9,6 +8,7 @@ import { Callout, Icon, List, ListRow, Screen, Section, Skeleton, Spinner, TextB
 import { downloadLetter, previewLetter } from "@/lib/api/notices";
 import type { Letter, LetterKind } from "@/lib/api/types";
 import { createFileName } from "@/lib/documents/descriptions";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useAction } from "@/lib/hooks/useAction";
 import { useToday } from "@/lib/hooks/useDeadlines";
@@ -83,7 +83,7 @@ function SendingSteps({ kind, letter }: { kind: LetterKind; letter: Letter }): R
   const { subject, body, closing } = letter.german;
   const copy = useAction(async () => {
     await services.copyText([subject, body, closing, letter.signerNames.join("\n")].join("\n\n"));
-    toast(t("messages.copied"));
+    showToast(t("messages.copied"));
   });
   return (
     <Section title={t("letters.send.title")}>

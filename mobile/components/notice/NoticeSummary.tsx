@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Column, FigureRow, Text } from "@/components/ui";
 import type { TaxNotice } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { describeVerdict, formatChange, getLineLabel } from "@/lib/notice/descriptions";
@@ -22,16 +22,18 @@ export function NoticeSummary({ notice }: { notice: TaxNotice }): ReactElement {
         {describeVerdict(notice, t)}
       </Text>
       {rows.map(({ label, cents }) => (
-        <Row key={label} align="flex-start">
-          <Text variant="caption" isFlexible>
-            {label}
-          </Text>
-          {cents !== 0 && (
-            <Text variant="captionStrong" isTabular>
-              {formatChange(cents, language)}
-            </Text>
-          )}
-        </Row>
+        <FigureRow
+          key={label}
+          figure={
+            cents !== 0 && (
+              <Text variant="captionStrong" isTabular>
+                {formatChange(cents, language)}
+              </Text>
+            )
+          }
+        >
+          <Text variant="caption">{label}</Text>
+        </FigureRow>
       ))}
       {!!notice.objectionDueDate && (
         <Text variant="caption" color="textSecondary">

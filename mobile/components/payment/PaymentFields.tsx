@@ -33,7 +33,7 @@ export function PaymentFields({ formik }: { formik: FormikProps<PaymentFormValue
       error: getError(name),
       enterKeyHint: "done",
       onChangeText: (text) => formik.setFieldValue(name, formatText(text)),
-      onBlur: () => formik.setFieldTouched(name, values[name] !== ""),
+      onBlur: () => values[name] !== "" && formik.setFieldTouched(name),
     };
   }
 

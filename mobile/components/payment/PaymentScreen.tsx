@@ -78,10 +78,12 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
   }
   if (nextAction !== "pay") return <Redirect href={getNextActionPath(serverCopy)} />;
 
+  // On a small phone, the invalid input can be out of view.
+  const hasVisibleErrors = formik.submitCount > 0 && Object.keys(formik.errors).some((name) => name in formik.touched);
   const footer = (
     <OnlineButton
       label={t("payment.order")}
-      action={payment}
+      action={{ ...payment, errorMessage: hasVisibleErrors ? t("notice.fixFields") : payment.errorMessage }}
       hasPendingEdits={view.pendingEdits.length > 0}
       onPress={formik.submitForm}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { FeeLines } from "@/components/billing/FeeLines";
-import { CheckList, ChoiceSurface, Column, Divider, Row, Text } from "@/components/ui";
+import { CheckList, ChoiceSurface, Column, Divider, FigureRow, Text } from "@/components/ui";
 import type { Plan } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -24,15 +24,12 @@ export function PlanCard({ plan, resultCents, isSelected, onPress }: PlanCardPro
   return (
     <ChoiceSurface role="radio" isSelected={isSelected} onPress={onPress}>
       <Column gap="md" padding="xs">
-        <Row align="flex-start">
-          <Column isFlexible>
-            <Text variant="header">{t(`plans.${plan.id}.name`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`plans.${plan.id}.description`, { ...plan })}
-            </Text>
-          </Column>
-          <Text variant="figure">{formatMoney(plan.feeCents, language)}</Text>
-        </Row>
+        <FigureRow figure={<Text variant="figure">{formatMoney(plan.feeCents, language)}</Text>}>
+          <Text variant="header">{t(`plans.${plan.id}.name`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`plans.${plan.id}.description`, { ...plan })}
+          </Text>
+        </FigureRow>
         <CheckList items={Object.values(t(`plans.${plan.id}.features`, { returnObjects: true }))} />
         {plan.feeModel !== "fixed" && isSelected && (
           <>
@@ -41,12 +38,16 @@ export function PlanCard({ plan, resultCents, isSelected, onPress }: PlanCardPro
           </>
         )}
         <Divider />
-        <Row>
-          <Text isFlexible>{t(getOutcomeKey(resultCents, plan.feeCents))}</Text>
-          <Text variant="strong" isTabular>
-            {formatMoney(Math.abs(resultCents - plan.feeCents), language)}
-          </Text>
-        </Row>
+        <FigureRow
+          align="center"
+          figure={
+            <Text variant="strong" isTabular>
+              {formatMoney(Math.abs(resultCents - plan.feeCents), language)}
+            </Text>
+          }
+        >
+          <Text>{t(getOutcomeKey(resultCents, plan.feeCents))}</Text>
+        </FigureRow>
       </Column>
     </ChoiceSurface>
   );

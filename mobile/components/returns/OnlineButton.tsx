@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { Button, ErrorCallout, Icon, Row, Text } from "@/components/ui";
 import { useConnection } from "@/lib/hooks/useEnvironment";
@@ -15,10 +16,23 @@ interface OnlineButtonProps {
 }
 
 /** The primary button of an action that needs the server, with the reason why it is unavailable or has failed. */
-export function OnlineButton({ action, isDisabled, hasPendingEdits, ...buttonProps }: OnlineButtonProps): ReactElement {
+export function OnlineButton({
+  action,
+  onPress,
+  isDisabled,
+  hasPendingEdits,
+  ...buttonProps
+}: OnlineButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useConnection((state) => state.isOnline);
   const isWaiting = !isOnline || hasPendingEdits;
+
+  // The keyboard would cover the inputs that turn out to be invalid.
+  function handlePress(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <>
       {isWaiting ? (
@@ -31,7 +45,12 @@ export function OnlineButton({ action, isDisabled, hasPendingEdits, ...buttonPro
       ) : (
         <ErrorCallout message={action.errorMessage} />
       )}
-      <Button {...buttonProps} isLoading={action.isRunning} isDisabled={isDisabled || isWaiting} />
+      <Button
+        {...buttonProps}
+        onPress={handlePress}
+        isLoading={action.isRunning}
+        isDisabled={isDisabled || isWaiting}
+      />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { DocumentsRow } from "@/components/documents/DocumentsRow";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
 import { Badge, Button, Icon, List, ListRow, Screen, Section, type IconName } from "@/components/ui";
+import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 import { findResumeStep, listSections, type SectionProgress } from "@/lib/interview/navigation";
 import type { SectionId } from "@/lib/interview/types";
 import { describeMissingEstimate } from "@/lib/returns/descriptions";
@@ -34,13 +35,16 @@ const SECTION_ICONS: Record<SectionId, IconName> = {
 export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const hasLargeText = useHasLargeText();
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const openCount = sections.flatMap((section) => section.openSteps).length;
 
   function renderSection({ id, steps, openSteps }: SectionProgress): ReactElement {
     const isComplete = openSteps.length === 0;
-    const nextBadge = id === resumeStep?.sectionId ? <Badge label={t("overview.upNext")} tone="accent" /> : undefined;
+    // With large text, the badge leaves no room for the title. The footer names the next section too.
+    const hasBadge = id === resumeStep?.sectionId && !hasLargeText;
+    const nextBadge = hasBadge ? <Badge label={t("overview.upNext")} tone="accent" /> : undefined;
     return (
       <ListRow
         key={id}

@@ -1,6 +1,5 @@
 import { useRouter } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { FailureState } from "@/components/app/FailureState";
 import {
@@ -19,6 +18,7 @@ import {
 } from "@/components/ui";
 import { fetchDevices, revokeDevice, revokeOtherDevices } from "@/lib/api/accounts";
 import type { Device } from "@/lib/api/types";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
@@ -66,7 +66,7 @@ function DeviceList({ devices, onChange }: { devices: Device[]; onChange: (devic
     setIsConfirming(false);
     await (isSingle ? revokeDevice(client, selection.id) : revokeOtherDevices(client));
     onChange(isSingle ? devices.filter(({ id }) => id !== selection.id) : ownDevices);
-    toast(t(isSingle ? "devices.signedOut" : "devices.othersSignedOut"));
+    showToast(t(isSingle ? "devices.signedOut" : "devices.othersSignedOut"));
   });
 
   function askToSignOut(target: typeof selection): void {

@@ -2,7 +2,6 @@ import { useFormik } from "formik";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
-import { toast } from "sonner-native";
 
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
@@ -11,6 +10,7 @@ import { ResendButton } from "@/components/auth/ResendButton";
 import { Heading, List, TextButton, ValueRow } from "@/components/ui";
 import { changeEmail, requestEmailChange } from "@/lib/api/accounts";
 import type { Schemas } from "@/lib/api/types";
+import { showToast } from "@/lib/feedback/showToast";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@/lib/generated/limits";
 import { useEnvironment, useSession } from "@/lib/hooks/useEnvironment";
 import { useFormAction } from "@/lib/hooks/useFormAction";
@@ -61,7 +61,7 @@ function CodeStep({ request, onRestart }: { request: ChangeRequest; onRestart: (
   const change = useFormAction(
     async ({ code }: { code: string }) => {
       await sessionStore.getState().updateUser(await changeEmail(client, compactCode(code)));
-      toast(t("emailChange.changed"));
+      showToast(t("emailChange.changed"));
       exit.finish();
     },
     { emailTaken: ["code", "emailChange.taken"] },

@@ -3,13 +3,13 @@ import { useFormik } from "formik";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
-import { toast } from "sonner-native";
 
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
 import { PasswordField } from "@/components/auth/CredentialFields";
 import { Callout, Heading, TextButton } from "@/components/ui";
 import { changePassword } from "@/lib/api/accounts";
+import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useFormAction } from "@/lib/hooks/useFormAction";
 import { validateNewPassword, validatePassword } from "@/lib/input/credentials";
@@ -25,7 +25,7 @@ export function PasswordScreen(): ReactElement {
   const exit = useFormExit();
   const change = useFormAction(async ({ password, newPassword }: typeof INITIAL_VALUES) => {
     await changePassword(client, { currentPassword: password, newPassword });
-    toast(t("password.changed"));
+    showToast(t("password.changed"));
     exit.finish();
   });
   const formik = useFormik({

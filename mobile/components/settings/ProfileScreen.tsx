@@ -2,7 +2,6 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useFormik } from "formik";
 import { useRef, useState, type ReactElement } from "react";
 import type { TextInput } from "react-native";
-import { toast } from "sonner-native";
 
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
@@ -18,6 +17,7 @@ import {
   type ProfileGroup,
 } from "@/lib/account/profile";
 import { saveProfile } from "@/lib/api/accounts";
+import { showToast } from "@/lib/feedback/showToast";
 import { useAccount, useReturnViews } from "@/lib/hooks/useAccount";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -54,7 +54,7 @@ function ProfileForm({ group }: { group: ProfileGroup }): ReactElement {
     await Promise.all(views.map(({ id }) => sync.flushEdits(id)));
     const user = await saveProfile(client, { ...parseTexts(texts), overwrittenReturnIds: selectedIds });
     await Promise.all([sessionStore.getState().updateUser(user), sync.refreshAccount()]);
-    toast(t("profile.saved"));
+    showToast(t("profile.saved"));
     exit.finish();
   });
 

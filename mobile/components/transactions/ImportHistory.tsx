@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import {
@@ -15,6 +14,7 @@ import {
 } from "@/components/ui";
 import { fetchImports, undoImport } from "@/lib/api/transactionImports";
 import type { Schemas } from "@/lib/api/types";
+import { showToast } from "@/lib/feedback/showToast";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { useRevisionRequest } from "@/lib/hooks/useTransactions";
@@ -33,7 +33,7 @@ export function ImportHistory({ view }: ReturnScreenProps): ReactElement | null 
   const undo = useReturnAction(async (client, id: string) => {
     const { removedCount, keptCount, taxReturn } = await undoImport(client, view.id, id);
     const kept = keptCount > 0 ? ` ${t("transactions.undo.kept", { count: keptCount })}` : "";
-    toast(t("transactions.undo.removed", { count: removedCount }) + kept);
+    showToast(t("transactions.undo.removed", { count: removedCount }) + kept);
     return taxReturn;
   });
   const loadError = errorCode && errorCode !== "unreachable" ? t(`errors.${errorCode}`) : undefined;

@@ -6,6 +6,7 @@ import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Button, Card, CheckList, Footnote, Heading, ScreenBody, ScreenFrame } from "@/components/ui";
 import { useBankFile, type BankFileReader } from "@/lib/hooks/useBankFile";
+import { useStepBack } from "@/lib/hooks/useStepBack";
 import { useBusinessIds } from "@/lib/hooks/useTransactions";
 import { isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
@@ -43,12 +44,11 @@ export function ImportScreen({ view, entry }: BusinessScreenProps): ReactElement
   const ids = useBusinessIds(view, entry.id);
   const reader = useBankFile(view.id);
   const { step } = reader;
+  const returnToStart = step.kind === "start" ? undefined : reader.reset;
+  useStepBack(returnToStart);
   if (isLocked(view.serverCopy)) return <Redirect href={getListPath(ids)} />;
   return (
-    <ScreenFrame
-      title={t(`transactions.import.titles.${step.kind}`)}
-      onBack={step.kind === "start" ? router.back : reader.reset}
-    >
+    <ScreenFrame title={t(`transactions.import.titles.${step.kind}`)} onBack={returnToStart ?? router.back}>
       {step.kind === "start" && <StartPage view={view} reader={reader} />}
       {step.kind === "mapping" && <MappingPage reader={reader} table={step.table} question={step.question} />}
       {step.kind === "preview" && (

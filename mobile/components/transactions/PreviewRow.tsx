@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { CheckRow, Column, Row, RowFrame, Text } from "@/components/ui";
+import { CheckRow, Column, FigureRow, RowFrame, Text } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount, formatDate } from "@/lib/i18n/format";
@@ -18,18 +18,19 @@ export function PreviewRow({ row, isSelected = false, onToggle }: PreviewRowProp
   const { text, bookingDate, amountCents, currency, lineNumber } = row;
   const content = (
     <Column isFlexible>
-      <Row align="flex-start">
-        <Text variant="strong" isFlexible>
-          {text || t("transactions.unnamed")}
-        </Text>
-        {amountCents !== null && (
-          <Text variant="strong" isTabular>
-            {currency === "EUR"
-              ? formatSignedMoney(amountCents, language)
-              : `${formatAmount(amountCents, language)}\u00a0${currency}`}
-          </Text>
-        )}
-      </Row>
+      <FigureRow
+        figure={
+          amountCents !== null && (
+            <Text variant="strong" isTabular>
+              {currency === "EUR"
+                ? formatSignedMoney(amountCents, language)
+                : `${formatAmount(amountCents, language)}\u00a0${currency}`}
+            </Text>
+          )
+        }
+      >
+        <Text variant="strong">{text || t("transactions.unnamed")}</Text>
+      </FigureRow>
       <Text variant="caption" color="textSecondary">
         {[bookingDate && formatDate(bookingDate, language), t("transactions.preview.line", { lineNumber })]
           .filter(Boolean)

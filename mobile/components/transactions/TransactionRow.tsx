@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { Badge, Column, Icon, Row, RowFrame, Text } from "@/components/ui";
+import { Badge, Column, FigureRow, Icon, Row, RowFrame, Text } from "@/components/ui";
 import type { BusinessIds } from "@/lib/api/transactions";
 import type { Transaction } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
@@ -23,14 +23,15 @@ export function PaymentHeading({ name, cents, isMuted }: PaymentHeadingProps): R
   const { language } = useText();
   const color = cents > 0 ? "success" : "text";
   return (
-    <Row align="flex-start">
-      <Text variant="strong" isFlexible>
-        {name}
-      </Text>
-      <Text variant="strong" color={isMuted ? "textSecondary" : color} isTabular>
-        {formatSignedMoney(cents, language)}
-      </Text>
-    </Row>
+    <FigureRow
+      figure={
+        <Text variant="strong" color={isMuted ? "textSecondary" : color} isTabular>
+          {formatSignedMoney(cents, language)}
+        </Text>
+      }
+    >
+      <Text variant="strong">{name}</Text>
+    </FigureRow>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ColorName } from "@/lib/theme/tokens";
 
 import { Divider } from "./Card";
-import { Column } from "./Layout";
+import { FigureRow } from "./FigureRow";
 import { RowFrame } from "./ListRow";
 import { Text } from "./Text";
 
@@ -23,7 +23,15 @@ export function AmountRow({ label, amount, caption, isTotal, color }: AmountRowP
     <>
       {isTotal && <Divider />}
       <RowFrame isCompact>
-        <Column isFlexible>
+        <FigureRow
+          isFlexible
+          align="center"
+          figure={
+            <Text variant={variant} color={color} isTabular>
+              {amount}
+            </Text>
+          }
+        >
           <Text variant={variant} color={color}>
             {label}
           </Text>
@@ -32,10 +40,7 @@ export function AmountRow({ label, amount, caption, isTotal, color }: AmountRowP
               {caption}
             </Text>
           )}
-        </Column>
-        <Text variant={variant} color={color} isTabular>
-          {amount}
-        </Text>
+        </FigureRow>
       </RowFrame>
     </>
   );

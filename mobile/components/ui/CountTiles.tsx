@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 import { SPACING } from "@/lib/theme/tokens";
 
 import { ChoiceSurface } from "./Choice";
@@ -15,8 +16,9 @@ interface CountTilesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice among lists, two to a row, each with its length. */
+/** A single choice among lists, two to a row unless the text is large, each with its length. */
 export function CountTiles<Value extends string>(props: CountTilesProps<Value>): ReactElement {
+  const flexBasis = useHasLargeText() ? "100%" : "40%";
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, count }) => (
@@ -25,7 +27,7 @@ export function CountTiles<Value extends string>(props: CountTilesProps<Value>):
           role="radio"
           isSelected={value === props.value}
           onPress={() => props.onChange(value)}
-          style={styles.tile}
+          style={{ flexGrow: 1, flexBasis }}
         >
           <Row gap="sm">
             <Text variant="captionStrong" isFlexible>
@@ -43,5 +45,4 @@ export function CountTiles<Value extends string>(props: CountTilesProps<Value>):
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: { flexGrow: 1, flexBasis: "40%" },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING, type ColorName } from "@/lib/theme/tokens";
 
@@ -69,9 +70,10 @@ export function ListRow({
   isOn,
   onPress,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <RowFrame onPress={onPress} label={label} isOn={isOn}>
-      {icon && <IconTile name={icon} />}
+      {icon && !hasLargeText && <IconTile name={icon} />}
       <Column isFlexible>
         <Text variant="strong">{title}</Text>
         {!!description && (

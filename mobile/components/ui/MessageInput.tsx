@@ -6,7 +6,7 @@ import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, usePalette } from "@/lib/theme/theme";
-import { INPUT_TEXT_STYLES, SIZES, SPACING } from "@/lib/theme/tokens";
+import { INPUT_TEXT_STYLES, MAX_FONT_SCALE, SIZES, SPACING } from "@/lib/theme/tokens";
 
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
@@ -53,6 +53,7 @@ export function MessageInput({ label, isInvalid, onSend, ...props }: MessageInpu
       <IconButton icon="attach" color="selected" label={props.attachLabel} onPress={props.onAttach} />
       <TextInput
         multiline
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         placeholder={label}
         value={props.value}

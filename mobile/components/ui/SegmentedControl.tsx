@@ -47,6 +47,12 @@ const useStyles = createStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.divider,
   },
-  segment: { flexGrow: 1, minHeight: SIZES.touchTarget, justifyContent: "center", padding: SPACING.sm },
+  segment: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minHeight: SIZES.touchTarget,
+    justifyContent: "center",
+    padding: SPACING.sm,
+  },
   selected: { backgroundColor: palette.selected },
 }));

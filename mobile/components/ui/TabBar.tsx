@@ -41,6 +41,9 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
             role="tab"
             aria-label={badge?.count ? `${label}, ${badge.label}` : label}
             aria-selected={isActive}
+            // The label hardly grows with the font size, so iOS shows it enlarged on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => onSelect(name)}
             style={[styles.tab, { flexBasis }]}
           >

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import type { TextProps as NativeTextProps, TextStyle } from "react-native";
+import { PixelRatio, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 import { Text as PaperText } from "react-native-paper";
 
 import { usePalette } from "@/lib/theme/theme";
-import { TEXT_STYLES, type ColorName, type TextVariant } from "@/lib/theme/tokens";
+import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from "@/lib/theme/tokens";
 
 // Text that is large already grows less with the system font size, as it does in the system's own styles.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -17,6 +17,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 interface TextProps extends Omit<NativeTextProps, "style"> {
+  maxFontSizeMultiplier?: number;
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];
@@ -33,16 +34,19 @@ export function Text({
   align,
   isTabular,
   isFlexible,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
   return (
     <PaperText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         TEXT_STYLES[variant],
         { color: palette[color], textAlign: align, flexShrink: 1 },
+        // Android scales lineHeight without the limit.
+        PixelRatio.getFontScale() > maxFontSizeMultiplier && { lineHeight: undefined },
         isTabular && { fontVariant: ["tabular-nums"] },
         isFlexible && { flex: 1 },
       ]}

@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import { createStyles, usePalette } from "@/lib/theme/theme";
-import { INPUT_TEXT_STYLES, SIZES, SPACING } from "@/lib/theme/tokens";
+import { INPUT_TEXT_STYLES, MAX_FONT_SCALE, SIZES, SPACING } from "@/lib/theme/tokens";
 
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
@@ -42,6 +42,7 @@ export function TextField({
   const { t } = useTranslation();
   const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
+  const labelId = useId();
   const renderAffix = (text: string | undefined): ReactNode =>
     !!text && (
       <Text variant={isLarge ? "figure" : "strong"} color="textSecondary" aria-hidden>
@@ -52,7 +53,8 @@ export function TextField({
   return (
     <Column gap="xs">
       {!isLabelHidden && (
-        <Text variant="captionStrong" color="textSecondary" aria-hidden>
+        // VoiceOver skips it and reads aria-label. TalkBack needs it for aria-labelledby.
+        <Text id={labelId} variant="captionStrong" color="textSecondary" accessible={false}>
           {label}
         </Text>
       )}
@@ -60,14 +62,15 @@ export function TextField({
         {renderAffix(prefix)}
         <TextInput
           aria-label={label}
-          accessibilityHint={error}
+          aria-labelledby={isLabelHidden ? undefined : labelId}
+          accessibilityHint={error ?? prefix ?? suffix}
           // iOS puts this button above a number pad, with an English label unless one is given.
           inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === "next" ? "common.next" : "common.done")}
           autoCorrect={false}
           keyboardAppearance={isDark ? "dark" : "light"}
           placeholderTextColor={palette.textSecondary}
           cursorColor={palette.selected}
-          maxFontSizeMultiplier={isLarge ? 1.3 : undefined}
+          maxFontSizeMultiplier={isLarge ? 1.3 : MAX_FONT_SCALE}
           style={[styles.input, isLarge && styles.largeInput, inputProps.multiline && styles.multiline]}
           onFocus={() => {
             setIsFocused(true);
@@ -82,13 +85,14 @@ export function TextField({
         {renderAffix(suffix)}
         {trailing}
       </View>
-      <FieldError message={error} />
+      <FieldError label={label} message={error} />
     </Column>
   );
 }
 
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useAnnouncement(message);
+/** label names the input in the announcement, since several can become invalid at once. */
+export function FieldError({ label, message }: { label?: string; message: string | undefined }): ReactElement | null {
+  useAnnouncement(label && message ? `${label}: ${message}` : message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">

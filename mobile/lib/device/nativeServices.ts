@@ -82,7 +82,7 @@ export const nativeServices: DeviceServices = {
   deleteSharedFiles,
   createId: randomUUID,
   getDeviceName: () => modelName || null,
-  getLanguageCode: () => getLocales()[0].languageCode,
+  getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
   hideSplashScreen: SplashScreen.hide,
   addNetworkListener(listener) {
     let wasConnected: boolean | undefined;

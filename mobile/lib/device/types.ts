@@ -125,7 +125,8 @@ export interface DeviceServices {
   createId: () => string;
   /** The model, such as "Pixel 9". The name that the owner gave the phone is not read. */
   getDeviceName: () => string | null;
-  getLanguageCode: () => string | null;
+  /** The preferred language comes first. */
+  getLanguageCodes: () => (string | null)[];
   /** Returns the function that removes the listener. */
   addNetworkListener: (listener: (isConnected: boolean) => void) => () => void;
   shareTextFile: (fileName: string, content: string) => Promise<void>;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { cancelDeletion } from "@/lib/api/dataRights";
+import { showToast } from "@/lib/feedback/showToast";
 
 import { useAccount } from "./useAccount";
 import { useAction, type Action } from "./useAction";
@@ -15,6 +15,6 @@ export function useCancelDeletion(onSuccess?: () => void): Action<[]> {
     await cancelDeletion(client);
     onSuccess?.();
     store.setState({ deletionSchedule: null });
-    toast(t("deletion.cancelled"));
+    showToast(t("deletion.cancelled"));
   });
 }

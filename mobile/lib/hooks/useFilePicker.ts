@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { Platform } from "react-native";
 
 import type { FileSource } from "@/lib/device/types";
 import { formatDate } from "@/lib/i18n/format";
@@ -12,9 +13,13 @@ export interface FilePicker {
   isCameraDenied: boolean;
   openSheet: () => void;
   closeSheet: () => void;
+  /** For a control outside the sheet. */
   pickFiles: (source: FileSource) => Promise<void>;
-  /** The source from which files are being picked or prepared. */
-  activeSource: FileSource | null;
+  /** Closes the sheet, and then picks files. */
+  selectSource: (source: FileSource) => void;
+  onSheetDismiss: () => void;
+  /** True while files are being picked or prepared. */
+  isPicking: boolean;
   /** Of the last pick. */
   refusedFiles: RefusedFile[];
   hasFailed: boolean;
@@ -28,24 +33,34 @@ export function useFilePicker<Result extends { refusedFiles: RefusedFile[] }>(
   const { t, language } = useText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const [lastSource, setLastSource] = useState<FileSource | null>(null);
   const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
+  const pendingSourceRef = useRef<FileSource | null>(null);
 
   const pick = useAction(async (source: FileSource) => {
-    setLastSource(source);
     setRefusedFiles([]);
     const now = new Date().toISOString();
     const date = { day: formatDate(now, language, "day"), month: formatDate(now, language, "month") };
-    // The sheet closes afterwards, because iOS presents no picker while a modal is being dismissed.
-    const result = await addFiles(source, t("documents.photoName", date)).catch((error: unknown) => {
-      setIsSheetVisible(false);
-      throw error;
-    });
-    setIsSheetVisible(result === "cameraDenied");
-    if (result === "cameraDenied") return setIsCameraDenied(true);
+    const result = await addFiles(source, t("documents.photoName", date));
+    if (result === "cameraDenied") {
+      setIsCameraDenied(true);
+      return setIsSheetVisible(true);
+    }
     setRefusedFiles(result.refusedFiles);
     onPicked?.(result);
   });
+
+  // iOS runs one modal transition at a time, and the image picker resolves before its own dismissal has ended.
+  // A sheet that is dismissed during either transition can stay presented, invisible, and block all touches.
+  function selectSource(source: FileSource): void {
+    setIsSheetVisible(false);
+    if (Platform.OS === "ios") pendingSourceRef.current = source;
+    else void pick.run(source);
+  }
+
+  function pickFromPendingSource(): void {
+    if (pendingSourceRef.current) void pick.run(pendingSourceRef.current);
+    pendingSourceRef.current = null;
+  }
 
   return {
     isSheetVisible,
@@ -57,7 +72,9 @@ export function useFilePicker<Result extends { refusedFiles: RefusedFile[] }>(
     },
     closeSheet: () => setIsSheetVisible(false),
     pickFiles: pick.run,
-    activeSource: pick.isRunning ? lastSource : null,
+    selectSource,
+    onSheetDismiss: pickFromPendingSource,
+    isPicking: pick.isRunning,
     hasFailed: pick.errorMessage !== undefined,
   };
 }

@@ -1,6 +1,6 @@
-import { useIsFocused, useLocalSearchParams, useRouter } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
-import { BackHandler, Keyboard } from "react-native";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { createDiscardEdits, createRemovalEdits } from "@/lib/interview/edits";
 import { findItemStep, findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
@@ -10,6 +10,7 @@ import { createReturnView, type ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn } from "@/lib/store/accountStore";
 
 import { useAccount } from "./useAccount";
+import { useStepBack } from "./useStepBack";
 
 export interface StepNavigation {
   step: Step;
@@ -92,16 +93,7 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
     setVisitedKeys((history.length > 1 ? history.slice(0, -1) : [previousStep]).map(({ key }) => key));
   }
 
-  const isFocused = useIsFocused();
-  const handleHardwareBack = useEffectEvent(goBack);
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleHardwareBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useStepBack(goBack);
 
   return { step, openStep, goForward, goBack, removeItem };
 }

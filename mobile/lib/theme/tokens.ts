@@ -84,6 +84,9 @@ export const SIZES = {
 
 export const ICON_SIZES = { small: 16, medium: 20, large: 24 };
 
+// iOS goes up to 357%, at which a header, a footer and the keyboard leave no room for the content.
+export const MAX_FONT_SCALE = 2;
+
 export const FONTS = {
   regular: "Inter_400Regular",
   semiBold: "Inter_600SemiBold",
