@@ -1,6 +1,6 @@
 // One return, with the three comparisons (Günstigerprüfungen) that the tax office makes.
 // They nest: for each way of taxing capital income, Riester is decided first and then each child.
-import { adjustDetails, createDetail, dropZeroDetails, joinDetails, sumDetails } from "./explanation";
+import { adjustDetails, createDetail, itemizeAmount, joinDetails, sumDetails } from "./explanation";
 import { calculateCreditableForeignTax, itemizeFlatTax } from "./flatTax";
 import { INCOME_TAX_LINES, sumLines, TAX_DUE_LINES } from "./lines";
 import { itemizeMobilityPremium } from "./mobilityPremium";
@@ -103,7 +103,7 @@ function itemizeTaxes(unit: TaxUnit, base: IncomeBase, riesterDetails: Details, 
       unit.parameters.tariff,
     ),
     taxCredits: itemizeCredits(unit, base, taxableCents),
-    benefitOffset: [...dropZeroDetails([createDetail("riesterSubsidy", subsidyCents)]), ...benefits],
+    benefitOffset: [...itemizeAmount("riesterSubsidy", subsidyCents), ...benefits],
     withheld: itemizeWithholding(unit),
     mobilityPremium: itemizeMobilityPremium(unit, taxableCents),
   });

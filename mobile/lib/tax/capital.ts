@@ -32,6 +32,13 @@ interface LossOffset {
   remainingOtherLossCents: number;
 }
 
+const NO_CAPITAL_INCOME: CapitalIncome = {
+  details: [],
+  foreignTaxCents: 0,
+  remainingShareLossCents: 0,
+  remainingOtherLossCents: 0,
+};
+
 function calculateCapitalReceipts(person: Person, parameters: YearParameters): CapitalReceipts {
   const capital = person.capital ?? {};
   const broker = capital.broker ?? {};
@@ -88,6 +95,7 @@ function allocateSaverAllowance(incomesCents: number[]): number[] {
 
 /** Losses are offset for all persons together. The outcome is divided as each person alone would have fared. */
 export function calculateCapitalIncomes(persons: Person[], parameters: YearParameters): CapitalIncome[] {
+  if (!persons.some((person) => person.capital || person.carriedLosses)) return persons.map(() => NO_CAPITAL_INCOME);
   const receipts = persons.map((person) => calculateCapitalReceipts(person, parameters));
   const alone = receipts.map((own) => offsetLosses([own]));
   const pooled = offsetLosses(receipts);

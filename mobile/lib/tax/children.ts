@@ -1,7 +1,7 @@
 // Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG).
 import * as law from "@/lib/generated/statutoryValues";
 
-import { countMonthsFromYearStart, getMonth, getYear } from "./dates";
+import { compareDates, countMonthsFromYearStart, getMonth, getYear } from "./dates";
 import { createDetail } from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
 import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
@@ -38,11 +38,12 @@ function getLastYoungerMonth(birthDate: string, age: number, year: number): numb
   return getBirthdayMonth(birthDate, age, year) - (birthDate.endsWith("-01") ? 1 : 0);
 }
 
-/** Whether the training, job search or disability makes the child count in this month. */
-function isStatusMonth(child: Child, birthDate: string, year: number, month: number): boolean {
+/** Those of months in which the training, job search or disability makes the child count. */
+function listStatusMonths(child: Child, birthDate: string, year: number, months: number[]): number[] {
   const status = child.adultStatus ?? "none";
   const lastAgeMonth = status === "disabled" ? 12 : getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS[status], year);
-  return (child.statusStartMonth ?? 1) <= month && month <= Math.min(child.statusEndMonth ?? 12, lastAgeMonth);
+  const lastMonth = Math.min(child.statusEndMonth ?? 12, lastAgeMonth);
+  return months.filter((month) => (child.statusStartMonth ?? 1) <= month && month <= lastMonth);
 }
 
 /** Returns the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance. */
@@ -58,6 +59,7 @@ function countHalves(child: Child, roles: PersonRole[], isMarried: boolean): [nu
 function sumMonthlyHalves(child: Child, halfCount: number, months: number[], year: number): number {
   const deathDate = child.otherParentDeathDate;
   const deathMonth = deathDate && getYear(deathDate) === year ? getMonth(deathDate) : 1;
+  if (deathMonth === 1) return months.length * halfCount;
   return sumBy(months, (month) => (month >= deathMonth ? halfCount : 1));
 }
 
@@ -69,12 +71,13 @@ function createChildClaim(
   parameters: YearParameters,
 ): ChildClaim | null {
   const [halfCount, careHalfCount] = countHalves(child, roles, household.maritalStatus === "married");
-  const [{ birthDate }, { year }] = [child, parameters];
+  const { birthDate } = child;
+  const { year } = parameters;
   if (!birthDate || halfCount === 0) return null;
   const birthMonth = getBirthdayMonth(birthDate, 0, year);
   const lastMinorMonth = getLastYoungerMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
   const livingMonths = listResidentMonths(household).filter((month) => month >= birthMonth);
-  const statusMonths = livingMonths.filter((month) => isStatusMonth(child, birthDate, year, month));
+  const statusMonths = listStatusMonths(child, birthDate, year, livingMonths);
   const months = livingMonths.filter((month) => month <= lastMinorMonth || statusMonths.includes(month));
   if (months.length === 0) return null;
   const halfCents = parameters.childAllowanceCents + law.CHILD_CARE_ALLOWANCE_CENTS;
@@ -105,12 +108,14 @@ export function listChildClaims(
   roles: PersonRole[],
   parameters: YearParameters,
 ): ChildClaim[] {
-  const getBirthTime = (claim: ChildClaim): number => Date.parse(claim.child.birthDate ?? "");
   return children
-    .flatMap((child) => createChildClaim(child, household, roles, parameters) ?? [])
+    .map((child) => createChildClaim(child, household, roles, parameters))
+    .filter((claim) => claim !== null)
     .sort(
       (a, b) =>
-        getBirthTime(a) - getBirthTime(b) || b.allowanceCents - a.allowanceCents || a.benefitCents - b.benefitCents,
+        compareDates(a.child.birthDate ?? "", b.child.birthDate ?? "") ||
+        b.allowanceCents - a.allowanceCents ||
+        a.benefitCents - b.benefitCents,
     );
 }
 

@@ -43,7 +43,8 @@ export function itemizeDistanceAllowances(commutes: Commute[], parameters: YearP
   const details: Details = [];
   let withoutCarCents = 0;
   for (const commute of commutes) {
-    const [distanceKm, dayCount] = [commute.distanceKm ?? 0, commute.dayCount ?? 0];
+    const distanceKm = commute.distanceKm ?? 0;
+    const dayCount = commute.dayCount ?? 0;
     const allowanceCents = calculateDistanceAllowance(distanceKm, dayCount, parameters);
     details.push(createDetail("commute", allowanceCents, { distanceKm, dayCount }));
     withoutCarCents += calculateDistanceAllowance(distanceKm - getCarDistanceKm(commute), dayCount, parameters);
@@ -62,6 +63,7 @@ export function calculateDrivingCost(commute: Commute): number {
 /** Actual costs replace the allowance only as a whole (BFH VI R 77/06). */
 export function itemizeCommutes(person: Person, parameters: YearParameters): Details {
   const commutes = listRoutes(person);
+  if (commutes.length === 0) return [];
   let details = itemizeDistanceAllowances(commutes, parameters);
   const ticketCents = sumBy(commutes, (commute) => ceilToEuro(commute.ticketCents ?? 0));
   let costCents = Math.max(sumDetails(details), ticketCents);

@@ -8,6 +8,11 @@ export function getMonth(isoDate: string): number {
   return Number(isoDate.slice(5, 7));
 }
 
+export function compareDates(firstIsoDate: string, secondIsoDate: string): number {
+  if (firstIsoDate === secondIsoDate) return 0;
+  return firstIsoDate < secondIsoDate ? -1 : 1;
+}
+
 /** The months from January of year to the month of isoDate. Negative for an earlier date. */
 export function countMonthsFromYearStart(isoDate: string, year: number): number {
   return (getYear(isoDate) - year) * 12 + getMonth(isoDate) - 1;

@@ -17,7 +17,8 @@ function calculateEducationTravel(education: Schemas["Education"], parameters: Y
 
 /** Days of study at home get what the job has left of the home office maximum. */
 function itemizeEducationCosts(education: Schemas["Education"], person: Person, parameters: YearParameters): Details {
-  const [distanceKm, dayCount] = [education.distanceKm ?? 0, education.dayCount ?? 0];
+  const distanceKm = education.distanceKm ?? 0;
+  const dayCount = education.dayCount ?? 0;
   const travelCents = calculateEducationTravel(education, parameters);
   const unusedDayCount = Math.max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.homeOfficeDayCount ?? 0));
   const homeDayCount = Math.min(education.homeDayCount ?? 0, unusedDayCount);

@@ -3,7 +3,7 @@ import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, sumDetails } from "./explanation";
-import { ceilToEuro, floorToEuro, sumCents } from "./money";
+import { ceilToEuro, floorToEuro, sumBy, sumCents } from "./money";
 import type { Details, YearParameters } from "./types";
 import { listEmployments, sumStatementLines } from "./wageLines";
 import { itemizeWorkExpenses } from "./workExpenses";
@@ -29,13 +29,15 @@ function itemizeWages(person: Person): Details {
 function calculateProgressionIncome(person: Person, unusedAllowanceCents: number): number {
   const foreign = person.foreign ?? {};
   // Each of these has a field of whole euros in the forms.
-  const amountsCents = [
-    person.wageReplacementCents,
-    sumStatementLines(person, "wageReplacementCents"),
-    foreign.exemptIncomeCents,
-    ...listEmployments(person).flatMap((e) => [e.treatyExemptWageCents, e.decreeExemptWageCents]),
-  ];
-  let cents = sumCents(...amountsCents.map((amountCents) => floorToEuro(amountCents ?? 0)));
+  let cents =
+    floorToEuro(person.wageReplacementCents ?? 0) +
+    floorToEuro(sumStatementLines(person, "wageReplacementCents")) +
+    floorToEuro(foreign.exemptIncomeCents ?? 0) +
+    sumBy(
+      listEmployments(person),
+      (employment) =>
+        floorToEuro(employment.treatyExemptWageCents ?? 0) + floorToEuro(employment.decreeExemptWageCents ?? 0),
+    );
   cents -= ceilToEuro(person.repaidWageReplacementCents ?? 0);
   if (cents > 0) cents = Math.max(0, cents - unusedAllowanceCents);
   return cents + floorToEuro(foreign.nonResidentIncomeCents ?? 0);

@@ -15,26 +15,35 @@ import {
 } from "./lines";
 import { calculateLoss, listRemainingLosses } from "./losses";
 import { sumBy } from "./money";
-import { listPersons, listTaxUnits } from "./taxUnit";
-import type { Details, DetailsByLine, LineKey, LossBalances } from "./types";
+import { listTaxUnits } from "./taxUnit";
+import type { DetailsByLine, LineKey, LossBalances, PersonRole } from "./types";
+
+/** Adds the details of one spouse's individual assessment to each line. */
+function appendSpouseDetails(details: DetailsByLine, spouseDetails: DetailsByLine, role: PersonRole): DetailsByLine {
+  const combined = { ...details };
+  for (const key of Object.keys(spouseDetails) as LineKey[]) {
+    combined[key] = (details[key] ?? []).concat(assignDetails(spouseDetails[key] ?? [], role));
+  }
+  return combined;
+}
 
 /** Computes the return from normalized answers. An absent field counts as zero or as the ordinary case. */
 export function calculateEstimate(answers: Answers, year: number, computedAt: string): Estimate {
-  const details: DetailsByLine = {};
+  let details: DetailsByLine = {};
   const remainingLosses: Record<string, LossBalances> = {};
   const individualResultsCents: Record<string, number> = {};
-  let [lossCents, tradeTaxCents] = [0, 0];
+  let lossCents = 0;
+  let tradeTaxCents = 0;
   for (const unit of listTaxUnits(answers, YEAR_TABLE[year])) {
     const assessment = assessUnit(unit);
-    const [role, { incomesCents }] = [unit.individualRole, assessment.base];
-    for (const [key, lineDetails] of Object.entries(assessment.details) as [LineKey, Details][]) {
-      details[key] = role ? [...(details[key] ?? []), ...assignDetails(lineDetails, role)] : lineDetails;
-    }
+    const role = unit.individualRole;
+    const { incomesCents } = assessment.base;
+    details = role ? appendSpouseDetails(details, assessment.details, role) : assessment.details;
     if (role) individualResultsCents[role] = calculateResult(assessment.details);
     const deductedCents = sumDetails(assessment.details.lossDeduction ?? []);
     Object.assign(remainingLosses, listRemainingLosses(unit, incomesCents, deductedCents));
     lossCents += calculateLoss(incomesCents);
-    tradeTaxCents += sumBy(listPersons(unit).flatMap(listTrades), calculateTradeTax);
+    tradeTaxCents += sumBy(unit.incomes, ({ person }) => sumBy(listTrades(person), calculateTradeTax));
   }
 
   const sumLine = (key: LineKey): number => sumDetails(details[key] ?? []);

@@ -1,7 +1,6 @@
 // Each rule returns details, and every total is the sum of its details.
 import type { EstimateDetail } from "@/lib/api/types";
 
-import { sumBy } from "./money";
 import type { Details, DetailValues, PersonRole } from "./types";
 
 export function createDetail(key: string, amountCents: number, values: DetailValues = {}): EstimateDetail {
@@ -10,7 +9,14 @@ export function createDetail(key: string, amountCents: number, values: DetailVal
 }
 
 export function sumDetails(details: Details): number {
-  return sumBy(details, (detail) => detail.amountCents);
+  let sum = 0;
+  for (let index = 0; index < details.length; index++) sum += details[index].amountCents;
+  return sum;
+}
+
+/** Returns one detail, or none for an amount of zero. */
+export function itemizeAmount(key: string, amountCents: number, values?: DetailValues): Details {
+  return amountCents === 0 ? [] : [createDetail(key, amountCents, values)];
 }
 
 export function dropZeroDetails(details: Details): Details {
@@ -33,11 +39,14 @@ export function subtractFromDetails(details: Details, amountCents: number, key: 
 }
 
 export function assignDetails(details: Details, role: PersonRole): Details {
-  return details.map(({ key, amountCents, values }) => createDetail(key, amountCents, { ...values, person: role }));
+  return details.map(({ key, amountCents, values }) =>
+    createDetail(key, amountCents, Object.assign({}, values, { person: role })),
+  );
 }
 
 /** Concatenates the details of the taxpayer and the spouse, each naming its person, or returns those of one. */
 export function joinDetails(detailsByPerson: Details[]): Details {
-  const [first, second] = detailsByPerson;
-  return second ? [...assignDetails(first, "taxpayer"), ...assignDetails(second, "spouse")] : first;
+  if (detailsByPerson.length === 1) return detailsByPerson[0];
+  if (detailsByPerson[0].length + detailsByPerson[1].length === 0) return [];
+  return assignDetails(detailsByPerson[0], "taxpayer").concat(assignDetails(detailsByPerson[1], "spouse"));
 }

@@ -3,7 +3,14 @@ import type { EstimateDetail, Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import type { ChildClaim } from "./children";
-import { adjustDetails, createDetail, dropZeroDetails, subtractFromDetails, sumDetails } from "./explanation";
+import {
+  adjustDetails,
+  createDetail,
+  dropZeroDetails,
+  itemizeAmount,
+  subtractFromDetails,
+  sumDetails,
+} from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
 import { calculateCostShare, calculateShare, itemizeByPerson, type TaxUnit } from "./taxUnit";
 import type { Details, YearParameters } from "./types";
@@ -46,7 +53,7 @@ function itemizeDisabilityTravel(unit: TaxUnit): Details {
     const marks = child.isHelpless ? ["helpless"] : [];
     cents += floorDivide(getDisabilityTravelAllowance(child.disabilityDegree ?? 0, marks) * halfCount, 2);
   }
-  return dropZeroDetails([createDetail("disabilityTravel", cents)]);
+  return itemizeAmount("disabilityTravel", cents);
 }
 
 /** Returns the unit's part of the costs and of their refunds. */
@@ -60,16 +67,17 @@ function calculateMedicalCosts(unit: TaxUnit): [number, number] {
 function itemizeGeneralBurdens(unit: TaxUnit, totalIncomeCents: number): Details {
   const [paidCents, refundCents] = calculateMedicalCosts(unit);
   const details = [
-    ...subtractFromDetails(dropZeroDetails([createDetail("medical", paidCents)]), refundCents, "medicalRefund"),
+    ...subtractFromDetails(itemizeAmount("medical", paidCents), refundCents, "medicalRefund"),
     ...itemizeDisabilityTravel(unit),
   ];
+  if (details.length === 0) return [];
   const burdenCents = calculateReasonableBurden(totalIncomeCents, unit.childClaims.length, unit.hasSplitting);
   return adjustDetails(details, Math.max(0, sumDetails(details) - burdenCents), "reasonableBurden", { burdenCents });
 }
 
 function itemizeDisability(person: Person): Details {
   const cents = getDisabilityAllowance(person.disabilityDegree ?? 0, !!person.disabilityMarks?.includes("helpless"));
-  return dropZeroDetails([createDetail("disabilityAllowance", cents)]);
+  return itemizeAmount("disabilityAllowance", cents);
 }
 
 /** The education allowance of § 33a (2) EStG and the child's disability allowance, half per parent. */
@@ -118,7 +126,8 @@ function calculateMaintenanceNeed(supported: SupportedPerson, parameters: YearPa
 }
 
 function calculateMaintenanceMaximum(supported: SupportedPerson, parameters: YearParameters): number {
-  const [benefitCents, grantCents] = [floorToEuro(supported.benefitCents ?? 0), floorToEuro(supported.grantCents ?? 0)];
+  const benefitCents = floorToEuro(supported.benefitCents ?? 0);
+  const grantCents = floorToEuro(supported.grantCents ?? 0);
   const allowanceCents = prorateAmount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, supported, false);
   const ownCents = floorToEuro(supported.incomeCents ?? 0) + Math.max(0, benefitCents - allowanceCents);
   let countedCents = Math.max(0, ownCents - prorateAmount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, supported, true));
@@ -147,11 +156,10 @@ function itemizeMaintenance(supported: SupportedPerson, unit: TaxUnit): Estimate
 }
 
 export function itemizeExtraordinaryBurdens(unit: TaxUnit, totalIncomeCents: number): Details {
-  return [
-    ...itemizeGeneralBurdens(unit, totalIncomeCents),
-    ...itemizeByPerson(unit, (income) => itemizeDisability(income.person)),
-    ...unit.childClaims.flatMap(itemizeChildBurdens),
-    ...Object.values(unit.deductions.caredPersons ?? {}).map((cared) => itemizeCare(cared, unit)),
-    ...Object.values(unit.deductions.supportedPersons ?? {}).map((supported) => itemizeMaintenance(supported, unit)),
-  ];
+  return itemizeGeneralBurdens(unit, totalIncomeCents).concat(
+    itemizeByPerson(unit, (income) => itemizeDisability(income.person)),
+    ...unit.childClaims.map(itemizeChildBurdens),
+    Object.values(unit.deductions.caredPersons ?? {}).map((cared) => itemizeCare(cared, unit)),
+    Object.values(unit.deductions.supportedPersons ?? {}).map((supported) => itemizeMaintenance(supported, unit)),
+  );
 }

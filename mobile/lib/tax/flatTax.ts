@@ -15,6 +15,7 @@ export function calculateCreditableForeignTax(capital: CapitalIncome): number {
 
 /** The details lead from the receipts to the tax (e - 4q) / (4 + k), with the church tax rate k. */
 export function itemizeFlatTax(unit: TaxUnit, person: Person, capital: CapitalIncome): Details {
+  if (capital.details.length === 0) return [];
   const incomeCents = sumDetails(capital.details);
   const remainderCents = Math.max(0, incomeCents - 4 * calculateCreditableForeignTax(capital));
   const churchTwelfths = getChurchTaxPercent(unit) * countChurchMonths(person);

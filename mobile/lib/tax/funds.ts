@@ -33,6 +33,7 @@ function itemizeFund(fund: Fund, parameters: YearParameters): Details {
 
 /** The Teilfreistellung applies to the sum of each fund type, and to losses as well. */
 export function itemizeFunds(funds: Fund[], parameters: YearParameters): Details {
+  if (funds.length === 0) return [];
   return Object.entries(law.FUND_EXEMPTION_PERCENTS).flatMap(([fundType, percent]) => {
     const ownFunds = funds.filter((fund) => (fund.fundType ?? "other") === fundType);
     const ownDetails = ownFunds.flatMap((fund) => itemizeFund(fund, parameters));

@@ -5,50 +5,57 @@ import { sumDetails } from "./explanation";
 import { sumBy } from "./money";
 import type { DetailsByLine, LineKey } from "./types";
 
-type LineDefinition = [key: LineKey, sign: 1 | -1, statute: string];
+interface LineDefinition {
+  key: LineKey;
+  sign: 1 | -1;
+  statute: string;
+}
 
 export const TOTAL_INCOME_LINES: LineDefinition[] = [
-  ["grossIncome", 1, "§ 19 EStG"],
-  ["workExpenses", -1, "§§ 9, 9a EStG"],
-  ["businessIncome", 1, "§§ 4, 15, 18 EStG"],
-  ["rentalIncome", 1, "§ 21 EStG"],
-  ["cryptoIncome", 1, "§ 23 EStG"],
-  ["sideIncome", 1, "§§ 3, 22 Nr. 3 EStG"],
-  ["capitalIncome", 1, "§§ 20, 32d Abs. 6 EStG"],
-  ["oldAgeRelief", -1, "§ 24a EStG"],
-  ["singleParentRelief", -1, "§ 24b EStG"],
+  { key: "grossIncome", sign: 1, statute: "§ 19 EStG" },
+  { key: "workExpenses", sign: -1, statute: "§§ 9, 9a EStG" },
+  { key: "businessIncome", sign: 1, statute: "§§ 4, 15, 18 EStG" },
+  { key: "rentalIncome", sign: 1, statute: "§ 21 EStG" },
+  { key: "cryptoIncome", sign: 1, statute: "§ 23 EStG" },
+  { key: "sideIncome", sign: 1, statute: "§§ 3, 22 Nr. 3 EStG" },
+  { key: "capitalIncome", sign: 1, statute: "§§ 20, 32d Abs. 6 EStG" },
+  { key: "oldAgeRelief", sign: -1, statute: "§ 24a EStG" },
+  { key: "singleParentRelief", sign: -1, statute: "§ 24b EStG" },
 ];
 export const TAXABLE_INCOME_LINES: LineDefinition[] = [
   ...TOTAL_INCOME_LINES,
-  ["lossTransfer", 1, "§ 10d EStG"],
-  ["lossDeduction", -1, "§ 10d EStG"],
-  ["provisionExpenses", -1, "§ 10 EStG"],
-  ["riester", -1, "§ 10a EStG"],
-  ["specialExpenses", -1, "§§ 10, 10b, 10c EStG"],
-  ["extraordinaryBurdens", -1, "§§ 33, 33a, 33b EStG"],
-  ["excessRefund", 1, "§ 10 Abs. 4b EStG"],
-  ["childAllowances", -1, "§§ 31, 32 EStG"],
-  ["hardshipAdjustment", -1, "§ 46 Abs. 3 EStG, § 70 EStDV"],
-  ["unusedDeductions", 1, "§ 2 EStG"],
+  { key: "lossTransfer", sign: 1, statute: "§ 10d EStG" },
+  { key: "lossDeduction", sign: -1, statute: "§ 10d EStG" },
+  { key: "provisionExpenses", sign: -1, statute: "§ 10 EStG" },
+  { key: "riester", sign: -1, statute: "§ 10a EStG" },
+  { key: "specialExpenses", sign: -1, statute: "§§ 10, 10b, 10c EStG" },
+  { key: "extraordinaryBurdens", sign: -1, statute: "§§ 33, 33a, 33b EStG" },
+  { key: "excessRefund", sign: 1, statute: "§ 10 Abs. 4b EStG" },
+  { key: "childAllowances", sign: -1, statute: "§§ 31, 32 EStG" },
+  { key: "hardshipAdjustment", sign: -1, statute: "§ 46 Abs. 3 EStG, § 70 EStDV" },
+  { key: "unusedDeductions", sign: 1, statute: "§ 2 EStG" },
 ];
 export const INCOME_TAX_LINES: LineDefinition[] = [
-  ["incomeTax", 1, "§ 32a EStG"],
-  ["taxCredits", -1, "§§ 34g, 35, 35a EStG"],
-  ["capitalTax", 1, "§§ 20, 32d EStG"],
-  ["benefitOffset", 1, "§§ 10a, 31 EStG"],
+  { key: "incomeTax", sign: 1, statute: "§ 32a EStG" },
+  { key: "taxCredits", sign: -1, statute: "§§ 34g, 35, 35a EStG" },
+  { key: "capitalTax", sign: 1, statute: "§§ 20, 32d EStG" },
+  { key: "benefitOffset", sign: 1, statute: "§§ 10a, 31 EStG" },
 ];
 export const TAX_DUE_LINES: LineDefinition[] = [
   ...INCOME_TAX_LINES,
-  ["soli", 1, "§§ 3, 4 SolzG"],
-  ["churchTax", 1, "§ 51a EStG"],
+  { key: "soli", sign: 1, statute: "§§ 3, 4 SolzG" },
+  { key: "churchTax", sign: 1, statute: "§ 51a EStG" },
 ];
 const CREDITED_LINES: LineDefinition[] = [
-  ["withheld", 1, "§ 36 EStG"],
-  ["mobilityPremium", 1, "§ 101 EStG"],
+  { key: "withheld", sign: 1, statute: "§ 36 EStG" },
+  { key: "mobilityPremium", sign: 1, statute: "§ 101 EStG" },
 ];
 
 export function sumLines(details: DetailsByLine, definitions: LineDefinition[]): number {
-  return sumBy(definitions, ([key, sign]) => sign * sumDetails(details[key] ?? []));
+  return definitions.reduce((sum, { key, sign }) => {
+    const lineDetails = details[key];
+    return lineDetails?.length ? sum + sign * sumDetails(lineDetails) : sum;
+  }, 0);
 }
 
 export function calculateResult(details: DetailsByLine): number {
@@ -57,10 +64,11 @@ export function calculateResult(details: DetailsByLine): number {
 
 function createLines(details: DetailsByLine, definitions: LineDefinition[]): EstimateLine[] {
   return definitions
-    .filter(([key]) => details[key]?.length)
-    .map((definition) => {
-      const [key, , statute] = definition;
-      return { key, amountCents: sumLines(details, [definition]), statute, details: details[key] ?? [] };
+    .filter(({ key }) => details[key]?.length)
+    .map(({ key, sign, statute }) => {
+      const lineDetails = details[key] ?? [];
+      // Adding zero turns a negative zero into zero.
+      return { key, amountCents: sign * sumDetails(lineDetails) + 0, statute, details: lineDetails };
     });
 }
 
@@ -69,12 +77,18 @@ function createTotal(key: LineKey, amountCents: number): EstimateLine {
 }
 
 export function listLines(details: DetailsByLine): EstimateLine[] {
-  return [
-    ...createLines(details, TAXABLE_INCOME_LINES),
-    createTotal("taxableIncome", sumLines(details, TAXABLE_INCOME_LINES)),
-    ...createLines(details, TAX_DUE_LINES),
-    createTotal("taxDue", sumLines(details, TAX_DUE_LINES)),
-    ...createLines(details, CREDITED_LINES),
-    createTotal("result", calculateResult(details)),
-  ];
+  const incomeLines = createLines(details, TAXABLE_INCOME_LINES);
+  const taxLines = createLines(details, TAX_DUE_LINES);
+  const creditLines = createLines(details, CREDITED_LINES);
+  const taxDueCents = sumBy(taxLines, (line) => line.amountCents);
+  return incomeLines.concat(
+    createTotal(
+      "taxableIncome",
+      sumBy(incomeLines, (line) => line.amountCents),
+    ),
+    taxLines,
+    createTotal("taxDue", taxDueCents),
+    creditLines,
+    createTotal("result", sumBy(creditLines, (line) => line.amountCents) - taxDueCents),
+  );
 }

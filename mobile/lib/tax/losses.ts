@@ -1,7 +1,7 @@
 // Verlustabzug, § 10d EStG.
 import * as law from "@/lib/generated/statutoryValues";
 
-import { adjustDetails, createDetail, dropZeroDetails } from "./explanation";
+import { adjustDetails, createDetail, itemizeAmount } from "./explanation";
 import { allocateEuros, calculatePercentUp, ceilToEuro, sumCents } from "./money";
 import { listPersons, type TaxUnit } from "./taxUnit";
 import type { Details, LossBalances } from "./types";
@@ -13,7 +13,7 @@ export function calculateLoss(incomesCents: number[]): number {
 
 /** A negative total income leaves the year, so the remaining steps start from zero (BFH IX R 6/21). */
 export function itemizeLossTransfer(totalIncomeCents: number, lossCents: number): Details {
-  const details = dropZeroDetails([createDetail("lossTransfer", lossCents)]);
+  const details = itemizeAmount("lossTransfer", lossCents);
   return adjustDetails(details, Math.max(0, -totalIncomeCents), "unusedRelief");
 }
 
@@ -23,11 +23,12 @@ function listCarriedLosses(unit: TaxUnit): number[] {
 
 /** The deduction is compulsory, and uses the loss up even where the income would have been tax-free. */
 export function itemizeLossDeduction(unit: TaxUnit, totalIncomeCents: number): Details {
+  const carriedCents = sumCents(...listCarriedLosses(unit));
+  if (carriedCents === 0) return [];
   const incomeCents = Math.max(0, totalIncomeCents);
   const unrestrictedCents = Math.min(incomeCents, law.UNRESTRICTED_LOSS_DEDUCTION_CENTS * unit.incomes.length);
   const excessCents = calculatePercentUp(incomeCents - unrestrictedCents, unit.parameters.lossDeductionExcessPercent);
-  const carriedCents = sumCents(...listCarriedLosses(unit));
-  const details = dropZeroDetails([createDetail("lossCarryForward", carriedCents)]);
+  const details = [createDetail("lossCarryForward", carriedCents)];
   return adjustDetails(details, Math.min(carriedCents, unrestrictedCents + excessCents), "remainingLoss");
 }
 

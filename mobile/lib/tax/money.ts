@@ -1,12 +1,12 @@
 // Integer arithmetic on cents. Operands stay below 2^53, and every division goes through these functions.
 
+/** Exact for integers below 2^53: the rounding error of the quotient is then less than 1 / divisor. */
 export function floorDivide(dividend: number, divisor: number): number {
-  const remainder = ((dividend % divisor) + divisor) % divisor;
-  return (dividend - remainder) / divisor;
+  return Math.floor(dividend / divisor);
 }
 
 export function ceilDivide(dividend: number, divisor: number): number {
-  return floorDivide(dividend + divisor - 1, divisor);
+  return Math.floor((dividend + divisor - 1) / divisor);
 }
 
 /** Rounds down. For a product that can exceed 2^53, and a positive divisor. */
@@ -16,20 +16,22 @@ export function multiplyAndDivide(factor: number, multiplier: number, divisor: n
 }
 
 export function floorToEuro(cents: number): number {
-  return floorDivide(cents, 100) * 100;
+  return Math.floor(cents / 100) * 100;
 }
 
 export function ceilToEuro(cents: number): number {
-  return ceilDivide(cents, 100) * 100;
+  return Math.floor((cents + 99) / 100) * 100;
 }
 
 /** Adds amounts, counting unanswered ones as zero. */
 export function sumCents(...amountsCents: (number | null | undefined)[]): number {
-  return sumBy(amountsCents, (cents) => cents);
+  return amountsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0);
 }
 
 export function sumBy<Item>(items: Item[], getCents: (item: Item) => number | null | undefined): number {
-  return items.reduce((sum, item) => sum + (getCents(item) ?? 0), 0);
+  let sum = 0;
+  for (let index = 0; index < items.length; index++) sum += getCents(items[index]) ?? 0;
+  return sum;
 }
 
 /** Returns percent of cents, rounded up to whole euros. */

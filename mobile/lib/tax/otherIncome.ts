@@ -3,7 +3,7 @@ import type { EstimateDetail, Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { getYear } from "./dates";
-import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { adjustDetails, createDetail, dropZeroDetails, itemizeAmount, sumDetails } from "./explanation";
 import { ceilToEuro, floorToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
 
@@ -12,6 +12,8 @@ export interface RestrictedIncome {
   details: Details;
   remainingLossCents: number;
 }
+
+const NO_RESTRICTED_INCOME: RestrictedIncome = { details: [], remainingLossCents: 0 };
 
 /** A sale on the anniversary of the purchase is still taxable, whatever the number of days is. */
 export function isWithinHoldingPeriod({ purchaseDate, saleDate }: Schemas["CryptoSale"]): boolean {
@@ -44,6 +46,7 @@ function restrictIncome(details: Details, thresholdCents: number, carriedLossCen
 
 /** § 26b EStG: in a joint return, each spouse's remaining loss offsets the other's income of the same kind. */
 export function offsetSpouseLosses(own: RestrictedIncome, partner: RestrictedIncome): RestrictedIncome {
+  if (own.remainingLossCents === 0 && partner.remainingLossCents === 0) return own;
   const incomeCents = Math.max(0, sumDetails(own.details) - partner.remainingLossCents);
   return {
     details: adjustDetails(own.details, incomeCents, "spouseLossOffset"),
@@ -52,6 +55,7 @@ export function offsetSpouseLosses(own: RestrictedIncome, partner: RestrictedInc
 }
 
 export function calculateCryptoIncome(person: Person, parameters: YearParameters): RestrictedIncome {
+  if (!person.crypto && !person.carriedLosses) return NO_RESTRICTED_INCOME;
   const crypto = person.crypto ?? {};
   const reportDetails = [
     createDetail("cryptoGains", crypto.gainCents ?? 0),
@@ -64,6 +68,7 @@ export function calculateCryptoIncome(person: Person, parameters: YearParameters
 
 /** Staking rewards share the threshold with all other occasional services. */
 export function calculateServiceIncome(person: Person): RestrictedIncome {
+  if (!person.sideIncome && !person.crypto && !person.carriedLosses) return NO_RESTRICTED_INCOME;
   const side = person.sideIncome ?? {};
   const details = [
     createDetail("services", floorToEuro(side.serviceIncomeCents ?? 0)),
@@ -76,7 +81,7 @@ export function calculateServiceIncome(person: Person): RestrictedIncome {
 /** Expenses count only as far as they exceed the tax-free amount. No loss is claimed. */
 function itemizeCharityWork(key: string, receiptCents: number, expenseCents: number, allowanceCents: number): Details {
   const incomeCents = floorToEuro(receiptCents);
-  let details = dropZeroDetails([createDetail(key, incomeCents)]);
+  let details = itemizeAmount(key, incomeCents);
   details = adjustDetails(details, Math.max(0, incomeCents - allowanceCents), "charityAllowance", { allowanceCents });
   const deductibleCents = Math.max(allowanceCents, ceilToEuro(expenseCents));
   return adjustDetails(details, Math.max(0, incomeCents - deductibleCents), "charityExpenses");

@@ -5,7 +5,7 @@ import * as law from "@/lib/generated/statutoryValues";
 import { calculateProfit, itemizeBusinesses, listTrades } from "./business";
 import { getYear } from "./dates";
 import { calculateEmploymentIncome, type EmploymentIncome } from "./employment";
-import { createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { itemizeAmount, sumDetails } from "./explanation";
 import { ceilDivide, ceilToEuro, sumBy, sumCents } from "./money";
 import {
   calculateCryptoIncome,
@@ -94,5 +94,5 @@ export function itemizeHardshipAdjustment(incomes: PersonIncome[], year: number)
     return ownCents - (calculateOldAgeRelief(income, ownCents, year) - calculateOldAgeRelief(income, 0, year));
   });
   const amountCents = Math.max(0, Math.min(sideCents, 2 * law.HARDSHIP_THRESHOLD_CENTS - sideCents));
-  return dropZeroDetails([createDetail("hardshipAdjustment", amountCents, { incomeCents: sideCents })]);
+  return itemizeAmount("hardshipAdjustment", amountCents, { incomeCents: sideCents });
 }

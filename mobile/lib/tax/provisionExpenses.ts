@@ -41,7 +41,10 @@ function calculatePensionMaximum(person: Person, parameters: YearParameters): nu
 
 /** The employer's share counts against the maximum but is not deductible. */
 export function itemizePension(persons: Person[], parameters: YearParameters): Details {
-  let [payrollCents, directCents, employerCents, maximumCents] = [0, 0, 0, 0];
+  let payrollCents = 0;
+  let directCents = 0;
+  let employerCents = 0;
+  let maximumCents = 0;
   for (const person of persons) {
     payrollCents += sumPaid(person, "pensionEmployeeCents", "professionalPensionEmployeeCents");
     directCents += ceilToEuro(person.insurance?.basicPensionCents ?? 0);

@@ -3,7 +3,7 @@ import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { countMonthsFromYearStart, getYear } from "./dates";
-import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { adjustDetails, createDetail, dropZeroDetails, itemizeAmount, sumDetails } from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, multiplyAndDivide, sumCents } from "./money";
 import type { Details } from "./types";
 
@@ -77,11 +77,11 @@ export function itemizeRentals(person: Person, partner: Person | null, year: num
   for (const rental of Object.values(person.rentals ?? {})) {
     const ownDetails = itemizeRental(rental, year);
     const partnerCents = partner ? calculatePartnerShare(rental, ownDetails) : 0;
-    details.push(...ownDetails, ...dropZeroDetails([createDetail("partnerRentalShare", -partnerCents)]));
+    details.push(...ownDetails, ...itemizeAmount("partnerRentalShare", -partnerCents));
   }
   for (const rental of Object.values(partner?.rentals ?? {})) {
     const shareCents = calculatePartnerShare(rental, itemizeRental(rental, year));
-    details.push(...dropZeroDetails([createDetail("rentalShare", shareCents, { label: rental.street ?? "" })]));
+    details.push(...itemizeAmount("rentalShare", shareCents, { label: rental.street ?? "" }));
   }
   return details;
 }

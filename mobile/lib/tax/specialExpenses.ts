@@ -74,17 +74,19 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
 
 /** Returns the amount that earns the credit of § 34g EStG, and the amount above it that § 10b (2) deducts. */
 export function splitPartyDonations(unit: TaxUnit): [number, number] {
+  if (!unit.deductions.partyDonationCents) return [0, 0];
   const paidCents = calculateCostShare(unit, unit.deductions.partyDonationCents, unit.shares.donationPercent);
   const tierCents = unit.parameters.partyDonationTierCents * unit.incomes.length;
   return [Math.min(paidCents, tierCents), Math.min(Math.max(0, paidCents - tierCents), tierCents)];
 }
 
 function sumBusinessRevenue(unit: TaxUnit): number {
-  return sumBy(listPersons(unit).flatMap(listBusinesses), (business) => business.revenueCents);
+  return sumBy(unit.incomes, ({ person }) => sumBy(listBusinesses(person), (business) => business.revenueCents));
 }
 
 /** § 10b EStG. */
 function itemizeDonations(unit: TaxUnit, totalIncomeCents: number): Details {
+  if (!unit.deductions.donationCents && !unit.deductions.partyDonationCents) return [];
   const paidCents = calculateCostShare(unit, unit.deductions.donationCents, unit.shares.donationPercent);
   const maximumCents = Math.max(
     calculatePercentUp(Math.max(0, totalIncomeCents), law.DONATION_INCOME_PERCENT),
@@ -105,12 +107,11 @@ export function itemizeSpecialExpenses(
     createDetail("churchTaxPaid", paidCents),
     createDetail("churchTaxRefund", -Math.min(refundCents, paidCents)),
   ];
-  const details = [
-    ...dropZeroDetails(churchDetails),
-    ...unit.childClaims.flatMap((claim) => itemizeChildCosts(claim, unit)),
-    ...itemizeByPerson(unit, (income) => itemizeFirstEducation(income.person, unit.parameters)),
-    ...itemizeDonations(unit, totalIncomeCents),
-  ];
+  const details = dropZeroDetails(churchDetails).concat(
+    ...unit.childClaims.map((claim) => itemizeChildCosts(claim, unit)),
+    itemizeByPerson(unit, (income) => itemizeFirstEducation(income.person, unit.parameters)),
+    itemizeDonations(unit, totalIncomeCents),
+  );
   const allowanceCents = law.SPECIAL_EXPENSE_ALLOWANCE_CENTS * unit.incomes.length;
   const key = details.length > 0 ? "belowSpecialExpenseAllowance" : "specialExpenseAllowance";
   const deductibleCents = Math.max(sumDetails(details), allowanceCents);

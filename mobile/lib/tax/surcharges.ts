@@ -2,7 +2,7 @@
 import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
-import { adjustDetails, createDetail, dropZeroDetails } from "./explanation";
+import { adjustDetails, createDetail, itemizeAmount } from "./explanation";
 import { floorDivide, multiplyAndDivide, sumCents } from "./money";
 import { calculateBasicTaxEuro } from "./tariff";
 import { itemizeByPerson, listPersons, type TaxUnit } from "./taxUnit";
@@ -12,7 +12,7 @@ import type { Details } from "./types";
 export function itemizeSoli(unit: TaxUnit, baseCents: number, flatTaxCents: number): Details {
   const thresholdCents = unit.parameters.soliThresholdCents * (unit.hasSplitting ? 2 : 1);
   const flatCents = floorDivide(flatTaxCents * law.SOLI_BASIS_POINTS, 10_000);
-  const flatDetails = dropZeroDetails([createDetail("capitalSoli", flatCents, { baseCents: flatTaxCents })]);
+  const flatDetails = itemizeAmount("capitalSoli", flatCents, { baseCents: flatTaxCents });
   if (baseCents <= thresholdCents) return [createDetail("soliExempt", 0, { thresholdCents }), ...flatDetails];
   const fullCents = floorDivide(baseCents * law.SOLI_BASIS_POINTS, 10_000);
   const mitigatedCents = floorDivide((baseCents - thresholdCents) * law.SOLI_MITIGATION_BASIS_POINTS, 10_000);
@@ -68,7 +68,8 @@ function itemizePeriodTax(
 ): Details {
   const { monthCount, weight } = period;
   if (monthCount === 0) return [];
-  const [percent, divisor] = [getChurchTaxPercent(unit), Math.max(1, period.totalWeight)];
+  const percent = getChurchTaxPercent(unit);
+  const divisor = Math.max(1, period.totalWeight);
   const ownBaseCents = multiplyAndDivide(baseCents, weight, divisor);
   let annualCents = floorDivide(ownBaseCents * percent, 100);
   let details = [createDetail("churchTax", annualCents, { baseCents: ownBaseCents, percent })];
@@ -98,7 +99,8 @@ export function itemizeChurchTax(
   const weights = listMixedFaithWeights(unit, incomesCents);
   return itemizeByPerson(unit, ({ person }, index) => {
     const monthCount = countChurchMonths(person);
-    const levyCents = getChurchLevy(unit, person, taxableIncomeCents);
+    if (monthCount === 0) return [];
+    const levyCents = monthCount > sharedMonthCount ? getChurchLevy(unit, person, taxableIncomeCents) : 0;
     const shared = { monthCount: sharedMonthCount, weight: 1, totalWeight: weights.length, levyCents: 0 };
     const sole = {
       monthCount: monthCount - sharedMonthCount,
@@ -110,7 +112,7 @@ export function itemizeChurchTax(
     return [
       ...itemizePeriodTax(unit, person, shared, baseCents, taxableIncomeCents),
       ...itemizePeriodTax(unit, person, sole, baseCents, taxableIncomeCents),
-      ...dropZeroDetails([createDetail("capitalChurchTax", flatCents, { baseCents: flatTaxesCents[index] })]),
+      ...itemizeAmount("capitalChurchTax", flatCents, { baseCents: flatTaxesCents[index] }),
     ];
   });
 }

@@ -67,6 +67,7 @@ export function calculateOneFifthTaxEuro(
   hasSplitting: boolean,
   tariff: Tariff,
 ): number {
+  if (severanceEuro === 0) return calculateProgressionTaxEuro(incomeEuro, progressionEuro, hasSplitting, tariff);
   const remainderEuro = incomeEuro - severanceEuro;
   if (remainderEuro < 0) {
     const reducedEuro = progressionEuro > 0 ? Math.max(0, progressionEuro + remainderEuro) : progressionEuro;

@@ -2,12 +2,26 @@
 import * as law from "@/lib/generated/statutoryValues";
 
 import { calculateCreditableTradeTax, listTrades } from "./business";
-import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
+import { adjustDetails, createDetail, itemizeAmount, sumDetails } from "./explanation";
 import { calculatePercentUp, ceilDivide, ceilToEuro, multiplyAndDivide, sumBy } from "./money";
 import { splitPartyDonations } from "./specialExpenses";
 import type { IncomeBase } from "./taxableIncome";
 import { calculateCostShare, type TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
+
+const HOUSEHOLD_CREDITS = [
+  {
+    key: "householdMiniJob",
+    fieldName: "householdMiniJobCents",
+    maximumCents: law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS,
+  },
+  {
+    key: "householdServices",
+    fieldName: "householdServiceCents",
+    maximumCents: law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS,
+  },
+  { key: "craftsmen", fieldName: "craftsmanLaborCents", maximumCents: law.CRAFTSMAN_CREDIT_MAXIMUM_CENTS },
+] as const;
 
 /** § 35 EStG: at most the part of taxCents that falls on the positive trade income. */
 function itemizeTradeTaxCredit(unit: TaxUnit, base: IncomeBase, taxCents: number): Details {
@@ -23,20 +37,14 @@ function itemizeTradeTaxCredit(unit: TaxUnit, base: IncomeBase, taxCents: number
 
 /** § 35a EStG. The caps apply per household, so individually assessed spouses divide them like the costs. */
 function itemizeHouseholdCredits(unit: TaxUnit): Details {
-  const [{ deductions }, percent] = [unit, unit.shares.householdServicePercent];
-  const rows = [
-    ["householdMiniJob", deductions.householdMiniJobCents, law.HOUSEHOLD_MINI_JOB_CREDIT_MAXIMUM_CENTS],
-    ["householdServices", deductions.householdServiceCents, law.HOUSEHOLD_SERVICE_CREDIT_MAXIMUM_CENTS],
-    ["craftsmen", deductions.craftsmanLaborCents, law.CRAFTSMAN_CREDIT_MAXIMUM_CENTS],
-  ] as const;
-  const details: Details = [];
-  for (const [key, paidCents, maximumCents] of rows) {
-    if (!paidCents) continue;
+  const { deductions } = unit;
+  const percent = unit.shares.householdServicePercent;
+  return HOUSEHOLD_CREDITS.filter(({ fieldName }) => deductions[fieldName]).map(({ key, fieldName, maximumCents }) => {
+    const paidCents = deductions[fieldName] ?? 0;
     const ownCents = calculatePercentUp(calculateCostShare(unit, paidCents, percent), law.HOUSEHOLD_CREDIT_PERCENT);
     const cents = Math.min(ownCents, calculateCostShare(unit, maximumCents, percent));
-    details.push(createDetail(key, cents, { paidCents, maximumCents }));
-  }
-  return details;
+    return createDetail(key, cents, { paidCents, maximumCents });
+  });
 }
 
 /** The base of the church tax is computed without the trade tax credit, § 51a (2) EStG. */
@@ -48,11 +56,10 @@ export function itemizeTaxCredits(
   hasTradeCredit: boolean,
 ): Details {
   const [partyCents] = splitPartyDonations(unit);
-  const details = [
-    ...dropZeroDetails([createDetail("foreignTaxCredit", foreignCreditCents)]),
-    ...(hasTradeCredit ? itemizeTradeTaxCredit(unit, base, tariffTaxCents - foreignCreditCents) : []),
-    ...dropZeroDetails([createDetail("partyCredit", ceilToEuro(ceilDivide(partyCents, 2)))]),
-    ...itemizeHouseholdCredits(unit),
-  ];
+  const details = itemizeAmount("foreignTaxCredit", foreignCreditCents).concat(
+    hasTradeCredit ? itemizeTradeTaxCredit(unit, base, tariffTaxCents - foreignCreditCents) : [],
+    itemizeAmount("partyCredit", ceilToEuro(ceilDivide(partyCents, 2))),
+    itemizeHouseholdCredits(unit),
+  );
   return adjustDetails(details, Math.min(sumDetails(details), tariffTaxCents), "creditsAboveTax");
 }

@@ -60,7 +60,8 @@ function listPersonIncomes(answers: Answers, parameters: YearParameters): Person
   const taxpayer = answers.taxpayer ?? {};
   if (answers.household?.maritalStatus !== "married")
     return [calculatePersonIncome("taxpayer", taxpayer, null, false, parameters)];
-  const [spouse, isJoint] = [answers.spouse ?? {}, answers.household.assessmentType !== "individual"];
+  const spouse = answers.spouse ?? {};
+  const isJoint = answers.household.assessmentType !== "individual";
   return [
     calculatePersonIncome("taxpayer", taxpayer, spouse, isJoint, parameters),
     calculatePersonIncome("spouse", spouse, taxpayer, isJoint, parameters),
@@ -72,7 +73,8 @@ export function listTaxUnits(answers: Answers, parameters: YearParameters): TaxU
   const children = Object.values(answers.children ?? {});
 
   function createUnit(incomes: PersonIncome[], individualRole: PersonRole | null): TaxUnit {
-    const [persons, roles] = [incomes.map(({ person }) => person), incomes.map(({ role }) => role)];
+    const persons = incomes.map(({ person }) => person);
+    const roles = incomes.map(({ role }) => role);
     return {
       parameters,
       household,

@@ -1,6 +1,6 @@
 // The steps of § 2 EStG from the incomes down to the taxable income before Riester and child allowances.
 import { itemizeSingleParentRelief } from "./children";
-import { createDetail, dropZeroDetails, joinDetails, sumDetails } from "./explanation";
+import { createDetail, dropZeroDetails, itemizeAmount, joinDetails, sumDetails } from "./explanation";
 import { itemizeExtraordinaryBurdens } from "./extraordinaryBurdens";
 import { sumLines, TAXABLE_INCOME_LINES, TOTAL_INCOME_LINES } from "./lines";
 import { calculateLoss, itemizeLossDeduction, itemizeLossTransfer } from "./losses";
@@ -25,9 +25,7 @@ export interface IncomeBase {
 function itemizeOldAgeRelief(unit: TaxUnit, capitalAmountsCents: number[]): Details {
   return itemizeByPerson(unit, (income, index) => {
     const nonWageCents = sumCents(...income.nonWageAmountsCents, capitalAmountsCents[index]);
-    return dropZeroDetails([
-      createDetail("oldAgeRelief", calculateOldAgeRelief(income, nonWageCents, unit.parameters.year)),
-    ]);
+    return itemizeAmount("oldAgeRelief", calculateOldAgeRelief(income, nonWageCents, unit.parameters.year));
   });
 }
 

@@ -4,20 +4,20 @@ import * as law from "@/lib/generated/statutoryValues";
 
 import { calculateDistanceAllowance } from "./commute";
 import { getMonth, getYear } from "./dates";
-import { capDetails, createDetail, dropZeroDetails, subtractFromDetails } from "./explanation";
+import { capDetails, createDetail, dropZeroDetails, itemizeAmount, subtractFromDetails } from "./explanation";
 import { ceilToEuro, floorToEuro, sumCents } from "./money";
 import type { Details, YearParameters } from "./types";
 import { sumStatementLines } from "./wageLines";
 
 function itemizePerDiems(partialDayCount: number, fullDayCount: number): Details {
   const amountCents = partialDayCount * law.PARTIAL_PER_DIEM_CENTS + fullDayCount * law.FULL_PER_DIEM_CENTS;
-  return dropZeroDetails([createDetail("perDiems", amountCents, { partialDayCount, fullDayCount })]);
+  return itemizeAmount("perDiems", amountCents, { partialDayCount, fullDayCount });
 }
 
 function itemizeTripMeals(trips: Schemas["BusinessTrips"], person: Person): Details {
   const details = [
     ...itemizePerDiems(sumCents(trips.partialDayCount, trips.travelDayCount), trips.fullDayCount ?? 0),
-    ...dropZeroDetails([createDetail("foreignPerDiems", ceilToEuro(trips.foreignPerDiemCents ?? 0))]),
+    ...itemizeAmount("foreignPerDiems", ceilToEuro(trips.foreignPerDiemCents ?? 0)),
   ];
   const breakfastCents = (trips.breakfastCount ?? 0) * law.BREAKFAST_REDUCTION_CENTS;
   const mealCents = (trips.mealCount ?? 0) * law.MEAL_REDUCTION_CENTS;
@@ -28,7 +28,8 @@ function itemizeTripMeals(trips: Schemas["BusinessTrips"], person: Person): Deta
 export function itemizeBusinessTrips(person: Person, parameters: YearParameters): Details {
   const trips = person.businessTrips;
   if (!trips) return [];
-  const [distanceKm, nightCount] = [trips.drivenKm ?? 0, trips.vehicleNightCount ?? 0];
+  const distanceKm = trips.drivenKm ?? 0;
+  const nightCount = trips.vehicleNightCount ?? 0;
   const details = dropZeroDetails([
     createDetail("drivenKm", ceilToEuro(distanceKm * law.DRIVEN_KM_CENTS), { distanceKm }),
     createDetail("tripCosts", ceilToEuro(trips.costCents ?? 0)),
@@ -40,7 +41,8 @@ export function itemizeBusinessTrips(person: Person, parameters: YearParameters)
 
 /** The cap counts each calendar month that the dates reach into. */
 function countSecondHomeMonths(household: Schemas["DoubleHousehold"], year: number): number {
-  const [monthCount, { startDate, endDate }] = [household.monthCount ?? 12, household];
+  const monthCount = household.monthCount ?? 12;
+  const { startDate, endDate } = household;
   if (!startDate || !endDate) return monthCount;
   const firstMonth = getYear(startDate) === year ? getMonth(startDate) : 1;
   return Math.max(monthCount, getMonth(endDate) - firstMonth + 1);
@@ -49,7 +51,8 @@ function countSecondHomeMonths(household: Schemas["DoubleHousehold"], year: numb
 export function itemizeDoubleHousehold(person: Person, parameters: YearParameters): Details {
   const household = person.doubleHousehold;
   if (!household || household.hasMainHousehold === false) return [];
-  const [distanceKm, tripCount] = [household.distanceKm ?? 0, household.tripCount ?? 0];
+  const distanceKm = household.distanceKm ?? 0;
+  const tripCount = household.tripCount ?? 0;
   const tripCents = ceilToEuro(calculateDistanceAllowance(distanceKm, tripCount, parameters));
   const lodging = createDetail("secondHome", ceilToEuro(household.lodgingCents ?? 0));
   const maximumCents = countSecondHomeMonths(household, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;

@@ -1,7 +1,5 @@
 import type { Employment, Person } from "@/lib/api/types";
 
-import { sumBy } from "./money";
-
 export type StatementAmount = keyof Employment & `${string}Cents`;
 
 export function listEmployments(person: Person): Employment[] {
@@ -10,5 +8,10 @@ export function listEmployments(person: Person): Employment[] {
 
 /** Adds the named amounts over all of the person's wage statements. */
 export function sumStatementLines(person: Person, ...fieldNames: StatementAmount[]): number {
-  return sumBy(listEmployments(person), (employment) => sumBy(fieldNames, (name) => employment[name]));
+  let cents = 0;
+  for (const itemId in person.employments) {
+    const employment = person.employments[itemId];
+    for (let index = 0; index < fieldNames.length; index++) cents += employment[fieldNames[index]] ?? 0;
+  }
+  return cents;
 }

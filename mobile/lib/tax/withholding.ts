@@ -23,7 +23,8 @@ export function sumWithheldChurchTax(persons: Person[]): number {
 
 /** § 36 (3) EStG rounds the sums of wage tax and of capital gains tax up. Surcharges are credited to the cent. */
 export function itemizeWithholding(unit: TaxUnit): Details {
-  const [persons, advance] = [listPersons(unit), unit.advancePayments];
+  const persons = listPersons(unit);
+  const advance = unit.advancePayments;
   const wageTaxCents = sumWithheld(persons, "wageTaxCents", "severanceWageTaxCents");
   const capitalTaxCents = sumBy(persons, ({ capital }) => capital?.withheldTaxCents);
   const soliCents =

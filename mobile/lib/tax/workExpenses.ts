@@ -5,7 +5,7 @@ import * as law from "@/lib/generated/statutoryValues";
 import { itemizeCommutes } from "./commute";
 import { countMonthsFromYearStart } from "./dates";
 import { itemizeFurtherEducation } from "./education";
-import { createDetail, dropZeroDetails } from "./explanation";
+import { createDetail, itemizeAmount } from "./explanation";
 import { calculatePercentUp, ceilDivide, ceilToEuro } from "./money";
 import { itemizeBusinessTrips, itemizeDoubleHousehold, itemizeWorkMove } from "./travel";
 import type { Details, YearParameters } from "./types";
@@ -50,7 +50,7 @@ export function itemizeWorkExpenses(
   const dayCount = person.homeOfficeDayCount ?? 0;
   const ordinaryDetails = [
     ...itemizeCommutes(person, parameters),
-    ...dropZeroDetails([createDetail("homeOffice", calculateHomeOfficeAllowance(dayCount), { dayCount })]),
+    ...itemizeAmount("homeOffice", calculateHomeOfficeAllowance(dayCount), { dayCount }),
     ...itemizeBusinessTrips(person, parameters),
     ...itemizeDoubleHousehold(person, parameters),
     ...itemizeWorkMove(person),
