@@ -7,7 +7,7 @@ import { floorDivide, sumBy, sumCents } from "@/lib/tax/money";
 import { PERSON_ROLES, type ContributionRates, type YearParameters } from "@/lib/tax/types";
 import { listEmployments } from "@/lib/tax/wageLines";
 
-import { deleteAnswer } from "./paths";
+import { deleteAnswers } from "./paths";
 import type { Expansion } from "./steps";
 
 const CERTIFICATE_AMOUNTS = [
@@ -24,11 +24,11 @@ const CERTIFICATE_AMOUNTS = [
 ] as const;
 
 export function dropHiddenAnswers(answers: Answers, expansion: Expansion): Answers {
-  let visibleAnswers = answers;
+  const hiddenPaths: string[] = [];
   expansion.isExcludedByPath.forEach((isExcluded, path) => {
-    if (isExcluded) visibleAnswers = deleteAnswer(visibleAnswers, path);
+    if (isExcluded) hiddenPaths.push(path);
   });
-  return visibleAnswers;
+  return deleteAnswers(answers, hiddenPaths);
 }
 
 /** Splits the printed lines 3, 10 and 19 into ordinary wage and the pay that falls under § 34 EStG. */

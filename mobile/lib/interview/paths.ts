@@ -50,6 +50,27 @@ export function setAnswer(answers: Answers, path: string, value: unknown): Answe
   return replaceValue(answers, splitPath(path), value);
 }
 
+function omitPaths(node: Node, segmentLists: string[][], depth: number): Node {
+  const copy = { ...node };
+  const nestedListsBySegment = new Map<string, string[][]>();
+  for (const segments of segmentLists) {
+    const segment = segments[depth];
+    if (segments.length === depth + 1) delete copy[segment];
+    else if (nestedListsBySegment.has(segment)) nestedListsBySegment.get(segment)!.push(segments);
+    else nestedListsBySegment.set(segment, [segments]);
+  }
+  nestedListsBySegment.forEach((nestedLists, segment) => {
+    if (segment in copy) copy[segment] = omitPaths(node[segment] as Node, nestedLists, depth + 1);
+  });
+  return copy;
+}
+
+/** Copies each object on the way once, whereas repeated deleteAnswer calls copy a collection once per item. */
+export function deleteAnswers(answers: Answers, paths: string[]): Answers {
+  const answeredPaths = paths.filter((path) => getAnswer(answers, path) !== undefined);
+  return answeredPaths.length === 0 ? answers : omitPaths(answers, answeredPaths.map(splitPath), 0);
+}
+
 export function deleteAnswer(answers: Answers, path: string): Answers {
   return getAnswer(answers, path) === undefined ? answers : setAnswer(answers, path, undefined);
 }
