@@ -5,7 +5,7 @@ import { MAX_ITEM_COUNT } from "@/lib/generated/limits";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useText } from "@/lib/hooks/useText";
-import { isStepOpen } from "@/lib/interview/navigation";
+import { groupItemSteps, isStepOpen } from "@/lib/interview/navigation";
 import { getAnswer } from "@/lib/interview/paths";
 import { createStepKey } from "@/lib/interview/steps";
 import type { Collection } from "@/lib/interview/types";
@@ -22,6 +22,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
   const { sync } = useAccount();
   const { view, navigation } = props;
   const { itemIds } = navigation.step;
+  const stepsByItemId = groupItemSteps(view.steps, collection);
   const textKey = `pages.${collection.id}`;
   const hint = <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />;
 
@@ -44,7 +45,7 @@ export function CollectionPage({ collection, ...props }: PageProps & { collectio
 
   function renderItem(itemId: string): ReactElement {
     const name = getItemName(collection, itemId, view, t);
-    const itemSteps = view.steps.filter((step) => step.parent === collection && step.itemId === itemId);
+    const itemSteps = stepsByItemId.get(itemId) ?? [];
     const openStep = itemSteps.find((step) => isStepOpen(step, view.answers));
     const item = getAnswer(view.answers, `${collection.path}.${itemId}`) as Record<string, unknown> | undefined;
     return (

@@ -53,11 +53,13 @@ export function listEstimateGaps(steps: Step[], answers: Answers): string[] {
 }
 
 export function listBlockingOptions({ itemId, visibleFields }: Step, answers: Answers): string[] {
-  return visibleFields.flatMap((field) =>
-    field.blockingOptions.filter((option) =>
-      [getAnswer(answers, resolvePath(field.path, itemId))].flat().includes(option),
-    ),
-  );
+  return visibleFields
+    .filter((field) => field.blockingOptions.length > 0)
+    .flatMap((field) =>
+      field.blockingOptions.filter((option) =>
+        [getAnswer(answers, resolvePath(field.path, itemId))].flat().includes(option),
+      ),
+    );
 }
 
 /** Returns the selected options that the engine cannot compute. */

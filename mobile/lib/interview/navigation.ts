@@ -3,7 +3,7 @@ import type { Answers } from "@/lib/api/types";
 
 import { listBlockingOptions, listMissingFields } from "./completeness";
 import { isWithinPath, resolvePath } from "./paths";
-import type { SectionId, Step } from "./types";
+import type { Collection, SectionId, Step } from "./types";
 
 export interface SectionProgress {
   id: SectionId;
@@ -23,6 +23,15 @@ export function listSections(steps: Step[], answers: Answers): SectionProgress[]
     const sectionSteps = questionSteps.filter((step) => step.sectionId === id);
     return { id, steps: sectionSteps, openSteps: sectionSteps.filter((step) => isStepOpen(step, answers)) };
   });
+}
+
+/** Returns the steps of each item of collection, by the item's id. */
+export function groupItemSteps(steps: Step[], collection: Collection): Map<Step["itemId"], Step[]> {
+  const stepsByItemId = new Map<Step["itemId"], Step[]>();
+  for (const step of steps.filter(({ parent }) => parent === collection)) {
+    stepsByItemId.set(step.itemId, [...(stepsByItemId.get(step.itemId) ?? []), step]);
+  }
+  return stepsByItemId;
 }
 
 /**

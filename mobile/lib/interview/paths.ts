@@ -3,8 +3,14 @@ import type { Answers } from "@/lib/api/types";
 
 type Node = Record<string, unknown>;
 
+// Each evaluation resolves and splits the same paths. A new string would also be hashed again for each look-up.
+const RESOLVED_PATHS_BY_ITEM_ID = new Map<string, Record<string, string>>();
+const SEGMENTS_BY_PATH = new Map<string, string[]>();
+
 export function resolvePath(path: string, itemId: string | null): string {
-  return itemId ? path.replace("*", itemId) : path;
+  if (!itemId) return path;
+  if (!RESOLVED_PATHS_BY_ITEM_ID.has(itemId)) RESOLVED_PATHS_BY_ITEM_ID.set(itemId, {});
+  return (RESOLVED_PATHS_BY_ITEM_ID.get(itemId)![path] ??= path.replace("*", itemId));
 }
 
 export function getFieldName(path: string): string {
@@ -19,9 +25,6 @@ export function isWithinPath(path: string, ancestorPath: string): boolean {
 export function isDerivedPath(path: string): boolean {
   return /^\w+\.(vatSummary|businesses\.[^.]+\.statement)\./.test(path);
 }
-
-// Each evaluation looks up the same few hundred paths.
-const SEGMENTS_BY_PATH = new Map<string, string[]>();
 
 function splitPath(path: string): string[] {
   if (!SEGMENTS_BY_PATH.has(path)) SEGMENTS_BY_PATH.set(path, path.split("."));

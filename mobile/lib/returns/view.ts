@@ -1,6 +1,6 @@
 import type { Answers, TaxReturn } from "@/lib/api/types";
 import { isStatementInput, listUnsyncedStatementPaths } from "@/lib/business/businesses";
-import { applyEdits } from "@/lib/interview/edits";
+import { applyEdits, type Edit } from "@/lib/interview/edits";
 import { evaluateAnswers, type Evaluation } from "@/lib/interview/evaluation";
 import type { CachedReturn } from "@/lib/store/accountStore";
 
@@ -29,8 +29,12 @@ export interface ReturnView extends CachedReturn, Evaluation {
   isAdvisorView?: boolean;
 }
 
-export function createReturnView(cached: CachedReturn): ReturnView {
-  const { serverCopy, pendingEdits } = cached;
+type DerivedState = Omit<ReturnView, keyof CachedReturn>;
+
+// Every mounted screen reads the same returns, and most changes to the store leave their answers alone.
+const LAST_DERIVATIONS = new WeakMap<TaxReturn, { pendingEdits: Edit[]; state: DerivedState }>();
+
+function deriveState({ serverCopy, pendingEdits }: CachedReturn): DerivedState {
   const { id, year } = serverCopy;
   const isFiled = isLocked(serverCopy);
   const { answers } = applyEdits(serverCopy.answers, isFiled ? [] : pendingEdits);
@@ -43,7 +47,6 @@ export function createReturnView(cached: CachedReturn): ReturnView {
   ];
   const liveEstimate = estimateGaps.length === 0 ? evaluation.estimate : null;
   return {
-    ...cached,
     ...evaluation,
     id,
     year,
@@ -54,6 +57,15 @@ export function createReturnView(cached: CachedReturn): ReturnView {
     // Filing freezes the estimate, whatever a later engine would compute.
     estimate: isFiled ? serverCopy.estimate : liveEstimate,
   };
+}
+
+/** Evaluates the answers only if serverCopy or pendingEdits is another object than in the last call. */
+export function createReturnView(cached: CachedReturn): ReturnView {
+  const { serverCopy, pendingEdits } = cached;
+  const last = LAST_DERIVATIONS.get(serverCopy);
+  const state = last?.pendingEdits === pendingEdits ? last.state : deriveState(cached);
+  LAST_DERIVATIONS.set(serverCopy, { pendingEdits, state });
+  return { ...cached, ...state };
 }
 
 export function isMarried(view: ReturnView): boolean {
