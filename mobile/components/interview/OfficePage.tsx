@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from "react";
 
 import { Button, Callout, ChoiceCard, Column, Skeleton, TextField } from "@/components/ui";
 import { searchTaxOffices } from "@/lib/api/submissions";
@@ -47,20 +47,28 @@ function OfficeResults({ search, selectedNumber, onSelect }: OfficeResultsProps)
   );
 }
 
+interface OfficeSearchHandle {
+  submitText: () => void;
+}
+
+interface OfficeSearchProps extends PageProps {
+  field: Field;
+  onSaved: () => void;
+  ref: Ref<OfficeSearchHandle>;
+}
+
 /** One input for both a search and the office's number. It starts with the filer's postcode. */
-export function OfficePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
+function OfficeSearch({ view, navigation, field, onSaved, ref }: OfficeSearchProps): ReactElement {
   const { t } = useText();
-  const { view, navigation } = props;
   const [savedNumber, saveNumber] = useAnswer(view, navigation.step, field);
   const [text, setText] = useState(String(savedNumber ?? view.visibleAnswers.address?.postalCode ?? ""));
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
   const search = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const advance = useCheckedAdvance(view.id, navigation);
   const problem = text === savedNumber ? findFilingProblem(view, field.path) : undefined;
 
   function selectOffice(officeNumber: string): void {
     saveNumber(officeNumber);
-    void advance.run();
+    onSaved();
   }
 
   function submitText(): void {
@@ -74,11 +82,9 @@ export function OfficePage({ field, ...props }: PageProps & { field: Field }): R
     setIsChoiceMissing(false);
   }
 
+  useImperativeHandle(ref, () => ({ submitText }));
   return (
-    <QuestionLayout
-      {...props}
-      footer={<Button label={t("common.continue")} isLoading={advance.isRunning} onPress={submitText} />}
-    >
+    <>
       <TextField
         label={getFieldLabel(navigation.step, field, t)}
         placeholder={t("offices.placeholder")}
@@ -89,6 +95,24 @@ export function OfficePage({ field, ...props }: PageProps & { field: Field }): R
         onChangeText={changeText}
       />
       {!!search && !problem && <OfficeResults search={search} selectedNumber={savedNumber} onSelect={selectOffice} />}
+    </>
+  );
+}
+
+export function OfficePage({ field, ...props }: PageProps & { field: Field }): ReactElement {
+  const { t } = useText();
+  const advance = useCheckedAdvance(props.view.id, props.navigation);
+  const searchRef = useRef<OfficeSearchHandle>(null);
+  const footer = (
+    <Button
+      label={t("common.continue")}
+      isLoading={advance.isRunning}
+      onPress={() => searchRef.current?.submitText()}
+    />
+  );
+  return (
+    <QuestionLayout {...props} footer={footer}>
+      <OfficeSearch {...props} ref={searchRef} field={field} onSaved={advance.run} />
     </QuestionLayout>
   );
 }

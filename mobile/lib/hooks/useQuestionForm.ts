@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
-import { useFormik, type FormikProps } from "formik";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
+import { createStore, type StoreApi } from "zustand";
 
 import type { Answers } from "@/lib/api/types";
 import { formatFieldInput, parseFieldInput, type ParsedInput } from "@/lib/input/fields";
@@ -18,13 +18,23 @@ import { useText } from "./useText";
 /** The text of each input, by field name. */
 type Texts = Record<string, string>;
 
-interface QuestionForm {
-  formik: FormikProps<Texts>;
-  /** The answers with the valid inputs applied, before they are saved. */
-  draftAnswers: Answers;
+export interface QuestionFormState {
+  texts: Texts;
+  /** By field name. An input shows its error only once it is touched. */
+  touched: Record<string, boolean>;
+}
+
+export interface QuestionForm {
+  /** Each input subscribes to its own part, so that a keystroke does not render the page. */
+  formStore: StoreApi<QuestionFormState>;
+  /** Returns the answers with the valid texts applied, before they are saved. */
+  applyTexts: (texts: Texts) => Answers;
+  findError: (texts: Texts, field: Field) => string | undefined;
   changeText: (field: Field, text: string) => void;
   finishEditing: (field: Field) => void;
   saveInputs: () => void;
+  /** Saves the inputs and calls onComplete, or returns the first invalid field. */
+  submitInputs: () => Field | undefined;
 }
 
 /**
@@ -57,14 +67,9 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
         ? t(field.kind === "money" ? "validation.amountRequired" : "validation.required")
         : undefined;
     }
-    const limit = getLimit(field, step.itemId, applyTexts(texts));
+    const limit = field.limitPath ? getLimit(field, step.itemId, applyTexts(texts)) : undefined;
     if (limit === undefined || (value as typeof limit) <= limit) return undefined;
     return t(`validation.limits.${getFieldName(field.limitPath ?? "")}`, { limit });
-  }
-
-  function validateTexts(texts: Texts): Texts {
-    const errors = Object.entries(mapFields((field) => findError(texts, field)));
-    return Object.fromEntries(errors.filter((entry): entry is [string, string] => entry[1] !== undefined));
   }
 
   function readTexts(): Texts {
@@ -75,14 +80,18 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
     );
   }
 
-  const [initialTexts] = useState(readTexts);
-  const savedTextsRef = useRef(initialTexts);
-  // The page can close in the same render in which its texts change, and formik.values would then be out of date.
-  const textsRef = useRef(initialTexts);
+  const [formStore] = useState(() => {
+    const texts = readTexts();
+    return createStore<QuestionFormState>(() => ({
+      texts,
+      touched: mapFields((field) => getText(texts, field) !== ""),
+    }));
+  });
+  const savedTextsRef = useRef(formStore.getInitialState().texts);
 
   /** Saves only what the user changed, so that an answer from another device is not overwritten. */
   function saveInputs(): void {
-    const texts = textsRef.current;
+    const { texts } = formStore.getState();
     const changedFields = fields.filter((field) => getText(texts, field) !== getText(savedTextsRef.current, field));
     savedTextsRef.current = texts;
     // The page also closes because another device has deleted the return.
@@ -98,27 +107,31 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
       invalidTexts[path] = error ? getText(texts, field) : undefined;
       if (value !== (getAnswer(answers, path) ?? null)) edits.push({ type: "set", path, value });
     }
-    updateCachedReturn(store, view.id, () => ({ invalidTexts }));
+    // Each change to the store encrypts and writes all of it.
+    if (changedFields.some((field) => invalidTexts[getPath(field)] !== storedTexts[getPath(field)])) {
+      updateCachedReturn(store, view.id, () => ({ invalidTexts }));
+    }
     sync.saveEdits(view.id, prependItemCreation(step, answers, edits));
   }
 
-  const formik = useFormik<Texts>({
-    initialValues: initialTexts,
-    initialTouched: mapFields((field) => getText(initialTexts, field) !== ""),
-    validate: validateTexts,
-    onSubmit(texts) {
-      setTexts(
-        mapFields((field) => getText(texts, field).trim() || formatFieldInput(field.defaultValue, field, language)),
-      );
-      saveInputs();
-      onComplete();
-    },
-  });
+  function submitInputs(): Field | undefined {
+    const { texts } = formStore.getState();
+    formStore.setState({ touched: mapFields(() => true) });
+    const invalidField = fields.find((field) => findError(texts, field));
+    if (invalidField) return invalidField;
+    formStore.setState({
+      texts: mapFields(
+        (field) => getText(texts, field).trim() || formatFieldInput(field.defaultValue, field, language),
+      ),
+    });
+    saveInputs();
+    onComplete();
+  }
 
   // A screen above this one can change the same answers.
   const reloadTexts = useEffectEvent(() => {
     savedTextsRef.current = readTexts();
-    setTexts(savedTextsRef.current);
+    formStore.setState({ texts: savedTextsRef.current });
   });
   const saveLatestInputs = useEffectEvent(saveInputs);
   const isFocused = useIsFocused();
@@ -132,22 +145,18 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
     };
   }, [isFocused]);
 
-  function setTexts(texts: Texts): void {
-    textsRef.current = texts;
-    void formik.setValues(texts);
-  }
-
   function changeText(field: Field, text: string): void {
-    setTexts({ ...textsRef.current, [getFieldName(field.path)]: text });
+    formStore.setState(({ texts }) => ({ texts: { ...texts, [getFieldName(field.path)]: text } }));
   }
 
   /** Replaces valid text with the value as it was understood. */
   function finishEditing(field: Field): void {
-    const { value, error } = parseText(textsRef.current, field);
+    const { texts, touched } = formStore.getState();
+    const { value, error } = parseText(texts, field);
     if (!error) changeText(field, formatFieldInput(value, field, language));
-    if (value !== null) void formik.setFieldTouched(getFieldName(field.path), true, false);
+    if (value !== null) formStore.setState({ touched: { ...touched, [getFieldName(field.path)]: true } });
     saveInputs();
   }
 
-  return { formik, draftAnswers: applyTexts(formik.values), changeText, finishEditing, saveInputs };
+  return { formStore, applyTexts, findError, changeText, finishEditing, saveInputs, submitInputs };
 }
