@@ -9,7 +9,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { PaperProvider, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
 
 import { ConnectionAnnouncer, ToastArea } from "@/components/ui";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -57,12 +57,10 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement | 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <PaperProvider theme={theme}>
-          <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-          <StatusBar style="light" />
-          <ToastArea />
-          <ConnectionAnnouncer />
-        </PaperProvider>
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        <StatusBar style="light" />
+        <ToastArea />
+        <ConnectionAnnouncer />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,18 +1,20 @@
 import { StyleSheet } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from "react-native-paper";
 
 import { DARK_PALETTE, FONTS, LIGHT_PALETTE, type Palette } from "./tokens";
 
 type AppTheme = MD3Theme & { palette: Palette };
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+/** Paper's Babel plugin cannot resolve MD3DarkTheme or MD3LightTheme, so importing one would bundle all of Paper. */
+function createTheme(palette: Palette, isDark: boolean): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     palette,
     roundness: 0,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "normal", letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.selected,
       background: palette.background,
       surface: palette.surface,
@@ -22,8 +24,8 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, false);
+export const DARK_THEME = createTheme(DARK_PALETTE, true);
 
 export function usePalette(): Palette {
   return useTheme<AppTheme>().palette;
