@@ -29,7 +29,13 @@ module.exports = {
   // The first render on a cold cache transforms all of React Native.
   testTimeout: 180_000,
   projects: [
-    { displayName: "logic", testMatch: ["<rootDir>/tests/logic/*.test.ts"], ...sharedOptions },
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/tests/logic/*.test.ts"],
+      // Looking up a global is slow in Jest's sandbox, and the parity test does it millions of times.
+      sandboxInjectedGlobals: ["Math", "Object", "Array", "Number", "BigInt", "String"],
+      ...sharedOptions,
+    },
     ...["ios", "android"].map(createScreenProject),
   ],
 };

@@ -9,7 +9,7 @@ import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview
 import type { Condition, Field, Page } from "@/lib/interview/types";
 
 const AMOUNT_MAXIMUMS_CENTS = [0, 500_00, 2_000_00, 2_000_00, 20_000_00, 150_000_00];
-const FIXED_VALUES = {
+const FIXED_VALUES: Record<string, string> = {
   postalCode: "20095",
   taxNumber: "4181508154",
   spouseTaxNumber: "4181508154",
