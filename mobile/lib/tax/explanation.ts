@@ -38,6 +38,7 @@ export function subtractFromDetails(details: Details, amountCents: number, key: 
   return adjustDetails(details, Math.max(0, sumDetails(details) - amountCents), key);
 }
 
+/** Object.assign is faster than a spread on values of so many shapes. */
 export function assignDetails(details: Details, role: PersonRole): Details {
   return details.map(({ key, amountCents, values }) =>
     createDetail(key, amountCents, Object.assign({}, values, { person: role })),

@@ -28,6 +28,7 @@ export function sumCents(...amountsCents: (number | null | undefined)[]): number
   return amountsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0);
 }
 
+/** Without a JIT compiler, an indexed loop is faster than reduce or for...of. */
 export function sumBy<Item>(items: Item[], getCents: (item: Item) => number | null | undefined): number {
   let sum = 0;
   for (let index = 0; index < items.length; index++) sum += getCents(items[index]) ?? 0;
