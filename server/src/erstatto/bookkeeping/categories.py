@@ -50,8 +50,6 @@ CATEGORIES: dict[Category, CategoryDefinition] = {
     "software": CategoryDefinition(kind="expense", vat_treatments=USUALLY_STANDARD),
     "supplies": CategoryDefinition(kind="expense", vat_treatments=DOMESTIC),
     "lowValueAssets": CategoryDefinition(kind="expense", vat_treatments=DOMESTIC),
-    # Only its VAT is an expense. The price reaches the statement as depreciation from the asset register.
-    "assetPurchase": CategoryDefinition(kind="expense", vat_treatments=DOMESTIC),
     "transport": CategoryDefinition(kind="expense", vat_treatments=USUALLY_REDUCED),
     "accommodation": CategoryDefinition(kind="expense", vat_treatments=USUALLY_REDUCED),
     "meals": CategoryDefinition(kind="expense", vat_treatments=DOMESTIC),
@@ -61,6 +59,8 @@ CATEGORIES: dict[Category, CategoryDefinition] = {
     "advice": CategoryDefinition(kind="expense", vat_treatments=USUALLY_STANDARD),
     "feesAndInsurance": CategoryDefinition(kind="expense", vat_treatments=USUALLY_NONE),
     "interest": CategoryDefinition(kind="expense", vat_treatments=NO_VAT),
+    # Only its VAT is an expense. The price reaches the statement as depreciation from the asset register.
+    "assetPurchase": CategoryDefinition(kind="expense", vat_treatments=DOMESTIC),
     "otherExpense": CategoryDefinition(kind="expense", vat_treatments=USUALLY_STANDARD),
     "vatPayment": CategoryDefinition(kind="expense", vat_treatments=NO_VAT),
     "neutral": CategoryDefinition(kind="neither", vat_treatments=NO_VAT),
