@@ -92,14 +92,17 @@ export async function payFee(filer: TestFiler, id: string): Promise<void> {
   await waitForNextAction(filer, id, ["submit", "none"]);
 }
 
-/** Payments and filings are carried out by a job. */
-export async function waitForNextAction(
+/** Payments, refunds and filings are carried out by a job. */
+export async function waitForReturn(
   filer: TestFiler,
   id: string,
-  actions: TaxReturn["nextAction"][],
+  predicate: (taxReturn: TaxReturn) => boolean,
 ): Promise<void> {
-  while (!actions.includes((await filer.getReturn(id)).nextAction))
-    await new Promise((resolve) => setTimeout(resolve, 100));
+  while (!predicate(await filer.getReturn(id))) await new Promise((resolve) => setTimeout(resolve, 100));
+}
+
+export function waitForNextAction(filer: TestFiler, id: string, actions: TaxReturn["nextAction"][]): Promise<void> {
+  return waitForReturn(filer, id, ({ nextAction }) => actions.includes(nextAction));
 }
 
 /** Takes a return on an advisor plan through approval, any prepayment and consent to `submitted`. */

@@ -18,8 +18,9 @@ export interface Switches {
   isOffline?: boolean;
   responseDelayMs?: number;
   forcedStatusCode?: number;
-  filingOutcome?: "accepted" | "rejected" | "unreachable" | "timeout";
+  filingOutcome?: "accepted" | "rejected" | "incomeTaxRejected" | "unreachable" | "timeout";
   paymentOutcome?: "paid" | "failed" | "pending";
+  isRefundRefused?: boolean;
 }
 
 /** Returns the complete answers of a single employee, which give refundCents in 2026. */

@@ -11,6 +11,7 @@ from erstatto.core.gateways import (
     FilingRejection,
     GatewayUnavailableError,
     PaymentToken,
+    RefundRefusedError,
     SepaMandate,
 )
 from erstatto_dev.elster_checks.validation import validate_filing
@@ -52,6 +53,8 @@ class FakePaymentGateway:
     def create_refund(self, idempotency_key: str, provider_ref: str, amount_cents: int) -> str:
         if self.switches.payment_outcome == "pending":
             raise GatewayUnavailableError("payment_outcome=pending")
+        if self.switches.is_refund_refused and idempotency_key not in self.refunded_cents_by_key:
+            raise RefundRefusedError("is_refund_refused=True")
         self.refunded_cents_by_key.setdefault(idempotency_key, amount_cents)
         return f"re_{idempotency_key}"
 
@@ -71,7 +74,9 @@ class FakeFilingGateway:
         if self.switches.filing_outcome == "unreachable":
             raise GatewayUnavailableError("filing_outcome=unreachable")
         self.received_payloads.append(payload)
-        is_rejected = self.switches.filing_outcome == "rejected"
+        is_rejected = self.switches.filing_outcome == "rejected" or (
+            self.switches.filing_outcome == "incomeTaxRejected" and "<DatenArt>ESt" in payload
+        )
         outcome = validate_filing(payload) or (
             FilingRejection(REJECTION_TEXT, REJECTION_CODE, REJECTED_FIELD_PATHS)
             if is_rejected

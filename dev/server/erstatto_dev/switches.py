@@ -23,9 +23,10 @@ class Switches(CamelModel):
     response_delay_ms: Annotated[int, Field(ge=0, le=120_000)] = 0
     forced_status_code: Annotated[int, Field(ge=400, le=599)] | None = None
     # unreachable: nothing is sent. timeout: the filing is accepted, but the answer is lost until this changes.
-    filing_outcome: Literal["accepted", "rejected", "unreachable", "timeout"] = "accepted"
+    filing_outcome: Literal["accepted", "rejected", "incomeTaxRejected", "unreachable", "timeout"] = "accepted"
     # pending: charges and refunds stay pending until this changes.
     payment_outcome: Literal["paid", "failed", "pending"] = "paid"
+    is_refund_refused: bool = False
 
     def update_from(self, other: "Switches") -> None:
         for name, value in other:

@@ -40,17 +40,20 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
       );
     case "awaitPayment":
     case "awaitNoticeCheck":
-    case "awaitRefund":
+    case "awaitRefund": {
+      const isRefused = taxReturn.payments.some(({ refunds }) => refunds.some(({ state }) => state === "refused"));
+      const notice = nextAction === "awaitRefund" && isRefused ? "refundRefused" : nextAction;
       return (
         <>
           <Callout
             tone="info"
             icon="time-outline"
-            text={t(`fee.notices.${nextAction}`, { amountCents: Math.abs(balanceCents) })}
+            text={t(`fee.notices.${notice}`, { amountCents: Math.abs(balanceCents) })}
           />
           <FeeCard taxReturn={taxReturn} />
         </>
       );
+    }
     case "answerAdvisor":
       return taxReturn.status === "assessed" ? <FeeCard taxReturn={taxReturn} /> : null;
     default:

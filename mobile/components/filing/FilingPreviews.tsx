@@ -6,6 +6,7 @@ import type { FilingPreview, Schemas } from "@/lib/api/types";
 import { formatContentValue, getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
 import type { Request } from "@/lib/hooks/useRequest";
 import { useText } from "@/lib/hooks/useText";
+import { getSupportThreadPath } from "@/lib/messages/routes";
 import { getCorrectionPath, getFilingPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
 
@@ -36,11 +37,19 @@ function ChangedFilingNotice({ view, filing }: { view: ReturnView; filing: Filin
         </Text>
       ))}
       {!view.isAdvisorView && (
-        <QuestionLink
-          view={view}
-          answerPath={answerPath ?? null}
-          onOpen={(stepKey) => router.push(getCorrectionPath(view.id, stepKey))}
-        />
+        <>
+          <QuestionLink
+            view={view}
+            answerPath={answerPath ?? null}
+            onOpen={(stepKey) => router.push(getCorrectionPath(view.id, stepKey))}
+          />
+          <TextButton
+            isSmall
+            icon="chatbubbles-outline"
+            label={t("service.support")}
+            onPress={() => router.push(getSupportThreadPath(view.id))}
+          />
+        </>
       )}
     </Callout>
   );

@@ -22,6 +22,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useSupportCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate } from "@/lib/i18n/format";
+import { isLocked } from "@/lib/returns/status";
 
 function SubmissionRow({
   submission,
@@ -31,7 +32,7 @@ function SubmissionRow({
   onResolve: () => void;
 }): ReactElement {
   const { t, language } = useText();
-  const { form, state, rejectionCode, sentAt } = submission;
+  const { form, state, rejectionCode, sentAt, isReplaceable } = submission;
   return (
     <Column padding="lg" gap="xs">
       <Text variant="strong" color={state === "rejected" || state === "unknown" ? "error" : "text"}>
@@ -45,6 +46,7 @@ function SubmissionRow({
           {t("supportCase.rejectionCode", { rejectionCode })}
         </Text>
       )}
+      {isReplaceable && <Text variant="caption">{t("supportCase.correction.allowed")}</Text>}
       {state === "unknown" && (
         <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />
       )}
@@ -58,6 +60,8 @@ export function SupportCaseScreen(): ReactElement {
   const { current, reload } = useSupportCase();
   const { id, year, status, planId, queueState, advisorName, payments, submissions } = current;
   const openAction = (path: string): void => router.push(`${getSupportCasePath(id)}/${path}`);
+  const canAllowCorrection =
+    !isLocked(current) && submissions.some(({ state, isReplaceable }) => state === "accepted" && !isReplaceable);
 
   return (
     <Screen
@@ -94,6 +98,13 @@ export function SupportCaseScreen(): ReactElement {
               />
             ))}
           </List>
+          {canAllowCorrection && (
+            <TextButton
+              icon="create-outline"
+              label={t("supportCase.correction.header")}
+              onPress={() => openAction("correction")}
+            />
+          )}
         </Section>
       )}
       {payments.length > 0 && (

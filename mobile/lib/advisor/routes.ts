@@ -11,3 +11,7 @@ export function getNotePath(id: string, kind: AdvisorNote["kind"], answerPath?: 
 export function getSupportCasePath(id: string): string {
   return `/support-cases/${id}`;
 }
+
+export function getRefusedRefundPath(id: string): string {
+  return `/refused-refunds/${id}`;
+}

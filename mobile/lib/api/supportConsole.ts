@@ -1,7 +1,7 @@
 import type { Client } from "./client";
 import type { Schemas, SupportCase } from "./types";
 
-export function fetchOpenCases(client: Client): Promise<Schemas["OpenCase"][]> {
+export function fetchOpenCases(client: Client): Promise<Schemas["OpenCaseList"]> {
   return client.get("/support/open-cases");
 }
 
@@ -23,4 +23,12 @@ export function reassignReturn(client: Client, id: string, body: Schemas["Reassi
 
 export function resolveFiling(client: Client, id: string, body: Schemas["ResolveFilingRequest"]): Promise<SupportCase> {
   return client.post(`/support/returns/${id}/filing-outcome`, body);
+}
+
+export function allowCorrection(client: Client, id: string, body: Schemas["CorrectionRequest"]): Promise<SupportCase> {
+  return client.post(`/support/returns/${id}/correction-permission`, body);
+}
+
+export function recordTransfer(client: Client, refundId: string, body: Schemas["TransferRequest"]): Promise<void> {
+  return client.post(`/support/refused-refunds/${refundId}/transfer`, body);
 }

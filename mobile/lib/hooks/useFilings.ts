@@ -7,11 +7,11 @@ import type { ReturnView } from "@/lib/returns/view";
 import { useEnvironment } from "./useEnvironment";
 import { useRequest, type Request } from "./useRequest";
 
-/** The fields of a return's filings. They are fetched again when the filing data changes. */
+/** The fields of a return's filings. They are fetched again when the return changes. */
 export function useFilings({ id, serverCopy }: ReturnView): Request<Schemas["FilingPreviewList"]> {
   const { client } = useEnvironment();
   return useRequest(
     useCallback(() => fetchFilings(client, id), [client, id]),
-    serverCopy.filingHash,
+    `${serverCopy.filingHash} ${serverCopy.updatedAt}`,
   );
 }

@@ -124,6 +124,8 @@ def list_requests(ids):
         ("POST", SUPPORT_CASE + "/refunds", AGENT, refund | REASON),
         ("PUT", SUPPORT_CASE + "/advisor", AGENT, {"advisorId": ids["advisor_id"]} | REASON),
         ("POST", SUPPORT_CASE + "/filing-outcome", AGENT, resolution | REASON),
+        ("POST", SUPPORT_CASE + "/correction-permission", AGENT, REASON),
+        ("POST", "/support/refused-refunds/{refund_id}/transfer", AGENT, {"reference": "Erstatto 1"}),
         ("GET", "/advisor/returns", ADVISORS, None),
         ("GET", CASE, ADVISOR, None),
         ("POST", CASE + "/notes", ADVISOR, {"kind": "comment", "text": "Hello"}),

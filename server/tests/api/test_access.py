@@ -52,6 +52,7 @@ def ids(filer, advisor, agent, switches):
         "import_id": books.import_rows(SALE_ROW)["id"],
         "page_number": 1,
         "device_id": uuid4(),
+        "refund_id": uuid4(),
     }
 
 

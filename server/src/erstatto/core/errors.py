@@ -35,6 +35,7 @@ ErrorCode = Literal[
     "noticeDateRequired",
     "outcomeKnown",
     "refundTooHigh",
+    "refundNotOpen",
     "paymentInProgress",
     "paymentRequired",
     "paymentMethodRefused",

@@ -14,6 +14,10 @@ class PaymentMethodRefusedError(Exception):
     """The provider does not accept this card or account."""
 
 
+class RefundRefusedError(Exception):
+    """The provider has not made this refund and never will, as for a closed account."""
+
+
 class GatewayCallError(Exception):
     """A gateway call failed with an unknown outcome."""
 
@@ -23,7 +27,7 @@ def redact_gateway_errors() -> Iterator[None]:
     """An adapter's exception may quote card data or the payload, so only its type is passed on to the logs."""
     try:
         yield
-    except (GatewayUnavailableError, PaymentMethodRefusedError) as error:
+    except (GatewayUnavailableError, PaymentMethodRefusedError, RefundRefusedError) as error:
         raise type(error) from None
     except Exception as error:
         raise GatewayCallError(f"the adapter raised {type(error).__name__}") from None
@@ -74,7 +78,7 @@ class PaymentGateway(Protocol):
     def create_refund(self, idempotency_key: str, provider_ref: str, amount_cents: int) -> str:
         """Refund part of the charge at provider_ref, at most once per idempotency_key. Return the refund's reference.
 
-        After an exception, the call is repeated until it returns.
+        Raise RefundRefusedError for a permanent refusal. After any other exception, the call is repeated.
         """
         ...
 

@@ -11,7 +11,8 @@ from erstatto.tax.camel_model import CamelModel
 
 PaymentState = Literal["pending", "paid", "failed", "refunded"]
 PaymentTiming = Literal["before", "after"]
-RefundState = Literal["pending", "done"]
+# A refused refund is still owed, and waits for an agent.
+RefundState = Literal["pending", "refused", "done"]
 
 
 class PaymentMethod(CamelModel):
@@ -33,7 +34,9 @@ class Refund(Entity):
     # The part that was no overpayment. It lowers the fee, so that it is not billed again.
     waived_cents: Mapped[int] = mapped_column(default=0)
     state: Mapped[RefundState] = mapped_column(String(32), index=True)
+    # None after a bank transfer.
     provider_ref: Mapped[str | None]
+    refused_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
 
 
 class Payment(Entity):

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from erstatto.core.column_types import Encrypted
+from erstatto.core.column_types import Encrypted, UtcDateTime
 from erstatto.core.database import Entity
 from erstatto.models.invoices import InvoiceContent
 from erstatto.tax.camel_model import CamelModel
@@ -74,7 +74,7 @@ class RetentionRecord(Entity):
 
 
 class DetachedRefund(Entity):
-    """A pending refund of a deleted return. It keeps the refund's id, which is the gateway's idempotency key."""
+    """An open refund of a deleted return. It keeps the refund's id, which is the gateway's idempotency key."""
 
     __tablename__ = "detached_refunds"
 
@@ -83,3 +83,4 @@ class DetachedRefund(Entity):
     charge_ref: Mapped[str]
     amount_cents: Mapped[int]
     credit_note: Mapped[InvoiceContent] = mapped_column(Encrypted(InvoiceContent))
+    refused_at: Mapped[datetime | None] = mapped_column(UtcDateTime)

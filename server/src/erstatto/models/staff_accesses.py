@@ -25,6 +25,7 @@ StaffAction = Literal[
     "refund",
     "reassign",
     "resolveFiling",
+    "allowCorrection",
 ]
 
 

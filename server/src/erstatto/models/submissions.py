@@ -40,6 +40,8 @@ class Submission(Entity):
     rejection_code: Mapped[str | None]
     rejection: Mapped[Rejection | None] = mapped_column(Encrypted(Rejection))
     sent_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
+    # An agent has allowed that a changed version of this accepted form is sent.
+    is_replaceable: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     @property
     def key(self) -> FilingKey:

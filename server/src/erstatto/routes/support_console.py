@@ -8,14 +8,16 @@ from erstatto.routes.serialization import serialize_payments, serialize_timeline
 from erstatto.schemas.support_console import (
     AdvisorList,
     AdvisorSummary,
+    CorrectionRequest,
     OpenCaseList,
     ReassignRequest,
     RefundRequest,
     ResolveFilingRequest,
     SubmissionSummary,
     SupportCase,
+    TransferRequest,
 )
-from erstatto.services import assignments, support_cases
+from erstatto.services import assignments, refused_refunds, support_cases
 from erstatto.services.plan_availability import get_valid_plan_id
 from erstatto.tasks.payments import enqueue_refunds
 from erstatto.tasks.submissions import enqueue_submissions
@@ -46,9 +48,9 @@ def serialize_case(tax_return: TaxReturn) -> SupportCase:
 @blueprint.get("/open-cases")
 @blueprint.output(OpenCaseList)
 def list_open_cases() -> OpenCaseList:
-    """List the returns whose filing outcome is unknown, and those that wait for an advisor."""
+    """List the returns whose filing outcome is unknown or that wait for an advisor, and the refused refunds."""
     get_current_agent()
-    return OpenCaseList(support_cases.list_open_cases())
+    return OpenCaseList([*support_cases.list_open_cases(), *refused_refunds.list_refused_refunds()])
 
 
 @blueprint.get("/advisors")
@@ -89,3 +91,20 @@ def resolve_filing(tax_return_id: UUID, body: ResolveFilingRequest) -> SupportCa
     tax_return = support_cases.resolve_filing(tax_return_id, get_current_agent(), body)
     enqueue_submissions(tax_return)
     return serialize_case(tax_return)
+
+
+@blueprint.post("/returns/<uuid:tax_return_id>/correction-permission")
+@blueprint.input(CorrectionRequest, arg_name="body")
+@blueprint.output(SupportCase)
+def allow_correction(tax_return_id: UUID, body: CorrectionRequest) -> SupportCase:
+    """Let the filer of a partly rejected return send a changed version of each accepted form."""
+    return serialize_case(support_cases.allow_correction(tax_return_id, get_current_agent(), body.reason))
+
+
+@blueprint.post("/refused-refunds/<uuid:refund_id>/transfer")
+@blueprint.input(TransferRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def record_transfer(refund_id: UUID, body: TransferRequest) -> str:
+    """Record that a refund which the provider refused has been paid by bank transfer."""
+    refused_refunds.record_transfer(refund_id, get_current_agent(), body.reference)
+    return ""

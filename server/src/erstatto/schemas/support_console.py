@@ -27,6 +27,7 @@ class SubmissionSummary(CamelModel):
     state: SubmissionState
     rejection_code: str | None
     sent_at: datetime | None
+    is_replaceable: bool
 
 
 class SupportCase(CamelModel):
@@ -51,7 +52,16 @@ class OpenCase(CamelModel):
     since: datetime
 
 
-class OpenCaseList(RootModel[list[OpenCase]]):
+class RefusedRefund(CamelModel):
+    id: UUID
+    filer_email: str | None = Field(description="Null once the account is erased.")
+    amount_cents: int
+    charge_ref: str
+    problem: Literal["refundRefused"]
+    since: datetime
+
+
+class OpenCaseList(RootModel[list[OpenCase | RefusedRefund]]):
     pass
 
 
@@ -71,6 +81,14 @@ class RefundRequest(CamelModel):
     expected_retained_cents: Annotated[int, Field(strict=True)] = Field(
         description="The payment's retainedCents as the screen showed it, so that a repeated request refunds once."
     )
+    reason: Reason
+
+
+class TransferRequest(CamelModel):
+    reference: Reason = Field(description="The bank transfer's reference, which the credit note prints.")
+
+
+class CorrectionRequest(CamelModel):
     reason: Reason
 
 

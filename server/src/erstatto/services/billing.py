@@ -43,8 +43,8 @@ def refund_overpayment(tax_return: TaxReturn, overpaid_cents: int) -> None:
 
 
 def is_settled(tax_return: TaxReturn) -> bool:
-    has_pending_refund = any(refund.state == "pending" for refund in list_refunds(tax_return))
-    return calculate_balance(tax_return) == 0 and not has_pending_refund and not has_payment_in_progress(tax_return)
+    has_open_refund = any(refund.state != "done" for refund in list_refunds(tax_return))
+    return calculate_balance(tax_return) == 0 and not has_open_refund and not has_payment_in_progress(tax_return)
 
 
 def reconcile_balance(tax_return: TaxReturn) -> None:

@@ -3,18 +3,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_dependencies
+from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.gateways import redact_gateway_errors
 from erstatto.models import DetachedRefund, TaxReturn, User
 from erstatto.services.invoices import REFUND_REASON, create_credit_note_content, create_invoice, ensure_invoice
+from erstatto.services.refunds import request_refund
 from erstatto.services.retention import create_invoice_record
 
 
 def detach_refunds(tax_return: TaxReturn) -> None:
-    """Copy the pending refunds of a locked return. The caller deletes the return and commits."""
+    """Copy the open refunds of a locked return. The caller deletes the return and commits."""
     db.session.flush()  # This assigns the id of a new refund.
     db.session.add_all(
         [
@@ -26,33 +27,45 @@ def detach_refunds(tax_return: TaxReturn) -> None:
                 credit_note=create_credit_note_content(
                     ensure_invoice(tax_return, payment), refund.amount_cents, REFUND_REASON
                 ),
+                refused_at=refund.refused_at,
             )
             for payment in tax_return.payments
             for refund in payment.refunds
-            if refund.state == "pending"
+            if refund.state != "done"
         ]
     )
 
 
+def record_refund(refund: DetachedRefund, reason: str) -> bool:
+    """Return False if another run has deleted the row and issued the credit note. The caller commits."""
+    statement = delete(DetachedRefund).where(DetachedRefund.id == refund.id).returning(DetachedRefund.user_id)
+    deleted_row = db.session.execute(statement).first()
+    if deleted_row is None:
+        return False
+    payment_note = refund.credit_note.payment_note.removesuffix(REFUND_REASON) + reason
+    content = refund.credit_note.model_copy(update={"payment_note": payment_note})
+    credit_note = create_invoice("creditNote", content, deleted_row.user_id)
+    db.session.add(credit_note if deleted_row.user_id else create_invoice_record(credit_note))
+    return True
+
+
 def settle_refund(refund_id: UUID) -> None:
-    """Safe to run repeatedly and concurrently: only the run that deletes the row issues the credit note."""
+    """Safe to run repeatedly and concurrently."""
     refund = db.session.get(DetachedRefund, refund_id)
     db.session.commit()  # Release the connection during the gateway calls.
-    if refund is None:
+    if refund is None or refund.refused_at:
         return
-    gateway = get_dependencies().payment_gateway
     with redact_gateway_errors():
         # A debit that the bank has returned is paid back already.
-        if gateway.get_charge(refund.charge_ref).state != "failed":
-            gateway.create_refund(str(refund.id), refund.charge_ref, refund.amount_cents)
-
-    statement = delete(DetachedRefund).where(DetachedRefund.id == refund_id).returning(DetachedRefund.user_id)
-    if deleted_row := db.session.execute(statement).first():
-        credit_note = create_invoice("creditNote", refund.credit_note, deleted_row.user_id)
-        db.session.add(credit_note if deleted_row.user_id else create_invoice_record(credit_note))
+        is_returned = get_dependencies().payment_gateway.get_charge(refund.charge_ref).state == "failed"
+    if is_returned or request_refund(refund.id, refund.charge_ref, refund.amount_cents) is not None:
+        record_refund(refund, REFUND_REASON)
+    else:
+        db.session.execute(update(DetachedRefund).filter_by(id=refund_id).values(refused_at=get_current_time()))
     db.session.commit()
 
 
 def list_refund_ids(user: User | None = None) -> Sequence[UUID]:
-    statement = select(DetachedRefund.id)
+    """Those that the provider has not refused."""
+    statement = select(DetachedRefund.id).filter_by(refused_at=None)
     return db.session.scalars(statement.filter_by(user_id=user.id) if user else statement).all()

@@ -23,17 +23,6 @@ def normalize_return_answers(tax_return: TaxReturn) -> Answers:
     return evaluate_answers(tax_return.answers, tax_return.year, get_current_time()).normalized_answers
 
 
-def is_filing_accepted(tax_return: TaxReturn, filing: Filing) -> bool:
-    return any(
-        row.key == filing.key if row.contents else covers_filing(row, filing)
-        for row in list_accepted_submissions(tax_return)
-    )
-
-
-def list_unsent_filings(tax_return: TaxReturn, answers: Answers) -> list[Filing]:
-    return [filing for filing in list_filings(answers, tax_return.year) if not is_filing_accepted(tax_return, filing)]
-
-
 def preview_submission(submission: Submission) -> FilingPreview:
     return FilingPreview(
         form=submission.form,
@@ -43,14 +32,14 @@ def preview_submission(submission: Submission) -> FilingPreview:
     )
 
 
-def compare_accepted_filings(tax_return: TaxReturn) -> list[FilingPreview]:
-    """The answers are complete."""
+def compare_accepted_filings(tax_return: TaxReturn) -> dict[Submission, FilingPreview]:
+    """The answers are complete. A changed filing that an agent has allowed to be replaced is left out."""
     submissions = list_accepted_submissions(tax_return)
     if not submissions:
-        return []
+        return {}
     answers = normalize_return_answers(tax_return)
     filings_by_key = {filing.key: filing for filing in list_filings(answers, tax_return.year)}
-    previews = []
+    previews = {}
     for submission in submissions:
         preview, filing = preview_submission(submission), filings_by_key.get(submission.key)
         if submission.contents:
@@ -59,13 +48,23 @@ def compare_accepted_filings(tax_return: TaxReturn) -> list[FilingPreview]:
             preview.is_changed = bool(preview.changes)
         else:
             preview.is_changed = not has_same_figures(submission, answers, tax_return.year)
-        previews.append(preview)
+        if not (preview.is_changed and submission.is_replaceable):
+            previews[submission] = preview
     return previews
 
 
+def list_unsent_filings(tax_return: TaxReturn, answers: Answers) -> list[Filing]:
+    accepted_rows = compare_accepted_filings(tax_return)
+    return [
+        filing
+        for filing in list_filings(answers, tax_return.year)
+        if not any(row.key == filing.key if row.contents else covers_filing(row, filing) for row in accepted_rows)
+    ]
+
+
 def require_accepted_filings_unchanged(tax_return: TaxReturn) -> None:
-    """An accepted filing is never sent again, so its data must not have changed since."""
-    for preview in compare_accepted_filings(tax_return):
+    """An accepted filing is not sent again, so its data must not have changed since."""
+    for preview in compare_accepted_filings(tax_return).values():
         if preview.is_changed:
             raise ApiError(409, "acceptedFormChanged", f"the data of the accepted form={preview.form} has changed")
 
@@ -80,7 +79,7 @@ def list_previews(tax_return: TaxReturn) -> list[FilingPreview]:
         FilingPreview(**filing.key._asdict(), is_accepted=False, contents=create_contents(filing, answers))
         for filing in list_unsent_filings(tax_return, answers)
     ]
-    return unsent_previews + compare_accepted_filings(tax_return)
+    return [*unsent_previews, *compare_accepted_filings(tax_return).values()]
 
 
 def preview_filings(tax_return_id: UUID, user: User) -> FilingPreviewList:

@@ -27,6 +27,10 @@ PLAN_NAMES: dict[PlanId | None, str] = {
 REFUND_REASON = "Der Betrag wurde auf das Zahlungsmittel erstattet."
 
 
+def describe_transfer(reference: str) -> str:
+    return f"Der Betrag wurde per Überweisung erstattet, Verwendungszweck: {reference}"
+
+
 def describe_payment(payment: Payment) -> str:
     method = payment.method
     if method is None or payment.started_at is None:

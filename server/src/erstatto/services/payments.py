@@ -124,7 +124,7 @@ def record_charge(tax_return: TaxReturn, payment: Payment, charge: Charge) -> No
 
 
 def record_returned_debit(tax_return: TaxReturn, payment: Payment) -> None:
-    """The bank has paid back the whole debit, so a refund of it that is still pending is dropped."""
+    """The bank has paid back the whole debit, so a refund of it that is still open is dropped."""
     payment.refunds = [refund for refund in payment.refunds if refund.state == "done"]
     issue_credit_note(tax_return, payment, payment.amount_cents, "Die Lastschrift wurde von der Bank zurückgegeben.")
     db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="debitReturned", amount_cents=payment.amount_cents))

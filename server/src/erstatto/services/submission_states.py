@@ -19,12 +19,16 @@ def list_current_submissions(tax_return: TaxReturn) -> list[Submission]:
         return []
     # A locked return keeps the summary to which the filer consented.
     last_hash = submissions[-1].consent_hash if tax_return.is_editable else tax_return.summary.filing_hash
-    rows_by_key = {row.key: row for row in submissions}
-    return [row for row in rows_by_key.values() if row.state == "accepted" or row.consent_hash == last_hash]
+    latest_rows = {row.key: row for row in submissions}
+    accepted_rows = {row.key: row for row in list_accepted_submissions(tax_return)}
+    # A rejected correction that the filer has since undone leaves the accepted version.
+    rows = [row if row.consent_hash == last_hash else accepted_rows.get(key) for key, row in latest_rows.items()]
+    return list(filter(None, rows))
 
 
 def list_accepted_submissions(tax_return: TaxReturn) -> list[Submission]:
-    return [submission for submission in list_submissions(tax_return) if submission.state == "accepted"]
+    """The last accepted version of each filing."""
+    return list({row.key: row for row in list_submissions(tax_return) if row.state == "accepted"}.values())
 
 
 def list_open_submissions(tax_return: TaxReturn) -> list[Submission]:

@@ -1,4 +1,4 @@
-"""An agent's reading of a return's state, and the three interventions. All of it is logged."""
+"""An agent's reading of a return's state, and the interventions. All of it is logged."""
 
 from uuid import UUID
 
@@ -21,7 +21,8 @@ from erstatto.services.assignments import IS_WAITING, assign_advisor
 from erstatto.services.balance import calculate_balance, needs_notice_confirmation
 from erstatto.services.billing import reconcile_balance
 from erstatto.services.return_access import commit_tax_return, get_return_for_agent, lock_return_for_agent
-from erstatto.services.return_status import refresh_reviewed_status
+from erstatto.services.return_status import refresh_reviewed_status, require_editable
+from erstatto.services.submission_states import list_accepted_submissions
 from erstatto.services.transmission import apply_outcome
 
 
@@ -100,5 +101,15 @@ def resolve_filing(tax_return_id: UUID, agent: User, request: ResolveFilingReque
     else:
         submission.state = "queued"
     add_access(tax_return.id, agent, "resolveFiling", request.reason)
+    commit_tax_return(tax_return)
+    return tax_return
+
+
+def allow_correction(tax_return_id: UUID, agent: User, reason: str) -> TaxReturn:
+    tax_return = lock_return_for_agent(tax_return_id)
+    require_editable(tax_return)
+    for submission in list_accepted_submissions(tax_return):
+        submission.is_replaceable = True
+    add_access(tax_return.id, agent, "allowCorrection", reason)
     commit_tax_return(tax_return)
     return tax_return

@@ -1,0 +1,41 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { signInStaff } from "../../../dev/testing/staff";
+import { createBlockedCorrection, createRefusedRefund } from "../../../dev/testing/supportCases";
+import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import { setUpServer } from "../support/server";
+
+const server = setUpServer();
+
+it("leads from a changed accepted form to support", async () => {
+  const filer = await server.createFiler();
+  await createBlockedCorrection(server, filer);
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+  await pressButton("Ask support");
+  await waitFor(() => expect(screen).toHavePathname("/threads/support"));
+});
+
+it("lets an agent allow a correction", async () => {
+  const { id } = await createBlockedCorrection(server, await server.createFiler());
+  const agent = await signInStaff(server, "agent");
+  await renderApp(server, {
+    filer: agent,
+    initialUrl: `/open?account=${agent.session.user.id}&path=/support-cases/${id}`,
+  });
+  await pressButton("Allow a correction");
+  await typeText("Reason", "The revenue was wrong");
+  await pressButton("Allow");
+  expect(await screen.findByText("A corrected version may replace it")).toBeVisible();
+});
+
+it("ends a refused refund when the agent records the transfer", async () => {
+  const [filer, agent] = [await server.createFiler(), await signInStaff(server, "agent")];
+  await createRefusedRefund(server, filer, agent);
+  await renderApp(server, { filer: agent });
+  await selectOption("tab", "Open cases");
+  await pressButton(new RegExp(filer.session.user.email));
+  await typeText("Reference of the transfer", "Erstatto 4711");
+  await pressButton("Record the transfer");
+  expect(await screen.findByText("Nothing is stuck")).toBeVisible();
+});
