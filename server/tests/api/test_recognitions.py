@@ -4,7 +4,7 @@ from uuid import UUID
 
 import pytest
 
-from erstatto.core.isolation import run_isolated
+from erstatto.core.isolation import ProcessLimits, run_isolated
 from erstatto.routes import documents as document_routes
 from erstatto.services import recognitions
 from erstatto.tasks.documents import recover_recognitions, run_recognition
@@ -12,6 +12,7 @@ from erstatto.wage_statement.errors import MultipleStatementsError, OcrTimeoutEr
 from erstatto_dev.wage_statements.samples import create_sample_pdf, create_sample_photo
 from tests.api.documents import INVOICE_PDF
 from tests.api.filer import run_concurrently
+from tests.oversized_files import assemble_pdf, create_stream, create_stream_bomb
 
 STATEMENT_PDF = create_sample_pdf(2026)
 
@@ -92,6 +93,12 @@ def test_recognition_is_repeated_after_server_failure(documents, document, recog
     recognize_document(documents, document)
     recognizer.side_effect = None
     assert recognize_document(documents, document)["state"] == "recognized"
+
+
+def test_stream_bomb_on_later_page_interrupts_recognition(documents, monkeypatch):
+    monkeypatch.setattr(recognitions, "RECOGNITION_LIMITS", ProcessLimits(cpu_seconds=60, memory_bytes=500_000_000))
+    document = documents.upload_file(assemble_pdf(create_stream(b""), create_stream_bomb())).json
+    assert recognize_document(documents, document)["state"] == "interrupted"
 
 
 def test_result_is_reused(documents, document, recognizer):
