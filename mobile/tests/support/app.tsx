@@ -3,6 +3,7 @@ import "socket.io-client";
 
 import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { toast } from "sonner-native";
 
 import { AppProviders } from "@/components/app/AppProviders";
 import { createSessionStore } from "@/lib/store/sessionStore";
@@ -12,6 +13,8 @@ import type { TestFiler, TestServer } from "../../../dev/testing/testServer";
 import { createDevice, type Device } from "./device";
 
 configure({ asyncUtilTimeout: 20_000 });
+// A toast's timer outlives the app, and would keep the Jest worker from exiting.
+afterEach(() => void toast.dismiss());
 
 interface RenderOptions {
   filer?: TestFiler;
