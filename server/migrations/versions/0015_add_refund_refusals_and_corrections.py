@@ -8,8 +8,8 @@ down_revision: str | None = "0014"
 
 
 def upgrade() -> None:
-    op.add_column("refunds", sa.Column("refused_at", sa.DateTime(timezone=True), nullable=True))
-    op.add_column("detached_refunds", sa.Column("refused_at", sa.DateTime(timezone=True), nullable=True))
+    op.add_column("refunds", sa.Column("refused_at", sa.DateTime(), nullable=True))
+    op.add_column("detached_refunds", sa.Column("refused_at", sa.DateTime(), nullable=True))
     op.add_column("submissions", sa.Column("is_replaceable", sa.Boolean(), nullable=False, server_default=sa.false()))
 
 
