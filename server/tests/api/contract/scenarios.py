@@ -25,6 +25,7 @@ SCENARIOS_BY_OPERATION = {
     "GET /returns/{tax_return_id}/invoices/{invoice_id}": "unknownOutcome",
     "POST /support/returns/{tax_return_id}/refunds": "unknownOutcome",
     "POST /support/returns/{tax_return_id}/filing-outcome": "unknownOutcome",
+    "POST /support/refused-refunds/{refund_id}/transfer": "unknownOutcome",
     "GET /returns/{tax_return_id}/pdf": "assessed",
     "PUT /returns/{tax_return_id}/assessment": "assessed",
     "GET /returns/{tax_return_id}/letter-defaults": "assessed",
@@ -113,11 +114,16 @@ def create_return_with_unknown_outcome(filer, agent, switches):
     switches.filing_outcome = "timeout"
     filer.submit_return(tax_return)
     switches.filing_outcome = "accepted"
+    switches.is_refund_refused = True
+    agent.refund_payment(tax_return, filer.get_return(tax_return)["payments"][0], 1_00)
+    switches.is_refund_refused = False
+    open_cases = agent.send_request("GET", "/support/open-cases").json
     case = agent.get_case(tax_return)
     return describe_return(
         filer,
         tax_return,
         invoice_id=filer.list_rows(tax_return, "invoices")[0]["id"],
+        refund_id=next(row["id"] for row in open_cases if row["problem"] == "refundRefused"),
         paymentId=case["payments"][0]["id"],
         expectedRetainedCents=case["payments"][0]["retainedCents"],
         submissionId=case["submissions"][0]["id"],
