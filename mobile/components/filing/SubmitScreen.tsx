@@ -124,7 +124,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const isConsentMissing = !hasConsent || (isMarried(view) && !hasSpouseConsent);
   const footer = (
     <>
-      {filings.result && isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
+      {canSend && isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
       <OnlineButton
         label={t("submit.send", wording)}
         action={submission}
