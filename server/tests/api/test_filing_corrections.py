@@ -2,13 +2,14 @@
 
 import pytest
 
-from tests.api.filer import get_error
+from tests.api.filer import create_answers, get_error
 from tests.api.filings import (
     create_family,
     create_freelancer,
     file_answers,
     list_outcomes,
     list_sent_types,
+    pay_for_return,
     reject_payloads,
     resubmit_answers,
     review_answers,
@@ -72,6 +73,11 @@ def test_undoing_rejected_correction_leaves_first_versions(filer, tax_return, sw
     switches.filing_outcome = "accepted"
     resubmit_answers(filer, tax_return, create_freelancer())
     assert list_outcomes(filer, tax_return) == ALL_ACCEPTED
+
+
+def test_pdf_is_rendered_after_correction_removes_accepted_business(filer, tax_return):
+    filer.submit_return(pay_for_return(filer, review_answers(filer, tax_return, create_answers(600_00))))
+    assert filer.send_request("GET", f"/returns/{tax_return['id']}/pdf").status_code == 200
 
 
 def test_couple_can_change_to_joint_assessment(filer, agent, filing_gateway):

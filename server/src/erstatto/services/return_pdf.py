@@ -30,7 +30,9 @@ def get_person_name(answers: Answers, role: PersonRole) -> str:
 def describe_subject(answers: Answers, submission: Submission) -> str:
     """Return the business or the persons that submission is about."""
     if submission.business_id:
-        return index_businesses(answers)[submission.business_id].label or ""
+        # A correction can remove a business whose statement was accepted.
+        business = index_businesses(answers).get(submission.business_id)
+        return (business.label if business else None) or ""
     if submission.contents:
         return " und ".join(submission.contents.person_names)
     return get_person_name(answers, "spouse" if submission.form == "spouseIncomeTax" else "taxpayer")
