@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from erstatto.routes.json_bodies import MAX_JSON_BYTES
 from erstatto.services.accounts import create_session, create_user
 from tests.api.filer import PASSWORD, get_error
 
@@ -45,6 +46,11 @@ def test_login_is_limited_after_ten_failures(client):
     for _ in range(10):
         log_in(client, password="wrong")
     assert get_error(log_in(client, "Filer@example.org")) == (429, "rateLimited")
+
+
+def test_oversized_login_is_not_taken_for_storage_outage(client, caplog):
+    log_in(client, password="x" * MAX_JSON_BYTES)
+    assert [record.message for record in caplog.records if record.name == "flask-limiter"] == []
 
 
 @pytest.mark.usefixtures("filer")

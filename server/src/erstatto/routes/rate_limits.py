@@ -2,7 +2,9 @@ from flask import Response, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
+from werkzeug.exceptions import HTTPException
 
+from erstatto.core.errors import ApiError
 from erstatto.core.redis_options import REDIS_TIMEOUT_OPTIONS
 from erstatto.routes.authentication import get_current_session
 from erstatto.schemas.accounts import EmailRequest
@@ -19,10 +21,11 @@ limiter = Limiter(
 
 def get_email_key() -> str:
     """Key on the normalized email, so that its spellings share one limit. The limiter runs before validation."""
-    body = request.get_json(force=True, silent=True)
     try:
+        body = request.get_json(force=True, silent=True)
         return calculate_email_hmac(EmailRequest.model_validate(body, extra="ignore").email)
-    except ValidationError:
+    # Flask-Limiter treats any exception of a key function as an outage of Redis. The view refuses this body.
+    except (ApiError, HTTPException, ValidationError):
         return get_remote_address()
 
 
