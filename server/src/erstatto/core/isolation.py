@@ -2,6 +2,7 @@
 
 import os
 import pickle
+import signal
 import subprocess
 import sys
 from collections.abc import Callable
@@ -13,6 +14,8 @@ ResultT = TypeVar("ResultT")
 
 # OpenBLAS reserves a buffer per core, which counts against memory_bytes.
 CHILD_ENVIRONMENT = {"OPENBLAS_NUM_THREADS": "1"}
+# A service manager or a terminal sends these to every process of the server, whatever the file is.
+SHUTDOWN_SIGNALS = (signal.SIGTERM, signal.SIGINT)
 
 
 class ProcessLimits(NamedTuple):
@@ -29,8 +32,8 @@ def run_isolated(call: Callable[[], ResultT], limits: ProcessLimits) -> ResultT:
         env=os.environ | CHILD_ENVIRONMENT,
     )
     limit_error = ApiError(422, "fileTooComplex", f"the file cannot be decoded within {limits}")
-    # The kernel ends the child at the CPU limit, and PDFium aborts at the memory limit.
-    if process.returncode < 0:
+    # The kernel kills the child at the CPU limit, and PDFium aborts at the memory limit.
+    if process.returncode < 0 and -process.returncode not in SHUTDOWN_SIGNALS:
         raise limit_error
     process.check_returncode()
     outcome: ResultT | Exception = pickle.loads(process.stdout)
