@@ -76,7 +76,7 @@ export async function downloadForSharing({
   signal,
 }: FileDownload): Promise<DownloadedFile> {
   const response = await fetch(url, { headers, signal });
-  if (!response.ok) throw new Error(`the download answered status=${response.status}`);
+  if (!response.ok) throw new Error(`the download failed with status=${response.status}`);
   const blob = await response.blob();
   return { isPresent: () => true, share: async () => downloadFile(fileName, blob, mime) };
 }

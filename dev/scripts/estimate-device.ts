@@ -8,7 +8,7 @@ import { calculateEstimate } from "@/lib/tax/estimate";
 
 import specification from "../../server/openapi.json";
 
-// The engine would ignore a field that it does not know, so the input is held to the API's schema first.
+// The engine would ignore a field that it does not know, so the input is validated against the API's schema first.
 const ajv = new Ajv2020({ strict: false, validateFormats: false });
 const isAnswers = ajv.compile<Answers>({ $ref: "#/components/schemas/Answers", components: specification.components });
 

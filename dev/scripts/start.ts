@@ -34,7 +34,7 @@ const api = spawn(python.path, ["-m", "erstatto_dev.serve", "--host", isPhone ? 
 });
 superviseChild(api);
 
-// The API prints its first line once it listens. If it fails instead, Expo is not started and cannot bury the reason.
+// The API prints its first line once it listens. If it fails instead, Expo is not started, so the error is the last output.
 api.stdout.once("data", () => {
   console.log(`API: ${apiUrl}\nTest logins: dev/test-logins.json`);
   // Expo would take PORT for its own server.

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Answers } from "@/lib/api/types";
 
-import { createPremiumReturn } from "../../dev/testing/staff";
+import { addCrypto, createPremiumReturn } from "../../dev/testing/staff";
 import { createSampleAnswers, type TestServer } from "../../dev/testing/testServer";
 import {
   confirmDecision,
@@ -17,7 +17,7 @@ import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
 /** The filer chooses Premium while the advisor watches the queue, and the advisor opens the return. */
-async function handOverReturn(
+async function startAdvisorReview(
   filerApp: AppDriver,
   advisorApp: AppDriver,
   server: TestServer,
@@ -47,7 +47,7 @@ test("without prepayment, a return goes from plan choice through the fee to clos
   secondApp: advisorApp,
   server,
 }) => {
-  await handOverReturn(app, advisorApp, server, createSampleAnswers(600_00));
+  await startAdvisorReview(app, advisorApp, server, createSampleAnswers(600_00));
 
   await advisorApp.pressButton("case.add.documentRequest");
   await advisorApp.getInput("case.note.documentRequest.label").fill("The invoice for your laptop, please.");
@@ -82,9 +82,7 @@ test("with prepayment, a return goes from plan choice through a refund of the fe
   secondApp: advisorApp,
   server,
 }) => {
-  const answers = createSampleAnswers(1_000_00);
-  const taxpayer = { ...answers.taxpayer, crypto: { gainCents: 0, lossCents: 0 } };
-  await handOverReturn(app, advisorApp, server, { ...answers, incomeTypes: ["employment", "crypto"], taxpayer });
+  await startAdvisorReview(app, advisorApp, server, addCrypto(createSampleAnswers(1_000_00)));
 
   await confirmDecision(advisorApp, "review");
   await app.pressButton("advisor.actions.payment");

@@ -76,7 +76,7 @@ test("a failed card payment is followed by a direct debit that settles later", a
   await app.expectText("payment.paidTitle");
 });
 
-test("a filing whose answer was lost gets its receipt from Check again", async ({ app, server }) => {
+test("a filing whose response was lost gets its receipt from Check again", async ({ app, server }) => {
   const filer = await server.createFiler();
   await filer.createPlannedReturn(600_00);
   await server.setSwitches({ filingOutcome: "timeout" });

@@ -20,7 +20,7 @@ from erstatto_dev.switches import Switches, register_switches
 
 # Flask-SQLAlchemy turns a relative name, even :memory: in a URI, into a file. The absolute name is never opened.
 IN_MEMORY_DATABASE_URL = "sqlite:///file:/erstatto?mode=memory&uri=true"
-# The database lives in one connection. Requests take turns on it, which also replaces the row locks.
+# The database lives in one connection. Requests are serialised on it, which also replaces the row locks.
 IN_MEMORY_ENGINE_OPTIONS = {
     "poolclass": QueuePool,
     "pool_size": 1,

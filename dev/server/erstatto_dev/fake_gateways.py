@@ -1,4 +1,4 @@
-"""In-memory gateways. They record what they receive, and the switches decide how they answer."""
+"""In-memory gateways. They record what they receive, and the switches decide how they respond."""
 
 import secrets
 from threading import Lock

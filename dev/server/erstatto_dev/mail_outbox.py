@@ -1,4 +1,4 @@
-"""Takes the place of the mail server."""
+"""A fake mail transport."""
 
 import time
 from pathlib import Path

@@ -22,7 +22,7 @@ class Switches(CamelModel):
     is_offline: bool = False
     response_delay_ms: Annotated[int, Field(ge=0, le=120_000)] = 0
     forced_status_code: Annotated[int, Field(ge=400, le=599)] | None = None
-    # unreachable: nothing is sent. timeout: the filing is accepted, but the answer is lost until this changes.
+    # unreachable: nothing is sent. timeout: the filing is accepted, but the response is lost until this changes.
     filing_outcome: Literal["accepted", "rejected", "incomeTaxRejected", "unreachable", "timeout"] = "accepted"
     # pending: charges and refunds stay pending until this changes.
     payment_outcome: Literal["paid", "failed", "pending"] = "paid"

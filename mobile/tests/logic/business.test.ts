@@ -36,7 +36,7 @@ function carryOver(sourceAnswers: Answers, sourceYear: number, year: number) {
   return applyEdits(view.answers, edits).answers.taxpayer;
 }
 
-function withAsset(answers: Answers, changes: Partial<Asset>): Answers {
+function addAsset(answers: Answers, changes: Partial<Asset>): Answers {
   return changeAnswers(answers, { [`${BUSINESS}.assets.camera`]: { ...CAMERA, ...changes } });
 }
 
@@ -80,7 +80,7 @@ it("lists revenue, expenses and the VAT result in the summary", () => {
 });
 
 describe("carrying over", () => {
-  const earlier = withAsset(SYNCED, { purchaseDate: "2024-07-15" });
+  const earlier = addAsset(SYNCED, { purchaseDate: "2024-07-15" });
 
   it("copies the assets and the turnover to the next year, without amounts", () => {
     const person = carryOver(earlier, 2025, 2026);
@@ -90,7 +90,7 @@ describe("carrying over", () => {
   });
 
   it("leaves out an asset that was sold", () => {
-    const sold = withAsset(SYNCED, { purchaseDate: "2024-07-15", disposalDate: "2025-03-01" });
+    const sold = addAsset(SYNCED, { purchaseDate: "2024-07-15", disposalDate: "2025-03-01" });
     expect(carryOver(sold, 2025, 2026)?.businesses?.item1.assets).toBeUndefined();
   });
 

@@ -49,7 +49,7 @@ describe("changes", () => {
     expect(await listStored()).toEqual([]);
   });
 
-  it("deletes a local document that the server has stored unnoticed", async () => {
+  it("deletes a local document whose upload response was lost", async () => {
     loseNextUploadResponse();
     app.documents.deleteDocument(await attemptUpload());
     await waitUntilSent();

@@ -98,9 +98,9 @@ describe("amounts", () => {
   });
 
   it("are refused with a letter or a currency between their digits", () => {
-    const intruder = fc.constantFrom("€", "eur", "Euro", "o", "e", "k", "x", "/", "+");
+    const foreignText = fc.constantFrom("€", "eur", "Euro", "o", "e", "k", "x", "/", "+");
     fc.assert(
-      fc.property(createDigits(1, 4), intruder, createDigits(1, 3), (first, text, second) => {
+      fc.property(createDigits(1, 4), foreignText, createDigits(1, 3), (first, text, second) => {
         expect(parseMoneyInput(first + text + second)).toBeNull();
       }),
     );

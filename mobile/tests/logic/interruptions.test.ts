@@ -93,7 +93,7 @@ describe.each([
     expect(await countOnServer()).toBe(1);
   });
 
-  it("when the app is killed before it has written down the response", async () => {
+  it("when the app is killed before it has stored the response", async () => {
     phone.network = "offline";
     await create();
     await waitForWrites();
@@ -172,7 +172,7 @@ describe("after a kill that lost the write of a saved edit", () => {
     expect(await getSavedDayCount()).toBe(2);
   });
 
-  it("a new offline edit is not taken for the saved one", async () => {
+  it("a new offline edit is not mistaken for the saved one", async () => {
     phone.network = "offline";
     await phone.restart();
     await saveDayCount(3);

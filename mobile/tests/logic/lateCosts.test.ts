@@ -1,4 +1,4 @@
-// Expected values are worked by hand from §§ 152, 233a, 238 and 239 AO and Art. 97 § 36 EGAO.
+// Expected values are derived from §§ 152, 233a, 238 and 239 AO and Art. 97 § 36 EGAO.
 import {
   calculateInterest,
   calculateSurcharge,
@@ -53,16 +53,16 @@ it.each([
 });
 
 describe("the unpaid income tax", () => {
-  const calculate = (changes: Record<string, unknown>) =>
+  const calculateWithChanges = (changes: Record<string, unknown>) =>
     calculateUnpaidIncomeTax(createView(changeAnswers(createSampleAnswers(-2_000_00), changes)));
 
   it("ignores withheld Soli", () => {
-    expect(calculate({ "taxpayer.employments.item1.soliCents": 300_00 })).toBe(2_000_00);
+    expect(calculateWithChanges({ "taxpayer.employments.item1.soliCents": 300_00 })).toBe(2_000_00);
   });
 
   it("falls by advance payments of income tax only", () => {
     const advanceTaxPayments = { incomeTaxCents: 500_00, soliCents: 100_00, churchTaxCents: 0 };
-    expect(calculate({ "household.topics": ["advanceTaxPayments"], advanceTaxPayments })).toBe(1_500_00);
+    expect(calculateWithChanges({ "household.topics": ["advanceTaxPayments"], advanceTaxPayments })).toBe(1_500_00);
   });
 
   it("is zero with a refund", () => {

@@ -162,7 +162,7 @@ it("counts a reply that arrived while the socket was down", async () => {
   expect(app.threadStore.getState().unreadCount).toBe(1);
 });
 
-it("answers a burst of calls with one further run", async () => {
+it("coalesces a burst of calls into one further run", async () => {
   const operation = jest.fn(() => sleep(1));
   const runOperation = coalesceCalls<string>(operation);
   await Promise.all(["key", "key", "key", "key"].map(runOperation));

@@ -67,7 +67,7 @@ async function runStep(step: Step, phone: Phone, model: Model, value: number) {
   if (event === "killBeforeWrite") {
     phone.network = "online";
     await phone.restart();
-    // Resolves once the earlier writes have landed.
+    // Resolves once the earlier writes are persisted.
     await phone.account.store.setState({});
     phone.dropsWrites = true;
   }

@@ -26,7 +26,7 @@ async function sendText(text: string) {
 it.each([
   ["advisor", "Queue"],
   ["agent", /^Inbox/],
-] as const)("lands the %s in their own console", async (role, tabName) => {
+] as const)("opens the console of the %s at the start", async (role, tabName) => {
   await renderApp(server, { filer: await signInStaff(server, role) });
   expect(await screen.findByRole("tab", { name: tabName, selected: true })).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ afterEach(() => Promise.all([...runningPhones].map((phone) => phone.kill())));
 export class Phone {
   readonly device = createDevice();
   network: Network = "online";
-  /** The key-value storage's next writes never land, as when the app is killed before they finish. */
+  /** The key-value storage's next writes are not persisted, as when the app is killed before they finish. */
   dropsWrites = false;
   /** Method and path, such as "get /returns". */
   requests: string[] = [];
@@ -56,7 +56,7 @@ export class Phone {
     return this;
   }
 
-  /** The app sends and receives nothing more. The writes that it has started land, unless dropsWrites is set. */
+  /** The app sends and receives nothing more. The writes that it has started are persisted, unless dropsWrites is set. */
   async kill() {
     this.run.isKilled = true;
     runningPhones.delete(this);

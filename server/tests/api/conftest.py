@@ -119,6 +119,13 @@ def agent(app):
 
 
 @pytest.fixture
+def paid_return(filer):
+    tax_return = filer.create_planned_return(400_00)
+    filer.pay_fee(tax_return)
+    return filer.get_return(tax_return)
+
+
+@pytest.fixture
 def list_objects(storage_directory):
     """Empty the storage, and return the function that lists its files."""
 

@@ -2,7 +2,8 @@
 
 from datetime import UTC, datetime
 
-from tests.api.filer import PASSWORD, create_answers, load_household
+from tests.api.filer import PASSWORD, create_answers
+from tests.api.filings import create_family, file_answers
 
 LATER = datetime(2027, 1, 20, 12, tzinfo=UTC)
 NOTICE_DATE = "2027-01-12"
@@ -10,23 +11,12 @@ NOTICE_DATE = "2027-01-12"
 DENIED_EXPENSES = {"assessedRefundCents": 288_00, "noticeDate": NOTICE_DATE, "figures": {"workExpenses": 2_165_00}}
 
 
-def file_answers(filer, answers):
-    tax_return = filer.select_plan(filer.save_answers(filer.create_return().json, answers).json).json
-    if tax_return["prepayRequired"]:
-        filer.pay_fee(tax_return)
-    filer.submit_return(tax_return, has_spouse_consent=True)
-    return filer.get_return(tax_return)
-
-
 def file_sample(filer):
     return file_answers(filer, create_answers(600_00))
 
 
 def file_family(filer, assessment_type):
-    answers = load_household("family")
-    answers["household"]["assessmentType"] = assessment_type
-    answers["taxpayerShares"] = dict.fromkeys(["childCostPercent", "householdServicePercent", "donationPercent"], 50)
-    return file_answers(filer, answers)
+    return file_answers(filer, create_family(assessment_type))
 
 
 def save_notice(filer, tax_return, **fields):

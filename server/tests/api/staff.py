@@ -70,3 +70,7 @@ def file_premium_return(filer, advisor, refund_cents):
     filer.submit_return(tax_return)
     advisor.file_return(tax_return)
     return filer.get_return(tax_return)
+
+
+def get_queue_state(filer, tax_return):
+    return filer.get_return(tax_return)["advisorReview"]["queueState"]

@@ -4,11 +4,8 @@ import pytest
 
 from erstatto.routes.json_bodies import MAX_JSON_BYTES
 from erstatto.services.accounts import create_session, create_user
+from tests.api.credentials.clients import log_in
 from tests.api.filer import PASSWORD, get_error
-
-
-def log_in(client, email="filer@example.org", password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def test_signup_creates_filer(filer):
@@ -32,20 +29,20 @@ def test_signup_refuses_taken_email_in_other_case(client):
 
 
 @pytest.mark.usefixtures("filer")
-def test_login_ignores_case_and_outer_spaces_of_email(client):
-    assert log_in(client, " FILER@example.org ").json["user"]["email"] == "filer@example.org"
+def test_login_ignores_case_and_outer_spaces_of_email(app):
+    assert log_in(app, " FILER@example.org ").json["user"]["email"] == "filer@example.org"
 
 
 @pytest.mark.usefixtures("filer")
-def test_wrong_password_and_unknown_email_get_same_answer(client):
-    assert log_in(client, password="wrong").json == log_in(client, "unknown@example.org").json
+def test_wrong_password_and_unknown_email_get_same_response(app):
+    assert log_in(app, password="wrong").json == log_in(app, "unknown@example.org").json
 
 
 @pytest.mark.usefixtures("filer")
-def test_login_is_limited_after_ten_failures(client):
+def test_login_is_limited_after_ten_failures(app):
     for _ in range(10):
-        log_in(client, password="wrong")
-    assert get_error(log_in(client, "Filer@example.org")) == (429, "rateLimited")
+        log_in(app, password="wrong")
+    assert get_error(log_in(app, "Filer@example.org")) == (429, "rateLimited")
 
 
 def test_oversized_login_is_not_taken_for_storage_outage(client, caplog):
@@ -54,8 +51,8 @@ def test_oversized_login_is_not_taken_for_storage_outage(client, caplog):
 
 
 @pytest.mark.usefixtures("filer")
-def test_successful_logins_are_not_limited(client):
-    assert {log_in(client).status_code for _ in range(11)} == {200}
+def test_successful_logins_are_not_limited(app):
+    assert {log_in(app).status_code for _ in range(11)} == {200}
 
 
 def test_logout_revokes_token(filer):

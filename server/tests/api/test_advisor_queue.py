@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from erstatto.services import advisor_queue
 from tests.api.filer import Filer, create_answers
-from tests.api.staff import Advisor
+from tests.api.staff import Advisor, get_queue_state
 
 
 def create_named_return(filer, year, last_name):
@@ -13,10 +13,6 @@ def create_named_return(filer, year, last_name):
 
 def list_ids(page):
     return [entry["id"] for entry in page["entries"]]
-
-
-def get_queue_state(filer, tax_return):
-    return filer.get_return(tax_return)["advisorReview"]["queueState"]
 
 
 def test_earlier_deadline_comes_first(filer, advisor):

@@ -15,7 +15,7 @@ def unpaid_return(filer, advisor):
 
 @pytest.fixture
 def prepaid_return(filer, advisor):
-    """Capital income asks for prepayment, here of 19% of 1,000 euros."""
+    """Crypto income requires prepayment, here of 19% of 1,000 euros."""
     tax_return = filer.create_planned_return(1_000_00, "premium")
     answers = tax_return["answers"] | {"incomeTypes": ["employment", "crypto"]}
     answers["taxpayer"]["crypto"] = {"gainCents": 0, "lossCents": 0}
@@ -207,7 +207,7 @@ def test_overpayment_after_plan_change_is_refunded_at_filing(filer, advisor, pay
     assert list_refunded_cents(payment_gateway) == [59_01]
 
 
-def test_earlier_payment_is_credited_to_dearer_plan(filer, advisor):
+def test_earlier_payment_is_credited_to_more_expensive_plan(filer, advisor):
     tax_return = filer.create_planned_return(400_00)
     filer.pay_fee(tax_return)
     assert filer.select_plan(tax_return, "premium").json["balanceCents"] == 59_01

@@ -9,7 +9,7 @@ def save_edit(filer, tax_return, client_id, sequence_number):
     return filer.send_request("PUT", f"/returns/{tax_return['id']}/answers", body).json
 
 
-def test_last_edit_outlasts_save_of_other_client(filer):
+def test_last_edit_is_kept_after_save_of_other_client(filer):
     client_id = str(uuid4())
     tax_return = save_edit(filer, filer.create_return().json, client_id, 7)
     filer.save_answers(tax_return, {})

@@ -289,7 +289,7 @@ def test_crash_before_commit_changes_nothing(app, filer, documents, clock, monke
     assert (load_tables(app), list_objects()) == (tables, paths)
 
 
-def test_cleanup_removes_objects_after_crash_behind_commit(filer, documents, clock, monkeypatch, list_objects):
+def test_cleanup_removes_objects_after_crash_following_commit(filer, documents, clock, monkeypatch, list_objects):
     documents.upload_file()
     ThreadClient(filer, filer.id).send_file()
     filer.send_request("POST", "/me/export")

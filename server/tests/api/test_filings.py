@@ -143,7 +143,7 @@ def test_preview_shows_a_transliterated_name_as_typed_too(filer):
     assert ("Sahin", "Şahin") in [(field["text"], field["typedText"]) for field in list_fields(preview)]
 
 
-def test_preview_words_the_code_for_no(filer):
+def test_preview_has_label_of_option_code(filer):
     _, statement = filer.list_rows(prepare_return(filer, load_household("freelancer")), "filings")["filings"]
     (land_sale,) = [field for field in list_fields(statement) if "E6000019" in field["path"]]
     assert (land_sale["text"], land_sale["option"]["en"]) == ("2", "No")

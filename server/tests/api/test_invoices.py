@@ -1,14 +1,5 @@
-import pytest
-
 from erstatto.wage_statement.pdf import open_pdf
 from tests.api.filer import SEPA, Filer, create_answers
-
-
-@pytest.fixture
-def paid_return(filer):
-    tax_return = filer.create_planned_return(400_00)
-    filer.pay_fee(tax_return)
-    return filer.get_return(tax_return)
 
 
 def download_invoice(filer, tax_return, invoice):

@@ -33,7 +33,7 @@ def rotate_keys(app):
     return app.test_cli_runner().invoke(args=["keys", "rotate"])
 
 
-def read_everything(app, filer):
+def read_stored_data(app, filer):
     storage = app.extensions[EXTENSION_NAME].storage
     with app.app_context():
         tables = Base.metadata.tables.values()
@@ -45,13 +45,13 @@ def read_everything(app, filer):
 def test_old_key_can_be_dropped_after_rotation(app, advisor, agent, switches, set_keys, monkeypatch):
     monkeypatch.setattr(key_rotation, "BATCH_SIZE", 2)
     filer = FullAccount(app, "filer@example.org", advisor, agent, switches)
-    expected_data = read_everything(app, filer)
+    expected_data = read_stored_data(app, filer)
     set_keys(NEW_KEY, ENCRYPTION_KEY)
 
     rotate_keys(app)
 
     set_keys(NEW_KEY)
-    assert read_everything(app, filer) == expected_data
+    assert read_stored_data(app, filer) == expected_data
 
 
 @pytest.mark.usefixtures("filer")

@@ -5,7 +5,8 @@ import pytest
 
 from tests.api.documents import DocumentClient
 from tests.api.filer import Filer, create_answers, get_error, load_household
-from tests.api.notices import LATER, file_answers, file_family, file_sample, renew_session, save_notice
+from tests.api.filings import file_answers
+from tests.api.notices import LATER, file_family, file_sample, renew_session, save_notice
 
 ADDRESSES = {"senderLines": ["Erika Mustermann", "Heidestraße 17"], "recipientLines": ["Finanzamt Köln-Porz"]}
 POINTS_PER_MM = 72 / 25.4

@@ -5,9 +5,10 @@ from sqlalchemy import text
 
 from erstatto.core.database import db
 from tests.api.filer import Filer, get_error, get_progress, load_household
+from tests.api.filings import file_answers
 from tests.api.messages.clients import ThreadClient
-from tests.api.notices import LATER, file_answers, file_family, file_sample, renew_session, save_notice
-from tests.api.staff import file_premium_return
+from tests.api.notices import LATER, file_family, file_sample, renew_session, save_notice
+from tests.api.staff import file_premium_return, get_queue_state
 
 
 @pytest.fixture
@@ -34,10 +35,6 @@ def advised_return(filer, advisor, clock):
 def list_reported_notices(advisor, tax_return):
     messages = advisor.send_request("GET", f"/threads/{tax_return['id']}/messages").json["messages"]
     return [message["notice"] for message in messages if message["kind"] == "notice"]
-
-
-def get_queue_state(filer, tax_return):
-    return filer.get_return(tax_return)["advisorReview"]["queueState"]
 
 
 def test_notice_is_compared_with_filed_estimate(filer, filed_return):

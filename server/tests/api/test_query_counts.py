@@ -2,26 +2,20 @@
 
 import pytest
 
-from erstatto_dev.queries import record_queries
 from tests.api.credentials.clients import add_device
 from tests.api.filer import Filer
 from tests.api.messages.clients import ThreadClient
+from tests.api.queries import count_read_queries
 from tests.api.staff import Advisor, file_premium_return
 from tests.api.transactions.client import BUSINESS_ID, TransactionClient
 
 
-def count_queries(client, path):
-    with record_queries(client.app) as queries:
-        assert client.send_request("GET", path).status_code == 200
-    return len(queries)
-
-
 def assert_constant_query_count(client, path, add_row):
     add_row(0)
-    expected_count = count_queries(client, path)
+    expected_count = count_read_queries(client, path)
     add_row(1)
     add_row(2)
-    assert count_queries(client, path) == expected_count
+    assert count_read_queries(client, path) == expected_count
 
 
 def create_other_filer(app, index):

@@ -10,16 +10,13 @@ from erstatto.models import InvoiceCounter, Submission, TaxReturn
 from erstatto.tasks.accounts import enqueue_account_mails
 from erstatto.tasks.deletions import enqueue_due_erasures
 from erstatto.tasks.submissions import enqueue_open_submissions
+from tests.api.credentials.clients import log_in
 from tests.api.filer import PASSWORD
 
 
 def reconcile_database(app, last_invoice_number=0):
     arguments = ["restore", "reconcile", f"--last-invoice-number={last_invoice_number}"]
     app.test_cli_runner().invoke(args=arguments, catch_exceptions=False)
-
-
-def sign_in_again(client, filer):
-    filer.token = client.post("/auth/login", json={"email": "filer@example.org", "password": PASSWORD}).json["token"]
 
 
 def get_last_invoice_number(app):
@@ -55,7 +52,7 @@ def test_lost_filing_with_changed_answers_is_sent(filer, lost_filing, filing_gat
     assert len(filing_gateway.received_payloads) == 2
 
 
-def test_queued_filing_without_record_at_gateway_waits_for_agent(app, filer, agent, client, switches, filing_gateway):
+def test_queued_filing_without_record_at_gateway_waits_for_agent(app, filer, agent, switches, filing_gateway):
     switches.filing_outcome = "unreachable"
     tax_return = filer.submit_return(filer.create_planned_return(900_00)).json
     switches.filing_outcome = "accepted"
@@ -63,7 +60,7 @@ def test_queued_filing_without_record_at_gateway_waits_for_agent(app, filer, age
     reconcile_database(app)
     enqueue_open_submissions()
 
-    agent.token = client.post("/auth/login", json={"email": "agent@example.org", "password": PASSWORD}).json["token"]
+    agent.token = log_in(app, "agent@example.org").json["token"]
     cases = agent.send_request("GET", "/support/open-cases").json
     assert [(case["id"], case["problem"]) for case in cases] == [(tax_return["id"], "unknownOutcome")]
     assert filing_gateway.received_payloads == []
@@ -74,12 +71,12 @@ def test_sessions_end(app, filer):
     assert filer.send_request("GET", "/me").status_code == 401
 
 
-def test_revision_passes_that_of_any_device(app, client, filer):
+def test_revision_exceeds_that_of_any_device(app, filer):
     tax_return = filer.create_return().json
 
     reconcile_database(app)
 
-    sign_in_again(client, filer)
+    filer.token = log_in(app).json["token"]
     assert filer.get_return(tax_return)["revision"] == 1_000_000
 
 
@@ -93,14 +90,14 @@ def test_invoice_counter_only_advances(app, difference, expected_difference):
     assert get_last_invoice_number(app) == earlier_number + expected_difference
 
 
-def test_overdue_deletion_request_can_be_cancelled_again(app, client, filer, clock):
+def test_overdue_deletion_request_can_be_cancelled_again(app, filer, clock):
     filer.send_request("POST", "/me/deletion", {"password": PASSWORD})
     clock.time += timedelta(days=15)
 
     reconcile_database(app)
     enqueue_due_erasures()
 
-    sign_in_again(client, filer)
+    filer.token = log_in(app).json["token"]
     assert filer.send_request("DELETE", "/me/deletion").status_code == 204
 
 

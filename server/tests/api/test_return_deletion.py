@@ -47,7 +47,7 @@ def test_message_to_support_stays(filer):
     assert [message["body"] for message in thread.list_messages()] == ["Hello"]
 
 
-def test_other_devices_and_advisor_are_told(app, filer, advisor):
+def test_other_devices_and_advisor_receive_event(app, filer, advisor):
     tax_return = filer.create_planned_return(600_00, "premium")
     sockets = [connect_socket(app, {"token": client.token}) for client in (filer, advisor)]
     filer.delete_return(tax_return)
@@ -85,7 +85,7 @@ def test_concurrent_deletions_refund_once(filer, payment_gateway):
     assert list(payment_gateway.refunded_cents_by_key.values()) == [39_99]
 
 
-def test_refund_is_repeated_until_gateway_answers(filer, switches, payment_gateway):
+def test_refund_is_repeated_until_gateway_responds(filer, switches, payment_gateway):
     tax_return = create_paid_return(filer)
     switches.payment_outcome = "pending"
     filer.delete_return(tax_return)
@@ -111,7 +111,7 @@ def test_returned_debit_is_not_refunded(filer, payment_gateway):
     assert (payment_gateway.refunded_cents_by_key, len(list_invoice_numbers(filer))) == ({}, 2)
 
 
-def test_invoices_stay_and_numbers_go_on(filer):
+def test_invoices_stay_and_numbers_continue(filer):
     filer.delete_return(create_paid_return(filer))
     create_paid_return(filer)
     first_number, *later_numbers = list_invoice_numbers(filer)

@@ -4,6 +4,7 @@ import pytest
 
 from erstatto_dev.queries import record_queries
 from tests.api.filer import create_answers, load_household
+from tests.api.queries import count_read_queries
 from tests.api.staff import WAGE_TAX_PATH, file_premium_return
 
 # The session, the locked return, its payments, and the update.
@@ -16,12 +17,6 @@ def count_save_queries(filer, tax_return):
     tax_return["answers"]["taxpayer"]["homeOfficeDayCount"] += 1
     with record_queries(filer.app) as queries:
         assert filer.save_answers(tax_return, tax_return["answers"]).json["status"] == tax_return["status"]
-    return len(queries)
-
-
-def count_read_queries(filer, path):
-    with record_queries(filer.app) as queries:
-        assert filer.send_request("GET", path).status_code == 200
     return len(queries)
 
 

@@ -3,6 +3,7 @@ from sqlalchemy import update
 from erstatto.core.database import db
 from erstatto.models import User
 from erstatto.tasks.advisors import assign_waiting_returns
+from tests.api.credentials.clients import log_in
 from tests.api.filer import PASSWORD
 from tests.api.staff import Advisor
 
@@ -11,13 +12,9 @@ def run_command(app, *arguments):
     return app.test_cli_runner().invoke(args=["staff", *arguments], input=f"{PASSWORD}\n{PASSWORD}\n")
 
 
-def sign_in(client, email):
-    return client.post("/auth/login", json={"email": email, "password": PASSWORD})
-
-
-def test_created_account_signs_in_with_its_role(app, client):
+def test_created_account_signs_in_with_its_role(app):
     run_command(app, "create", "agent", " New@Example.org", "--name", "Max Mustermann")
-    assert sign_in(client, "new@example.org").json["user"]["role"] == "agent"
+    assert log_in(app, "new@example.org").json["user"]["role"] == "agent"
 
 
 def test_email_of_filer_is_refused(app, filer):
@@ -30,9 +27,9 @@ def test_disabled_account_loses_its_session(app, advisor):
     assert advisor.send_request("GET", "/me").status_code == 401
 
 
-def test_disabled_account_cannot_sign_in(app, client, advisor):
+def test_disabled_account_cannot_sign_in(app, advisor):
     run_command(app, "disable", "advisor@example.org")
-    assert sign_in(client, "advisor@example.org").status_code == 401
+    assert log_in(app, "advisor@example.org").status_code == 401
 
 
 def test_returns_of_disabled_advisor_go_to_another(app, filer, advisor):

@@ -1,6 +1,4 @@
-import json
 from datetime import date
-from pathlib import Path
 from uuid import UUID
 
 import pypdfium2
@@ -12,16 +10,12 @@ from erstatto.models import TaxReturn, Transaction
 from erstatto.models.transactions import TransactionDetails
 from erstatto.services.return_access import commit_tax_return, lock_tax_return_for_task
 from erstatto_dev.queries import record_queries
+from tests.api.filer import load_household
 from tests.api.filings import pay_for_return, read_texts
 from tests.api.messages.clients import StaffClient, list_accesses, set_advisor
 from tests.api.transactions.sums import refresh_bookkeeping
 
-HOUSEHOLDS_DIRECTORY = Path(__file__).parents[3] / "dev" / "households"
 ROWS = [("sales", 59_500_00), ("goods", -11_900_00), ("private", -800_00), (None, -70_00)]
-
-
-def load_household(name):
-    return json.loads((HOUSEHOLDS_DIRECTORY / f"{name}.json").read_text(encoding="utf-8"))
 
 
 def get_business(tax_return):

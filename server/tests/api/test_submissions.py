@@ -85,7 +85,7 @@ def test_unsent_filing_is_sent_when_gateway_is_back(filer, tax_return, switches)
     assert filer.get_return(tax_return)["status"] == "submitted"
 
 
-def test_lost_answer_is_resolved_without_sending_again(filer, tax_return, switches, filing_gateway):
+def test_lost_response_is_resolved_without_sending_again(filer, tax_return, switches, filing_gateway):
     switches.filing_outcome = "timeout"
     filer.submit_return(tax_return)
     assert filer.get_return(tax_return)["submissionState"] == "unknown"

@@ -7,13 +7,6 @@ from tests.api.staff import Advisor
 
 
 @pytest.fixture
-def paid_return(filer):
-    tax_return = filer.create_planned_return(400_00)
-    filer.pay_fee(tax_return)
-    return filer.get_return(tax_return)
-
-
-@pytest.fixture
 def unknown_return(filer, switches):
     switches.filing_outcome = "timeout"
     return filer.submit_return(filer.create_planned_return(600_00)).json

@@ -29,7 +29,7 @@ def test_task_goes_to_queue_of_its_kind(celery, name, expected_queue_name):
     assert celery.amqp.router.route({}, task.name)["queue"].name == expected_queue_name
 
 
-def test_check_of_old_debit_yields_to_payments(celery):
+def test_check_of_old_debit_has_lowest_priority(celery):
     route = celery.amqp.router.route({}, celery.tasks["erstatto.tasks.payments.check_debit"].name)
     assert (route["queue"].name, route["priority"]) == ("gateways", 9)
 

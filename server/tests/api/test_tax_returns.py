@@ -23,7 +23,7 @@ def test_return_may_have_no_income(filer):
     assert filer.create_return(income_types=[]).status_code == 201
 
 
-def test_year_turns_at_midnight_in_berlin(filer, clock):
+def test_year_ends_at_midnight_in_berlin(filer, clock):
     clock.time = datetime(2026, 12, 31, 23, tzinfo=UTC)
     assert filer.create_return(2026).status_code == 201
 
@@ -43,7 +43,7 @@ def test_items_keep_their_order(filer):
     assert list(filer.get_return(tax_return)["answers"]["taxpayer"]["commutes"]) == ["z", "a"]
 
 
-def test_concurrent_saves_of_one_revision_let_one_win(filer):
+def test_concurrent_saves_of_one_revision_succeed_once(filer):
     tax_return = filer.create_return().json
     responses = run_concurrently(lambda: filer.save_answers(tax_return, {}), 4)
     assert sorted(response.json.get("code", "") for response in responses) == ["", *["staleRevision"] * 3]

@@ -10,7 +10,7 @@ from tests.bank_files.samples import EXPECTED_SUMMARIES, list_reasons, read_samp
 CSV_NAMES = [name for name in EXPECTED_SUMMARIES if name.endswith(".csv")]
 
 
-def summarize(data):
+def summarize_file(data):
     rows = read_bank_file(data).booked_rows
     return {
         "transactionCount": len(rows),
@@ -58,7 +58,7 @@ RESAVINGS = {
 
 @pytest.mark.parametrize("name", EXPECTED_SUMMARIES)
 def test_sample_matches_expected_summary(name):
-    assert summarize(read_sample(name)) == EXPECTED_SUMMARIES[name]
+    assert summarize_file(read_sample(name)) == EXPECTED_SUMMARIES[name]
 
 
 @pytest.mark.parametrize("name", EXPECTED_SUMMARIES)
@@ -74,14 +74,14 @@ def test_sample_names_payer_and_payee(name):
 
 @pytest.mark.parametrize("resaving", RESAVINGS)
 def test_resaved_samples_give_same_summaries(resaving):
-    summaries = {name: summarize(RESAVINGS[resaving](decode_text(read_sample(name)))) for name in CSV_NAMES}
+    summaries = {name: summarize_file(RESAVINGS[resaving](decode_text(read_sample(name)))) for name in CSV_NAMES}
     assert summaries == {name: EXPECTED_SUMMARIES[name] for name in CSV_NAMES}
 
 
 def test_rows_saved_as_single_cells_are_split_again():
     output = StringIO()
     csv.writer(output, delimiter=";").writerows([line] for line in decode_text(read_sample("n26.csv")).splitlines())
-    assert summarize(output.getvalue().encode()) == EXPECTED_SUMMARIES["n26.csv"]
+    assert summarize_file(output.getvalue().encode()) == EXPECTED_SUMMARIES["n26.csv"]
 
 
 @pytest.mark.parametrize(

@@ -35,7 +35,7 @@ def test_old_age_relief_follows_cohort(birth_date, expected_relief_cents):
     assert estimate.taxable_income_cents == 40_000_00 - expected_relief_cents
 
 
-def test_sample_return_matches_hand_calculation():
+def test_sample_return_matches_statutory_calculation():
     # Work expenses: 28 km × 0.38 × 150 + 70 × 6 + 1,149 = 3,165. Provisions: 4,836 + 4,550 - 182 + 1,248 = 10,452.
     # Taxable income: 52,000 - 3,165 - 10,452 - 36 = 38,347. § 32a for 2026 with z = 2.0548 gives 6,691.
     assert evaluate_document(load_sample_answers(), 2026).estimate.result_cents == 7_290_00 - 6_691_00

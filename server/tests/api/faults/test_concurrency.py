@@ -50,7 +50,7 @@ def deliver_filing_jobs_twice(app):
 def synchronize_calls(monkeypatch):
     """Return the function that makes a call wait for a second one, so that both have read the same state."""
 
-    def synchronize(owner, name):
+    def add_barrier(owner, name):
         function, barrier = getattr(owner, name), Barrier(2, timeout=BARRIER_TIMEOUT_SECONDS)
 
         def call_after_barrier(*arguments):
@@ -59,7 +59,7 @@ def synchronize_calls(monkeypatch):
 
         monkeypatch.setattr(owner, name, call_after_barrier)
 
-    return synchronize
+    return add_barrier
 
 
 def list_payments(filer, tax_return):

@@ -25,7 +25,7 @@ def record_transfer(agent, refund_id):
 
 @pytest.fixture(params=["kept", "deleted before refusal", "deleted after refusal"])
 def open_case(request, filer, agent, paid_return, switches):
-    """The parameter says what became of the return."""
+    """The parameter says whether and when the return is deleted."""
     switches.is_refund_refused = True
     if request.param != "deleted before refusal":
         agent.refund_payment(paid_return, paid_return["payments"][0], 39_99)
@@ -78,7 +78,7 @@ def test_transfer_closes_return(filer, agent, assessed_return):
     assert filer.get_return(assessed_return)["status"] == "closed"
 
 
-def test_case_outlasts_erasure_of_account(filer, agent, paid_return, switches, clock):
+def test_case_is_kept_after_erasure_of_account(filer, agent, paid_return, switches, clock):
     switches.is_refund_refused = True
     filer.send_request("POST", "/me/deletion", {"password": PASSWORD})
     clock.time += timedelta(days=15)

@@ -151,7 +151,7 @@ def test_abandoned_preview_is_deleted_and_import_stays(app, books, clock):
         assert [str(import_id) for import_id in db.session.scalars(select(TransactionImport.id))] == [kept_id]
 
 
-def test_oldest_preview_gives_way(books, clock):
+def test_oldest_preview_is_deleted_at_limit(books, clock):
     oldest_preview = books.preview_rows(SALE_ROW)
     clock.time += timedelta(minutes=1)
     for _ in range(MAX_PREVIEW_COUNT):

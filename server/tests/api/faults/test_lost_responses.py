@@ -1,4 +1,4 @@
-"""A gateway carries out a call, and its answer is lost."""
+"""A gateway carries out a call, and its response is lost."""
 
 from contextlib import contextmanager
 from unittest.mock import patch
@@ -12,7 +12,7 @@ from tests.api.filings import create_freelancer, list_sent_types, prepare_return
 
 
 @contextmanager
-def lose_answers(gateway, method_name):
+def lose_responses(gateway, method_name):
     method = getattr(gateway, method_name)
 
     def call_and_time_out(*arguments):
@@ -25,7 +25,7 @@ def lose_answers(gateway, method_name):
 
 def test_charge_is_made_and_invoiced_once(app, filer, payment_gateway):
     tax_return = filer.create_planned_return(400_00)
-    with lose_answers(payment_gateway, "create_charge"):
+    with lose_responses(payment_gateway, "create_charge"):
         filer.pay_fee(tax_return)
 
     enqueue_pending_payments()
@@ -35,7 +35,7 @@ def test_charge_is_made_and_invoiced_once(app, filer, payment_gateway):
 
 def test_paying_again_by_other_method_makes_no_second_charge(app, filer, payment_gateway):
     tax_return = filer.create_planned_return(400_00)
-    with lose_answers(payment_gateway, "create_charge"):
+    with lose_responses(payment_gateway, "create_charge"):
         filer.pay_fee(tax_return)
 
     filer.pay_fee(tax_return, SEPA)
@@ -44,7 +44,7 @@ def test_paying_again_by_other_method_makes_no_second_charge(app, filer, payment
 
 
 def test_refund_is_made_and_credited_once(app, agent, paid_return, payment_gateway):
-    with lose_answers(payment_gateway, "create_refund"):
+    with lose_responses(payment_gateway, "create_refund"):
         agent.refund_payment(paid_return, paid_return["payments"][0], 10_00)
 
     enqueue_pending_refunds()
@@ -53,7 +53,7 @@ def test_refund_is_made_and_credited_once(app, agent, paid_return, payment_gatew
 
 
 def test_refund_is_made_and_credited_once_although_return_is_deleted(app, filer, agent, paid_return, payment_gateway):
-    with lose_answers(payment_gateway, "create_refund"):
+    with lose_responses(payment_gateway, "create_refund"):
         agent.refund_payment(paid_return, paid_return["payments"][0], 39_99)
         filer.delete_return(paid_return)
 
@@ -64,7 +64,7 @@ def test_refund_is_made_and_credited_once_although_return_is_deleted(app, filer,
 
 def test_each_form_is_sent_once(filer, filing_gateway):
     tax_return = prepare_return(filer, create_freelancer())
-    with lose_answers(filing_gateway, "send_filing"):
+    with lose_responses(filing_gateway, "send_filing"):
         filer.submit_return(tax_return)
 
     enqueue_open_submissions()
