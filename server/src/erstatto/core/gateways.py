@@ -106,5 +106,8 @@ class FilingGateway(Protocol):
         ...
 
     def find_outcome(self, submission_id: str) -> FilingOutcome | None:
-        """Return the outcome of an earlier send_filing call, or None if it cannot be determined."""
+        """Return the outcome of an earlier send_filing call, or None if there was none or it cannot be determined.
+
+        It is called before each send_filing, and an exception postpones that call.
+        """
         ...
