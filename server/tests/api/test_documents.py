@@ -9,7 +9,7 @@ from PIL import Image
 
 from erstatto.core.file_checks import MAX_FILE_BYTES, check_file
 from erstatto.schemas.documents import MAX_DOCUMENT_COUNT
-from erstatto.services import documents as document_service
+from erstatto.services import stored_files
 from erstatto_dev.sample_files import create_invoice_pdf, create_receipt_photo
 from tests.api.documents import INVOICE_PDF, DocumentClient
 from tests.api.filer import Filer, get_error, run_concurrently
@@ -19,7 +19,7 @@ LINKED_ANSWER = "taxpayer.workExpenses.laptop.amountCents"
 
 def fill_return(documents, document_count):
     # Each check starts a process.
-    with patch.object(document_service, "check_file", cache(check_file)):
+    with patch.object(stored_files, "check_file", cache(check_file)):
         return [documents.upload_file().json for _ in range(document_count)]
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from erstatto.core.database import db
 from erstatto.models import Submission, TaxReturn
-from erstatto.services.filing_previews import normalize_return_answers
+from erstatto.services.filing_data import normalize_return_answers
 from erstatto.services.json_payloads import select_own_answers
 from erstatto.tasks.submissions import enqueue_open_submissions
 from erstatto.tax.answers import Answers, dump_answers

@@ -96,7 +96,7 @@ def decode_file(data: bytes, mime: Mime) -> tuple[int, bytes]:
 
 
 def check_file(data: bytes) -> CheckedFile:
-    """Raise an ApiError that names the cause unless data is within the limits and its first page can be drawn."""
+    """Raise an ApiError that names the cause unless data is within the limits and its first page can be rendered."""
     check_size(data)
     mime = detect_mime(data)
     page_count, thumbnail = run_isolated(partial(decode_file, data, mime), DECODING_LIMITS)

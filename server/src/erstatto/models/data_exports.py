@@ -22,5 +22,5 @@ class DataExport(Entity):
     stream_key: Mapped[str] = mapped_column(String(128), unique=True)
     stream_secret: Mapped[bytes] = mapped_column(EncryptedBytes)
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
-    # A running export sets it after each file, so that a lost worker is noticed.
+    # A running export sets it after each file, so that a terminated worker is detected.
     updated_at: Mapped[datetime] = mapped_column(UtcDateTime)

@@ -53,6 +53,5 @@ def delete_tax_return(tax_return_id: UUID) -> str:
     """Delete a return of which nothing is filed, and refund what was paid for it. Its invoices stay."""
     user = get_current_filer()
     return_deletion.delete_tax_return(tax_return_id, user)
-    for refund_id in detached_refunds.list_refund_ids(user):
-        enqueue_task(settle_detached_refund, refund_id)
+    enqueue_task(settle_detached_refund, *detached_refunds.list_refund_ids(user))
     return ""

@@ -6,7 +6,7 @@ from flask import Response
 from erstatto.models import Attachment, Message
 from erstatto.routes.authentication import get_current_session
 from erstatto.routes.files import accept_upload, send_private_file
-from erstatto.routes.rate_limits import limiter
+from erstatto.routes.rate_limits import get_user_key, limiter
 from erstatto.routes.threads import serialize_thread
 from erstatto.schemas.messages import (
     AttachmentResponse,
@@ -21,7 +21,7 @@ from erstatto.services.thread_access import get_thread
 
 blueprint = APIBlueprint("messages", __name__)
 
-limit_sending = limiter.shared_limit("60/minute", "messages", key_func=lambda: str(get_current_session().user_id))
+limit_sending = limiter.shared_limit("60/minute", "messages", key_func=get_user_key)
 
 
 def get_readable_attachment(message_id: UUID) -> Attachment:

@@ -7,7 +7,7 @@ from erstatto.schemas.payments import PaymentResponse
 from erstatto.schemas.tax_returns import AdvisorReview, TaxReturnResponse, TimelineEventResponse
 from erstatto.services.advisor_status import has_consent, is_approved
 from erstatto.services.balance import calculate_balance, calculate_return_fee
-from erstatto.services.filer_names import join_words
+from erstatto.services.filer_names import format_name
 from erstatto.services.notices import find_objection_due_date
 from erstatto.services.plan_availability import get_return_filer_type, get_valid_plan_id, is_past_deadline
 from erstatto.services.profiles import get_profile
@@ -111,7 +111,7 @@ def serialize_tax_return(tax_return: TaxReturn) -> TaxReturnResponse:
 def serialize_user(user: User) -> UserResponse:
     """For the user's own requests only."""
     profile = get_profile(user)
-    name = user.name or join_words(profile.first_name, profile.last_name) or None
+    name = user.name or format_name(profile) or None
     return UserResponse(
         id=user.id,
         role=user.role,

@@ -46,7 +46,7 @@ def find_user(email: str) -> User | None:
 
 
 def select_user_for_update(user_id: UUID) -> Select[User]:
-    """FOR NO KEY UPDATE, which does not hold up the insertion of rows that reference the user."""
+    """FOR NO KEY UPDATE, which does not block the insertion of rows that reference the user."""
     return select(User).filter_by(id=user_id).with_for_update(key_share=True).execution_options(populate_existing=True)
 
 

@@ -29,7 +29,7 @@ def set_assessed_refund(tax_return: TaxReturn, assessed_refund_cents: int) -> No
     reconcile_balance(tax_return)
 
 
-def is_worth_reporting(notice: CheckedNotice, earlier: CheckedNotice | None) -> bool:
+def should_notify_advisor(notice: CheckedNotice, earlier: CheckedNotice | None) -> bool:
     """The advisor also learns of the correction that removes a difference."""
     return notice != earlier and any(each.comparison.verdict != "matches" for each in (notice, earlier) if each)
 
@@ -41,7 +41,7 @@ def save_notice(tax_return: TaxReturn, request: AssessmentRequest) -> None:
     notices.store_notice(tax_return, notice)
     if (refund_cents := notices.sum_notice_refunds(tax_return)) is not None:
         set_assessed_refund(tax_return, refund_cents)
-    if tax_return.has_advisor_plan and is_worth_reporting(notice, earlier):
+    if tax_return.has_advisor_plan and should_notify_advisor(notice, earlier):
         add_advisor_thread_message(tax_return, tax_return.user, "notice", "", notice=notice)
 
 

@@ -1,4 +1,4 @@
-"""The life of an export: requested, built by a job, downloaded, and removed after a day."""
+"""The lifecycle of an export: requested, built by a job, downloaded, and removed after a day."""
 
 import logging
 from collections.abc import Iterator, Sequence
@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 
 STORAGE_NAMESPACE = "exports"
 EXPORT_LIFETIME = timedelta(days=1)
-# A running export that has written no file for longer has lost its worker.
+# A running export that has written no file for longer counts as failed: its worker has ended.
 PROGRESS_TIMEOUT = timedelta(minutes=5)
 PREPARING_STATES: tuple[ExportState, ...] = ("queued", "running")
 
@@ -123,7 +123,7 @@ def list_queued_export_ids() -> Sequence[UUID]:
 
 
 def clean_up_exports() -> None:
-    """Fail the exports that have lost their worker, delete the expired ones, and discard the objects of both."""
+    """Fail the exports beyond PROGRESS_TIMEOUT, delete the expired ones, and discard the objects of both."""
     stalled = update(DataExport).where(
         DataExport.state == "running", DataExport.updated_at <= get_current_time() - PROGRESS_TIMEOUT
     )

@@ -6,9 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
-from erstatto.core.file_checks import check_file
 from erstatto.models import Document, TaxReturn, User
 from erstatto.schemas.documents import (
     MAX_DOCUMENT_COUNT,
@@ -18,7 +16,7 @@ from erstatto.schemas.documents import (
 from erstatto.services.document_access import lock_document
 from erstatto.services.document_effects import complete_request, refresh_business_document_count, reopen_request
 from erstatto.services.return_access import commit_tax_return, get_tax_return, lock_tax_return
-from erstatto.services.stored_files import delete_orphans, discard_object, get_default_name
+from erstatto.services.stored_files import delete_orphans, discard_object, store_upload
 
 STORAGE_NAMESPACE = "documents"
 
@@ -62,20 +60,13 @@ def create_document(tax_return_id: UUID, user: User, upload: UploadDocumentReque
     if earlier_document := find_earlier_upload(tax_return, document_id):
         return earlier_document
     require_capacity(tax_return)
-    db.session.commit()  # Release the connection while the file is decoded and stored.
 
-    file = check_file(upload.file.read())
     document = Document(
         id=document_id,
         tax_return_id=tax_return_id,
         type=upload.type,
-        name=upload.name or get_default_name(upload.file.filename),
         linked_answer=upload.linked_answer,
-        storage_key=get_dependencies().storage.create_object(STORAGE_NAMESPACE, file.data, get_current_time()),
-        mime=file.mime,
-        size_bytes=len(file.data),
-        page_count=file.page_count,
-        thumbnail=file.thumbnail,
+        **store_upload(STORAGE_NAMESPACE, upload),
     )
     # After any other error the commit may have succeeded, so the object is left to delete_orphaned_objects.
     try:

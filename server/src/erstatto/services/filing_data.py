@@ -1,4 +1,4 @@
-"""The summary that is derived from the answers and stored with them."""
+"""What is derived from the answers: their normalized form, and the summary that is stored with them."""
 
 import json
 
@@ -8,12 +8,16 @@ from erstatto.elster.filings import Filing, list_filings
 from erstatto.elster.nodes import Entry, list_problems, walk_nodes
 from erstatto.elster.tax_offices import list_number_problems
 from erstatto.interview.evaluation import evaluate_answers
-from erstatto.models.tax_returns import AnswersSummary, SummaryProblem
+from erstatto.models.tax_returns import AnswersSummary, SummaryProblem, TaxReturn
 from erstatto.pricing.plans import get_filer_type
 from erstatto.pricing.prepayment import list_prepay_reasons
 from erstatto.pricing.quote_factors import collect_quote_factors
 from erstatto.tax.answers import Answers, dump_answers, list_income_types
 from erstatto.tax.filing_duty import list_filing_duty_reasons
+
+
+def normalize_return_answers(tax_return: TaxReturn) -> Answers:
+    return evaluate_answers(tax_return.answers, tax_return.year, get_current_time()).normalized_answers
 
 
 def calculate_filing_hash(normalized_answers: Answers, year: int, filings: list[Filing]) -> str:

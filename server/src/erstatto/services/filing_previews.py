@@ -3,24 +3,19 @@
 from uuid import UUID
 
 from erstatto.core.database import db
-from erstatto.core.dependencies import get_current_time
 from erstatto.core.errors import ApiError
 from erstatto.elster.changes import list_changes
 from erstatto.elster.contents import create_contents
 from erstatto.elster.filings import Filing, list_filings
-from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models import Submission, TaxReturn, User
 from erstatto.schemas.filings import FilingPreview, FilingPreviewList
 from erstatto.services.access_log import log_read_access
 from erstatto.services.current_returns import lock_current_return
+from erstatto.services.filing_data import normalize_return_answers
 from erstatto.services.json_payloads import covers_filing, has_same_figures
 from erstatto.services.return_status import is_complete
 from erstatto.services.submission_states import list_accepted_submissions, list_current_submissions
 from erstatto.tax.answers import Answers
-
-
-def normalize_return_answers(tax_return: TaxReturn) -> Answers:
-    return evaluate_answers(tax_return.answers, tax_return.year, get_current_time()).normalized_answers
 
 
 def preview_submission(submission: Submission) -> FilingPreview:

@@ -16,7 +16,7 @@ from erstatto.interview.evaluation import select_visible_answers
 from erstatto.models import Document, TaxReturn
 from erstatto.notice.models import CheckedNotice, FigureKey
 from erstatto.schemas.letters import Letter, LetterDefaults, LetterReference, LetterRequest
-from erstatto.services.filer_names import join_words, list_address_lines
+from erstatto.services.filer_names import format_name, join_words, list_address_lines
 from erstatto.services.letter_texts import render_letter_text
 from erstatto.services.notices import find_notice, require_notice_role
 from erstatto.services.return_status import require_filed
@@ -43,10 +43,6 @@ def list_signers(answers: Answers, role: PersonRole | None) -> list[Person]:
     """Each spouse of a joint return has to object for themselves, so both sign."""
     persons = [getattr(answers, role)] if role else [answers.taxpayer, answers.spouse]
     return [person for person in persons if person]
-
-
-def format_name(person: Person) -> str:
-    return join_words(person.first_name, person.last_name)
 
 
 def get_letter_defaults(tax_return: TaxReturn, role: PersonRole | None) -> LetterDefaults:

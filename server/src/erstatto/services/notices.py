@@ -3,16 +3,16 @@
 from datetime import date
 
 from erstatto.core.clock import convert_to_tax_date
-from erstatto.core.dependencies import get_current_date, get_current_time
+from erstatto.core.dependencies import get_current_date
 from erstatto.core.errors import ApiError
 from erstatto.elster.office_directory import list_states
 from erstatto.elster.tax_offices import find_tax_office
-from erstatto.interview.evaluation import evaluate_answers
 from erstatto.models import TaxReturn
 from erstatto.notice.comparison import compare_notice, create_filed_return
 from erstatto.notice.deadline import calculate_objection_due_date
 from erstatto.notice.models import CheckedNotice, TaxNotice
 from erstatto.schemas.notices import AssessmentRequest
+from erstatto.services.filing_data import normalize_return_answers
 from erstatto.tax.answers import Answers
 from erstatto.tax.answers.household import Address, FederalState
 from erstatto.tax.answers.person import PersonRole
@@ -74,7 +74,7 @@ def create_notice(request: AssessmentRequest, earlier: TaxNotice | None) -> TaxN
 
 
 def check_notice(tax_return: TaxReturn, notice: TaxNotice) -> CheckedNotice:
-    answers = evaluate_answers(tax_return.answers, tax_return.year, get_current_time()).normalized_answers
+    answers = normalize_return_answers(tax_return)
     filed = create_filed_return(answers, tax_return.year, get_filed_estimate(tax_return), notice.role)
     due_date = None
     if notice.notice_date:

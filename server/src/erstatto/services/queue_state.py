@@ -10,7 +10,7 @@ from erstatto.models import Message
 from erstatto.models.tax_returns import QueueState, TaxReturn
 from erstatto.notice.models import Verdict
 from erstatto.schemas.tax_returns import NextAction
-from erstatto.services.filer_names import format_filer_name
+from erstatto.services.filer_names import format_name
 from erstatto.services.notices import find_objection_due_date
 from erstatto.services.return_status import get_next_action
 from erstatto.tax.deadlines import calculate_due_date
@@ -56,4 +56,4 @@ def refresh_queue_state(tax_return: TaxReturn) -> None:
         tax_return.queue_state_since = get_current_time()
     if queue_state:
         tax_return.due_date = find_objection_due_date(tax_return) or calculate_filing_due_date(tax_return)
-        tax_return.filer_name = format_filer_name(tax_return.answers) or tax_return.filer_name
+        tax_return.filer_name = format_name(tax_return.answers.taxpayer) or tax_return.filer_name

@@ -19,7 +19,7 @@ class ReconciledCounts:
     deletion_count: int
 
 
-def hold_open_submissions() -> int:
+def mark_open_submissions_unknown() -> int:
     """Each may have been sent since. As `unknown`, it waits for the gateway's record or an agent."""
     statement = (
         update(Submission)
@@ -51,6 +51,6 @@ def reconcile_database(last_invoice_number: int) -> ReconciledCounts:
     db.session.execute(
         update(InvoiceCounter).values(last_id=func.greatest(InvoiceCounter.last_id, last_invoice_number))
     )
-    counts = ReconciledCounts(hold_open_submissions(), restart_deletion_requests())
+    counts = ReconciledCounts(mark_open_submissions_unknown(), restart_deletion_requests())
     db.session.commit()
     return counts

@@ -9,12 +9,12 @@ from erstatto.core.pdf_tables import Row, keep_together, write_heading, write_no
 from erstatto.elster.contents import ContentField, ContentForm, FilingContents
 from erstatto.models import Submission, TaxReturn
 from erstatto.notice.figures import select_details
-from erstatto.services.filer_names import join_words, list_address_lines
+from erstatto.services.filer_names import format_name, list_address_lines
 from erstatto.services.return_labels import FORM_LABELS, LINE_LABELS, PAYMENT_LABEL
 from erstatto.services.return_status import require_filed
 from erstatto.services.submission_states import get_receipt_number, list_accepted_submissions
 from erstatto.tax.answers import Answers
-from erstatto.tax.answers.person import Person, PersonRole
+from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.explanation import Estimate, EstimateLine
 from erstatto.tax.lines import list_lines
 
@@ -23,8 +23,7 @@ TITLE_ROW_COUNT = 2
 
 
 def get_person_name(answers: Answers, role: PersonRole) -> str:
-    person = getattr(answers, role) or Person()
-    return join_words(person.first_name, person.last_name)
+    return format_name(getattr(answers, role))
 
 
 def describe_subject(answers: Answers, submission: Submission) -> str:

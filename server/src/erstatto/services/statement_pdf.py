@@ -5,6 +5,7 @@ from fpdf import FPDF
 from erstatto.core.pdf import create_pdf, format_date, format_money
 from erstatto.core.pdf_tables import Row, write_heading, write_note, write_table
 from erstatto.models import TaxReturn
+from erstatto.models.tax_returns import FILED_STATUSES
 from erstatto.schemas.statements import OwnerStatements
 from erstatto.services.statement_labels import LINE_LABELS, VAT_STATUS_LABELS
 from erstatto.tax.answers.business import Business
@@ -72,7 +73,7 @@ def list_header_lines(owner: OwnerStatements, business: Business, tax_return: Ta
     kind = "Gewerbebetrieb" if business.kind == "trade" else "Selbständige Arbeit"
     summary = owner.vat_summary
     status = VAT_STATUS_LABELS[summary.reason] if summary and summary.reason and not summary.block_reason else None
-    is_filed = tax_return.status in ("submitted", "assessed", "closed")
+    is_filed = tax_return.status in FILED_STATUSES
     lines = [
         " · ".join(filter(None, (owner.name, business.label))),
         " · ".join(filter(None, (kind, "Gewinnermittlung nach § 4 Abs. 3 EStG", status))),

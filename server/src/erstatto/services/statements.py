@@ -3,6 +3,7 @@ from erstatto.core.errors import ApiError
 from erstatto.interview.evaluation import select_visible_answers
 from erstatto.models import TaxReturn
 from erstatto.schemas.statements import OwnerStatements
+from erstatto.services.filer_names import format_name
 from erstatto.services.statement_pdf import render_statement
 from erstatto.tax.answers.business import VatAnswers
 
@@ -13,7 +14,7 @@ def list_owners(tax_return: TaxReturn) -> list[OwnerStatements]:
     return [
         OwnerStatements(
             role=role,
-            name=" ".join(filter(None, (person.first_name, person.last_name))),
+            name=format_name(person),
             businesses={create_business_id(role, key): business for key, business in person.businesses.items()},
             vat=person.vat or VatAnswers(),
             vat_summary=person.vat_summary,

@@ -5,6 +5,7 @@ from datetime import timedelta
 from functools import partial
 from itertools import islice
 from pathlib import PureWindowsPath
+from typing import Any
 
 from pypdfium2 import PdfiumError
 from sqlalchemy import select
@@ -13,10 +14,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.errors import ApiError
+from erstatto.core.file_checks import check_file
 from erstatto.core.file_previews import DECODING_LIMITS, render_preview
 from erstatto.core.isolation import run_isolated
 from erstatto.models import Attachment, Document
-from erstatto.schemas.documents import MAX_NAME_LENGTH
+from erstatto.schemas.documents import MAX_NAME_LENGTH, UploadDocumentRequest
+from erstatto.schemas.messages import SendAttachmentRequest
 
 logger = logging.getLogger(__name__)
 
@@ -31,6 +34,20 @@ KEY_BATCH_SIZE = 1000
 def get_default_name(file_name: str | None) -> str:
     # PureWindowsPath splits at both kinds of separator.
     return PureWindowsPath(file_name or "").stem.strip()[:MAX_NAME_LENGTH] or "Document"
+
+
+def store_upload(namespace: str, upload: UploadDocumentRequest | SendAttachmentRequest) -> dict[str, Any]:
+    """Check the file and store its object. Return the column values of a StoredFile."""
+    db.session.commit()  # Release the connection while the file is decoded and stored.
+    file = check_file(upload.file.read())
+    return {
+        "name": upload.name or get_default_name(upload.file.filename),
+        "storage_key": get_dependencies().storage.create_object(namespace, file.data, get_current_time()),
+        "mime": file.mime,
+        "size_bytes": len(file.data),
+        "page_count": file.page_count,
+        "thumbnail": file.thumbnail,
+    }
 
 
 def discard_object(storage_key: str) -> None:
@@ -59,7 +76,7 @@ def render_page(file: StoredFile, page_number: int) -> bytes:
     try:
         return run_isolated(call, DECODING_LIMITS)
     except PdfiumError as error:
-        raise ApiError(422, "fileDamaged", f"page_number={page_number} cannot be drawn") from error
+        raise ApiError(422, "fileDamaged", f"page_number={page_number} cannot be rendered") from error
 
 
 def delete_orphans(namespace: str, key_column: InstrumentedAttribute[str]) -> None:

@@ -14,11 +14,8 @@ from erstatto.services.advisor_status import has_consent
 from erstatto.services.balance import calculate_contract_fee, is_prepayment_outstanding
 from erstatto.services.current_returns import lock_current_return
 from erstatto.services.deletion_schedule import require_no_deletion_request
-from erstatto.services.filing_previews import (
-    list_unsent_filings,
-    normalize_return_answers,
-    require_accepted_filings_unchanged,
-)
+from erstatto.services.filing_data import normalize_return_answers
+from erstatto.services.filing_previews import list_unsent_filings, require_accepted_filings_unchanged
 from erstatto.services.return_access import commit_tax_return
 from erstatto.services.return_status import (
     require_confirmed_plan,

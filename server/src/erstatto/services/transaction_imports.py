@@ -25,7 +25,7 @@ INSERT_BATCH_SIZE = 200
 
 
 def find_import(tax_return: TaxReturn, import_id: UUID) -> TransactionImport | None:
-    """The row lock keeps delete_unused_imports away."""
+    """The row lock blocks delete_unused_imports."""
     statement = select(TransactionImport).filter_by(id=import_id, tax_return_id=tax_return.id)
     return db.session.scalar(statement.with_for_update())
 

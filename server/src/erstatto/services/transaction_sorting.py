@@ -30,7 +30,7 @@ def update_rows(condition: ColumnElement[bool], values: dict[str, Any]) -> list[
 
 
 def remember_sorting(user: User, key: GroupKey, sorting: Sorting) -> None:
-    # A rule spans the returns, so the lock on one of them does not keep two inserts apart.
+    # A rule spans the returns, so the lock on one of them does not serialize two inserts.
     db.session.execute(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
     db.session.merge(CounterpartyRule(user_id=user.id, **key._asdict(), **dict(sorting)))
 

@@ -28,7 +28,7 @@ from erstatto.services.submission_states import OPEN_STATES, list_current_submis
 
 logger = logging.getLogger(__name__)
 
-# A submission that stays `sending` for longer has lost its worker.
+# A submission that stays `sending` for longer becomes `unknown`: its worker has ended.
 SENDING_TIMEOUT = timedelta(minutes=10)
 
 

@@ -1,4 +1,4 @@
-"""One mail for each stretch of unread messages, unless they are read before it is due."""
+"""One mail for each run of unread messages, unless they are read before it is due."""
 
 from collections.abc import Sequence
 from uuid import UUID

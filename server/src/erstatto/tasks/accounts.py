@@ -19,5 +19,4 @@ def send_account_mail(mail_id: UUID) -> None:
 @shared_task
 def enqueue_account_mails() -> None:
     account_mails.delete_outdated_rows()
-    for mail_id in account_mails.list_due_mail_ids():
-        enqueue_task(send_account_mail, mail_id)
+    enqueue_task(send_account_mail, *account_mails.list_due_mail_ids())

@@ -14,8 +14,7 @@ def build_export(export_id: UUID) -> None:
 @shared_task
 def recover_exports() -> None:
     data_exports.clean_up_exports()
-    for export_id in data_exports.list_queued_export_ids():
-        enqueue_task(build_export, export_id)
+    enqueue_task(build_export, *data_exports.list_queued_export_ids())
 
 
 @shared_task

@@ -13,8 +13,7 @@ def erase_account(user_id: UUID) -> None:
 
 @shared_task
 def enqueue_due_erasures() -> None:
-    for user_id in erasure.list_due_user_ids():
-        enqueue_task(erase_account, user_id)
+    enqueue_task(erase_account, *erasure.list_due_user_ids())
 
 
 @shared_task
@@ -24,8 +23,7 @@ def settle_detached_refund(refund_id: UUID) -> None:
 
 @shared_task
 def enqueue_detached_refunds() -> None:
-    for refund_id in detached_refunds.list_refund_ids():
-        enqueue_task(settle_detached_refund, refund_id)
+    enqueue_task(settle_detached_refund, *detached_refunds.list_refund_ids())
 
 
 @shared_task

@@ -14,8 +14,7 @@ def run_recognition(document_id: UUID) -> None:
 @shared_task
 def recover_recognitions() -> None:
     recognitions.interrupt_stale_recognitions()
-    for document_id in recognitions.list_queued_document_ids():
-        enqueue_task(run_recognition, document_id)
+    enqueue_task(run_recognition, *recognitions.list_queued_document_ids())
 
 
 @shared_task

@@ -14,8 +14,7 @@ def send_unread_mails(thread_id: UUID) -> None:
 
 @shared_task
 def enqueue_unread_mails() -> None:
-    for thread_id in unread_mails.list_due_thread_ids():
-        enqueue_task(send_unread_mails, thread_id)
+    enqueue_task(send_unread_mails, *unread_mails.list_due_thread_ids())
 
 
 @shared_task

@@ -15,20 +15,18 @@ def settle_payment(payment_id: UUID) -> None:
 
 @shared_task
 def enqueue_pending_payments() -> None:
-    for payment_id in payments.list_started_payment_ids():
-        enqueue_task(settle_payment, payment_id)
+    enqueue_task(settle_payment, *payments.list_started_payment_ids())
 
 
 @shared_task
 def check_debit(payment_id: UUID) -> None:
-    """A task of its own, because thousands are queued at once and routing.py lets the others overtake them."""
+    """A task of its own, because thousands are queued at once and routing.py gives them the lowest priority."""
     payments.settle_payment(payment_id)
 
 
 @shared_task
 def enqueue_returnable_debits() -> None:
-    for payment_id in payments.list_returnable_payment_ids():
-        enqueue_task(check_debit, payment_id)
+    enqueue_task(check_debit, *payments.list_returnable_payment_ids())
 
 
 @shared_task
@@ -38,8 +36,7 @@ def settle_refund(refund_id: UUID) -> None:
 
 @shared_task
 def enqueue_pending_refunds() -> None:
-    for refund_id in refunds.list_pending_refund_ids():
-        enqueue_task(settle_refund, refund_id)
+    enqueue_task(settle_refund, *refunds.list_pending_refund_ids())
 
 
 def enqueue_refunds(tax_return: TaxReturn) -> None:

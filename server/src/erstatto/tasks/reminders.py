@@ -13,5 +13,4 @@ def send_reminder(tax_return_id: UUID) -> None:
 
 @shared_task
 def enqueue_due_reminders() -> None:
-    for tax_return_id in reminders.list_due_return_ids():
-        enqueue_task(send_reminder, tax_return_id)
+    enqueue_task(send_reminder, *reminders.list_due_return_ids())

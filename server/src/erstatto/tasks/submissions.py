@@ -15,8 +15,7 @@ def process_submission(submission_id: UUID) -> None:
 
 @shared_task
 def enqueue_open_submissions() -> None:
-    for submission_id in transmission.list_open_submission_ids():
-        enqueue_task(process_submission, submission_id)
+    enqueue_task(process_submission, *transmission.list_open_submission_ids())
 
 
 def enqueue_submissions(tax_return: TaxReturn) -> None:
