@@ -63,13 +63,11 @@ def walk_nodes(block: Block, parent_path: str = "") -> Iterator[tuple[str, Node]
             yield from walk_nodes(node, path)
 
 
-def list_problems(block: Block, parent_answer_path: str | None = None) -> list[FilingProblem]:
-    """A problem without answer_path gets that of the nearest enclosing block that has one."""
-    answer_path = block.answer_path or parent_answer_path
+def list_problems(block: Block) -> list[FilingProblem]:
     problems: list[FilingProblem] = []
     for child in block.children:
         if isinstance(child, Block):
-            problems += list_problems(child, answer_path)
+            problems += list_problems(child)
         elif isinstance(child, FilingProblem):
-            problems.append(replace(child, answer_path=child.answer_path or answer_path))
+            problems.append(child)
     return list(dict.fromkeys(problems))
