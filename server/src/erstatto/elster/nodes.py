@@ -47,7 +47,7 @@ def create_block(path: str, *children: Node | None, answer_path: str | None = No
 def walk_nodes(block: Block, parent_path: str = "") -> Iterator[tuple[str, Node]]:
     """Yield each node below block with its path as ERiC reports it, such as /N[1]/ArbL[1].
 
-    A node without an answer_path gets that of its block. A problem has the path of its block.
+    A block or entry without answer_path gets that of its parent. A problem is yielded unchanged, at its block's path.
     """
     counts_by_name: dict[str, int] = {}
     for child in block.children:
