@@ -1,4 +1,4 @@
 export { StaffLayout as default } from "@/components/app/StaffLayout";
 
-// The tabs lie beneath a screen that a link opens.
+// A deep link pushes its screen on top of the tabs.
 export const unstable_settings = { anchor: "(tabs)" };

@@ -5,7 +5,7 @@ import { AccountProvider } from "@/components/app/AccountProvider";
 import { LinkOpener } from "@/components/links/LinkOpener";
 import { useSession } from "@/lib/hooks/useEnvironment";
 
-// Home lies beneath a screen that a link opens.
+// A deep link pushes its screen on top of the tabs.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function FilerLayout(): ReactElement | null {

@@ -10,7 +10,7 @@ import { useText } from "@/lib/hooks/useText";
 import type { Step } from "@/lib/interview/types";
 import { isFilingNeedless } from "@/lib/returns/status";
 
-export function Reasons({ texts }: { texts: string[] }): ReactElement[] {
+export function ReasonList({ texts }: { texts: string[] }): ReactElement[] {
   return texts.map((text) => (
     <Row key={text} gap="sm" align="flex-start">
       {texts.length > 1 && (
@@ -54,7 +54,7 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
       title={t(hasPassed ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { dueDate })}
       text={t("filingDuty.because")}
     >
-      <Reasons texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
+      <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
     </Callout>
   );
 }
@@ -76,7 +76,7 @@ export function PaymentDueNotice({ view }: ReturnScreenProps): ReactElement | nu
   const mayLeadToAdvancePayments = -estimate.resultCents >= ADVANCE_PAYMENT_MINIMUM_CENTS;
   return (
     <Callout tone="accent" icon="help-circle-outline" title={t("paymentDue.title")}>
-      <Reasons
+      <ReasonList
         texts={listPaymentReasons(estimate, view.visibleAnswers).map((reason) => t(`paymentDue.reasons.${reason}`))}
       />
       <Text variant="caption" color="textSecondary">

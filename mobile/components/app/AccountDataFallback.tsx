@@ -7,7 +7,7 @@ import { useConnection } from "@/lib/hooks/useEnvironment";
 
 import { FailureState } from "./FailureState";
 
-/** Stands in for a screen's content until the account's first refresh has succeeded. */
+/** Replaces a screen's content until the account's first refresh has succeeded. */
 export function AccountDataFallback(): ReactElement {
   const refresh = useAction(useAccount().sync.refreshAccount);
   const { isOnline, hasSyncError } = useConnection((state) => state);

@@ -2,14 +2,14 @@ import { Stack, useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, type Context, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, Screen, Skeleton } from "@/components/ui";
+import { Button, EmptyState, Screen } from "@/components/ui";
 import type { Client } from "@/lib/api/client";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnChanges } from "@/lib/hooks/useLiveUpdates";
 import { useRequest } from "@/lib/hooks/useRequest";
 import type { OpenedCase } from "@/lib/hooks/useStaffCase";
 
-import { FailureState } from "./FailureState";
+import { RequestFallback } from "./RequestFallback";
 
 interface CaseLayoutProps<Case> {
   context: Context<OpenedCase<Case> | null>;
@@ -40,10 +40,8 @@ export function CaseLayout<Case>({ context: CaseContext, fetchCase }: CaseLayout
         <EmptyState illustration="alert" title={t("case.goneTitle")} text={t("case.goneText")}>
           <Button variant="secondary" label={t("common.back")} onPress={router.back} />
         </EmptyState>
-      ) : errorCode ? (
-        <FailureState errorCode={errorCode} onRetry={retry} />
       ) : (
-        <Skeleton />
+        <RequestFallback errorCode={errorCode} onRetry={retry} />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { Column, ErrorCallout, Text, TextButton } from "@/components/ui";
 import { showToast } from "@/lib/feedback/showToast";
 import { useAction } from "@/lib/hooks/useAction";
 
-// A new code ends the earlier one, which needs time to arrive.
+// A new code invalidates the earlier one, which needs time to arrive.
 const RESEND_DELAY_MS = 30_000;
 
 export function ResendButton({ requestCode }: { requestCode: () => Promise<void> }): ReactElement {

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import {
   Button,
@@ -13,7 +13,6 @@ import {
   ListRow,
   Screen,
   Section,
-  Skeleton,
   Spinner,
 } from "@/components/ui";
 import { downloadInvoice, fetchInvoices } from "@/lib/api/payments";
@@ -58,12 +57,7 @@ function Invoices({ view: { id, serverCopy } }: ReturnScreenProps): ReactElement
     useCallback(() => fetchInvoices(client, id), [client, id]),
     serverCopy.updatedAt,
   );
-  if (!request.result)
-    return request.errorCode ? (
-      <FailureState errorCode={request.errorCode} onRetry={request.retry} />
-    ) : (
-      <Skeleton rowCount={1} />
-    );
+  if (!request.result) return <RequestFallback errorCode={request.errorCode} onRetry={request.retry} rowCount={1} />;
   if (request.result.length === 0) return <Footnote text={t("billing.noInvoices")} />;
   return (
     <Section title={t("billing.invoices")}>

@@ -5,7 +5,7 @@ import type { TaxReturn } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 
-import { AmountRow, FeeLines } from "./FeeLines";
+import { FeeLines, FeeRow } from "./FeeLines";
 
 /** The fee, how it comes about, and what is left of it after the payments. */
 export function FeeCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
@@ -30,7 +30,7 @@ export function FeeCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement |
       {paidCents !== 0 && (
         <>
           <Divider />
-          <AmountRow label={t("fee.paid")} amountCents={-paidCents} />
+          <FeeRow label={t("fee.paid")} amountCents={-paidCents} />
           <FigureRow
             align="center"
             figure={

@@ -5,7 +5,7 @@ import type { FeeLine } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 
-export function AmountRow({ label, amountCents }: { label: string; amountCents: number }): ReactElement {
+export function FeeRow({ label, amountCents }: { label: string; amountCents: number }): ReactElement {
   return (
     <FigureRow
       figure={
@@ -28,7 +28,7 @@ export function FeeLines({ lines, isAssessed }: { lines: FeeLine[]; isAssessed?:
   return (
     <Column gap="sm">
       {lines.map((line) => (
-        <AmountRow
+        <FeeRow
           key={line.kind}
           label={t(`fee.lines.${line.kind}`, { ...line, context })}
           amountCents={line.amountCents}

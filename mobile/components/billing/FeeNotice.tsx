@@ -6,6 +6,7 @@ import type { TaxReturn } from "@/lib/api/types";
 import { findLastAttempt } from "@/lib/returns/status";
 
 import { FeeCard } from "./FeeCard";
+import { PaymentFailedNotice } from "./PaymentFailedNotice";
 
 /** Where the fee of a filed return stands. */
 export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
@@ -27,14 +28,7 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
     case "pay":
       return (
         <>
-          {findLastAttempt(taxReturn)?.state === "failed" && (
-            <Callout
-              tone="error"
-              icon="close-circle-outline"
-              title={t("payment.failedTitle")}
-              text={t("payment.failedText")}
-            />
-          )}
+          {findLastAttempt(taxReturn)?.state === "failed" && <PaymentFailedNotice />}
           <FeeCard taxReturn={taxReturn} />
         </>
       );

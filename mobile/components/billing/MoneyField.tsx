@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { getAffixes } from "@/components/interview/inputProps";
+import { getCurrencyAffix } from "@/components/interview/inputProps";
 import { TextField, type TextFieldProps } from "@/components/ui";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
@@ -10,7 +10,7 @@ import { parseMoneyInput } from "@/lib/input/amounts";
 export function MoneyField(
   props: TextFieldProps & { value: string; onChangeText: (text: string) => void },
 ): ReactElement {
-  const { t, language } = useText();
+  const { language } = useText();
 
   function formatInput(): void {
     const cents = parseMoneyInput(props.value.trim());
@@ -19,7 +19,7 @@ export function MoneyField(
 
   return (
     <TextField
-      {...getAffixes({ kind: "money", unit: null }, language, t)}
+      {...getCurrencyAffix(language)}
       inputMode="decimal"
       enterKeyHint="done"
       onBlur={formatInput}

@@ -2,7 +2,7 @@ import type { FormikProps } from "formik";
 import type { ReactElement } from "react";
 
 import { getAffixes, getInputProps } from "@/components/interview/inputProps";
-import { CheckboxRow, ChoiceCard, Column, Grid, Text, TextField } from "@/components/ui";
+import { CheckboxRow, ChoiceCard, Column, Grid, Hint, Text, TextField } from "@/components/ui";
 import type { Asset, VatAnswers } from "@/lib/api/types";
 import { ASSET_FIELDS_BY_NAME, type AssetFieldName, type AssetInputs } from "@/lib/business/assetForm";
 import { USEFUL_LIFE_YEAR_COUNTS } from "@/lib/generated/statutoryValues";
@@ -16,14 +16,6 @@ interface AssetFieldsProps {
   formik: FormikProps<AssetInputs>;
   vatStatus: VatAnswers["status"];
   year: number;
-}
-
-function Hint({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" color="textSecondary">
-      {text}
-    </Text>
-  );
 }
 
 export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): ReactElement {

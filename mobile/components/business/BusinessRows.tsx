@@ -12,7 +12,7 @@ import { getPersonName } from "@/lib/returns/descriptions";
 import { isMarried } from "@/lib/returns/view";
 import { PERSON_ROLES, type PersonRole } from "@/lib/tax/types";
 
-/** Leads to a person's VAT. It requires that the person has a VAT summary. */
+/** Links to a person's VAT. It requires that the person has a VAT summary. */
 export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole }): ReactElement {
   const { t } = useText();
   const router = useRouter();
@@ -27,7 +27,7 @@ export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole })
   );
 }
 
-/** Leads to the statement of each business that keeps records, and to each VAT return. */
+/** Links to the statement of each business that keeps records, and to each VAT return. */
 export function BusinessRows({ view }: ReturnScreenProps): ReactElement | null {
   const { t } = useText();
   const router = useRouter();

@@ -1,8 +1,9 @@
 import { Fragment, useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
+import { ShareButton } from "@/components/app/ShareButton";
 import { TransactionExportButton } from "@/components/transactions/TransactionExportButton";
-import { Button, Callout, ErrorCallout, Section, Skeleton, Text } from "@/components/ui";
+import { Callout, Section, Text } from "@/components/ui";
 import { fetchStatements } from "@/lib/api/statements";
 import type { Business } from "@/lib/api/types";
 import { getBusinessName } from "@/lib/business/descriptions";
@@ -38,14 +39,7 @@ function BusinessSection({ returnId, businessId, business, year }: BusinessSecti
           <AssetList business={business} year={year} />
         </Section>
       )}
-      <ErrorCallout message={pdf.errorMessage} />
-      <Button
-        variant="secondary"
-        icon="share-outline"
-        label={t("business.statement.share")}
-        isLoading={pdf.isRunning}
-        onPress={pdf.run}
-      />
+      <ShareButton label={t("business.statement.share")} action={pdf} />
       {business.recordKeeping === "transactions" && (
         <TransactionExportButton returnId={returnId} businessId={businessId} />
       )}
@@ -68,7 +62,7 @@ export function BusinessStatements({ returnId }: { returnId: string }): ReactEle
   const { result, errorCode, retry } = useRequest(
     useCallback(() => fetchStatements(client, returnId), [client, returnId]),
   );
-  if (!result) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
+  if (!result) return <RequestFallback errorCode={errorCode} onRetry={retry} />;
 
   const { year, owners } = result;
   return (

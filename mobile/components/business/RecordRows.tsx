@@ -7,7 +7,7 @@ import { useText } from "@/lib/hooks/useText";
 
 import type { BusinessScreenProps } from "./BusinessRoute";
 
-/** Leads to the transactions and the assets of a business. children are further rows. */
+/** Links to the transactions and the assets of a business. children are further rows. */
 export function RecordRows({ view, entry, children }: BusinessScreenProps & { children: ReactNode }): ReactElement {
   const { t } = useText();
   const router = useRouter();

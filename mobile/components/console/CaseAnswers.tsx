@@ -34,7 +34,7 @@ export function CaseAnswers(): ReactElement {
   const groups = listSummaryGroups(view, language, t);
   const notes = listShownNotes(serverCopy);
   const unplacedNotes = listUnplacedNotes(notes, groups);
-  // A filer's refusal is easy to miss far down among the answers, so every task stands at the top.
+  // A filer's refusal is easy to miss far down among the answers, so every task is listed first.
   const leadingNotes = notes.filter((note) => note.kind !== "comment" || unplacedNotes.includes(note));
   const inlineNotes = notes.filter((note) => !leadingNotes.includes(note));
 

@@ -1,20 +1,8 @@
 import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
-import {
-  Badge,
-  Button,
-  Column,
-  EmptyState,
-  Icon,
-  List,
-  PageThumbnail,
-  Row,
-  RowFrame,
-  Skeleton,
-  Text,
-} from "@/components/ui";
+import { RequestFallback } from "@/components/app/RequestFallback";
+import { Badge, Button, Column, EmptyState, Icon, List, PageThumbnail, Row, RowFrame, Text } from "@/components/ui";
 import { getCasePath, getNotePath } from "@/lib/advisor/routes";
 import { downloadThumbnail } from "@/lib/api/documents";
 import type { StoredDocument } from "@/lib/api/types";
@@ -63,7 +51,7 @@ export function CaseDocuments(): ReactElement {
   const router = useRouter();
   const { view } = useAdvisorCase();
   const { result: documents, errorCode, retry } = useCaseDocuments();
-  if (!documents) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />;
+  if (!documents) return <RequestFallback errorCode={errorCode} onRetry={retry} rowCount={2} />;
   return (
     <>
       {documents.length === 0 ? (

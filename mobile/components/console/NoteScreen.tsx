@@ -13,6 +13,7 @@ import { MAX_NOTE_LENGTH } from "@/lib/generated/limits";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useAdvisorCase, useCaseAction } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
+import { describeInputError } from "@/lib/input/fields";
 import { dropValidFields, validateRequiredText } from "@/lib/input/requiredText";
 import { isLocked } from "@/lib/returns/status";
 import { listSummaryGroups } from "@/lib/returns/summary";
@@ -33,7 +34,7 @@ export function NoteScreen(): ReactElement {
   const question = findQuestion(view.steps, answerPath);
   const canPropose = !!question && isProposable(question.field) && !isLocked(view.serverCopy);
   const kinds: AdvisorNote["kind"][] = ["comment", "documentRequest", ...(canPropose ? ["proposal" as const] : [])];
-  const [selectedKind, setKind] = useState(initialKind);
+  const [selectedKind, setSelectedKind] = useState(initialKind);
   const kind = kinds.includes(selectedKind) ? selectedKind : "comment";
   // It stays the same for a retry, so that a note whose response was lost is not added twice.
   const [id] = useState(services.createId);
@@ -42,7 +43,7 @@ export function NoteScreen(): ReactElement {
   function validateProposal(input: ProposalInput): string | undefined {
     if (kind !== "proposal" || !question) return undefined;
     const { value, error } = parseProposalInput(input, question.field, view.year);
-    if (error) return t(`validation.${error.key}`, { ...error.values });
+    if (error) return describeInputError(error, t);
     if (value === null) return t("form.required");
     return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view))
       ? t("case.note.unchanged")
@@ -84,7 +85,7 @@ export function NoteScreen(): ReactElement {
         label={t("case.note.kind")}
         options={kinds.map((value) => ({ value, label: t(`case.note.${value}.tab`) }))}
         value={kind}
-        onChange={setKind}
+        onChange={setSelectedKind}
       />
       {kind === "proposal" && question && (
         <ProposalField

@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import { StatusBadge } from "@/components/returns/StatusBadge";
 import {
   Avatar,
@@ -14,7 +14,6 @@ import {
   Row,
   RowFrame,
   ScreenFrame,
-  Skeleton,
   Text,
   TextField,
   CountTiles,
@@ -79,7 +78,7 @@ export function QueueScreen(): ReactElement {
   const { entries, counts, errorCode, retry, loadMore } = useQueue(state, search);
 
   function renderEmptyState(): ReactElement {
-    if (!entries) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
+    if (!entries) return <RequestFallback errorCode={errorCode} onRetry={retry} />;
     const key = search ? "queue.noMatch" : `queue.states.${state}`;
     return (
       <EmptyState

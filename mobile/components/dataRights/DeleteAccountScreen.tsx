@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Button, Heading, List, Screen, Section, Skeleton } from "@/components/ui";
+import { Button, Heading, List, Screen, Section } from "@/components/ui";
 import { fetchDeletionSummary } from "@/lib/api/dataRights";
 import { describePendingDeletion } from "@/lib/dataRights/descriptions";
 import { useAccountState } from "@/lib/hooks/useAccount";
@@ -29,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
   if (!summary) {
     return (
       <Screen title={t("deletion.open")} onBack={router.back}>
-        {errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}
+        <RequestFallback errorCode={errorCode} onRetry={retry} />
       </Screen>
     );
   }

@@ -23,13 +23,13 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
   const { client } = useEnvironment();
   const { store } = useAccount();
   const documentCount = useDocumentState(({ documentsById }) => listDocuments(documentsById, id).length);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(async () => {
     await deleteTaxReturn(client, id).catch((error: unknown) => {
       // An earlier attempt or another device has deleted it.
       if (getErrorCode(error) !== "notFound") throw error;
     });
-    setIsAsking(false);
+    setIsConfirming(false);
     router.dismissTo("/");
     removeCachedReturn(store, id);
     showToast(t("returnDeletion.done", { year }));
@@ -48,13 +48,13 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
         icon="trash-outline"
         color="error"
         label={t("returnDeletion.open")}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <Sheet
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t(isPaying ? "returnDeletion.payingTitle" : "returnDeletion.title", { year })}
         text={isPaying ? t("returnDeletion.payingText") : consequences.filter(Boolean).join("\n\n")}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsConfirming(false)}
       >
         {!isPaying && (
           <OnlineButton variant="danger" label={t("returnDeletion.confirm")} action={deletion} onPress={deletion.run} />
@@ -62,7 +62,7 @@ export function DeleteReturnButton({ view: { id, year, serverCopy } }: ReturnScr
         <Button
           variant="secondary"
           label={t(isPaying ? "common.close" : "common.cancel")}
-          onPress={() => setIsAsking(false)}
+          onPress={() => setIsConfirming(false)}
         />
       </Sheet>
     </>

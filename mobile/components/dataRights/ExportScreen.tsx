@@ -2,9 +2,9 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Callout, EmptyState, Heading, List, ListRow, Screen, Section, Skeleton, Spinner } from "@/components/ui";
+import { Callout, EmptyState, Heading, List, ListRow, Screen, Section, Spinner } from "@/components/ui";
 import { requestExport } from "@/lib/api/dataRights";
 import { useAction } from "@/lib/hooks/useAction";
 import { useDataExport } from "@/lib/hooks/useDataExport";
@@ -60,7 +60,9 @@ export function ExportScreen(): ReactElement {
 
   if (!result || (errorCode && result.state === "preparing")) {
     return (
-      <Screen {...header}>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</Screen>
+      <Screen {...header}>
+        <RequestFallback errorCode={errorCode} onRetry={retry} />
+      </Screen>
     );
   }
   const { state, sizeBytes, expiresAt } = result;

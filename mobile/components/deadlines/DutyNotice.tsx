@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Reasons } from "@/components/advice/FilingNotices";
+import { ReasonList } from "@/components/advice/FilingNotices";
 import { Callout, Text, TextButton } from "@/components/ui";
 import { isLate } from "@/lib/deadlines/schedule";
 import { useText } from "@/lib/hooks/useText";
@@ -40,7 +40,7 @@ export function DutyNotice({ schedule, today }: ScheduleProps): ReactElement {
     const adviceKey = dueDates.advised < today ? "advisorCanFile" : "advisorExtends";
     return (
       <Callout tone={isLate(schedule, today) ? "error" : "info"} title={t("deadlines.duty.compulsoryTitle", { year })}>
-        <Reasons texts={serverCopy.filingDutyReasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
+        <ReasonList texts={serverCopy.filingDutyReasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
         <Text variant="caption" color="textSecondary">
           {isOverdue(serverCopy)
             ? t(`deadlines.duty.${adviceKey}`, { dueDate: dueDates.advised, feeCents: serverCopy.minAdvisorFeeCents })

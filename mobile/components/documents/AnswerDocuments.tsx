@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "@/components/interview/QuestionLayout";
-import { Column, List, ListRow, Section, TextButton } from "@/components/ui";
+import { Column, List, TextButton } from "@/components/ui";
 import { listStepTargets, type LinkTarget } from "@/lib/documents/links";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useDocumentPicker } from "@/lib/hooks/useDocumentPicker";
@@ -11,6 +11,7 @@ import { isWithinPath } from "@/lib/interview/paths";
 import type { CachedDocument } from "@/lib/store/documentStore";
 
 import { DocumentRow } from "./DocumentRow";
+import { ExistingDocuments } from "./ExistingDocuments";
 import { PickerNotice } from "./PickerNotice";
 import { SourceSheet } from "./SourceSheet";
 import { hasScanOffer } from "./StatementScanOffer";
@@ -48,21 +49,7 @@ function AttachButton({ returnId, target, unlinkedDocuments }: AttachmentProps):
       <PickerNotice picker={picker} />
       <TextButton icon="attach-outline" label={label} onPress={picker.openSheet} />
       <SourceSheet picker={picker} title={label}>
-        {unlinkedDocuments.length > 0 && (
-          <Section title={t("documents.attach.existing")}>
-            <List>
-              {unlinkedDocuments.slice(0, MAX_SUGGESTION_COUNT).map(({ id, name, type }) => (
-                <ListRow
-                  key={id}
-                  icon="link-outline"
-                  title={name}
-                  description={t(`documents.types.${type}`)}
-                  onPress={() => linkDocument(id)}
-                />
-              ))}
-            </List>
-          </Section>
-        )}
+        <ExistingDocuments documents={unlinkedDocuments.slice(0, MAX_SUGGESTION_COUNT)} onSelect={linkDocument} />
       </SourceSheet>
     </>
   );

@@ -46,7 +46,7 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
     documents.deleteDocument(id);
   }
 
-  const facts = [
+  const metadataTexts = [
     document.pageCount > 1 && t("documents.details.pageCount", { count: document.pageCount }),
     formatFileSize(document.sizeBytes, language),
     t("documents.details.addedOn", { date: document.createdAt }),
@@ -99,7 +99,7 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
         />
       </Column>
       <LinkRows view={view} document={document} />
-      <Footnote text={facts.filter(Boolean).join(" · ")} />
+      <Footnote text={metadataTexts.filter(Boolean).join(" · ")} />
       <ConfirmationSheet
         isVisible={isConfirming}
         title={t("documents.delete.title", { name })}

@@ -3,8 +3,9 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailureState } from "@/components/app/FailureState";
+import { StaleDataNotice } from "@/components/app/StaleDataNotice";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, Column, EmptyState, SectionedList, Skeleton, TextButton } from "@/components/ui";
+import { Column, EmptyState, SectionedList, Skeleton } from "@/components/ui";
 import { MAX_DOCUMENT_COUNT } from "@/lib/documents/limits";
 import { findLinkTarget, listLinkTargets } from "@/lib/documents/links";
 import { getDocumentPath } from "@/lib/documents/routes";
@@ -60,9 +61,7 @@ export function DocumentList({ view }: ReturnScreenProps): ReactElement {
             <SourceButtons picker={picker} />
             <PickerNotice picker={picker} />
             {isOnline && !!refresh.errorCode && (isLoaded || documents.length > 0) && (
-              <Callout tone="accent" icon="sync-outline" text={t("documents.stale")}>
-                <TextButton isSmall label={t("common.retry")} onPress={refresh.retry} />
-              </Callout>
+              <StaleDataNotice text={t("documents.stale")} onRetry={refresh.retry} />
             )}
           </Column>
         }

@@ -7,7 +7,7 @@ import { getViewerPath } from "@/lib/documents/routes";
 import { usePageUri, useThumbnailUri } from "@/lib/hooks/useDocuments";
 import type { CachedDocument } from "@/lib/store/documentStore";
 
-/** The first page, which opens the viewer. The thumbnail stands in while it loads and offline. */
+/** The first page, which opens the viewer. The thumbnail replaces it while it loads and offline. */
 export function DocumentPreview({ document }: { document: CachedDocument }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();

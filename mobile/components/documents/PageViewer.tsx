@@ -47,9 +47,9 @@ interface PageViewerProps {
   name: string;
   pageCount: number;
   loadPageUri: LoadPageUri;
-  /** Stands in the header. */
+  /** Rendered in the header. */
   action?: ReactNode;
-  /** Stands above the page. */
+  /** Rendered above the page. */
   notice?: ReactNode;
 }
 

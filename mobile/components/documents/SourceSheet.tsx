@@ -17,7 +17,7 @@ interface SourceSheetProps {
   title: string;
   text?: string;
   sources?: FileSource[];
-  /** Stands below the sources. */
+  /** Rendered below the sources. */
   children?: ReactNode;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { getCurrencyAffix } from "@/components/interview/inputProps";
 import { Column, Icon, Row, Text, TextField, type TextFieldProps } from "@/components/ui";
 import { isUnclear, type StatementLine } from "@/lib/documents/statementFields";
 import { useText } from "@/lib/hooks/useText";
@@ -20,7 +21,7 @@ export function StatementLineField({ line, replacedCents, ...inputProps }: State
     <Column gap="xs">
       <TextField
         {...inputProps}
-        {...(language === "de" ? { suffix: "€" } : { prefix: "€" })}
+        {...getCurrencyAffix(language)}
         label={target ? getFieldLabel(target.step, target.field, t) : t(`documents.check.lines.${option}`, { number })}
         accessibilityHint={inputProps.error ?? mark}
         inputMode="decimal"

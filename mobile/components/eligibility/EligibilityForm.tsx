@@ -3,7 +3,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UpdateNotice } from "@/components/app/UpdateNotice";
-import { BlockMessage, ExportButton } from "@/components/returns/BlockMessage";
+import { BlockMessage } from "@/components/returns/BlockMessage";
+import { ExportButton } from "@/components/returns/ExportButton";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Button, ChoiceTile, EmptyState, Grid, Heading, ScreenBody, Section, SegmentedControl } from "@/components/ui";
 import { createTaxReturn } from "@/lib/api/taxReturns";

@@ -1,7 +1,8 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Button, ErrorCallout, List, ListRow, Section } from "@/components/ui";
+import { ShareButton } from "@/components/app/ShareButton";
+import { List, ListRow, Section } from "@/components/ui";
 import { downloadReturnPdf } from "@/lib/api/submissions";
 import type { FilingStatus } from "@/lib/api/types";
 import { getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
@@ -18,18 +19,7 @@ function PdfButton({ view: { id, year } }: { view: ReturnView }): ReactElement {
   const sharing = useAction(async () =>
     services.shareFile(`Steuererklaerung-${year}.pdf`, await downloadReturnPdf(client, id), "application/pdf"),
   );
-  return (
-    <>
-      <ErrorCallout message={sharing.errorMessage} />
-      <Button
-        variant="secondary"
-        icon="share-outline"
-        label={t("filings.sharePdf")}
-        isLoading={sharing.isRunning}
-        onPress={sharing.run}
-      />
-    </>
-  );
+  return <ShareButton label={t("filings.sharePdf")} action={sharing} />;
 }
 
 /** Each filing that was sent, with its outcome and receipt. A filed return also offers its PDF. */

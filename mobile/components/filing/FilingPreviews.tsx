@@ -12,7 +12,7 @@ import type { ReturnView } from "@/lib/returns/view";
 
 import { QuestionLink } from "./QuestionLink";
 
-// One changed answer changes its sums too. The first fields are the telling ones.
+// One changed answer changes its sums too. The first fields show the cause.
 const MAX_CHANGE_COUNT = 3;
 
 function ChangedFilingNotice({ view, filing }: { view: ReturnView; filing: FilingPreview }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { TextButton } from "@/components/ui";
-import { findQuestion } from "@/lib/filing/problems";
+import { findNearestQuestion } from "@/lib/filing/problems";
 import { useText } from "@/lib/hooks/useText";
 import { describeAnswerPath, getPageText } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
@@ -12,10 +12,10 @@ interface QuestionLinkProps {
   onOpen: (stepKey: string) => void;
 }
 
-/** Leads to the question behind a field. Renders nothing if there is none. */
+/** Links to the source question of a field. Renders nothing if there is none. */
 export function QuestionLink({ view, answerPath, onOpen }: QuestionLinkProps): ReactElement | null {
   const { t } = useText();
-  const question = findQuestion(view.steps, answerPath);
+  const question = findNearestQuestion(view.steps, answerPath);
   if (!question) return null;
   const label = describeAnswerPath(question.path, view, t) || getPageText(question.step, "title", view, t);
   return <TextButton isSmall icon="create-outline" label={label} onPress={() => onOpen(question.step.key)} />;

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Skeleton, Timeline, type TimelineEntry } from "@/components/ui";
+import { Timeline, type TimelineEntry } from "@/components/ui";
 import { fetchTimeline } from "@/lib/api/taxReturns";
 import type { TaxReturn } from "@/lib/api/types";
 import { useAccount } from "@/lib/hooks/useAccount";
@@ -43,8 +43,7 @@ export function StatusTimeline({ view }: ReturnScreenProps): ReactElement {
     }, [client, id, store]),
     serverCopy.updatedAt,
   );
-  if (view.timeline.length === 0)
-    return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
+  if (view.timeline.length === 0) return <RequestFallback errorCode={errorCode} onRetry={retry} />;
 
   const remainingEntries = listRemainingSteps(serverCopy).map((step, index): TimelineEntry => ({
     title: t(`timeline.steps.${step}.title`),

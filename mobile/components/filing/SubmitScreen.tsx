@@ -11,7 +11,7 @@ import { useFilings } from "@/lib/hooks/useFilings";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
-import { parseTaxId } from "@/lib/input/fields";
+import { describeInputError, parseTaxId } from "@/lib/input/fields";
 import { formatIban, formatTaxId } from "@/lib/input/identifiers";
 import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath, getCorrectionPath } from "@/lib/returns/routes";
@@ -84,7 +84,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   const { sync } = useAccount();
   const { filingHash, nextAction, advisorReview } = view.serverCopy;
   // On an advisor plan, this screen takes the consent and the advisor sends.
-  const wording = advisorReview ? { context: "advisor", advisor: advisorReview.advisorName } : {};
+  const textOptions = advisorReview ? { context: "advisor", advisor: advisorReview.advisorName } : {};
   const savedTaxId = view.answers.taxpayer?.taxId ?? "";
   // Null while the input shows the saved tax ID.
   const [typedTaxId, setTypedTaxId] = useState<string | null>(null);
@@ -126,7 +126,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
     <>
       {canSend && isConsentMissing && <Footnote text={t("submit.consentMissing")} />}
       <OnlineButton
-        label={t("submit.send", wording)}
+        label={t("submit.send", textOptions)}
         action={submission}
         isDisabled={!canSend || isConsentMissing || taxIdError !== undefined}
         hasPendingEdits={view.pendingEdits.length > 0}
@@ -136,7 +136,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>
-      <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", wording)} />
+      <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", textOptions)} />
       <FilingPreviews view={view} request={filings} />
       <Section title={t("submit.detailsTitle")}>
         <FilingDetails view={view} />
@@ -144,7 +144,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
       <TextField
         label={t("pages.taxId.fields.taxId")}
         value={typedTaxId ?? formatTaxId(savedTaxId)}
-        error={taxIdError && t(`validation.${taxIdError.key}`)}
+        error={taxIdError && describeInputError(taxIdError, t)}
         onChangeText={changeTaxId}
         inputMode="numeric"
         enterKeyHint="done"
@@ -152,14 +152,14 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
       <PrivacyNotices />
       {filings.result && (
         <CheckboxRow
-          label={t("submit.consent", wording)}
+          label={t("submit.consent", textOptions)}
           isSelected={hasConsent}
           onPress={() => setConsentedHash(hasConsent ? null : filingHash)}
         />
       )}
       {filings.result && isMarried(view) && (
         <CheckboxRow
-          label={t("submit.spouseConsent", { ...wording, name: getPersonName("spouse", view, t) })}
+          label={t("submit.spouseConsent", { ...textOptions, name: getPersonName("spouse", view, t) })}
           isSelected={hasSpouseConsent}
           onPress={() => setSpouseConsentedHash(hasSpouseConsent ? null : filingHash)}
         />

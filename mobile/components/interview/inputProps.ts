@@ -37,7 +37,11 @@ export function getInputProps(field: Field): InputProps {
   return { autoComplete, ...PROPS_BY_KIND[field.kind] };
 }
 
-export function getAffixes(field: Pick<Field, "kind" | "unit">, language: Language, t: TFunction): InputProps {
-  if (field.kind === "money") return language === "de" ? { suffix: "€" } : { prefix: "€" };
+export function getCurrencyAffix(language: Language): InputProps {
+  return language === "de" ? { suffix: "€" } : { prefix: "€" };
+}
+
+export function getAffixes(field: Field, language: Language, t: TFunction): InputProps {
+  if (field.kind === "money") return getCurrencyAffix(language);
   return field.unit ? { suffix: t(`interview.units.${field.unit}`, { count: 2 }) } : {};
 }

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getCasePath } from "@/lib/advisor/routes";
 import { useThread } from "@/lib/hooks/useThreads";
 
 import { ReturnLink } from "./ReturnLink";
@@ -10,7 +11,7 @@ import { ThreadScreen } from "./ThreadScreen";
 export function AdvisorThreadScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const casePath = `/cases/${id}`;
+  const casePath = getCasePath(id);
   return (
     <ThreadScreen
       threadId={id}

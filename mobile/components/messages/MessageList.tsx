@@ -104,7 +104,7 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
             </Column>
           ) : null,
         }}
-        // The chat's own input does not follow Android's keyboard, so Composer stands in ChatFrame instead.
+        // The chat's own input does not follow Android's keyboard, so ChatFrame renders Composer instead.
         customBottomComponent={() => null}
         onSendPress={() => undefined}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { StatusBadge } from "@/components/returns/StatusBadge";
 import { LinkStrip, StripItem, Text } from "@/components/ui";
+import { getSupportCasePath } from "@/lib/advisor/routes";
 import { fetchFilerReturns } from "@/lib/api/messages";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
@@ -35,7 +36,7 @@ function FilerReturns({ threadId }: { threadId: string }): ReactElement {
   return (
     <LinkStrip>
       {result.map(({ id, year, status }) => (
-        <StripItem key={id} onPress={() => router.push(`/support-cases/${id}`)}>
+        <StripItem key={id} onPress={() => router.push(getSupportCasePath(id))}>
           <Text variant="strong" isTabular>
             {year}
           </Text>

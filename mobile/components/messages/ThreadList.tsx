@@ -2,8 +2,9 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FailureState } from "@/components/app/FailureState";
-import { Callout, Column, PagedList, Skeleton, TextButton } from "@/components/ui";
+import { RequestFallback } from "@/components/app/RequestFallback";
+import { StaleDataNotice } from "@/components/app/StaleDataNotice";
+import { Callout, Column, PagedList, TextButton } from "@/components/ui";
 import { useConnection } from "@/lib/hooks/useEnvironment";
 import { useMessages, useOutboxState } from "@/lib/hooks/useMessages";
 import { useThreadList } from "@/lib/hooks/useThreads";
@@ -31,9 +32,7 @@ export function ThreadList({ name, emptyState, header, footer }: ThreadListProps
   );
 
   const staleNotice = isOnline && !!list && !!refresh.errorCode && (
-    <Callout tone="accent" icon="sync-outline" text={t("documents.stale")}>
-      <TextButton isSmall label={t("common.retry")} onPress={refresh.retry} />
-    </Callout>
+    <StaleDataNotice text={t("documents.stale")} onRetry={refresh.retry} />
   );
   const failureNotice = !!list && !!failedMessage && (
     <Callout tone="error" icon="alert-circle-outline" text={t("messages.localStates.failed")}>
@@ -47,7 +46,7 @@ export function ThreadList({ name, emptyState, header, footer }: ThreadListProps
 
   function renderEmptyState(): ReactElement {
     if (list) return emptyState;
-    return refresh.errorCode ? <FailureState errorCode={refresh.errorCode} onRetry={refresh.retry} /> : <Skeleton />;
+    return <RequestFallback errorCode={refresh.errorCode} onRetry={refresh.retry} />;
   }
 
   return (

@@ -3,17 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailureState } from "@/components/app/FailureState";
-import {
-  Callout,
-  ChatFrame,
-  Column,
-  EmptyState,
-  HeaderTitle,
-  ScreenBody,
-  ScreenFrame,
-  Spinner,
-  TextButton,
-} from "@/components/ui";
+import { StaleDataNotice } from "@/components/app/StaleDataNotice";
+import { Callout, ChatFrame, Column, EmptyState, HeaderTitle, ScreenBody, ScreenFrame, Spinner } from "@/components/ui";
 import { useConnection } from "@/lib/hooks/useEnvironment";
 import { useUser } from "@/lib/hooks/useMessages";
 import type { OpenThread } from "@/lib/hooks/useThreads";
@@ -24,9 +15,9 @@ import { MessageList, type NoteOptions } from "./MessageList";
 
 interface ThreadScreenProps extends ComposerProps, NoteOptions {
   openThread: OpenThread;
-  /** Stands in the header. */
+  /** Rendered in the header. */
   action?: ReactNode;
-  /** Stands beneath the header. */
+  /** Rendered beneath the header. */
   links?: ReactNode;
 }
 
@@ -77,9 +68,7 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
     <ScreenFrame title={renderTitle()} onBack={router.back} trailing={thread && action}>
       {thread && links}
       {isOnline && !isGone && !!refresh.errorCode && items.length > 0 && (
-        <Callout tone="accent" icon="sync-outline" text={t("messages.stale")}>
-          <TextButton isSmall label={t("common.retry")} onPress={refresh.retry} />
-        </Callout>
+        <StaleDataNotice text={t("messages.stale")} onRetry={refresh.retry} />
       )}
       <ChatFrame bottomBar={renderBottomBar()}>
         {items.length > 0 ? (

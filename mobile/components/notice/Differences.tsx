@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { Callout, Column, FigureRow, List, Section, Text } from "@/components/ui";
 import type { NoticeDifference } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { formatChange, getLineLabel, getLineText } from "@/lib/notice/descriptions";
+import { formatSignedMoney } from "@/lib/i18n/format";
+import { getLineLabel, getLineText } from "@/lib/notice/descriptions";
 import { hasFigures } from "@/lib/notice/notices";
 
 import type { NoticeProps } from "./NoticeRoute";
@@ -16,7 +17,7 @@ function EffectRow({ label, cents, isTotal }: { label: string; cents?: number; i
       figure={
         cents !== undefined && (
           <Text variant={variant} color={cents === 0 ? "text" : cents < 0 ? "error" : "success"} isTabular>
-            {formatChange(cents, language)}
+            {formatSignedMoney(cents, language)}
           </Text>
         )
       }

@@ -21,6 +21,7 @@ import type { LetterKind, TaxNotice } from "@/lib/api/types";
 import { getDocumentsPath } from "@/lib/documents/routes";
 import { useToday } from "@/lib/hooks/useDeadlines";
 import { useText } from "@/lib/hooks/useText";
+import { toggleOption } from "@/lib/interview/options";
 import { getLineLabel } from "@/lib/notice/descriptions";
 import type { LetterDraft } from "@/lib/notice/letterDraft";
 import { isAdverse } from "@/lib/notice/notices";
@@ -30,10 +31,6 @@ import { ObjectionDeadline } from "./ObjectionDeadline";
 
 interface FieldsProps extends ReturnScreenProps {
   formik: FormikProps<LetterDraft>;
-}
-
-function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 function RowText({ title, description }: { title: string; description: string }): ReactElement {
@@ -74,7 +71,7 @@ export function ObjectionFields({ view, formik, notice }: FieldsProps & { notice
               <CheckRow
                 key={key}
                 isSelected={!acceptedKeys.includes(key)}
-                onPress={() => formik.setFieldValue("acceptedKeys", toggleValue(acceptedKeys, key))}
+                onPress={() => formik.setFieldValue("acceptedKeys", toggleOption(acceptedKeys, key))}
               >
                 <RowText
                   title={getLineLabel(key, notice, view, t)}
@@ -165,7 +162,7 @@ export function EnclosureFields({
           <CheckRow
             key={id}
             isSelected={documentIds.includes(id)}
-            onPress={() => formik.setFieldValue("documentIds", toggleValue(documentIds, id))}
+            onPress={() => formik.setFieldValue("documentIds", toggleOption(documentIds, id))}
           >
             <RowText title={name} description={t(`documents.types.${type}`)} />
           </CheckRow>

@@ -1,10 +1,10 @@
 import { Redirect, useRouter } from "expo-router";
 import { useCallback, useMemo, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, Icon, List, ListRow, Screen, Section, Skeleton, Spinner, TextButton } from "@/components/ui";
+import { Callout, Icon, List, ListRow, Screen, Section, Spinner, TextButton } from "@/components/ui";
 import { downloadLetter, previewLetter } from "@/lib/api/notices";
 import type { Letter, LetterKind } from "@/lib/api/types";
 import { createFileName } from "@/lib/documents/descriptions";
@@ -121,8 +121,7 @@ function DraftPreview({ view, subject, draft }: PreviewProps & { draft: LetterDr
       onBack={router.back}
       footer={letter && <OnlineButton label={t("letters.share")} action={share} onPress={share.run} />}
     >
-      {!letter &&
-        (preview.errorCode ? <FailureState errorCode={preview.errorCode} onRetry={preview.retry} /> : <Skeleton />)}
+      {!letter && <RequestFallback errorCode={preview.errorCode} onRetry={preview.retry} />}
       {letter && (
         <>
           <Callout

@@ -18,12 +18,12 @@ const ROWS = [
 export function LetterRows({ view }: ReturnScreenProps): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const [askedKind, setAskedKind] = useState<LetterKind | null>(null);
+  const [pendingKind, setPendingKind] = useState<LetterKind | null>(null);
   if (!isFiled(view.serverCopy)) return null;
   const isIndividual = listNoticeRoles(view.serverCopy).length > 1;
 
   function openLetter(kind: LetterKind, role: NoticeRole): void {
-    setAskedKind(null);
+    setPendingKind(null);
     router.push(getLetterPath(view.id, kind, role));
   }
 
@@ -35,22 +35,22 @@ export function LetterRows({ view }: ReturnScreenProps): ReactElement | null {
             key={kind}
             icon={icon}
             title={t(`letters.${kind}.row`)}
-            onPress={() => (isIndividual ? setAskedKind(kind) : openLetter(kind, null))}
+            onPress={() => (isIndividual ? setPendingKind(kind) : openLetter(kind, null))}
           />
         ))}
       </List>
       <Sheet
-        isVisible={askedKind !== null}
+        isVisible={pendingKind !== null}
         title={t("letters.whoseTitle")}
         text={t("letters.whoseText")}
-        onClose={() => setAskedKind(null)}
+        onClose={() => setPendingKind(null)}
       >
         {(["taxpayer", "spouse"] as const).map((role) => (
           <Button
             key={role}
             variant="secondary"
             label={getFirstName(role, view)}
-            onPress={() => askedKind && openLetter(askedKind, role)}
+            onPress={() => pendingKind && openLetter(pendingKind, role)}
           />
         ))}
       </Sheet>

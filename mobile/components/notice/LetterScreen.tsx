@@ -2,11 +2,11 @@ import { Redirect, useRouter } from "expo-router";
 import { useFormik } from "formik";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
 import { bindField } from "@/components/app/formFields";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, Heading, ScreenBody, ScreenFrame, Skeleton } from "@/components/ui";
+import { Callout, Heading, ScreenBody, ScreenFrame } from "@/components/ui";
 import { fetchLetterDefaults } from "@/lib/api/notices";
 import { useDocumentRefresh, useDocuments } from "@/lib/hooks/useDocuments";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -82,7 +82,7 @@ function LetterEditor({ view, subject }: LetterProps): ReactElement {
   if (initialDraft) return <LetterForm view={view} subject={subject} initialDraft={initialDraft} />;
   return (
     <ScreenBody>
-      {defaults.errorCode ? <FailureState errorCode={defaults.errorCode} onRetry={defaults.retry} /> : <Skeleton />}
+      <RequestFallback errorCode={defaults.errorCode} onRetry={defaults.retry} />
     </ScreenBody>
   );
 }

@@ -111,7 +111,7 @@ function NoticeCheck({ view, notice }: NoticeProps): ReactElement {
     requestCorrection: getLetterPath(id, "correction", role),
   };
 
-  function takeStep(step: NoticeStep): void {
+  function openStep(step: NoticeStep): void {
     if (step === "finish") router.dismissTo(getReturnPath(id, "status"));
     else router.push(paths[step]);
   }
@@ -125,7 +125,7 @@ function NoticeCheck({ view, notice }: NoticeProps): ReactElement {
       title={t("notice.header", { year: view.year })}
       onBack={router.back}
       hero={<NoticeHero view={view} notice={notice} />}
-      footer={<Button label={getStepLabel(nextStep)} onPress={() => takeStep(nextStep)} />}
+      footer={<Button label={getStepLabel(nextStep)} onPress={() => openStep(nextStep)} />}
     >
       <NoticeAdvice view={view} notice={notice} />
       <Differences view={view} notice={notice} />
@@ -137,14 +137,14 @@ function NoticeCheck({ view, notice }: NoticeProps): ReactElement {
       {notice.refundCents < 0 && <Callout tone="accent" icon="card-outline" text={t("notice.check.payOnTime")} />}
       <List>
         {nextStep !== "enterFigures" && (
-          <ListRow icon="list-outline" title={getStepLabel("enterFigures")} onPress={() => takeStep("enterFigures")} />
+          <ListRow icon="list-outline" title={getStepLabel("enterFigures")} onPress={() => openStep("enterFigures")} />
         )}
-        <ListRow icon="create-outline" title={t("notice.correct")} onPress={() => takeStep("enterDate")} />
+        <ListRow icon="create-outline" title={t("notice.correct")} onPress={() => openStep("enterDate")} />
         {nextStep !== "object" && !!objectionDueDate && (
           <ListRow
             icon="document-text-outline"
             title={t(hasAdvisor(serverCopy) ? "notice.steps.objectAlone" : "notice.steps.object")}
-            onPress={() => takeStep("object")}
+            onPress={() => openStep("object")}
           />
         )}
       </List>

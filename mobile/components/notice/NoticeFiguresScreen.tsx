@@ -9,6 +9,7 @@ import { saveNotice } from "@/lib/api/notices";
 import type { FigureKey, FiledLine } from "@/lib/api/types";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
+import { describeInputError } from "@/lib/input/fields";
 import { dropValidFields } from "@/lib/input/requiredText";
 import { getLineLabel, getLineText } from "@/lib/notice/descriptions";
 import {
@@ -85,7 +86,7 @@ function FiguresForm({ view, notice }: NoticeProps): ReactElement {
 
   function validateLine(inputs: FigureInputs, line: FiledLine): [string, string | undefined] {
     const { error } = parseFigure(inputs[line.key], line);
-    return [line.key, error && t(`validation.${error.key}`, { ...error.values })];
+    return [line.key, error && describeInputError(error, t)];
   }
 
   const formik = useFormik({

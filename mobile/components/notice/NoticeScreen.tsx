@@ -15,7 +15,7 @@ import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount, type Language } from "@/lib/i18n/format";
 import { formatDateInput, parseDateInput } from "@/lib/input/dates";
-import { parseMoney } from "@/lib/input/fields";
+import { describeInputError, parseMoney } from "@/lib/input/fields";
 import { dropValidFields } from "@/lib/input/requiredText";
 import { getFirstName } from "@/lib/notice/descriptions";
 import { findNotice, getEstimatedRefund, isFiled, listMissingRoles, type NoticeRole } from "@/lib/notice/notices";
@@ -103,7 +103,7 @@ export function NoticeScreen({ view }: ReturnScreenProps): ReactElement {
     validate({ amount, date }) {
       const { error } = parseMoney(amount.trim(), MAX_AMOUNT_CENTS);
       return dropValidFields({
-        amount: error && t(`validation.${error.key}`, { ...error.values }),
+        amount: error && describeInputError(error, t),
         date: date.trim() && !parseDateInput(date) ? t("validation.date") : undefined,
       });
     },

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { Column, FigureRow, Text } from "@/components/ui";
 import type { TaxNotice } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { describeVerdict, formatChange, getLineLabel } from "@/lib/notice/descriptions";
+import { formatSignedMoney } from "@/lib/i18n/format";
+import { describeVerdict, getLineLabel } from "@/lib/notice/descriptions";
 
 /** A notice as it was when it was reported to the advisor's thread. */
 export function NoticeSummary({ notice }: { notice: TaxNotice }): ReactElement {
@@ -27,7 +28,7 @@ export function NoticeSummary({ notice }: { notice: TaxNotice }): ReactElement {
           figure={
             cents !== 0 && (
               <Text variant="captionStrong" isTabular>
-                {formatChange(cents, language)}
+                {formatSignedMoney(cents, language)}
               </Text>
             )
           }

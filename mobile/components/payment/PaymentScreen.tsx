@@ -3,9 +3,10 @@ import { useFormik } from "formik";
 import type { ReactElement } from "react";
 
 import { FeeCard } from "@/components/billing/FeeCard";
+import { PaymentFailedNotice } from "@/components/billing/PaymentFailedNotice";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, Callout, EmptyState, Footnote, Screen } from "@/components/ui";
+import { Button, EmptyState, Footnote, Screen } from "@/components/ui";
 import { createPayment } from "@/lib/api/payments";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
@@ -90,14 +91,7 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen {...header} footer={footer}>
-      {lastPayment?.state === "failed" && !payment.isRunning && (
-        <Callout
-          tone="error"
-          icon="close-circle-outline"
-          title={t("payment.failedTitle")}
-          text={t("payment.failedText")}
-        />
-      )}
+      {lastPayment?.state === "failed" && !payment.isRunning && <PaymentFailedNotice />}
       <FeeCard taxReturn={serverCopy} />
       <PaymentFields formik={formik} />
       <Footnote text={t(`payment.notes.${formik.values.type}`, { context })} />

@@ -20,7 +20,7 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { serverCopy } = view;
-  const [selectedId, setPlanId] = useState(serverCopy.planId);
+  const [selectedId, setSelectedId] = useState(serverCopy.planId);
   const { id: planId, hasAdvisor, feeCents } = plans.find(({ id }) => id === selectedId) ?? plans[0];
   const isCurrent = planId === serverCopy.planId;
   const selection = useReturnAction(
@@ -66,7 +66,7 @@ function PlanChoice({ view, plans }: PlanScreenProps): ReactElement {
           plan={plan}
           resultCents={resultCents}
           isSelected={plan.id === planId}
-          onPress={() => setPlanId(plan.id)}
+          onPress={() => setSelectedId(plan.id)}
         />
       ))}
       {serverCopy.advisorReview && !isCurrent && (

@@ -1,9 +1,9 @@
 import { Redirect, useRouter } from "expo-router";
 import { useCallback, type ComponentType, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { ScreenBody, ScreenFrame, Skeleton } from "@/components/ui";
+import { ScreenBody, ScreenFrame } from "@/components/ui";
 import { fetchPlans } from "@/lib/api/plans";
 import type { Plan } from "@/lib/api/types";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -35,7 +35,7 @@ export function PlansFrame({ view, title, body: Body }: PlansFrameProps): ReactE
         <Body view={view} plans={result} />
       ) : (
         <ScreenBody>
-          {errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />}
+          <RequestFallback errorCode={errorCode} onRetry={retry} rowCount={2} />
         </ScreenBody>
       )}
     </ScreenFrame>

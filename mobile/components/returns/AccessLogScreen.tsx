@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import {
   Column,
   EmptyState,
@@ -10,7 +10,6 @@ import {
   ScreenBody,
   ScreenFrame,
   SectionedList,
-  Skeleton,
   Text,
   type ListSection,
 } from "@/components/ui";
@@ -73,7 +72,9 @@ export function AccessLogScreen({ view: { id, serverCopy } }: ReturnScreenProps)
           }
         />
       ) : (
-        <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</ScreenBody>
+        <ScreenBody>
+          <RequestFallback errorCode={errorCode} onRetry={retry} />
+        </ScreenBody>
       )}
     </ScreenFrame>
   );

@@ -8,7 +8,7 @@ import { FilerNote, FilerNotes } from "@/components/advisor/FilerNotes";
 import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";
 import { BusinessNotices } from "@/components/business/StatementNotices";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
-import { ReturnExportButton } from "@/components/returns/BlockMessage";
+import { ReturnExportButton } from "@/components/returns/ExportButton";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ReturnNotices } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -16,7 +16,7 @@ import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Button, Callout, Heading, Screen } from "@/components/ui";
 import { listNotesAt, listShownNotes, listUnplacedNotes } from "@/lib/advisor/notes";
 import { confirmReview } from "@/lib/api/taxReturns";
-import { findQuestion, listFilingProblems } from "@/lib/filing/problems";
+import { findNearestQuestion, listFilingProblems } from "@/lib/filing/problems";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
@@ -46,7 +46,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
   const unplacedNotes = listUnplacedNotes(notes, groups);
   const isBlocked = view.blockReasons.length > 0;
   const problems = listFilingProblems(view);
-  const problemStep = problems.map(({ answerPath }) => findQuestion(view.steps, answerPath)).find(Boolean)?.step;
+  const problemStep = problems.map(({ answerPath }) => findNearestQuestion(view.steps, answerPath)).find(Boolean)?.step;
   const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
 
   function renderFooter(): ReactElement {

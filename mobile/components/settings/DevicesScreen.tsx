@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import {
   Button,
   Callout,
@@ -12,7 +12,6 @@ import {
   ListRow,
   Screen,
   Section,
-  Skeleton,
   Text,
   TextButton,
 } from "@/components/ui";
@@ -69,7 +68,7 @@ function DeviceList({ devices, onChange }: { devices: Device[]; onChange: (devic
     showToast(t(isSingle ? "devices.signedOut" : "devices.othersSignedOut"));
   });
 
-  function askToSignOut(target: typeof selection): void {
+  function openConfirmation(target: typeof selection): void {
     setSelection(target);
     setIsConfirming(true);
   }
@@ -91,14 +90,14 @@ function DeviceList({ devices, onChange }: { devices: Device[]; onChange: (devic
           <>
             <List>
               {otherDevices.map((device) => (
-                <DeviceRow key={device.id} device={device} onSignOut={() => askToSignOut(device)} />
+                <DeviceRow key={device.id} device={device} onSignOut={() => openConfirmation(device)} />
               ))}
             </List>
             <Button
               variant="danger"
               label={t("devices.signOutOthers")}
               isLoading={signOut.isRunning}
-              onPress={() => askToSignOut("others")}
+              onPress={() => openConfirmation("others")}
             />
           </>
         )}
@@ -132,7 +131,7 @@ export function DevicesScreen(): ReactElement {
   const router = useRouter();
   const { client } = useEnvironment();
   const { result, errorCode, retry, replaceResult } = useRequest(useCallback(() => fetchDevices(client), [client]));
-  const fallback = errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />;
+  const fallback = <RequestFallback errorCode={errorCode} onRetry={retry} />;
   return (
     <Screen title={t("devices.header")} onBack={router.back}>
       {result ? <DeviceList devices={result} onChange={replaceResult} /> : fallback}

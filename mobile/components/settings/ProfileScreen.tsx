@@ -24,7 +24,7 @@ import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useProfile } from "@/lib/hooks/useProfile";
 import { useText } from "@/lib/hooks/useText";
 import { insertDateSeparator } from "@/lib/input/dates";
-import { formatFieldInput } from "@/lib/input/fields";
+import { describeInputError, formatFieldInput } from "@/lib/input/fields";
 import { dropValidFields } from "@/lib/input/requiredText";
 import { toggleOption } from "@/lib/interview/options";
 
@@ -60,7 +60,7 @@ function ProfileForm({ group }: { group: ProfileGroup }): ReactElement {
 
   function findError(name: ProfileFieldName, text: string): string | undefined {
     const { error } = parseProfileInput(name, text);
-    return error && t(`validation.${error.key}`, error.values);
+    return error && describeInputError(error, t);
   }
 
   const formik = useFormik<Texts>({

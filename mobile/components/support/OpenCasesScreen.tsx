@@ -1,8 +1,8 @@
 import { useFocusEffect, useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
-import { EmptyState, ListRow, ScreenBody, ScreenFrame, SectionedList, Skeleton, Text } from "@/components/ui";
+import { RequestFallback } from "@/components/app/RequestFallback";
+import { EmptyState, ListRow, ScreenBody, ScreenFrame, SectionedList, Text } from "@/components/ui";
 import { getRefusedRefundPath, getSupportCasePath } from "@/lib/advisor/routes";
 import { fetchOpenCases } from "@/lib/api/supportConsole";
 import type { Schemas } from "@/lib/api/types";
@@ -53,7 +53,9 @@ export function OpenCasesScreen(): ReactElement {
           }
         />
       ) : (
-        <ScreenBody>{errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton />}</ScreenBody>
+        <ScreenBody>
+          <RequestFallback errorCode={errorCode} onRetry={retry} />
+        </ScreenBody>
       )}
     </ScreenFrame>
   );

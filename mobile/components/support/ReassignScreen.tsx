@@ -2,10 +2,10 @@ import { useFormik } from "formik";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FailureState } from "@/components/app/FailureState";
 import { bindField } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
-import { Callout, ChoiceCard, Column, FieldError, Heading, Skeleton } from "@/components/ui";
+import { RequestFallback } from "@/components/app/RequestFallback";
+import { Callout, ChoiceCard, Column, FieldError, Heading } from "@/components/ui";
 import { fetchAdvisors, reassignReturn } from "@/lib/api/supportConsole";
 import type { Schemas } from "@/lib/api/types";
 import { MAX_REASON_LENGTH } from "@/lib/generated/limits";
@@ -40,7 +40,7 @@ export function ReassignScreen(): ReactElement {
   });
 
   function renderAdvisors(): ReactElement {
-    if (!result) return errorCode ? <FailureState errorCode={errorCode} onRetry={retry} /> : <Skeleton rowCount={2} />;
+    if (!result) return <RequestFallback errorCode={errorCode} onRetry={retry} rowCount={2} />;
     const advisors = result.filter(({ id }) => id !== opened.current.advisorId);
     if (advisors.length === 0)
       return <Callout tone="accent" icon="alert-circle-outline" text={t("supportCase.reassign.none")} />;

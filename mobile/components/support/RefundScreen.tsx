@@ -14,7 +14,7 @@ import { MAX_REASON_LENGTH } from "@/lib/generated/limits";
 import { useCaseAction, useSupportCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
-import { parseMoney } from "@/lib/input/fields";
+import { describeInputError, parseMoney } from "@/lib/input/fields";
 import { dropValidFields, validateRequiredText } from "@/lib/input/requiredText";
 import { isLocked } from "@/lib/returns/status";
 
@@ -35,7 +35,7 @@ function RefundForm({ payment }: { payment: Payment }): ReactElement {
 
   function validateAmount(amount: string): string | undefined {
     const { value, error } = parseMoney(amount.trim(), expectedRetainedCents);
-    if (error) return t(`validation.${error.key}`, { ...error.values });
+    if (error) return describeInputError(error, t);
     return value ? undefined : t("supportCase.refund.zero");
   }
 

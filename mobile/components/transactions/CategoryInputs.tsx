@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Callout, Column, List, ListRow, Section, Sheet, TextField } from "@/components/ui";
+import { Button, Callout, Column, Hint, List, ListRow, Section, Sheet, TextField } from "@/components/ui";
 import type { Category } from "@/lib/api/types";
 import { TRANSACTION_LIMITS } from "@/lib/generated/bookkeeping";
 import { createSortingInputs } from "@/lib/transactions/form";
@@ -10,7 +10,7 @@ import { createSorting, getCategoryLabel, isRefund } from "@/lib/transactions/so
 import { CATEGORY_ICONS } from "./categoryIcons";
 import { CategoryPicker } from "./CategoryPicker";
 import type { FormProps } from "./PaymentInputs";
-import { Hint, SortingFields } from "./SortingFields";
+import { SortingFields } from "./SortingFields";
 
 export function RefundNotice({ category, isCredit }: { category: Category; isCredit: boolean }): ReactElement | null {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import {
   Button,
   CheckboxRow,
   Column,
+  Hint,
   Icon,
   List,
   ListRow,
@@ -27,7 +28,7 @@ import { CATEGORY_ICONS } from "./categoryIcons";
 import { RefundNotice } from "./CategoryInputs";
 import { CategoryPicker } from "./CategoryPicker";
 import { PaymentHero } from "./PaymentHero";
-import { BusinessField, Hint, SortingFields } from "./SortingFields";
+import { BusinessField, SortingFields } from "./SortingFields";
 import { UndoRow, type SortPageProps } from "./UndoRow";
 
 interface GroupPageProps extends SortPageProps {

@@ -25,7 +25,7 @@ type BankImport = Schemas["ImportResponse"];
 export function ImportHistory({ view }: ReturnScreenProps): ReactElement | null {
   const { t, language } = useText();
   const [selected, setSelected] = useState<BankImport>();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const { result: imports = [], errorCode } = useRevisionRequest(
     view,
     useCallback((client) => fetchImports(client, view.id), [view.id]),
@@ -59,7 +59,7 @@ export function ImportHistory({ view }: ReturnScreenProps): ReactElement | null 
               label={t("transactions.sort.undo")}
               onPress={() => {
                 setSelected(entry);
-                setIsAsking(true);
+                setIsConfirming(true);
               }}
             />
           </Column>
@@ -74,7 +74,7 @@ export function ImportHistory({ view }: ReturnScreenProps): ReactElement | null 
       {imports.length > 0 && <List>{imports.map(renderImport)}</List>}
       {selected && (
         <ConfirmationSheet
-          isVisible={isAsking}
+          isVisible={isConfirming}
           title={t("transactions.undo.title")}
           text={t(selected.sortedCount > 0 ? "transactions.undo.sortedText" : "transactions.undo.text", {
             name: selected.fileName,
@@ -82,10 +82,10 @@ export function ImportHistory({ view }: ReturnScreenProps): ReactElement | null 
           })}
           confirmLabel={t("transactions.undo.confirm")}
           onConfirm={() => {
-            setIsAsking(false);
+            setIsConfirming(false);
             void undo.run(selected.id);
           }}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Section>

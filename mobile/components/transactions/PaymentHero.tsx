@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Column, Text } from "@/components/ui";
 import { useText } from "@/lib/hooks/useText";
-import { formatSignedMoney } from "@/lib/transactions/descriptions";
+import { formatSignedMoney } from "@/lib/i18n/format";
 
 interface PaymentHeroProps {
   label: string;

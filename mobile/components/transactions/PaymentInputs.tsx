@@ -1,16 +1,16 @@
 import type { FormikProps } from "formik";
 import type { ReactElement } from "react";
 
-import { CheckboxRow, Column, SegmentedControl, TextField } from "@/components/ui";
+import { getCurrencyAffix } from "@/components/interview/inputProps";
+import { CheckboxRow, Column, Hint, SegmentedControl, TextField } from "@/components/ui";
 import { TRANSACTION_LIMITS } from "@/lib/generated/bookkeeping";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
 import { parseMoneyInput } from "@/lib/input/amounts";
 import { insertDateSeparator, parseDateInput } from "@/lib/input/dates";
+import { getYear } from "@/lib/tax/dates";
 import type { TransactionInputs } from "@/lib/transactions/form";
-import { getAdjacentYear, getBookingYear } from "@/lib/transactions/timing";
-
-import { Hint } from "./SortingFields";
+import { getAdjacentYear } from "@/lib/transactions/timing";
 
 export interface FormProps {
   formik: FormikProps<TransactionInputs>;
@@ -28,7 +28,7 @@ function TenDayField({ formik: { values, errors, setFieldValue } }: FormProps): 
         isSelected={values.isForAdjacentYear}
         onPress={() => setFieldValue("isForAdjacentYear", !values.isForAdjacentYear)}
       />
-      <Hint text={t("transactions.form.adjacentYearHint", { year: getBookingYear(date) })} />
+      <Hint text={t("transactions.form.adjacentYearHint", { year: getYear(date) })} />
     </Column>
   );
 }
@@ -56,7 +56,7 @@ export function PaymentInputs({ formik }: FormProps): ReactElement {
       <TextField
         label={t("transactions.form.amount")}
         inputMode="decimal"
-        {...(language === "de" ? { suffix: "€" } : { prefix: "€" })}
+        {...getCurrencyAffix(language)}
         value={values.amount}
         error={touched.amount ? errors.amount : undefined}
         onChangeText={(text) => setFieldValue("amount", text)}

@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { CheckRow, Column, FigureRow, RowFrame, Text } from "@/components/ui";
 import type { Schemas } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { formatAmount, formatDate } from "@/lib/i18n/format";
-import { formatSignedMoney } from "@/lib/transactions/descriptions";
+import { formatAmount, formatDate, formatSignedMoney } from "@/lib/i18n/format";
 
 interface PreviewRowProps {
   row: Schemas["PreviewRow"];

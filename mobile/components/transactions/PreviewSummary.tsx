@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { AmountRow, Column, Heading, List, Section } from "@/components/ui";
 import type { ImportPreview, SkippedRow } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { formatDateRange, formatSignedMoney } from "@/lib/transactions/descriptions";
+import { formatSignedMoney } from "@/lib/i18n/format";
+import { formatDateRange } from "@/lib/transactions/descriptions";
 
 interface PreviewSummaryProps {
   preview: ImportPreview;

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentRow } from "@/components/documents/DocumentRow";
+import { ExistingDocuments } from "@/components/documents/ExistingDocuments";
 import { PickerNotice } from "@/components/documents/PickerNotice";
 import { SourceSheet } from "@/components/documents/SourceSheet";
 import { List, ListRow, Section, TextButton } from "@/components/ui";
@@ -51,21 +52,7 @@ export function ReceiptField({ returnId, counterparty, receiptId, onChange }: Re
         </List>
       )}
       <SourceSheet picker={picker} title={t("documents.attach.receipt")}>
-        {candidates.length > 0 && (
-          <Section title={t("documents.attach.existing")}>
-            <List>
-              {candidates.map(({ id, name, type }) => (
-                <ListRow
-                  key={id}
-                  icon="link-outline"
-                  title={name}
-                  description={t(`documents.types.${type}`)}
-                  onPress={() => linkDocument(id)}
-                />
-              ))}
-            </List>
-          </Section>
-        )}
+        <ExistingDocuments documents={candidates} onSelect={linkDocument} />
       </SourceSheet>
     </Section>
   );

@@ -2,10 +2,10 @@ import { Redirect, useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
-import { Button, EmptyState, PageTransition, ProgressBar, ScreenBody, ScreenFrame, Skeleton } from "@/components/ui";
+import { Button, EmptyState, PageTransition, ProgressBar, ScreenBody, ScreenFrame } from "@/components/ui";
 import { describeProfit } from "@/lib/business/descriptions";
 import { useGroupSorting } from "@/lib/hooks/useGroupSorting";
 import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
@@ -69,7 +69,7 @@ export function SortScreen({ view, entry }: BusinessScreenProps): ReactElement {
     if (errorCode || !groups) {
       return (
         <ScreenBody>
-          {errorCode ? <FailureState errorCode={errorCode} onRetry={sorter.retry} /> : <Skeleton />}
+          <RequestFallback errorCode={errorCode} onRetry={sorter.retry} />
         </ScreenBody>
       );
     }

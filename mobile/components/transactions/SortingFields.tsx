@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup, Column, Text, TextField } from "@/components/ui";
+import { ChipGroup, Column, Hint, Text, TextField } from "@/components/ui";
 import type { BusinessEntry } from "@/lib/business/businesses";
 import { getBusinessName } from "@/lib/business/descriptions";
 import { getShareError, type SortingInputs } from "@/lib/transactions/form";
@@ -13,14 +13,6 @@ interface ChipFieldProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-}
-
-export function Hint({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" color="textSecondary">
-      {text}
-    </Text>
-  );
 }
 
 export function ChipField<Value extends string>({ hint, ...props }: ChipFieldProps<Value>): ReactElement {
@@ -67,7 +59,7 @@ export function SortingFields({ inputs, chargesVat, onChange }: SortingFieldsPro
       {treatments.length > 1 && (
         <ChipField
           label={t("transactions.form.vat")}
-          hint={t(`business.vatTreatments.${vatTreatment}.description`)}
+          hint={t(`business.vatTreatments.${vatTreatment}`)}
           options={treatments.map((value) => ({ value, label: t(`transactions.vatSummaries.${value}`) }))}
           value={vatTreatment}
           onChange={(value) => onChange({ ...inputs, vatTreatment: value })}

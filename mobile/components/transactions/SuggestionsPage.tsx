@@ -5,7 +5,9 @@ import { ChoiceCard, Column, Heading, ScreenBody } from "@/components/ui";
 import type { CounterpartyGroup } from "@/lib/api/types";
 import type { GroupSorting } from "@/lib/hooks/useGroupSorting";
 import { useText } from "@/lib/hooks/useText";
-import { formatSignedMoney, getCounterpartyName } from "@/lib/transactions/descriptions";
+import { formatSignedMoney } from "@/lib/i18n/format";
+import { toggleOption } from "@/lib/interview/options";
+import { getCounterpartyName } from "@/lib/transactions/descriptions";
 import { describeSorting, getGroupId } from "@/lib/transactions/sorting";
 
 import { UndoRow } from "./UndoRow";
@@ -20,17 +22,13 @@ interface SuggestionsPageProps {
 
 export function SuggestionsPage({ sorter, groups, onDecline }: SuggestionsPageProps): ReactElement {
   const { t, language } = useText();
-  const [untickedIds, setUntickedIds] = useState<string[]>([]);
-  const tickedGroups = groups.filter((group) => !untickedIds.includes(getGroupId(group)));
-  const count = tickedGroups.reduce((sum, { rowCount }) => sum + rowCount, 0);
-
-  function toggleGroup(id: string): void {
-    setUntickedIds(untickedIds.includes(id) ? untickedIds.filter((other) => other !== id) : [...untickedIds, id]);
-  }
+  const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
+  const checkedGroups = groups.filter((group) => !uncheckedIds.includes(getGroupId(group)));
+  const count = checkedGroups.reduce((sum, { rowCount }) => sum + rowCount, 0);
 
   function confirmSelection(): void {
-    if (count > 0) sorter.acceptSuggestions(tickedGroups);
-    onDecline(untickedIds);
+    if (count > 0) sorter.acceptSuggestions(checkedGroups);
+    onDecline(uncheckedIds);
   }
 
   const footer = (
@@ -56,8 +54,8 @@ export function SuggestionsPage({ sorter, groups, onDecline }: SuggestionsPagePr
               role="checkbox"
               label={getCounterpartyName(group, t)}
               description={`${describeSorting(group.suggestion!, t)}\n${total}`}
-              isSelected={!untickedIds.includes(id)}
-              onPress={() => toggleGroup(id)}
+              isSelected={!uncheckedIds.includes(id)}
+              onPress={() => setUncheckedIds(toggleOption(uncheckedIds, id))}
             />
           );
         })}

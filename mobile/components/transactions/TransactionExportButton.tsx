@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Column, ErrorCallout } from "@/components/ui";
+import { ShareButton } from "@/components/app/ShareButton";
+import { Column } from "@/components/ui";
 import { downloadTransactionsCsv, type BusinessIds } from "@/lib/api/transactions";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -15,14 +16,7 @@ export function TransactionExportButton(ids: BusinessIds): ReactElement {
   );
   return (
     <Column gap="sm">
-      <ErrorCallout message={share.errorMessage} />
-      <Button
-        variant="secondary"
-        icon="share-outline"
-        label={t("transactions.export")}
-        isLoading={share.isRunning}
-        onPress={share.run}
-      />
+      <ShareButton label={t("transactions.export")} action={share} />
     </Column>
   );
 }

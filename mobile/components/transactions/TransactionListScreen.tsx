@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import {
   Button,
@@ -13,7 +13,6 @@ import {
   ScreenFooter,
   ScreenFrame,
   SectionedList,
-  Skeleton,
   Spinner,
   TextButton,
   type ListSection,
@@ -68,7 +67,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
   const isEditable = !isLocked(view.serverCopy);
   const isFiltered = !isWholeList || search !== "" || selection !== FILTER_PRESETS.all;
   const hasRows = !!counts?.totalCount;
-  const addByHand = (): void => router.push(getTransactionPath(ids, NEW_TRANSACTION_ID));
+  const openNewTransaction = (): void => router.push(getTransactionPath(ids, NEW_TRANSACTION_ID));
 
   function retry(): void {
     listRequest.retry();
@@ -76,8 +75,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
   }
 
   function renderEmptyState(): ReactElement {
-    if (!items && errorCode) return <FailureState errorCode={errorCode} onRetry={retry} />;
-    if (!items) return <Skeleton rowCount={5} />;
+    if (!items) return <RequestFallback errorCode={errorCode} onRetry={retry} rowCount={5} />;
     if (isFiltered && hasRows) {
       return <EmptyState title={t("transactions.noMatch.title")} text={t("transactions.noMatch.text")} />;
     }
@@ -90,7 +88,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
         {isEditable && (
           <Column gap="sm">
             <Button label={t("transactions.import.open")} onPress={() => router.push(getImportPath(ids))} />
-            <Button variant="secondary" label={t("transactions.add")} onPress={addByHand} />
+            <Button variant="secondary" label={t("transactions.add")} onPress={openNewTransaction} />
           </Column>
         )}
       </EmptyState>
@@ -125,13 +123,15 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
           onSelectionChange={setSelection}
         />
       )}
-      {/* The gap before this stands in for the title of a section. */}
+      {/* The gap before this takes the space of the title of a section. */}
       {hasRows && !items && <Column />}
     </Column>
   );
   const actions = isWholeList && hasRows && (
     <ListMenu ids={ids} isEditable={isEditable}>
-      {isEditable && <IconButton icon="add" color="onHeader" label={t("transactions.add")} onPress={addByHand} />}
+      {isEditable && (
+        <IconButton icon="add" color="onHeader" label={t("transactions.add")} onPress={openNewTransaction} />
+      )}
     </ListMenu>
   );
   return (

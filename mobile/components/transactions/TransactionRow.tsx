@@ -5,8 +5,8 @@ import { Badge, Column, FigureRow, Icon, Row, RowFrame, Text } from "@/component
 import type { BusinessIds } from "@/lib/api/transactions";
 import type { Transaction } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate } from "@/lib/i18n/format";
-import { formatSignedMoney, getCounterpartyName } from "@/lib/transactions/descriptions";
+import { formatDate, formatSignedMoney } from "@/lib/i18n/format";
+import { getCounterpartyName } from "@/lib/transactions/descriptions";
 import { getTransactionPath } from "@/lib/transactions/routes";
 import { describeSorting, isBusinessCategory } from "@/lib/transactions/sorting";
 import { getStatementYear } from "@/lib/transactions/timing";
@@ -19,7 +19,7 @@ interface PaymentHeadingProps {
   isMuted?: boolean;
 }
 
-export function PaymentHeading({ name, cents, isMuted }: PaymentHeadingProps): ReactElement {
+function PaymentHeading({ name, cents, isMuted }: PaymentHeadingProps): ReactElement {
   const { language } = useText();
   const color = cents > 0 ? "success" : "text";
   return (

@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 
-import { FailureState } from "@/components/app/FailureState";
+import { RequestFallback } from "@/components/app/RequestFallback";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
-import { List, Screen, Skeleton, ValueRow } from "@/components/ui";
+import { List, Screen, ValueRow } from "@/components/ui";
 import { fetchTransaction } from "@/lib/api/transactions";
 import { useDocumentRefresh } from "@/lib/hooks/useDocuments";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -30,7 +30,7 @@ function StoredTransaction({ view, entry, id }: BusinessScreenProps & { id: stri
   if (!transaction) {
     return (
       <Screen {...header}>
-        {errorCode ? <FailureState errorCode={errorCode} onRetry={request.retry} /> : <Skeleton />}
+        <RequestFallback errorCode={errorCode} onRetry={request.retry} />
       </Screen>
     );
   }

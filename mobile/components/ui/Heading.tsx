@@ -34,6 +34,15 @@ export function HeroHeading({ label, title, isFigure, isNegative }: HeroHeadingP
   );
 }
 
+/** Explains the control above it. */
+export function Hint({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
 export function Footnote({ text }: { text: string }): ReactElement {
   return (
     <Text variant="caption" color="textSecondary" align="center">

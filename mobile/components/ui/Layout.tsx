@@ -10,7 +10,7 @@ interface LayoutProps {
   justify?: FlexStyle["justifyContent"];
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
-  /** Gives way in a row whose width follows its content. */
+  /** Shrinks in a row whose width follows its content. */
   isShrinking?: boolean;
   maxWidth?: `${number}%`;
   children?: ReactNode;

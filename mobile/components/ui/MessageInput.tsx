@@ -1,9 +1,6 @@
-// The frame and the bottom bar of a chat.
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useTheme } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, usePalette } from "@/lib/theme/theme";
 import { INPUT_TEXT_STYLES, MAX_FONT_SCALE, SIZES, SPACING } from "@/lib/theme/tokens";
@@ -13,23 +10,6 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const MAX_INPUT_HEIGHT = 132;
-
-/** Put it directly into ScreenFrame, from whose top it measures. The content shrinks as the keyboard opens. */
-export function ChatFrame({ bottomBar, children }: { bottomBar: ReactNode; children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const bottomInset = useSafeAreaInsets().bottom;
-  return (
-    // The keyboard covers the inset.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.flexible}>
-      <View style={[styles.flexible, styles.column]}>{children}</View>
-      {!!bottomBar && (
-        <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-          <View style={[styles.column, styles.barContent]}>{bottomBar}</View>
-        </View>
-      )}
-    </KeyboardAvoidingView>
-  );
-}
 
 interface MessageInputProps {
   value: string;
@@ -78,10 +58,6 @@ export function MessageInput({ label, isInvalid, onSend, ...props }: MessageInpu
 }
 
 const useStyles = createStyles((palette) => ({
-  flexible: { flex: 1 },
-  column: { width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center" },
-  bar: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
-  barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   // The attach icon, not its larger touch target, lines up with the content above.
   row: { flexDirection: "row", alignItems: "flex-end", marginLeft: -SPACING.md },
   input: {

@@ -7,17 +7,17 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Fades a page in, and ignores touches for a moment so that a double tap cannot answer it unseen. */
 export function PageTransition({ children }: { children: ReactNode }): ReactElement {
-  const [isSettled, setIsSettled] = useState(false);
+  const [isInteractive, setIsInteractive] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <Animated.View
-      aria-busy={!isSettled}
-      pointerEvents={isSettled ? "auto" : "none"}
+      aria-busy={!isInteractive}
+      pointerEvents={isInteractive ? "auto" : "none"}
       entering={FADE_IN}
       style={styles.page}
     >

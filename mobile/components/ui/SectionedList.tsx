@@ -13,11 +13,11 @@ export interface ListSection<Item> {
   /** Starts a group of sections. */
   groupTitle?: string;
   title: string;
-  /** Stands opposite the title. */
+  /** Rendered opposite the title. */
   detail?: string;
-  /** Stands above the rows. */
+  /** Rendered above the rows. */
   description?: string;
-  /** Stands below the rows. */
+  /** Rendered below the rows. */
   note?: string;
   data: Item[];
 }
@@ -28,7 +28,7 @@ interface SectionedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header: ReactElement;
   emptyState?: ReactElement;
-  /** Stands below the last section. */
+  /** Rendered below the last section. */
   footer?: ReactElement;
   onEndReached?: () => void;
 }

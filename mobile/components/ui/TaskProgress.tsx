@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 
-import { createStyles, usePalette } from "@/lib/theme/theme";
-import { SIZES, type ColorName } from "@/lib/theme/tokens";
+import { createStyles } from "@/lib/theme/theme";
+import { SIZES } from "@/lib/theme/tokens";
 
 /** For a surface, whereas ProgressBar is for the header. fraction is from 0 to 1. */
 export function TaskProgress({ fraction, label }: { fraction: number; label: string }): ReactElement {
@@ -22,10 +21,6 @@ export function TaskProgress({ fraction, label }: { fraction: number; label: str
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
-}
-
-export function Spinner({ label, color = "accentText" }: { label: string; color?: ColorName }): ReactElement {
-  return <ActivityIndicator aria-label={label} color={usePalette()[color]} />;
 }
 
 const useStyles = createStyles((palette) => ({

@@ -17,7 +17,7 @@ const MARKERS = {
   current: { name: "time", color: "accentText" },
 } as const;
 
-// Earlier steps are folded away, so that the current one stays in view.
+// Earlier steps are collapsed, so that the current one stays in view.
 const SHOWN_PAST_COUNT = 3;
 
 export interface TimelineEntry {
@@ -30,17 +30,17 @@ export function Timeline({ entries: allEntries }: { entries: TimelineEntry[] }):
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const foldableCount =
+  const collapsibleCount =
     allEntries.filter(({ state }) => state === "done" || state === "failed").length - SHOWN_PAST_COUNT;
-  const foldedCount = isExpanded || foldableCount < 2 ? 0 : foldableCount;
-  const entries = allEntries.slice(foldedCount);
+  const collapsedCount = isExpanded || collapsibleCount < 2 ? 0 : collapsibleCount;
+  const entries = allEntries.slice(collapsedCount);
   return (
     <Card>
-      {foldedCount > 0 && (
+      {collapsedCount > 0 && (
         <TextButton
           isSmall
           icon="chevron-down"
-          label={t("timeline.showEarlier", { count: foldedCount })}
+          label={t("timeline.showEarlier", { count: collapsedCount })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -1,4 +1,4 @@
-// Which of the advisor's notes stand where.
+// Selects the advisor's notes for each part of a screen.
 import type { AdvisorNote, TaxReturn } from "@/lib/api/types";
 import { resolvePath } from "@/lib/interview/paths";
 import type { Field, Step } from "@/lib/interview/types";

@@ -4,7 +4,7 @@ import type { AdvisorCase, QueuePage, Schemas } from "./types";
 export type QueueState = Exclude<Schemas["AdvisorReview"]["queueState"], "unassigned">;
 
 export function fetchQueue(client: Client, state: QueueState, search: string, offset: number): Promise<QueuePage> {
-  return client.get(`/advisor/returns?state=${state}&search=${encodeURIComponent(search)}&offset=${offset}`);
+  return client.get("/advisor/returns", { state, search, offset });
 }
 
 export function fetchCase(client: Client, id: string): Promise<AdvisorCase> {

@@ -22,7 +22,8 @@ export interface UploadOptions {
 }
 
 export interface Client {
-  get: <Result>(path: string) => Promise<Result>;
+  /** A value of query that is null or undefined is omitted. */
+  get: <Result>(path: string, query?: object) => Promise<Result>;
   post: <Result>(path: string, body?: object, timeoutMs?: number) => Promise<Result>;
   put: <Result>(path: string, body: object) => Promise<Result>;
   patch: <Result>(path: string, body: object) => Promise<Result>;
@@ -99,7 +100,7 @@ async function uploadForm<Result>(
 export function createClient(options: ClientOptions): Client {
   const instance = createAxiosInstance(options);
   return {
-    get: async (path) => (await instance.get(path)).data,
+    get: async (path, params) => (await instance.get(path, { params })).data,
     post: async (path, body, timeout = REQUEST_TIMEOUT_MS) => (await instance.post(path, body, { timeout })).data,
     put: async (path, body) => (await instance.put(path, body)).data,
     patch: async (path, body) => (await instance.patch(path, body)).data,

@@ -17,7 +17,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The code under which the app words an error. Anything that is not an API response counts as "unexpected". */
+/** The translation key of error under `errors`. Anything that is not an API response counts as "unexpected". */
 export function getErrorCode(error: unknown): ErrorCode | "unexpected" {
   return error instanceof ApiError ? error.code : "unexpected";
 }

@@ -3,13 +3,8 @@ import type { Message, Schemas, SupportState } from "./types";
 
 type MessageFields = Schemas["SendMessageRequest"];
 
-function formatQuery(values: Record<string, string | number | null | undefined>): string {
-  const entries = Object.entries(values).filter(([, value]) => value !== null && value !== undefined);
-  return entries.map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`).join("&");
-}
-
 export function fetchThreads(client: Client, cursor: string | null): Promise<Schemas["ThreadListResponse"]> {
-  return client.get(`/threads?${formatQuery({ cursor })}`);
+  return client.get("/threads", { cursor });
 }
 
 export function fetchInbox(
@@ -17,7 +12,7 @@ export function fetchInbox(
   state: SupportState,
   cursor: string | null,
 ): Promise<Schemas["InboxResponse"]> {
-  return client.get(`/inbox?${formatQuery({ state, cursor })}`);
+  return client.get("/inbox", { state, cursor });
 }
 
 export function fetchMessages(
@@ -25,7 +20,7 @@ export function fetchMessages(
   threadId: string,
   range: { before?: number; after?: number },
 ): Promise<Schemas["MessagePageResponse"]> {
-  return client.get(`/threads/${threadId}/messages?${formatQuery(range)}`);
+  return client.get(`/threads/${threadId}/messages`, range);
 }
 
 export function sendMessage(client: Client, threadId: string, fields: MessageFields): Promise<Message> {

@@ -10,7 +10,7 @@ export function fetchLetterDefaults(
   returnId: string,
   role: TaxNotice["role"],
 ): Promise<LetterDefaults> {
-  return client.get(`/returns/${returnId}/letter-defaults${role ? `?role=${role}` : ""}`);
+  return client.get(`/returns/${returnId}/letter-defaults`, { role });
 }
 
 export function previewLetter(client: Client, returnId: string, body: LetterRequest): Promise<Letter> {

@@ -22,5 +22,5 @@ export function downloadReturnPdf(client: Client, taxReturnId: string): Promise<
 }
 
 export function searchTaxOffices(client: Client, search: string): Promise<Schemas["OfficeList"]> {
-  return client.get(`/tax-offices?search=${encodeURIComponent(search)}`);
+  return client.get("/tax-offices", { search });
 }

@@ -23,10 +23,7 @@ export function fetchTransactionPage(
   ids: BusinessIds,
   query: TransactionFilter & { limit: number; cursor?: string },
 ): Promise<TransactionPage> {
-  const parameters = Object.entries(query)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-  return client.get(`${getBusinessUrl(ids)}/transactions?${parameters.join("&")}`);
+  return client.get(`${getBusinessUrl(ids)}/transactions`, query);
 }
 
 export function fetchTransactionCounts(client: Client, returnId: string): Promise<Schemas["TransactionCounts"][]> {
@@ -68,7 +65,7 @@ export function fetchGroups(
   ids: BusinessIds,
   limit: number,
 ): Promise<Schemas["CounterpartyPageResponse"]> {
-  return client.get(`${getBusinessUrl(ids)}/counterparties?limit=${limit}`);
+  return client.get(`${getBusinessUrl(ids)}/counterparties`, { limit });
 }
 
 export function sortGroup(

@@ -7,8 +7,6 @@ export type Person = Schemas["Person"];
 export type Employment = Schemas["Employment"];
 export type Commute = Schemas["Commute"];
 export type WorkExpense = Schemas["WorkExpense"];
-export type FederalState = Schemas["Household"]["federalState"];
-export type IncomeType = Schemas["CreateReturnRequest"]["incomeTypes"][number];
 
 export type Business = Schemas["Business"];
 export type Asset = Schemas["Asset"];
@@ -59,7 +57,6 @@ export type Role = User["role"];
 export type Thread = Schemas["ThreadResponse"];
 export type Message = Schemas["MessageResponse"];
 export type SupportState = Schemas["ChangeStateRequest"]["state"];
-export type Fee = Schemas["Fee"];
 export type FeeLine = Schemas["FeeLine"];
 export type Invoice = Schemas["InvoiceResponse"];
 export type AdvisorReview = Schemas["AdvisorReview"];

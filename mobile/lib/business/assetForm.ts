@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import type { Asset } from "@/lib/api/types";
 import { ASSET_FIELDS } from "@/lib/generated/assetFields";
 import type { Language } from "@/lib/i18n/format";
-import { formatFieldInput, parseFieldInput } from "@/lib/input/fields";
+import { describeInputError, formatFieldInput, parseFieldInput } from "@/lib/input/fields";
 import { getFieldName } from "@/lib/interview/paths";
 import type { Field } from "@/lib/interview/types";
 
@@ -43,7 +43,7 @@ export function parseAssetInputs(
     const field = ASSET_FIELDS_BY_NAME[name];
     const { value, error } = parseFieldInput(inputs[name], field, year);
     values[name] = value ?? field.defaultValue;
-    if (error) errors[name] = t(`validation.${error.key}`, error.values);
+    if (error) errors[name] = describeInputError(error, t);
     else if (values[name] === null) errors[name] = t("validation.required");
   }
   const asset = values as Asset;

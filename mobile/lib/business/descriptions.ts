@@ -1,4 +1,4 @@
-// Words the statements and the VAT status for the user.
+// User-facing texts for the statements and the VAT status.
 import type { TFunction } from "i18next";
 
 import type { Business, IncomeSurplusStatement, VatSummary } from "@/lib/api/types";

@@ -14,7 +14,7 @@ import * as SplashScreen from "expo-splash-screen";
 
 import { nativeCalendar } from "./nativeCalendar";
 import { downloadToDirectory } from "./nativeDownload";
-import { createFormFile, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
+import { createFormFile, deleteIfPresent, deleteTemporaryFiles, openDirectory, writeFile } from "./nativeFiles";
 import { nativePicker } from "./nativePicker";
 import { hideFromAppSwitcher } from "./nativePrivacy";
 import { nativeReminders } from "./nativeReminders";
@@ -51,10 +51,6 @@ const cipher: Cipher = {
 // The receiving app may read a shared file after shareAsync has resolved, so the files stay until sign-out or restart.
 const exportDirectory = new Directory(Paths.cache, "exports");
 
-function deleteSharedFiles(): void {
-  if (exportDirectory.exists) exportDirectory.delete();
-}
-
 async function shareTextFile(fileName: string, content: string): Promise<void> {
   const file = writeFile(exportDirectory, fileName, content);
   await shareAsync(file.uri, { mimeType: "text/plain", UTI: "public.utf8-plain-text" });
@@ -79,7 +75,7 @@ export const nativeServices: DeviceServices = {
   shareTextFile,
   shareFile,
   downloadForSharing: (download) => downloadToDirectory(exportDirectory, download),
-  deleteSharedFiles,
+  deleteSharedFiles: () => deleteIfPresent(exportDirectory),
   createId: randomUUID,
   getDeviceName: () => modelName || null,
   getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),

@@ -1,4 +1,4 @@
-// Words a document for the user.
+// User-facing texts for a document.
 import type { TFunction } from "i18next";
 
 import type { Language } from "@/lib/i18n/format";

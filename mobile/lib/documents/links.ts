@@ -13,7 +13,7 @@ export interface LinkTarget {
   isStatement: boolean;
 }
 
-export function getItemPath({ parent, itemId }: Step): string | null {
+function getItemPath({ parent, itemId }: Step): string | null {
   return parent && itemId ? `${parent.path}.${itemId}` : null;
 }
 

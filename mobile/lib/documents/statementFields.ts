@@ -39,7 +39,7 @@ export interface StatementFields {
   unusedLines: StatementLine[];
 }
 
-export function hasAmount(line: RecognizedLine): boolean {
+function hasAmount(line: RecognizedLine): boolean {
   return !!line.amountCents;
 }
 

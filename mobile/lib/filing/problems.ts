@@ -22,8 +22,8 @@ export function describeFilingProblem({ code, limit }: FilingProblem, t: TFuncti
 }
 
 /** Returns path or its nearest ancestor that has a step. A field can stem from an answer that no page asks. */
-export function findQuestion(steps: Step[], path: string | null): { path: string; step: Step } | undefined {
+export function findNearestQuestion(steps: Step[], path: string | null): { path: string; step: Step } | undefined {
   if (!path) return undefined;
   const step = findStepByPath(steps, path);
-  return step ? { path, step } : findQuestion(steps, path.split(".").slice(0, -1).join("."));
+  return step ? { path, step } : findNearestQuestion(steps, path.split(".").slice(0, -1).join("."));
 }

@@ -1,16 +1,11 @@
 import { useMemo, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
 import { getTaxDate } from "@/lib/deadlines/dates";
 import { listSchedules, type YearSchedule } from "@/lib/deadlines/schedule";
 import type { ReturnView } from "@/lib/returns/view";
 
+import { subscribeToAppState } from "./subscribeToAppState";
 import { useAccountState } from "./useAccount";
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener("change", onChange);
-  return () => subscription.remove();
-}
 
 /** The date in Germany. A tab stays mounted for days, so this is read again when the app returns to the foreground. */
 export function useToday(): string {

@@ -26,7 +26,7 @@ export interface GroupSorting extends Omit<Request<unknown>, "result"> {
   groupCount: number;
   /** isRunning lasts until groups shows the outcome. */
   action: { isRunning: boolean; errorMessage: string | undefined };
-  /** Words the last sorting while it can be undone. */
+  /** Describes the last sorting while it can be undone. */
   lastDescription?: string;
   applyChoice: (group: CounterpartyGroup, choice: GroupChoice) => void;
   acceptSuggestions: (groups: CounterpartyGroup[]) => void;

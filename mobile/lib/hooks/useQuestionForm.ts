@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { createStore, type StoreApi } from "zustand";
 
 import type { Answers } from "@/lib/api/types";
-import { formatFieldInput, parseFieldInput, type ParsedInput } from "@/lib/input/fields";
+import { describeInputError, formatFieldInput, parseFieldInput, type ParsedInput } from "@/lib/input/fields";
 import { getLimit } from "@/lib/interview/completeness";
 import { prependItemCreation, type Edit } from "@/lib/interview/edits";
 import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview/paths";
@@ -61,7 +61,7 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
 
   function findError(texts: Texts, field: Field): string | undefined {
     const { value, error } = parseText(texts, field);
-    if (error) return t(`validation.${error.key}`, error.values);
+    if (error) return describeInputError(error, t);
     if (value === null) {
       return field.defaultValue === null
         ? t(field.kind === "money" ? "validation.amountRequired" : "validation.required")

@@ -13,7 +13,7 @@ export function useSignOut(): Action<[]> {
   const account = use(AccountContext);
   const messages = useMessages();
   return useAction(async () => {
-    // The request takes the token at once, and a slow server must not hold up the rest.
+    // The request takes the token at once, and a slow server must not delay the erasure.
     revokeSession(client).catch(() => undefined);
     await Promise.all([account?.erase(), messages.erase(), sessionStore.getState().endSession(false)]);
   });

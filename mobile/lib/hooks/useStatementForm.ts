@@ -4,7 +4,8 @@ import type { RecognizedStatement } from "@/lib/api/types";
 import { createStatementEdits, previewEdits, type StatementValues } from "@/lib/documents/statementEdits";
 import { isUnclear, type StatementFields, type StatementLine } from "@/lib/documents/statementFields";
 import { formatAmount } from "@/lib/i18n/format";
-import { parseFieldInput, type ParsedInput } from "@/lib/input/fields";
+import { describeInputError, parseFieldInput, type ParsedInput } from "@/lib/input/fields";
+import { dropValidFields } from "@/lib/input/requiredText";
 import { getLimit } from "@/lib/interview/completeness";
 import type { Edit } from "@/lib/interview/edits";
 import { getAnswer, getFieldName } from "@/lib/interview/paths";
@@ -58,7 +59,7 @@ export function useStatementForm(
 
   function findLineError(texts: Texts, line: StatementLine, { answers }: ReturnView): string | undefined {
     const { value, error } = parseLine(texts, line);
-    if (error) return t(`validation.${error.key}`, error.values);
+    if (error) return describeInputError(error, t);
     // No question would ask for this line later.
     if (!line.target) return value === null ? t("validation.amountRequired") : undefined;
     const { field, step } = line.target;
@@ -71,10 +72,10 @@ export function useStatementForm(
     const editedView = previewEdits(view, createEdits(texts));
     const nameError = parseName(texts).error;
     const errors = {
-      employerName: nameError && t(`validation.${nameError.key}`, nameError.values),
+      employerName: nameError && describeInputError(nameError, t),
       ...mapLines((line) => findLineError(texts, line, editedView)),
     };
-    return Object.fromEntries(Object.entries(errors).filter((entry): entry is [string, string] => !!entry[1]));
+    return dropValidFields(errors);
   }
 
   const formik = useFormik<Texts>({

@@ -46,15 +46,15 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
   // The answer that was just saved can reveal or hide steps, and view does not include it yet.
   const readLatestView = (): ReturnView => createReturnView(store.getState().returnsById[view.id]);
 
-  /** A correction goes on up to its last step, and after that only to what its answers have brought up. */
+  /** A correction goes on up to its last step, and after that only to the steps that its answers have added or reopened. */
   function findCorrectionStep({ steps, answers }: ReturnView): Step | undefined {
     const nextStep = findNextStep(steps, step, answers);
     const lastIndex = steps.findIndex(({ key }) => key === parameters.until);
     if (nextStep && (steps.indexOf(nextStep) <= lastIndex || isStepOpen(nextStep, answers))) return nextStep;
-    const isBroughtUp = (other: Step): boolean =>
+    const isNewlyRequired = (other: Step): boolean =>
       !wasOpenByKey.has(other.key) || (!wasOpenByKey.get(other.key) && isStepOpen(other, answers));
     return findNextStep(
-      steps.filter((other) => other.key === step.key || isBroughtUp(other)),
+      steps.filter((other) => other.key === step.key || isNewlyRequired(other)),
       step,
       answers,
     );

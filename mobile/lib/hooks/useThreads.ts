@@ -7,14 +7,10 @@ import type { Thread } from "@/lib/api/types";
 import { listChatItems, type ChatItem } from "@/lib/messages/chatItems";
 import { EMPTY_HISTORY, findThread, type ThreadList, type ThreadListName } from "@/lib/store/threadStore";
 
+import { subscribeToAppState } from "./subscribeToAppState";
 import { useReturnChanges, useThreadChanges } from "./useLiveUpdates";
 import { useMessages, useOutboxState, useThreadState } from "./useMessages";
 import { useRequest, type Request } from "./useRequest";
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
 
 /** Whether the user can see the calling screen. */
 function useIsVisible(): boolean {

@@ -47,6 +47,11 @@ export function formatMoney(cents: number, language: Language): string {
   return formatSigned(cents, NUMBER_FORMATS[language].money);
 }
 
+/** A positive amount has a plus sign, so that colour is not the only signal. */
+export function formatSignedMoney(cents: number, language: Language): string {
+  return (cents > 0 ? "+" : "") + formatMoney(cents, language);
+}
+
 /** Omits the cents if they are zero. */
 export function formatShortMoney(cents: number, language: Language): string {
   return formatSigned(cents, NUMBER_FORMATS[language][cents % 100 === 0 ? "wholeMoney" : "money"]);

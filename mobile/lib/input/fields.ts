@@ -1,4 +1,6 @@
 // Converts between the text of an input and the answer of a catalog field.
+import type { TFunction } from "i18next";
+
 import { formatAmount, type Language } from "@/lib/i18n/format";
 import { getFieldName } from "@/lib/interview/paths";
 import type { AnswerValue, Field } from "@/lib/interview/types";
@@ -15,6 +17,10 @@ export interface InputError {
 
 /** value is null for an empty input. */
 export type ParsedInput = { value: AnswerValue | null; error?: undefined } | { value?: undefined; error: InputError };
+
+export function describeInputError({ key, values }: InputError, t: TFunction): string {
+  return t(`validation.${key}`, values);
+}
 
 function createFailure(key: string, values?: InputError["values"]): ParsedInput {
   return { error: { key, values } };

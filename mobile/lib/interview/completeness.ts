@@ -1,4 +1,4 @@
-// What still stands between the answers and an estimate or a filing.
+// The missing and blocking answers that prevent an estimate or a filing.
 import type { Answers, Person } from "@/lib/api/types";
 import { PERSON_ROLES } from "@/lib/tax/types";
 

@@ -1,4 +1,4 @@
-// Words threads and messages for the user.
+// User-facing texts for threads and messages.
 import dayjs from "dayjs";
 import type { TFunction } from "i18next";
 

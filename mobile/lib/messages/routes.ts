@@ -1,10 +1,10 @@
 import type { Role } from "@/lib/api/types";
 
-/** Stands in a path for the id of the filer's own support thread. */
+/** A path's placeholder for the id of the filer's own support thread. */
 export const SUPPORT_THREAD_ALIAS = "support";
 
 // Each role has a path of its own, because a link to a path that several groups share opens the first of them.
-const THREAD_DIRECTORIES: Record<Role, string> = {
+const THREAD_PATH_SEGMENTS: Record<Role, string> = {
   filer: "threads",
   advisor: "client-threads",
   agent: "support-threads",
@@ -12,7 +12,7 @@ const THREAD_DIRECTORIES: Record<Role, string> = {
 
 /** A support thread has the id of its filer, and an advisor thread that of its return. */
 export function getThreadPath(threadId: string, role: Role): string {
-  return `/${THREAD_DIRECTORIES[role]}/${threadId}`;
+  return `/${THREAD_PATH_SEGMENTS[role]}/${threadId}`;
 }
 
 export function getAdvisorThreadPath(returnId: string, role: "filer" | "advisor"): string {

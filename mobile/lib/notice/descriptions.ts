@@ -1,8 +1,7 @@
-// Words a notice and its comparison for the user.
+// User-facing texts for a notice and its comparison.
 import type { TFunction } from "i18next";
 
 import type { FigureKey, TaxNotice } from "@/lib/api/types";
-import { formatMoney, type Language } from "@/lib/i18n/format";
 import type { ReturnView } from "@/lib/returns/view";
 import type { PersonRole } from "@/lib/tax/types";
 
@@ -27,10 +26,6 @@ export function getLineLabel(key: FigureKey, notice: TaxNotice, view: ReturnView
   if (key in SPOUSE_KEYS) return `${label} · ${view ? getFirstName("spouse", view) : t("interview.spouse")}`;
   const isJoint = notice.role === null && view?.visibleAnswers.household?.maritalStatus === "married";
   return isJoint && OWN_KEYS.includes(key) ? `${label} · ${getFirstName("taxpayer", view)}` : label;
-}
-
-export function formatChange(cents: number, language: Language): string {
-  return (cents > 0 ? "+" : "") + formatMoney(cents, language);
 }
 
 export function describeResultChange(changeCents: number, t: TFunction): string {

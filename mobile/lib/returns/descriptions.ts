@@ -1,4 +1,4 @@
-// Words a return's questions, answers and result for the user.
+// User-facing texts for a return's questions, answers and result.
 import type { TFunction } from "i18next";
 
 import type { Estimate, TaxReturn } from "@/lib/api/types";

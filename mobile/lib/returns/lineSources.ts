@@ -1,4 +1,4 @@
-// Which questions lie behind each line of the estimate.
+// The source questions of each line of the estimate.
 import type { Step } from "@/lib/interview/types";
 import type { LineKey } from "@/lib/tax/types";
 

@@ -11,7 +11,7 @@ export function hasAcceptedFiling({ filings }: TaxReturn): boolean {
   return filings.some(({ state }) => state === "accepted");
 }
 
-/** What has arrived or is on its way, less any refund. */
+/** The settled and the pending payments, less any refund. */
 export function sumCreditedCents({ payments }: TaxReturn): number {
   return payments.reduce(
     (sum, { state, method, amountCents, retainedCents }) =>

@@ -88,7 +88,7 @@ export function listDocuments(documentsById: DocumentState["documentsById"], ret
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
-export function findDocument(store: DocumentStore, id: string): CachedDocument | undefined {
+function findDocument(store: DocumentStore, id: string): CachedDocument | undefined {
   return store.getState().documentsById[id];
 }
 

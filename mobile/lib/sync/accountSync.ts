@@ -79,7 +79,7 @@ export function createAccountSync(
   }
 
   /** Rethrows error unless the return is deleted. A proxy can answer 404 too, so only the list proves that. */
-  async function acceptDeletion(id: string, error: unknown): Promise<void> {
+  async function confirmDeletion(id: string, error: unknown): Promise<void> {
     if (getErrorCode(error) !== "notFound") throw error;
     await reloadReturns();
     if (id in store.getState().returnsById) throw error;
@@ -90,7 +90,7 @@ export function createAccountSync(
     while (hasPendingEdits(id)) {
       const flush = flushesById.get(id) ?? pushEdits(client, store, id).finally(() => flushesById.delete(id));
       flushesById.set(id, flush);
-      await flush.catch((error: unknown) => acceptDeletion(id, error));
+      await flush.catch((error: unknown) => confirmDeletion(id, error));
     }
   }
 
@@ -126,7 +126,7 @@ export function createAccountSync(
       const taxReturn = await fetchTaxReturn(client, id);
       if (isYearKnown(taxReturn)) storeServerCopy(store, taxReturn);
     } catch (error) {
-      await acceptDeletion(id, error).catch(scheduleRetry);
+      await confirmDeletion(id, error).catch(scheduleRetry);
     }
   });
 

@@ -1,16 +1,9 @@
 import type { FileSource, PickedFile } from "@/lib/device/types";
 import { getPickedName } from "@/lib/documents/descriptions";
 import { MAX_DOCUMENT_COUNT } from "@/lib/documents/limits";
-import { prepareFile } from "@/lib/documents/prepareFile";
-import {
-  getContentFileName,
-  getThumbnailFileName,
-  insertDocument,
-  listDocuments,
-  type CachedDocument,
-  type DocumentDraft,
-} from "@/lib/store/documentStore";
+import { insertDocument, listDocuments, type CachedDocument, type DocumentDraft } from "@/lib/store/documentStore";
 
+import { savePickedFile } from "./localFiles";
 import type { DocumentContext } from "./pushDocument";
 
 export interface RefusedFile {
@@ -33,18 +26,15 @@ async function addFile(
   if (documents.filter(({ uploadState }) => uploadState !== "failed").length >= MAX_DOCUMENT_COUNT) {
     return "tooManyDocuments";
   }
-  const prepared = await prepareFile(file);
-  if (typeof prepared === "string") return prepared;
 
   const id = services.createId();
   // The files come first, so that a crash leaves no entry without them.
-  await files.writeFile(getContentFileName(id), prepared.bytes);
-  if (prepared.thumbnail) await files.writeFile(getThumbnailFileName(id), prepared.thumbnail);
+  const saved = await savePickedFile(files, id, file);
+  if (typeof saved === "string") return saved;
   const document: CachedDocument = {
     ...draft,
+    ...saved,
     id,
-    mime: prepared.mime,
-    sizeBytes: prepared.bytes.length,
     pageCount: 1,
     uploadState: "local",
     createdAt: new Date().toISOString(),

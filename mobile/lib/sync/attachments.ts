@@ -1,13 +1,13 @@
 import { downloadAttachmentThumbnail } from "@/lib/api/messages";
 import type { PickedFile } from "@/lib/device/types";
 import { getPickedName } from "@/lib/documents/descriptions";
-import { prepareFile } from "@/lib/documents/prepareFile";
 import { getContentFileName, getThumbnailFileName } from "@/lib/store/documentStore";
 import { getDraft, updateDraft, type LocalAttachment } from "@/lib/store/outboxStore";
 
 import type { RefusedFile } from "./addDocuments";
 import { createDataUri } from "./documentContent";
-import { deleteAttachmentFiles, type MessageContext } from "./pushMessage";
+import { deleteLocalFiles, deleteUnusedFiles, savePickedFile } from "./localFiles";
+import type { MessageContext } from "./pushMessage";
 
 /** Replaces the draft's attachment, or removes it. */
 export function setDraftAttachment(
@@ -17,21 +17,7 @@ export function setDraftAttachment(
 ): void {
   const earlierAttachment = getDraft(outboxStore.getState(), threadId).attachment;
   updateDraft(outboxStore, threadId, { attachment });
-  if (earlierAttachment) deleteAttachmentFiles(files, earlierAttachment.id);
-}
-
-/** Returns the attachment, or the code of the reason why the file is refused. */
-async function saveAttachment(
-  { services, files }: MessageContext,
-  file: PickedFile,
-  name: string,
-): Promise<LocalAttachment | string> {
-  const prepared = await prepareFile(file);
-  if (typeof prepared === "string") return prepared;
-  const id = services.createId();
-  await files.writeFile(getContentFileName(id), prepared.bytes);
-  if (prepared.thumbnail) await files.writeFile(getThumbnailFileName(id), prepared.thumbnail);
-  return { id, name, mime: prepared.mime, sizeBytes: prepared.bytes.length };
+  if (earlierAttachment) deleteLocalFiles(files, earlierAttachment.id);
 }
 
 /** Adds the file to the thread's draft, unless it resolves with the reason why not. */
@@ -42,10 +28,11 @@ export async function attachFile(
   defaultName: string,
 ): Promise<RefusedFile | undefined> {
   const name = getPickedName(file.name, defaultName);
-  const outcome = await saveAttachment(context, file, name).catch(() => "fileNotSaved");
+  const id = context.services.createId();
+  const saved = await savePickedFile(context.files, id, file).catch(() => "fileNotSaved");
   file.deleteCopy();
-  if (typeof outcome === "string") return { name, errorCode: outcome };
-  setDraftAttachment(context, threadId, outcome);
+  if (typeof saved === "string") return { name, errorCode: saved };
+  setDraftAttachment(context, threadId, { id, name, ...saved });
 }
 
 /** Resolves with null for a PDF that the server does not have yet. */
@@ -59,9 +46,9 @@ export async function loadAttachmentThumbnailUri(
 }
 
 /** Removes the files that a crash left without a draft or a message. */
-export async function deleteLeftoverAttachments({ outboxStore, files }: MessageContext): Promise<void> {
+export async function deleteOrphanedAttachments({ outboxStore, files }: MessageContext): Promise<void> {
   const { messages, draftsByThreadId } = outboxStore.getState();
   const ids = [...messages, ...Object.values(draftsByThreadId)].flatMap((draft) => draft?.attachment?.id ?? []);
   const usedNames = new Set([...ids.map(getContentFileName), ...ids.map(getThumbnailFileName)]);
-  await Promise.all((await files.listNames()).filter((name) => !usedNames.has(name)).map(files.deleteFile));
+  await deleteUnusedFiles(files, usedNames);
 }

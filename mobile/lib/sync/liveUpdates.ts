@@ -26,11 +26,11 @@ export function openLiveUpdates({ apiUrl, services, sessionStore, connectionStor
   const listeners = { returnChanged: new Set<ChangeListener>(), threadChanged: new Set<ChangeListener>() };
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function catchUp(): void {
+  function notifyAllListeners(): void {
     [...listeners.returnChanged, ...listeners.threadChanged].forEach((listener) => listener());
   }
 
-  socket.on("connect", catchUp);
+  socket.on("connect", notifyAllListeners);
   socket.on("returnChanged", ({ returnId, updatedAt }) =>
     listeners.returnChanged.forEach((listener) => listener(returnId, updatedAt)),
   );
@@ -47,11 +47,11 @@ export function openLiveUpdates({ apiUrl, services, sessionStore, connectionStor
 
   // A socket that died during a change of network or in the background is noticed only at its next ping.
   const removeNetworkListener = services.addNetworkListener((isConnected) => {
-    if (isConnected) catchUp();
+    if (isConnected) notifyAllListeners();
     else connectionStore.setState({ isOnline: false });
   });
   const appStateSubscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") catchUp();
+    if (state === "active") notifyAllListeners();
   });
 
   return {

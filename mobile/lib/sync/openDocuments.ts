@@ -13,6 +13,7 @@ import type { EncryptedFiles } from "@/lib/store/encryptedFiles";
 import type { AppEnvironment } from "@/lib/store/environment";
 
 import { recoverInterruptedPick } from "./addDocuments";
+import { deleteLocalFiles, deleteUnusedFiles } from "./localFiles";
 import { needsPush, pushDocument, type DocumentContext } from "./pushDocument";
 import { startRetryQueue, type RetryQueue } from "./retryQueue";
 
@@ -31,14 +32,14 @@ export interface Documents extends DocumentContext {
 }
 
 /** Removes the files that a crash left without a document. Nothing may be added or uploaded meanwhile. */
-async function deleteLeftoverFiles({ services, store, files }: DocumentContext): Promise<void> {
+async function deleteOrphanedFiles({ services, store, files }: DocumentContext): Promise<void> {
   services.deleteTemporaryFiles();
   const documents = Object.values(store.getState().documentsById).filter(({ isDeleted }) => !isDeleted);
   const usedNames = new Set([
     ...documents.map(({ id }) => getThumbnailFileName(id)),
     ...documents.filter(({ uploadState }) => uploadState !== "stored").map(({ id }) => getContentFileName(id)),
   ]);
-  await Promise.all((await files.listNames()).filter((name) => !usedNames.has(name)).map(files.deleteFile));
+  await deleteUnusedFiles(files, usedNames);
 }
 
 /** store must be hydrated. */
@@ -50,7 +51,7 @@ export async function openDocuments(
   const context = { client, services, store, files, activityStore: createActivityStore() };
   // A failure of either must not keep the user out of the account.
   await recoverInterruptedPick(context).catch(() => undefined);
-  await deleteLeftoverFiles(context).catch(() => undefined);
+  await deleteOrphanedFiles(context).catch(() => undefined);
   const queue = startRetryQueue(
     store,
     ({ documentsById }) => Object.values(documentsById).filter(needsPush),
@@ -59,15 +60,11 @@ export async function openDocuments(
   );
   let isClosed = false;
 
-  /** What fails here is removed at the next start. */
-  function deleteFiles(id: string): void {
-    void Promise.allSettled([getContentFileName(id), getThumbnailFileName(id)].map(files.deleteFile));
-  }
-
   async function refreshList(returnId: string): Promise<void> {
     if (isClosed) return;
     const earlierById = store.getState().documentsById;
-    storeDocumentList(store, returnId, await fetchDocuments(client, returnId), earlierById).forEach(deleteFiles);
+    const removedIds = storeDocumentList(store, returnId, await fetchDocuments(client, returnId), earlierById);
+    for (const id of removedIds) deleteLocalFiles(files, id);
   }
 
   return {
@@ -94,13 +91,13 @@ export async function openDocuments(
     deleteDocument(id) {
       updateCachedDocument(store, id, () => ({ isDeleted: true }));
       queue.resetItem(id);
-      deleteFiles(id);
+      deleteLocalFiles(files, id);
     },
     removeReturn(returnId) {
       for (const { id } of Object.values(store.getState().documentsById).filter((d) => d.returnId === returnId)) {
         removeCachedDocument(store, id);
         queue.resetItem(id);
-        deleteFiles(id);
+        deleteLocalFiles(files, id);
       }
     },
     close() {

@@ -15,9 +15,10 @@ import {
 } from "@/lib/store/outboxStore";
 import { createThreadStore, getThreadStorageName, type ThreadListName } from "@/lib/store/threadStore";
 
-import { deleteLeftoverAttachments } from "./attachments";
+import { deleteOrphanedAttachments } from "./attachments";
 import { openLiveUpdates, type LiveUpdates } from "./liveUpdates";
-import { deleteAttachmentFiles, pushMessage, type MessageContext } from "./pushMessage";
+import { deleteLocalFiles } from "./localFiles";
+import { pushMessage, type MessageContext } from "./pushMessage";
 import { startRetryQueue } from "./retryQueue";
 import { createThreadSync, type ThreadSync } from "./threadSync";
 
@@ -64,7 +65,7 @@ export async function openMessages(environment: AppEnvironment, user: User): Pro
   const files = openAttachmentFiles(services, user.id);
   const uploadStore: MessageContext["uploadStore"] = createStore(() => ({ upload: null }));
   const context: MessageContext = { client, services, threadStore, outboxStore, uploadStore, files };
-  await deleteLeftoverAttachments(context).catch(() => undefined);
+  await deleteOrphanedAttachments(context).catch(() => undefined);
   // A filer's documents have done this, and may be uploading by now.
   if (user.role !== "filer") services.deleteTemporaryFiles();
 
@@ -111,7 +112,7 @@ export async function openMessages(environment: AppEnvironment, user: User): Pro
     discardMessage(id) {
       removeOutgoingMessage(outboxStore, id);
       queue.resetItem(id);
-      deleteAttachmentFiles(files, id);
+      deleteLocalFiles(files, id);
     },
     async erase() {
       await close();

@@ -25,7 +25,7 @@ export interface DocumentContext {
 // Session expired, request timeout and rate limit: the content is not the cause.
 const TEMPORARY_STATUS_CODES = [401, 408, 429];
 
-/** Returns the reason if sending the same content again unasked would be pointless. */
+/** Returns the error code of a permanent failure, which must not be retried automatically. */
 export function getRefusalCode(error: unknown): string | undefined {
   if (!(error instanceof ApiError) || !error.statusCode) return undefined;
   if (error.statusCode >= 500 || TEMPORARY_STATUS_CODES.includes(error.statusCode)) return undefined;

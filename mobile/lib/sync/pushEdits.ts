@@ -54,7 +54,7 @@ export async function pushEdits(client: Client, store: AccountStore, id: string)
     if (error.code === "staleRevision" || error.code === "returnLocked") {
       const currentCopy = await fetchTaxReturn(client, id);
       storeServerCopy(store, currentCopy);
-      // The refused copy gives way even to an older one, as after a restored backup.
+      // currentCopy replaces serverCopy even if it is older, as after a restored backup.
       if (store.getState().returnsById[id]?.serverCopy === serverCopy)
         updateCachedReturn(store, id, () => ({ serverCopy: currentCopy }));
       return;

@@ -4,7 +4,7 @@ import type { Client } from "@/lib/api/client";
 import { fetchMessages, sendAttachment, sendMessage } from "@/lib/api/messages";
 import type { Message } from "@/lib/api/types";
 import type { DeviceServices, FileDirectory } from "@/lib/device/types";
-import { getContentFileName, getThumbnailFileName } from "@/lib/store/documentStore";
+import { getContentFileName } from "@/lib/store/documentStore";
 import {
   removeOutgoingMessage,
   setOutgoingError,
@@ -13,6 +13,7 @@ import {
 } from "@/lib/store/outboxStore";
 import { storeMessages, type ThreadStore } from "@/lib/store/threadStore";
 
+import { deleteLocalFiles } from "./localFiles";
 import { getRefusalCode } from "./pushDocument";
 
 export interface MessageContext {
@@ -23,11 +24,6 @@ export interface MessageContext {
   /** The attachment that is being uploaded. */
   uploadStore: StoreApi<{ upload: { id: string; fraction: number } | null }>;
   files: FileDirectory;
-}
-
-/** What fails here is removed at the next start. */
-export function deleteAttachmentFiles(files: FileDirectory, id: string): void {
-  void Promise.allSettled([getContentFileName(id), getThumbnailFileName(id)].map(files.deleteFile));
 }
 
 /** Resolves with null if the attachment's file cannot be read and the server does not have the message. */
@@ -66,7 +62,7 @@ export async function pushMessage(
     if (!message) return setOutgoingError(outboxStore, outgoing.id, "fileUnreadable");
     storeMessages(threadStore, outgoing.threadId, [message]);
     removeOutgoingMessage(outboxStore, outgoing.id);
-    if (outgoing.attachment) deleteAttachmentFiles(files, outgoing.id);
+    if (outgoing.attachment) deleteLocalFiles(files, outgoing.id);
   } catch (error) {
     const refusalCode = getRefusalCode(error);
     if (!refusalCode) throw error;

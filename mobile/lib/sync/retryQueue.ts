@@ -8,14 +8,14 @@ const MAX_RETRY_DELAY_MS = 300_000;
 export interface RetryQueue {
   /** Tries every waiting item now. */
   resume: () => void;
-  /** Aborts the item's upload if it is in flight, and ends its wait. */
+  /** Aborts the item's upload if it is in flight, and cancels its backoff. */
   resetItem: (id: string) => void;
   stop: () => void;
 }
 
 /**
  * Sends the items that listItems finds in store, one at a time and in that order. pushItem throws if its item has to
- * wait. Each item has a backoff of its own, so one that keeps failing does not hold up the rest.
+ * wait. Each item has a backoff of its own, so one that keeps failing does not block the rest.
  */
 export function startRetryQueue<State, Item extends { id: string }>(
   store: Pick<StoreApi<State>, "getState" | "subscribe">,
@@ -28,7 +28,7 @@ export function startRetryQueue<State, Item extends { id: string }>(
   let activePush: { id: string; controller: AbortController } | undefined;
   let isStopped = false;
 
-  function endWait(id: string): void {
+  function clearRetryTimer(id: string): void {
     clearTimeout(retryTimersById.get(id));
     retryTimersById.delete(id);
   }
@@ -37,7 +37,7 @@ export function startRetryQueue<State, Item extends { id: string }>(
     const delayMs = retryDelaysById.get(id) ?? MIN_RETRY_DELAY_MS;
     retryDelaysById.set(id, Math.min(2 * delayMs, MAX_RETRY_DELAY_MS));
     const timer = setTimeout(() => {
-      endWait(id);
+      clearRetryTimer(id);
       void pushAll();
     }, delayMs);
     retryTimersById.set(id, timer);
@@ -68,19 +68,19 @@ export function startRetryQueue<State, Item extends { id: string }>(
 
   return {
     resume() {
-      [...retryTimersById.keys()].forEach(endWait);
+      [...retryTimersById.keys()].forEach(clearRetryTimer);
       void pushAll();
     },
     resetItem(id) {
       if (activePush?.id === id) activePush.controller.abort();
-      endWait(id);
+      clearRetryTimer(id);
       void pushAll();
     },
     stop() {
       isStopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       activePush?.controller.abort();
-      [...retryTimersById.keys()].forEach(endWait);
+      [...retryTimersById.keys()].forEach(clearRetryTimer);
     },
   };
 }

@@ -18,7 +18,7 @@ import type { Details, YearParameters } from "./types";
 type SupportedPerson = Schemas["SupportedPerson"];
 
 /** Zumutbare Belastung, § 33 (3) EStG. Each rate applies only to its own band (BFH VI R 75/14). */
-export function calculateReasonableBurden(totalIncomeCents: number, childCount: number, hasSplitting: boolean): number {
+function calculateReasonableBurden(totalIncomeCents: number, childCount: number, hasSplitting: boolean): number {
   let group = hasSplitting ? "splitting" : "basic";
   if (childCount > 0) group = childCount > 2 ? "manyChildren" : "children";
   const [lowerCents, upperCents] = law.REASONABLE_BURDEN_BOUNDS_CENTS;

@@ -16,14 +16,14 @@ export function calculateHomeOfficeAllowance(dayCount: number): number {
 }
 
 /** Returns null for an expense that is deductible at once. § 6 (2) EStG tests the full price, not the work share. */
-export function getUsefulLifeYearCount(expense: WorkExpense): number | null {
+function getUsefulLifeYearCount(expense: WorkExpense): number | null {
   const kind = expense.equipmentKind;
   if (!kind || kind === "computer" || (expense.amountCents ?? 0) <= law.LOW_VALUE_ASSET_LIMIT_CENTS) return null;
   return law.USEFUL_LIFE_YEAR_COUNTS[kind] ?? expense.usefulLifeYearCount ?? null;
 }
 
 /** § 7 (1) EStG: the months of year within the useful life, which starts with the month of purchase. */
-export function countDepreciationMonths(purchaseDate: string, lifeYearCount: number, year: number): number {
+function countDepreciationMonths(purchaseDate: string, lifeYearCount: number, year: number): number {
   const startIndex = countMonthsFromYearStart(purchaseDate, year);
   return Math.max(0, Math.min(12, startIndex + lifeYearCount * 12) - Math.max(0, startIndex));
 }

@@ -1,11 +1,6 @@
 import type { TFunction } from "i18next";
 
-import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
-
-/** Money received has a plus sign, so that colour is not the only signal. */
-export function formatSignedMoney(cents: number, language: Language): string {
-  return (cents > 0 ? "+" : "") + formatMoney(cents, language);
-}
+import { formatDate, type Language } from "@/lib/i18n/format";
 
 export function formatDateRange(firstDate: string, lastDate: string, language: Language): string {
   const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);

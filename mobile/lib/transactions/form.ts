@@ -7,9 +7,11 @@ import { MAX_AMOUNT_CENTS } from "@/lib/generated/limits";
 import { formatAmount, type Language } from "@/lib/i18n/format";
 import { parseIntegerInput, parseMoneyInput } from "@/lib/input/amounts";
 import { formatDateInput, parseDateInput } from "@/lib/input/dates";
+import { dropValidFields } from "@/lib/input/requiredText";
+import { getYear } from "@/lib/tax/dates";
 
 import { FULL_SHARE_PERCENT } from "./sorting";
-import { getAdjacentYear, getBookingYear } from "./timing";
+import { getAdjacentYear } from "./timing";
 
 export interface SortingInputs {
   category: Category;
@@ -83,7 +85,7 @@ function getAmountError(text: string, t: TFunction): string | undefined {
 function getDateError(text: string, year: number, t: TFunction): string | undefined {
   const date = parseDateInput(text);
   if (date === null) return t("transactions.form.dateError", { year });
-  const canBelong = getBookingYear(date) === year || getAdjacentYear(date) === year;
+  const canBelong = getYear(date) === year || getAdjacentYear(date) === year;
   return canBelong ? undefined : t("validation.dateOutsideYear", { year });
 }
 
@@ -96,7 +98,7 @@ export function validateTransactionInputs(inputs: TransactionInputs, year: numbe
     sorting: inputs.sorting ? getShareError(inputs.sorting, t) : undefined,
     giftRecipientCount: isCountInvalid ? t("validation.range", { minimum: 1, maximum }) : undefined,
   };
-  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+  return dropValidFields(errors);
 }
 
 /** inputs must be valid. */

@@ -1,4 +1,4 @@
-// What can be chosen for a transaction, and how a choice is worded.
+// The categories and VAT treatments of a transaction, and their labels.
 import type { TFunction } from "i18next";
 
 import type { Category, CounterpartyGroup, Schemas, Sorting, VatTreatment } from "@/lib/api/types";
@@ -62,7 +62,7 @@ export function getCategoryLabel(category: Category, t: TFunction): string {
 }
 
 /** The VAT, where the category has a choice, and the share, unless it is the whole. */
-export function listSortingDetails(sorting: Sorting, t: TFunction): string[] {
+function listSortingDetails(sorting: Sorting, t: TFunction): string[] {
   const { category, vatTreatment, businessSharePercent: percent = FULL_SHARE_PERCENT } = sorting;
   return [
     ...(CATEGORIES[category].vatTreatments.length > 1 ? [t(`transactions.vatSummaries.${vatTreatment}`)] : []),

@@ -1,9 +1,6 @@
 // The ten-day rule of § 11 EStG, as far as the form has to explain it. The server applies it.
 import { TEN_DAY_RULE } from "@/lib/generated/bookkeeping";
-
-export function getBookingYear(isoDate: string): number {
-  return Number(isoDate.slice(0, 4));
-}
+import { getYear } from "@/lib/tax/dates";
 
 /** Returns the year on the other side of New Year for a date within the ten days, and otherwise null. */
 export function getAdjacentYear(isoDate: string): number | null {
@@ -13,5 +10,5 @@ export function getAdjacentYear(isoDate: string): number | null {
 }
 
 export function getStatementYear(isoDate: string, isForAdjacentYear: boolean): number {
-  return (isForAdjacentYear ? getAdjacentYear(isoDate) : null) ?? getBookingYear(isoDate);
+  return (isForAdjacentYear ? getAdjacentYear(isoDate) : null) ?? getYear(isoDate);
 }
