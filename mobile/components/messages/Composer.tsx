@@ -48,6 +48,9 @@ export function Composer({ threadId, subject, onRemoveSubject }: ComposerProps):
     return { refusedFiles: refusedFile ? [refusedFile] : [] };
   });
 
+  // During a pick, the message would be sent without its attachment.
+  const canSend = !isDraftEmpty(draft) && remainingCount >= 0 && !picker.isPicking;
+
   function sendDraft(): void {
     enqueueDraft(outboxStore, threadId, services.createId(), subject);
     services.triggerHaptic("selection");
@@ -92,7 +95,7 @@ export function Composer({ threadId, subject, onRemoveSubject }: ComposerProps):
         isInvalid={remainingCount < 0}
         onChangeText={(body) => updateDraft(outboxStore, threadId, { body })}
         onAttach={picker.openSheet}
-        onSend={isDraftEmpty(draft) || remainingCount < 0 ? undefined : sendDraft}
+        onSend={canSend ? sendDraft : undefined}
       />
       <SourceSheet picker={picker} title={t("messages.attachment.add")} text={t("messages.attachment.limits")} />
     </>

@@ -54,7 +54,11 @@ export function TransactionForm({ view, entry, transaction, hero }: TransactionF
     onSubmit: (inputs) => save.run(parseTransactionInputs(inputs)),
   });
   const { values, setFieldValue } = formik;
-  const isUploading = useDocumentState((state) => state.documentsById[values.receiptId ?? ""]?.uploadState === "local");
+  // During a pick, the receipt has no id yet, and saving would leave it unlinked.
+  const isUploading = useDocumentState(
+    ({ pendingDraft, documentsById }) =>
+      pendingDraft !== null || documentsById[values.receiptId ?? ""]?.uploadState === "local",
+  );
   const inputError = formik.submitCount > 0 && !formik.isValid ? t("transactions.form.invalid") : undefined;
 
   const paymentInputs = <PaymentInputs formik={formik} />;

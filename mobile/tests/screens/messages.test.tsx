@@ -62,6 +62,18 @@ it("keeps text above 5,000 characters and does not send it", async () => {
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
 
+it("disables Send while the attachment is being prepared", async () => {
+  const device = await openSupportThread(await server.createFiler());
+  await typeText("Message", "See the attachment");
+  setNextPick(device, [createPickedFile(getSampleFile("receipt.jpg"), { encodeJpeg: () => new Promise(() => {}) })]);
+
+  await pressButton("Attach a file");
+  await pressButton(/PDF or file/);
+
+  await screen.findByText("Getting the file from your phone");
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
 it("names why a file was refused and lets the user delete its message", async () => {
   const device = await openSupportThread(await server.createFiler());
   setNextPick(device, [createPickedFile(getSampleFile("password.pdf", "Statement.pdf"))]);

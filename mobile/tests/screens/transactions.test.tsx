@@ -6,7 +6,7 @@ import type { BusinessIds } from "@/lib/api/transactions";
 import { getReturnPath } from "@/lib/returns/routes";
 import { getImportPath, getListPath } from "@/lib/transactions/routes";
 
-import type { SampleFile } from "../../../dev/testing/documents";
+import { getSampleFile, type SampleFile } from "../../../dev/testing/documents";
 import type { TestFiler } from "../../../dev/testing/testServer";
 import {
   createBankFile,
@@ -17,7 +17,7 @@ import {
 } from "../../../dev/testing/transactions";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import type { Device } from "../support/device";
-import { createPickedFile } from "../support/documents";
+import { createPickedFile, setNextPick } from "../support/documents";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
@@ -70,6 +70,17 @@ it("keeps a typed transaction through a failed save", async () => {
   await server.setSwitches({});
   await pressButton("Save");
   expect(await screen.findByText("−€1,234.50")).toBeOnTheScreen();
+});
+
+it("disables Save while the receipt is being prepared", async () => {
+  await openScreen(getListPath(ids));
+  await pressButton("Add a transaction by hand");
+  setNextPick(device, [createPickedFile(getSampleFile("receipt.jpg"), { encodeJpeg: () => new Promise(() => {}) })]);
+
+  await pressButton(/Attach a receipt/);
+  await pressButton(/PDF or file/);
+
+  expect(await screen.findByRole("button", { name: "Uploading the receipt" })).toBeDisabled();
 });
 
 it("loads the next page at the end of the list", async () => {
