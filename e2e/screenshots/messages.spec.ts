@@ -56,12 +56,12 @@ describeVariants((captureScreen) => {
   test("messages before the first one", async ({ app, server, page }) => {
     const filer = await server.createFiler();
     const { id } = await filer.createReturn();
-    await page.route(`${server.url}/threads?*`, (route) => route.fulfill({ status: 500 }));
+    await page.route(`${server.url}/threads`, (route) => route.fulfill({ status: 500 }));
     await app.signIn(filer.session.user.email);
     await getTab(app, "messages.title").click();
     await app.expectText("errors.title");
     await captureScreen(app, "messages-error");
-    await page.route(`${server.url}/threads?*`, () => undefined);
+    await page.route(`${server.url}/threads`, () => undefined);
     await page.reload();
     await captureScreen(app, "messages-loading");
     await page.unrouteAll();
