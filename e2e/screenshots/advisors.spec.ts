@@ -22,7 +22,6 @@ import {
   openCase,
   openPowerOfAttorney,
 } from "../support/advisors";
-import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
 
@@ -31,10 +30,6 @@ const REQUEST = "Bitte lade die Rechnung für den Laptop hoch.";
 const PROPOSAL = "In Zeile 4 deiner Lohnsteuerbescheinigung steht ein höherer Betrag.";
 const NOTICE_REQUEST = "Bitte lade deinen Steuerbescheid hoch.";
 const CAMERA_PATH = "taxpayer.businesses.item1.assets.camera";
-
-async function scrollToText(app: AppDriver, text: string): Promise<void> {
-  await app.getText(text).evaluate((element) => element.scrollIntoView({ block: "center" }));
-}
 
 describeVariants((captureScreen) => {
   test("the filer on an advisor plan", async ({ app, server }) => {
@@ -66,12 +61,12 @@ describeVariants((captureScreen) => {
     });
     await app.expectText("notes.accept");
     await captureScreen(app, "advisor-tasks");
-    await scrollToText(app, REQUEST);
+    await app.scrollTo(REQUEST, "center");
     await captureScreen(app, "advisor-request");
     await app.pressButton("advisor.answers");
-    await scrollToText(app, COMMENT);
+    await app.scrollTo(COMMENT, "center");
     await captureScreen(app, "review-comment");
-    await scrollToText(app, PROPOSAL);
+    await app.scrollTo(PROPOSAL, "center");
     await captureScreen(app, "review-proposal");
     await app.pressButton("common.back");
     await app.pressButton("notes.accept");
@@ -82,7 +77,7 @@ describeVariants((captureScreen) => {
 
     await advisor.approveReturn(await filer.getReturn(id));
     await app.expectText("advisor.stages.payment.title");
-    await scrollToText(app, app.t("timeline.steps.fee.title"));
+    await app.scrollTo(app.t("timeline.steps.fee.title"), "center");
     await captureScreen(app, "advisor-approved");
     await app.pressButton("advisor.actions.payment");
     await captureScreen(app, "payment-premium");
@@ -150,7 +145,7 @@ describeVariants((captureScreen) => {
     await app.expectText("plans.title");
     await captureScreen(app, "plan-business");
     await app.selectOption("radio", "plans.bizPremium.name");
-    await scrollToText(app, app.t("fee.lines.base"));
+    await app.scrollTo(app.t("fee.lines.base"), "center");
     await captureScreen(app, "plan-quote");
     await app.pressButton("plans.continueWith", { name: "Business Premium" });
     await grantPowerOfAttorney(app);
@@ -188,7 +183,7 @@ describeVariants((captureScreen) => {
     await app.signIn(filer.session.user.email);
     await app.pressButton("home.showStatus");
     await enterDifferingNotice(app, "600");
-    await scrollToText(app, app.t("fee.overpaid"));
+    await app.scrollTo(app.t("fee.overpaid"), "center");
     await captureScreen(app, "status-overpaid");
     await advisor.createNote(taxReturn, { kind: "documentRequest", text: NOTICE_REQUEST });
     await app.expectText("advisor.actions.answerAdvisor");
@@ -207,11 +202,11 @@ describeVariants((captureScreen) => {
     await openCase(app, lastName);
     await app.expectText("case.stages.review.title");
     await captureScreen(app, "case-business");
-    await scrollToText(app, app.t("business.assets.name"));
+    await app.scrollTo(app.t("business.assets.name"), "center");
     await captureScreen(app, "case-business-answers");
     await advisor.approveReturn(taxReturn);
     await filer.saveAnswers(taxReturn.id, changeAnswers(answers, { [`${CAMERA_PATH}.netCostCents`]: 2_900_00 }));
-    await scrollToText(app, app.t("case.changes"));
+    await app.scrollTo(app.t("case.changes"), "center");
     await captureScreen(app, "case-business-changed");
   });
 
@@ -244,10 +239,10 @@ describeVariants((captureScreen) => {
     await app.expectText("case.stages.review.title");
     await captureScreen(app, "case-answers");
     await app.selectOption("radio", "case.panels.documents");
-    await scrollToText(app, app.t("case.add.documentRequest"));
+    await app.scrollTo(app.t("case.add.documentRequest"), "center");
     await captureScreen(app, "case-documents");
     await app.selectOption("radio", "case.panels.calculation");
-    await scrollToText(app, app.t("estimate.lines.taxableIncome.label"));
+    await app.scrollTo(app.t("estimate.lines.taxableIncome.label"), "center");
     await captureScreen(app, "case-calculation");
     await app.selectOption("radio", "case.panels.answers");
 
@@ -260,7 +255,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "note-proposal");
     await app.pressButton("case.note.proposal.send");
     await app.expectText("case.withdraw");
-    await scrollToText(app, app.t("case.notes"));
+    await app.scrollTo(app.t("case.notes"), "center");
     await captureScreen(app, "case-notes");
     await app.pressButton("case.withdraw");
     await app.pressButton("case.decisions.review.label");
@@ -270,7 +265,7 @@ describeVariants((captureScreen) => {
     await advisor.approveReturn(taxReturn);
     const answers = createSampleAnswers(900_00);
     await filer.saveAnswers(taxReturn.id, { ...answers, taxpayer: { ...answers.taxpayer, lastName } });
-    await scrollToText(app, app.t("case.changes"));
+    await app.scrollTo(app.t("case.changes"), "center");
     await captureScreen(app, "case-changed");
     await app.pressButton("case.decline.header");
     await captureScreen(app, "case-decline");

@@ -6,15 +6,10 @@ import { getStaffLogin, payFee } from "../../dev/testing/staff";
 import { changeAnswers } from "../../dev/testing/views";
 import { addTraderTransactions } from "../../dev/testing/workshopYear";
 import { openCase } from "../support/advisors";
-import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
 
 const BUSINESS = "taxpayer.businesses.item1";
-
-async function scrollTo(app: AppDriver, key: string): Promise<void> {
-  await app.getText(app.t(key)).evaluate((element) => element.scrollIntoView({ block: "center" }));
-}
 
 describeVariants((captureScreen) => {
   test("freelancer", async ({ app, page, server }) => {
@@ -34,7 +29,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "business-result-page");
     await app.pressButton("business.statement.open");
     await captureScreen(app, "business-statement-totals");
-    await scrollTo(app, "business.statement.footnote");
+    await app.scrollTo(app.t("business.statement.footnote"), "center");
     await captureScreen(app, "business-statement-totals-end");
     await app.pressButton("business.vat.hero.none");
     await captureScreen(app, "business-vat-small");
@@ -54,7 +49,7 @@ describeVariants((captureScreen) => {
     await app.expectText("business.stale.title");
     await captureScreen(app, "business-estimate-offline");
     await page.goto(`/returns/${id}/overview`);
-    await scrollTo(app, "business.overviewTitle");
+    await app.scrollTo(app.t("business.overviewTitle"), "center");
     await captureScreen(app, "business-overview-offline");
   });
 
@@ -77,9 +72,9 @@ describeVariants((captureScreen) => {
     await app.expectText("business.chart.title");
     await captureScreen(app, "business-statement");
     await app.pressButton("business.chart.showTable");
-    await scrollTo(app, "business.chart.note");
+    await app.scrollTo(app.t("business.chart.note"), "center");
     await captureScreen(app, "business-statement-months");
-    await scrollTo(app, "business.categories.gifts.label");
+    await app.scrollTo(app.t("business.categories.gifts.label"), "center");
     await captureScreen(app, "business-statement-lines");
     await page.goto(`/returns/${id}/estimate`);
     await captureScreen(app, "business-estimate");
@@ -88,7 +83,7 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${id}/interview?step=vatReturn`);
     await captureScreen(app, "business-vat-page");
     await page.goto(`/returns/${id}/review`);
-    await scrollTo(app, "pages.vatReturn.fields.balanceCents");
+    await app.scrollTo(app.t("pages.vatReturn.fields.balanceCents"), "center");
     await captureScreen(app, "business-review");
 
     const typedChanges = { [`${BUSINESS}.recordKeeping`]: "totals", "taxpayer.vat.method": "accrual" };
@@ -131,9 +126,9 @@ describeVariants((captureScreen) => {
     await app.signIn(email, password);
     await openCase(app, lastName);
     await app.selectOption("radio", "case.panels.calculation");
-    await scrollTo(app, "business.statement.totalRevenue");
+    await app.scrollTo(app.t("business.statement.totalRevenue"), "center");
     await captureScreen(app, "business-advisor");
-    await scrollTo(app, "business.statement.share");
+    await app.scrollTo(app.t("business.statement.share"), "center");
     await captureScreen(app, "business-advisor-end");
   });
 

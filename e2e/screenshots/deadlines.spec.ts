@@ -2,16 +2,11 @@ import { setAnswer } from "@/lib/interview/paths";
 
 import { selectPremiumPlan } from "../../dev/testing/staff";
 import { createSampleAnswers } from "../../dev/testing/testServer";
-import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
 
 const createCompulsoryAnswers = (refundCents: number) =>
   setAnswer(createSampleAnswers(refundCents), "household.filingDutyTriggers", ["capitalLetterS"]);
-
-async function scrollTo(app: AppDriver, key: string): Promise<void> {
-  await app.getText(app.t(key)).evaluate((element) => element.scrollIntoView());
-}
 
 describeVariants((captureScreen) => {
   test.beforeEach(({ page }) => page.clock.setSystemTime("2027-01-10T12:00:00Z"));
@@ -25,10 +20,10 @@ describeVariants((captureScreen) => {
     await app.expectText("calendar.add");
     await captureScreen(app, "deadlines-unknown");
     await app.pressButton("calendar.add");
-    await scrollTo(app, "calendar.add");
+    await app.scrollTo(app.t("calendar.add"));
     await captureScreen(app, "deadlines-calendar-denied");
     await page.getByRole("switch").click();
-    await scrollTo(app, "deadlines.footnote");
+    await app.scrollTo(app.t("deadlines.footnote"));
     await captureScreen(app, "deadlines-reminders-denied");
   });
 
@@ -43,7 +38,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "deadlines-home");
     await app.pressButton("deadlines.overdueTitle", { year: 2024 });
     await captureScreen(app, "deadlines-overdue");
-    await scrollTo(app, "lateCosts.title");
+    await app.scrollTo(app.t("lateCosts.title"));
     await captureScreen(app, "deadlines-costs");
     for (const [year, name] of Object.entries({ 2023: "voluntary", 2025: "advised", 2026: "filed" })) {
       await page.getByRole("radio", { name: year }).click();

@@ -5,13 +5,8 @@ import family from "../../dev/households/family.json";
 import freelancer from "../../dev/households/freelancer.json";
 import { payFee } from "../../dev/testing/staff";
 import { createSampleAnswers } from "../../dev/testing/testServer";
-import type { AppDriver } from "../support/AppDriver";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
-
-async function scrollTo(app: AppDriver, text: string): Promise<void> {
-  await app.getText(text).evaluate((element) => element.scrollIntoView());
-}
 
 describeVariants((captureScreen) => {
   test("filing problems", async ({ app, page, server }) => {
@@ -44,7 +39,7 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${id}/submit`);
     await app.expectText("filings.forms.incomeTax");
     await captureScreen(app, "filing-submit");
-    await scrollTo(app, app.t("submit.noticesTitle"));
+    await app.scrollTo(app.t("submit.noticesTitle"));
     await captureScreen(app, "filing-submit-consent");
     await app.pressButton("submit.noticesTitle");
     await captureScreen(app, "filing-notices");
@@ -65,7 +60,7 @@ describeVariants((captureScreen) => {
     await app.signIn(filer.session.user.email);
     await app.expectText("home.returns");
     await page.goto(`/returns/${id}/review`);
-    await scrollTo(app, app.t("review.sharedNumber"));
+    await app.scrollTo(app.t("review.sharedNumber"));
     await captureScreen(app, "filing-own-number");
     await server.setSwitches({ filingOutcome: "rejected" });
     await page.goto(`/returns/${id}/submit`);
@@ -77,7 +72,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("review.confirm");
     await app.submitReturn();
     await app.expectText("filings.sharePdf");
-    await scrollTo(app, app.t("filings.outcomeTitle"));
+    await app.scrollTo(app.t("filings.outcomeTitle"));
     await captureScreen(app, "filing-outcomes");
   });
 });

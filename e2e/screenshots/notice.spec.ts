@@ -16,8 +16,8 @@ async function openPath(app: AppDriver, filer: TestFiler, path: string, key: str
   await app.expectText(key);
 }
 
-async function scrollTo(app: AppDriver, key: string): Promise<void> {
-  await app.getText(new RegExp(`^${app.t(key)}$`)).evaluate((element) => element.scrollIntoView());
+async function scrollToExactText(app: AppDriver, key: string): Promise<void> {
+  await app.scrollTo(new RegExp(`^${app.t(key)}$`));
 }
 
 describeVariants((captureScreen) => {
@@ -30,7 +30,7 @@ describeVariants((captureScreen) => {
     await app.page.goto(`/returns/${id}/status`);
     await enterNotice(app, "100", "11.01.2028");
     await app.expectText("errors.noticeDateInFuture");
-    await scrollTo(app, "notice.hintTitle");
+    await scrollToExactText(app, "notice.hintTitle");
     await captureScreen(app, "notice-future");
     await app.getInput("notice.date").fill("10.01.2027");
     await app.pressButton("notice.save");
@@ -40,7 +40,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("notice.figures.same");
     await app.getInput("notice.lines.workExpenses.label").fill("2165");
     await app.getInput("notice.lines.provisionExpenses.label").fill("9952");
-    await scrollTo(app, "notice.groups.income.title");
+    await scrollToExactText(app, "notice.groups.income.title");
     await captureScreen(app, "notice-figures");
     await app.pressButton("notice.figures.help", { label: app.t("notice.lines.workExpenses.label") });
     await captureScreen(app, "notice-figure-help");
@@ -48,18 +48,18 @@ describeVariants((captureScreen) => {
     await app.pressButton("notice.figures.save");
     await app.expectText("notice.check.differences");
     await captureScreen(app, "notice-differences");
-    await scrollTo(app, "notice.check.total");
+    await scrollToExactText(app, "notice.check.total");
     await captureScreen(app, "notice-deadline");
     await app.pressButton("notice.steps.object");
     await app.expectText("letters.objection.title");
     await captureScreen(app, "letter-objection");
     await app.page.getByRole("checkbox", { name: "Laptop" }).click();
-    await scrollTo(app, "letters.enclosures");
+    await scrollToExactText(app, "letters.enclosures");
     await captureScreen(app, "letter-addresses");
     await app.pressButton("letters.preview");
     await app.expectText("letters.send.notice");
     await captureScreen(app, "letter-preview");
-    await scrollTo(app, "letters.send.title");
+    await scrollToExactText(app, "letters.send.title");
     await captureScreen(app, "letter-sending");
     await app.page.goto(`/returns/${id}/status`);
     await app.expectText("notice.openCheck");
@@ -70,7 +70,7 @@ describeVariants((captureScreen) => {
     const filer = await server.createFiler();
     const { id } = await fileReturn(filer);
     await openPath(app, filer, `/returns/${id}/status`, "letters.section");
-    await scrollTo(app, "letters.section");
+    await scrollToExactText(app, "letters.section");
     await captureScreen(app, "letter-rows");
     await app.pressButton("letters.correction.row");
     await app.selectOption("radio", "letters.correction.raises.label");
@@ -89,10 +89,10 @@ describeVariants((captureScreen) => {
     await app.page.clock.setFixedTime("2027-02-20T12:00:00Z");
     await openPath(app, filer, `/returns/${taxReturn.id}/notice-check`, "notice.check.inconsistentTitle");
     await captureScreen(app, "notice-inconsistent");
-    await scrollTo(app, "notice.check.total");
+    await scrollToExactText(app, "notice.check.total");
     await captureScreen(app, "notice-passed");
     await app.pressButton("notice.steps.object");
-    await scrollTo(app, "letters.objection.riskTitle");
+    await scrollToExactText(app, "letters.objection.riskTitle");
     await captureScreen(app, "letter-suspension");
   });
 

@@ -52,6 +52,10 @@ export class AppDriver {
     await this.page.evaluate(`router.replace(${JSON.stringify(path)})`);
   }
 
+  async scrollTo(text: string | RegExp, block: ScrollLogicalPosition = "start"): Promise<void> {
+    await this.getText(text).evaluate((element, block) => element.scrollIntoView({ block }), block);
+  }
+
   async signIn(email: string, password = TEST_PASSWORD): Promise<void> {
     await this.page.goto("/");
     await this.getInput("welcome.email").fill(email);
