@@ -52,7 +52,8 @@ const useStyles = createStyles((palette) => ({
     maxWidth: "100%",
     minHeight: SIZES.touchTarget,
     justifyContent: "center",
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
   selected: { backgroundColor: palette.selected },
 }));
