@@ -1,14 +1,13 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-const OUTBOX_DIRECTORY = join(__dirname, "../mail-outbox");
+import type { TestServer } from "./testServer";
 
-/** Returns the code of the newest mail to email that has one. All development servers share the outbox. */
-export function findMailedCode(email: string): string | undefined {
-  const fileNames = existsSync(OUTBOX_DIRECTORY) ? readdirSync(OUTBOX_DIRECTORY) : [];
-  return fileNames
+/** Returns the code of the newest mail to email that has one. */
+export function findMailedCode({ mailDirectory }: TestServer, email: string): string | undefined {
+  return readdirSync(mailDirectory)
     .sort()
-    .map((name) => readFileSync(join(OUTBOX_DIRECTORY, name), "utf8"))
+    .map((name) => readFileSync(join(mailDirectory, name), "utf8"))
     .filter((mail) => mail.includes(email))
     .flatMap((mail) => mail.match(/^\d{4} \d{4}(?=\s)/m) ?? [])
     .at(-1);

@@ -1,7 +1,9 @@
 // Starts the development server for the screen tests and the end-to-end tests, and prepares data through its API.
 import { spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
 import { create, type AxiosInstance } from "axios";
 
@@ -21,6 +23,14 @@ export interface Switches {
   filingOutcome?: "accepted" | "rejected" | "incomeTaxRejected" | "unreachable" | "timeout";
   paymentOutcome?: "paid" | "failed" | "pending";
   isRefundRefused?: boolean;
+}
+
+let emailCount = 0;
+
+/** Returns an address that this process has not used yet. */
+export function createEmail(localPart = "erika.mustermann"): string {
+  emailCount += 1;
+  return `${localPart}${emailCount}@example.org`;
 }
 
 /** Returns the complete answers of a single employee, which give refundCents in 2026. */
@@ -77,6 +87,8 @@ export class TestFiler {
 
 export interface TestServer {
   url: string;
+  /** Holds the mails of this server as .eml files. */
+  mailDirectory: string;
   setSwitches: (switches: Switches) => Promise<void>;
   createFiler: (email?: string) => Promise<TestFiler>;
   stop: () => Promise<void>;
@@ -84,9 +96,10 @@ export interface TestServer {
 
 export async function startTestServer(database: "memory" | "temporary"): Promise<TestServer> {
   const python = getPython();
+  const mailDirectory = await mkdtemp(join(tmpdir(), "erstatto-mail-"));
   const child = spawn(python.path, ["-m", "erstatto_dev.serve", "--for-tests", "--database", database], {
     cwd: SERVER_DIRECTORY,
-    env: { ...python.env, PORT: "0" },
+    env: { ...python.env, PORT: "0", MAIL_DIRECTORY: mailDirectory },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exit = once(child, "exit");
@@ -97,15 +110,17 @@ export async function startTestServer(database: "memory" | "temporary"): Promise
   const http = create({ baseURL: url, proxy: false });
   return {
     url,
+    mailDirectory,
     async setSwitches(switches) {
       await http.put("/dev/switches", switches);
     },
-    async createFiler(email = `${randomUUID()}@example.org`) {
+    async createFiler(email = createEmail()) {
       return new TestFiler(url, (await http.post("/auth/signup", { email, password: TEST_PASSWORD })).data);
     },
     async stop() {
       child.kill("SIGTERM");
       await exit;
+      await rm(mailDirectory, { recursive: true });
     },
   };
 }

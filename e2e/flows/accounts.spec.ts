@@ -1,19 +1,17 @@
-import { randomUUID } from "node:crypto";
-
 import { findMailedCode } from "../../dev/testing/mails";
-import { TEST_PASSWORD } from "../../dev/testing/testServer";
+import { createEmail, TEST_PASSWORD, type TestServer } from "../../dev/testing/testServer";
 import type { AppDriver } from "../support/AppDriver";
 import { expect, test } from "../support/fixtures";
 import { getTab } from "../support/messages";
 
-async function enterMailedCode(app: AppDriver, email: string): Promise<void> {
-  await expect.poll(() => findMailedCode(email)).toBeDefined();
-  await app.getInput("code.label").fill(findMailedCode(email) ?? "");
+async function enterMailedCode(app: AppDriver, server: TestServer, email: string): Promise<void> {
+  await expect.poll(() => findMailedCode(server, email)).toBeDefined();
+  await app.getInput("code.label").fill(findMailedCode(server, email) ?? "");
 }
 
-test("a filer changes the email address", async ({ app }) => {
-  const newEmail = `${randomUUID()}@example.org`;
-  await app.signUp(`${randomUUID()}@example.org`);
+test("a filer changes the email address", async ({ app, server }) => {
+  const newEmail = createEmail("erika.gabler");
+  await app.signUp();
   await app.pressButton("common.back");
   await getTab(app, "settings.title").click();
 
@@ -21,7 +19,7 @@ test("a filer changes the email address", async ({ app }) => {
   await app.getInput("emailChange.new").fill(newEmail);
   await app.getInput("welcome.password").fill(TEST_PASSWORD);
   await app.pressButton("code.send");
-  await enterMailedCode(app, newEmail);
+  await enterMailedCode(app, server, newEmail);
   await app.pressButton("emailChange.confirm");
 
   await app.expectText("settings.security");
@@ -37,7 +35,7 @@ test("a signed-in filer resets the password and stays in Settings", async ({ app
   await app.getInput("password.current").fill("forgotten");
   await app.pressButton("passwordReset.open");
   await app.pressButton("code.send");
-  await enterMailedCode(app, filer.session.user.email);
+  await enterMailedCode(app, server, filer.session.user.email);
   await app.getInput("password.new", { minLength: 8 }).fill("a new long password");
   await app.pressButton("password.save");
 

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { formatMoney } from "@/lib/i18n/format";
 
 import { FREELANCER_PROFIT_CENTS, FREELANCER_RESULT_CENTS } from "../../dev/testing/households";
@@ -27,7 +25,7 @@ const TRADE_TAX_CENTS = 1_407 * 470;
 const VAT_BALANCE_CENTS = 15_200_00 - 3_420_00 - 9_000_00;
 
 async function startReturn(app: AppDriver, situations: string[]): Promise<void> {
-  await app.signUp(`${randomUUID()}@example.org`);
+  await app.signUp();
   for (const situation of situations) await app.selectOption("checkbox", `situations.${situation}`);
   await app.pressButton("eligibility.start", { year: 2026 });
   await answerPersonalSection(app);

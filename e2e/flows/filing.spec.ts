@@ -1,12 +1,10 @@
-import { randomUUID } from "node:crypto";
-
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { RECEIPT_PATTERN } from "../support/AppDriver";
 import { expect, test } from "../support/fixtures";
 import { answerInterview, startReturn } from "../support/interview";
 
 test("an employee signs up, pays by card and gets a filing receipt", async ({ app }) => {
-  await app.signUp(`${randomUUID()}@example.org`);
+  await app.signUp();
   await startReturn(app);
   await answerInterview(app, "7.091,00");
   await expect(app.getButton("estimate.chipLabels.refund", { amountCents: 400_00 })).toBeVisible();
@@ -25,7 +23,7 @@ test.describe("in German", () => {
   test.use({ locale: "de-DE" });
 
   test("a refund of €599 is filed without paying first", async ({ app }) => {
-    await app.signUp(`${randomUUID()}@example.org`);
+    await app.signUp();
     await startReturn(app);
     await answerInterview(app);
 

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   FAMILY,
   FAMILY_RESULT_CENTS,
@@ -23,7 +21,7 @@ async function payByCard(app: AppDriver): Promise<void> {
   await app.pressButton("payment.toSubmit");
 }
 
-test.beforeEach(({ app }) => app.signUp(`${randomUUID()}@example.org`));
+test.beforeEach(({ app }) => app.signUp());
 
 test("a family with two children files jointly", async ({ app }) => {
   await answerHousehold(app, FAMILY);

@@ -1,13 +1,7 @@
-import { randomUUID } from "node:crypto";
-
-import { createSampleAnswers, TEST_PASSWORD } from "../../dev/testing/testServer";
+import { createEmail, createSampleAnswers, TEST_PASSWORD } from "../../dev/testing/testServer";
 import { test } from "../support/fixtures";
 import { getTab } from "../support/messages";
 import { describeVariants } from "../support/screenshots";
-
-function createEmail(): string {
-  return `erika.mustermann@${randomUUID().slice(0, 4)}.example.org`;
-}
 
 describeVariants((captureScreen) => {
   test("password reset and legal pages", async ({ app, page }) => {
@@ -37,7 +31,7 @@ describeVariants((captureScreen) => {
   });
 
   test("profile", async ({ app, server }) => {
-    const filer = await server.createFiler(createEmail());
+    const filer = await server.createFiler();
     await app.signIn(filer.session.user.email);
     await getTab(app, "settings.title").click();
     await captureScreen(app, "account-settings-empty");
@@ -63,7 +57,7 @@ describeVariants((captureScreen) => {
   });
 
   test("sign-in and security", async ({ app, server }) => {
-    const filer = await server.createFiler(createEmail());
+    const filer = await server.createFiler();
     await filer.addDevice("Pixel 9 Pro");
     await app.signIn(filer.session.user.email);
     await getTab(app, "settings.title").click();

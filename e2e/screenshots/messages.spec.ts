@@ -1,11 +1,9 @@
-import { randomUUID } from "node:crypto";
-
 import { getAdvisorThreadPath, getSupportThreadPath } from "@/lib/messages/routes";
 
 import { getSampleFile } from "../../dev/testing/documents";
 import { postFile, postMessage } from "../../dev/testing/messages";
 import { createPremiumReturn, signInStaff, TestAdvisor, WAGE_TAX_PATH } from "../../dev/testing/staff";
-import { createSampleAnswers, type TestFiler, type TestServer } from "../../dev/testing/testServer";
+import { createEmail, createSampleAnswers, type TestFiler, type TestServer } from "../../dev/testing/testServer";
 import type { AppDriver } from "../support/AppDriver";
 import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
@@ -36,12 +34,8 @@ const TEXTS = {
   },
 };
 
-function createEmail(name: string): string {
-  return `${name}@${randomUUID().slice(0, 4)}.example.org`;
-}
-
 async function createSupportThread(server: TestServer, { language }: AppDriver): Promise<TestFiler> {
-  const filer = await server.createFiler(createEmail("erika.mustermann"));
+  const filer = await server.createFiler();
   const threadId = filer.session.user.id;
   await filer.createReturn(undefined, 2024);
   await filer.createReturn(createSampleAnswers(), 2025);

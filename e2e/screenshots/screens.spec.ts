@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 
 import { createSampleAnswers } from "../../dev/testing/testServer";
@@ -15,7 +13,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("welcome.switchToSignUp");
     await app.pressButton("welcome.signUp");
     await captureScreen(app, "welcome-errors");
-    await app.signUp(`${randomUUID()}@example.org`);
+    await app.signUp();
     await app.selectOption("checkbox", "situations.employment");
     await captureScreen(app, "eligibility");
     await app.selectOption("checkbox", "situations.corporation");

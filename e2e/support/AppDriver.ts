@@ -5,7 +5,7 @@ import { createI18n } from "@/lib/i18n";
 import type { Language } from "@/lib/i18n/format";
 
 import { getStaffLogin } from "../../dev/testing/staff";
-import { TEST_PASSWORD } from "../../dev/testing/testServer";
+import { createEmail, TEST_PASSWORD } from "../../dev/testing/testServer";
 
 export const RECEIPT_PATTERN = /^et008[0-9a-z]{27}$/;
 
@@ -69,7 +69,7 @@ export class AppDriver {
     await this.signIn(email, password);
   }
 
-  async signUp(email: string): Promise<void> {
+  async signUp(email = createEmail()): Promise<void> {
     await this.page.goto("/");
     await this.pressButton("welcome.switchToSignUp");
     await this.getInput("welcome.email").fill(email);

@@ -1,5 +1,6 @@
 """The real application with fake gateways, on PostgreSQL or in memory."""
 
+import os
 import sqlite3
 from pathlib import Path
 from typing import Any
@@ -27,7 +28,7 @@ IN_MEMORY_ENGINE_OPTIONS = {
     "max_overflow": 0,
     "connect_args": {"check_same_thread": False},
 }
-MAIL_DIRECTORY = Path(__file__).parents[2] / "mail-outbox"
+MAIL_DIRECTORY = Path(os.environ.get("MAIL_DIRECTORY", Path(__file__).parents[2] / "mail-outbox"))
 # The browser preview runs on another loopback port.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+$"
 

@@ -69,8 +69,8 @@ it("sends the edits that were pending at a 401 after a password reset", async ()
   await typeText("Email", email);
   await pressButton("Forgot password?");
   await pressButton("Send code");
-  await waitFor(() => expect(findMailedCode(email)).toBeDefined());
-  await typeText("Code from the email", ` ${findMailedCode(email)} `);
+  await waitFor(() => expect(findMailedCode(server, email)).toBeDefined());
+  await typeText("Code from the email", ` ${findMailedCode(server, email)} `);
   await typeText("New password (at least 8 characters)", TEST_PASSWORD);
   await pressButton("Save new password");
   await screen.findByText("Continue return");
