@@ -96,7 +96,6 @@ test("a small-business freelancer with a job types yearly totals and files", asy
   await startReturn(app, ["employment", "selfEmployed"]);
   await answerWageAndTax(app);
   await finishEmploymentSection(app);
-  await answerExpensesSection(app);
   await answerVatStatus(app, "smallBusiness", "9.800");
   await describeBusiness(app, "selfEmployed", "Fotografie", "totals");
   await app.answerMultiChoice("businessTopics", ["homeOffice", "privateCar"]);
@@ -114,6 +113,7 @@ test("a small-business freelancer with a job types yearly totals and files", asy
   await expect(app.getText(formatMoney(FREELANCER_PROFIT_CENTS, app.language))).toBeVisible();
   await app.pressButton("common.continue");
   await app.confirmList("businesses");
+  await answerExpensesSection(app);
   await answerIdentitySection(app);
   await expect(app.getButton("estimate.chipLabels.payment", { amountCents: -FREELANCER_RESULT_CENTS })).toBeVisible();
 
@@ -125,9 +125,6 @@ test.describe("in German", () => {
 
   test("a trade owner who charges VAT imports a bank file and files", async ({ app }) => {
     await startReturn(app, ["trade"]);
-    await app.answerChoice("healthInsuranceType", "statutoryWithoutSickPay");
-    await app.answerInputs("healthPremiums", { basicHealthCents: "7.200", careCents: "1.800" });
-    await app.answerMultiChoice("topics");
     await answerVatStatus(app, "regular", "61.000");
     await describeBusiness(app, "trade", "Fahrradwerkstatt", "transactions");
     await app.answerMultiChoice("businessTopics");
@@ -139,6 +136,9 @@ test.describe("in German", () => {
     await app.answerInputs("unpaidPurchases");
     await app.answerInputs("vatAdvancePayments", { advancePaymentCents: "9.000" });
     await app.answerInputs("vatReturn");
+    await app.answerChoice("healthInsuranceType", "statutoryWithoutSickPay");
+    await app.answerInputs("healthPremiums", { basicHealthCents: "7.200", careCents: "1.800" });
+    await app.answerMultiChoice("topics");
     await answerIdentitySection(app, { hasJob: false });
 
     await app.pressButton("estimate.chipLabels.payment", { amountCents: TRADER_TAX_CENTS });

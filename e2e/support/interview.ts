@@ -29,10 +29,10 @@ export async function finishEmploymentSection(app: AppDriver): Promise<void> {
   await app.answerChoice("taxClass", "I");
   await app.answerMultiChoice("furtherLines");
   await app.confirmList("employments");
-  await app.answerChoice("healthInsuranceType", "none");
 }
 
 export async function answerExpensesSection(app: AppDriver): Promise<void> {
+  await app.answerChoice("healthInsuranceType", "none");
   await app.answerCollection("commutes", true);
   await app.answerInputs("commuteRoute", { distanceKm: "28,4", dayCount: "150" });
   await app.answerChoice("transportMode", "car");

@@ -7,6 +7,7 @@ import { LossOutlook } from "@/components/advice/LossOutlook";
 import { Suggestions } from "@/components/advice/Suggestions";
 import { BusinessRows } from "@/components/business/BusinessRows";
 import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";
+import { OpenExpensesNotice } from "@/components/interview/OpenExpensesNotice";
 import { BlockMessage } from "@/components/returns/BlockMessage";
 import { ReturnExportButton } from "@/components/returns/ExportButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -122,6 +123,7 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
           text={t("estimate.assumedText")}
         />
       )}
+      <OpenExpensesNotice view={view} />
       <StaleStatementsNotice view={view} />
       {!isFiled && <UnsortedNotice view={view} />}
       <OtherTaxes view={view} tradeTaxCents={estimate.tradeTaxCents ?? 0} />

@@ -35,7 +35,7 @@ export function groupItemSteps(steps: Step[], collection: Collection): Map<Step[
 }
 
 /**
- * The answered pages of other items are skipped: their collection's list page leads to them.
+ * The answered pages of other items are skipped if their collection has a list page that leads to them.
  * The current step is not among steps if its own answer has just hidden it.
  */
 export function findNextStep(steps: Step[], current: Step, answers: Answers): Step | undefined {
@@ -43,7 +43,9 @@ export function findNextStep(steps: Step[], current: Step, answers: Answers): St
   const laterSteps = index < 0 ? steps.filter((step) => step.entryIndex > current.entryIndex) : steps.slice(index + 1);
   return laterSteps.find(
     (step) =>
-      !step.parent || (step.parent === current.parent && step.itemId === current.itemId) || isStepOpen(step, answers),
+      !step.parent?.hasList ||
+      (step.parent === current.parent && step.itemId === current.itemId) ||
+      isStepOpen(step, answers),
   );
 }
 

@@ -5,7 +5,7 @@ import { findNextStep, findResumeStep } from "@/lib/interview/navigation";
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
 
-import { FAMILY, INVESTOR } from "../../../dev/testing/households";
+import { FAMILY, FREELANCER, INVESTOR } from "../../../dev/testing/households";
 import { createSampleAnswers } from "../../../dev/testing/testServer";
 
 function listSteps(answers: Answers, year = 2026) {
@@ -41,7 +41,26 @@ it("takes a single employee with a commute and home office through at most 30 pa
 
 it("shows only the sections that the income types call for", () => {
   const steps = listSteps({ incomeTypes: ["rental"], household: { maritalStatus: "single", circumstances: [] } });
-  expect([...new Set(steps.map((step) => step.sectionId))]).toEqual(["personal", "expenses", "rental", "identity"]);
+  expect([...new Set(steps.map((step) => step.sectionId))]).toEqual(["personal", "rental", "expenses", "identity"]);
+});
+
+it.each([
+  ["a family", FAMILY],
+  ["an investor", INVESTOR],
+  ["a freelancer", FREELANCER],
+])("asks %s for no expense before the first estimate", (_, answers) => {
+  const steps = listSteps(answers);
+  const lastIndex = steps.findLastIndex((step) => step.visibleFields.some((field) => field.isNeededForEstimate));
+  expect(lastIndex).toBeLessThan(steps.findIndex((step) => step.sectionId === "expenses"));
+});
+
+it("asks only for the children's names and birth dates before the wages", () => {
+  const steps = listSteps(FAMILY).filter(({ sectionId, parent }) => sectionId === "personal" && parent);
+  expect(steps.map(({ key }) => key)).toEqual(["childName.item1", "childName.item2"]);
+});
+
+it("does not skip an answered page of an item that no list leads to", () => {
+  expect(findNextKey(FAMILY, "childTopics.item1")).toBe("parentage.item2");
 });
 
 it("asks for address, tax number and IBAN last", () => {

@@ -45,6 +45,12 @@ it("shows a free estimate after seven questions and requests no payment", async 
   expect((await filer.listReturns())[0].payments).toEqual([]);
 });
 
+it("says that a payment due does not include the expenses yet", async () => {
+  await continueReturn(deleteAnswer(createSampleAnswers(-250_00), "household.topics"));
+  await pressButton(/^Estimated payment due/);
+  expect(await screen.findByText("This is not the final figure")).toBeVisible();
+});
+
 it("names the missing amount instead of showing a figure", async () => {
   await continueReturn(setAnswer(createSampleAnswers(), "household.circumstances", ["wageReplacement"]));
   expect(await screen.findByText("Needs benefits")).toBeVisible();

@@ -1,6 +1,9 @@
+"""The order of the interview. All income precedes the expenses, because the first estimate waits for it."""
+
 from erstatto.interview.builders import repeat_per_person
 from erstatto.interview.catalog_model import Catalog, Section
 from erstatto.interview.sections.capital import create_capital_entries
+from erstatto.interview.sections.children import CHILD_DEDUCTIONS
 from erstatto.interview.sections.crypto import create_crypto_entries
 from erstatto.interview.sections.deductions import DEDUCTION_ENTRIES, TOPIC_ENTRIES, create_personal_deduction_entries
 from erstatto.interview.sections.employment import create_employment_entries
@@ -16,10 +19,18 @@ CATALOG = Catalog(
     sections=[
         Section(id="personal", entries=PERSONAL_ENTRIES),
         Section(id="employment", entries=repeat_per_person(create_employment_entries)),
+        Section(id="selfEmployment", entries=repeat_per_person(create_self_employment_entries)),
+        Section(
+            id="capital",
+            entries=repeat_per_person(lambda person: create_capital_entries(person) + create_crypto_entries(person)),
+        ),
+        Section(id="rental", entries=repeat_per_person(create_rental_entries)),
+        Section(id="foreign", entries=repeat_per_person(create_foreign_entries)),
         Section(
             id="expenses",
             entries=[
                 *repeat_per_person(create_health_entries),
+                CHILD_DEDUCTIONS,
                 *repeat_per_person(create_work_expense_entries),
                 *TOPIC_ENTRIES,
                 *DEDUCTION_ENTRIES,
@@ -28,13 +39,6 @@ CATALOG = Catalog(
                 ),
             ],
         ),
-        Section(id="selfEmployment", entries=repeat_per_person(create_self_employment_entries)),
-        Section(
-            id="capital",
-            entries=repeat_per_person(lambda person: create_capital_entries(person) + create_crypto_entries(person)),
-        ),
-        Section(id="rental", entries=repeat_per_person(create_rental_entries)),
-        Section(id="foreign", entries=repeat_per_person(create_foreign_entries)),
         Section(id="identity", entries=IDENTITY_ENTRIES),
     ],
 )

@@ -12,7 +12,7 @@ from erstatto.interview.builders import (
     require_option,
     require_selection,
 )
-from erstatto.interview.catalog_model import Collection, Condition, Entry, Field
+from erstatto.interview.catalog_model import Collection, Condition, Entry, Field, Page
 
 CHILD = "children.*"
 HAS_CHILDREN = require_selection(TAXPAYER.circumstances, "children")
@@ -24,27 +24,23 @@ def require_child_topic(topic: str) -> list[Condition]:
     return [require_selection(f"{CHILD}.topics", topic)]
 
 
+def create_child_details(pages: list[Page]) -> Collection:
+    return Collection(
+        id="children", path="children", conditions=[HAS_CHILDREN], name_field="firstName", has_list=False, pages=pages
+    )
+
+
 def create_other_parent_amount(name: str, total_name: str) -> Field:
     return create_amount(f"{CHILD}.{name}", limit_path=f"{CHILD}.{total_name}", conditions=[HAS_OTHER_PARENT])
 
 
+# These precede the first estimate: Soli, church tax and tax class II depend on which children count.
 CHILD_PAGES = [
     create_page(
         "childName",
         create_field(f"{CHILD}.firstName", "text"),
         create_field(f"{CHILD}.birthDate", "date", is_needed_for_estimate=True),
     ),
-    create_page("parentage", create_field(f"{CHILD}.parentage", "choice"), when=[IS_MARRIED]),
-    create_page(
-        "otherParent",
-        create_field(
-            f"{CHILD}.otherParent",
-            "choice",
-            option_conditions={"careAllowanceTransferred": require_at_most(f"{CHILD}.birthDate", 18)},
-        ),
-        when=[HAS_OTHER_PARENT],
-    ),
-    create_page("childHousehold", create_field(f"{CHILD}.livesInHousehold", "boolean"), when=[HAS_OTHER_PARENT]),
     create_page(
         "adultChild",
         create_field(f"{CHILD}.adultStatus", "choice", is_needed_for_estimate=True),
@@ -56,6 +52,20 @@ CHILD_PAGES = [
         create_count(f"{CHILD}.statusEndMonth", default_value=12),
         when=[require_option(f"{CHILD}.adultStatus", "training", "trainingAway", "jobSeeking", "disabled")],
     ),
+]
+
+CHILD_DEDUCTION_PAGES = [
+    create_page("parentage", create_field(f"{CHILD}.parentage", "choice"), when=[IS_MARRIED]),
+    create_page(
+        "otherParent",
+        create_field(
+            f"{CHILD}.otherParent",
+            "choice",
+            option_conditions={"careAllowanceTransferred": require_at_most(f"{CHILD}.birthDate", 18)},
+        ),
+        when=[HAS_OTHER_PARENT],
+    ),
+    create_page("childHousehold", create_field(f"{CHILD}.livesInHousehold", "boolean"), when=[HAS_OTHER_PARENT]),
     create_page("childTopics", create_field(f"{CHILD}.topics", "multiChoice")),
     create_page(
         "childcare",
@@ -104,6 +114,8 @@ CHILD_ENTRIES: list[Entry] = [
         when=[require_option(IS_SINGLE_PARENT, True)],
     ),
 ]
+
+CHILD_DEDUCTIONS = create_child_details(CHILD_DEDUCTION_PAGES)
 
 ABSENCE_REASON = f"{CHILD}.absenceReason"
 
@@ -155,11 +167,4 @@ CHILD_FILING_PAGES = [
     ),
 ]
 
-CHILD_FILING_DETAILS = Collection(
-    id="children",
-    path="children",
-    conditions=[HAS_CHILDREN],
-    name_field="firstName",
-    has_list=False,
-    pages=CHILD_FILING_PAGES,
-)
+CHILD_FILING_DETAILS = create_child_details(CHILD_FILING_PAGES)
