@@ -3,7 +3,7 @@ import { chooseFiles } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 import { getInboxRow, getTab, openSupportThread, sendText } from "../support/messages";
 
-test("a filer and an agent talk side by side, also across an outage", async ({ app, secondApp: agent, server }) => {
+test("a filer and an agent exchange messages, also across an outage", async ({ app, secondApp: agent, server }) => {
   const filer = await server.createFiler();
   const { id: threadId, email } = filer.session.user;
   await filer.createReturn();

@@ -69,7 +69,7 @@ def run_server() -> None:
         start_jobs(app.extensions["celery"])
         server = make_server(arguments.host, int(os.environ.get("PORT", "8000")), app, threaded=True)
         print(f"API listening on http://{arguments.host}:{server.port}", flush=True)
-        # Sockets that close during the shutdown would log that their database is gone.
+        # Sockets that close during the shutdown would log that their database is dropped.
         stack.callback(logging.disable)
         server.serve_forever()
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { TabBar, type Tab } from "@/components/ui";
 import { useThreadState } from "@/lib/hooks/useMessages";
 
-/** The first tab is where the role lands. */
+/** The first tab is the role's initial route. */
 function TabNavigator({ tabs, settingsName }: { tabs: Tab[]; settingsName: string }): ReactElement {
   const { t } = useTranslation();
   const allTabs: Tab[] = [

@@ -8,7 +8,7 @@ import { findLastAttempt } from "@/lib/returns/status";
 import { FeeCard } from "./FeeCard";
 import { PaymentFailedNotice } from "./PaymentFailedNotice";
 
-/** Where the fee of a filed return stands. */
+/** The payment state of a filed return's fee. */
 export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
   const { t } = useTranslation();
   const { nextAction, balanceCents, fee } = taxReturn;

@@ -46,7 +46,7 @@ export function StatementNotices({ business, onOpen }: StatementNoticesProps): R
   });
 }
 
-/** The notices of one business, or of all, each with the way to correct it. */
+/** The notices of one business, or of all, each with a link to its correction. */
 export function BusinessNotices({ view, entry }: ReturnScreenProps & { entry?: BusinessEntry }): ReactElement[] {
   const router = useRouter();
   return (entry ? [entry] : listBusinessEntries(view.visibleAnswers)).map(({ id, business }) => (

@@ -16,7 +16,7 @@ import { StaleStatementsNotice } from "./StaleStatementsNotice";
 import { BusinessNotices } from "./StatementNotices";
 import { StatementSummary } from "./StatementView";
 
-/** The interview's last page about a business: its result, and the way to its transactions and assets. */
+/** The interview's last page about a business: its result, and links to its transactions and assets. */
 export function StatementPage(props: PageProps): ReactElement {
   const { t } = useText();
   const router = useRouter();

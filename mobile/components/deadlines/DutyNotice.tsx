@@ -10,7 +10,7 @@ import { isOverdue } from "@/lib/returns/status";
 
 import type { ScheduleProps } from "./YearDates";
 
-/** Why a year's date is the user's, and the way to the return. */
+/** Why a year's date is the user's, and a link to the return. */
 export function DutyNotice({ schedule, today }: ScheduleProps): ReactElement {
   const { t } = useText();
   const router = useRouter();

@@ -11,7 +11,7 @@ import { isLocked } from "@/lib/returns/status";
 import type { DocumentScreenProps } from "./DocumentRoute";
 import { LinkSheet } from "./LinkSheet";
 
-/** The answer that a document belongs to and, for a wage statement, the way to fill that answer from it. */
+/** The answer that a document belongs to and, for a wage statement, the action that fills that answer. */
 export function LinkRows({ view, document }: DocumentScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();

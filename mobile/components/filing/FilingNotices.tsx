@@ -16,7 +16,7 @@ interface RejectionNoticesProps {
   onCorrect?: () => void;
 }
 
-/** The gateway's text for each rejected filing, with the questions at fault. */
+/** The gateway's text for each rejected filing, with the questions that caused it. */
 export function RejectionNotices({ view, onCorrect }: RejectionNoticesProps): ReactElement | null {
   const { t } = useText();
   const router = useRouter();

@@ -9,7 +9,7 @@ import { getPageText } from "@/lib/returns/descriptions";
 
 import type { PageProps } from "./QuestionLayout";
 
-/** A page's way out, such as "I have no tax number yet". */
+/** A page's alternative answer, such as "I have no tax number yet". */
 export function AlternativeButton({ view, navigation }: PageProps): ReactElement | null {
   const { t } = useTranslation();
   const { sync } = useAccount();

@@ -14,7 +14,7 @@ import { QuestionInput } from "./QuestionInput";
 import { QuestionLayout, type PageProps } from "./QuestionLayout";
 import { StatementExcerpt } from "./StatementExcerpt";
 
-// Only the server knows their check digits.
+// Only the server validates their check digits.
 const TAX_NUMBER_PAGE_IDS = ["taxNumber", "spouseTaxNumber", "businessTaxNumber"];
 
 export function InputPage(props: PageProps): ReactElement {

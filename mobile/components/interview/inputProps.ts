@@ -31,7 +31,7 @@ const AUTOFILL_HINTS: Partial<Record<string, InputProps["autoComplete"]>> = {
 
 /** The keyboard and the autofill hint of a field. */
 export function getInputProps(field: Field): InputProps {
-  // The phone knows its owner's details, not those of a spouse, a child or a rented flat.
+  // Autofill has the details of the phone's owner, not those of a spouse, a child or a rented flat.
   const isOwnDetail = /^(taxpayer|address)\.\w+$/.test(field.path);
   const autoComplete = isOwnDetail ? AUTOFILL_HINTS[getFieldName(field.path)] : "off";
   return { autoComplete, ...PROPS_BY_KIND[field.kind] };

@@ -17,7 +17,7 @@ import { usePalette } from "@/lib/theme/theme";
 import { MessageBubble } from "./MessageBubble";
 import { UnsentMessageSheet } from "./UnsentMessageSheet";
 
-// The chat only tells the two sides apart. Names are drawn by MessageBubble.
+// The chat only distinguishes the two sides. Names are drawn by MessageBubble.
 const OWN_AUTHOR = { id: "own" };
 const OTHER_AUTHOR = { id: "other" };
 // A new message does not move the history while the user reads further up.

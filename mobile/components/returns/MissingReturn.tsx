@@ -7,7 +7,7 @@ import { Button, EmptyState, Logo, Screen } from "@/components/ui";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useConnection } from "@/lib/hooks/useEnvironment";
 
-/** A link can name a return that the cache does not hold yet, so only a refresh shows that it is gone. */
+/** A link can name a return that the cache does not hold yet, so only a refresh shows that it is deleted. */
 export function MissingReturn(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();

@@ -1,7 +1,7 @@
 import type { TaxReturn } from "@/lib/api/types";
 import { isLocked } from "@/lib/returns/status";
 
-/** Where a return on an advisor plan stands. Each has a text for the filer, and one for the advisor if there is one. */
+/** The stages of an advisor plan. Each has a text for the filer, and one for the advisor if there is one. */
 export type AdvisorStage =
   | "unassigned"
   | "review"

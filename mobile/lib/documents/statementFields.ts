@@ -35,7 +35,7 @@ export interface StatementFields {
   lines: StatementLine[];
   /** Empty lines that the interview would not ask for. */
   omittedLines: StatementLine[];
-  /** Lines with an amount that has no place in the return. */
+  /** Lines with an amount that has no field in the return. */
   unusedLines: StatementLine[];
 }
 

@@ -10,7 +10,7 @@ import { useAction } from "./useAction";
 import { useEnvironment } from "./useEnvironment";
 import { useText } from "./useText";
 
-// The file is fine, and only the user can tell how to read it.
+// The file is valid, but its columns need the user's mapping.
 const QUESTION_CODES = [
   "bankLayoutUnknown",
   "bankSignsUnclear",

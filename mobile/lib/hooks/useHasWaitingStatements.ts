@@ -7,7 +7,7 @@ import { useConnection } from "./useEnvironment";
 // An ordinary save is faster, and a notice for it would only flash.
 const SLOW_SAVE_MS = 1_500;
 
-/** True while the figures of a business lag behind an edit for long enough that the user has to be told. */
+/** True while the figures of a business have been stale for long enough to show a notice. */
 export function useHasWaitingStatements({ hasStaleStatements }: ReturnView): boolean {
   const isStalled = useConnection((state) => !state.isOnline || state.hasSyncError);
   const [isSlow, setIsSlow] = useState(false);

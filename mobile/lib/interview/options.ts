@@ -4,7 +4,7 @@ import { isConditionMet } from "./conditions";
 import { getAnswer, resolvePath } from "./paths";
 import type { Field } from "./types";
 
-/** A selected option stays on offer, so that the user can see it and take it back. */
+/** A selected option stays on offer, so that the user can deselect it. */
 export function listOfferedOptions(field: Field, itemId: string | null, answers: Answers, year: number): string[] {
   const selectedOptions = [getAnswer(answers, resolvePath(field.path, itemId))].flat();
   return field.options.filter((option) => {

@@ -35,7 +35,7 @@ export function getPersonName(role: PersonRole, view: ReturnView, t: TFunction):
   return (view.isAdvisorView && view.answers.taxpayer?.firstName) || t("interview.you");
 }
 
-/** Names what is shown in place of a figure. */
+/** Names what is shown instead of a figure. */
 export function describeMissingEstimate(view: ReturnView, length: "short" | "long", t: TFunction): string {
   if (view.blockReasons.length > 0) return t(`estimateGaps.blocked.${length}`);
   const [path] = view.estimateGaps;

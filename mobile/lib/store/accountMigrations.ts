@@ -24,7 +24,7 @@ function migrateFromVersion1(state: AccountState): AccountState {
   return { ...state, returnsById: Object.fromEntries(entries) };
 }
 
-// What version 2 did not know yet. The next refresh replaces these values.
+// The fields that version 2 lacks. The next refresh replaces these values.
 const VERSION_3_RETURN_FIELDS: Partial<TaxReturn> = {
   filingProblems: [],
   filings: [],

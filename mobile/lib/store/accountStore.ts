@@ -90,7 +90,7 @@ function insertCachedReturn(store: AccountStore, id: string, cached: CachedRetur
   store.setState(({ returnsById }) => ({ returnsById: { ...returnsById, [id]: cached } }));
 }
 
-/** Does nothing if the return is gone. */
+/** Does nothing if the return is not in the store. */
 export function updateCachedReturn(
   store: AccountStore,
   id: string,

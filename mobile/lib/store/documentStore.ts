@@ -96,7 +96,7 @@ export function insertDocument(store: DocumentStore, document: CachedDocument): 
   store.setState(({ documentsById }) => ({ documentsById: { ...documentsById, [document.id]: document } }));
 }
 
-/** Does nothing if the document is gone. */
+/** Does nothing if the document is not in the store. */
 export function updateCachedDocument(
   store: DocumentStore,
   id: string,

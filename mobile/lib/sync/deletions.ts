@@ -1,4 +1,4 @@
-// What the device does once a return or the account is gone from the server.
+// What the device does once a return or the account is deleted on the server.
 import type { DeletionSchedule } from "@/lib/api/types";
 import type { DeviceServices } from "@/lib/device/types";
 import type { AccountState } from "@/lib/store/accountStore";

@@ -17,7 +17,7 @@ export async function loadContent(
   { client, files }: DocumentContext,
   { id, uploadState }: DocumentReference,
 ): Promise<Uint8Array> {
-  // The file is gone if the upload has just finished.
+  // The local file is deleted if the upload has just finished.
   const bytes = uploadState === "stored" ? null : await files.readFile(getContentFileName(id));
   return bytes ?? downloadDocument(client, id);
 }

@@ -61,7 +61,7 @@ export async function openAccount(environment: AppEnvironment, userId: string): 
 
   void refreshAll();
 
-  /** A 401 after the erasure date means that the account is gone, or that another device has cancelled the request. */
+  /** A 401 after the erasure date means that the account is erased, or another device has cancelled the request. */
   async function isDataObsolete(): Promise<boolean> {
     if (!sessionStore.getState().isExpired || !isErasureDue(store.getState().deletionSchedule)) return false;
     if (hasPendingEdits(store.getState()) || hasUnsentDocuments(documentStore.getState())) return false;

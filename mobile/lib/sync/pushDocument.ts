@@ -89,7 +89,7 @@ export async function pushDocument(
     await deleteDocument(context.client, document.id);
   } catch (error) {
     if (getErrorCode(error) !== "notFound") throw error;
-    // A proxy can answer 404 too, so only the list proves that the document is gone.
+    // A proxy can answer 404 too, so only the list proves that the document is deleted.
     if ((await fetchDocuments(context.client, document.returnId)).some(({ id }) => id === document.id)) throw error;
   }
   removeCachedDocument(context.store, document.id);

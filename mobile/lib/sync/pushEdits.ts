@@ -26,7 +26,7 @@ function findRefusedEdits(edits: Edit[], fieldErrors: ApiError["fieldErrors"]): 
 }
 
 /**
- * Sends the edits that are pending now, or resolves one obstacle to sending them. Call it until none is pending.
+ * Sends the edits that are pending now, or resolves one conflict that blocks them. Call it until none is pending.
  * It throws if the edits have to wait for a later attempt.
  */
 export async function pushEdits(client: Client, store: AccountStore, id: string): Promise<void> {

@@ -93,7 +93,7 @@ function allocateSaverAllowance(incomesCents: number[]): number[] {
   return incomesCents.map((cents) => Math.min(cents, law.SAVER_ALLOWANCE_CENTS + unusedCents));
 }
 
-/** Losses are offset for all persons together. The outcome is divided as each person alone would have fared. */
+/** Losses are offset for all persons together. The result is divided by each person's separate result. */
 export function calculateCapitalIncomes(persons: Person[], parameters: YearParameters): CapitalIncome[] {
   if (!persons.some((person) => person.capital || person.carriedLosses)) return persons.map(() => NO_CAPITAL_INCOME);
   const receipts = persons.map((person) => calculateCapitalReceipts(person, parameters));

@@ -7,7 +7,7 @@ import { capDetails, createDetail, dropZeroDetails, sumDetails } from "./explana
 import { ceilToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
 
-/** The way to further education is among the commutes. Within an employment, it is a business trip. */
+/** Travel to further education is among the commutes. Within an employment, it is a business trip. */
 function calculateEducationTravel(education: Schemas["Education"], parameters: YearParameters): number {
   const route = getCampusRoute(education);
   if (education.stage === "further") return 0;

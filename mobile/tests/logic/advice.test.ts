@@ -119,7 +119,7 @@ describe("carry-over", () => {
     expect(carryOver(INVESTOR, 2025, 2026, { incomeTypes: ["employment"] }).taxpayer?.rentals).toBeUndefined();
   });
 
-  it("brings the loss of the year before", () => {
+  it("copies the loss of the previous year", () => {
     const { visibleAnswers } = createView(carryOver(STUDENT, 2025, 2026));
     expect(visibleAnswers.taxpayer?.carriedLosses?.generalCents).toBe(LOSS_2025_CENTS);
   });

@@ -95,7 +95,7 @@ it("sends the next file while one keeps failing", async () => {
   expect(await listStored()).toMatchObject([{ name: "second" }]);
 });
 
-it("marks each bad file with its cause and sends the rest", async () => {
+it("marks each invalid file with its cause and sends the rest", async () => {
   await pickFiles(
     createPickedFile({ ...INVOICE, name: "truncated", buffer: INVOICE.buffer.subarray(0, 900) }),
     createPickedFile(getSampleFile("password.pdf")),

@@ -23,7 +23,7 @@ it("stores no plaintext", async () => {
   expect(atob(items.get("storage:account")!)).not.toContain("86095742719");
 });
 
-it("reads nothing once the key is gone from the keychain", async () => {
+it("reads nothing once the key is removed from the keychain", async () => {
   const { storage, items } = createStorage();
   await storage.setItem("account", SECRET);
   items.delete("keychain:account.key");

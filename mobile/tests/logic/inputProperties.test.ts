@@ -192,7 +192,7 @@ describe("dates", () => {
     );
   });
 
-  it("never roll over into the next month", () => {
+  it("never overflow into the next month", () => {
     fc.assert(
       fc.property(calendarDate, fc.integer({ min: 1, max: 9 }), ({ parts: [, month, year] }, excess) => {
         const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();

@@ -106,7 +106,7 @@ it("skips complete items on the way from an edited item to its list", () => {
   expect(findNextKey(answers, "transportMode.commute1")).toBe("commutes");
 });
 
-it("resumes after the last step instead of at a question that was put off", () => {
+it("resumes after the last step instead of at a postponed question", () => {
   const answers = ["household.federalState", "address"].reduce(deleteAnswer, createSampleAnswers());
   expect(findResumeStep(listSteps(answers), "name", answers)?.key).toBe("address");
 });

@@ -4,7 +4,7 @@ import { createReturnView } from "@/lib/returns/view";
 import { FAMILY } from "../../../dev/testing/households";
 import { changeAnswers, createView } from "../../../dev/testing/views";
 
-it("reuses the evaluation when a change leaves the answers alone", () => {
+it("reuses the evaluation when a change does not affect the answers", () => {
   const view = createView(FAMILY);
   const movedView = createReturnView({ ...view, lastStepKey: "religion" });
   expect(movedView.estimate).toBe(view.estimate);

@@ -14,7 +14,7 @@ const HOME_OFFICE_EDIT: Edit = { type: "set", path: "taxpayer.homeOfficeDayCount
 let sync: AccountSync;
 afterEach(() => sync.stop());
 
-/** filer stands for a second device. */
+/** filer acts as a second device. */
 async function openReturn() {
   const filer = await server.createFiler();
   const taxReturn = await filer.createPlannedReturn(600_00);

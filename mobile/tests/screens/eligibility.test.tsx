@@ -6,7 +6,7 @@ import { setUpServer } from "../support/server";
 
 const server = setUpServer();
 
-async function tickCorporation(device = createDevice()) {
+async function selectCorporation(device = createDevice()) {
   const filer = await server.createFiler();
   await renderApp(server, { filer, device });
   await pressButton("Start return");
@@ -16,7 +16,7 @@ async function tickCorporation(device = createDevice()) {
 }
 
 it("blocks a corporation and creates no return", async () => {
-  const filer = await tickCorporation();
+  const filer = await selectCorporation();
 
   expect(screen.getByText("Erstatto cannot prepare this return")).toBeVisible();
   expect(screen.queryByRole("button", { name: "Start 2026 return" })).toBeNull();
@@ -25,7 +25,7 @@ it("blocks a corporation and creates no return", async () => {
 
 it("exports the answers of a blocked case", async () => {
   const shareTextFile = jest.fn();
-  await tickCorporation(createDevice({ shareTextFile }));
+  await selectCorporation(createDevice({ shareTextFile }));
 
   await pressButton("Export my answers");
 

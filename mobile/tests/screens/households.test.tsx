@@ -36,7 +36,7 @@ it("asks about the spouse by name", async () => {
   expect(await screen.findByText("How much did Max earn there before tax?")).toBeVisible();
 });
 
-it("stores the recommended assessment type when the couple just continues", async () => {
+it("stores the recommended assessment type when the couple keeps the default", async () => {
   const getReturn = await continueReturn(deleteAnswer(FAMILY, "household.assessmentType"));
   await screen.findByText("Recommended");
   await pressButton("Continue");
@@ -96,7 +96,7 @@ it("leads from a suggestion past the spouse's topics to its amount", async () =>
   expect(await screen.findByText("What did you pay for work in your home?")).toBeVisible();
 });
 
-it("withdraws an income type that was ticked by mistake from its first page", async () => {
+it("withdraws an income type that was selected by mistake from its first page", async () => {
   const getReturn = await continueReturn(
     changeAnswers(createSampleAnswers(), { incomeTypes: ["employment", "trade"] }),
   );

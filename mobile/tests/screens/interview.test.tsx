@@ -97,7 +97,7 @@ it("refuses wage tax above the gross wage", async () => {
   expect(await screen.findByText(/more than the gross wage of €52,000.00/)).toBeVisible();
 });
 
-it("lists a question that was put off in Review", async () => {
+it("lists a postponed question in Review", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "bankAccount"));
   await pressButton("Answer later");
   expect(await screen.findByRole("button", { name: "Missing" })).toBeVisible();
@@ -108,7 +108,7 @@ it("asks for a second employer when the user has declared one", async () => {
   expect(await screen.findByText("Employer 2")).toBeVisible();
 });
 
-it("leaves the question unanswered when the user backs out of an added item", async () => {
+it("leaves the question unanswered when the user cancels an added item", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.commutes"));
   await selectOption("radio", "Yes");
   await screen.findByText("Commute 1");
@@ -165,7 +165,7 @@ it("deletes an item from Review", async () => {
   await waitFor(async () => expect((await getReturn()).answers.taxpayer?.workExpenses).toEqual({}));
 });
 
-it("shows no figure while the question about further income is put off", async () => {
+it("shows no figure while the question about further income is postponed", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "household.circumstances"));
   expect(await screen.findByText("Needs an answer")).toBeVisible();
 });

@@ -63,7 +63,7 @@ it("explains a link for another account", async () => {
   expect(await screen.findByText("This link is for another account")).toBeVisible();
 });
 
-it("explains a link to a return that is gone", async () => {
+it("explains a link to a deleted return", async () => {
   const filer = await server.createFiler();
   await renderApp(server, { filer, initialUrl: createLink(filer, `/returns/${crypto.randomUUID()}/notice`) });
   expect(await screen.findByText("This return is gone")).toBeVisible();

@@ -46,7 +46,7 @@ it("counts a reply on the tab until it is read", async () => {
   expect(await screen.findByLabelText("Messages")).toBeOnTheScreen();
 });
 
-it("shows a change to a return without being asked", async () => {
+it("shows a change to a return after its socket event", async () => {
   const filer = await server.createFiler();
   const { id } = await filer.createReturn(createSampleAnswers(600_00));
   await renderApp(server, { filer });
@@ -88,7 +88,7 @@ it("names why a file was refused and lets the user delete its message", async ()
   expect(await screen.findByText("How can we help?")).toBeOnTheScreen();
 });
 
-it("takes an open thread from an advisor who loses the return", async () => {
+it("closes the open thread of an advisor who loses access to the return", async () => {
   const filer = await server.createFiler();
   const taxReturn = await createPremiumReturn(filer, 900_00);
   await postMessage(filer, taxReturn.id, "Confidential");

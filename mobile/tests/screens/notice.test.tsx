@@ -17,7 +17,7 @@ async function openFiledReturn() {
   await pressButton("Show status");
 }
 
-it("goes straight back to the status after a notice that matches", async () => {
+it("returns to the status screen after a notice that matches", async () => {
   await openFiledReturn();
   await pressButton("I got my tax notice");
   await typeText("Amount on the notice", "600");

@@ -97,14 +97,14 @@ describe("a payment with invalid inputs", () => {
   });
 });
 
-describe("a screen reader", () => {
-  it("hears which input is invalid", async () => {
+describe("screen reader announcements", () => {
+  it("name the invalid input", async () => {
     await renderApp(server);
     await pressButton("Sign in");
     await waitFor(() => expect(listAnnouncements()).toContainEqual(expect.stringMatching(/^Email: /)));
   });
 
-  it("hears of a lost connection once, however many screens are mounted", async () => {
+  it("report a lost connection once, however many screens are mounted", async () => {
     const networkListeners: ((isConnected: boolean) => void)[] = [];
     const device = createDevice({
       addNetworkListener(listener) {
@@ -120,7 +120,7 @@ describe("a screen reader", () => {
     expect(listAnnouncements().filter((text) => /offline/i.test(text))).toHaveLength(1);
   });
 
-  itOnIos("hears a toast", async () => {
+  itOnIos("include the text of a toast", async () => {
     await openHome();
     act(() => router.push("/profile/taxId"));
     await typeText("Tax ID", "86095742719");

@@ -11,7 +11,7 @@ async function openSettings(filer: TestFiler) {
   await selectOption("tab", "Settings");
 }
 
-it("replaces the IBAN of the ticked return only", async () => {
+it("replaces the IBAN of the selected return only", async () => {
   const filer = await server.createFiler();
   await filer.createReturn(createSampleAnswers(), 2025);
   await filer.createReturn(createSampleAnswers(), 2026);

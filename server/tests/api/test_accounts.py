@@ -45,7 +45,7 @@ def test_login_is_limited_after_ten_failures(app):
     assert get_error(log_in(app, "Filer@example.org")) == (429, "rateLimited")
 
 
-def test_oversized_login_is_not_taken_for_storage_outage(app, caplog):
+def test_oversized_login_is_not_treated_as_storage_outage(app, caplog):
     log_in(app, password="x" * MAX_JSON_BYTES)
     assert [record.message for record in caplog.records if record.name == "flask-limiter"] == []
 

@@ -189,7 +189,7 @@ def test_prepayment_refunded_by_agent_is_not_charged_again(filer, agent, prepaid
     assert filer.save_assessment(prepaid_return, 1_000_00).json["balanceCents"] == 0
 
 
-def test_return_stays_open_until_refund_has_gone_out(filer, advisor, prepaid_return, switches):
+def test_return_stays_open_until_refund_is_paid(filer, advisor, prepaid_return, switches):
     filer.save_assessment(prepaid_return, 600_00)
     switches.payment_outcome = "pending"
     advisor.confirm_notice(prepaid_return, 600_00)

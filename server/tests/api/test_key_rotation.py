@@ -18,7 +18,7 @@ NEW_KEY = Fernet.generate_key().decode()
 
 @pytest.fixture
 def set_keys(app, monkeypatch, storage_directory):
-    """Return the function that stands for a restart with other ENCRYPTION_KEYS."""
+    """Return a function that simulates a restart with other ENCRYPTION_KEYS."""
 
     def set_encryption_keys(*keys):
         cipher = Cipher(list(keys), LOOKUP_KEY)

@@ -89,7 +89,7 @@ def test_altered_totals_change_nothing(filer, trader_return):
     assert saved_return["filingHash"] == trader_return["filingHash"]
 
 
-def test_invented_statement_is_discarded(filer):
+def test_statement_from_client_is_discarded(filer):
     answers = load_household("trader")
     answers["taxpayer"]["businesses"]["item1"]["statement"] = {"revenueCents": 1, "expenseCents": 0, "profitCents": 1}
     assert filer.save_answers(filer.create_return().json, answers).json["estimate"] is None

@@ -1,4 +1,4 @@
-"""Delivery to a mail server on loopback that speaks the minimum of SMTP."""
+"""Delivery to a mail server on loopback that implements the minimum of SMTP."""
 
 from email import message_from_bytes, policy
 from smtplib import SMTPNotSupportedError

@@ -36,7 +36,7 @@ def test_reports_an_allowance_with_more_digits_than_its_field():
 @pytest.mark.parametrize(
     ("religion", "church_tax_cents", "expected"), [("catholic", 0, "1"), ("catholic", 45_00, None), ("none", 0, None)]
 )
-def test_says_when_a_bank_withheld_no_church_tax_from_a_member(religion, church_tax_cents, expected):
+def test_declares_that_a_bank_withheld_no_church_tax_from_a_member(religion, church_tax_cents, expected):
     document = create_document(religion=religion, capital=BANK | {"withheldChurchTaxCents": church_tax_cents})
     assert read_form("KAP", document).get("KiSt_Pfl/E1900601") == expected
 

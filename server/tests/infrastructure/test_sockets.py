@@ -63,7 +63,7 @@ def test_worker_announces_outcome_of_filing(remote_filer, open_socket):
     assert [(name, change["returnId"]) for name, change in events] == [("returnChanged", tax_return["id"])] * 3
 
 
-def test_sockets_outnumber_database_connections(remote_filer, open_socket):
+def test_socket_count_can_exceed_database_connections(remote_filer, open_socket):
     sockets = [open_socket(remote_filer) for _ in range(10)]  # DATABASE_POOL_SIZE is 4.
 
     remote_filer.send_message(remote_filer.id)

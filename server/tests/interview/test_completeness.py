@@ -14,7 +14,7 @@ def test_gross_wage_and_wage_tax_suffice_for_estimate():
     assert evaluate_document(create_document(STATEMENT)).estimate is not None
 
 
-def test_derived_gross_wage_stands_in_for_printed_line():
+def test_derived_gross_wage_replaces_printed_line():
     assert evaluate_document(create_document({"grossWageCents": 50_000_00, "wageTaxCents": 0})).estimate is not None
 
 
@@ -74,7 +74,7 @@ def test_no_estimate_while_wage_of_spouse_is_missing():
     assert evaluate_document(create_document(STATEMENT, household)).estimate is None
 
 
-def test_total_stands_in_for_question_about_its_sources():
+def test_total_replaces_question_about_its_sources():
     document = create_document(STATEMENT, crypto={"gainCents": 2_000_00}) | {"incomeTypes": ["employment", "crypto"]}
     assert evaluate_document(document).estimate.total_income_cents == 50_000_00 - 1_230_00 + 2_000_00
 

@@ -140,7 +140,7 @@ def test_total_stands_for_lines_that_were_not_typed(sample):
     assert list_effects(compare_figures(sample, 287_00, taxableIncome=39_347_00)) == [("taxableIncome", -312_00)]
 
 
-def test_higher_tax_on_same_income_is_put_down_to_tariff(sample):
+def test_higher_tax_on_same_income_is_attributed_to_tariff(sample):
     comparison = compare_figures(sample, 399_00, taxableIncome=38_347_00, tariffTax=6_891_00, incomeTax=6_891_00)
     assert list_effects(comparison) == [("tariffTax", -200_00)]
 

@@ -11,7 +11,7 @@ def test_readings_that_differ_only_in_punctuation_agree():
     assert find_on_clear_page(["1.248,00"] * 5 + ["1,248.00"] * 3 + ["1248 00"] * 2) == 1_248_00
 
 
-def test_single_dissenting_reading_is_outvoted():
+def test_majority_overrides_single_differing_reading():
     assert find_on_clear_page(["676,00"] * 9 + ["876,00"]) == 676_00
 
 

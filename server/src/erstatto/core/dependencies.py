@@ -1,4 +1,4 @@
-"""What create_app was handed, for the code that runs in its application context."""
+"""The dependencies passed to create_app, for the code that runs in its application context."""
 
 from dataclasses import dataclass
 from datetime import date, datetime

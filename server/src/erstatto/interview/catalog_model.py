@@ -65,7 +65,7 @@ class Field(CamelModel):
 
 
 class Alternative(CamelModel):
-    """A way out of a page, such as "I have no tax number yet". It stores value in the optional field at path."""
+    """An alternative answer, such as "I have no tax number yet". It stores value in the optional field at path."""
 
     path: str
     value: str | bool

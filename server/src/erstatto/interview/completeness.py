@@ -1,4 +1,4 @@
-"""What still stands between the answers and an estimate or a filing."""
+"""The missing and blocking answers that prevent an estimate or a filing."""
 
 from erstatto.interview.catalog_model import Field
 from erstatto.interview.paths import get_answer, resolve_path

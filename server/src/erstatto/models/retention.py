@@ -1,4 +1,4 @@
-"""What outlasts a deleted return or account."""
+"""The records that are retained after a return or an account is deleted."""
 
 from datetime import date, datetime
 from typing import Literal

@@ -93,7 +93,7 @@ def request_email_change(body: EmailChangeRequest) -> str:
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output(UserResponse)
 def change_email(body: CodeRequest) -> UserResponse:
-    """Switch to the address that the code was mailed to, and tell the old one."""
+    """Switch to the address that the code was mailed to, and notify the old one."""
     session = get_current_session()
     enqueue_task(send_account_mail, credentials.change_email(session, body.code).id)
     return serialize_user(session.user)

@@ -50,7 +50,7 @@ def insert_note(tax_return: TaxReturn, advisor: User, request: CreateNoteRequest
         raise ApiError(409, "invalidInput", f"id={request.id} belongs to a note of another return") from error
     add_advisor_thread_message(tax_return, advisor, request.kind, request.text, request.answer_path)
     if note.state == "open" and tax_return.is_editable:
-        # An advisor who asks for more no longer stands by an earlier approval.
+        # A further request from the advisor voids an earlier approval.
         tax_return.approval_hash = None
         refresh_reviewed_status(tax_return)
 

@@ -30,7 +30,7 @@ def set_assessed_refund(tax_return: TaxReturn, assessed_refund_cents: int) -> No
 
 
 def should_notify_advisor(notice: CheckedNotice, earlier: CheckedNotice | None) -> bool:
-    """The advisor also learns of the correction that removes a difference."""
+    """The advisor is also notified of the correction that removes a difference."""
     return notice != earlier and any(each.comparison.verdict != "matches" for each in (notice, earlier) if each)
 
 

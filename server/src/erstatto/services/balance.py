@@ -72,5 +72,5 @@ def is_quote_raised(tax_return: TaxReturn) -> bool:
 
 
 def needs_notice_confirmation(tax_return: TaxReturn) -> bool:
-    """An overpayment that rests on the figure that the filer typed is refunded once the advisor has checked it."""
+    """An overpayment based on the figure that the filer typed is refunded once the advisor has checked it."""
     return follows_assessment(tax_return) and not tax_return.is_notice_confirmed and calculate_balance(tax_return) < 0

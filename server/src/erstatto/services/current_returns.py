@@ -23,7 +23,7 @@ def update_derived_data(tax_return: TaxReturn) -> bool:
 
 
 def lock_current_return(tax_return_id: UUID, user: User) -> TaxReturn:
-    """lock_tax_return for each step towards filing. An update is committed first, so that it outlasts a refusal."""
+    """lock_tax_return for each step towards filing. An update is committed first, so a refusal keeps it."""
     tax_return = lock_tax_return(tax_return_id, user)
     if not tax_return.is_editable or not update_derived_data(tax_return):
         return tax_return

@@ -70,7 +70,7 @@ def request_export(user: User) -> DataExport:
 def transition_state(
     export_id: UUID, expected_state: ExportState, new_state: ExportState, size_bytes: int | None = None
 ) -> DataExport | None:
-    """Return None if the export is gone or in another state."""
+    """Return None if the export is deleted or in another state."""
     export = db.session.scalar(
         update(DataExport)
         .filter_by(id=export_id, state=expected_state)

@@ -39,7 +39,7 @@ def is_writable(thread: Thread) -> bool:
 
 
 def queue_thread_event(thread: Thread) -> None:
-    """Tell everyone who may read the thread."""
+    """Notify everyone who may read the thread."""
     queue_event(thread.user_id, "threadChanged", thread.id)
     if thread.state:
         queue_room_event(AGENT_ROOM, "threadChanged", thread.id)

@@ -137,7 +137,7 @@ def undo_import(tax_return_id: UUID, user: User, import_id: UUID) -> tuple[TaxRe
 
 
 def delete_unused_imports() -> None:
-    """Delete abandoned previews, and imports whose rows are all gone."""
+    """Delete abandoned previews, and imports whose rows are all deleted."""
     # A preview that is being confirmed gets a confirmed_at, which the delete sees once it has waited for the row.
     last_use_time = func.coalesce(TransactionImport.confirmed_at, TransactionImport.created_at)
     db.session.execute(

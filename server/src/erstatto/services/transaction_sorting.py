@@ -35,7 +35,7 @@ def remember_sorting(user: User, key: GroupKey, sorting: Sorting) -> None:
     db.session.merge(CounterpartyRule(user_id=user.id, **key._asdict(), **dict(sorting)))
 
 
-def forget_sorting(user: User, key: GroupKey) -> None:
+def delete_saved_sorting(user: User, key: GroupKey) -> None:
     db.session.execute(delete(CounterpartyRule).filter_by(user_id=user.id, **key._asdict()))
 
 
@@ -81,6 +81,6 @@ def unsort_rows(tax_return_id: UUID, user: User, business_id: str, request: Unso
     with track_sums(tax_return, is_selected):
         update_rows(is_selected, {**create_sorting_values(None), "business_id": business_id})
     if request.forgotten_group:
-        forget_sorting(user, get_group_key(request.forgotten_group))
+        delete_saved_sorting(user, get_group_key(request.forgotten_group))
     commit_tax_return(tax_return)
     return tax_return

@@ -2,7 +2,7 @@
 
 from kombu import Queue
 
-# Celery's default queue holds the mails and the housekeeping.
+# Celery's default queue holds the mails and the maintenance tasks.
 DEFAULT_QUEUE_NAME = "celery"
 # A periodic task shares the queue that it fills, so that it adds no duplicates to a backlog.
 TASK_PATTERNS_BY_QUEUE_NAME = {

@@ -100,7 +100,7 @@ def allocate_saver_allowance(incomes_cents: list[int]) -> list[int]:
 
 
 def calculate_capital_incomes(persons: list[Person], parameters: YearParameters) -> list[CapitalIncome]:
-    """Losses are offset for all persons together. The outcome is divided as each person alone would have fared."""
+    """Losses are offset for all persons together. The result is divided by each person's separate result."""
     receipts = [calculate_capital_receipts(person, parameters) for person in persons]
     alone = [offset_losses([own]) for own in receipts]
     pooled = offset_losses(receipts)

@@ -10,7 +10,7 @@ from erstatto.tax.year_table import YearParameters
 
 
 def calculate_education_travel(education: Education, parameters: YearParameters) -> int:
-    """The way to further education is among the commutes. Within an employment, it is a business trip."""
+    """Travel to further education is among the commutes. Within an employment, it is a business trip."""
     route = get_campus_route(education)
     if education.stage == "further":
         return 0

@@ -102,7 +102,7 @@ class OcrPage:
     def transcribe(self, phrases: Sequence[Sequence[Word]], is_numeric: bool = False) -> list[list[str]]:
         """Read the whole segments of each phrase once per rendition.
 
-        The English model is a separately trained network, so it errs on other digits than the German one.
+        The English model is a separately trained network, so it misreads other digits than the German one.
         """
         segment_groups = [list(dict.fromkeys(self.segment_by_word[word] for word in phrase)) for phrase in phrases]
         renditions_by_language = [(GERMAN, GERMAN_RENDITIONS)]

@@ -113,7 +113,7 @@ def find_implausible_keys(lines: Lines, year: int | None) -> set[str]:
     for limit in limits:
         if is_exceeded(limit, lines):
             keys.add(limit.key)
-            # If at least half of the lines that depend on a base exceed their limit, the base is in doubt too.
+            # If at least half of the lines that depend on a base exceed their limit, the base is suspect too.
             related = [other for other in limits if other.base_keys[0] == limit.base_keys[0]]
             if 2 * sum(is_exceeded(other, lines) for other in related) >= len(related):
                 keys.add("10" if limit.key == "11" else limit.base_keys[0])

@@ -84,7 +84,7 @@ def remove_rules(darkness: GrayImage, glyph_height: float) -> GrayImage:
 
 
 def measure_slope(darkness: GrayImage, height: float) -> float | None:
-    """Return the slope of a line of text, or None if it is too short to tell."""
+    """Return the slope of a line of text, or None if it is too short to measure."""
     if darkness.shape[1] < MIN_SLOPE_LENGTH * height:
         return None
     points = np.argwhere(darkness > 0.5 * darkness.max())[:, ::-1].astype(np.float64)

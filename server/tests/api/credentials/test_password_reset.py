@@ -95,7 +95,7 @@ def test_code_does_not_reset_other_account(app, code):
     assert get_error(confirm_reset(app, code, "other@example.org")) == INVALID_CODE
 
 
-def test_short_password_does_not_use_up_code(app, code):
+def test_short_password_does_not_consume_code(app, code):
     confirm_reset(app, code, password="short")
     assert confirm_reset(app, code).status_code == 200
 

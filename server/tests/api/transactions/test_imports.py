@@ -40,7 +40,7 @@ def test_preview_lists_each_skipped_row(books):
     ]
 
 
-def test_imported_rows_are_unsorted_and_count_for_nothing(books):
+def test_imported_rows_are_unsorted_and_not_counted(books):
     books.import_rows(SALE_ROW, PHONE_ROW)
     assert ([row["sorting"] for row in books.list_rows()], books.get_profit_cents()) == ([None, None], 0)
 

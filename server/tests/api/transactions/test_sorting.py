@@ -38,7 +38,7 @@ def test_sorting_group_changes_profit_by_business_share(books, phone_group):
     assert books.get_profit_cents() == -50_00
 
 
-def test_private_rows_count_for_nothing(books, phone_group):
+def test_private_rows_are_not_counted(books, phone_group):
     response = books.sort_group(phone_group, PRIVATE)
     assert (response.json["rowCount"], books.get_profit_cents()) == (2, 0)
 
@@ -97,7 +97,7 @@ def test_group_can_move_to_other_business(books, phone_group):
     assert (books.list_amounts(business_id=OTHER_BUSINESS_ID), books.get_profit_cents()) == ([-60_00, -40_00], 0)
 
 
-def test_unsort_restores_group_and_forgets_choice(books, phone_group):
+def test_unsort_restores_group_and_deletes_saved_choice(books, phone_group):
     sorted_ids = books.sort_group(phone_group, PHONE).json["transactionIds"]
     body = {"transactionIds": sorted_ids, "forgottenGroup": select_group(phone_group)}
     books.send_request("POST", f"/businesses/{BUSINESS_ID}/unsort", body)

@@ -55,7 +55,7 @@ def test_payment_is_charged_and_invoiced_once(cluster, ledger, filer, breakpoint
     assert [invoice["grossCents"] for invoice in filer.list_rows(tax_return, "invoices")] == [39_99]
 
 
-def test_form_that_gateway_took_is_not_sent_again(cluster, ledger, filer, business_return):
+def test_form_that_gateway_received_is_not_sent_again(cluster, ledger, filer, business_return):
     with kill_worker_at(cluster, ledger, "after"):
         filer.submit_return(business_return)
         wait_until(lambda: len(ledger.list_entries("blocked")) == 2)
@@ -63,7 +63,7 @@ def test_form_that_gateway_took_is_not_sent_again(cluster, ledger, filer, busine
     assert_each_form_is_filed_once(filer, business_return, ledger)
 
 
-def test_form_that_gateway_never_took_is_sent_once_agent_confirms(cluster, api_url, ledger, filer, business_return):
+def test_form_that_gateway_never_received_is_sent_once_agent_confirms(cluster, api_url, ledger, filer, business_return):
     agent = HttpAgent(cluster, api_url)
     with kill_worker_at(cluster, ledger, "before"):
         filer.submit_return(business_return)

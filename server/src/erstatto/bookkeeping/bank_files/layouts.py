@@ -30,7 +30,7 @@ class Layout:
     column_names: ColumnNames = field(default_factory=dict)
     # unsigned: another column marks each row as debit or credit. inverted: spending is positive.
     sign: Literal["signed", "unsigned", "inverted"] = "signed"
-    # The factor that turns the fee column into a change of the balance. None if the layout does not tell.
+    # The factor that turns the fee column into a change of the balance. None if the layout leaves it open.
     fee_factor: Literal[-1, 1] | None = None
     is_in_cents: bool = False
     skip_rules: tuple[SkipRule, ...] = ()

@@ -24,7 +24,7 @@ MAX_CELL_COUNT = 3_000_000
 # A spreadsheet may pad each row to its full width.
 MAX_ROW_CELL_COUNT = 16_384
 MAX_TABLE_COUNT = 1000
-# No header holds a date or an amount, so this spares most rows the comparison with the layouts.
+# No header holds a date or an amount, so most rows skip the comparison with the layouts.
 DATA_PATTERN = re.compile(r"\d[-./,]\d")
 
 
