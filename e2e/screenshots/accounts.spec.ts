@@ -4,10 +4,37 @@ import { getTab } from "../support/messages";
 import { describeVariants } from "../support/screenshots";
 
 describeVariants((captureScreen) => {
-  test("password reset and legal pages", async ({ app, page }) => {
+  test("sign-up and sign-in", async ({ app, page, server }) => {
+    const { email } = (await server.createFiler()).session.user;
     await page.goto("/");
+    await app.expectText("welcome.free");
+    await captureScreen(app, "welcome");
+    await app.pressButton("welcome.signUp");
+    await captureScreen(app, "account-sign-up");
+    await app.pressButton("welcome.signUp");
+    await captureScreen(app, "account-sign-up-errors");
+    await app.getInput("welcome.email").fill(email);
+    await app.getInput("welcome.newPassword", { minLength: 8 }).fill(TEST_PASSWORD);
+    await app.pressButton("welcome.signUp");
+    await app.expectText("errors.emailTaken");
+    await captureScreen(app, "account-sign-up-taken");
+
+    await app.pressButton("welcome.switchToSignIn");
+    await captureScreen(app, "account-sign-in");
+    await app.getInput("welcome.password").fill("wrong password");
+    await app.pressButton("welcome.signIn");
+    await app.expectText("errors.invalidCredentials");
+    await captureScreen(app, "account-sign-in-refused");
+    await app.signIn(email);
+    await server.setSwitches({ forcedStatusCode: 401 });
+    await page.reload();
+    await app.expectText("welcome.sessionExpired");
+    await captureScreen(app, "account-session-expired");
+  });
+
+  test("password reset and legal pages", async ({ app, page }) => {
+    await page.goto("/sign-in");
     await app.getInput("welcome.email").fill(createEmail());
-    await captureScreen(app, "account-welcome");
     await app.pressButton("passwordReset.open");
     await captureScreen(app, "account-reset-email");
     await app.pressButton("code.send");
@@ -18,9 +45,6 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "account-reset-code");
 
     await page.goto("/");
-    await app.pressButton("welcome.switchToSignUp");
-    await app.getButton("legal.imprint.link").scrollIntoViewIfNeeded();
-    await captureScreen(app, "account-sign-up");
     for (const name of ["privacy", "terms", "imprint"]) {
       await app.pressButton(`legal.${name}.link`);
       await captureScreen(app, `account-${name}`);

@@ -6,13 +6,7 @@ import { answerPersonalSection, answerWageAndTax } from "../support/interview";
 import { describeVariants } from "../support/screenshots";
 
 describeVariants((captureScreen) => {
-  test("first use", async ({ app, page }) => {
-    await page.goto("/");
-    await app.expectText("welcome.free");
-    await captureScreen(app, "welcome");
-    await app.pressButton("welcome.switchToSignUp");
-    await app.pressButton("welcome.signUp");
-    await captureScreen(app, "welcome-errors");
+  test("first use", async ({ app }) => {
     await app.signUp();
     await app.selectOption("checkbox", "situations.employment");
     await captureScreen(app, "eligibility");

@@ -58,6 +58,7 @@ export class AppDriver {
 
   async signIn(email: string, password = TEST_PASSWORD): Promise<void> {
     await this.page.goto("/");
+    await this.pressButton("welcome.signIn");
     await this.getInput("welcome.email").fill(email);
     await this.getInput("welcome.password").fill(password);
     await this.pressButton("welcome.signIn");
@@ -71,7 +72,7 @@ export class AppDriver {
 
   async signUp(email = createEmail()): Promise<void> {
     await this.page.goto("/");
-    await this.pressButton("welcome.switchToSignUp");
+    await this.pressButton("welcome.signUp");
     await this.getInput("welcome.email").fill(email);
     await this.getInput("welcome.newPassword", { minLength: 8 }).fill(TEST_PASSWORD);
     await this.pressButton("welcome.signUp");

@@ -13,6 +13,8 @@ export default function RootLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={role === undefined}>
           <Stack.Screen name="(auth)/welcome" />
+          <Stack.Screen name="(auth)/sign-up" />
+          <Stack.Screen name="(auth)/sign-in" />
           <Stack.Screen name="(auth)/password-reset" />
           <Stack.Screen name="(auth)/legal/[page]" />
         </Stack.Protected>

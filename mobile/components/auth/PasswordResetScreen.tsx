@@ -115,7 +115,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   );
 }
 
-/** Opened from Welcome, or from Settings, where signing out first would discard unsynced answers. */
+/** Opened from sign-in, or from Settings, where signing out first would discard unsynced answers. */
 export function PasswordResetScreen(): ReactElement {
   const ownEmail = useSession((state) => state.session?.user.email);
   const parameters = useLocalSearchParams<{ email?: string }>();

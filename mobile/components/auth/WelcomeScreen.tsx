@@ -1,21 +1,21 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
-import { LegalLinks } from "@/components/legal/LegalLinks";
-import { PendingLinkNotice } from "@/components/links/PendingLinkNotice";
-import { Callout, CheckList, Column, Footnote, Logo, Screen, Text } from "@/components/ui";
-import { useSession } from "@/lib/hooks/useEnvironment";
+import { Button, HeroIllustration, List, ListRow, Logo, Screen, Text } from "@/components/ui";
+import { useEnvironment, useSession } from "@/lib/hooks/useEnvironment";
 
-import { CredentialsForm } from "./CredentialsForm";
-import { SupportAddress } from "./SupportAddress";
+import { LanguageSwitch } from "./LanguageSwitch";
+import { OperatorLinks } from "./OperatorLinks";
+import { SignInScreen } from "./SignInScreen";
 
-export function WelcomeScreen(): ReactElement {
+function Introduction(): ReactElement {
   const { t } = useTranslation();
-  const isExpired = useSession((state) => state.isExpired);
-
+  const router = useRouter();
   const hero = (
-    <Column gap="xl" padding="sm">
-      <Logo isLarge />
+    <>
+      <HeroIllustration />
       <Text variant="display" color="onHeader" role="heading">
         {t("welcome.claim")}
         {"\n"}
@@ -23,23 +23,29 @@ export function WelcomeScreen(): ReactElement {
           {t("welcome.claimAccent")}
         </Text>
       </Text>
-      <CheckList isOnHeader items={[t("welcome.free"), t("welcome.explained"), t("welcome.private")]} />
-    </Column>
+    </>
   );
-
+  const footer = (
+    <>
+      <Button label={t("welcome.signUp")} onPress={() => router.push("/sign-up")} />
+      <Button variant="secondary" label={t("welcome.signIn")} onPress={() => router.push("/sign-in")} />
+    </>
+  );
   return (
-    <Screen hero={hero} hasConnectionBanner={false}>
-      <Column gap="sm" padding="sm">
-        {isExpired && <Callout tone="info" icon="time-outline" text={t("welcome.sessionExpired")} />}
-        <PendingLinkNotice />
-        <CredentialsForm />
-      </Column>
-      <Column isFlexible />
-      <Column>
-        <SupportAddress />
-        <LegalLinks />
-        <Footnote text={t("common.notGovernment")} />
-      </Column>
+    <Screen title={<Logo />} trailing={<LanguageSwitch />} hero={hero} footer={footer} hasConnectionBanner={false}>
+      <List>
+        <ListRow icon="chatbubble-ellipses-outline" title={t("welcome.questions")} description={t("welcome.noForms")} />
+        <ListRow icon="calculator-outline" title={t("welcome.free")} description={t("welcome.explained")} />
+        <ListRow icon="paper-plane-outline" title={t("welcome.filing")} description={t("welcome.advisor")} />
+      </List>
+      <OperatorLinks />
     </Screen>
   );
+}
+
+/** An expired session or a link from a mail means that the user has an account, and needs no introduction. */
+export function WelcomeScreen(): ReactElement {
+  const isExpired = useSession((state) => state.isExpired);
+  const hasPendingLink = useStore(useEnvironment().linkStore, (state) => state.pendingLink !== null);
+  return isExpired || hasPendingLink ? <SignInScreen /> : <Introduction />;
 }

@@ -15,17 +15,17 @@ const ICONS: Record<LegalPage, IconName> = {
   imprint: "business-outline",
 };
 
-/** For Welcome. */
-export function LegalLinks(): ReactElement {
+/** For a signed-out user. */
+export function LegalLinks({ isProminent }: { isProminent?: boolean }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <Row isWrapping justify="center" gap="xl">
+    <Row isWrapping justify={isProminent ? "flex-start" : "center"} gap="xl">
       {LEGAL_PAGES.map((page) => (
         <TextButton
           key={page}
           isSmall
-          color="textSecondary"
+          color={isProminent ? "accentText" : "textSecondary"}
           label={t(`legal.${page}.link`)}
           onPress={() => router.push(`/legal/${page}`)}
         />

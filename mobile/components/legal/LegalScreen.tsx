@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card, Column, Divider, Footnote, Row, Screen, Section, Text } from "@/components/ui";
+import { TERMS_VERSION } from "@/lib/account/terms";
 import type { Operator } from "@/lib/api/types";
 
 import { LEGAL_PAGES, type LegalPage } from "./LegalLinks";
@@ -85,7 +86,7 @@ export function LegalScreen(): ReactElement {
           </Column>
         ))}
       </Card>
-      <Footnote text={t("legal.revision")} />
+      <Footnote text={t("legal.revision", { date: TERMS_VERSION })} />
     </Screen>
   );
 }

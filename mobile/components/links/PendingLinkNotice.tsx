@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { Callout } from "@/components/ui";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 
-/** Tells a user whom a link has led to Welcome that it is not lost. */
+/** Tells a user whom a link has led to sign-in that it is not lost. */
 export function PendingLinkNotice(): ReactElement | null {
   const { t } = useTranslation();
   const pendingLink = useStore(useEnvironment().linkStore, (state) => state.pendingLink);

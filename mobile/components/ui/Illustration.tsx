@@ -5,9 +5,9 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { usePalette } from "@/lib/theme/theme";
 
 // Below this window height, the drawing shrinks so that the action under it stays in view.
-const MIN_FULL_SIZE_HEIGHT = 700;
+export const MIN_FULL_SIZE_HEIGHT = 700;
 // Strokes on the coin, centred on (128, 122).
-const SYMBOL_PATHS = {
+export const SYMBOL_PATHS = {
   euro: "M137 113a12 12 0 1 0 0 18M113 119h17M113 125.5h15",
   check: "M116 122l9 9 16-17",
   clock: "M128 107v16l11 7",

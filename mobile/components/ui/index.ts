@@ -22,6 +22,7 @@ export * from "./FormExcerpt";
 export * from "./Grid";
 export * from "./Header";
 export * from "./Heading";
+export * from "./HeroIllustration";
 export * from "./Icon";
 export * from "./Layout";
 export * from "./LinkStrip";

@@ -1,8 +1,10 @@
+import { TERMS_VERSION } from "@/lib/account/terms";
+
 import type { Client } from "./client";
 import type { Credentials, Device, Schemas, Session, User } from "./types";
 
 export function createAccount(client: Client, credentials: Credentials): Promise<Session> {
-  return client.post("/auth/signup", credentials);
+  return client.post("/auth/signup", { ...credentials, termsVersion: TERMS_VERSION });
 }
 
 export function createSession(client: Client, credentials: Credentials): Promise<Session> {

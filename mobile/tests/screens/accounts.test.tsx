@@ -16,6 +16,13 @@ async function signIn(email: string, password = TEST_PASSWORD) {
   await pressButton("Sign in");
 }
 
+async function signUp(email: string) {
+  await pressButton("Create account");
+  await typeText("Email", email);
+  await typeText("Password (at least 8 characters)", TEST_PASSWORD);
+  await pressButton("Create account");
+}
+
 async function answerFirstQuestion() {
   await pressButton("Continue return");
   await selectOption("radio", "Single");
@@ -37,22 +44,37 @@ async function expireSessionWithPendingEdit(): Promise<TestFiler> {
 
 it("opens Eligibility after sign-up", async () => {
   await renderApp(server);
-  await pressButton("New here? Create account");
-  await typeText("Email", " New.User@Example.org ");
-  await typeText("Password (at least 8 characters)", TEST_PASSWORD);
-  await pressButton("Create account");
+  await signUp(" New.User@Example.org ");
   expect(await screen.findByText("What applied to you in 2026?")).toBeVisible();
+});
+
+it("carries a taken address from sign-up to sign-in", async () => {
+  const { email } = (await server.createFiler()).session.user;
+  await renderApp(server);
+  await signUp(email);
+  await screen.findByText(/already an account with this email/);
+  await pressButton("Already have an account? Sign in");
+  await screen.findByText("Welcome back");
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
+});
+
+it("switches the language on Welcome", async () => {
+  await renderApp(server, { device: createDevice({ getLanguageCodes: () => ["de"] }) });
+  await pressButton("English");
+  expect(await screen.findByRole("button", { name: "Create account" })).toBeVisible();
 });
 
 it("opens the empty Home after sign-in", async () => {
   const filer = await server.createFiler();
   await renderApp(server);
+  await pressButton("Sign in");
   await signIn(filer.session.user.email);
   expect(await screen.findByText("No returns yet")).toBeVisible();
 });
 
 it("names a wrong password", async () => {
   await renderApp(server);
+  await pressButton("Sign in");
   await signIn("filer@example.org", "wrong password");
   expect(await screen.findByText("Email or password is not right.")).toBeVisible();
 });
@@ -94,7 +116,7 @@ it("removes all data from the device at sign-out", async () => {
   await screen.findByText("Continue return");
   await selectOption("tab", "Settings");
   await pressButton("Sign out");
-  await screen.findByLabelText("Email");
+  await screen.findByText("Create account");
   await waitFor(() => expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]));
 });
 

@@ -31,7 +31,7 @@ it("removes all data from the device when the deletion is requested", async () =
   const device = await openConfirmation(await server.createFiler());
   await typeText("Password", TEST_PASSWORD);
   await pressButton("Delete my account");
-  await screen.findByLabelText("Email");
+  await screen.findByText("Create account");
   await waitFor(() => expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]));
 });
 

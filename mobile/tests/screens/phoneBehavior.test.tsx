@@ -70,6 +70,7 @@ describe("the source sheet", () => {
 it("returns from the code step of a password reset on the hardware back button", async () => {
   const addListener = jest.spyOn(BackHandler, "addEventListener");
   await renderApp(server);
+  await pressButton("Sign in");
   await typeText("Email", "filer@example.org");
   await pressButton(/Forgot/);
   await pressButton(/have a code/);
@@ -99,7 +100,7 @@ describe("a payment with invalid inputs", () => {
 
 describe("screen reader announcements", () => {
   it("name the invalid input", async () => {
-    await renderApp(server);
+    await renderApp(server, { initialUrl: "/sign-in" });
     await pressButton("Sign in");
     await waitFor(() => expect(listAnnouncements()).toContainEqual(expect.stringMatching(/^Email: /)));
   });

@@ -53,6 +53,6 @@ it("shows the imprint offline before sign-up", async () => {
   await renderApp(server);
   await screen.findByText(/support@example.org/);
   await server.setSwitches({ isOffline: true });
-  await pressButton("Imprint");
+  await pressButton("Legal notice");
   expect(await screen.findByText("Musterfirma GmbH")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -41,6 +41,10 @@ class User(Entity):
     # The language of mails. The app keeps it equal to its own.
     language: Mapped[Language] = mapped_column(String(8), default="de", server_default="de")
     deletion_requested_at: Mapped[datetime | None] = mapped_column(UtcDateTime, index=True)
+    # Both are None for staff and for accounts from before migration 0016.
+    terms_accepted_at: Mapped[datetime | None] = mapped_column(UtcDateTime)
+    # The date of the terms that the app showed. None if the app did not send it.
+    terms_version: Mapped[date | None]
 
 
 class LoginSession(Entity):

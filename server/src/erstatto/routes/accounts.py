@@ -26,7 +26,7 @@ blueprint = APIBlueprint("accounts", __name__)
 @blueprint.input(SignupRequest, arg_name="body")
 @blueprint.output(SessionResponse, status_code=201)
 def create_account(body: SignupRequest) -> SessionResponse:
-    user = accounts.create_user(body.email, body.password, "filer")
+    user = accounts.create_user(body.email, body.password, "filer", terms_version=body.terms_version)
     return SessionResponse(token=accounts.create_session(user, body.device_name), user=serialize_user(user))
 
 

@@ -50,6 +50,8 @@ class SessionRequest(EmailRequest):
 
 class SignupRequest(SessionRequest):
     password: NewPassword
+    # The date of the terms that the app shows. Older apps omit it.
+    terms_version: date | None = None
 
 
 class StaffAccount(EmailRequest):

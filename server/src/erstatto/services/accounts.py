@@ -1,7 +1,7 @@
 import hashlib
 import secrets
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, timedelta
 from functools import cache
 from uuid import UUID
 
@@ -66,7 +66,10 @@ def create_credentials_error() -> ApiError:
     return ApiError(401, "invalidCredentials", "email and password do not match an account")
 
 
-def create_user(email: str, password: str, role: Role, name: str | None = None) -> User:
+def create_user(
+    email: str, password: str, role: Role, name: str | None = None, terms_version: date | None = None
+) -> User:
+    """A filer accepts the terms by signing up."""
     user = User(
         role=role,
         name=name,
@@ -74,6 +77,8 @@ def create_user(email: str, password: str, role: Role, name: str | None = None) 
         email=email,
         email_hmac=calculate_email_hmac(email),
         password_hash=generate_password_hash(password),
+        terms_accepted_at=get_current_time() if role == "filer" else None,
+        terms_version=terms_version,
     )
     db.session.add(user)
     try:
