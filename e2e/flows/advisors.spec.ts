@@ -72,7 +72,7 @@ test("without prepayment, a return goes from plan choice through the fee to clos
   await app.pressButton("status.pay", { balanceCents: 380_00 });
   await app.fillCard();
   await app.pressButton("payment.order");
-  await app.pressButton("payment.toSubmit_after");
+  await app.pressButton("common.done");
 
   await app.expectText("status.headlines.closed");
 });
@@ -88,7 +88,7 @@ test("with prepayment, a return goes from plan choice through a refund of the fe
   await app.pressButton("advisor.actions.payment");
   await app.fillCard();
   await app.pressButton("payment.order");
-  await app.pressButton("payment.toSubmit");
+  await app.expectText("payment.paidTitle");
   await giveConsent(app);
   await confirmDecision(advisorApp, "readyToFile");
   await app.expectText("advisor.stages.filed.title");

@@ -87,7 +87,7 @@ async function payAndFile(app: AppDriver): Promise<void> {
   await app.pressButton("plans.continueWith", { name: app.t("plans.bizStandard.name") });
   await app.fillCard();
   await app.pressButton("payment.order");
-  await app.pressButton("payment.toSubmit");
+  await app.expectText("payment.paidTitle");
   await app.submitReturn();
   await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
 }

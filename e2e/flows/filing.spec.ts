@@ -13,7 +13,7 @@ test("an employee signs up, pays by card and gets a filing receipt", async ({ ap
   await app.pressButton("plans.continueWith", { name: "Standard" });
   await app.fillCard();
   await app.pressButton("payment.order");
-  await app.pressButton("payment.toSubmit");
+  await app.expectText("payment.paidTitle");
   await app.submitReturn();
 
   await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();

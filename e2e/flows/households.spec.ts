@@ -18,7 +18,7 @@ async function choosePlan(app: AppDriver): Promise<void> {
 async function payByCard(app: AppDriver): Promise<void> {
   await app.fillCard();
   await app.pressButton("payment.order");
-  await app.pressButton("payment.toSubmit");
+  await app.expectText("payment.paidTitle");
 }
 
 test.beforeEach(({ app }) => app.signUp());

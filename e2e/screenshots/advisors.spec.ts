@@ -82,7 +82,7 @@ describeVariants((captureScreen) => {
     await app.pressButton("advisor.actions.payment");
     await captureScreen(app, "payment-premium");
     await payFee(filer, id);
-    await app.pressButton("payment.toSubmit");
+    await app.expectText("payment.paidTitle");
     await captureScreen(app, "submit-advisor");
     await giveConsent(app);
     await app.expectText("advisor.stages.readyToFile.title");
@@ -128,7 +128,7 @@ describeVariants((captureScreen) => {
     await payFee(filer, taxReturn.id);
     await app.expectText("payment.paidTitle");
     await captureScreen(app, "payment-closed");
-    await app.pressButton("payment.toSubmit_after");
+    await app.pressButton("common.done");
     await captureScreen(app, "status-closed");
     await app.pressButton("billing.title");
     await app.expectText("billing.invoices");

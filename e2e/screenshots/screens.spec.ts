@@ -97,7 +97,6 @@ describeVariants((captureScreen) => {
     await server.setSwitches({ filingOutcome: "rejected" });
     await app.expectText("payment.paidTitle");
     await captureScreen(app, "payment-paid");
-    await app.pressButton("payment.toSubmit");
     await app.getInput("pages.taxId.fields.taxId").fill("8609574271");
     await captureScreen(app, "submit-invalid");
     await app.getInput("pages.taxId.fields.taxId").fill("86095742719");

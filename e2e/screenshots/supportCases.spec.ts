@@ -10,7 +10,7 @@ describeVariants((captureScreen) => {
     await app.signIn(filer.session.user.email);
     await app.expectText("home.returns");
     await page.goto(`/returns/${id}/submit`);
-    await app.expectText("filings.changedText");
+    await app.expectText("filings.changed.title");
     await captureScreen(app, "filing-changed");
   });
 

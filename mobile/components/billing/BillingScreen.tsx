@@ -27,6 +27,7 @@ import { isLocked } from "@/lib/returns/status";
 
 import { FeeCard } from "./FeeCard";
 import { PaymentRow } from "./PaymentRow";
+import { RefusedRefundNotice } from "./RefusedRefundNotice";
 
 function InvoiceRow({ returnId, invoice }: { returnId: string; invoice: Invoice }): ReactElement {
   const { t, language } = useText();
@@ -80,6 +81,7 @@ export function BillingScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen title={t("billing.title")} onBack={router.back} footer={footer}>
+      <RefusedRefundNotice taxReturn={serverCopy} />
       <FeeCard taxReturn={serverCopy} />
       {balanceCents < 0 && !isLocked(serverCopy) && (
         <Callout tone="info" icon="card-outline" text={t("billing.credit", { amountCents: -balanceCents })} />

@@ -24,10 +24,13 @@ export function FeeRow({ label, amountCents }: { label: string; amountCents: num
 /** The arithmetic of a fee. */
 export function FeeLines({ lines, isAssessed }: { lines: FeeLine[]; isAssessed?: boolean }): ReactElement {
   const { t } = useText();
-  const context = isAssessed ? "assessed" : undefined;
+  // Without a refund, the share is zero and the minimum is the whole fee.
+  const hasZeroShare = lines.some(({ kind, amountCents }) => kind === "share" && amountCents === 0);
+  const shownLines = hasZeroShare ? lines.filter(({ kind }) => kind !== "share") : lines;
+  const context = hasZeroShare ? "only" : isAssessed ? "assessed" : undefined;
   return (
     <Column gap="sm">
-      {lines.map((line) => (
+      {shownLines.map((line) => (
         <FeeRow
           key={line.kind}
           label={t(`fee.lines.${line.kind}`, { ...line, context })}

@@ -3,28 +3,19 @@ import { useTranslation } from "react-i18next";
 
 import { Callout } from "@/components/ui";
 import type { TaxReturn } from "@/lib/api/types";
-import { findLastAttempt } from "@/lib/returns/status";
+import { findLastAttempt, sumRefusedCents } from "@/lib/returns/status";
 
 import { FeeCard } from "./FeeCard";
+import { FeeLaterNotice } from "./FeeLaterNotice";
 import { PaymentFailedNotice } from "./PaymentFailedNotice";
 
 /** The payment state of a filed return's fee. */
 export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
   const { t } = useTranslation();
-  const { nextAction, balanceCents, fee } = taxReturn;
+  const { nextAction, balanceCents } = taxReturn;
   switch (nextAction) {
-    case "awaitNotice": {
-      if (balanceCents <= 0 || findLastAttempt(taxReturn)?.state === "pending") return null;
-      const context = fee?.lines.some(({ kind }) => kind === "share") ? "share" : undefined;
-      return (
-        <Callout
-          tone="info"
-          icon="card-outline"
-          title={t("plans.payAfterTitle")}
-          text={t("status.feeLater", { balanceCents, context })}
-        />
-      );
-    }
+    case "awaitNotice":
+      return <FeeLaterNotice taxReturn={taxReturn} />;
     case "pay":
       return (
         <>
@@ -35,15 +26,11 @@ export function FeeNotice({ taxReturn }: { taxReturn: TaxReturn }): ReactElement
     case "awaitPayment":
     case "awaitNoticeCheck":
     case "awaitRefund": {
-      const isRefused = taxReturn.payments.some(({ refunds }) => refunds.some(({ state }) => state === "refused"));
-      const notice = nextAction === "awaitRefund" && isRefused ? "refundRefused" : nextAction;
+      const isRefused = nextAction === "awaitRefund" && sumRefusedCents(taxReturn) > 0;
+      const text = t(`fee.notices.${nextAction}`, { amountCents: Math.abs(balanceCents) });
       return (
         <>
-          <Callout
-            tone="info"
-            icon="time-outline"
-            text={t(`fee.notices.${notice}`, { amountCents: Math.abs(balanceCents) })}
-          />
+          {!isRefused && <Callout tone="info" icon="time-outline" text={text} />}
           <FeeCard taxReturn={taxReturn} />
         </>
       );

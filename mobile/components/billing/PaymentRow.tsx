@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Badge, Column, Row, Text } from "@/components/ui";
 import type { Payment } from "@/lib/api/types";
+import { describePaymentMethod } from "@/lib/filing/descriptions";
 import { useText } from "@/lib/hooks/useText";
 import { formatDate, formatMoney } from "@/lib/i18n/format";
 import type { Tone } from "@/lib/theme/tokens";
@@ -20,7 +21,7 @@ export function PaymentRow({ payment, children }: { payment: Payment; children?:
   const { t, language } = useText();
   const { method, refunds } = payment;
   const state = method ? payment.state : "due";
-  const details = [formatDate(payment.createdAt, language), ...(method ? [t("billing.method", { ...method })] : [])];
+  const details = [formatDate(payment.createdAt, language), ...(method ? [describePaymentMethod(method, t)] : [])];
   return (
     <Column padding="lg" gap="xs">
       <Row justify="space-between" isWrapping>

@@ -1,9 +1,10 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Callout, Text } from "@/components/ui";
+import { Callout, Column, Text, TextButton } from "@/components/ui";
 import { getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
 import { useText } from "@/lib/hooks/useText";
+import { getSupportThreadPath } from "@/lib/messages/routes";
 import { getCorrectionPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
@@ -46,9 +47,24 @@ export function RejectionNotices({ view, onCorrect }: RejectionNoticesProps): Re
           <Text selectable accessibilityLanguage="de">
             {text}
           </Text>
-          {answerPaths.map((path) => (
-            <QuestionLink key={path} view={view} answerPath={path} onOpen={openQuestion} />
-          ))}
+          <Column>
+            {answerPaths.length > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t("status.rejectedAnswers", { count: answerPaths.length })}
+              </Text>
+            )}
+            {answerPaths.map((path) => (
+              <QuestionLink key={path} view={view} answerPath={path} onOpen={openQuestion} />
+            ))}
+            {canCorrect && (
+              <TextButton
+                isSmall
+                icon="chatbubbles-outline"
+                label={t("status.rejectionHelp")}
+                onPress={() => router.push(getSupportThreadPath(view.id))}
+              />
+            )}
+          </Column>
         </Callout>
       ))}
     </>

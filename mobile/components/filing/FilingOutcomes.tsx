@@ -32,7 +32,8 @@ export function FilingOutcomes({ view }: { view: ReturnView }): ReactElement | n
 
   function describeOutcome({ state, sentAt, receiptNumber }: FilingStatus): string {
     const outcome = t(`filings.states.${state}`, { sentAt: sentAt ?? view.serverCopy.updatedAt });
-    return receiptNumber ? `${outcome}\n${receiptNumber}` : outcome;
+    // The receipt of a single filing is in the screen's header.
+    return receiptNumber && filings.length > 1 ? `${outcome}\n${receiptNumber}` : outcome;
   }
 
   return (

@@ -1,59 +1,15 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { Callout, ErrorCallout, List, ListRow, Section, Skeleton, Text, TextButton } from "@/components/ui";
+import { ErrorCallout, List, ListRow, Section, Skeleton, TextButton } from "@/components/ui";
 import type { FilingPreview, Schemas } from "@/lib/api/types";
-import { formatContentValue, getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
+import { getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
 import type { Request } from "@/lib/hooks/useRequest";
 import { useText } from "@/lib/hooks/useText";
-import { getSupportThreadPath } from "@/lib/messages/routes";
-import { getCorrectionPath, getFilingPath } from "@/lib/returns/routes";
+import { getFilingPath } from "@/lib/returns/routes";
 import type { ReturnView } from "@/lib/returns/view";
 
-import { QuestionLink } from "./QuestionLink";
-
-// One changed answer changes its sums too. The first fields show the cause.
-const MAX_CHANGE_COUNT = 3;
-
-function ChangedFilingNotice({ view, filing }: { view: ReturnView; filing: FilingPreview }): ReactElement {
-  const { t, language } = useText();
-  const router = useRouter();
-  const changes = (filing.changes ?? []).slice(0, MAX_CHANGE_COUNT);
-  const answerPath = changes.map(({ accepted, current }) => (current ?? accepted)?.answerPath).find(Boolean);
-  return (
-    <Callout
-      tone="error"
-      icon="alert-circle-outline"
-      title={getFilingTitle(filing, view, t)}
-      text={t("filings.changedText")}
-    >
-      {changes.map(({ accepted, current }, index) => (
-        <Text key={index} variant="caption">
-          {t("filings.change", {
-            caption: (accepted ?? current)?.caption[language],
-            accepted: accepted ? formatContentValue(accepted, language) : t("filings.emptyValue"),
-            current: current ? formatContentValue(current, language) : t("filings.emptyValue"),
-          })}
-        </Text>
-      ))}
-      {!view.isAdvisorView && (
-        <>
-          <QuestionLink
-            view={view}
-            answerPath={answerPath ?? null}
-            onOpen={(stepKey) => router.push(getCorrectionPath(view.id, stepKey))}
-          />
-          <TextButton
-            isSmall
-            icon="chatbubbles-outline"
-            label={t("service.support")}
-            onPress={() => router.push(getSupportThreadPath(view.id))}
-          />
-        </>
-      )}
-    </Callout>
-  );
-}
+import { ChangedFilingNotice } from "./ChangedFilingNotice";
 
 interface FilingPreviewsProps {
   view: ReturnView;

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { FeeNotice } from "@/components/billing/FeeNotice";
+import { RefusedRefundNotice } from "@/components/billing/RefusedRefundNotice";
 import { BusinessRows } from "@/components/business/BusinessRows";
 import { LetterRows } from "@/components/notice/LetterRows";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { RejectedEditsNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
-import { Button, Callout, HeroHeading, List, ListRow, Screen } from "@/components/ui";
+import { Button, Callout, HeroHeading, List, ListRow, Screen, Text } from "@/components/ui";
 import { checkFiling } from "@/lib/api/submissions";
 import { showToast } from "@/lib/feedback/showToast";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -24,6 +25,7 @@ import { isLocked } from "@/lib/returns/status";
 import { AssessmentResult } from "./AssessmentResult";
 import { PartialFilingNotice, RejectionNotices } from "./FilingNotices";
 import { FilingOutcomes } from "./FilingOutcomes";
+import { FilingOutlook } from "./FilingOutlook";
 import { ReceiptPanel } from "./ReceiptPanel";
 import { StatusTimeline } from "./StatusTimeline";
 
@@ -75,6 +77,7 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
         label={t(`statuses.${status}`)}
         title={t(`status.headlines.${hasAdverseNotice ? "assessed" : status}`)}
       />
+      {status === "rejected" && <Text color="onHeaderSecondary">{t("status.rejectedText")}</Text>}
       {!!filingReceipt && (
         <ReceiptPanel label={t(isIndividual ? "status.ownReceipt" : "status.receipt")} receiptNumber={filingReceipt} />
       )}
@@ -104,8 +107,10 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
         />
       )}
       <AssessmentResult view={view} />
+      <RefusedRefundNotice taxReturn={serverCopy} />
       <FeeNotice taxReturn={serverCopy} />
       <StatusTimeline view={view} />
+      <FilingOutlook view={view} />
       <FilingOutcomes view={view} />
       <AdvisorLink view={view} />
       <List>

@@ -1,80 +1,40 @@
 import { Redirect, useRouter } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 
+import { FeeLaterNotice } from "@/components/billing/FeeLaterNotice";
+import { TermsLink } from "@/components/billing/TermsLink";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { CheckboxRow, Footnote, Heading, List, Screen, Section, TextField, ValueRow } from "@/components/ui";
+import { Callout, CheckboxRow, Column, Footnote, Heading, Screen, Section, TextField } from "@/components/ui";
 import { submitTaxReturn } from "@/lib/api/submissions";
-import type { Person } from "@/lib/api/types";
+import { describePaidAmount } from "@/lib/filing/descriptions";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useFilings } from "@/lib/hooks/useFilings";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
-import { formatMoney } from "@/lib/i18n/format";
 import { describeInputError, parseTaxId } from "@/lib/input/fields";
-import { formatIban, formatTaxId } from "@/lib/input/identifiers";
-import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
-import { getNextActionPath, getReturnPath, getCorrectionPath } from "@/lib/returns/routes";
+import { formatTaxId } from "@/lib/input/identifiers";
+import { getPersonName } from "@/lib/returns/descriptions";
+import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
+import { findLastAttempt } from "@/lib/returns/status";
 import { isMarried } from "@/lib/returns/view";
 
+import { FilingDetails } from "./FilingDetails";
 import { FilingPreviews } from "./FilingPreviews";
 import { PrivacyNotices } from "./PrivacyNotices";
 
-function FilingDetails({ view }: ReturnScreenProps): ReactElement {
-  const { t, language } = useText();
-  const router = useRouter();
-  const { estimate, visibleAnswers: answers } = view;
-  const { address, bankAccount, household, spouse, taxOffice } = answers;
-  const correctStep = (stepKey: string): void => router.push(getCorrectionPath(view.id, stepKey));
-  const describePerson = (person: Person | null | undefined): string => `${person?.firstName} ${person?.lastName}`;
-  const describeOrigin = (person: Person | null | undefined): string => t("submit.origin", { ...person });
-  const city = [address?.postalCode ?? address?.foreignPostalCode, address?.city].join(" ");
+/** Payment leads straight here, so this is its confirmation. */
+function PaidNotice({ view: { serverCopy } }: ReturnScreenProps): ReactElement | null {
+  const { t } = useText();
+  const payment = findLastAttempt(serverCopy);
+  if (payment?.state !== "paid" || serverCopy.rejectionText) return null;
   return (
-    <List>
-      <ValueRow
-        label={t("submit.person")}
-        value={describePerson(answers.taxpayer)}
-        note={describeOrigin(answers.taxpayer)}
-        onPress={() => correctStep("name")}
-      />
-      {isMarried(view) && (
-        <ValueRow
-          label={t("submit.spouse")}
-          value={describePerson(spouse)}
-          note={describeOrigin(spouse)}
-          onPress={() => correctStep("spouse-name")}
-        />
-      )}
-      {isMarried(view) && (
-        <ValueRow
-          label={t("pages.assessmentType.fields.assessmentType")}
-          value={t(`submit.assessment.${household?.assessmentType}`)}
-          onPress={() => correctStep("assessmentType")}
-        />
-      )}
-      <ValueRow
-        label={t("submit.address")}
-        value={[`${address?.street} ${address?.houseNumber}`, city, address?.country].filter(Boolean).join(", ")}
-        onPress={() => correctStep("address")}
-      />
-      <ValueRow
-        label={t(taxOffice?.taxNumber ? "pages.taxNumber.fields.taxNumber" : "pages.officeNumber.fields.officeNumber")}
-        value={taxOffice?.taxNumber ?? taxOffice?.officeNumber ?? ""}
-        onPress={() => correctStep(taxOffice?.taxNumber ? "taxNumber" : "officeNumber")}
-      />
-      <ValueRow
-        label={t("submit.iban")}
-        value={bankAccount?.iban ? formatIban(bankAccount.iban) : t("submit.noAccount")}
-        onPress={() => correctStep(bankAccount?.iban ? "iban" : "hasAccount")}
-      />
-      {estimate && (
-        <ValueRow
-          label={t(`submit.result.${getResultKind(estimate)}`)}
-          value={formatMoney(Math.abs(estimate.resultCents), language)}
-          onPress={() => router.push(getReturnPath(view.id, "estimate"))}
-        />
-      )}
-    </List>
+    <Callout
+      tone="success"
+      icon="checkmark-circle-outline"
+      title={t("payment.paidTitle")}
+      text={describePaidAmount(payment, t)}
+    />
   );
 }
 
@@ -136,6 +96,7 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
   );
   return (
     <Screen title={t("submit.header")} onBack={router.back} footer={footer}>
+      <PaidNotice view={view} />
       <Heading title={t("submit.title", { year: view.year })} text={t("submit.text", textOptions)} />
       <FilingPreviews view={view} request={filings} />
       <Section title={t("submit.detailsTitle")}>
@@ -149,7 +110,11 @@ export function SubmitScreen({ view }: ReturnScreenProps): ReactElement {
         inputMode="numeric"
         enterKeyHint="done"
       />
-      <PrivacyNotices />
+      <FeeLaterNotice taxReturn={view.serverCopy} />
+      <Column>
+        <PrivacyNotices />
+        <TermsLink />
+      </Column>
       {filings.result && (
         <CheckboxRow
           label={t("submit.consent", textOptions)}

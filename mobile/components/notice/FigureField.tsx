@@ -22,6 +22,15 @@ export function FigureField({ line, label, value, error, onChangeText, onShowHel
   const { cents } = parseFigure(value, line);
   const isLoss = line.canBeNegative && hasMinus(value);
   const amountText = isLoss ? removeMinus(value) : value;
+  const sameButton = (
+    <Column>
+      <TextButton
+        isSmall
+        label={t("notice.figures.same")}
+        onPress={() => onChangeText(formatAmount(line.filedCents, language))}
+      />
+    </Column>
+  );
   return (
     <Column gap="xs" padding="md">
       <Row gap="xs">
@@ -53,19 +62,14 @@ export function FigureField({ line, label, value, error, onChangeText, onShowHel
         label={label}
         value={amountText}
         error={error}
-        trailing={cents === line.filedCents && <Icon name="checkmark-circle" color="success" />}
+        trailing={
+          amountText === "" ? sameButton : cents === line.filedCents && <Icon name="checkmark-circle" color="success" />
+        }
         onChangeText={(text) => onChangeText((isLoss && !hasMinus(text) ? "−" : "") + text)}
       />
-      <Row justify="space-between" isWrapping>
-        <Text variant="caption" color="textSecondary" isTabular>
-          {t("notice.figures.filed", { amountCents: line.filedCents })}
-        </Text>
-        <TextButton
-          isSmall
-          label={t("notice.figures.same")}
-          onPress={() => onChangeText(formatAmount(line.filedCents, language))}
-        />
-      </Row>
+      <Text variant="caption" color="textSecondary" isTabular>
+        {t("notice.figures.filed", { amountCents: line.filedCents })}
+      </Text>
     </Column>
   );
 }

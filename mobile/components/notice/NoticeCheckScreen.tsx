@@ -64,7 +64,7 @@ function NoticeAdvice({ view, notice }: NoticeProps): ReactElement | null {
       />
     );
   }
-  if (isAdverse(notice) && hasFigures(notice)) return null;
+  if (isAdverse(notice) && (hasFigures(notice) || !notice.objectionDueDate)) return null;
   const isSettled = verdict === "matches" || verdict === "better";
   const key = isSettled && differences.some(({ isObjectionable }) => isObjectionable) ? "mixed" : verdict;
   return (
@@ -127,13 +127,12 @@ function NoticeCheck({ view, notice }: NoticeProps): ReactElement {
       hero={<NoticeHero view={view} notice={notice} />}
       footer={<Button label={getStepLabel(nextStep)} onPress={() => openStep(nextStep)} />}
     >
+      {nextStep === "enterDate" && (
+        <Callout tone="accent" icon="calendar-outline" text={t("notice.deadline.unknown")} />
+      )}
       <NoticeAdvice view={view} notice={notice} />
       <Differences view={view} notice={notice} />
-      {objectionDueDate ? (
-        <DeadlineCard view={view} notice={notice} dueDate={objectionDueDate} />
-      ) : (
-        <Callout tone="info" icon="calendar-outline" text={t("notice.deadline.unknown")} />
-      )}
+      {!!objectionDueDate && <DeadlineCard view={view} notice={notice} dueDate={objectionDueDate} />}
       {notice.refundCents < 0 && <Callout tone="accent" icon="card-outline" text={t("notice.check.payOnTime")} />}
       <List>
         {nextStep !== "enterFigures" && (

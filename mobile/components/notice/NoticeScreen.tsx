@@ -103,7 +103,7 @@ export function NoticeScreen({ view }: ReturnScreenProps): ReactElement {
     validate({ amount, date }) {
       const { error } = parseMoney(amount.trim(), MAX_AMOUNT_CENTS);
       return dropValidFields({
-        amount: error && describeInputError(error, t),
+        amount: amount.trim() ? error && describeInputError(error, t) : t("validation.amountRequired"),
         date: date.trim() && !parseDateInput(date) ? t("validation.date") : undefined,
       });
     },

@@ -4,16 +4,18 @@ import type { ReactElement } from "react";
 
 import { FeeCard } from "@/components/billing/FeeCard";
 import { PaymentFailedNotice } from "@/components/billing/PaymentFailedNotice";
+import { TermsLink } from "@/components/billing/TermsLink";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, EmptyState, Footnote, Screen } from "@/components/ui";
 import { createPayment } from "@/lib/api/payments";
+import { describePaidAmount } from "@/lib/filing/descriptions";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { useText } from "@/lib/hooks/useText";
 import { formatIban } from "@/lib/input/identifiers";
 import { createPaymentMethod, validatePaymentForm, type PaymentFormValues } from "@/lib/input/paymentMethods";
-import { getNextActionPath } from "@/lib/returns/routes";
+import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { findLastAttempt, isLocked } from "@/lib/returns/status";
 
 import { PaymentFields } from "./PaymentFields";
@@ -61,30 +63,33 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
       </Screen>
     );
   }
-  if ((nextAction === "submit" || nextAction === "none") && lastPayment?.state === "paid") {
-    const text = t("payment.paidText", { context, amountCents: lastPayment.amountCents, ...lastPayment.method });
+  // Before filing, Submit confirms the payment.
+  if (nextAction === "none" && lastPayment?.state === "paid") {
     return (
       <Screen
         {...header}
-        footer={
-          <Button
-            label={t("payment.toSubmit", { context })}
-            onPress={() => router.dismissTo(getNextActionPath(serverCopy))}
-          />
-        }
+        footer={<Button label={t("common.done")} onPress={() => router.dismissTo(getNextActionPath(serverCopy))} />}
       >
-        <EmptyState illustration="check" title={t("payment.paidTitle")} text={text} />
+        <EmptyState illustration="check" title={t("payment.paidTitle")} text={describePaidAmount(lastPayment, t)}>
+          <Button
+            variant="secondary"
+            icon="receipt-outline"
+            label={t("payment.showInvoice")}
+            onPress={() => router.replace(getReturnPath(view.id, "billing"))}
+          />
+        </EmptyState>
       </Screen>
     );
   }
   if (nextAction !== "pay") return <Redirect href={getNextActionPath(serverCopy)} />;
 
   // On a small phone, the invalid input can be out of view.
-  const hasVisibleErrors = formik.submitCount > 0 && Object.keys(formik.errors).some((name) => name in formik.touched);
+  const [invalidName] = Object.keys(formik.errors).filter((name) => formik.submitCount > 0 && name in formik.touched);
+  const formError = t(invalidName === "isMandateAccepted" ? "payment.mandateMissing" : "notice.fixFields");
   const footer = (
     <OnlineButton
       label={t("payment.order")}
-      action={{ ...payment, errorMessage: hasVisibleErrors ? t("notice.fixFields") : payment.errorMessage }}
+      action={{ ...payment, errorMessage: invalidName ? formError : payment.errorMessage }}
       hasPendingEdits={view.pendingEdits.length > 0}
       onPress={formik.submitForm}
     />
@@ -95,6 +100,7 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
       <FeeCard taxReturn={serverCopy} />
       <PaymentFields formik={formik} />
       <Footnote text={t(`payment.notes.${formik.values.type}`, { context })} />
+      <TermsLink />
     </Screen>
   );
 }

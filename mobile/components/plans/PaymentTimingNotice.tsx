@@ -25,8 +25,9 @@ export function PaymentTimingNotice({ taxReturn, feeCents }: { taxReturn: TaxRet
     );
   }
   const context = (taxReturn.estimate?.resultCents ?? 0) > 0 ? undefined : "none";
-  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`, { context })).join(", ");
-  return (
-    <Callout tone="info" icon="card-outline" title={t("plans.prepayTitle")} text={t("plans.prepayText", { reasons })} />
-  );
+  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`, { context }));
+  const count = reasons.length;
+  const lastReason = count > 1 ? reasons.pop() : undefined;
+  const text = t("plans.prepayText", { count, reasons: reasons.join(", "), lastReason });
+  return <Callout tone="info" icon="card-outline" title={t("plans.prepayTitle")} text={text} />;
 }

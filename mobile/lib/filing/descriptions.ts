@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import type { ContentField, FilingKey } from "@/lib/api/types";
+import type { ContentField, FilingKey, Payment } from "@/lib/api/types";
 import { listBusinessEntries } from "@/lib/business/businesses";
 import { getBusinessName } from "@/lib/business/descriptions";
 import { formatMoney, type Language } from "@/lib/i18n/format";
@@ -19,6 +19,14 @@ export function getFilingTitle({ form, businessId }: FilingKey, view: ReturnView
   }
   if (form === "incomeTax" || !isMarried(view)) return title;
   return `${title} · ${view.answers[form.startsWith("spouse") ? "spouse" : "taxpayer"]?.firstName}`;
+}
+
+export function describePaymentMethod(method: Payment["method"], t: TFunction): string {
+  return t("billing.method", { ...method, context: method?.type });
+}
+
+export function describePaidAmount({ amountCents, method }: Payment, t: TFunction): string {
+  return t("payment.paidText", { amountCents, method: describePaymentMethod(method, t) });
 }
 
 export function formatContentValue({ amountCents, option, text }: ContentField, language: Language): string {

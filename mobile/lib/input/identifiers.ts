@@ -27,6 +27,12 @@ export function formatTaxId(taxId: string): string {
   return taxId.replace(/^(\d{2})(\d{3})(\d{3})(\d{3})$/, "$1 $2 $3 $4");
 }
 
+/** Groups the digits as a tax notice prints them. The 13-digit form has no separators. */
+export function formatTaxNumber(taxNumber: string, federalState: string | null | undefined): string {
+  const pattern = federalState === "NW" ? /^(\d{3})(\d{4})(\d{4})$/ : /^(\d{2,3})(\d{3})(\d{5})$/;
+  return taxNumber.replace(pattern, "$1/$2/$3");
+}
+
 /** Returns the compact IBAN, or null. */
 export function parseIbanInput(input: string): string | null {
   const iban = input.replace(/^\s*IBAN:?|[\s-]/gi, "").toUpperCase();

@@ -20,6 +20,13 @@ export function sumCreditedCents({ payments }: TaxReturn): number {
   );
 }
 
+/** The refunds that wait for an agent's bank transfer. */
+export function sumRefusedCents({ payments }: TaxReturn): number {
+  return payments
+    .flatMap(({ refunds }) => refunds)
+    .reduce((sum, { state, amountCents }) => sum + (state === "refused" ? amountCents : 0), 0);
+}
+
 /** A fee that is billed and not yet paid is a payment without a method. It is no attempt. */
 export function findLastAttempt(taxReturn: TaxReturn): Payment | undefined {
   return taxReturn.payments.filter(({ method }) => method).at(-1);

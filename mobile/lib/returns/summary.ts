@@ -2,6 +2,7 @@
 import type { TFunction } from "i18next";
 
 import type { Language } from "@/lib/i18n/format";
+import { formatTaxNumber } from "@/lib/input/identifiers";
 import { isFieldAnswered } from "@/lib/interview/completeness";
 import { getAnswer, resolvePath } from "@/lib/interview/paths";
 import type { Field, SectionId, Step } from "@/lib/interview/types";
@@ -29,6 +30,8 @@ function describeAnswer(step: Step, field: Field, view: ReturnView, language: La
     const invalidText = view.invalidTexts[path];
     return invalidText ? t("review.invalid", { value: invalidText }) : t("review.missing");
   }
+  if (field.kind === "digits" && /taxNumber$/i.test(path))
+    return formatTaxNumber(answer as string, view.answers.household?.federalState);
   const value = formatAnswer(step, field, answer, language, t);
   const isAboveLimit = field.limitPath && !isFieldAnswered(field, step.itemId, view.answers);
   return isAboveLimit ? t("review.tooHigh", { value }) : value;

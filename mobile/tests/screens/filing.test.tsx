@@ -64,6 +64,29 @@ it("pays once for a double tap", async () => {
   expect((await getReturn()).payments).toHaveLength(1);
 });
 
+it("leads from a payment straight to Submit", async () => {
+  await continuePlannedReturn(400_00);
+  await fillCard();
+  await pressButton("Order and pay");
+  expect(await screen.findByRole("button", { name: SUBMIT_LABEL })).toBeVisible();
+});
+
+it("asks for a card number that is missing", async () => {
+  await continuePlannedReturn(400_00);
+  await pressButton("Order and pay");
+  expect(await screen.findByText("Enter your card number.")).toBeVisible();
+});
+
+it("names the fee on Submit if it is due after the refund", async () => {
+  await continuePlannedReturn(600_00);
+  expect(await screen.findByText(/^The fee of €39.99 is due only after/)).toBeVisible();
+});
+
+it("shows the tax number as a tax notice prints it", async () => {
+  await continuePlannedReturn(600_00);
+  expect(await screen.findByText("41/815/08154")).toBeVisible();
+});
+
 it("keeps the card number after a failed payment", async () => {
   await continuePlannedReturn(400_00, { paymentOutcome: "failed" });
   await fillCard();
