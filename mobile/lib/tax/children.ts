@@ -4,14 +4,14 @@ import * as law from "@/lib/generated/statutoryValues";
 import { compareDates, countMonthsFromYearStart, getMonth, getYear } from "./dates";
 import { createDetail } from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
+import { listResidentMonths } from "./residence";
 import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
-
-const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /** A child in one return. halfCount is 1 for one parent's half of the child's amounts, and 2 for both halves. */
 export interface ChildClaim {
   child: Child;
   label: string;
+  birthDate: string;
   months: number[];
   adultMonthCount: number;
   halfCount: number;
@@ -20,12 +20,6 @@ export interface ChildClaim {
   annualAllowanceCents: number;
   allowanceCents: number;
   benefitCents: number;
-}
-
-function listResidentMonths({ borderMove, borderMoveDate }: Household): number[] {
-  if (!borderMove || !borderMoveDate) return MONTHS;
-  const moveMonth = getMonth(borderMoveDate);
-  return borderMove === "arrived" ? MONTHS.slice(moveMonth - 1) : MONTHS.slice(0, moveMonth);
 }
 
 /** The month of the tax year that holds the birthday of the given age. It can be below 1 or above 12. */
@@ -91,6 +85,7 @@ function createChildClaim(
   return {
     child,
     label: child.firstName ?? "",
+    birthDate,
     months,
     adultMonthCount: adultMonths.length,
     halfCount,
@@ -113,10 +108,17 @@ export function listChildClaims(
     .filter((claim) => claim !== null)
     .sort(
       (a, b) =>
-        compareDates(a.child.birthDate ?? "", b.child.birthDate ?? "") ||
+        compareDates(a.birthDate, b.birthDate) ||
         b.allowanceCents - a.allowanceCents ||
         a.benefitCents - b.benefitCents,
     );
+}
+
+/** § 10 (1) no. 5 EStG: the child's months before the age of 14, or all of them with a disability. */
+export function listChildcareMonths({ child, birthDate, months }: ChildClaim, year: number): number[] {
+  if (child.disabilityDegree) return months;
+  const lastMonth = getLastYoungerMonth(birthDate, law.CHILDCARE_AGE_LIMIT, year);
+  return months.filter((month) => month <= lastMonth);
 }
 
 /**

@@ -62,6 +62,10 @@ export function calculateEmploymentIncome(person: Person, parameters: YearParame
   let severanceCents = floorToEuro(sumStatementLines(person, "severancePayCents"));
   if (itemizedCents < allowanceCents) severanceCents = Math.min(severanceCents, wageCents - allowanceCents);
 
+  // BFH III R 61/12: expenses above the full allowance leave none of it for the progression income.
+  const isAllowanceExceeded = itemizedCents > law.EMPLOYEE_ALLOWANCE_CENTS;
+  const unusedAllowanceCents = isAllowanceExceeded ? 0 : law.EMPLOYEE_ALLOWANCE_CENTS - allowanceCents;
+
   return {
     wageDetails,
     workExpenseDetails,
@@ -69,6 +73,6 @@ export function calculateEmploymentIncome(person: Person, parameters: YearParame
     actualExpenseCents: itemizedCents + sumDetails(additionalDetails),
     incomeCents: wageCents - sumDetails(workExpenseDetails),
     severanceCents,
-    progressionCents: calculateProgressionIncome(person, Math.max(0, law.EMPLOYEE_ALLOWANCE_CENTS - deductedCents)),
+    progressionCents: calculateProgressionIncome(person, unusedAllowanceCents),
   };
 }

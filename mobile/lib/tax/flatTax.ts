@@ -4,7 +4,7 @@ import type { Person } from "@/lib/api/types";
 import type { CapitalIncome } from "./capital";
 import { adjustDetails, sumDetails } from "./explanation";
 import { ceilToEuro, floorDivide, floorToEuro } from "./money";
-import { countChurchMonths, getChurchTaxPercent } from "./surcharges";
+import { countTaxedChurchMonths, getChurchTaxPercent } from "./surcharges";
 import type { TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
 
@@ -18,7 +18,7 @@ export function itemizeFlatTax(unit: TaxUnit, person: Person, capital: CapitalIn
   if (capital.details.length === 0) return [];
   const incomeCents = sumDetails(capital.details);
   const remainderCents = Math.max(0, incomeCents - 4 * calculateCreditableForeignTax(capital));
-  const churchTwelfths = getChurchTaxPercent(unit) * countChurchMonths(person);
+  const churchTwelfths = getChurchTaxPercent(unit) * countTaxedChurchMonths(unit, person);
   let details = adjustDetails(capital.details, floorToEuro(floorDivide(incomeCents, 4)), "flatRateRemainder", {
     incomeCents,
   });

@@ -2,8 +2,7 @@
 import * as law from "@/lib/generated/statutoryValues";
 
 import { listBusinesses } from "./business";
-import type { ChildClaim } from "./children";
-import { getYear } from "./dates";
+import { listChildcareMonths, type ChildClaim } from "./children";
 import { itemizeFirstEducation } from "./education";
 import { adjustDetails, capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
 import { calculatePercentUp, ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
@@ -45,7 +44,7 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
   const { child, label } = claim;
   const { childcareFraction, childcareMaximumCents, year } = unit.parameters;
   const details: Details = [];
-  if (child.childcareCents && child.birthDate) {
+  if (child.childcareCents) {
     const [numerator, denominator] = childcareFraction;
     const paidCents = subtractOtherParent(child.childcareCents, child.otherParentChildcareCents);
     const parentCount = child.otherParentChildcareCents && child.parentsLiveTogether ? 2 : 1;
@@ -55,7 +54,7 @@ function itemizeChildCosts(claim: ChildClaim, unit: TaxUnit): Details {
     const values = { label, paidCents, fraction: `${numerator}/${denominator}`, maximumCents };
     if (child.livesInHousehold === false) {
       details.push(createDetail("childcareOutsideHousehold", 0, { label }));
-    } else if (year - getYear(child.birthDate) <= law.CHILDCARE_AGE_LIMIT || child.disabilityDegree) {
+    } else if (listChildcareMonths(claim, year).length > 0) {
       details.push(createDetail("childcare", cents, values));
     } else {
       details.push(createDetail("childcareAboveAge", 0, { label }));

@@ -4,8 +4,9 @@ import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, itemizeAmount } from "./explanation";
 import { floorDivide, multiplyAndDivide, sumCents } from "./money";
+import { listResidentMonths } from "./residence";
 import { calculateBasicTaxEuro } from "./tariff";
-import { itemizeByPerson, listPersons, type TaxUnit } from "./taxUnit";
+import { itemizeByPerson, type TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
 
 /** Solidaritätszuschlag, §§ 3 and 4 SolzG. The threshold does not apply to the flat tax on capital income. */
@@ -32,8 +33,21 @@ export function getChurchTaxPercent({ household }: TaxUnit): number {
   return isReduced ? law.REDUCED_CHURCH_TAX_PERCENT : law.CHURCH_TAX_PERCENT;
 }
 
-export function countChurchMonths(person: Person): number {
+function countChurchMonths(person: Person): number {
   return isChurchMember(person) ? (person.churchMonthCount ?? 12) : 0;
+}
+
+/**
+ * The twelfths of the annual church tax that the person owes.
+ * A membership that starts or ends with the residence in Germany is not prorated: § 5 (2) sentence 2 KiStG NW.
+ * After an arrival, the liability starts with the next month.
+ */
+export function countTaxedChurchMonths({ household }: TaxUnit, person: Person): number {
+  const monthCount = countChurchMonths(person);
+  if (monthCount === 0 || monthCount === 12) return monthCount;
+  let liableMonthCount = listResidentMonths(household).length;
+  if (household.borderMove === "arrived" && household.borderMoveDate) liableMonthCount -= 1;
+  return monthCount >= liableMonthCount ? 12 : monthCount;
 }
 
 /** With one member, spouses share the base by their basic-tariff tax, in Bavaria by income. */
@@ -95,10 +109,11 @@ export function itemizeChurchTax(
   incomesCents: number[],
   flatTaxesCents: number[],
 ): Details {
-  const sharedMonthCount = Math.min(...listPersons(unit).map(countChurchMonths));
+  const monthCounts = unit.incomes.map(({ person }) => countTaxedChurchMonths(unit, person));
+  const sharedMonthCount = Math.min(...monthCounts);
   const weights = listMixedFaithWeights(unit, incomesCents);
   return itemizeByPerson(unit, ({ person }, index) => {
-    const monthCount = countChurchMonths(person);
+    const monthCount = monthCounts[index];
     if (monthCount === 0) return [];
     const levyCents = monthCount > sharedMonthCount ? getChurchLevy(unit, person, taxableIncomeCents) : 0;
     const shared = { monthCount: sharedMonthCount, weight: 1, totalWeight: weights.length, levyCents: 0 };

@@ -39,6 +39,16 @@ def test_church_tax_and_foreign_tax_lower_flat_tax():
     assert calculate_flat_tax(capital, religion="catholic") == 831_00
 
 
+@pytest.mark.parametrize(
+    ("household", "expected_cents"),
+    [({}, 1_011_00), ({"borderMove": "left", "borderMoveDate": "2025-06-30"}, 1_000_00)],
+)
+def test_church_rate_in_flat_tax_is_prorated_like_church_tax(household, expected_cents):
+    # A member for 6 of 12 months: 4,090 / 4.045. A member for the whole residence: 4,090 / 4.09.
+    taxpayer = create_investor({"incomeCents": 5_090_00}, religion="catholic", churchMonthCount=6)
+    assert calculate_line("capitalTax", {"household": household, "taxpayer": taxpayer}) == expected_cents
+
+
 def test_surcharges_on_flat_tax_have_no_threshold():
     # 4,090 / 4.09 = 1,000. The wage is taxed at 14,415, which bears no Soli.
     taxpayer = create_earner(61_266_00, religion="catholic", capital={"incomeCents": 5_090_00})

@@ -128,12 +128,20 @@ def test_childcare_cap_applies_per_child():
     ("child", "expected_cents"),
     [
         ({"birthDate": "2011-06-15"}, 800_00),
+        ({"birthDate": "2011-01-02"}, 800_00),
+        ({"birthDate": "2011-01-01"}, 72_00),  # § 187 (2) BGB: 14 years are complete on 31 December 2024
         ({"birthDate": "2010-12-31"}, 72_00),
         ({"birthDate": "2010-12-31", "disabilityDegree": 100}, 800_00),
     ],
 )
 def test_childcare_ends_with_14th_birthday_unless_disabled(child, expected_cents):
     assert calculate_line("specialExpenses", create_family(child | {"childcareCents": 1_000_00})) == expected_cents
+
+
+def test_childcare_needs_month_of_residence_before_14th_birthday():
+    document = create_family({"birthDate": "2011-03-15", "childcareCents": 1_000_00})
+    document["household"] |= {"borderMove": "arrived", "borderMoveDate": "2025-09-01"}
+    assert calculate_line("specialExpenses", document) == 72_00
 
 
 def test_childcare_needs_child_in_household():

@@ -23,6 +23,21 @@ def test_part_year_member_pays_one_twelfth_per_month():
     assert calculate_document(document).church_tax_cents == 274_50
 
 
+@pytest.mark.parametrize(("border_move", "month_count"), [("arrived", 6), ("arrived", 5), ("left", 7)])
+def test_membership_for_whole_residence_is_not_prorated(border_move, month_count):
+    # § 5 (2) sentence 2 KiStG NW. The liability of an arriving member starts with the next month.
+    household = {"federalState": "NW", "borderMove": border_move, "borderMoveDate": "2025-07-15"}
+    document = create_document(WAGE, household, religion="catholic", churchMonthCount=month_count)
+    assert calculate_document(document).church_tax_cents == 658_80
+
+
+def test_membership_shorter_than_residence_is_prorated():
+    # § 5 (2) sentence 1 KiStG NW: 658.80 × 6 / 12.
+    household = {"federalState": "NW", "borderMove": "left", "borderMoveDate": "2025-07-15"}
+    document = create_document(WAGE, household, religion="catholic", churchMonthCount=6)
+    assert calculate_document(document).church_tax_cents == 329_40
+
+
 def test_paid_church_tax_less_refund_replaces_special_expense_allowance():
     # 41,266 - 1,230 - (700 + 50 - 120).
     document = create_document(

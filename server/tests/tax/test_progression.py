@@ -35,6 +35,17 @@ def test_unused_employee_allowance_reduces_exempt_wage():
     assert calculate_document({"taxpayer": taxpayer}).income_tax_cents == 8_552_00
 
 
+@pytest.mark.parametrize(("expense_cents", "benefit_cents"), [(1_230_00, 11_230_00), (1_231_00, 10_000_00)])
+def test_employee_allowance_reduces_benefits_unless_expenses_exceed_it(expense_cents, benefit_cents):
+    # § 32b (2) no. 1 EStG and BFH III R 61/12. In both cases, 40,000 are taxed at the rate of 50,000.
+    taxpayer = {
+        "rentals": create_items({"rentCents": 40_036_00 + expense_cents}),
+        "education": {"stage": "further", "feeCents": expense_cents},
+        "wageReplacementCents": benefit_cents,
+    }
+    assert calculate_document({"taxpayer": taxpayer}).income_tax_cents == 8_552_00
+
+
 def test_moving_year_taxes_income_below_basic_allowance_at_full_year_rate():
     # 10,000 × 21.3820%. The employee allowance is not prorated.
     household = {"borderMove": "arrived", "borderMoveDate": "2025-10-01"}

@@ -8,6 +8,7 @@ from erstatto.tax.answers.household import Child, Household
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.explanation import Details, create_detail
 from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro
+from erstatto.tax.residence import list_resident_months
 from erstatto.tax.year_table import YearParameters
 
 
@@ -17,6 +18,7 @@ class ChildClaim:
 
     child: Child
     label: str
+    birth_date: date
     months: list[int]
     adult_month_count: int
     half_count: int
@@ -25,13 +27,6 @@ class ChildClaim:
     annual_allowance_cents: int
     allowance_cents: int
     benefit_cents: int
-
-
-def list_resident_months(household: Household) -> range:
-    move_date = household.border_move_date
-    if move_date is None or household.border_move is None:
-        return range(1, 13)
-    return range(move_date.month, 13) if household.border_move == "arrived" else range(1, move_date.month + 1)
 
 
 def get_birthday_month(birth_date: date, age: int, year: int) -> int:
@@ -97,6 +92,7 @@ def create_child_claim(
     return ChildClaim(
         child=child,
         label=child.first_name or "",
+        birth_date=birth_date,
         months=months,
         adult_month_count=len(adult_months),
         half_count=half_count,
@@ -114,7 +110,15 @@ def list_child_claims(
 ) -> list[ChildClaim]:
     """The oldest child comes first. Of twins, the one with the larger claim does."""
     claims = [claim for child in children if (claim := create_child_claim(child, household, roles, parameters))]
-    return sorted(claims, key=lambda claim: (str(claim.child.birth_date), -claim.allowance_cents, claim.benefit_cents))
+    return sorted(claims, key=lambda claim: (claim.birth_date, -claim.allowance_cents, claim.benefit_cents))
+
+
+def list_childcare_months(claim: ChildClaim, year: int) -> list[int]:
+    """§ 10 (1) no. 5 EStG: the child's months before the age of 14, or all of them with a disability."""
+    if claim.child.disability_degree:
+        return claim.months
+    last_month = get_last_younger_month(claim.birth_date, law.CHILDCARE_AGE_LIMIT, year)
+    return [month for month in claim.months if month <= last_month]
 
 
 def list_single_parent_months(household: Household, claim: ChildClaim, role: PersonRole | None) -> list[int]:

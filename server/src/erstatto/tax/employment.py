@@ -72,6 +72,10 @@ def calculate_employment_income(person: Person, parameters: YearParameters) -> E
     if itemized_cents < allowance_cents:
         severance_cents = min(severance_cents, wage_cents - allowance_cents)
 
+    # BFH III R 61/12: expenses above the full allowance leave none of it for the progression income.
+    is_allowance_exceeded = itemized_cents > law.EMPLOYEE_ALLOWANCE_CENTS
+    unused_allowance_cents = 0 if is_allowance_exceeded else law.EMPLOYEE_ALLOWANCE_CENTS - allowance_cents
+
     return EmploymentIncome(
         wage_details=wage_details,
         work_expense_details=work_expense_details,
@@ -79,5 +83,5 @@ def calculate_employment_income(person: Person, parameters: YearParameters) -> E
         actual_expense_cents=itemized_cents + sum_details(additional_details),
         income_cents=wage_cents - sum_details(work_expense_details),
         severance_cents=severance_cents,
-        progression_cents=calculate_progression_income(person, max(0, law.EMPLOYEE_ALLOWANCE_CENTS - deducted_cents)),
+        progression_cents=calculate_progression_income(person, unused_allowance_cents),
     )

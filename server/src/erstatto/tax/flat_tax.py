@@ -4,7 +4,7 @@ from erstatto.tax.answers.person import Person
 from erstatto.tax.capital import CapitalIncome
 from erstatto.tax.explanation import Details, adjust_details, sum_details
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
-from erstatto.tax.surcharges import count_church_months, get_church_tax_percent
+from erstatto.tax.surcharges import count_taxed_church_months, get_church_tax_percent
 from erstatto.tax.tax_unit import TaxUnit
 
 
@@ -17,7 +17,7 @@ def itemize_flat_tax(unit: TaxUnit, person: Person, capital: CapitalIncome) -> D
     """The details lead from the receipts to the tax (e - 4q) / (4 + k), with the church tax rate k."""
     income_cents = sum_details(capital.details)
     remainder_cents = max(0, income_cents - 4 * calculate_creditable_foreign_tax(capital))
-    church_twelfths = get_church_tax_percent(unit) * count_church_months(person)
+    church_twelfths = get_church_tax_percent(unit) * count_taxed_church_months(unit, person)
     details = adjust_details(
         capital.details, floor_to_euro(income_cents // 4), "flatRateRemainder", {"incomeCents": income_cents}
     )

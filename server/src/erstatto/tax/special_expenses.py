@@ -2,7 +2,7 @@
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.business import list_businesses
-from erstatto.tax.children import ChildClaim
+from erstatto.tax.children import ChildClaim, list_childcare_months
 from erstatto.tax.education import itemize_first_education
 from erstatto.tax.explanation import (
     Details,
@@ -52,7 +52,7 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
     """
     child, parameters = claim.child, unit.parameters
     details = []
-    if child.childcare_cents and child.birth_date:
+    if child.childcare_cents:
         numerator, denominator = parameters.childcare_fraction
         paid_cents = subtract_other_parent(child.childcare_cents, child.other_parent_childcare_cents)
         parent_count = 2 if child.other_parent_childcare_cents and child.parents_live_together else 1
@@ -67,7 +67,7 @@ def itemize_child_costs(claim: ChildClaim, unit: TaxUnit) -> Details:
         }
         if child.lives_in_household is False:
             details.append(create_detail("childcareOutsideHousehold", 0, {"label": claim.label}))
-        elif parameters.year - child.birth_date.year <= law.CHILDCARE_AGE_LIMIT or child.disability_degree:
+        elif list_childcare_months(claim, parameters.year):
             details.append(create_detail("childcare", cents, values))
         else:
             details.append(create_detail("childcareAboveAge", 0, {"label": claim.label}))

@@ -12,6 +12,7 @@ from erstatto.tax.explanation import (
     itemize_amount,
     join_details,
 )
+from erstatto.tax.residence import list_resident_months
 from erstatto.tax.tariff import calculate_basic_tax_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
 
@@ -40,6 +41,21 @@ def get_church_tax_percent(unit: TaxUnit) -> int:
 
 def count_church_months(person: Person) -> int:
     return (person.church_month_count or 12) if is_church_member(person) else 0
+
+
+def count_taxed_church_months(unit: TaxUnit, person: Person) -> int:
+    """The twelfths of the annual church tax that the person owes.
+
+    A membership that starts or ends with the residence in Germany is not prorated: § 5 (2) sentence 2 KiStG NW.
+    After an arrival, the liability starts with the next month.
+    """
+    month_count = count_church_months(person)
+    if month_count in (0, 12):
+        return month_count
+    liable_month_count = len(list_resident_months(unit.household))
+    if unit.household.border_move == "arrived" and unit.household.border_move_date:
+        liable_month_count -= 1
+    return 12 if month_count >= liable_month_count else month_count
 
 
 def list_mixed_faith_weights(unit: TaxUnit, incomes_cents: list[int]) -> list[int]:
@@ -95,11 +111,11 @@ def itemize_church_tax(
 
     Spouses share the base equally while both are members. The shorter membership is taken to lie within the longer.
     """
-    shared_month_count = min(map(count_church_months, list_persons(unit)))
+    shared_month_count = min(count_taxed_church_months(unit, person) for person in list_persons(unit))
     weights = list_mixed_faith_weights(unit, incomes_cents)
     details_by_role = {}
     for income, weight, flat_tax_cents in zip(unit.incomes, weights, flat_taxes_cents, strict=True):
-        person, month_count = income.person, count_church_months(income.person)
+        person, month_count = income.person, count_taxed_church_months(unit, income.person)
         levy_cents = get_church_levy(unit, person, taxable_income_cents)
         shared = MembershipPeriod(shared_month_count, 1, len(weights), 0)
         sole = MembershipPeriod(month_count - shared_month_count, weight, sum(weights), levy_cents)

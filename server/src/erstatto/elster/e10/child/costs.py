@@ -6,8 +6,7 @@ from erstatto.elster.e10.periods import Period
 from erstatto.elster.e10.shares import get_unequal_percent
 from erstatto.elster.entries import create_count, create_euros, create_period, create_text
 from erstatto.elster.nodes import Block, Entry, create_block
-from erstatto.tax import statutory_values as law
-from erstatto.tax.children import get_last_younger_month, list_single_parent_months
+from erstatto.tax.children import list_childcare_months, list_single_parent_months
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.special_expenses import itemize_child_costs, subtract_other_parent
 from erstatto.tax.tax_unit import calculate_child_cost_share
@@ -63,15 +62,6 @@ def create_school_block(context: ChildContext) -> Block | None:
     )
 
 
-def list_childcare_months(context: ChildContext) -> list[int]:
-    """The interview asks for the year's total, which lies within the months in which childcare counts."""
-    months = context.claim.months
-    if context.child.disability_degree:
-        return months
-    last_month = get_last_younger_month(context.birth_date, law.CHILDCARE_AGE_LIMIT, context.year)
-    return [month for month in months if month <= last_month] or months[:1]
-
-
 def create_parents_household_block(context: ChildContext, months: list[int]) -> Block | None:
     """Parents who marry in the year share a household after the months of the single-parent relief."""
     single_months = list_single_parent_months(context.tax_return.unit.household, context.claim, role=None)
@@ -112,7 +102,7 @@ def create_childcare_block(context: ChildContext) -> Block | None:
     """Costs that the estimate rules out for the child's age or household are not claimed."""
     if not any(detail.key == "childcare" for detail in itemize_child_costs(context.claim, context.tax_return.unit)):
         return None
-    months = list_childcare_months(context)
+    months = list_childcare_months(context.claim, context.year)
     period, cents = context.get_period(months), ceil_to_euro(context.child.childcare_cents or 0)
     return create_block(
         "KBK",
