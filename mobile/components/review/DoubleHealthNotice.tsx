@@ -7,7 +7,7 @@ import { useText } from "@/lib/hooks/useText";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { getCorrectionPath } from "@/lib/returns/routes";
 import { PERSON_ROLES } from "@/lib/tax/types";
-import { sumStatementLines } from "@/lib/tax/wageLines";
+import { sumWageStatementLines } from "@/lib/tax/wageStatements";
 
 /** Both amounts are right for someone who changed insurance during the year, so this warns and does not block. */
 export function DoubleHealthNotice({ view }: ReturnScreenProps): ReactElement[] {
@@ -16,7 +16,7 @@ export function DoubleHealthNotice({ view }: ReturnScreenProps): ReactElement[] 
   return PERSON_ROLES.flatMap((role) => {
     const person = view.visibleAnswers[role] ?? {};
     const values = {
-      payrollCents: sumStatementLines(person, "healthInsuranceCents"),
+      payrollCents: sumWageStatementLines(person, "healthInsuranceCents"),
       directCents: person.insurance?.basicHealthCents,
     };
     const step = findStepByPath(view.steps, `${role}.insurance`);

@@ -1,6 +1,6 @@
 import type { Answers, Estimate } from "@/lib/api/types";
 import { PERSON_ROLES, type LineKey } from "@/lib/tax/types";
-import { listEmployments } from "@/lib/tax/wageLines";
+import { listEmployments } from "@/lib/tax/wageStatements";
 
 /** Returns why less was paid during the year than is due, as translation keys under `paymentDue.reasons`. */
 export function listPaymentReasons(estimate: Estimate, visibleAnswers: Answers): string[] {

@@ -7,7 +7,7 @@ import { sumDetails } from "@/lib/tax/explanation";
 import { sumBy } from "@/lib/tax/money";
 import { isWithinHoldingPeriod } from "@/lib/tax/otherIncome";
 import type { YearParameters } from "@/lib/tax/types";
-import { sumStatementLines } from "@/lib/tax/wageLines";
+import { sumWageStatementLines } from "@/lib/tax/wageStatements";
 import { calculateHomeOfficeAllowance, itemizeWorkExpenses } from "@/lib/tax/workExpenses";
 
 import { dropHiddenAnswers, normalizeAnswers } from "./normalization";
@@ -67,12 +67,12 @@ const createTotalHint: HintFactory = (person, parameters) => {
 
 /** Guards against entering the contributions of line 25 a second time. */
 function createPayrollHealthHint(person: Person): Hint | null {
-  const amountCents = sumStatementLines(person, "healthInsuranceCents");
+  const amountCents = sumWageStatementLines(person, "healthInsuranceCents");
   return amountCents > 0 ? { titleKey: "payrollHealth", textKey: "payrollHealthText", values: { amountCents } } : null;
 }
 
 function createHealthTypeHint(person: Person): Hint | null {
-  const isPrivate = sumStatementLines(person, "privateHealthSubsidyCents") > 0;
+  const isPrivate = sumWageStatementLines(person, "privateHealthSubsidyCents") > 0;
   return isPrivate
     ? { titleKey: "privateCover", textKey: "privateCoverText", values: {} }
     : createPayrollHealthHint(person);
@@ -80,7 +80,7 @@ function createHealthTypeHint(person: Person): Hint | null {
 
 function createPremiumHint(person: Person): Hint {
   const subsidyLines = ["statutoryHealthSubsidyCents", "privateHealthSubsidyCents", "careSubsidyCents"] as const;
-  const amountCents = sumStatementLines(person, ...subsidyLines);
+  const amountCents = sumWageStatementLines(person, ...subsidyLines);
   const textKey = amountCents > 0 ? "subsidyKnown" : "subsidyUnknown";
   return createPayrollHealthHint(person) ?? { titleKey: "subsidy", textKey, values: { amountCents } };
 }

@@ -5,7 +5,7 @@ import { YEAR_TABLE } from "@/lib/generated/yearTable";
 import { listBusinesses } from "@/lib/tax/business";
 import { floorDivide, sumBy, sumCents } from "@/lib/tax/money";
 import { PERSON_ROLES, type ContributionRates, type YearParameters } from "@/lib/tax/types";
-import { listEmployments } from "@/lib/tax/wageLines";
+import { listEmployments } from "@/lib/tax/wageStatements";
 
 import { deleteAnswers } from "./paths";
 import type { Expansion } from "./steps";

@@ -1,11 +1,12 @@
 // One return, with the three comparisons (Günstigerprüfungen) that the tax office makes.
 // They nest: for each way of taxing capital income, Riester is decided first and then each child.
+import { itemizeChurchTax } from "./churchTax";
 import { adjustDetails, createDetail, itemizeAmount, joinDetails, sumDetails } from "./explanation";
 import { calculateCreditableForeignTax, itemizeFlatTax } from "./flatTax";
 import { INCOME_TAX_LINES, sumLines, TAX_DUE_LINES } from "./lines";
 import { itemizeMobilityPremium } from "./mobilityPremium";
 import { floorDivide, sumBy, sumCents } from "./money";
-import { itemizeChurchTax, itemizeSoli } from "./surcharges";
+import { itemizeSoli } from "./soli";
 import { calculateOneFifthTaxEuro, itemizeIncomeTax } from "./tariff";
 import { calculateIncomeBase, type IncomeBase } from "./taxableIncome";
 import { itemizeTaxCredits } from "./taxCredits";
@@ -37,6 +38,10 @@ function calculateTariffTax(unit: TaxUnit, incomeCents: number): number {
   return taxEuro * 100;
 }
 
+function calculateTaxSaving(unit: TaxUnit, incomeCents: number, deductionCents: number): number {
+  return calculateTariffTax(unit, incomeCents) - calculateTariffTax(unit, incomeCents - deductionCents);
+}
+
 /** § 32d (6) EStG credits foreign tax only against the tariff tax that the capital income adds. */
 function itemizeCredits(unit: TaxUnit, base: IncomeBase, incomeCents: number, hasTradeCredit = true): Details {
   const taxCents = calculateTariffTax(unit, incomeCents);
@@ -48,14 +53,13 @@ function itemizeCredits(unit: TaxUnit, base: IncomeBase, incomeCents: number, ha
   return itemizeTaxCredits(unit, base, taxCents, foreignCents, hasTradeCredit);
 }
 
-/** § 31 EStG, one child at a time. Returns the allowances, and the Kindergeld that is added back for them. */
+/** § 31 EStG, one child at a time. Returns the allowances, and the child benefit that is added back for them. */
 function compareChildAllowances(unit: TaxUnit, incomeCents: number): [Details, Details] {
   const allowances: Details = [];
   const benefits: Details = [];
   for (const { label, allowanceCents, benefitCents } of unit.childClaims) {
     const remainderCents = incomeCents - sumDetails(allowances);
-    const savingCents =
-      calculateTariffTax(unit, remainderCents) - calculateTariffTax(unit, remainderCents - allowanceCents);
+    const savingCents = calculateTaxSaving(unit, remainderCents, allowanceCents);
     const values = { label, savingCents, benefitCents };
     if (savingCents > benefitCents) {
       allowances.push(createDetail("childAllowance", allowanceCents, values));
@@ -85,7 +89,7 @@ function itemizeSurcharges(unit: TaxUnit, base: IncomeBase, incomeCents: number,
 }
 
 function itemizeTaxes(unit: TaxUnit, base: IncomeBase, riesterDetails: Details, subsidyCents: number): DetailsByLine {
-  const incomeCents = base.incomeCents - sumDetails(riesterDetails);
+  const incomeCents = base.preliminaryIncomeCents - sumDetails(riesterDetails);
   const [allowances, benefits] = compareChildAllowances(unit, incomeCents);
   const remainderCents = incomeCents - sumDetails(allowances);
   const taxableCents = Math.max(0, remainderCents);
@@ -114,13 +118,13 @@ function compareRiester(unit: TaxUnit, base: IncomeBase): DetailsByLine {
   const deductionCents = sumBy(unit.incomes, (income) => income.riester.deductionCents);
   if (deductionCents === 0) return itemizeTaxes(unit, base, [], 0);
   const subsidyCents = sumBy(unit.incomes, (income) => income.riester.subsidyCents);
-  const savingCents =
-    calculateTariffTax(unit, base.incomeCents) - calculateTariffTax(unit, base.incomeCents - deductionCents);
+  const savingCents = calculateTaxSaving(unit, base.preliminaryIncomeCents, deductionCents);
   const values = { savingCents, subsidyCents };
-  const undeducted = itemizeTaxes(unit, base, [createDetail("riesterSubsidyIsBetter", 0, values)], 0);
-  if (savingCents <= subsidyCents) return undeducted;
-  const deducted = itemizeTaxes(unit, base, [createDetail("riester", deductionCents, values)], subsidyCents);
-  return sumLines(deducted, INCOME_TAX_LINES) > sumLines(undeducted, INCOME_TAX_LINES) ? undeducted : deducted;
+  const withoutDeduction = itemizeTaxes(unit, base, [createDetail("riesterSubsidyIsBetter", 0, values)], 0);
+  if (savingCents <= subsidyCents) return withoutDeduction;
+  const withDeduction = itemizeTaxes(unit, base, [createDetail("riester", deductionCents, values)], subsidyCents);
+  const raisesTax = sumLines(withDeduction, INCOME_TAX_LINES) > sumLines(withoutDeduction, INCOME_TAX_LINES);
+  return raisesTax ? withoutDeduction : withDeduction;
 }
 
 /** § 32d (6) EStG: capital income falls under the tariff if that lowers the tax including both surcharges. */

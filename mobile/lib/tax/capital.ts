@@ -93,28 +93,28 @@ function allocateSaverAllowance(incomesCents: number[]): number[] {
   return incomesCents.map((cents) => Math.min(cents, law.SAVER_ALLOWANCE_CENTS + unusedCents));
 }
 
-/** Losses are offset for all persons together. The result is divided by each person's separate result. */
+/** Losses are offset for all persons together. The result is allocated by each person's separate result. */
 export function calculateCapitalIncomes(persons: Person[], parameters: YearParameters): CapitalIncome[] {
   if (!persons.some((person) => person.capital || person.carriedLosses)) return persons.map(() => NO_CAPITAL_INCOME);
   const receipts = persons.map((person) => calculateCapitalReceipts(person, parameters));
-  const alone = receipts.map((own) => offsetLosses([own]));
-  const pooled = offsetLosses(receipts);
+  const separateOffsets = receipts.map((own) => offsetLosses([own]));
+  const jointOffset = offsetLosses(receipts);
 
-  function allocatePooled(name: keyof LossOffset, fallbackWeights?: number[]): number[] {
-    const weights = alone.map((offset) => offset[name]);
-    return allocateEuros(pooled[name], weights.some(Boolean) ? weights : (fallbackWeights ?? weights));
+  function allocateJointAmount(name: keyof LossOffset, fallbackWeights?: number[]): number[] {
+    const weights = separateOffsets.map((offset) => offset[name]);
+    return allocateEuros(jointOffset[name], weights.some(Boolean) ? weights : (fallbackWeights ?? weights));
   }
 
-  // Pooling can leave a loss that neither would have had left alone. It stays with whoever bore that kind of loss.
+  // The joint offset can leave a loss where no separate offset does. It is then allocated by the losses incurred.
   const shareWeights = receipts.map((own) => own.carriedShareCents + Math.max(0, -own.shareCents));
   const otherWeights = receipts.map((own) => own.carriedOtherCents + Math.max(0, -own.otherCents));
-  const currentCents = allocatePooled("afterCurrentLossesCents");
-  const netCents = allocatePooled("afterCarriedLossesCents");
-  const shareLossesCents = allocatePooled("remainingShareLossCents", shareWeights);
-  const otherLossesCents = allocatePooled("remainingOtherLossCents", otherWeights);
+  const currentCents = allocateJointAmount("afterCurrentLossesCents");
+  const netCents = allocateJointAmount("afterCarriedLossesCents");
+  const shareLossesCents = allocateJointAmount("remainingShareLossCents", shareWeights);
+  const otherLossesCents = allocateJointAmount("remainingOtherLossCents", otherWeights);
   const allowancesCents = allocateSaverAllowance(netCents);
   return receipts.map((own, index) => {
-    let details = adjustDetails(own.details, alone[index].afterCurrentLossesCents, "restrictedLoss");
+    let details = adjustDetails(own.details, separateOffsets[index].afterCurrentLossesCents, "restrictedLoss");
     details = adjustDetails(details, currentCents[index], "spouseLossOffset");
     details = adjustDetails(details, netCents[index], "carriedLoss");
     return {

@@ -1,11 +1,10 @@
-// Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG).
+// Which months a child counts for, and what a parent gets for it (§§ 31 and 32 EStG).
 import * as law from "@/lib/generated/statutoryValues";
 
 import { compareDates, countMonthsFromYearStart, getMonth, getYear } from "./dates";
-import { createDetail } from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
 import { listResidentMonths } from "./residence";
-import type { Child, Details, Household, PersonRole, YearParameters } from "./types";
+import type { Child, Household, PersonRole, YearParameters } from "./types";
 
 /** A child in one return. halfCount is 1 for one parent's half of the child's amounts, and 2 for both halves. */
 export interface ChildClaim {
@@ -40,8 +39,8 @@ function listStatusMonths(child: Child, birthDate: string, year: number, months:
   return months.filter((month) => (child.statusStartMonth ?? 1) <= month && month <= lastMonth);
 }
 
-/** Returns the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance. */
-function countHalves(child: Child, roles: PersonRole[], isMarried: boolean): [number, number] {
+/** Returns the halves of the Kinderfreibetrag, which the child benefit follows, and those of the care allowance. */
+function countAllowanceHalves(child: Child, roles: PersonRole[], isMarried: boolean): [number, number] {
   const parentage = child.parentage ?? "both";
   if (isMarried && parentage === "both") return [roles.length, roles.length];
   if (isMarried && !roles.some((role) => role === parentage)) return [0, 0];
@@ -64,7 +63,7 @@ function createChildClaim(
   roles: PersonRole[],
   parameters: YearParameters,
 ): ChildClaim | null {
-  const [halfCount, careHalfCount] = countHalves(child, roles, household.maritalStatus === "married");
+  const [halfCount, careHalfCount] = countAllowanceHalves(child, roles, household.maritalStatus === "married");
   const { birthDate } = child;
   const { year } = parameters;
   if (!birthDate || halfCount === 0) return null;
@@ -74,12 +73,14 @@ function createChildClaim(
   const statusMonths = listStatusMonths(child, birthDate, year, livingMonths);
   const months = livingMonths.filter((month) => month <= lastMinorMonth || statusMonths.includes(month));
   if (months.length === 0) return null;
-  const halfCents = parameters.childAllowanceCents + law.CHILD_CARE_ALLOWANCE_CENTS;
+  const halfCents = parameters.childAllowanceCents + law.CHILD_CARE_AND_EDUCATION_ALLOWANCE_CENTS;
   const monthlyHalfCount = sumMonthlyHalves(child, halfCount, months, year);
   // § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
   const minorMonthCount = months.filter((month) => month <= lastMinorMonth).length;
-  const transferredCents = minorMonthCount ? (careHalfCount - halfCount) * law.CHILD_CARE_ALLOWANCE_CENTS : 0;
-  // R 33a.2 EStR: the month of the 18th birthday counts.
+  const transferredCents = minorMonthCount
+    ? (careHalfCount - halfCount) * law.CHILD_CARE_AND_EDUCATION_ALLOWANCE_CENTS
+    : 0;
+  // § 33a (3) EStG drops only full months, so the month of the 18th birthday counts.
   const firstAdultMonth = getBirthdayMonth(birthDate, law.CHILD_AGE_LIMITS.none, year);
   const adultMonths = statusMonths.filter((month) => month >= firstAdultMonth);
   return {
@@ -107,10 +108,10 @@ export function listChildClaims(
     .map((child) => createChildClaim(child, household, roles, parameters))
     .filter((claim) => claim !== null)
     .sort(
-      (a, b) =>
-        compareDates(a.birthDate, b.birthDate) ||
-        b.allowanceCents - a.allowanceCents ||
-        a.benefitCents - b.benefitCents,
+      (first, second) =>
+        compareDates(first.birthDate, second.birthDate) ||
+        second.allowanceCents - first.allowanceCents ||
+        first.benefitCents - second.benefitCents,
     );
 }
 
@@ -119,34 +120,4 @@ export function listChildcareMonths({ child, birthDate, months }: ChildClaim, ye
   if (child.disabilityDegree) return months;
   const lastMonth = getLastYoungerMonth(birthDate, law.CHILDCARE_AGE_LIMIT, year);
   return months.filter((month) => month <= lastMonth);
-}
-
-/**
- * The months in which the child counts for the relief of § 24b EStG.
- * role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
- */
-function listSingleParentMonths(household: Household, claim: ChildClaim, role: PersonRole | null): number[] {
-  const { child } = claim;
-  if (!household.isSingleParent || child.livesInHousehold === false) return [];
-  if (role === "spouse" && child.parentage !== "spouse") return [];
-  let endMonth = household.singleParentEndMonth ?? 12;
-  if (household.maritalStatus === "married" && household.maritalStatusDate) {
-    endMonth = Math.min(endMonth, getMonth(household.maritalStatusDate));
-  }
-  return claim.months.filter((month) => (household.singleParentStartMonth ?? 1) <= month && month <= endMonth);
-}
-
-/** Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home. */
-export function itemizeSingleParentRelief(
-  household: Household,
-  claims: ChildClaim[],
-  role: PersonRole | null,
-): Details {
-  if (!household.isSingleParent) return [];
-  const childMonths = claims.flatMap((claim) => listSingleParentMonths(household, claim, role));
-  const monthCount = new Set(childMonths).size;
-  if (role && monthCount === 0) return [];
-  const furtherCents = (childMonths.length - monthCount) * law.FURTHER_CHILD_RELIEF_CENTS;
-  const amountCents = ceilToEuro(ceilDivide(monthCount * law.SINGLE_PARENT_RELIEF_CENTS + furtherCents, 12));
-  return [createDetail("singleParentRelief", amountCents, { monthCount })];
 }

@@ -5,7 +5,7 @@ import * as law from "@/lib/generated/statutoryValues";
 import { adjustDetails, createDetail, subtractFromDetails, sumDetails } from "./explanation";
 import { ceilToEuro, floorToEuro, sumBy } from "./money";
 import type { Details, YearParameters } from "./types";
-import { sumStatementLines } from "./wageLines";
+import { sumWageStatementLines } from "./wageStatements";
 
 export function calculateFarDistanceAllowance(distanceKm: number, dayCount: number): number {
   return Math.max(0, distanceKm - law.COMMUTE_NEAR_DISTANCE_KM) * law.COMMUTE_FAR_RATE_CENTS * dayCount;
@@ -21,7 +21,7 @@ function getCarDistanceKm(commute: Commute): number {
   return commute.usesCar ? distanceKm : Math.min(distanceKm, commute.carDistanceKm ?? 0);
 }
 
-export function getCampusRoute({ distanceKm, dayCount, usesCar, campusAddress }: Schemas["Education"]): Commute {
+export function createCampusRoute({ distanceKm, dayCount, usesCar, campusAddress }: Schemas["Education"]): Commute {
   return { distanceKm, dayCount, usesCar, workplaceAddress: campusAddress };
 }
 
@@ -29,7 +29,7 @@ export function getCampusRoute({ distanceKm, dayCount, usesCar, campusAddress }:
 export function listRoutes({ commutes, education }: Person): Commute[] {
   const routes = Object.values(commutes ?? {});
   const hasCampusRoute = education?.stage === "further" && education.distanceKm && education.dayCount;
-  return hasCampusRoute ? [...routes, getCampusRoute(education)] : routes;
+  return hasCampusRoute ? [...routes, createCampusRoute(education)] : routes;
 }
 
 /** § 9 (2) sentence 3 EStG: a degree of disability of 70, or of 50 with impaired walking. */
@@ -73,6 +73,6 @@ export function itemizeCommutes(person: Person, parameters: YearParameters): Det
     details = adjustDetails(details, costCents, "disabilityCommute");
   }
   details = adjustDetails(details, ceilToEuro(costCents), "rounding");
-  const subsidyCents = sumStatementLines(person, "taxFreeCommuteSubsidyCents", "flatTaxedCommuteSubsidyCents");
+  const subsidyCents = sumWageStatementLines(person, "taxFreeCommuteSubsidyCents", "flatTaxedCommuteSubsidyCents");
   return subtractFromDetails(details, floorToEuro(subsidyCents), "commuteSubsidy");
 }

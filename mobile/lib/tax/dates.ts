@@ -17,3 +17,8 @@ export function compareDates(firstIsoDate: string, secondIsoDate: string): numbe
 export function countMonthsFromYearStart(isoDate: string, year: number): number {
   return (getYear(isoDate) - year) * 12 + getMonth(isoDate) - 1;
 }
+
+/** The part of a period of monthCount months that lies in the year. startIndex is 0 for its January. */
+export function countMonthsWithinYear(startIndex: number, monthCount: number): number {
+  return Math.max(0, Math.min(12, startIndex + monthCount) - Math.max(0, startIndex));
+}

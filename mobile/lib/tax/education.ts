@@ -2,20 +2,20 @@
 import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
-import { calculateDrivingCost, getCampusRoute, itemizeDistanceAllowances } from "./commute";
+import { calculateDrivingCost, createCampusRoute, itemizeDistanceAllowances } from "./commute";
 import { capDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
 import { ceilToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
 
 /** Travel to further education is among the commutes. Within an employment, it is a business trip. */
 function calculateEducationTravel(education: Schemas["Education"], parameters: YearParameters): number {
-  const route = getCampusRoute(education);
+  const route = createCampusRoute(education);
   if (education.stage === "further") return 0;
   if (education.stage === "withinEmployment") return ceilToEuro(calculateDrivingCost(route));
   return ceilToEuro(sumDetails(itemizeDistanceAllowances([route], parameters)));
 }
 
-/** Days of study at home get what the job has left of the home office maximum. */
+/** Days of study at home count up to the home office maximum, less the home office days of the job. */
 function itemizeEducationCosts(education: Schemas["Education"], person: Person, parameters: YearParameters): Details {
   const distanceKm = education.distanceKm ?? 0;
   const dayCount = education.dayCount ?? 0;

@@ -3,9 +3,9 @@ import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, sumDetails } from "./explanation";
-import { ceilToEuro, floorToEuro, sumBy, sumCents } from "./money";
+import { ceilToEuro, floorToEuro, sumBy } from "./money";
 import type { Details, YearParameters } from "./types";
-import { listEmployments, sumStatementLines } from "./wageLines";
+import { listEmployments, sumTotalWage, sumWageStatementLines } from "./wageStatements";
 import { itemizeWorkExpenses } from "./workExpenses";
 
 export interface EmploymentIncome {
@@ -19,8 +19,8 @@ export interface EmploymentIncome {
 }
 
 function itemizeWages(person: Person): Details {
-  const details = listEmployments(person).map(({ grossWageCents, severancePayCents, employerName }) =>
-    createDetail("wage", sumCents(grossWageCents, severancePayCents), { label: employerName ?? "" }),
+  const details = listEmployments(person).map((employment) =>
+    createDetail("wage", sumTotalWage(employment), { label: employment.employerName ?? "" }),
   );
   return adjustDetails(details, floorToEuro(sumDetails(details)), "rounding");
 }
@@ -31,7 +31,7 @@ function calculateProgressionIncome(person: Person, unusedAllowanceCents: number
   // Each of these has a field of whole euros in the forms.
   let cents =
     floorToEuro(person.wageReplacementCents ?? 0) +
-    floorToEuro(sumStatementLines(person, "wageReplacementCents")) +
+    floorToEuro(sumWageStatementLines(person, "wageReplacementCents")) +
     floorToEuro(foreign.exemptIncomeCents ?? 0) +
     sumBy(
       listEmployments(person),
@@ -59,7 +59,7 @@ export function calculateEmploymentIncome(person: Person, parameters: YearParame
   ];
 
   // BFH XI R 63/97: the allowance reduces ordinary wage first, and severance only with its remainder.
-  let severanceCents = floorToEuro(sumStatementLines(person, "severancePayCents"));
+  let severanceCents = floorToEuro(sumWageStatementLines(person, "severancePayCents"));
   if (itemizedCents < allowanceCents) severanceCents = Math.min(severanceCents, wageCents - allowanceCents);
 
   // BFH III R 61/12: expenses above the full allowance leave none of it for the progression income.

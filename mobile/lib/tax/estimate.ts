@@ -13,7 +13,7 @@ import {
   TAXABLE_INCOME_LINES,
   TOTAL_INCOME_LINES,
 } from "./lines";
-import { calculateLoss, listRemainingLosses } from "./losses";
+import { calculateLoss, calculateRemainingLosses } from "./losses";
 import { sumBy } from "./money";
 import { listTaxUnits } from "./taxUnit";
 import type { DetailsByLine, LineKey, LossBalances, PersonRole } from "./types";
@@ -41,7 +41,7 @@ export function calculateEstimate(answers: Answers, year: number, computedAt: st
     details = role ? appendSpouseDetails(details, assessment.details, role) : assessment.details;
     if (role) individualResultsCents[role] = calculateResult(assessment.details);
     const deductedCents = sumDetails(assessment.details.lossDeduction ?? []);
-    Object.assign(remainingLosses, listRemainingLosses(unit, incomesCents, deductedCents));
+    Object.assign(remainingLosses, calculateRemainingLosses(unit, incomesCents, deductedCents));
     lossCents += calculateLoss(incomesCents);
     tradeTaxCents += sumBy(unit.incomes, ({ person }) => sumBy(listTrades(person), calculateTradeTax));
   }

@@ -11,11 +11,10 @@ import {
   subtractFromDetails,
   sumDetails,
 } from "./explanation";
+import { itemizeMaintenance } from "./maintenance";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
 import { calculateCostShare, calculateShare, itemizeByPerson, type TaxUnit } from "./taxUnit";
-import type { Details, YearParameters } from "./types";
-
-type SupportedPerson = Schemas["SupportedPerson"];
+import type { Details } from "./types";
 
 /** Zumutbare Belastung, § 33 (3) EStG. Each rate applies only to its own band (BFH VI R 75/14). */
 function calculateReasonableBurden(totalIncomeCents: number, childCount: number, hasSplitting: boolean): number {
@@ -94,72 +93,30 @@ function itemizeChildBurdens({ child, label, adultMonthCount, halfCount, adultHa
   ]);
 }
 
-/** Returns the carers within the unit and all carers. § 33b (6) EStG counts heads, whatever each one did. */
-function countCarers(cared: Schemas["CaredPerson"], unit: TaxUnit): [number, number] {
-  let ownCount = cared.carer === "both" ? 2 : 1;
+/** Returns the carers within the unit and all carers. § 33b (6) EStG divides by their number, not by their effort. */
+function countCarers(caredPerson: Schemas["CaredPerson"], unit: TaxUnit): [number, number] {
+  let ownCount = caredPerson.carer === "both" ? 2 : 1;
   let spouseCount = ownCount;
   if (unit.individualRole) {
     const ownPercent = calculateShare(unit, 100, unit.shares.carePercent);
     [ownCount, spouseCount] = [ownPercent ? 1 : 0, 0 < ownPercent && ownPercent < 100 ? 2 : 1];
   }
-  return [ownCount, (cared.carerCount ?? 1) - 1 + spouseCount];
+  return [ownCount, (caredPerson.carerCount ?? 1) - 1 + spouseCount];
 }
 
 /** Pflege-Pauschbetrag, § 33b (6) EStG. */
-function itemizeCare(cared: Schemas["CaredPerson"], unit: TaxUnit): EstimateDetail {
-  const fullCents = cared.careLevel ? law.CARE_ALLOWANCES_CENTS[cared.careLevel] : 0;
-  const [ownCount, totalCount] = countCarers(cared, unit);
+function itemizeCare(caredPerson: Schemas["CaredPerson"], unit: TaxUnit): EstimateDetail {
+  const fullCents = caredPerson.careLevel ? law.CARE_ALLOWANCES_CENTS[caredPerson.careLevel] : 0;
+  const [ownCount, totalCount] = countCarers(caredPerson, unit);
   const cents = ceilToEuro(ceilDivide(fullCents * ownCount, totalCount));
-  return createDetail("careAllowance", cents, { label: cared.label ?? "" });
-}
-
-/** § 33a (1) and (3) EStG: by the months of support, and if isScaled by the recipient's country. */
-function prorateAmount(annualCents: number, supported: SupportedPerson, isScaled: boolean): number {
-  const percent = isScaled ? law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence ?? "germany"] : 100;
-  return ceilToEuro(ceilDivide(annualCents * (supported.monthCount ?? 12) * percent, 12 * 100));
-}
-
-/** The maximum before the recipient's own income. */
-function calculateMaintenanceNeed(supported: SupportedPerson, parameters: YearParameters): number {
-  const basicCents = prorateAmount(parameters.tariff.basicAllowanceEuro * 100, supported, true);
-  return basicCents + ceilToEuro(supported.healthInsuranceCents ?? 0);
-}
-
-function calculateMaintenanceMaximum(supported: SupportedPerson, parameters: YearParameters): number {
-  const benefitCents = floorToEuro(supported.benefitCents ?? 0);
-  const grantCents = floorToEuro(supported.grantCents ?? 0);
-  const allowanceCents = prorateAmount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, supported, false);
-  const ownCents = floorToEuro(supported.incomeCents ?? 0) + Math.max(0, benefitCents - allowanceCents);
-  let countedCents = Math.max(0, ownCents - prorateAmount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, supported, true));
-  countedCents += Math.max(0, grantCents - Math.max(0, allowanceCents - benefitCents));
-  return Math.max(0, calculateMaintenanceNeed(supported, parameters) - countedCents);
-}
-
-/** For a member of the household, the maximum is presumed to have been spent (R 33a.1 EStR). */
-function calculateMaintenancePayment(supported: SupportedPerson, parameters: YearParameters): number {
-  if (supported.residence === "household") return calculateMaintenanceNeed(supported, parameters);
-  return ceilToEuro(supported.paidCents ?? 0);
-}
-
-/** § 33a (1) sentence 7 EStG: everyone who paid shares the maximum in proportion to their payments. */
-function itemizeMaintenance(supported: SupportedPerson, unit: TaxUnit): EstimateDetail {
-  const label = supported.label ?? "";
-  if (supported.isEligible === false) return createDetail("ineligibleMaintenance", 0, { label });
-  let maximumCents = calculateMaintenanceMaximum(supported, unit.parameters);
-  const paidCents = calculateMaintenancePayment(supported, unit.parameters);
-  const otherCents = floorToEuro(supported.otherSupportCents ?? 0);
-  if (otherCents) {
-    maximumCents = 100 * ceilDivide((maximumCents / 100) * (paidCents / 100), (paidCents + otherCents) / 100);
-  }
-  const shareCents = calculateCostShare(unit, Math.min(paidCents, maximumCents), unit.shares.maintenancePercent);
-  return createDetail("maintenance", shareCents, { label, maximumCents });
+  return createDetail("careAllowance", cents, { label: caredPerson.label ?? "" });
 }
 
 export function itemizeExtraordinaryBurdens(unit: TaxUnit, totalIncomeCents: number): Details {
   return itemizeGeneralBurdens(unit, totalIncomeCents).concat(
     itemizeByPerson(unit, (income) => itemizeDisability(income.person)),
     ...unit.childClaims.map(itemizeChildBurdens),
-    Object.values(unit.deductions.caredPersons ?? {}).map((cared) => itemizeCare(cared, unit)),
-    Object.values(unit.deductions.supportedPersons ?? {}).map((supported) => itemizeMaintenance(supported, unit)),
+    Object.values(unit.deductions.caredPersons ?? {}).map((caredPerson) => itemizeCare(caredPerson, unit)),
+    Object.values(unit.deductions.supportedPersons ?? {}).map((recipient) => itemizeMaintenance(recipient, unit)),
   );
 }

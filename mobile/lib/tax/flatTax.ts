@@ -2,9 +2,9 @@
 import type { Person } from "@/lib/api/types";
 
 import type { CapitalIncome } from "./capital";
+import { countTaxedChurchMonths, getChurchTaxPercent } from "./churchTax";
 import { adjustDetails, sumDetails } from "./explanation";
 import { ceilToEuro, floorDivide, floorToEuro } from "./money";
-import { countTaxedChurchMonths, getChurchTaxPercent } from "./surcharges";
 import type { TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
 

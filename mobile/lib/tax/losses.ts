@@ -2,7 +2,7 @@
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, itemizeAmount } from "./explanation";
-import { allocateEuros, calculatePercentUp, ceilToEuro, sumCents } from "./money";
+import { allocateEuros, ceilPercentToEuro, ceilToEuro, sumCents } from "./money";
 import { listPersons, type TaxUnit } from "./taxUnit";
 import type { Details, LossBalances } from "./types";
 
@@ -11,7 +11,7 @@ export function calculateLoss(incomesCents: number[]): number {
   return Math.max(0, -sumCents(...incomesCents));
 }
 
-/** A negative total income leaves the year, so the remaining steps start from zero (BFH IX R 6/21). */
+/** A negative total income is transferred to other years, so the remaining steps start from zero (BFH IX R 6/21). */
 export function itemizeLossTransfer(totalIncomeCents: number, lossCents: number): Details {
   const details = itemizeAmount("lossTransfer", lossCents);
   return adjustDetails(details, Math.max(0, -totalIncomeCents), "unusedRelief");
@@ -27,13 +27,13 @@ export function itemizeLossDeduction(unit: TaxUnit, totalIncomeCents: number): D
   if (carriedCents === 0) return [];
   const incomeCents = Math.max(0, totalIncomeCents);
   const unrestrictedCents = Math.min(incomeCents, law.UNRESTRICTED_LOSS_DEDUCTION_CENTS * unit.incomes.length);
-  const excessCents = calculatePercentUp(incomeCents - unrestrictedCents, unit.parameters.lossDeductionExcessPercent);
+  const excessCents = ceilPercentToEuro(incomeCents - unrestrictedCents, unit.parameters.lossDeductionExcessPercent);
   const details = [createDetail("lossCarryForward", carriedCents)];
   return adjustDetails(details, Math.min(carriedCents, unrestrictedCents + excessCents), "remainingLoss");
 }
 
 /** § 62d EStDV: spouses share a new loss by their own losses, and a deduction by their balances. */
-export function listRemainingLosses(
+export function calculateRemainingLosses(
   unit: TaxUnit,
   incomesCents: number[],
   deductedCents: number,

@@ -11,7 +11,9 @@ import type { Details, YearParameters } from "./types";
 /** The allowance from the 21st kilometre, as far as the work expenses exceed the employee allowance. */
 function calculateEligibleAllowance({ person, employment }: PersonIncome, parameters: YearParameters): number {
   const commutes = listRoutes(person);
-  const commuteCents = sumBy(commutes, (c) => calculateFarDistanceAllowance(c.distanceKm ?? 0, c.dayCount ?? 0));
+  const commuteCents = sumBy(commutes, ({ distanceKm, dayCount }) =>
+    calculateFarDistanceAllowance(distanceKm ?? 0, dayCount ?? 0),
+  );
   let farCents = Math.min(commuteCents, sumDetails(itemizeCommutes(person, parameters)));
   const secondHome = person.doubleHousehold ?? {};
   if (secondHome.hasMainHousehold !== false) {

@@ -36,7 +36,7 @@ export function sumBy<Item>(items: Item[], getCents: (item: Item) => number | nu
 }
 
 /** Returns percent of cents, rounded up to whole euros. */
-export function calculatePercentUp(cents: number, percent: number): number {
+export function ceilPercentToEuro(cents: number, percent: number): number {
   return ceilToEuro(ceilDivide(cents * percent, 100));
 }
 

@@ -1,9 +1,9 @@
-// Crypto sales (§ 23 EStG), occasional services (§ 22 no. 3) and part-time work for charities (§ 3 nos. 26, 26a).
+// Sonstige Einkünfte: crypto sales (§ 23 EStG) and occasional services (§ 22 no. 3 EStG).
 import type { EstimateDetail, Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { getYear } from "./dates";
-import { adjustDetails, createDetail, dropZeroDetails, itemizeAmount, sumDetails } from "./explanation";
+import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
 import { ceilToEuro, floorToEuro } from "./money";
 import type { Details, YearParameters } from "./types";
 
@@ -69,39 +69,11 @@ export function calculateCryptoIncome(person: Person, parameters: YearParameters
 /** Staking rewards share the threshold with all other occasional services. */
 export function calculateServiceIncome(person: Person): RestrictedIncome {
   if (!person.sideIncome && !person.crypto && !person.carriedLosses) return NO_RESTRICTED_INCOME;
-  const side = person.sideIncome ?? {};
+  const sideIncome = person.sideIncome ?? {};
   const details = [
-    createDetail("services", floorToEuro(side.serviceIncomeCents ?? 0)),
+    createDetail("services", floorToEuro(sideIncome.serviceIncomeCents ?? 0)),
     createDetail("staking", floorToEuro(person.crypto?.stakingCents ?? 0)),
-    createDetail("serviceExpenses", -ceilToEuro(side.serviceExpenseCents ?? 0)),
+    createDetail("serviceExpenses", -ceilToEuro(sideIncome.serviceExpenseCents ?? 0)),
   ];
   return restrictIncome(dropZeroDetails(details), law.SERVICE_THRESHOLD_CENTS, person.carriedLosses?.serviceCents ?? 0);
-}
-
-/** Expenses count only as far as they exceed the tax-free amount. No loss is claimed. */
-function itemizeCharityWork(key: string, receiptCents: number, expenseCents: number, allowanceCents: number): Details {
-  const incomeCents = floorToEuro(receiptCents);
-  let details = itemizeAmount(key, incomeCents);
-  details = adjustDetails(details, Math.max(0, incomeCents - allowanceCents), "charityAllowance", { allowanceCents });
-  const deductibleCents = Math.max(allowanceCents, ceilToEuro(expenseCents));
-  return adjustDetails(details, Math.max(0, incomeCents - deductibleCents), "charityExpenses");
-}
-
-export function itemizeCharityIncome(person: Person, parameters: YearParameters): Details {
-  const side = person.sideIncome;
-  if (!side) return [];
-  return [
-    ...itemizeCharityWork(
-      "instructor",
-      side.instructorIncomeCents ?? 0,
-      side.instructorExpenseCents ?? 0,
-      parameters.instructorAllowanceCents,
-    ),
-    ...itemizeCharityWork(
-      "volunteer",
-      side.volunteerIncomeCents ?? 0,
-      side.volunteerExpenseCents ?? 0,
-      parameters.volunteerAllowanceCents,
-    ),
-  ];
 }

@@ -1,16 +1,14 @@
-// One person's income of all types that fall under the tariff, and the reliefs that depend on it.
+// One person's income of all types that fall under the tariff.
 import type { Person } from "@/lib/api/types";
-import * as law from "@/lib/generated/statutoryValues";
 
 import { calculateProfit, itemizeBusinesses, listTrades } from "./business";
-import { getYear } from "./dates";
+import { itemizeCharityIncome } from "./charityWork";
 import { calculateEmploymentIncome, type EmploymentIncome } from "./employment";
-import { itemizeAmount, sumDetails } from "./explanation";
-import { ceilDivide, ceilToEuro, sumBy, sumCents } from "./money";
+import { sumDetails } from "./explanation";
+import { sumBy, sumCents } from "./money";
 import {
   calculateCryptoIncome,
   calculateServiceIncome,
-  itemizeCharityIncome,
   offsetSpouseLosses,
   type RestrictedIncome,
 } from "./otherIncome";
@@ -73,26 +71,4 @@ export function calculatePersonIncome(
 /** Summe der Einkünfte, without capital income. */
 export function sumIncome(income: PersonIncome): number {
   return sumCents(income.employment.incomeCents, ...income.nonWageAmountsCents);
-}
-
-/** Altersentlastungsbetrag, § 24a EStG. A person born on 1 January completes each year on 31 December. */
-export function calculateOldAgeRelief(income: PersonIncome, nonWageCents: number, year: number): number {
-  const { birthDate } = income.person;
-  if (!birthDate) return 0;
-  const cohort = getYear(birthDate) + (birthDate.endsWith("-01-01") ? 64 : 65);
-  if (cohort > year) return 0;
-  const [basisPoints, maximumEuro] = law.OLD_AGE_RELIEF_BY_COHORT[Math.max(cohort, 2005)];
-  const baseCents = income.employment.wageCents + Math.max(0, nonWageCents);
-  return Math.min(maximumEuro * 100, ceilToEuro(ceilDivide(baseCents * basisPoints, 10_000)));
-}
-
-/** Härteausgleich, § 46 (3) EStG and § 70 EStDV. The limits do not double for spouses. */
-export function itemizeHardshipAdjustment(incomes: PersonIncome[], year: number): Details {
-  if (!incomes.some((income) => income.employment.wageCents)) return [];
-  const sideCents = sumBy(incomes, (income) => {
-    const ownCents = sumCents(...income.nonWageAmountsCents);
-    return ownCents - (calculateOldAgeRelief(income, ownCents, year) - calculateOldAgeRelief(income, 0, year));
-  });
-  const amountCents = Math.max(0, Math.min(sideCents, 2 * law.HARDSHIP_THRESHOLD_CENTS - sideCents));
-  return itemizeAmount("hardshipAdjustment", amountCents, { incomeCents: sideCents });
 }

@@ -4,10 +4,16 @@ import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { adjustDetails, createDetail, dropZeroDetails, sumDetails } from "./explanation";
-import { ceilToEuro, floorDivide, floorToEuro, sumBy, sumCents } from "./money";
+import { ceilToEuro, floorDivide, floorToEuro, sumBy } from "./money";
 import { calculateChildCostShare, listPersons, type TaxUnit } from "./taxUnit";
 import type { Details, YearParameters } from "./types";
-import { listEmployments, sumStatementLines, type StatementAmount } from "./wageLines";
+import { listEmployments, sumTotalWage, sumWageStatementLines, type WageStatementAmount } from "./wageStatements";
+
+const SUBSIDIZED_HEALTH_LINES = [
+  "healthInsuranceCents",
+  "statutoryHealthSubsidyCents",
+  "privateHealthSubsidyCents",
+] as const;
 
 /** One person's health and other contributions after subsidies. */
 interface Contributions {
@@ -19,20 +25,18 @@ interface Contributions {
   maximumCents: number;
 }
 
-function sumPaid(person: Person, ...fieldNames: StatementAmount[]): number {
-  return sumBy(fieldNames, (name) => ceilToEuro(sumStatementLines(person, name)));
+function sumPaidLines(person: Person, ...fieldNames: WageStatementAmount[]): number {
+  return sumBy(fieldNames, (name) => ceilToEuro(sumWageStatementLines(person, name)));
 }
 
-function sumReceived(person: Person, ...fieldNames: StatementAmount[]): number {
-  return sumBy(fieldNames, (name) => floorToEuro(sumStatementLines(person, name)));
+function sumReceivedLines(person: Person, ...fieldNames: WageStatementAmount[]): number {
+  return sumBy(fieldNames, (name) => floorToEuro(sumWageStatementLines(person, name)));
 }
 
 /** § 10 (3) EStG: a civil servant's maximum is reduced by the contribution that the pay would have borne. */
 function calculatePensionMaximum(person: Person, parameters: YearParameters): number {
   const employments = listEmployments(person).filter((employment) => employment.isCivilServant);
-  const payCents = sumBy(employments, (employment) =>
-    sumCents(employment.grossWageCents, employment.severancePayCents),
-  );
+  const payCents = sumBy(employments, sumTotalWage);
   const baseCents = Math.min(payCents, parameters.civilServantCeilingCents);
   return (
     parameters.pensionMaximumCents - floorToEuro(floorDivide(baseCents * law.PENSION_CONTRIBUTION_BASIS_POINTS, 10_000))
@@ -46,10 +50,10 @@ export function itemizePension(persons: Person[], parameters: YearParameters): D
   let employerCents = 0;
   let maximumCents = 0;
   for (const person of persons) {
-    payrollCents += sumPaid(person, "pensionEmployeeCents", "professionalPensionEmployeeCents");
+    payrollCents += sumPaidLines(person, "pensionEmployeeCents", "professionalPensionEmployeeCents");
     directCents += ceilToEuro(person.insurance?.basicPensionCents ?? 0);
     directCents += ceilToEuro(person.insurance?.voluntaryPensionCents ?? 0);
-    employerCents += sumReceived(person, "pensionEmployerCents", "professionalPensionEmployerCents");
+    employerCents += sumReceivedLines(person, "pensionEmployerCents", "professionalPensionEmployerCents");
     maximumCents += calculatePensionMaximum(person, parameters);
   }
   const deductibleCents = Math.max(0, Math.min(payrollCents + directCents, maximumCents - employerCents));
@@ -62,7 +66,7 @@ function getInsuranceMaximum(person: Person): number {
   const isSubsidized =
     !person.insurance?.basicHealthCents ||
     person.insurance.healthInsuranceType === "privateWithAid" ||
-    sumStatementLines(person, "healthInsuranceCents", "statutoryHealthSubsidyCents", "privateHealthSubsidyCents") > 0 ||
+    sumWageStatementLines(person, ...SUBSIDIZED_HEALTH_LINES) > 0 ||
     listEmployments(person).some((employment) => employment.isCivilServant);
   return isSubsidized ? law.SUBSIDIZED_INSURANCE_MAXIMUM_CENTS : law.INSURANCE_MAXIMUM_CENTS;
 }
@@ -71,23 +75,24 @@ function calculateContributions(person: Person): Contributions {
   const insurance = person.insurance ?? {};
   const directCents = ceilToEuro(insurance.basicHealthCents ?? 0);
   const refundCents = floorToEuro(insurance.healthRefundCents ?? 0);
-  const payrollCents = sumPaid(person, "healthInsuranceCents") - sumReceived(person, "statutoryHealthSubsidyCents");
-  const healthCents = Math.max(0, payrollCents + directCents - sumReceived(person, "privateHealthSubsidyCents"));
+  const payrollCents =
+    sumPaidLines(person, "healthInsuranceCents") - sumReceivedLines(person, "statutoryHealthSubsidyCents");
+  const healthCents = Math.max(0, payrollCents + directCents - sumReceivedLines(person, "privateHealthSubsidyCents"));
   let withSickPayCents = payrollCents + (insurance.healthInsuranceType === "statutoryWithSickPay" ? directCents : 0);
   withSickPayCents = Math.max(0, Math.min(withSickPayCents, healthCents - refundCents));
-  const careCents = sumPaid(person, "careInsuranceCents") + ceilToEuro(insurance.careCents ?? 0);
+  const careCents = sumPaidLines(person, "careInsuranceCents") + ceilToEuro(insurance.careCents ?? 0);
   return {
     healthCents,
     refundCents,
     sickPayReductionCents: floorToEuro(floorDivide(withSickPayCents * law.SICK_PAY_REDUCTION_PERCENT, 100)),
-    careCents: Math.max(0, careCents - sumReceived(person, "careSubsidyCents")),
-    otherCents: sumPaid(person, "unemploymentInsuranceCents") + ceilToEuro(insurance.otherInsuranceCents ?? 0),
+    careCents: Math.max(0, careCents - sumReceivedLines(person, "careSubsidyCents")),
+    otherCents: sumPaidLines(person, "unemploymentInsuranceCents") + ceilToEuro(insurance.otherInsuranceCents ?? 0),
     maximumCents: getInsuranceMaximum(person),
   };
 }
 
 /**
- * § 10 (4) EStG: basic cover has no cap, and other insurance fills what it leaves of the cap.
+ * § 10 (4) EStG: basic cover has no cap, and other insurance counts up to the cap less the basic cover.
  * Also returns the part of the refunds that exceeds the basic premiums, § 10 (4b) EStG.
  */
 export function itemizeInsurance(unit: TaxUnit): [Details, number] {

@@ -2,7 +2,7 @@
 import type { Person, Schemas } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
-import { countMonthsFromYearStart, getYear } from "./dates";
+import { countMonthsFromYearStart, countMonthsWithinYear, getYear } from "./dates";
 import { adjustDetails, createDetail, dropZeroDetails, itemizeAmount, sumDetails } from "./explanation";
 import { ceilDivide, ceilToEuro, floorDivide, floorToEuro, multiplyAndDivide, sumCents } from "./money";
 import type { Details } from "./types";
@@ -16,7 +16,7 @@ type Rental = Schemas["Rental"];
 function isRepairCapitalized(rental: Rental, year: number): boolean {
   if (!rental.purchaseDate || !rental.buildingCostCents || year - getYear(rental.purchaseDate) > 3) return false;
   const limitCents = floorDivide(
-    rental.buildingCostCents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.VAT_PERCENT),
+    rental.buildingCostCents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.STANDARD_VAT_PERCENT),
     10_000,
   );
   return (rental.repairCents ?? 0) > limitCents;
@@ -27,20 +27,19 @@ function itemizeBuildingDepreciation(rental: Rental, baseCents: number, year: nu
   const { purchaseDate, completionYear } = rental;
   if (!purchaseDate || !completionYear)
     return [createDetail("knownDepreciation", -ceilToEuro(rental.depreciationCents ?? 0))];
-  const [[, basisPoints]] = law.BUILDING_DEPRECIATION_RATES.filter(([sinceYear]) => completionYear >= sinceYear);
+  const [[, basisPoints]] = law.BUILDING_DEPRECIATION_RATES.filter(([firstYear]) => completionYear >= firstYear);
   const startIndex = Math.max(countMonthsFromYearStart(purchaseDate, year), (completionYear - year) * 12);
-  const endIndex = startIndex + floorDivide(12 * 10_000, basisPoints);
-  const monthCount = Math.max(0, Math.min(12, endIndex) - Math.max(0, startIndex));
+  const monthCount = countMonthsWithinYear(startIndex, floorDivide(12 * 10_000, basisPoints));
   const amountCents = ceilToEuro(ceilDivide(baseCents * basisPoints * monthCount, 12 * 10_000));
   return [createDetail("buildingDepreciation", -amountCents, { baseCents, basisPoints, monthCount })];
 }
 
-/** Anlage V takes the cut for a low rent as a percentage with two decimals. */
-function calculateCutBasisPoints(receiptCents: number, marketCents: number): number {
+/** Anlage V takes the reduction for a low rent as a percentage with two decimals. */
+function calculateReductionBasisPoints(receiptCents: number, marketCents: number): number {
   return ceilDivide((marketCents - receiptCents) * 10_000, marketCents);
 }
 
-/** The amounts are negative. § 21 (2) EStG cuts them in proportion if the rent is well below the market rent. */
+/** The amounts are negative. § 21 (2) EStG reduces them in proportion if the rent is well below the market rent. */
 function itemizeRentalExpenses(rental: Rental, receiptCents: number, year: number): Details {
   const repairCents = rental.repairCents ?? 0;
   const capitalizedCents = isRepairCapitalized(rental, year) ? repairCents : 0;
@@ -54,8 +53,8 @@ function itemizeRentalExpenses(rental: Rental, receiptCents: number, year: numbe
   const marketCents = rental.marketRentCents ?? 0;
   const requiredPercent = rental.expectsSurplus ? law.FORECAST_RENT_PERCENT : law.FULL_DEDUCTION_RENT_PERCENT;
   if (receiptCents * 100 >= marketCents * requiredPercent) return details;
-  const keptBasisPoints = 10_000 - calculateCutBasisPoints(receiptCents, marketCents);
-  const deductibleCents = floorToEuro(multiplyAndDivide(sumDetails(details), keptBasisPoints, 10_000));
+  const deductibleBasisPoints = 10_000 - calculateReductionBasisPoints(receiptCents, marketCents);
+  const deductibleCents = floorToEuro(multiplyAndDivide(sumDetails(details), deductibleBasisPoints, 10_000));
   return adjustDetails(details, deductibleCents, "reducedRent", {
     percent: floorDivide(receiptCents * 100, marketCents),
   });

@@ -1,3 +1,4 @@
+// The income tax tariff with splitting, the progression clause and the one-fifth rule.
 import { adjustDetails, createDetail } from "./explanation";
 import { floorDivide } from "./money";
 import type { Details, Tariff } from "./types";

@@ -2,9 +2,9 @@
 import * as law from "@/lib/generated/statutoryValues";
 
 import { calculateCreditableTradeTax, listTrades } from "./business";
+import { splitPartyDonations } from "./donations";
 import { adjustDetails, createDetail, itemizeAmount, sumDetails } from "./explanation";
-import { calculatePercentUp, ceilDivide, ceilToEuro, multiplyAndDivide, sumBy } from "./money";
-import { splitPartyDonations } from "./specialExpenses";
+import { ceilPercentToEuro, ceilToEuro, multiplyAndDivide, sumBy } from "./money";
 import type { IncomeBase } from "./taxableIncome";
 import { calculateCostShare, type TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
@@ -41,7 +41,7 @@ function itemizeHouseholdCredits(unit: TaxUnit): Details {
   const percent = unit.shares.householdServicePercent;
   return HOUSEHOLD_CREDITS.filter(({ fieldName }) => deductions[fieldName]).map(({ key, fieldName, maximumCents }) => {
     const paidCents = deductions[fieldName] ?? 0;
-    const ownCents = calculatePercentUp(calculateCostShare(unit, paidCents, percent), law.HOUSEHOLD_CREDIT_PERCENT);
+    const ownCents = ceilPercentToEuro(calculateCostShare(unit, paidCents, percent), law.HOUSEHOLD_CREDIT_PERCENT);
     const cents = Math.min(ownCents, calculateCostShare(unit, maximumCents, percent));
     return createDetail(key, cents, { paidCents, maximumCents });
   });
@@ -58,7 +58,7 @@ export function itemizeTaxCredits(
   const [partyCents] = splitPartyDonations(unit);
   const details = itemizeAmount("foreignTaxCredit", foreignCreditCents).concat(
     hasTradeCredit ? itemizeTradeTaxCredit(unit, base, tariffTaxCents - foreignCreditCents) : [],
-    itemizeAmount("partyCredit", ceilToEuro(ceilDivide(partyCents, 2))),
+    itemizeAmount("partyCredit", ceilPercentToEuro(partyCents, law.PARTY_CREDIT_PERCENT)),
     itemizeHouseholdCredits(unit),
   );
   return adjustDetails(details, Math.min(sumDetails(details), tariffTaxCents), "creditsAboveTax");

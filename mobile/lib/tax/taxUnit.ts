@@ -9,7 +9,7 @@ import { ceilDivide, ceilToEuro } from "./money";
 import { calculatePersonIncome, type PersonIncome } from "./personIncome";
 import type { Details, Household, PersonRole, YearParameters } from "./types";
 
-type Answer = number | null | undefined;
+type OptionalNumber = number | null | undefined;
 
 export interface TaxUnit {
   parameters: YearParameters;
@@ -18,7 +18,7 @@ export interface TaxUnit {
   capitalIncomes: CapitalIncome[];
   childClaims: ChildClaim[];
   deductions: Schemas["Deductions"];
-  advancePayments: Schemas["AdvanceTaxPayments"];
+  advanceTaxPayments: Schemas["AdvanceTaxPayments"];
   shares: Schemas["TaxpayerShares"];
   hasSplitting: boolean;
   /** The spouse whose individual assessment this is. */
@@ -34,14 +34,14 @@ export function itemizeByPerson(unit: TaxUnit, itemize: (income: PersonIncome, i
 }
 
 /** Returns the unit's part of an amount that spouses share. The two parts add up to the amount. */
-export function calculateShare(unit: TaxUnit, amountCents: Answer, taxpayerPercent: Answer): number {
+export function calculateShare(unit: TaxUnit, amountCents: OptionalNumber, taxpayerPercent: OptionalNumber): number {
   const cents = amountCents ?? 0;
   if (unit.individualRole === null) return cents;
   const taxpayerCents = ceilDivide(cents * (taxpayerPercent ?? 50), 100);
   return unit.individualRole === "taxpayer" ? taxpayerCents : cents - taxpayerCents;
 }
 
-export function calculateCostShare(unit: TaxUnit, cents: Answer, taxpayerPercent: Answer): number {
+export function calculateCostShare(unit: TaxUnit, cents: OptionalNumber, taxpayerPercent: OptionalNumber): number {
   return ceilToEuro(calculateShare(unit, cents, taxpayerPercent));
 }
 
@@ -82,7 +82,7 @@ export function listTaxUnits(answers: Answers, parameters: YearParameters): TaxU
       capitalIncomes: calculateCapitalIncomes(persons, parameters),
       childClaims: listChildClaims(children, household, roles, parameters),
       deductions: answers.deductions ?? {},
-      advancePayments: answers.advanceTaxPayments ?? {},
+      advanceTaxPayments: answers.advanceTaxPayments ?? {},
       shares: answers.taxpayerShares ?? {},
       hasSplitting: incomes.length === 2 || hasWidowedSplitting(household, parameters.year),
       individualRole,

@@ -1,15 +1,16 @@
 // The steps of § 2 EStG from the incomes down to the taxable income before Riester and child allowances.
-import { itemizeSingleParentRelief } from "./children";
-import { createDetail, dropZeroDetails, itemizeAmount, joinDetails, sumDetails } from "./explanation";
+import { createDetail, dropZeroDetails, joinDetails, sumDetails } from "./explanation";
 import { itemizeExtraordinaryBurdens } from "./extraordinaryBurdens";
+import { itemizeHardshipAdjustment } from "./hardshipAdjustment";
 import { sumLines, TAXABLE_INCOME_LINES, TOTAL_INCOME_LINES } from "./lines";
 import { calculateLoss, itemizeLossDeduction, itemizeLossTransfer } from "./losses";
-import { sumCents } from "./money";
-import { calculateOldAgeRelief, itemizeHardshipAdjustment, sumIncome } from "./personIncome";
+import { itemizeOldAgeRelief } from "./oldAgeRelief";
+import { sumIncome } from "./personIncome";
 import { itemizeInsurance, itemizePension } from "./provisionExpenses";
+import { itemizeSingleParentRelief } from "./singleParentRelief";
 import { itemizeSpecialExpenses } from "./specialExpenses";
 import { itemizeByPerson, listPersons, type TaxUnit } from "./taxUnit";
-import type { Details, DetailsByLine } from "./types";
+import type { DetailsByLine } from "./types";
 
 export interface IncomeBase {
   details: DetailsByLine;
@@ -18,15 +19,8 @@ export interface IncomeBase {
   capitalAmountsCents: number[];
   /** Per person: the sum of all incomes that fall under the tariff. */
   incomesCents: number[];
-  /** Negative if the deductions exceed the income. */
-  incomeCents: number;
-}
-
-function itemizeOldAgeRelief(unit: TaxUnit, capitalAmountsCents: number[]): Details {
-  return itemizeByPerson(unit, (income, index) => {
-    const nonWageCents = sumCents(...income.nonWageAmountsCents, capitalAmountsCents[index]);
-    return itemizeAmount("oldAgeRelief", calculateOldAgeRelief(income, nonWageCents, unit.parameters.year));
-  });
+  /** Before Riester and child allowances. Negative if the deductions exceed the income. */
+  preliminaryIncomeCents: number;
 }
 
 export function calculateIncomeBase(unit: TaxUnit, isCapitalInTariff: boolean): IncomeBase {
@@ -59,6 +53,6 @@ export function calculateIncomeBase(unit: TaxUnit, isCapitalInTariff: boolean): 
     createDetail("excessHealthRefund", healthExcessCents),
   ]);
   details.hardshipAdjustment = itemizeHardshipAdjustment(unit.incomes, unit.parameters.year);
-  const incomeCents = sumLines(details, TAXABLE_INCOME_LINES);
-  return { details, isCapitalInTariff, capitalAmountsCents, incomesCents, incomeCents };
+  const preliminaryIncomeCents = sumLines(details, TAXABLE_INCOME_LINES);
+  return { details, isCapitalInTariff, capitalAmountsCents, incomesCents, preliminaryIncomeCents };
 }

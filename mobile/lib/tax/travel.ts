@@ -7,7 +7,7 @@ import { getMonth, getYear } from "./dates";
 import { capDetails, createDetail, dropZeroDetails, itemizeAmount, subtractFromDetails } from "./explanation";
 import { ceilToEuro, floorToEuro, sumCents } from "./money";
 import type { Details, YearParameters } from "./types";
-import { sumStatementLines } from "./wageLines";
+import { sumWageStatementLines } from "./wageStatements";
 
 function itemizePerDiems(partialDayCount: number, fullDayCount: number): Details {
   const amountCents = partialDayCount * law.PARTIAL_PER_DIEM_CENTS + fullDayCount * law.FULL_PER_DIEM_CENTS;
@@ -22,7 +22,8 @@ function itemizeTripMeals(trips: Schemas["BusinessTrips"], person: Person): Deta
   const breakfastCents = (trips.breakfastCount ?? 0) * law.BREAKFAST_REDUCTION_CENTS;
   const mealCents = (trips.mealCount ?? 0) * law.MEAL_REDUCTION_CENTS;
   const reducedDetails = subtractFromDetails(details, floorToEuro(breakfastCents + mealCents), "providedMeals");
-  return subtractFromDetails(reducedDetails, floorToEuro(sumStatementLines(person, "mealSubsidyCents")), "mealSubsidy");
+  const subsidyCents = sumWageStatementLines(person, "mealSubsidyCents");
+  return subtractFromDetails(reducedDetails, floorToEuro(subsidyCents), "mealSubsidy");
 }
 
 export function itemizeBusinessTrips(person: Person, parameters: YearParameters): Details {
@@ -40,29 +41,29 @@ export function itemizeBusinessTrips(person: Person, parameters: YearParameters)
 }
 
 /** The cap counts each calendar month that the dates reach into. */
-function countSecondHomeMonths(household: Schemas["DoubleHousehold"], year: number): number {
-  const monthCount = household.monthCount ?? 12;
-  const { startDate, endDate } = household;
+function countSecondHomeMonths(secondHome: Schemas["DoubleHousehold"], year: number): number {
+  const monthCount = secondHome.monthCount ?? 12;
+  const { startDate, endDate } = secondHome;
   if (!startDate || !endDate) return monthCount;
   const firstMonth = getYear(startDate) === year ? getMonth(startDate) : 1;
   return Math.max(monthCount, getMonth(endDate) - firstMonth + 1);
 }
 
 export function itemizeDoubleHousehold(person: Person, parameters: YearParameters): Details {
-  const household = person.doubleHousehold;
-  if (!household || household.hasMainHousehold === false) return [];
-  const distanceKm = household.distanceKm ?? 0;
-  const tripCount = household.tripCount ?? 0;
+  const secondHome = person.doubleHousehold;
+  if (!secondHome || secondHome.hasMainHousehold === false) return [];
+  const distanceKm = secondHome.distanceKm ?? 0;
+  const tripCount = secondHome.tripCount ?? 0;
   const tripCents = ceilToEuro(calculateDistanceAllowance(distanceKm, tripCount, parameters));
-  const lodging = createDetail("secondHome", ceilToEuro(household.lodgingCents ?? 0));
-  const maximumCents = countSecondHomeMonths(household, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;
+  const lodging = createDetail("secondHome", ceilToEuro(secondHome.lodgingCents ?? 0));
+  const maximumCents = countSecondHomeMonths(secondHome, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS;
   const details = [
     ...capDetails([lodging], maximumCents, "secondHomeCap"),
-    createDetail("secondHomeFurniture", ceilToEuro(household.furnitureCents ?? 0)),
+    createDetail("secondHomeFurniture", ceilToEuro(secondHome.furnitureCents ?? 0)),
     createDetail("tripsHome", tripCents, { distanceKm, tripCount }),
-    ...itemizePerDiems(household.travelDayCount ?? 0, household.fullDayCount ?? 0),
+    ...itemizePerDiems(secondHome.travelDayCount ?? 0, secondHome.fullDayCount ?? 0),
   ];
-  const subsidyCents = floorToEuro(sumStatementLines(person, "doubleHouseholdSubsidyCents"));
+  const subsidyCents = floorToEuro(sumWageStatementLines(person, "doubleHouseholdSubsidyCents"));
   return subtractFromDetails(dropZeroDetails(details), subsidyCents, "doubleHouseholdSubsidy");
 }
 

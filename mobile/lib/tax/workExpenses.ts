@@ -3,10 +3,10 @@ import type { EstimateDetail, Person, WorkExpense } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
 import { itemizeCommutes } from "./commute";
-import { countMonthsFromYearStart } from "./dates";
+import { countMonthsFromYearStart, countMonthsWithinYear } from "./dates";
 import { itemizeFurtherEducation } from "./education";
 import { createDetail, itemizeAmount } from "./explanation";
-import { calculatePercentUp, ceilDivide, ceilToEuro } from "./money";
+import { ceilDivide, ceilPercentToEuro, ceilToEuro } from "./money";
 import { itemizeBusinessTrips, itemizeDoubleHousehold, itemizeWorkMove } from "./travel";
 import type { Details, YearParameters } from "./types";
 
@@ -18,14 +18,13 @@ export function calculateHomeOfficeAllowance(dayCount: number): number {
 /** Returns null for an expense that is deductible at once. § 6 (2) EStG tests the full price, not the work share. */
 function getUsefulLifeYearCount(expense: WorkExpense): number | null {
   const kind = expense.equipmentKind;
-  if (!kind || kind === "computer" || (expense.amountCents ?? 0) <= law.LOW_VALUE_ASSET_LIMIT_CENTS) return null;
+  if (!kind || kind === "computer" || (expense.amountCents ?? 0) <= law.LOW_VALUE_GROSS_LIMIT_CENTS) return null;
   return law.USEFUL_LIFE_YEAR_COUNTS[kind] ?? expense.usefulLifeYearCount ?? null;
 }
 
 /** § 7 (1) EStG: the months of year within the useful life, which starts with the month of purchase. */
 function countDepreciationMonths(purchaseDate: string, lifeYearCount: number, year: number): number {
-  const startIndex = countMonthsFromYearStart(purchaseDate, year);
-  return Math.max(0, Math.min(12, startIndex + lifeYearCount * 12) - Math.max(0, startIndex));
+  return countMonthsWithinYear(countMonthsFromYearStart(purchaseDate, year), lifeYearCount * 12);
 }
 
 function itemizeWorkExpense(expense: WorkExpense, year: number): EstimateDetail {
@@ -35,7 +34,7 @@ function itemizeWorkExpense(expense: WorkExpense, year: number): EstimateDetail 
   const yearCount = getUsefulLifeYearCount(expense);
   if (yearCount === null) {
     const key = sharePercent === 100 ? "workExpense" : "sharedWorkExpense";
-    return createDetail(key, calculatePercentUp(priceCents, sharePercent), values);
+    return createDetail(key, ceilPercentToEuro(priceCents, sharePercent), values);
   }
   const monthCount = countDepreciationMonths(expense.purchaseDate ?? `${year}-01-01`, yearCount, year);
   const amountCents = ceilDivide(priceCents * sharePercent * monthCount, 100 * 12 * yearCount);

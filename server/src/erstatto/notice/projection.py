@@ -6,9 +6,9 @@ from erstatto.notice.models import FigureKey, Figures
 from erstatto.tax.assessment import calculate_tariff_tax, compare_child_allowances, itemize_credits, itemize_surcharges
 from erstatto.tax.explanation import sum_details
 from erstatto.tax.extraordinary_burdens import itemize_extraordinary_burdens
+from erstatto.tax.hardship_adjustment import itemize_hardship_adjustment
 from erstatto.tax.losses import calculate_loss, itemize_loss_deduction
 from erstatto.tax.money import floor_to_euro
-from erstatto.tax.person_income import itemize_hardship_adjustment
 from erstatto.tax.special_expenses import itemize_special_expenses
 from erstatto.tax.tax_unit import TaxUnit
 from erstatto.tax.taxable_income import IncomeBase

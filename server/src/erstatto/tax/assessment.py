@@ -5,6 +5,7 @@ They nest: for each way of taxing capital income, Riester is decided first and t
 
 from dataclasses import dataclass
 
+from erstatto.tax.church_tax import itemize_church_tax
 from erstatto.tax.explanation import (
     Details,
     DetailsByLine,
@@ -18,7 +19,7 @@ from erstatto.tax.explanation import (
 from erstatto.tax.flat_tax import calculate_creditable_foreign_tax, itemize_flat_tax
 from erstatto.tax.lines import INCOME_TAX_LINES, TAX_DUE_LINES, sum_lines
 from erstatto.tax.mobility_premium import itemize_mobility_premium
-from erstatto.tax.surcharges import itemize_church_tax, itemize_soli
+from erstatto.tax.soli import itemize_soli
 from erstatto.tax.tariff import calculate_one_fifth_tax_euro, itemize_income_tax
 from erstatto.tax.tax_credits import itemize_tax_credits
 from erstatto.tax.tax_unit import TaxUnit
@@ -50,6 +51,10 @@ def calculate_tariff_tax(unit: TaxUnit, income_cents: int) -> int:
     )
 
 
+def calculate_tax_saving(unit: TaxUnit, income_cents: int, deduction_cents: int) -> int:
+    return calculate_tariff_tax(unit, income_cents) - calculate_tariff_tax(unit, income_cents - deduction_cents)
+
+
 def itemize_credits(unit: TaxUnit, base: IncomeBase, income_cents: int, has_trade_credit: bool = True) -> Details:
     """§ 32d (6) EStG credits foreign tax only against the tariff tax that the capital income adds."""
     tax_cents = calculate_tariff_tax(unit, income_cents)
@@ -61,13 +66,12 @@ def itemize_credits(unit: TaxUnit, base: IncomeBase, income_cents: int, has_trad
 
 
 def compare_child_allowances(unit: TaxUnit, income_cents: int) -> tuple[Details, Details]:
-    """§ 31 EStG, one child at a time. Return the allowances, and the Kindergeld that is added back for them."""
+    """§ 31 EStG, one child at a time. Return the allowances, and the child benefit that is added back for them."""
     allowances: Details = []
     benefits: Details = []
     for claim in unit.child_claims:
         remainder_cents = income_cents - sum_details(allowances)
-        saving_cents = calculate_tariff_tax(unit, remainder_cents)
-        saving_cents -= calculate_tariff_tax(unit, remainder_cents - claim.allowance_cents)
+        saving_cents = calculate_tax_saving(unit, remainder_cents, claim.allowance_cents)
         values: DetailValues = {"label": claim.label, "savingCents": saving_cents, "benefitCents": claim.benefit_cents}
         if saving_cents > claim.benefit_cents:
             allowances.append(create_detail("childAllowance", claim.allowance_cents, values))
@@ -96,7 +100,7 @@ def itemize_surcharges(unit: TaxUnit, base: IncomeBase, income_cents: int, subsi
 
 
 def itemize_taxes(unit: TaxUnit, base: IncomeBase, riester_details: Details, subsidy_cents: int) -> DetailsByLine:
-    income_cents = base.income_cents - sum_details(riester_details)
+    income_cents = base.preliminary_income_cents - sum_details(riester_details)
     allowances, benefits = compare_child_allowances(unit, income_cents)
     remainder_cents = income_cents - sum_details(allowances)
     taxable_cents = max(0, remainder_cents)
@@ -123,15 +127,14 @@ def compare_riester(unit: TaxUnit, base: IncomeBase) -> DetailsByLine:
     if deduction_cents == 0:
         return itemize_taxes(unit, base, [], 0)
     subsidy_cents = sum(income.riester.subsidy_cents for income in unit.incomes)
-    saving_cents = calculate_tariff_tax(unit, base.income_cents)
-    saving_cents -= calculate_tariff_tax(unit, base.income_cents - deduction_cents)
+    saving_cents = calculate_tax_saving(unit, base.preliminary_income_cents, deduction_cents)
     values: DetailValues = {"savingCents": saving_cents, "subsidyCents": subsidy_cents}
-    undeducted = itemize_taxes(unit, base, [create_detail("riesterSubsidyIsBetter", 0, values)], 0)
+    without_deduction = itemize_taxes(unit, base, [create_detail("riesterSubsidyIsBetter", 0, values)], 0)
     if saving_cents <= subsidy_cents:
-        return undeducted
-    deducted = itemize_taxes(unit, base, [create_detail("riester", deduction_cents, values)], subsidy_cents)
-    is_worse = sum_lines(deducted, INCOME_TAX_LINES) > sum_lines(undeducted, INCOME_TAX_LINES)
-    return undeducted if is_worse else deducted
+        return without_deduction
+    with_deduction = itemize_taxes(unit, base, [create_detail("riester", deduction_cents, values)], subsidy_cents)
+    raises_tax = sum_lines(with_deduction, INCOME_TAX_LINES) > sum_lines(without_deduction, INCOME_TAX_LINES)
+    return without_deduction if raises_tax else with_deduction
 
 
 def assess_unit(unit: TaxUnit) -> Assessment:

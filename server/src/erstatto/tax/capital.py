@@ -1,5 +1,6 @@
 """Einkünfte aus Kapitalvermögen, § 20 EStG. Spouses who are assessed jointly share losses and the saver allowance."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
@@ -100,26 +101,28 @@ def allocate_saver_allowance(incomes_cents: list[int]) -> list[int]:
 
 
 def calculate_capital_incomes(persons: list[Person], parameters: YearParameters) -> list[CapitalIncome]:
-    """Losses are offset for all persons together. The result is divided by each person's separate result."""
+    """Losses are offset for all persons together. The result is allocated by each person's separate result."""
     receipts = [calculate_capital_receipts(person, parameters) for person in persons]
-    alone = [offset_losses([own]) for own in receipts]
-    pooled = offset_losses(receipts)
+    separate_offsets = [offset_losses([own]) for own in receipts]
+    joint_offset = offset_losses(receipts)
 
-    def allocate_pooled(name: str, fallback_weights: list[int] | None = None) -> list[int]:
-        weights = [getattr(offset, name) for offset in alone]
-        return allocate_euros(getattr(pooled, name), weights if any(weights) else fallback_weights or weights)
+    def allocate_joint_amount(
+        get_cents: Callable[[LossOffset], int], fallback_weights: list[int] | None = None
+    ) -> list[int]:
+        weights = [get_cents(offset) for offset in separate_offsets]
+        return allocate_euros(get_cents(joint_offset), weights if any(weights) else fallback_weights or weights)
 
-    # Pooling can leave a loss that neither would have had left alone. It stays with whoever bore that kind of loss.
+    # The joint offset can leave a loss where no separate offset does. It is then allocated by the losses incurred.
     share_weights = [own.carried_share_cents + max(0, -own.share_cents) for own in receipts]
     other_weights = [own.carried_other_cents + max(0, -own.other_cents) for own in receipts]
-    current_cents = allocate_pooled("after_current_losses_cents")
-    net_cents = allocate_pooled("after_carried_losses_cents")
-    share_losses_cents = allocate_pooled("remaining_share_loss_cents", share_weights)
-    other_losses_cents = allocate_pooled("remaining_other_loss_cents", other_weights)
+    current_cents = allocate_joint_amount(lambda offset: offset.after_current_losses_cents)
+    net_cents = allocate_joint_amount(lambda offset: offset.after_carried_losses_cents)
+    share_losses_cents = allocate_joint_amount(lambda offset: offset.remaining_share_loss_cents, share_weights)
+    other_losses_cents = allocate_joint_amount(lambda offset: offset.remaining_other_loss_cents, other_weights)
     allowances_cents = allocate_saver_allowance(net_cents)
     incomes = []
     for index, own in enumerate(receipts):
-        details = adjust_details(own.details, alone[index].after_current_losses_cents, "restrictedLoss")
+        details = adjust_details(own.details, separate_offsets[index].after_current_losses_cents, "restrictedLoss")
         details = adjust_details(details, current_cents[index], "spouseLossOffset")
         details = adjust_details(details, net_cents[index], "carriedLoss")
         details = adjust_details(details, net_cents[index] - allowances_cents[index], "saverAllowance")

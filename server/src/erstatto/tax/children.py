@@ -1,4 +1,4 @@
-"""Which months a child counts for, and what a parent gets for it (§§ 24b, 31 and 32 EStG)."""
+"""Which months a child counts for, and what a parent gets for it (§§ 31 and 32 EStG)."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -6,7 +6,7 @@ from datetime import date
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.household import Child, Household
 from erstatto.tax.answers.person import PersonRole
-from erstatto.tax.explanation import Details, create_detail
+from erstatto.tax.dates import count_months_from_year_start
 from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro
 from erstatto.tax.residence import list_resident_months
 from erstatto.tax.year_table import YearParameters
@@ -31,7 +31,7 @@ class ChildClaim:
 
 def get_birthday_month(birth_date: date, age: int, year: int) -> int:
     """The month of the tax year that holds the birthday of the given age. It can be below 1 or above 12."""
-    return (birth_date.year + age - year) * 12 + birth_date.month
+    return count_months_from_year_start(birth_date, year) + 12 * age + 1
 
 
 def get_last_younger_month(birth_date: date, age: int, year: int) -> int:
@@ -48,8 +48,8 @@ def list_status_months(child: Child, birth_date: date, year: int) -> range:
     return range(child.status_start_month or 1, min(child.status_end_month or 12, last_age_month) + 1)
 
 
-def count_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tuple[int, int]:
-    """Return the halves of the Kinderfreibetrag, which the Kindergeld follows, and those of the care allowance."""
+def count_allowance_halves(child: Child, roles: list[PersonRole], is_married: bool) -> tuple[int, int]:
+    """Return the halves of the Kinderfreibetrag, which the child benefit follows, and those of the care allowance."""
     if is_married and child.parentage in (None, "both"):
         return len(roles), len(roles)
     if is_married and child.parentage not in roles:
@@ -71,22 +71,24 @@ def create_child_claim(
 ) -> ChildClaim | None:
     """Return None for a child that does not count in this return."""
     birth_date, year = child.birth_date, parameters.year
-    half_count, care_half_count = count_halves(child, roles, household.marital_status == "married")
+    half_count, care_half_count = count_allowance_halves(child, roles, household.marital_status == "married")
     if birth_date is None or half_count == 0:
         return None
     last_minor_month = get_last_younger_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
     birth_month = get_birthday_month(birth_date, 0, year)
-    living_months = [m for m in list_resident_months(household) if m >= birth_month]
-    status_months = [m for m in list_status_months(child, birth_date, year) if m in living_months]
-    months = [m for m in living_months if m <= last_minor_month or m in status_months]
+    living_months = [month for month in list_resident_months(household) if month >= birth_month]
+    status_months = [month for month in list_status_months(child, birth_date, year) if month in living_months]
+    months = [month for month in living_months if month <= last_minor_month or month in status_months]
     if not months:
         return None
-    half_cents = parameters.child_allowance_cents + law.CHILD_CARE_ALLOWANCE_CENTS
+    half_cents = parameters.child_allowance_cents + law.CHILD_CARE_AND_EDUCATION_ALLOWANCE_CENTS
     monthly_half_count = sum_monthly_halves(child, half_count, months, year)
     # § 32 (6) sentence 8 EStG transfers the care allowance alone only for a minor.
     minor_month_count = sum(month <= last_minor_month for month in months)
-    transferred_cents = (care_half_count - half_count) * law.CHILD_CARE_ALLOWANCE_CENTS if minor_month_count else 0
-    # R 33a.2 EStR: the month of the 18th birthday counts.
+    transferred_cents = (
+        (care_half_count - half_count) * law.CHILD_CARE_AND_EDUCATION_ALLOWANCE_CENTS if minor_month_count else 0
+    )
+    # § 33a (3) EStG drops only full months, so the month of the 18th birthday counts.
     first_adult_month = get_birthday_month(birth_date, law.CHILD_AGE_LIMITS["none"], year)
     adult_months = [month for month in status_months if month >= first_adult_month]
     return ChildClaim(
@@ -119,32 +121,3 @@ def list_childcare_months(claim: ChildClaim, year: int) -> list[int]:
         return claim.months
     last_month = get_last_younger_month(claim.birth_date, law.CHILDCARE_AGE_LIMIT, year)
     return [month for month in claim.months if month <= last_month]
-
-
-def list_single_parent_months(household: Household, claim: ChildClaim, role: PersonRole | None) -> list[int]:
-    """The months in which the child counts for the relief of § 24b EStG.
-
-    role is that of an individually assessed spouse. A child of both spouses counts for the taxpayer only.
-    """
-    child = claim.child
-    if not household.is_single_parent or child.lives_in_household is False:
-        return []
-    if role == "spouse" and child.parentage != "spouse":
-        return []
-    end_month = household.single_parent_end_month or 12
-    if household.marital_status == "married" and household.marital_status_date:
-        end_month = min(end_month, household.marital_status_date.month)
-    return [month for month in claim.months if (household.single_parent_start_month or 1) <= month <= end_month]
-
-
-def itemize_single_parent_relief(household: Household, claims: list[ChildClaim], role: PersonRole | None) -> Details:
-    """Entlastungsbetrag für Alleinerziehende, § 24b EStG: one twelfth for each month with a child at home."""
-    if not household.is_single_parent:
-        return []
-    child_months = [month for claim in claims for month in list_single_parent_months(household, claim, role)]
-    month_count = len(set(child_months))
-    if role and month_count == 0:
-        return []
-    further_cents = (len(child_months) - month_count) * law.FURTHER_CHILD_RELIEF_CENTS
-    amount_cents = ceil_to_euro(ceil_divide(month_count * law.SINGLE_PARENT_RELIEF_CENTS + further_cents, 12))
-    return [create_detail("singleParentRelief", amount_cents, {"monthCount": month_count})]

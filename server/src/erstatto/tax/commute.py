@@ -5,7 +5,7 @@ from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.work import Commute, Education
 from erstatto.tax.explanation import Details, adjust_details, create_detail, subtract_from_details, sum_details
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 
@@ -23,7 +23,7 @@ def get_car_distance_km(commute: Commute) -> int:
     return distance_km if commute.uses_car else min(distance_km, commute.car_distance_km or 0)
 
 
-def get_campus_route(education: Education) -> Commute:
+def create_campus_route(education: Education) -> Commute:
     return Commute(
         distance_km=education.distance_km,
         day_count=education.day_count,
@@ -36,7 +36,7 @@ def list_routes(person: Person) -> list[Commute]:
     """§ 9 (4) sentence 8 EStG: the campus of further education outside an employment is a first workplace too."""
     routes, education = list((person.commutes or {}).values()), person.education
     if education and education.stage == "further" and education.distance_km and education.day_count:
-        return [*routes, get_campus_route(education)]
+        return [*routes, create_campus_route(education)]
     return routes
 
 
@@ -79,5 +79,7 @@ def itemize_commutes(person: Person, parameters: YearParameters) -> Details:
         cost_cents = max(cost_cents, ticket_cents + sum(map(calculate_driving_cost, commutes)))
         details = adjust_details(details, cost_cents, "disabilityCommute")
     details = adjust_details(details, ceil_to_euro(cost_cents), "rounding")
-    subsidy_cents = sum_statement_lines(person, "tax_free_commute_subsidy_cents", "flat_taxed_commute_subsidy_cents")
+    subsidy_cents = sum_wage_statement_lines(
+        person, "tax_free_commute_subsidy_cents", "flat_taxed_commute_subsidy_cents"
+    )
     return subtract_from_details(details, floor_to_euro(subsidy_cents), "commuteSubsidy")

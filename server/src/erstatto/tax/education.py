@@ -3,7 +3,7 @@
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.work import Education
-from erstatto.tax.commute import calculate_driving_cost, get_campus_route, itemize_distance_allowances
+from erstatto.tax.commute import calculate_driving_cost, create_campus_route, itemize_distance_allowances
 from erstatto.tax.explanation import Details, cap_details, create_detail, drop_zero_details, sum_details
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.year_table import YearParameters
@@ -11,7 +11,7 @@ from erstatto.tax.year_table import YearParameters
 
 def calculate_education_travel(education: Education, parameters: YearParameters) -> int:
     """Travel to further education is among the commutes. Within an employment, it is a business trip."""
-    route = get_campus_route(education)
+    route = create_campus_route(education)
     if education.stage == "further":
         return 0
     if education.stage == "withinEmployment":
@@ -20,7 +20,7 @@ def calculate_education_travel(education: Education, parameters: YearParameters)
 
 
 def itemize_education_costs(education: Education, person: Person, parameters: YearParameters) -> Details:
-    """Days of study at home get what the job has left of the home office maximum."""
+    """Days of study at home count up to the home office maximum, less the home office days of the job."""
     distance_km, day_count = education.distance_km or 0, education.day_count or 0
     travel_cents = calculate_education_travel(education, parameters)
     unused_day_count = max(0, law.HOME_OFFICE_MAXIMUM_DAY_COUNT - (person.home_office_day_count or 0))

@@ -6,8 +6,8 @@ from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.unanswered import EMPTY_FOREIGN_INCOME
 from erstatto.tax.explanation import Details, adjust_details, create_detail, sum_details
-from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
-from erstatto.tax.wage_lines import list_employments, sum_statement_lines
+from erstatto.tax.money import ceil_to_euro, floor_to_euro
+from erstatto.tax.wage_statements import list_employments, sum_total_wage, sum_wage_statement_lines
 from erstatto.tax.work_expenses import itemize_work_expenses
 from erstatto.tax.year_table import YearParameters
 
@@ -25,11 +25,7 @@ class EmploymentIncome:
 
 def itemize_wages(person: Person) -> Details:
     details = [
-        create_detail(
-            "wage",
-            sum_cents(employment.gross_wage_cents, employment.severance_pay_cents),
-            {"label": employment.employer_name or ""},
-        )
+        create_detail("wage", sum_total_wage(employment), {"label": employment.employer_name or ""})
         for employment in list_employments(person)
     ]
     return adjust_details(details, floor_to_euro(sum_details(details)), "rounding")
@@ -41,10 +37,11 @@ def calculate_progression_income(person: Person, unused_allowance_cents: int) ->
     # Each of these has a field of whole euros in the forms.
     amounts_cents = [
         person.wage_replacement_cents,
-        sum_statement_lines(person, "wage_replacement_cents"),
+        sum_wage_statement_lines(person, "wage_replacement_cents"),
         foreign.exempt_income_cents,
-        *(c for e in list_employments(person) for c in (e.treaty_exempt_wage_cents, e.decree_exempt_wage_cents)),
     ]
+    for employment in list_employments(person):
+        amounts_cents += [employment.treaty_exempt_wage_cents, employment.decree_exempt_wage_cents]
     cents = sum(floor_to_euro(amount_cents or 0) for amount_cents in amounts_cents)
     cents -= ceil_to_euro(person.repaid_wage_replacement_cents or 0)
     if cents > 0:
@@ -68,7 +65,7 @@ def calculate_employment_income(person: Person, parameters: YearParameters) -> E
     ]
 
     # BFH XI R 63/97: the allowance reduces ordinary wage first, and severance only with its remainder.
-    severance_cents = floor_to_euro(sum_statement_lines(person, "severance_pay_cents"))
+    severance_cents = floor_to_euro(sum_wage_statement_lines(person, "severance_pay_cents"))
     if itemized_cents < allowance_cents:
         severance_cents = min(severance_cents, wage_cents - allowance_cents)
 

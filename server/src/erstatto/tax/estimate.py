@@ -15,7 +15,7 @@ from erstatto.tax.lines import (
     list_lines,
     sum_lines,
 )
-from erstatto.tax.losses import calculate_loss, list_remaining_losses
+from erstatto.tax.losses import calculate_loss, calculate_remaining_losses
 from erstatto.tax.tax_unit import list_persons, list_tax_units
 from erstatto.tax.year_table import YEAR_TABLE
 
@@ -33,9 +33,12 @@ def calculate_estimate(answers: Answers, year: int, computed_at: datetime) -> Es
             details[key] = details.get(key, []) + (assign_details(line_details, role) if role else line_details)
         if role:
             individual_results_cents[role] = calculate_result(assessment.details)
-        remaining_losses |= list_remaining_losses(unit, incomes_cents, sum_details(assessment.details["lossDeduction"]))
+        deducted_cents = sum_details(assessment.details["lossDeduction"])
+        remaining_losses |= calculate_remaining_losses(unit, incomes_cents, deducted_cents)
         loss_cents += calculate_loss(incomes_cents)
-        trade_tax_cents += sum(calculate_trade_tax(t) for person in list_persons(unit) for t in list_trades(person))
+        trade_tax_cents += sum(
+            calculate_trade_tax(trade) for person in list_persons(unit) for trade in list_trades(person)
+        )
 
     def sum_line(key: LineKey) -> int:
         return sum_details(details[key])

@@ -1,12 +1,11 @@
 """Außergewöhnliche Belastungen, §§ 33, 33a and 33b EStG."""
 
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.household import CaredPerson, SupportedPerson
+from erstatto.tax.answers.household import CaredPerson
 from erstatto.tax.answers.person import Person
 from erstatto.tax.children import ChildClaim
 from erstatto.tax.explanation import (
     Details,
-    DetailValues,
     EstimateDetail,
     adjust_details,
     create_detail,
@@ -15,9 +14,9 @@ from erstatto.tax.explanation import (
     subtract_from_details,
     sum_details,
 )
+from erstatto.tax.maintenance import itemize_maintenance
 from erstatto.tax.money import ceil_divide, ceil_to_euro, floor_to_euro
 from erstatto.tax.tax_unit import TaxUnit, calculate_cost_share, calculate_share, itemize_by_person
-from erstatto.tax.year_table import YearParameters
 
 
 def calculate_reasonable_burden(total_income_cents: int, child_count: int, has_splitting: bool) -> int:
@@ -102,65 +101,22 @@ def itemize_child_burdens(claim: ChildClaim) -> Details:
     )
 
 
-def count_carers(cared: CaredPerson, unit: TaxUnit) -> tuple[int, int]:
-    """Return the carers within the unit and all carers. § 33b (6) EStG counts heads, whatever each one did."""
+def count_carers(cared_person: CaredPerson, unit: TaxUnit) -> tuple[int, int]:
+    """Return the carers within the unit and all carers. § 33b (6) EStG divides by their number, not by their effort."""
     if unit.individual_role is None:
-        own_count = spouse_count = 2 if cared.carer == "both" else 1
+        own_count = spouse_count = 2 if cared_person.carer == "both" else 1
     else:
         own_percent = calculate_share(unit, 100, unit.shares.care_percent)
         own_count, spouse_count = (1 if own_percent else 0), (2 if 0 < own_percent < 100 else 1)
-    return own_count, (cared.carer_count or 1) - 1 + spouse_count
+    return own_count, (cared_person.carer_count or 1) - 1 + spouse_count
 
 
-def itemize_care(cared: CaredPerson, unit: TaxUnit) -> EstimateDetail:
+def itemize_care(cared_person: CaredPerson, unit: TaxUnit) -> EstimateDetail:
     """Pflege-Pauschbetrag, § 33b (6) EStG."""
-    full_cents = law.CARE_ALLOWANCES_CENTS[cared.care_level] if cared.care_level else 0
-    own_count, total_count = count_carers(cared, unit)
+    full_cents = law.CARE_ALLOWANCES_CENTS[cared_person.care_level] if cared_person.care_level else 0
+    own_count, total_count = count_carers(cared_person, unit)
     cents = ceil_to_euro(ceil_divide(full_cents * own_count, total_count))
-    return create_detail("careAllowance", cents, {"label": cared.label or ""})
-
-
-def prorate_amount(annual_cents: int, supported: SupportedPerson, is_scaled: bool) -> int:
-    """§ 33a (1) and (3) EStG: by the months of support, and if is_scaled by the recipient's country."""
-    percent = law.MAINTENANCE_COUNTRY_PERCENTS[supported.residence or "germany"] if is_scaled else 100
-    return ceil_to_euro(ceil_divide(annual_cents * (supported.month_count or 12) * percent, 12 * 100))
-
-
-def calculate_maintenance_need(supported: SupportedPerson, parameters: YearParameters) -> int:
-    """The maximum before the recipient's own income."""
-    basic_cents = prorate_amount(parameters.tariff.basic_allowance_euro * 100, supported, is_scaled=True)
-    return basic_cents + ceil_to_euro(supported.health_insurance_cents or 0)
-
-
-def calculate_maintenance_maximum(supported: SupportedPerson, parameters: YearParameters) -> int:
-    benefit_cents, grant_cents = floor_to_euro(supported.benefit_cents or 0), floor_to_euro(supported.grant_cents or 0)
-    allowance_cents = prorate_amount(law.MAINTENANCE_BENEFIT_ALLOWANCE_CENTS, supported, is_scaled=False)
-    own_cents = floor_to_euro(supported.income_cents or 0) + max(0, benefit_cents - allowance_cents)
-    counted_cents = max(
-        0, own_cents - prorate_amount(law.MAINTENANCE_INCOME_ALLOWANCE_CENTS, supported, is_scaled=True)
-    )
-    counted_cents += max(0, grant_cents - max(0, allowance_cents - benefit_cents))
-    return max(0, calculate_maintenance_need(supported, parameters) - counted_cents)
-
-
-def calculate_maintenance_payment(supported: SupportedPerson, parameters: YearParameters) -> int:
-    """For a member of the household, the maximum is presumed to have been spent (R 33a.1 EStR)."""
-    if supported.residence == "household":
-        return calculate_maintenance_need(supported, parameters)
-    return ceil_to_euro(supported.paid_cents or 0)
-
-
-def itemize_maintenance(supported: SupportedPerson, unit: TaxUnit) -> EstimateDetail:
-    """§ 33a (1) sentence 7 EStG: everyone who paid shares the maximum in proportion to their payments."""
-    values: DetailValues = {"label": supported.label or ""}
-    if supported.is_eligible is False:
-        return create_detail("ineligibleMaintenance", 0, values)
-    maximum_cents = calculate_maintenance_maximum(supported, unit.parameters)
-    paid_cents = calculate_maintenance_payment(supported, unit.parameters)
-    if other_cents := floor_to_euro(supported.other_support_cents or 0):
-        maximum_cents = 100 * ceil_divide(maximum_cents // 100 * (paid_cents // 100), (paid_cents + other_cents) // 100)
-    share_cents = calculate_cost_share(unit, min(paid_cents, maximum_cents), unit.shares.maintenance_percent)
-    return create_detail("maintenance", share_cents, values | {"maximumCents": maximum_cents})
+    return create_detail("careAllowance", cents, {"label": cared_person.label or ""})
 
 
 def itemize_extraordinary_burdens(unit: TaxUnit, total_income_cents: int) -> Details:
@@ -168,6 +124,6 @@ def itemize_extraordinary_burdens(unit: TaxUnit, total_income_cents: int) -> Det
         *itemize_general_burdens(unit, total_income_cents),
         *itemize_by_person(unit, lambda income: itemize_disability(income.person)),
         *(detail for claim in unit.child_claims for detail in itemize_child_burdens(claim)),
-        *(itemize_care(cared, unit) for cared in (unit.deductions.cared_persons or {}).values()),
-        *(itemize_maintenance(supported, unit) for supported in (unit.deductions.supported_persons or {}).values()),
+        *(itemize_care(cared_person, unit) for cared_person in (unit.deductions.cared_persons or {}).values()),
+        *(itemize_maintenance(recipient, unit) for recipient in (unit.deductions.supported_persons or {}).values()),
     ]

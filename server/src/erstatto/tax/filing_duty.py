@@ -9,14 +9,15 @@ from erstatto.tax.answers.person import Person
 from erstatto.tax.answers.unanswered import EMPTY_CAPITAL, EMPTY_INSURANCE, EMPTY_LOSSES
 from erstatto.tax.assessment import sum_progression_income
 from erstatto.tax.capital import CapitalIncome
+from erstatto.tax.church_tax import is_church_member
 from erstatto.tax.explanation import sum_details
+from erstatto.tax.hardship_adjustment import sum_non_wage_income
 from erstatto.tax.lines import TOTAL_INCOME_LINES, sum_lines
-from erstatto.tax.person_income import PersonIncome, sum_income_beside_wage
+from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.provision_expenses import itemize_insurance
-from erstatto.tax.surcharges import is_church_member
 from erstatto.tax.tax_unit import TaxUnit, list_persons, list_tax_units
 from erstatto.tax.taxable_income import calculate_income_base
-from erstatto.tax.wage_lines import list_employments
+from erstatto.tax.wage_statements import list_employments
 from erstatto.tax.year_table import YEAR_TABLE
 
 FilingDutyReason = Literal[
@@ -59,7 +60,7 @@ def calculate_payroll_insurance_minimum(income: PersonIncome) -> int:
     return min(income.employment.wage_cents * law.PAYROLL_INSURANCE_PERCENT // 100, maximum_cents)
 
 
-def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
+def evaluate_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
     """§ 46 (2) EStG, for returns with wages."""
     parameters, persons = unit.parameters, list_persons(unit)
     employments = [employment for person in persons for employment in list_employments(person)]
@@ -68,7 +69,7 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
     wages_cents = [income.employment.wage_cents for income in unit.incomes]
     person_threshold_cents = parameters.tariff.basic_allowance_euro * 100 + law.SPECIAL_EXPENSE_ALLOWANCE_CENTS
     is_wage_high = sum(wages_cents) > len(persons) * person_threshold_cents + law.EMPLOYEE_ALLOWANCE_CENTS
-    other_cents = sum_income_beside_wage(unit.incomes, parameters.year)
+    other_cents = sum_non_wage_income(unit.incomes, parameters.year)
     refund_threshold_cents = parameters.health_refund_filing_threshold_cents
     if refund_threshold_cents is None:
         assumed_cents = sum(map(calculate_payroll_insurance_minimum, unit.incomes))
@@ -77,8 +78,8 @@ def list_wage_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
         refund_cents = sum((person.insurance or EMPTY_INSURANCE).health_refund_cents or 0 for person in persons)
         has_payroll_excess, has_refund = False, refund_cents > refund_threshold_cents
     return {
-        "otherIncome": other_cents > law.HARDSHIP_THRESHOLD_CENTS,  # no. 1
-        "wageReplacement": sum_progression_income(unit) > law.HARDSHIP_THRESHOLD_CENTS,  # no. 1
+        "otherIncome": other_cents > law.FILING_DUTY_THRESHOLD_CENTS,  # no. 1
+        "wageReplacement": sum_progression_income(unit) > law.FILING_DUTY_THRESHOLD_CENTS,  # no. 1
         "simultaneousEmployers": "VI" in tax_classes,  # no. 2
         "payrollInsuranceExcess": has_payroll_excess and is_wage_high,  # no. 3
         "healthRefund": has_refund and is_wage_high,  # no. 3
@@ -97,11 +98,11 @@ def has_foreign_account_income(capital: CapitalIncome) -> bool:
     return any(detail.key in FOREIGN_RECEIPT_KEYS and detail.amount_cents > 0 for detail in capital.details)
 
 
-def list_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
+def evaluate_unit_conditions(unit: TaxUnit) -> dict[FilingDutyReason, bool]:
     persons = list_persons(unit)
     conditions: dict[FilingDutyReason, bool]
     if any(income.employment.wage_cents for income in unit.incomes):
-        conditions = list_wage_conditions(unit)
+        conditions = evaluate_wage_conditions(unit)
     else:
         total_cents = sum_lines(calculate_income_base(unit, is_capital_in_tariff=False).details, TOTAL_INCOME_LINES)
         conditions = {
@@ -132,7 +133,7 @@ def list_filing_duty_reasons(
     """Spouses choose individual assessment only by filing, so their duty is that of the joint return."""
     household = (normalized_answers.household or Household()).model_copy(update={"assessment_type": "joint"})
     [unit] = list_tax_units(normalized_answers.model_copy(update={"household": household}), YEAR_TABLE[year])
-    reasons = [reason for reason, is_met in list_unit_conditions(unit).items() if is_met]
+    reasons = [reason for reason, is_met in evaluate_unit_conditions(unit).items() if is_met]
     if has_reduced_rate_severance(visible_answers, year):
         reasons.append("severanceTaxedAtReducedRate")
     return reasons

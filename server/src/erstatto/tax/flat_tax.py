@@ -2,9 +2,9 @@
 
 from erstatto.tax.answers.person import Person
 from erstatto.tax.capital import CapitalIncome
+from erstatto.tax.church_tax import count_taxed_church_months, get_church_tax_percent
 from erstatto.tax.explanation import Details, adjust_details, sum_details
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
-from erstatto.tax.surcharges import count_taxed_church_months, get_church_tax_percent
 from erstatto.tax.tax_unit import TaxUnit
 
 

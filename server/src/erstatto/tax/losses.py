@@ -3,13 +3,8 @@
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import PersonRole
 from erstatto.tax.answers.unanswered import EMPTY_LOSSES
-from erstatto.tax.explanation import (
-    Details,
-    LossBalances,
-    adjust_details,
-    itemize_amount,
-)
-from erstatto.tax.money import allocate_euros, calculate_percent_up, ceil_to_euro
+from erstatto.tax.explanation import Details, LossBalances, adjust_details, itemize_amount
+from erstatto.tax.money import allocate_euros, ceil_percent_to_euro, ceil_to_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
 
 
@@ -19,7 +14,7 @@ def calculate_loss(incomes_cents: list[int]) -> int:
 
 
 def itemize_loss_transfer(total_income_cents: int, loss_cents: int) -> Details:
-    """A negative total income leaves the year, so the remaining steps start from zero (BFH IX R 6/21)."""
+    """A negative total income is transferred to other years, so the remaining steps start from zero (BFH IX R 6/21)."""
     details = itemize_amount("lossTransfer", loss_cents)
     return adjust_details(details, max(0, -total_income_cents), "unusedRelief")
 
@@ -32,7 +27,7 @@ def itemize_loss_deduction(unit: TaxUnit, total_income_cents: int) -> Details:
     """The deduction is compulsory, and uses the loss up even where the income would have been tax-free."""
     income_cents = max(0, total_income_cents)
     unrestricted_cents = min(income_cents, law.UNRESTRICTED_LOSS_DEDUCTION_CENTS * len(unit.incomes))
-    excess_cents = calculate_percent_up(
+    excess_cents = ceil_percent_to_euro(
         income_cents - unrestricted_cents, unit.parameters.loss_deduction_excess_percent
     )
     carried_cents = sum(list_carried_losses(unit))
@@ -40,7 +35,7 @@ def itemize_loss_deduction(unit: TaxUnit, total_income_cents: int) -> Details:
     return adjust_details(details, min(carried_cents, unrestricted_cents + excess_cents), "remainingLoss")
 
 
-def list_remaining_losses(
+def calculate_remaining_losses(
     unit: TaxUnit, incomes_cents: list[int], deducted_cents: int
 ) -> dict[PersonRole, LossBalances]:
     """§ 62d EStDV: spouses share a new loss by their own losses, and a deduction by their balances."""

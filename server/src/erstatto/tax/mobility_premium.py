@@ -13,7 +13,9 @@ def calculate_eligible_allowance(income: PersonIncome, parameters: YearParameter
     """The allowance from the 21st kilometre, as far as the work expenses exceed the employee allowance."""
     person = income.person
     commutes = list_routes(person)
-    commute_cents = sum(calculate_far_distance_allowance(c.distance_km or 0, c.day_count or 0) for c in commutes)
+    commute_cents = sum(
+        calculate_far_distance_allowance(commute.distance_km or 0, commute.day_count or 0) for commute in commutes
+    )
     far_cents = min(commute_cents, sum_details(itemize_commutes(person, parameters)))
     second_home = person.double_household or DoubleHousehold()
     if second_home.has_main_household is not False:
@@ -25,7 +27,8 @@ def itemize_mobility_premium(unit: TaxUnit, taxable_income_cents: int) -> Detail
     shortfall_cents = unit.parameters.tariff.basic_allowance_euro * 100 * len(unit.incomes) - taxable_income_cents
     if shortfall_cents <= 0:
         return []
-    base_cents = min(shortfall_cents, sum(calculate_eligible_allowance(i, unit.parameters) for i in unit.incomes))
+    eligible_cents = sum(calculate_eligible_allowance(income, unit.parameters) for income in unit.incomes)
+    base_cents = min(shortfall_cents, eligible_cents)
     premium_cents = base_cents * law.MOBILITY_PREMIUM_PERCENT // 100
     if premium_cents < law.MOBILITY_PREMIUM_MINIMUM_CENTS:
         return []

@@ -18,7 +18,7 @@ def sum_cents(*amounts_cents: int | None) -> int:
     return sum(filter(None, amounts_cents))
 
 
-def calculate_percent_up(cents: int, percent: int) -> int:
+def ceil_percent_to_euro(cents: int, percent: int) -> int:
     """Return percent of cents, rounded up to whole euros."""
     return ceil_to_euro(ceil_divide(cents * percent, 100))
 

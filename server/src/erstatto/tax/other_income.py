@@ -1,4 +1,4 @@
-"""Crypto sales (§ 23 EStG), occasional services (§ 22 no. 3) and part-time work for charities (§ 3 nos. 26, 26a)."""
+"""Sonstige Einkünfte: crypto sales (§ 23 EStG) and occasional services (§ 22 no. 3 EStG)."""
 
 from dataclasses import dataclass
 
@@ -12,7 +12,6 @@ from erstatto.tax.explanation import (
     adjust_details,
     create_detail,
     drop_zero_details,
-    itemize_amount,
     sum_details,
 )
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
@@ -29,10 +28,11 @@ class RestrictedIncome:
 
 def is_within_holding_period(sale: CryptoSale) -> bool:
     """A sale on the anniversary of the purchase is still taxable, whatever the number of days is."""
-    bought, sold = sale.purchase_date, sale.sale_date
-    if bought is None or sold is None:
+    purchase_date, sale_date = sale.purchase_date, sale.sale_date
+    if purchase_date is None or sale_date is None:
         return True
-    return (sold.year, sold.month, sold.day) <= (bought.year + 1, bought.month, bought.day)
+    anniversary = (purchase_date.year + 1, purchase_date.month, purchase_date.day)
+    return (sale_date.year, sale_date.month, sale_date.day) <= anniversary
 
 
 def itemize_crypto_sale(sale: CryptoSale) -> EstimateDetail:
@@ -78,35 +78,11 @@ def calculate_crypto_income(person: Person, parameters: YearParameters) -> Restr
 
 def calculate_service_income(person: Person) -> RestrictedIncome:
     """Staking rewards share the threshold with all other occasional services."""
-    side = person.side_income or EMPTY_SIDE_INCOME
+    side_income = person.side_income or EMPTY_SIDE_INCOME
     details = [
-        create_detail("services", floor_to_euro(side.service_income_cents or 0)),
+        create_detail("services", floor_to_euro(side_income.service_income_cents or 0)),
         create_detail("staking", floor_to_euro((person.crypto or EMPTY_CRYPTO).staking_cents or 0)),
-        create_detail("serviceExpenses", -ceil_to_euro(side.service_expense_cents or 0)),
+        create_detail("serviceExpenses", -ceil_to_euro(side_income.service_expense_cents or 0)),
     ]
     carried_loss_cents = (person.carried_losses or EMPTY_LOSSES).service_cents or 0
     return restrict_income(drop_zero_details(details), law.SERVICE_THRESHOLD_CENTS, carried_loss_cents)
-
-
-def itemize_charity_work(
-    key: str, receipt_cents: int | None, expense_cents: int | None, allowance_cents: int
-) -> Details:
-    """Expenses count only as far as they exceed the tax-free amount. No loss is claimed."""
-    details = itemize_amount(key, floor_to_euro(receipt_cents or 0))
-    income_cents = sum_details(details)
-    details = adjust_details(
-        details, max(0, income_cents - allowance_cents), "charityAllowance", {"allowanceCents": allowance_cents}
-    )
-    deductible_cents = max(allowance_cents, ceil_to_euro(expense_cents or 0))
-    return adjust_details(details, max(0, income_cents - deductible_cents), "charityExpenses")
-
-
-def itemize_charity_income(person: Person, parameters: YearParameters) -> Details:
-    side = person.side_income
-    if side is None:
-        return []
-    return itemize_charity_work(
-        "instructor", side.instructor_income_cents, side.instructor_expense_cents, parameters.instructor_allowance_cents
-    ) + itemize_charity_work(
-        "volunteer", side.volunteer_income_cents, side.volunteer_expense_cents, parameters.volunteer_allowance_cents
-    )

@@ -16,12 +16,12 @@ from erstatto.tax.explanation import (
     drop_zero_details,
     sum_details,
 )
-from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
+from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.tax_unit import TaxUnit, calculate_child_cost_share, list_persons
-from erstatto.tax.wage_lines import list_employments, sum_statement_lines
+from erstatto.tax.wage_statements import list_employments, sum_total_wage, sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
-HEALTH_SUBSIDY_LINES = ("statutory_health_subsidy_cents", "private_health_subsidy_cents")
+SUBSIDIZED_HEALTH_LINES = ("health_insurance_cents", "statutory_health_subsidy_cents", "private_health_subsidy_cents")
 
 
 @dataclass(frozen=True)
@@ -36,18 +36,18 @@ class Contributions:
     maximum_cents: int
 
 
-def sum_paid(person: Person, *field_names: str) -> int:
-    return sum(ceil_to_euro(sum_statement_lines(person, name)) for name in field_names)
+def sum_paid_lines(person: Person, *field_names: str) -> int:
+    return sum(ceil_to_euro(sum_wage_statement_lines(person, name)) for name in field_names)
 
 
-def sum_received(person: Person, *field_names: str) -> int:
-    return sum(floor_to_euro(sum_statement_lines(person, name)) for name in field_names)
+def sum_received_lines(person: Person, *field_names: str) -> int:
+    return sum(floor_to_euro(sum_wage_statement_lines(person, name)) for name in field_names)
 
 
 def calculate_pension_maximum(person: Person, parameters: YearParameters) -> int:
     """§ 10 (3) EStG: a civil servant's maximum is reduced by the contribution that the pay would have borne."""
     pay_cents = sum(
-        sum_cents(e.gross_wage_cents, e.severance_pay_cents) for e in list_employments(person) if e.is_civil_servant
+        sum_total_wage(employment) for employment in list_employments(person) if employment.is_civil_servant
     )
     base_cents = min(pay_cents, parameters.civil_servant_ceiling_cents)
     reduction_cents = floor_to_euro(base_cents * law.PENSION_CONTRIBUTION_BASIS_POINTS // 10_000)
@@ -59,10 +59,10 @@ def itemize_pension(persons: list[Person], parameters: YearParameters) -> Detail
     payroll_cents = direct_cents = employer_cents = maximum_cents = 0
     for person in persons:
         insurance = person.insurance or EMPTY_INSURANCE
-        payroll_cents += sum_paid(person, "pension_employee_cents", "professional_pension_employee_cents")
+        payroll_cents += sum_paid_lines(person, "pension_employee_cents", "professional_pension_employee_cents")
         direct_cents += ceil_to_euro(insurance.basic_pension_cents or 0)
         direct_cents += ceil_to_euro(insurance.voluntary_pension_cents or 0)
-        employer_cents += sum_received(person, "pension_employer_cents", "professional_pension_employer_cents")
+        employer_cents += sum_received_lines(person, "pension_employer_cents", "professional_pension_employer_cents")
         maximum_cents += calculate_pension_maximum(person, parameters)
     deductible_cents = max(0, min(payroll_cents + direct_cents, maximum_cents - employer_cents))
     details = drop_zero_details([create_detail("pension", payroll_cents), create_detail("ownPension", direct_cents)])
@@ -75,7 +75,7 @@ def get_insurance_maximum(person: Person) -> int:
     is_subsidized = (
         not insurance.basic_health_cents
         or insurance.health_insurance_type == "privateWithAid"
-        or sum_statement_lines(person, "health_insurance_cents", *HEALTH_SUBSIDY_LINES) > 0
+        or sum_wage_statement_lines(person, *SUBSIDIZED_HEALTH_LINES) > 0
         or any(employment.is_civil_servant for employment in list_employments(person))
     )
     return law.SUBSIDIZED_INSURANCE_MAXIMUM_CENTS if is_subsidized else law.INSURANCE_MAXIMUM_CENTS
@@ -85,26 +85,27 @@ def calculate_contributions(person: Person) -> Contributions:
     insurance = person.insurance or EMPTY_INSURANCE
     direct_cents = ceil_to_euro(insurance.basic_health_cents or 0)
     refund_cents = floor_to_euro(insurance.health_refund_cents or 0)
-    payroll_cents = sum_paid(person, "health_insurance_cents") - sum_received(person, "statutory_health_subsidy_cents")
-    health_cents = max(0, payroll_cents + direct_cents - sum_received(person, "private_health_subsidy_cents"))
+    payroll_cents = sum_paid_lines(person, "health_insurance_cents")
+    payroll_cents -= sum_received_lines(person, "statutory_health_subsidy_cents")
+    health_cents = max(0, payroll_cents + direct_cents - sum_received_lines(person, "private_health_subsidy_cents"))
     with_sick_pay_cents = payroll_cents
     if insurance.health_insurance_type == "statutoryWithSickPay":
         with_sick_pay_cents += direct_cents
     with_sick_pay_cents = max(0, min(with_sick_pay_cents, health_cents - refund_cents))
-    care_cents = sum_paid(person, "care_insurance_cents") + ceil_to_euro(insurance.care_cents or 0)
+    care_cents = sum_paid_lines(person, "care_insurance_cents") + ceil_to_euro(insurance.care_cents or 0)
+    unemployment_cents = sum_paid_lines(person, "unemployment_insurance_cents")
     return Contributions(
         health_cents=health_cents,
         refund_cents=refund_cents,
         sick_pay_reduction_cents=floor_to_euro(with_sick_pay_cents * law.SICK_PAY_REDUCTION_PERCENT // 100),
-        care_cents=max(0, care_cents - sum_received(person, "care_subsidy_cents")),
-        other_cents=sum_paid(person, "unemployment_insurance_cents")
-        + ceil_to_euro(insurance.other_insurance_cents or 0),
+        care_cents=max(0, care_cents - sum_received_lines(person, "care_subsidy_cents")),
+        other_cents=unemployment_cents + ceil_to_euro(insurance.other_insurance_cents or 0),
         maximum_cents=get_insurance_maximum(person),
     )
 
 
 def itemize_insurance(unit: TaxUnit) -> tuple[Details, int]:
-    """§ 10 (4) EStG: basic cover has no cap, and other insurance fills what it leaves of the cap.
+    """§ 10 (4) EStG: basic cover has no cap, and other insurance counts up to the cap less the basic cover.
 
     Also return the part of the refunds that exceeds the basic premiums, § 10 (4b) EStG.
     """

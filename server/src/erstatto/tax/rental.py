@@ -3,6 +3,7 @@
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.income import Rental
 from erstatto.tax.answers.person import Person
+from erstatto.tax.dates import count_months_from_year_start, count_months_within_year
 from erstatto.tax.explanation import (
     Details,
     DetailValues,
@@ -22,7 +23,9 @@ def is_repair_capitalized(rental: Rental, year: int) -> bool:
     """
     if rental.purchase_date is None or not rental.building_cost_cents or year - rental.purchase_date.year > 3:
         return False
-    limit_cents = rental.building_cost_cents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.VAT_PERCENT) // 10_000
+    limit_cents = (
+        rental.building_cost_cents * law.ACQUISITION_REPAIR_PERCENT * (100 + law.STANDARD_VAT_PERCENT) // 10_000
+    )
     return (rental.repair_cents or 0) > limit_cents
 
 
@@ -30,22 +33,24 @@ def itemize_building_depreciation(rental: Rental, base_cents: int, year: int) ->
     """§ 7 (4) EStG: straight-line from the purchase or the later completion, until the cost is used up."""
     if rental.purchase_date is None or rental.completion_year is None:
         return [create_detail("knownDepreciation", -ceil_to_euro(rental.depreciation_cents or 0))]
-    basis_points = next(rate for since, rate in law.BUILDING_DEPRECIATION_RATES if rental.completion_year >= since)
-    purchase_index = (rental.purchase_date.year - year) * 12 + rental.purchase_date.month - 1
+    basis_points = next(
+        rate for first_year, rate in law.BUILDING_DEPRECIATION_RATES if rental.completion_year >= first_year
+    )
+    purchase_index = count_months_from_year_start(rental.purchase_date, year)
     start_index = max(purchase_index, (rental.completion_year - year) * 12)
-    month_count = max(0, min(12, start_index + 12 * 10_000 // basis_points) - max(0, start_index))
+    month_count = count_months_within_year(start_index, 12 * 10_000 // basis_points)
     amount_cents = ceil_to_euro(ceil_divide(base_cents * basis_points * month_count, 12 * 10_000))
     values: DetailValues = {"baseCents": base_cents, "basisPoints": basis_points, "monthCount": month_count}
     return [create_detail("buildingDepreciation", -amount_cents, values)]
 
 
-def calculate_cut_basis_points(receipt_cents: int, market_cents: int) -> int:
-    """Anlage V takes the cut for a low rent as a percentage with two decimals."""
+def calculate_reduction_basis_points(receipt_cents: int, market_cents: int) -> int:
+    """Anlage V takes the reduction for a low rent as a percentage with two decimals."""
     return ceil_divide((market_cents - receipt_cents) * 10_000, market_cents)
 
 
 def itemize_rental_expenses(rental: Rental, receipt_cents: int, year: int) -> Details:
-    """The amounts are negative. § 21 (2) EStG cuts them in proportion if the rent is well below the market rent."""
+    """The amounts are negative. § 21 (2) EStG reduces them in proportion if the rent is well below the market rent."""
     repair_cents = rental.repair_cents or 0
     capitalized_cents = repair_cents if is_repair_capitalized(rental, year) else 0
     details = drop_zero_details(
@@ -61,8 +66,8 @@ def itemize_rental_expenses(rental: Rental, receipt_cents: int, year: int) -> De
     required_percent = law.FORECAST_RENT_PERCENT if rental.expects_surplus else law.FULL_DEDUCTION_RENT_PERCENT
     if receipt_cents * 100 >= market_cents * required_percent:
         return details
-    kept_basis_points = 10_000 - calculate_cut_basis_points(receipt_cents, market_cents)
-    deductible_cents = floor_to_euro(sum_details(details) * kept_basis_points // 10_000)
+    deductible_basis_points = 10_000 - calculate_reduction_basis_points(receipt_cents, market_cents)
+    deductible_cents = floor_to_euro(sum_details(details) * deductible_basis_points // 10_000)
     return adjust_details(details, deductible_cents, "reducedRent", {"percent": receipt_cents * 100 // market_cents})
 
 

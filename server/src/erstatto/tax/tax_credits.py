@@ -2,26 +2,23 @@
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.business import calculate_creditable_trade_tax, list_trades
-from erstatto.tax.explanation import (
-    Details,
-    DetailValues,
-    adjust_details,
-    create_detail,
-    itemize_amount,
-    sum_details,
-)
-from erstatto.tax.money import calculate_percent_up, ceil_divide, ceil_to_euro
-from erstatto.tax.special_expenses import split_party_donations
+from erstatto.tax.donations import split_party_donations
+from erstatto.tax.explanation import Details, DetailValues, adjust_details, create_detail, itemize_amount, sum_details
+from erstatto.tax.money import ceil_percent_to_euro, ceil_to_euro
 from erstatto.tax.tax_unit import TaxUnit, calculate_cost_share, list_persons
 from erstatto.tax.taxable_income import IncomeBase
 
 
 def itemize_trade_tax_credit(unit: TaxUnit, base: IncomeBase, tax_cents: int) -> Details:
     """§ 35 EStG: at most the part of tax_cents that falls on the positive trade income."""
-    creditable_cents = sum(calculate_creditable_trade_tax(t) for p in list_persons(unit) for t in list_trades(p))
+    creditable_cents = sum(
+        calculate_creditable_trade_tax(trade) for person in list_persons(unit) for trade in list_trades(person)
+    )
     if creditable_cents == 0:
         return []
-    amounts_cents = [cents for i in unit.incomes for cents in (i.employment.income_cents, *i.non_wage_amounts_cents)]
+    amounts_cents = [
+        cents for income in unit.incomes for cents in (income.employment.income_cents, *income.non_wage_amounts_cents)
+    ]
     positive_cents = sum(max(0, cents) for cents in amounts_cents + base.capital_amounts_cents)
     trade_cents = sum(max(0, income.trade_cents) for income in unit.incomes)
     maximum_cents = ceil_to_euro(tax_cents * trade_cents // positive_cents) if trade_cents else 0
@@ -40,7 +37,7 @@ def itemize_household_credits(unit: TaxUnit) -> Details:
     details = []
     for key, paid_cents, maximum_cents in rows:
         if paid_cents:
-            cents = calculate_percent_up(calculate_cost_share(unit, paid_cents, percent), law.HOUSEHOLD_CREDIT_PERCENT)
+            cents = ceil_percent_to_euro(calculate_cost_share(unit, paid_cents, percent), law.HOUSEHOLD_CREDIT_PERCENT)
             cents = min(cents, calculate_cost_share(unit, maximum_cents, percent))
             values: DetailValues = {"paidCents": paid_cents, "maximumCents": maximum_cents}
             details.append(create_detail(key, cents, values))
@@ -55,7 +52,7 @@ def itemize_tax_credits(
     details = [
         *itemize_amount("foreignTaxCredit", foreign_credit_cents),
         *(itemize_trade_tax_credit(unit, base, tariff_tax_cents - foreign_credit_cents) if has_trade_credit else []),
-        *itemize_amount("partyCredit", ceil_to_euro(ceil_divide(party_cents, 2))),
+        *itemize_amount("partyCredit", ceil_percent_to_euro(party_cents, law.PARTY_CREDIT_PERCENT)),
         *itemize_household_credits(unit),
     ]
     return adjust_details(details, min(sum_details(details), tariff_tax_cents), "creditsAboveTax")

@@ -22,7 +22,7 @@ class TaxUnit:
     capital_incomes: list[CapitalIncome]
     child_claims: list[ChildClaim]
     deductions: Deductions
-    advance_payments: AdvanceTaxPayments
+    advance_tax_payments: AdvanceTaxPayments
     shares: TaxpayerShares
     has_splitting: bool
     # The spouse whose individual assessment this is.
@@ -85,7 +85,7 @@ def list_tax_units(answers: Answers, parameters: YearParameters) -> list[TaxUnit
             capital_incomes=calculate_capital_incomes([income.person for income in incomes], parameters),
             child_claims=list_child_claims(children, household, [income.role for income in incomes], parameters),
             deductions=answers.deductions or Deductions(),
-            advance_payments=answers.advance_tax_payments or AdvanceTaxPayments(),
+            advance_tax_payments=answers.advance_tax_payments or AdvanceTaxPayments(),
             shares=answers.taxpayer_shares or TaxpayerShares(),
             has_splitting=len(incomes) == 2 or has_widowed_splitting(household, parameters.year),
             individual_role=individual_role,

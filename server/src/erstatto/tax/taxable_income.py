@@ -2,35 +2,28 @@
 
 from dataclasses import dataclass
 
-from erstatto.tax.children import itemize_single_parent_relief
-from erstatto.tax.explanation import (
-    Details,
-    DetailsByLine,
-    create_detail,
-    drop_zero_details,
-    itemize_amount,
-    join_details,
-    sum_details,
-)
+from erstatto.tax.explanation import Details, DetailsByLine, create_detail, drop_zero_details, join_details, sum_details
 from erstatto.tax.extraordinary_burdens import itemize_extraordinary_burdens
+from erstatto.tax.hardship_adjustment import itemize_hardship_adjustment
 from erstatto.tax.lines import TAXABLE_INCOME_LINES, TOTAL_INCOME_LINES, sum_lines
 from erstatto.tax.losses import calculate_loss, itemize_loss_deduction, itemize_loss_transfer
-from erstatto.tax.person_income import calculate_old_age_relief, itemize_hardship_adjustment, sum_income
+from erstatto.tax.old_age_relief import itemize_old_age_relief
+from erstatto.tax.person_income import sum_income
 from erstatto.tax.provision_expenses import itemize_insurance, itemize_pension
+from erstatto.tax.single_parent_relief import itemize_single_parent_relief
 from erstatto.tax.special_expenses import itemize_special_expenses
 from erstatto.tax.tax_unit import TaxUnit, itemize_by_person, list_persons
 
 
 @dataclass(frozen=True)
 class IncomeBase:
-    """income_cents is negative if the deductions exceed the income."""
-
     details: DetailsByLine
     is_capital_in_tariff: bool
     # Per person: the capital income that falls under the tariff, and the sum of all such incomes.
     capital_amounts_cents: list[int]
     incomes_cents: list[int]
-    income_cents: int
+    # Before Riester and child allowances. Negative if the deductions exceed the income.
+    preliminary_income_cents: int
 
 
 def itemize_capital_income(unit: TaxUnit) -> Details:
@@ -38,19 +31,13 @@ def itemize_capital_income(unit: TaxUnit) -> Details:
     return join_details({income.role: capital.details for income, capital in pairs})
 
 
-def itemize_old_age_relief(unit: TaxUnit, capital_amounts_cents: list[int]) -> Details:
-    details_by_role = {}
-    for income, capital_cents in zip(unit.incomes, capital_amounts_cents, strict=True):
-        cents = calculate_old_age_relief(
-            income, sum(income.non_wage_amounts_cents) + capital_cents, unit.parameters.year
-        )
-        details_by_role[income.role] = itemize_amount("oldAgeRelief", cents)
-    return join_details(details_by_role)
-
-
 def calculate_income_base(unit: TaxUnit, is_capital_in_tariff: bool) -> IncomeBase:
-    capital_amounts_cents = [sum_details(c.details) if is_capital_in_tariff else 0 for c in unit.capital_incomes]
-    incomes_cents = [sum_income(i) + cents for i, cents in zip(unit.incomes, capital_amounts_cents, strict=True)]
+    capital_amounts_cents = [
+        sum_details(capital.details) if is_capital_in_tariff else 0 for capital in unit.capital_incomes
+    ]
+    incomes_cents = [
+        sum_income(income) + cents for income, cents in zip(unit.incomes, capital_amounts_cents, strict=True)
+    ]
     details: DetailsByLine = {
         "grossIncome": itemize_by_person(unit, lambda income: income.employment.wage_details),
         "workExpenses": itemize_by_person(unit, lambda income: income.employment.work_expense_details),
@@ -79,5 +66,5 @@ def calculate_income_base(unit: TaxUnit, is_capital_in_tariff: bool) -> IncomeBa
         "excessRefund": drop_zero_details(excess_details),
         "hardshipAdjustment": itemize_hardship_adjustment(unit.incomes, unit.parameters.year),
     }
-    income_cents = sum_lines(details, TAXABLE_INCOME_LINES)
-    return IncomeBase(details, is_capital_in_tariff, capital_amounts_cents, incomes_cents, income_cents)
+    preliminary_income_cents = sum_lines(details, TAXABLE_INCOME_LINES)
+    return IncomeBase(details, is_capital_in_tariff, capital_amounts_cents, incomes_cents, preliminary_income_cents)

@@ -14,7 +14,7 @@ from erstatto.tax.explanation import (
     subtract_from_details,
 )
 from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 
@@ -30,7 +30,7 @@ def itemize_trip_meals(trips: BusinessTrips, person: Person) -> Details:
     breakfast_cents = (trips.breakfast_count or 0) * law.BREAKFAST_REDUCTION_CENTS
     meal_cents = (trips.meal_count or 0) * law.MEAL_REDUCTION_CENTS
     details = subtract_from_details(details, floor_to_euro(breakfast_cents + meal_cents), "providedMeals")
-    subsidy_cents = sum_statement_lines(person, "meal_subsidy_cents")
+    subsidy_cents = sum_wage_statement_lines(person, "meal_subsidy_cents")
     return subtract_from_details(details, floor_to_euro(subsidy_cents), "mealSubsidy")
 
 
@@ -50,9 +50,9 @@ def itemize_business_trips(person: Person, parameters: YearParameters) -> Detail
     return subtract_from_details(details, floor_to_euro(trips.reimbursed_cents or 0), "tripReimbursement")
 
 
-def count_second_home_months(household: DoubleHousehold, year: int) -> int:
+def count_second_home_months(second_home: DoubleHousehold, year: int) -> int:
     """The cap counts each calendar month that the dates reach into."""
-    month_count, start_date, end_date = household.month_count or 12, household.start_date, household.end_date
+    month_count, start_date, end_date = second_home.month_count or 12, second_home.start_date, second_home.end_date
     if start_date is None or end_date is None:
         return month_count
     first_month = start_date.month if start_date.year == year else 1
@@ -60,20 +60,20 @@ def count_second_home_months(household: DoubleHousehold, year: int) -> int:
 
 
 def itemize_double_household(person: Person, parameters: YearParameters) -> Details:
-    household = person.double_household
-    if household is None or household.has_main_household is False:
+    second_home = person.double_household
+    if second_home is None or second_home.has_main_household is False:
         return []
-    distance_km, trip_count = household.distance_km or 0, household.trip_count or 0
+    distance_km, trip_count = second_home.distance_km or 0, second_home.trip_count or 0
     trip_cents = ceil_to_euro(calculate_distance_allowance(distance_km, trip_count, parameters))
-    lodging = create_detail("secondHome", ceil_to_euro(household.lodging_cents or 0))
-    maximum_cents = count_second_home_months(household, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS
+    lodging = create_detail("secondHome", ceil_to_euro(second_home.lodging_cents or 0))
+    maximum_cents = count_second_home_months(second_home, parameters.year) * law.SECOND_HOME_MONTH_MAXIMUM_CENTS
     details = [
         *cap_details([lodging], maximum_cents, "secondHomeCap"),
-        create_detail("secondHomeFurniture", ceil_to_euro(household.furniture_cents or 0)),
+        create_detail("secondHomeFurniture", ceil_to_euro(second_home.furniture_cents or 0)),
         create_detail("tripsHome", trip_cents, {"distanceKm": distance_km, "tripCount": trip_count}),
-        *itemize_per_diems(household.travel_day_count or 0, household.full_day_count or 0),
+        *itemize_per_diems(second_home.travel_day_count or 0, second_home.full_day_count or 0),
     ]
-    subsidy_cents = floor_to_euro(sum_statement_lines(person, "double_household_subsidy_cents"))
+    subsidy_cents = floor_to_euro(sum_wage_statement_lines(person, "double_household_subsidy_cents"))
     return subtract_from_details(drop_zero_details(details), subsidy_cents, "doubleHouseholdSubsidy")
 
 

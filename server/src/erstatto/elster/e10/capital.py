@@ -7,9 +7,9 @@ from erstatto.elster.entries import create_cents, create_euros, create_yes
 from erstatto.elster.nodes import Block, create_block
 from erstatto.tax.answers.income import Capital
 from erstatto.tax.capital import CapitalReceipts, calculate_capital_receipts
+from erstatto.tax.church_tax import count_church_months
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.surcharges import count_church_months
 
 BROKER_GAIN_KEYS = ("brokerInterest", "brokerDividends", "brokerShareGains", "brokerOtherGains")
 

@@ -10,7 +10,7 @@ from erstatto.elster.e10.tax_ids import find_duplicate_tax_id
 from erstatto.elster.entries import create_cross
 from erstatto.elster.nodes import Block, create_block
 from erstatto.tax.explanation import sum_details
-from erstatto.tax.losses import list_remaining_losses
+from erstatto.tax.losses import calculate_remaining_losses
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.person_income import PersonIncome
 
@@ -18,7 +18,7 @@ from erstatto.tax.person_income import PersonIncome
 def has_remaining_loss(context: ReturnContext) -> bool:
     assessment = context.assessment
     deducted_cents = sum_details(assessment.details["lossDeduction"])
-    balances_by_role = list_remaining_losses(context.unit, assessment.base.incomes_cents, deducted_cents)
+    balances_by_role = calculate_remaining_losses(context.unit, assessment.base.incomes_cents, deducted_cents)
     return any(any(balances.model_dump().values()) for balances in balances_by_role.values())
 
 

@@ -14,7 +14,7 @@ from erstatto.elster.entries import (
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.household import Address, SupportedPerson
-from erstatto.tax.extraordinary_burdens import calculate_maintenance_payment
+from erstatto.tax.maintenance import calculate_maintenance_payment
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.tax_unit import calculate_cost_share
 

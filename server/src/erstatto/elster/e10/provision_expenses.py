@@ -9,8 +9,8 @@ from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Insurance, Person
 from erstatto.tax.money import ceil_to_euro, floor_to_euro
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.provision_expenses import get_insurance_maximum, sum_paid, sum_received
-from erstatto.tax.wage_lines import list_employments
+from erstatto.tax.provision_expenses import get_insurance_maximum, sum_paid_lines, sum_received_lines
+from erstatto.tax.wage_statements import list_employments
 
 PRIVATE_TYPES = ("private", "privateWithAid")
 STATUTORY_TYPES = ("statutoryWithSickPay", "statutoryWithoutSickPay")
@@ -26,8 +26,8 @@ def get_insurance(person: Person) -> Insurance:
 def create_pension_block(context: ReturnContext, income: PersonIncome) -> Block | None:
     """The employee's and the employer's share are required together."""
     role, person, insurance = income.role, income.person, get_insurance(income.person)
-    employee_cents = sum_paid(person, "pension_employee_cents", "professional_pension_employee_cents")
-    employer_cents = sum_received(person, "pension_employer_cents", "professional_pension_employer_cents")
+    employee_cents = sum_paid_lines(person, "pension_employee_cents", "professional_pension_employee_cents")
+    employer_cents = sum_received_lines(person, "pension_employer_cents", "professional_pension_employer_cents")
     has_payroll_shares = bool(employee_cents or employer_cents)
     return create_block(
         "AVor",
@@ -65,14 +65,16 @@ def create_self_paid_block(income: PersonIncome) -> Block | None:
 
 
 def create_statutory_health_block(context: ReturnContext, income: PersonIncome) -> Block | None:
-    health_cents = sum_paid(income.person, "health_insurance_cents")
+    health_cents = sum_paid_lines(income.person, "health_insurance_cents")
     return create_block(
         "Beitr_g_KV_PV_Inl",
         context.create_person_index(income.role),
         create_block(
             "AN",
             create_euros("E2001203", health_cents),
-            create_euros("E2001505", sum_paid(income.person, "care_insurance_cents"), keeps_zero=bool(health_cents)),
+            create_euros(
+                "E2001505", sum_paid_lines(income.person, "care_insurance_cents"), keeps_zero=bool(health_cents)
+            ),
             answer_path=f"{income.role}.employments",
         ),
         create_self_paid_block(income),
@@ -96,14 +98,14 @@ def create_private_health_block(context: ReturnContext, income: PersonIncome) ->
 def create_subsidy_block(context: ReturnContext, income: PersonIncome) -> Node | None:
     """Each subsidy requires the premium that it reduces, and those for health and care are required together."""
     role, person = income.role, income.person
-    statutory_cents = sum_received(person, "statutory_health_subsidy_cents")
-    private_cents = sum_received(person, "private_health_subsidy_cents")
-    care_cents = sum_received(person, "care_subsidy_cents")
+    statutory_cents = sum_received_lines(person, "statutory_health_subsidy_cents")
+    private_cents = sum_received_lines(person, "private_health_subsidy_cents")
+    care_cents = sum_received_lines(person, "care_subsidy_cents")
     if not (statutory_cents or private_cents or care_cents):
         return None
     insurance_type = get_insurance(person).health_insurance_type
     is_private = insurance_type in PRIVATE_TYPES
-    is_statutory = insurance_type in STATUTORY_TYPES or sum_paid(person, "health_insurance_cents") > 0
+    is_statutory = insurance_type in STATUTORY_TYPES or sum_paid_lines(person, "health_insurance_cents") > 0
     if (statutory_cents and not is_statutory) or (private_cents and not is_private) or not (is_statutory or is_private):
         return FilingProblem("subsidyWithoutPremium", f"{role}.insurance.healthInsuranceType")
     is_care_only = not (statutory_cents or private_cents)
@@ -123,7 +125,7 @@ def create_other_insurance_block(context: ReturnContext) -> Block | None:
         create_block(
             "Pers",
             context.create_person_index(income.role),
-            create_euros("E2004403", sum_paid(income.person, "unemployment_insurance_cents")),
+            create_euros("E2004403", sum_paid_lines(income.person, "unemployment_insurance_cents")),
             answer_path=f"{income.role}.employments",
         )
         for income in incomes

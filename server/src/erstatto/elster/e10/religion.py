@@ -4,8 +4,8 @@ from erstatto.elster.e10.context import ReturnContext
 from erstatto.elster.entries import create_option
 from erstatto.elster.nodes import Block, Entry, create_block
 from erstatto.tax.answers.person import Person
+from erstatto.tax.church_tax import count_church_months
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.surcharges import count_church_months
 
 # By religion, or by taxing_community where there is one.
 RELIGION_CODES = {

@@ -16,7 +16,7 @@ from erstatto.elster.entries import (
 from erstatto.elster.nodes import Block, Entry, create_block
 from erstatto.tax.explanation import Details, EstimateDetail, sum_details
 from erstatto.tax.money import ceil_divide
-from erstatto.tax.rental import calculate_cut_basis_points, calculate_partner_share, itemize_rental
+from erstatto.tax.rental import calculate_partner_share, calculate_reduction_basis_points, itemize_rental
 
 STRAIGHT_LINE_CODE = "1"
 AS_EXPLAINED_CODE = "2"
@@ -129,7 +129,7 @@ def create_result_block(context: ReturnContext, item: RentalItem, details: Detai
 
 
 def create_low_rent_block(item: RentalItem, receipt_cents: int) -> Block | None:
-    basis_points = calculate_cut_basis_points(receipt_cents, item.rental.market_rent_cents or 0)
+    basis_points = calculate_reduction_basis_points(receipt_cents, item.rental.market_rent_cents or 0)
     return create_block(
         "Verbilligt", create_percent("E0708601", basis_points), answer_path=f"{item.answer_path}.marketRentCents"
     )

@@ -8,7 +8,7 @@ from erstatto.tax.answers.person import Person, Riester
 from erstatto.tax.money import floor_to_euro
 from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.riester import calculate_riester_claim, get_indirect_contract
-from erstatto.tax.wage_lines import list_employments
+from erstatto.tax.wage_statements import list_employments
 
 INDIRECT_CODE = "2"
 # Each row has a block's name and its identifiers for the children of persons A and B.

@@ -9,8 +9,8 @@ from erstatto.elster.e10.item_rows import ItemRow, create_itemized_block, list_r
 from erstatto.elster.entries import create_description, create_euros
 from erstatto.elster.nodes import Block, create_block
 from erstatto.tax.answers.income import SideIncome
+from erstatto.tax.charity_work import itemize_charity_work
 from erstatto.tax.explanation import sum_details
-from erstatto.tax.other_income import itemize_charity_work
 from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.year_table import YearParameters
 

@@ -5,10 +5,11 @@ from erstatto.elster.e10.employment.expenses import EDUCATION_LABELS
 from erstatto.elster.e10.item_rows import ItemRow, create_sum_block, list_row_blocks
 from erstatto.elster.entries import create_euros
 from erstatto.elster.nodes import Block, create_block
+from erstatto.tax.donations import sum_business_revenue
 from erstatto.tax.education import itemize_education_costs
 from erstatto.tax.money import floor_to_euro
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.special_expenses import calculate_church_tax_flows, sum_business_revenue
+from erstatto.tax.special_expenses import calculate_church_tax_flows
 from erstatto.tax.tax_unit import TaxUnit, calculate_cost_share
 
 # Days of study at home have a field of their own in Anlage N only.

@@ -60,7 +60,7 @@ def create_expense_pages(expense: str) -> list[Page]:
         create_page(
             "equipmentKind",
             create_field(kind, "choice"),
-            when=[is_equipment, require_above(f"{expense}.amountCents", law.LOW_VALUE_ASSET_LIMIT_CENTS)],
+            when=[is_equipment, require_above(f"{expense}.amountCents", law.LOW_VALUE_GROSS_LIMIT_CENTS)],
         ),
         create_page(
             "depreciation",

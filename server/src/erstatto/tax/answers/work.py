@@ -9,7 +9,7 @@ from erstatto.tax.answers.value_types import Cents, DayCount, DistanceKm, MonthC
 from erstatto.tax.answers.work_abroad import Secondment
 from erstatto.tax.camel_model import CamelModel
 
-StatementLine = Literal[
+WageStatementLine = Literal[
     "spouseChurchTax",
     "pensionPayments",
     "severance",
@@ -29,7 +29,7 @@ class Employment(CamelModel):
     source: Literal["wageStatement", "payslip"] | None = None
     tax_class: Literal["I", "II", "III", "IV", "IVWithFactor", "V", "VI"] | None = None
     is_civil_servant: StrictBool | None = None  # or otherwise earning a pension without contributions
-    further_lines: Options[StatementLine] | None = None
+    further_lines: Options[WageStatementLine] | None = None
     printed_gross_wage_cents: Cents | None = None  # 3, which includes line 10 from 2025
     gross_wage_cents: Cents | None = None  # derived from line 3; excludes severance_pay_cents in every year
     wage_tax_cents: Cents | None = None  # 4

@@ -6,9 +6,10 @@ from erstatto.elster.e10.periods import Period
 from erstatto.elster.e10.shares import get_unequal_percent
 from erstatto.elster.entries import create_count, create_euros, create_period, create_text
 from erstatto.elster.nodes import Block, Entry, create_block
-from erstatto.tax.children import list_childcare_months, list_single_parent_months
+from erstatto.tax.child_costs import itemize_child_costs, subtract_other_parent_payment
+from erstatto.tax.children import list_childcare_months
 from erstatto.tax.money import ceil_to_euro
-from erstatto.tax.special_expenses import itemize_child_costs, subtract_other_parent
+from erstatto.tax.single_parent_relief import list_single_parent_months
 from erstatto.tax.tax_unit import calculate_child_cost_share
 
 # The block and the identifiers of health and care insurance, by policyholder.
@@ -47,7 +48,7 @@ def create_school_block(context: ChildContext) -> Block | None:
     if not child.school_fee_cents:
         return None
     rows = [ItemRow(child.school_name or "", ceil_to_euro(child.school_fee_cents))]
-    paid_cents = subtract_other_parent(child.school_fee_cents, child.other_parent_school_fee_cents)
+    paid_cents = subtract_other_parent_payment(child.school_fee_cents, child.other_parent_school_fee_cents)
     own_share = create_block(
         "Elt_k_ZV",
         create_euros("E0504505", calculate_own_cost(context, paid_cents), keeps_zero=True),
@@ -83,7 +84,9 @@ def create_parents_household_block(context: ChildContext, months: list[int]) -> 
 
 
 def create_own_childcare_block(context: ChildContext, period: Period) -> Block | None:
-    paid_cents = subtract_other_parent(context.child.childcare_cents, context.child.other_parent_childcare_cents)
+    paid_cents = subtract_other_parent_payment(
+        context.child.childcare_cents, context.child.other_parent_childcare_cents
+    )
     own_cents = calculate_own_cost(context, paid_cents)
     return create_block(
         "Elt_k_ZV",

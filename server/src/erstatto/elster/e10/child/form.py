@@ -20,8 +20,8 @@ from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import PersonRole
-from erstatto.tax.children import list_single_parent_months
 from erstatto.tax.extraordinary_burdens import get_disability_travel_allowance
+from erstatto.tax.single_parent_relief import list_single_parent_months
 
 MAX_CHILD_COUNT = 14
 

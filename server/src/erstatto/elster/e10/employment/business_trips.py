@@ -10,7 +10,7 @@ from erstatto.tax.answers.work import BusinessTrips
 from erstatto.tax.money import floor_to_euro, sum_cents
 from erstatto.tax.person_income import PersonIncome
 from erstatto.tax.travel import itemize_business_trips, itemize_trip_meals
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 # By the key of the engine's detail.
@@ -50,7 +50,7 @@ def create_per_diem_block(income: PersonIncome, parameters: YearParameters) -> B
     domestic_reduction_cents = min(reduction_cents, sum_details_by_key(details, "perDiems"))
     foreign_cents = sum_details_by_key(details, "foreignPerDiems") - (reduction_cents - domestic_reduction_cents)
     day_count = sum_cents(trips.partial_day_count, trips.travel_day_count, trips.full_day_count)
-    subsidy_cents = floor_to_euro(sum_statement_lines(income.person, "meal_subsidy_cents"))
+    subsidy_cents = floor_to_euro(sum_wage_statement_lines(income.person, "meal_subsidy_cents"))
     subsidy_cents += split_reimbursement(income, parameters)[1]
     return create_block(
         "VMA",

@@ -11,11 +11,11 @@ from erstatto.elster.entries import (
 from erstatto.elster.nodes import Block, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import Commute
-from erstatto.tax.commute import get_campus_route, get_car_distance_km, may_deduct_driven_km
+from erstatto.tax.commute import create_campus_route, get_car_distance_km, may_deduct_driven_km
 from erstatto.tax.education import itemize_further_education
 from erstatto.tax.money import ceil_to_euro
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 FIRST_WORKPLACE_CODE = "1"
@@ -53,7 +53,7 @@ def list_route_blocks(income: PersonIncome) -> list[Block | FilingProblem | None
         for key, commute in (person.commutes or {}).items()
     ]
     if person.education and person.education.stage == "further":
-        route, path = get_campus_route(person.education), f"{role}.education"
+        route, path = create_campus_route(person.education), f"{role}.education"
         blocks.append(create_route_block(route, f"{path}.distanceKm", f"{path}.campusAddress", has_disability))
     return blocks
 
@@ -62,8 +62,8 @@ def create_commute_block(income: PersonIncome) -> Block | None:
     person, path = income.person, f"{income.role}.commutes"
     routes = list_route_blocks(income)
     tax_free_cents, flat_taxed_cents = floor_parts(
-        sum_statement_lines(person, "tax_free_commute_subsidy_cents"),
-        sum_statement_lines(person, "flat_taxed_commute_subsidy_cents"),
+        sum_wage_statement_lines(person, "tax_free_commute_subsidy_cents"),
+        sum_wage_statement_lines(person, "flat_taxed_commute_subsidy_cents"),
     )
     return create_block(
         "EP",

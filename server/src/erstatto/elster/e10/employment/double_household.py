@@ -16,7 +16,7 @@ from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import DoubleHousehold
 from erstatto.tax.money import ceil_to_euro, floor_to_euro, sum_cents
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 
 # The interview counts only trips that were not made in a company car.
 NO_COMPANY_CAR_CODE = "2"
@@ -65,7 +65,7 @@ def create_double_household_form(context: ReturnContext, income: PersonIncome) -
     if home is None or not home.has_main_household:
         return None
     furniture_cents = ceil_to_euro(home.furniture_cents or 0)
-    subsidy_cents = floor_to_euro(sum_statement_lines(income.person, "double_household_subsidy_cents"))
+    subsidy_cents = floor_to_euro(sum_wage_statement_lines(income.person, "double_household_subsidy_cents"))
     return create_block(
         "N_DHH",
         context.create_person_index(income.role),

@@ -9,10 +9,10 @@ from erstatto.elster.entries import create_cents, create_euros, create_option
 from erstatto.elster.nodes import Block, Entry, Node, create_block
 from erstatto.elster.problems import FilingProblem
 from erstatto.tax.answers.work import Employment
+from erstatto.tax.church_tax import is_church_member
 from erstatto.tax.money import floor_to_euro, sum_cents
 from erstatto.tax.person_income import PersonIncome
-from erstatto.tax.surcharges import is_church_member
-from erstatto.tax.wage_lines import sum_statement_lines
+from erstatto.tax.wage_statements import sum_wage_statement_lines
 from erstatto.tax.year_table import YearParameters
 
 TAX_CLASS_CODES = {"I": "1", "II": "2", "III": "3", "IV": "4", "IVWithFactor": "4", "V": "5", "VI": "6"}
@@ -119,7 +119,7 @@ def list_wage_nodes(income: PersonIncome, parameters: YearParameters) -> list[No
         sum(row.gross_cents for row in main_rows),
         sum(row.gross_cents for row in class_six_rows),
     )
-    severance_cents = floor_to_euro(sum_statement_lines(income.person, "severance_pay_cents"))
+    severance_cents = floor_to_euro(sum_wage_statement_lines(income.person, "severance_pay_cents"))
     first_row = (main_rows or class_six_rows)[0]
     return [
         FilingProblem("tooManyItems", path, MAX_ROW_COUNT) if len(rows) > MAX_ROW_COUNT else None,
@@ -147,7 +147,7 @@ def list_severance_blocks(rows: list[StatementRow], separate_cents: int, include
 
 
 def create_wage_block(income: PersonIncome, parameters: YearParameters) -> Block | None:
-    replacement_cents = floor_to_euro(sum_statement_lines(income.person, "wage_replacement_cents"))
+    replacement_cents = floor_to_euro(sum_wage_statement_lines(income.person, "wage_replacement_cents"))
     return create_block(
         "ArbL",
         *list_wage_nodes(income, parameters),

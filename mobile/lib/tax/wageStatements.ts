@@ -1,13 +1,19 @@
+// Sums over Lohnsteuerbescheinigungen.
 import type { Employment, Person } from "@/lib/api/types";
 
-export type StatementAmount = keyof Employment & `${string}Cents`;
+export type WageStatementAmount = keyof Employment & `${string}Cents`;
 
 export function listEmployments(person: Person): Employment[] {
   return Object.values(person.employments ?? {});
 }
 
+/** The ordinary wage and the pay that falls under § 34 EStG. */
+export function sumTotalWage(employment: Employment): number {
+  return (employment.grossWageCents ?? 0) + (employment.severancePayCents ?? 0);
+}
+
 /** Adds the named amounts over all of the person's wage statements. */
-export function sumStatementLines(person: Person, ...fieldNames: StatementAmount[]): number {
+export function sumWageStatementLines(person: Person, ...fieldNames: WageStatementAmount[]): number {
   let cents = 0;
   for (const itemId in person.employments) {
     const employment = person.employments[itemId];

@@ -1,4 +1,4 @@
-// Solidarity surcharge and church tax. Both are truncated to the cent.
+// Kirchensteuer, § 51a EStG and state law, truncated to the cent.
 import type { Person } from "@/lib/api/types";
 import * as law from "@/lib/generated/statutoryValues";
 
@@ -8,21 +8,6 @@ import { listResidentMonths } from "./residence";
 import { calculateBasicTaxEuro } from "./tariff";
 import { itemizeByPerson, type TaxUnit } from "./taxUnit";
 import type { Details } from "./types";
-
-/** Solidaritätszuschlag, §§ 3 and 4 SolzG. The threshold does not apply to the flat tax on capital income. */
-export function itemizeSoli(unit: TaxUnit, baseCents: number, flatTaxCents: number): Details {
-  const thresholdCents = unit.parameters.soliThresholdCents * (unit.hasSplitting ? 2 : 1);
-  const flatCents = floorDivide(flatTaxCents * law.SOLI_BASIS_POINTS, 10_000);
-  const flatDetails = itemizeAmount("capitalSoli", flatCents, { baseCents: flatTaxCents });
-  if (baseCents <= thresholdCents) return [createDetail("soliExempt", 0, { thresholdCents }), ...flatDetails];
-  const fullCents = floorDivide(baseCents * law.SOLI_BASIS_POINTS, 10_000);
-  const mitigatedCents = floorDivide((baseCents - thresholdCents) * law.SOLI_MITIGATION_BASIS_POINTS, 10_000);
-  const details = [createDetail("soli", fullCents, { baseCents })];
-  return [
-    ...adjustDetails(details, Math.min(fullCents, mitigatedCents), "soliMitigation", { thresholdCents }),
-    ...flatDetails,
-  ];
-}
 
 function isChurchMember(person: Person): boolean {
   return !!person.religion && person.religion !== "none";
@@ -99,7 +84,7 @@ function itemizePeriodTax(
 }
 
 /**
- * Kirchensteuer, § 51a EStG and state law. baseCents and taxableIncomeCents are after all child allowances.
+ * baseCents and taxableIncomeCents are after all child allowances.
  * Spouses share the base equally while both are members. The shorter membership is taken to lie within the longer.
  */
 export function itemizeChurchTax(

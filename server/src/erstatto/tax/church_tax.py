@@ -1,34 +1,13 @@
-"""Solidarity surcharge and church tax. Both are truncated to the cent."""
+"""Kirchensteuer, § 51a EStG and state law, truncated to the cent."""
 
 from dataclasses import dataclass
 
 from erstatto.tax import statutory_values as law
 from erstatto.tax.answers.person import Person
-from erstatto.tax.explanation import (
-    Details,
-    DetailValues,
-    adjust_details,
-    create_detail,
-    itemize_amount,
-    join_details,
-)
+from erstatto.tax.explanation import Details, adjust_details, create_detail, itemize_amount, join_details
 from erstatto.tax.residence import list_resident_months
 from erstatto.tax.tariff import calculate_basic_tax_euro
 from erstatto.tax.tax_unit import TaxUnit, list_persons
-
-
-def itemize_soli(unit: TaxUnit, base_cents: int, flat_tax_cents: int) -> Details:
-    """Solidaritätszuschlag, §§ 3 and 4 SolzG. The threshold does not apply to the flat tax on capital income."""
-    threshold_cents = unit.parameters.soli_threshold_cents * (2 if unit.has_splitting else 1)
-    values: DetailValues = {"thresholdCents": threshold_cents}
-    flat_cents = flat_tax_cents * law.SOLI_BASIS_POINTS // 10_000
-    flat_details = itemize_amount("capitalSoli", flat_cents, {"baseCents": flat_tax_cents})
-    if base_cents <= threshold_cents:
-        return [create_detail("soliExempt", 0, values), *flat_details]
-    full_cents = base_cents * law.SOLI_BASIS_POINTS // 10_000
-    mitigated_cents = (base_cents - threshold_cents) * law.SOLI_MITIGATION_BASIS_POINTS // 10_000
-    details = [create_detail("soli", full_cents, {"baseCents": base_cents})]
-    return adjust_details(details, min(full_cents, mitigated_cents), "soliMitigation", values) + flat_details
 
 
 def is_church_member(person: Person) -> bool:
@@ -107,7 +86,7 @@ def itemize_period_tax(
 def itemize_church_tax(
     unit: TaxUnit, base_cents: int, taxable_income_cents: int, incomes_cents: list[int], flat_taxes_cents: list[int]
 ) -> Details:
-    """Kirchensteuer, § 51a EStG and state law. base_cents and taxable_income_cents are after all child allowances.
+    """base_cents and taxable_income_cents are after all child allowances.
 
     Spouses share the base equally while both are members. The shorter membership is taken to lie within the longer.
     """
