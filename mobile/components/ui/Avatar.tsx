@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { createStyles } from "@/lib/theme/theme";
-import { SIZES } from "@/lib/theme/tokens";
-
-import { Icon, type IconName } from "./Icon";
+import { Icon, Tile, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-function getInitials(name: string): string {
+function extractInitials(name: string): string {
   const words = name.split("@")[0].match(/\p{L}+/gu) ?? [];
   const letters = words.map((word) => [...word][0].toUpperCase());
   return letters.length > 1 ? letters[0] + letters.at(-1) : letters.join("");
@@ -15,9 +11,9 @@ function getInitials(name: string): string {
 
 /** The initials of a name or an email address, or icon if there are none. */
 export function Avatar({ name, icon }: { name: string | null; icon: IconName }): ReactElement {
-  const initials = getInitials(name ?? "");
+  const initials = extractInitials(name ?? "");
   return (
-    <View aria-hidden style={useStyles().tile}>
+    <Tile color="headerRaised">
       {initials ? (
         <Text variant="strong" color="onHeader" allowFontScaling={false}>
           {initials}
@@ -25,16 +21,6 @@ export function Avatar({ name, icon }: { name: string | null; icon: IconName }):
       ) : (
         <Icon name={icon} color="accent" />
       )}
-    </View>
+    </Tile>
   );
 }
-
-const useStyles = createStyles((palette) => ({
-  tile: {
-    width: SIZES.iconTile,
-    height: SIZES.iconTile,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: palette.headerRaised,
-  },
-}));

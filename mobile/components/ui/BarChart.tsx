@@ -43,10 +43,10 @@ export function BarChart({ label, groupLabels, series, minScaleValue, formatValu
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <Row gap="lg" isWrapping>
-        {series.map((one) => (
-          <Row key={one.label} gap="sm">
-            <View style={[styles.swatch, { backgroundColor: palette[one.color] }]} />
-            <Text variant="caption">{one.label}</Text>
+        {series.map(({ label: seriesLabel, color }) => (
+          <Row key={color} gap="sm">
+            <View style={[styles.swatch, { backgroundColor: palette[color] }]} />
+            <Text variant="caption">{seriesLabel}</Text>
           </Row>
         ))}
       </Row>

@@ -26,7 +26,7 @@ export function Bubble({ variant, onPress, onLongPress, children }: BubbleProps)
   ];
   if (!onPress) return <View style={style}>{children}</View>;
   return (
-    <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={style}>
+    <Touchable onPress={onPress} onLongPress={onLongPress} style={style}>
       {children}
     </Touchable>
   );

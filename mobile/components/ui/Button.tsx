@@ -34,7 +34,7 @@ export function Button({
   const color = LABEL_COLORS[appearance];
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-label={label}
       aria-busy={isLoading}
@@ -58,7 +58,7 @@ interface TextButtonProps {
 
 export function TextButton({ label, onPress, icon, color = "accentText", isSmall }: TextButtonProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} aria-label={label} style={useStyles().textButton}>
+    <Touchable onPress={onPress} aria-label={label} style={useStyles().textButton}>
       {icon && <Icon name={icon} color={color} size={isSmall ? "small" : "medium"} />}
       <Text variant={isSmall ? "captionStrong" : "strong"} color={color}>
         {label}
@@ -69,7 +69,7 @@ export function TextButton({ label, onPress, icon, color = "accentText", isSmall
 
 export function IconButton({ label, onPress, icon, color }: TextButtonProps & { icon: IconName }): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} aria-label={label} style={useStyles().iconButton}>
+    <Touchable onPress={onPress} aria-label={label} style={useStyles().iconButton}>
       <Icon name={icon} color={color} size="large" />
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
-import { createStyles, usePalette } from "@/lib/theme/theme";
+import { usePalette } from "@/lib/theme/theme";
 import { SIZES, SPACING, TONES, type Tone } from "@/lib/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
@@ -22,7 +22,7 @@ export function Callout({ tone, icon, title, text, children }: CalloutProps): Re
   const { color, container } = TONES[tone];
   const colors = { backgroundColor: palette[container], borderLeftColor: palette[tone] };
   return (
-    <View role={tone === "error" ? "alert" : undefined} style={[useStyles().callout, colors]}>
+    <View role={tone === "error" ? "alert" : undefined} style={[styles.callout, colors]}>
       {icon && <Icon name={icon} color={color} />}
       <Column isFlexible gap="xs">
         {!!title && <Text variant="strong">{title}</Text>}
@@ -43,7 +43,7 @@ export function ErrorCallout({ message }: { message: string | undefined }): Reac
   return message ? <Callout tone="error" icon="alert-circle-outline" text={message} /> : null;
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   callout: {
     flexDirection: "row",
     gap: SPACING.md,
@@ -51,4 +51,4 @@ const useStyles = createStyles(() => ({
     paddingVertical: SPACING.md,
     borderLeftWidth: SIZES.marker,
   },
-}));
+});

@@ -1,11 +1,9 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { Divider as PaperDivider } from "react-native-paper";
 
 import { createStyles } from "@/lib/theme/theme";
-import { SPACING } from "@/lib/theme/tokens";
-
-import { Column } from "./Layout";
-import { Text } from "./Text";
+import { SIZES, SPACING } from "@/lib/theme/tokens";
 
 export function Card({ children, isMarked }: { children: ReactNode; isMarked?: boolean }): ReactElement {
   const styles = useStyles();
@@ -13,7 +11,7 @@ export function Card({ children, isMarked }: { children: ReactNode; isMarked?: b
 }
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <PaperDivider bold />;
 }
 
 interface ListProps {
@@ -37,15 +35,10 @@ export function List({ children, isDivided = true, isMarked }: ListProps): React
   );
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Column gap="sm">
-      <Text variant="label" color="textSecondary" role="heading">
-        {title}
-      </Text>
-      {children}
-    </Column>
-  );
+/** A row of a virtualized list. Consecutive cells have the appearance of a List. */
+export function ListCell({ isFirst, children }: { isFirst: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.surface, !isFirst && styles.followingCell]}>{children}</View>;
 }
 
 export function Inset({ children }: { children: ReactNode }): ReactElement {
@@ -55,9 +48,9 @@ export function Inset({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStyles((palette) => ({
   surface: { backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.divider },
   card: { padding: SPACING.lg, gap: SPACING.md },
-  marker: { borderLeftWidth: SPACING.xs, borderLeftColor: palette.accent },
+  marker: { borderLeftWidth: SIZES.marker, borderLeftColor: palette.accent },
   marked: { paddingVertical: SPACING.md },
-  divider: { height: 1, backgroundColor: palette.divider },
+  followingCell: { borderTopWidth: 0 },
   inset: {
     backgroundColor: palette.background,
     marginHorizontal: SPACING.lg,

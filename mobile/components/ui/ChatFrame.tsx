@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { CONTENT_COLUMN_STYLE, SPACING } from "@/lib/theme/tokens";
 
 /** Put it directly into ScreenFrame, from whose top it measures. The content shrinks as the keyboard opens. */
 export function ChatFrame({ bottomBar, children }: { bottomBar: ReactNode; children: ReactNode }): ReactElement {
@@ -13,10 +13,10 @@ export function ChatFrame({ bottomBar, children }: { bottomBar: ReactNode; child
   return (
     // The keyboard covers the inset.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.flexible}>
-      <View style={[styles.flexible, styles.column]}>{children}</View>
+      <View style={[styles.flexible, CONTENT_COLUMN_STYLE]}>{children}</View>
       {!!bottomBar && (
         <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-          <View style={[styles.column, styles.barContent]}>{bottomBar}</View>
+          <View style={[CONTENT_COLUMN_STYLE, styles.barContent]}>{bottomBar}</View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -25,7 +25,6 @@ export function ChatFrame({ bottomBar, children }: { bottomBar: ReactNode; child
 
 const useStyles = createStyles((palette) => ({
   flexible: { flex: 1 },
-  column: { width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center" },
   bar: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
   barContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

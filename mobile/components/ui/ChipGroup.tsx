@@ -3,18 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
-import { ChoiceSurface } from "./Choice";
+import { ChoiceSurface, type SingleChoiceProps } from "./Choice";
 import { Text } from "./Text";
 
-interface ChipGroupProps<Value> {
-  label: string;
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 /** A single choice among short labels, which wrap onto as many rows as they need. */
-export function ChipGroup<Value extends string>(props: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string>(props: SingleChoiceProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label }) => (

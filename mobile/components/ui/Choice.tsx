@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { SIZES, SPACING, type TextVariant } from "@/lib/theme/tokens";
 
 import { Icon, IconTile, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
@@ -12,6 +12,14 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 type ChoiceRole = "radio" | "checkbox";
+
+export interface SingleChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
 
 interface SelectionProps {
   isSelected: boolean;
@@ -41,6 +49,29 @@ export function ChoiceSurface({ role, isSelected, onPress, style, children }: Ch
       style={[styles.surface, isSelected && styles.selected, style]}
     >
       {children}
+    </Touchable>
+  );
+}
+
+interface SegmentProps extends SelectionProps {
+  label: string;
+  textVariant: TextVariant;
+  style: StyleProp<ViewStyle>;
+}
+
+/** An option of a single choice that is filled while it is selected. */
+export function Segment({ label, textVariant, style, isSelected, onPress }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.segment, style, isSelected && styles.selectedSegment]}
+    >
+      <Text variant={textVariant} color={isSelected ? "onSelected" : "text"} align="center">
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -154,6 +185,8 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.selected,
     backgroundColor: palette.accentContainer,
   },
+  segment: { minHeight: SIZES.touchTarget, justifyContent: "center" },
+  selectedSegment: { backgroundColor: palette.selected, borderColor: palette.selected },
   checkRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   chip: { flex: 1, minHeight: SIZES.control, paddingVertical: SPACING.xs },
   tile: { flex: 1, justifyContent: "space-between", gap: SPACING.lg },

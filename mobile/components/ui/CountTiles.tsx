@@ -4,16 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 import { SPACING } from "@/lib/theme/tokens";
 
-import { ChoiceSurface } from "./Choice";
+import { ChoiceSurface, type SingleChoiceProps } from "./Choice";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
-interface CountTilesProps<Value> {
-  label: string;
+interface CountTilesProps<Value> extends SingleChoiceProps<Value> {
   /** count is undefined while it loads. */
   options: { value: Value; label: string; count: number | undefined }[];
-  value: Value;
-  onChange: (value: Value) => void;
 }
 
 /** A single choice among lists, two to a row unless the text is large, each with its length. */

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { createStyles } from "@/lib/theme/theme";
 import { SPACING } from "@/lib/theme/tokens";
 
 import { Illustration, type IllustrationName } from "./Illustration";
@@ -19,7 +18,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, text, children }: EmptyStateProps): ReactElement {
   return (
-    <View style={useStyles().container}>
+    <View style={styles.container}>
       {illustration && (
         <Column align="center">
           <Illustration name={illustration} />
@@ -38,6 +37,6 @@ export function EmptyState({ illustration, title, text, children }: EmptyStatePr
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", gap: SPACING.xl, padding: SPACING.lg },
-}));
+});

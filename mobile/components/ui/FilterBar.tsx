@@ -2,20 +2,12 @@ import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
 import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { SPACING } from "@/lib/theme/tokens";
 
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
-
-interface FilterBarProps<Value> {
-  label: string;
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import { Segment, type SingleChoiceProps } from "./Choice";
 
 /** A single choice on one line, which scrolls sideways to the edges of the screen. */
-export function FilterBar<Value extends string>(props: FilterBarProps<Value>): ReactElement {
+export function FilterBar<Value extends string>(props: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -28,17 +20,14 @@ export function FilterBar<Value extends string>(props: FilterBarProps<Value>): R
       contentContainerStyle={styles.content}
     >
       {props.options.map(({ value, label }) => (
-        <Touchable
+        <Segment
           key={value}
-          role="radio"
-          aria-checked={value === props.value}
+          label={label}
+          textVariant="captionStrong"
+          isSelected={value === props.value}
           onPress={() => props.onChange(value)}
-          style={[styles.chip, value === props.value && styles.selected]}
-        >
-          <Text variant="captionStrong" color={value === props.value ? "onSelected" : "text"}>
-            {label}
-          </Text>
-        </Touchable>
+          style={styles.chip}
+        />
       ))}
     </ScrollView>
   );
@@ -48,12 +37,9 @@ const useStyles = createStyles((palette) => ({
   bar: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
-    minHeight: SIZES.touchTarget,
-    justifyContent: "center",
     paddingHorizontal: SPACING.lg,
     borderWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.surface,
   },
-  selected: { backgroundColor: palette.selected, borderColor: palette.selected },
 }));

@@ -7,7 +7,7 @@ import { SIZES, SPACING } from "@/lib/theme/tokens";
 import { List } from "./Card";
 import { Text } from "./Text";
 
-export interface FormLine {
+interface FormLine {
   number?: string;
   label: string;
   isHighlighted: boolean;

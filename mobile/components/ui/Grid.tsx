@@ -14,7 +14,7 @@ export function Grid({ children }: { children: ReactNode }): ReactElement {
     <Column gap="sm">
       {Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => (
         <Row key={rowIndex} gap="sm" align="stretch">
-          {Array.from({ length: columnCount }, (__, columnIndex) => (
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
             <Row key={columnIndex} align="stretch" isFlexible>
               {cells[rowIndex * columnCount + columnIndex]}
             </Row>

@@ -1,8 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { createStyles, usePalette } from "@/lib/theme/theme";
+import { usePalette } from "@/lib/theme/theme";
 import { ICON_SIZES, SIZES, type ColorName } from "@/lib/theme/tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -18,20 +18,23 @@ export function Icon({ name, size = "medium", color = "text" }: IconProps): Reac
   return <Ionicons name={name} size={ICON_SIZES[size]} color={usePalette()[color]} aria-hidden />;
 }
 
-export function IconTile({ name }: { name: IconName }): ReactElement {
+/** A square that centres an icon or initials. */
+export function Tile({ color, children }: { color: ColorName; children: ReactNode }): ReactElement {
   return (
-    <View style={useStyles().tile}>
-      <Icon name={name} color="selected" />
+    <View aria-hidden style={[styles.tile, { backgroundColor: usePalette()[color] }]}>
+      {children}
     </View>
   );
 }
 
-const useStyles = createStyles((palette) => ({
-  tile: {
-    width: SIZES.iconTile,
-    height: SIZES.iconTile,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: palette.background,
-  },
-}));
+export function IconTile({ name }: { name: IconName }): ReactElement {
+  return (
+    <Tile color="background">
+      <Icon name={name} color="selected" />
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: SIZES.iconTile, height: SIZES.iconTile, alignItems: "center", justifyContent: "center" },
+});

@@ -25,7 +25,7 @@ export function StripItem({ onPress, children }: { onPress?: () => void; childre
   const styles = useStyles();
   if (!onPress) return <View style={styles.item}>{children}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.item}>
+    <Touchable onPress={onPress} style={styles.item}>
       {children}
       <Icon name="chevron-forward" size="small" color="textSecondary" />
     </Touchable>

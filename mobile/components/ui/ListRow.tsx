@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
-import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING, type ColorName } from "@/lib/theme/tokens";
 
 import { Icon, IconTile, type IconName } from "./Icon";
@@ -22,7 +21,6 @@ interface RowFrameProps {
 }
 
 export function RowFrame({ onPress, label, isCompact, isExpanded, isOn, children }: RowFrameProps): ReactElement {
-  const styles = useStyles();
   const style = [styles.row, isCompact && styles.compact];
   if (!onPress) {
     return (
@@ -35,7 +33,7 @@ export function RowFrame({ onPress, label, isCompact, isExpanded, isOn, children
     <Touchable
       role={isOn === undefined ? "button" : "switch"}
       aria-checked={isOn}
-      onPress={() => onPress()}
+      onPress={onPress}
       aria-label={label}
       aria-expanded={isExpanded}
       style={style}
@@ -47,7 +45,7 @@ export function RowFrame({ onPress, label, isCompact, isExpanded, isOn, children
 
 /** Controls that belong to the row above. They are not nested in it, where a screen reader could not reach them. */
 export function RowFooter({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+  return <View style={styles.footer}>{children}</View>;
 }
 
 interface ListRowProps extends Pick<RowFrameProps, "label" | "isOn"> {
@@ -118,7 +116,7 @@ export function ValueRow({ label, value, note, isError, onPress }: ValueRowProps
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.row,
     flexDirection: "row",
@@ -129,4 +127,4 @@ const useStyles = createStyles(() => ({
   },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   compact: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
-}));
+});

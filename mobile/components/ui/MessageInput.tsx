@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { TextInput, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { View } from "react-native";
 
-import { createStyles, usePalette } from "@/lib/theme/theme";
-import { INPUT_TEXT_STYLES, MAX_FONT_SCALE, SIZES, SPACING } from "@/lib/theme/tokens";
+import { createStyles } from "@/lib/theme/theme";
+import { SIZES, SPACING } from "@/lib/theme/tokens";
 
+import { BareInput } from "./BareInput";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -25,32 +25,21 @@ interface MessageInputProps {
 
 export function MessageInput({ label, isInvalid, onSend, ...props }: MessageInputProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
-  const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.row}>
       <IconButton icon="attach" color="selected" label={props.attachLabel} onPress={props.onAttach} />
-      <TextInput
+      <BareInput
         multiline
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         placeholder={label}
         value={props.value}
         onChangeText={props.onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        keyboardAppearance={isDark ? "dark" : "light"}
-        placeholderTextColor={palette.textSecondary}
-        cursorColor={palette.selected}
         style={[styles.input, isFocused && styles.focused, isInvalid && styles.invalid]}
       />
-      <Touchable
-        aria-label={props.sendLabel}
-        disabled={!onSend}
-        onPress={() => onSend?.()}
-        style={[styles.sendButton, !onSend && styles.disabled]}
-      >
+      <Touchable aria-label={props.sendLabel} onPress={onSend} style={[styles.sendButton, !onSend && styles.disabled]}>
         <Icon name="arrow-up" size="large" color={onSend ? "onAccent" : "textSecondary"} />
       </Touchable>
     </View>
@@ -61,9 +50,6 @@ const useStyles = createStyles((palette) => ({
   // The attach icon, not its larger touch target, lines up with the content above.
   row: { flexDirection: "row", alignItems: "flex-end", marginLeft: -SPACING.md },
   input: {
-    ...INPUT_TEXT_STYLES.regular,
-    flex: 1,
-    minWidth: 0,
     minHeight: SIZES.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: SPACING.md,
@@ -71,9 +57,6 @@ const useStyles = createStyles((palette) => ({
     paddingBottom: SPACING.md - 1,
     borderWidth: 1,
     borderColor: palette.inputBorder,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
   focused: { borderColor: palette.selected },
   invalid: { borderColor: palette.error },

@@ -39,7 +39,7 @@ export function PagePreview({ uri, label, onPress, children }: PagePreviewProps)
   const styles = useStyles();
   if (!uri) return <View style={[styles.preview, styles.emptyPreview]}>{children}</View>;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.preview}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.preview}>
       <Image source={{ uri }} resizeMode="contain" style={styles.previewImage} />
       <View style={styles.expandMark}>
         <Icon name="expand-outline" color="onHeader" />

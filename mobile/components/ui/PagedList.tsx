@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { useAction } from "@/lib/hooks/useAction";
-import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { CONTENT_COLUMN_STYLE, SPACING } from "@/lib/theme/tokens";
 
 import { Button } from "./Button";
 import { ErrorCallout } from "./Callout";
+import { ListCell } from "./Card";
 import { Column } from "./Layout";
 
 interface PagedListProps<Item> {
@@ -20,11 +20,10 @@ interface PagedListProps<Item> {
   loadMore?: () => Promise<void>;
 }
 
-/** The body of a tab whose rows come from the server page by page. It looks like a List. */
+/** The body of a tab whose rows come from the server page by page. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const more = useAction(async () => props.loadMore?.());
+  const nextPage = useAction(async () => props.loadMore?.());
   return (
     <FlatList
       data={props.items}
@@ -32,16 +31,20 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       ListHeaderComponent={props.header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={props.emptyState}
-      renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.firstRow]}>{props.renderRow(item)}</View>
-      )}
-      onEndReached={() => more.errorMessage ?? more.run()}
+      renderItem={({ item, index }) => <ListCell isFirst={index === 0}>{props.renderRow(item)}</ListCell>}
+      // After a failure, only the button retries.
+      onEndReached={nextPage.errorMessage ? undefined : () => nextPage.run()}
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         props.loadMore ? (
           <Column gap="sm">
-            <ErrorCallout message={more.errorMessage} />
-            <Button variant="secondary" label={t("common.showMore")} isLoading={more.isRunning} onPress={more.run} />
+            <ErrorCallout message={nextPage.errorMessage} />
+            <Button
+              variant="secondary"
+              label={t("common.showMore")}
+              isLoading={nextPage.isRunning}
+              onPress={nextPage.run}
+            />
           </Column>
         ) : (
           props.footer
@@ -51,10 +54,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   );
 }
 
-const useStyles = createStyles((palette) => ({
-  content: { flexGrow: 1, width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, ...CONTENT_COLUMN_STYLE, padding: SPACING.lg },
   header: { paddingBottom: SPACING.lg },
   footer: { paddingTop: SPACING.lg },
-  row: { backgroundColor: palette.surface, borderWidth: 1, borderTopWidth: 0, borderColor: palette.divider },
-  firstRow: { borderTopWidth: 1 },
-}));
+});

@@ -22,7 +22,7 @@ interface PagerProps {
 export function Pager({ label, previousLabel, nextLabel, onPrevious, onNext }: PagerProps): ReactElement {
   const styles = useStyles();
   const renderButton = (icon: IconName, buttonLabel: string, onPress?: () => void): ReactElement => (
-    <Touchable aria-label={buttonLabel} disabled={!onPress} onPress={() => onPress?.()} style={styles.button}>
+    <Touchable aria-label={buttonLabel} onPress={onPress} style={styles.button}>
       <Icon name={icon} size="large" color={onPress ? "selected" : "divider"} />
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { CONTENT_COLUMN_STYLE, SPACING } from "@/lib/theme/tokens";
 
 import { ConnectionBanner } from "./ConnectionBanner";
 import { Header, type HeaderProps } from "./Header";
@@ -120,7 +120,7 @@ export function Screen({
 const useStyles = createStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   scrollContent: { flexGrow: 1 },
-  column: { width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
+  column: { ...CONTENT_COLUMN_STYLE, padding: SPACING.lg },
   hero: { backgroundColor: palette.header },
   // Keeps the header's colour above the hero when iOS bounces at the top.
   overscroll: {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { SectionList, View } from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createStyles } from "@/lib/theme/theme";
-import { SIZES, SPACING } from "@/lib/theme/tokens";
+import { CONTENT_COLUMN_STYLE, SPACING } from "@/lib/theme/tokens";
 
+import { ListCell } from "./Card";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
@@ -33,9 +33,8 @@ interface SectionedListProps<Item> {
   onEndReached?: () => void;
 }
 
-/** The body of a screen whose rows are too many to mount at once. It looks like a Section around a List. */
+/** The body of a screen whose rows are too many to mount at once. */
 export function SectionedList<Item extends { id: string }>(props: SectionedListProps<Item>): ReactElement {
-  const styles = useStyles();
   const paddingBottom = SPACING.lg + useSafeAreaInsets().bottom;
   return (
     <SectionList<Item, ListSection<Item>>
@@ -49,9 +48,7 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
       onEndReached={props.onEndReached}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.firstRow]}>{props.renderRow(item)}</View>
-      )}
+      renderItem={({ item, index }) => <ListCell isFirst={index === 0}>{props.renderRow(item)}</ListCell>}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           {!!section.groupTitle && (
@@ -91,12 +88,10 @@ export function SectionedList<Item extends { id: string }>(props: SectionedListP
   );
 }
 
-const useStyles = createStyles((palette) => ({
-  content: { flexGrow: 1, width: "100%", maxWidth: SIZES.maxContentWidth, alignSelf: "center", padding: SPACING.lg },
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, ...CONTENT_COLUMN_STYLE, padding: SPACING.lg },
   sectionHeader: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
   groupTitle: { paddingVertical: SPACING.sm },
   footer: { paddingTop: SPACING.lg },
-  row: { backgroundColor: palette.surface, borderWidth: 1, borderTopWidth: 0, borderColor: palette.divider },
-  firstRow: { borderTopWidth: 1 },
   note: { paddingTop: SPACING.sm },
-}));
+});

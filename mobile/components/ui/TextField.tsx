@@ -1,15 +1,17 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
-import { useTheme } from "react-native-paper";
+import { View, type TextInput, type TextInputProps } from "react-native";
 
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
-import { createStyles, usePalette } from "@/lib/theme/theme";
+import { createStyles } from "@/lib/theme/theme";
 import { INPUT_TEXT_STYLES, MAX_FONT_SCALE, SIZES, SPACING } from "@/lib/theme/tokens";
 
+import { BareInput } from "./BareInput";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+
+const MAX_LARGE_FONT_SCALE = 1.3;
 
 export interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   label: string;
@@ -38,9 +40,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
   const { t } = useTranslation();
-  const isDark = useTheme().dark;
   const [isFocused, setIsFocused] = useState(false);
   const labelId = useId();
   const renderAffix = (text: string | undefined): ReactNode =>
@@ -60,17 +60,14 @@ export function TextField({
       )}
       <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
         {renderAffix(prefix)}
-        <TextInput
+        <BareInput
           aria-label={label}
           aria-labelledby={isLabelHidden ? undefined : labelId}
           accessibilityHint={error ?? prefix ?? suffix}
           // iOS puts this button above a number pad, with an English label unless one is given.
           inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === "next" ? "common.next" : "common.done")}
           autoCorrect={false}
-          keyboardAppearance={isDark ? "dark" : "light"}
-          placeholderTextColor={palette.textSecondary}
-          cursorColor={palette.selected}
-          maxFontSizeMultiplier={isLarge ? 1.3 : MAX_FONT_SCALE}
+          maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
           style={[styles.input, isLarge && styles.largeInput, inputProps.multiline && styles.multiline]}
           onFocus={() => {
             setIsFocused(true);
@@ -118,16 +115,7 @@ const useStyles = createStyles((palette) => ({
   },
   focused: { paddingHorizontal: SPACING.md, paddingVertical: 0, borderWidth: 2, borderColor: palette.selected },
   invalid: { borderColor: palette.error },
-  input: {
-    ...INPUT_TEXT_STYLES.regular,
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.control - 4,
-    padding: 0,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
-  },
+  input: { minHeight: SIZES.control - 4, padding: 0 },
   multiline: { minHeight: 2 * SIZES.row, paddingVertical: SPACING.md, textAlignVertical: "top" },
   largeInput: { ...INPUT_TEXT_STYLES.large, minHeight: SIZES.largeInput - 4 },
 }));

@@ -3,17 +3,21 @@ import { Platform, Pressable, StyleSheet, View, type PressableProps } from "reac
 
 import { usePalette } from "@/lib/theme/theme";
 
-type TouchableProps = Omit<PressableProps, "children"> & { children: ReactNode };
+interface TouchableProps extends Omit<PressableProps, "onPress" | "children"> {
+  /** Called without the event, which a handler could mistake for its optional argument. */
+  onPress?: () => void;
+  children: ReactNode;
+}
 
 /**
  * The pressed state of every control: a ripple on Android and a tint elsewhere. Without a handler it is disabled.
  * Paper's TouchableRipple would bring an icon font of 1.3 MB into the bundle.
  */
-export function Touchable({ children, disabled, ...props }: TouchableProps): ReactElement {
+export function Touchable({ onPress, disabled, children, ...props }: TouchableProps): ReactElement {
   const color = usePalette().pressed;
-  const isDisabled = disabled || !(props.onPress || props.onLongPress);
+  const isDisabled = disabled || !(onPress || props.onLongPress);
   return (
-    <Pressable role="button" android_ripple={{ color }} disabled={isDisabled} {...props}>
+    <Pressable role="button" android_ripple={{ color }} disabled={isDisabled} onPress={() => onPress?.()} {...props}>
       {({ pressed }) => (
         <>
           {children}

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from "react-native";
+import { Platform, type TextStyle, type ViewStyle } from "react-native";
 
 const SHARED_COLORS = {
   accent: "#D9AE4B",
@@ -79,8 +79,10 @@ export const SIZES = {
   largeInput: 72,
   iconTile: 40,
   marker: 4,
-  maxContentWidth: 600,
 };
+
+/** Centres the content on a tablet. */
+export const CONTENT_COLUMN_STYLE: ViewStyle = { width: "100%", maxWidth: 600, alignSelf: "center" };
 
 export const ICON_SIZES = { small: 16, medium: 20, large: 24 };
 
