@@ -1,5 +1,4 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import type { TFunction } from "i18next";
 
 import { createI18n } from "@/lib/i18n";
 import type { Language } from "@/lib/i18n/format";
@@ -11,7 +10,7 @@ export const RECEIPT_PATTERN = /^et008[0-9a-z]{27}$/;
 
 /** Uses the app through its visible texts, which it looks up by translation key so that a flow runs in any language. */
 export class AppDriver {
-  readonly t: TFunction;
+  readonly t: ReturnType<typeof createI18n>["t"];
 
   constructor(
     readonly page: Page,
