@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import BinaryIO
+from typing import IO
 
 from cryptography.fernet import Fernet
 
@@ -21,7 +21,7 @@ PYTHON = (sys.executable, "-m")
 class Cluster:
     """A process reads `environment` when it starts. It writes to log_file, or else to the caller's output."""
 
-    def __init__(self, stack: ExitStack, log_file: BinaryIO | None = None) -> None:
+    def __init__(self, stack: ExitStack, log_file: IO[bytes] | None = None) -> None:
         self._stack = stack
         self._log_file = log_file
         self.processes: list[ProcessGroup] = []
@@ -97,7 +97,7 @@ class Cluster:
 
 
 @contextmanager
-def create_cluster(log_file: BinaryIO | None = None) -> Iterator[Cluster]:
+def create_cluster(log_file: IO[bytes] | None = None) -> Iterator[Cluster]:
     """Start Redis and migrate the database. Every process that the cluster starts is killed on exit."""
     with ExitStack() as stack:
         cluster = Cluster(stack, log_file)

@@ -26,6 +26,16 @@ REJECTION_TEXT = (
     "Bitte prüfen Sie beide Angaben und übermitteln Sie die Erklärung erneut."
 )
 
+# The payment method of a request that FakePaymentGateway accepts.
+SAMPLE_CARD = {
+    "type": "card",
+    "holderName": "Erika Mustermann",
+    "number": "4242424242424242",
+    "expiryMonth": 12,
+    "expiryYear": 2099,
+    "securityCode": "123",
+}
+
 
 class FakePaymentGateway:
     def __init__(self, switches: Switches | None = None) -> None:

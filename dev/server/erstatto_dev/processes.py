@@ -7,7 +7,7 @@ import subprocess
 import time
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
-from typing import BinaryIO
+from typing import IO
 
 POLLING_INTERVAL_SECONDS = 0.1
 
@@ -34,7 +34,7 @@ class ProcessGroup:
     """A command and all of its child processes."""
 
     def __init__(
-        self, command: Sequence[str], environment: Mapping[str, str], log_file: BinaryIO | None = None
+        self, command: Sequence[str], environment: Mapping[str, str], log_file: IO[bytes] | None = None
     ) -> None:
         self._leader = subprocess.Popen(
             command, env=environment, stdout=log_file, stderr=log_file, start_new_session=True

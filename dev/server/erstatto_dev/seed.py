@@ -19,6 +19,11 @@ def load_sample_answers() -> AnswersDocument:
     return document
 
 
+def load_household(name: str) -> AnswersDocument:
+    document: AnswersDocument = json.loads((DEV_DIRECTORY / "households" / f"{name}.json").read_text(encoding="utf-8"))
+    return document
+
+
 def create_return(user: User, year: int, document: AnswersDocument) -> TaxReturn:
     tax_return = tax_returns.create_tax_return(user, year, ["employment"])
     return tax_returns.save_answers(tax_return.id, user, 0, Answers.model_validate(document))
