@@ -28,6 +28,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
     rules: {
+      "import/no-extraneous-dependencies": ["error", { includeTypes: true }],
       "import/order": [
         "error",
         {
@@ -39,7 +40,11 @@ module.exports = defineConfig([
   },
   {
     files: ["mobile/{app,components,lib}/**/*.{ts,tsx}"],
-    rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "import/no-extraneous-dependencies": ["error", { includeTypes: true, devDependencies: false }],
+    },
   },
   ...Object.entries(FORBIDDEN_IMPORTS).map(([files, patterns]) => ({
     files: [files],
