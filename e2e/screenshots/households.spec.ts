@@ -110,7 +110,11 @@ describeVariants((captureScreen) => {
     await app.pressButton("estimate.lines.workExpenses.label");
     await app.getText(app.t("estimate.lines.workExpenses.explanation")).scrollIntoViewIfNeeded();
     await captureScreen(app, "family-estimate-spouses");
-    await app.getText(app.t("estimate.disclaimer")).scrollIntoViewIfNeeded();
+    await app.scrollTo(app.t("estimate.parts.tax"));
+    await captureScreen(app, "family-estimate-tax");
+    await app.scrollTo(app.t("estimate.parts.result"));
+    await captureScreen(app, "family-estimate-result");
+    await app.scrollTo(app.t("suggestions.title"));
     await captureScreen(app, "family-estimate-suggestions");
     await page.goto(`/returns/${id}/interview?step=spouse-grossWage.item1`);
     await captureScreen(app, "family-spouse-question");
@@ -126,6 +130,9 @@ describeVariants((captureScreen) => {
     await app.submitReturn("Max");
     await app.expectText("status.headlines.submitted");
     await captureScreen(app, "family-status-individual");
+    await page.goto(`/returns/${id}/estimate`);
+    await app.scrollTo(app.t("assessment.individualResults"));
+    await captureScreen(app, "family-estimate-filed");
   });
 
   test("investor", async ({ app, page, server }) => {
@@ -139,6 +146,8 @@ describeVariants((captureScreen) => {
     await app.pressButton("estimate.lines.capitalTax.label");
     await app.getText(app.t("estimate.lines.capitalTax.explanation")).scrollIntoViewIfNeeded();
     await captureScreen(app, "investor-estimate-capital");
+    await app.scrollTo(app.t("estimate.parts.result"));
+    await captureScreen(app, "investor-estimate-result");
     await filer.saveAnswers(id, changeAnswers(INVESTOR, { "taxpayer.employments.item1.source": "payslip" }));
     await page.reload();
     await app.expectText("estimate.provisionalTitle");

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 
-import { Badge, ChoiceSurface, Column, Row, Text } from "@/components/ui";
+import { Badge, ChoiceSurface, Column, Grid, Hint, Text } from "@/components/ui";
 import { ASSESSMENT_TYPES, compareAssessments, type AssessmentType } from "@/lib/advice/assessmentComparison";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
-import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
+import { getResultKind } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
-import { PERSON_ROLES } from "@/lib/tax/types";
+
+import { IndividualResults } from "./IndividualResults";
 
 interface AssessmentOptionsProps {
   view: ReturnView;
@@ -30,14 +31,15 @@ export function AssessmentOptions({ view, selectedType, onSelect }: AssessmentOp
         onPress={() => onSelect(type)}
       >
         <Column gap="sm" align="flex-start">
-          <Text variant="strong">{t(`pages.assessmentType.options.${type}.label`)}</Text>
+          <Column>
+            <Text variant="strong">{t(`pages.assessmentType.options.${type}.label`)}</Text>
+            <Hint text={t(`assessment.returnCount.${type}`)} />
+          </Column>
           <Column>
             <Text variant="header" color={resultCents < 0 ? "error" : "success"} isTabular>
               {formatMoney(Math.abs(resultCents), language)}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`assessment.${getResultKind(estimates[type])}`)}
-            </Text>
+            <Hint text={t(`assessment.${getResultKind(estimates[type])}`)} />
           </Column>
           {type === recommendedType && <Badge label={t("assessment.recommended")} tone="success" />}
         </Column>
@@ -45,22 +47,13 @@ export function AssessmentOptions({ view, selectedType, onSelect }: AssessmentOp
     );
   }
 
-  const parts = PERSON_ROLES.map((role) => {
-    const resultCents = estimates.individual.individualResultsCents?.[role] ?? 0;
-    const values = { name: getPersonName(role, view, t), amountCents: Math.abs(resultCents) };
-    return t(resultCents < 0 ? "assessment.partPayment" : "assessment.partRefund", values);
-  });
   return (
-    <Column gap="sm">
-      <Row align="stretch" gap="sm">
-        {ASSESSMENT_TYPES.map(renderOption)}
-      </Row>
+    <Column gap="md">
+      <Grid>{ASSESSMENT_TYPES.map(renderOption)}</Grid>
       <Text>
         {t(advantageCents === 0 ? "assessment.equal" : `assessment.advantage.${recommendedType}`, { advantageCents })}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {t("assessment.parts", { parts: parts.join(" · ") })}
-      </Text>
+      {selectedType === "individual" && <IndividualResults view={view} estimate={estimates.individual} />}
     </Column>
   );
 }

@@ -1,12 +1,21 @@
 import { useState, type ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, ChoiceCard, Heading, Column, ScreenBody, SegmentedControl } from "@/components/ui";
+import { Button, ChoiceCard, Heading, Column, ScreenBody, SegmentedControl, type IconName } from "@/components/ui";
 import { createCarryOverEdits, listCarryOverGroups, type CarryOverGroupId } from "@/lib/advice/carryOver";
 import { useAccount, useReturnViews } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
 import { toggleOption } from "@/lib/interview/options";
 import type { ReturnView } from "@/lib/returns/view";
+
+const GROUP_ICONS: Record<CarryOverGroupId, IconName> = {
+  people: "people-outline",
+  employers: "briefcase-outline",
+  commutes: "car-outline",
+  businesses: "storefront-outline",
+  properties: "key-outline",
+  losses: "arrow-redo-outline",
+};
 
 /** The returns that have something to offer to a return without personal answers, nearest year first. */
 export function useCarryOverSources(view: ReturnView): ReturnView[] {
@@ -62,6 +71,7 @@ export function CarryOverOffer({ view, sources, onClose }: CarryOverOfferProps):
           <ChoiceCard
             key={id}
             role="checkbox"
+            icon={GROUP_ICONS[id]}
             label={t(`carryOver.groups.${id}.label`)}
             description={t(`carryOver.groups.${id}.description`)}
             isSelected={!declinedIds.includes(id)}

@@ -52,7 +52,6 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
       tone={hasPassed ? "error" : "info"}
       icon="calendar-outline"
       title={t(hasPassed ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { dueDate })}
-      text={t("filingDuty.because")}
     >
       <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
     </Callout>
@@ -80,10 +79,7 @@ export function PaymentDueNotice({ view }: ReturnScreenProps): ReactElement | nu
         texts={listPaymentReasons(estimate, view.visibleAnswers).map((reason) => t(`paymentDue.reasons.${reason}`))}
       />
       <Text variant="caption" color="textSecondary">
-        {t("paymentDue.timing")}{" "}
-        {t(mayLeadToAdvancePayments ? "paymentDue.advancePayments" : "paymentDue.noAdvancePayments", {
-          minimumCents: ADVANCE_PAYMENT_MINIMUM_CENTS,
-        })}
+        {t("paymentDue.timing")} {mayLeadToAdvancePayments && t("paymentDue.advancePayments")}
       </Text>
     </Callout>
   );

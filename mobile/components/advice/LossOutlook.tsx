@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Callout, Text, TextButton } from "@/components/ui";
-import { listLossUses } from "@/lib/advice/lossOutlook";
+import { calculateWaiverGain, listLossUses } from "@/lib/advice/lossOutlook";
 import { useAccount, useReturnViews } from "@/lib/hooks/useAccount";
 import { useText } from "@/lib/hooks/useText";
 import { isLocked } from "@/lib/returns/status";
@@ -20,22 +20,26 @@ export function LossOutlook({ view }: ReturnScreenProps): ReactElement | null {
   const isWaived = !!view.answers.household?.waivesLossCarryBack;
   const toggleWaiver = (): void =>
     sync.saveEdits(view.id, [{ type: "set", path: "household.waivesLossCarryBack", value: !isWaived }]);
+  const gainCents = calculateWaiverGain(view, views);
+  const waiveLabel = t(gainCents > 0 ? "loss.waiveWithGain" : "loss.waiveCarryBack", { gainCents });
   return (
     <Callout
       tone={isWasted ? "accent" : "info"}
       icon={isWasted ? "alert-circle-outline" : "arrow-redo-outline"}
       title={t(isWasted ? "loss.wastedTitle" : "loss.title", { lossCents })}
-      text={t(isWaived ? "loss.forwardText" : "loss.backText")}
+      text={`${t(isWaived ? "loss.forwardText" : "loss.backText")} ${t("loss.otherYears")}`}
     >
       {uses.map((use) => (
         <Text key={use.year} variant="captionStrong">
           {t(use.savingCents > 0 ? "loss.saving" : "loss.wasted", { ...use })}
         </Text>
       ))}
-      <Text variant="caption" color="textSecondary">
-        {t("loss.otherYears")}
-      </Text>
-      <TextButton isSmall label={t(isWaived ? "loss.allowCarryBack" : "loss.waiveCarryBack")} onPress={toggleWaiver} />
+      <TextButton
+        isSmall
+        icon="swap-horizontal"
+        label={isWaived ? t("loss.allowCarryBack") : waiveLabel}
+        onPress={toggleWaiver}
+      />
     </Callout>
   );
 }

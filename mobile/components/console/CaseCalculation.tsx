@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BusinessStatements } from "@/components/business/BusinessStatements";
-import { EstimateLineRow } from "@/components/estimate/EstimateLineRow";
-import { EmptyState, List } from "@/components/ui";
+import { EstimateBreakdown } from "@/components/estimate/EstimateBreakdown";
+import { EmptyState } from "@/components/ui";
 import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
 
 export function CaseCalculation(): ReactElement {
@@ -13,11 +13,7 @@ export function CaseCalculation(): ReactElement {
     return <EmptyState illustration="euro" title={t("case.noEstimate")} text={t("case.stages.draft.text")} />;
   return (
     <>
-      <List isDivided={false}>
-        {view.estimate.lines.map((line) => (
-          <EstimateLineRow key={line.key} line={line} view={view} />
-        ))}
-      </List>
+      <EstimateBreakdown view={view} estimate={view.estimate} />
       {view.serverCopy.filerType === "business" && (
         <BusinessStatements key={view.serverCopy.revision} returnId={view.id} />
       )}

@@ -1,107 +1,87 @@
-import { Fragment, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
-import { Column, Divider, FigureRow, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
-import type { EstimateDetail, EstimateLine } from "@/lib/api/types";
+import { Column, Divider, FigureRow, Hint, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
+import type { EstimateLine } from "@/lib/api/types";
+import type { BreakdownFigure } from "@/lib/estimate/breakdown";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
-import { getPersonName } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
-import type { PersonRole } from "@/lib/tax/types";
+import type { ColorName, TextVariant } from "@/lib/theme/tokens";
 
 import { LineAnswers } from "./LineAnswers";
+import { LineDetails } from "./LineDetails";
 
-function DetailRow({ detail }: { detail: EstimateDetail }): ReactElement {
+const TOTAL_COLORS: Partial<Record<string, ColorName>> = { result: "success", payment: "error" };
+
+interface FigureProps {
+  line: BreakdownFigure;
+  view: ReturnView;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+interface EstimateLineRowProps {
+  line: EstimateLine;
+  view: ReturnView;
+  /** The average rate, which the summary of the income tax names. */
+  rateBasisPoints: number;
+}
+
+function LineFigure({ line, view, ...style }: FigureProps): ReactElement {
   const { t, language } = useText();
-  const { key, values } = detail;
-  const label = values.label || t([`estimate.unnamed.${key}`, "estimate.unnamed.item"]);
+  const figure = (
+    <Text {...style} isTabular>
+      {formatAmount(line.amountCents, language)}
+    </Text>
+  );
   return (
-    <FigureRow
-      figure={
-        <Text variant="caption" isTabular>
-          {formatAmount(detail.amountCents, language)}
-        </Text>
-      }
-    >
-      <Text variant="caption">
-        {t(`estimate.details.${key}`, { ...values, label, count: Number(values.dayCount ?? 0) })}
+    <FigureRow isFlexible align="center" figure={figure}>
+      <Text {...style}>
+        {t(`estimate.lines.${line.key}.label`, { context: view.isAdvisorView ? "advisor" : undefined })}
       </Text>
     </FigureRow>
   );
 }
 
-/** For spouses, a heading marks where the details of one of them, or the shared ones, begin. */
-function Details({ details, view }: { details: EstimateDetail[]; view: ReturnView }): ReactElement[] {
-  const { t } = useText();
-  return details.map((detail, index) => {
-    const role = detail.values.person as PersonRole | undefined;
-    return (
-      <Fragment key={index}>
-        {role !== details[index - 1]?.values.person && (
-          <Text variant="label" color="textSecondary">
-            {role ? getPersonName(role, view, t) : t("estimate.shared")}
-          </Text>
-        )}
-        <DetailRow detail={detail} />
-      </Fragment>
-    );
-  });
-}
-
-function TotalRow({ line, view }: { line: EstimateLine; view: ReturnView }): ReactElement {
-  const { t, language } = useText();
-  const isPayment = line.key === "result" && line.amountCents < 0;
-  const resultColor = isPayment ? "error" : "success";
-  const color = line.key === "result" ? resultColor : "text";
-  const context = view.isAdvisorView ? "advisor" : undefined;
+/** The padding stands in for the chevron, which keeps all figures in one column. */
+function PlainRow(props: FigureProps): ReactElement {
   return (
-    <>
-      <Divider />
-      <RowFrame isCompact>
-        <FigureRow
-          isFlexible
-          align="center"
-          figure={
-            <Text variant="button" color={color} isTabular>
-              {formatAmount(Math.abs(line.amountCents), language)}
-            </Text>
-          }
-        >
-          <Text variant="button" color={color}>
-            {t(`estimate.lines.${isPayment ? "payment" : line.key}.label`, { context })}
-          </Text>
-        </FigureRow>
-        <Column padding="sm" />
-      </RowFrame>
-    </>
+    <RowFrame>
+      <LineFigure {...props} />
+      <Column padding="sm" />
+    </RowFrame>
   );
 }
 
-export function EstimateLineRow({ line, view }: { line: EstimateLine; view: ReturnView }): ReactElement {
-  const { t, language } = useText();
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (!line.statute) return <TotalRow line={line} view={view} />;
+export function EstimateTotalRow(props: FigureProps): ReactElement {
+  return <PlainRow {...props} variant="button" color={TOTAL_COLORS[props.line.key]} />;
+}
 
+/** A line with a statute opens to its details. An advisor needs no summary of it. */
+export function EstimateLineRow({ line, view, rateBasisPoints }: EstimateLineRowProps): ReactElement {
+  const { t } = useText();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!line.statute) return <PlainRow line={line} view={view} />;
+
+  const textKey = `estimate.lines.${line.key}`;
+  const context = line.amountCents === 0 ? "none" : undefined;
   return (
     <>
       <RowFrame isCompact isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-        <FigureRow isFlexible align="center" figure={<Text isTabular>{formatAmount(line.amountCents, language)}</Text>}>
-          <Text>{t(`estimate.lines.${line.key}.label`)}</Text>
-        </FigureRow>
+        <Column isFlexible>
+          <Row>
+            <LineFigure line={line} view={view} />
+          </Row>
+          {!view.isAdvisorView && <Hint text={t(`${textKey}.summary`, { context, rateBasisPoints })} />}
+        </Column>
         <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size="small" color="textSecondary" />
       </RowFrame>
       {isExpanded && (
         <Inset>
-          <Details details={line.details} view={view} />
+          <LineDetails details={line.details} view={view} />
           <Divider />
-          <Text variant="caption" color="textSecondary">
-            {t(`estimate.lines.${line.key}.explanation`)}
-          </Text>
-          <Row justify="space-between" isWrapping>
-            <Text variant="captionStrong" color="textSecondary">
-              {line.statute}
-            </Text>
-            <LineAnswers lineKey={line.key} view={view} />
-          </Row>
+          <Hint text={`${t(`${textKey}.explanation`)} ${t("estimate.statute", { statute: line.statute })}`} />
+          <LineAnswers lineKey={line.key} view={view} />
         </Inset>
       )}
     </>

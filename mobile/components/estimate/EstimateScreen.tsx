@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AssessmentOptions } from "@/components/advice/AssessmentOptions";
 import { FilingDutyNotice, PaymentDueNotice } from "@/components/advice/FilingNotices";
 import { LossOutlook } from "@/components/advice/LossOutlook";
 import { Suggestions } from "@/components/advice/Suggestions";
@@ -12,50 +11,19 @@ import { BlockMessage } from "@/components/returns/BlockMessage";
 import { ReturnExportButton } from "@/components/returns/ExportButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
-import { Badge, Button, Callout, EmptyState, Footnote, List, Screen, Section, ValueRow } from "@/components/ui";
-import { useAccount } from "@/lib/hooks/useAccount";
+import { Badge, Button, Callout, EmptyState, Hint, Screen } from "@/components/ui";
 import { useText } from "@/lib/hooks/useText";
 import { isFromPayslip } from "@/lib/interview/hints";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { hasAssumedContributions } from "@/lib/interview/normalization";
-import { describeMissingEstimate, getPersonName } from "@/lib/returns/descriptions";
+import { describeMissingEstimate } from "@/lib/returns/descriptions";
 import { getReturnPath, getStepPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
-import { PERSON_ROLES } from "@/lib/tax/types";
 
+import { AssessmentSection } from "./AssessmentSection";
+import { EstimateBreakdown } from "./EstimateBreakdown";
 import { EstimateHero } from "./EstimateHero";
-import { EstimateLineRow } from "./EstimateLineRow";
 import { OtherTaxes } from "./OtherTaxes";
-
-function AssessmentSection({ view }: ReturnScreenProps): ReactElement | null {
-  const { t } = useText();
-  const { sync } = useAccount();
-  const { household } = view.visibleAnswers;
-  if (household?.maritalStatus !== "married") return null;
-  if (!isLocked(view.serverCopy)) {
-    return (
-      <Section title={t("assessment.title")}>
-        <AssessmentOptions
-          view={view}
-          selectedType={household.assessmentType ?? "joint"}
-          onSelect={(value) => sync.saveEdits(view.id, [{ type: "set", path: "household.assessmentType", value }])}
-        />
-      </Section>
-    );
-  }
-  if (household.assessmentType !== "individual") return null;
-  return (
-    <List>
-      {PERSON_ROLES.map((role) => {
-        const resultCents = view.estimate?.individualResultsCents?.[role] ?? 0;
-        const value = t(`status.result.${resultCents < 0 ? "payment" : "refund"}`, {
-          amountCents: Math.abs(resultCents),
-        });
-        return <ValueRow key={role} label={getPersonName(role, view, t)} value={value} />;
-      })}
-    </List>
-  );
-}
 
 function MissingEstimate({ view }: ReturnScreenProps): ReactElement {
   const { t } = useText();
@@ -86,7 +54,7 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
   const header = {
     title: t("estimate.title", { year }),
     onBack: router.back,
-    trailing: <Badge label={t("estimate.free")} tone="accent" />,
+    trailing: !isFiled && <Badge label={t("estimate.free")} tone="accent" />,
   };
   if (!estimate) {
     return (
@@ -126,21 +94,15 @@ export function EstimateScreen({ view }: ReturnScreenProps): ReactElement {
       <OpenExpensesNotice view={view} />
       <StaleStatementsNotice view={view} />
       {!isFiled && <UnsortedNotice view={view} />}
-      <OtherTaxes view={view} tradeTaxCents={estimate.tradeTaxCents ?? 0} />
       <PaymentDueNotice view={view} />
+      <OtherTaxes view={view} tradeTaxCents={estimate.tradeTaxCents ?? 0} />
       <LossOutlook view={view} />
-      <AssessmentSection view={view} />
-      <Section title={t("estimate.breakdown")}>
-        <List isDivided={false}>
-          {estimate.lines.map((line) => (
-            <EstimateLineRow key={line.key} line={line} view={view} />
-          ))}
-        </List>
-      </Section>
+      <EstimateBreakdown view={view} estimate={estimate} />
+      <Hint text={t("estimate.disclaimer")} />
+      <AssessmentSection view={view} estimate={estimate} />
       <BusinessRows view={view} />
-      <FilingDutyNotice view={view} />
       {!isFiled && <Suggestions view={view} />}
-      <Footnote text={t("estimate.disclaimer")} />
+      <FilingDutyNotice view={view} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { SummaryGroups } from "@/components/review/SummaryGroups";
-import { Button, Sheet, TextButton } from "@/components/ui";
+import { Button, Column, Sheet, TextButton } from "@/components/ui";
 import { useText } from "@/lib/hooks/useText";
 import { listSourceSteps } from "@/lib/returns/lineSources";
 import { getCorrectionPath } from "@/lib/returns/routes";
@@ -27,7 +27,12 @@ export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnV
 
   return (
     <>
-      <TextButton isSmall label={t("estimate.showAnswers")} onPress={() => setIsVisible(true)} />
+      <TextButton
+        isSmall
+        icon={isEditable ? "create-outline" : "list-outline"}
+        label={t("estimate.showAnswers")}
+        onPress={() => setIsVisible(true)}
+      />
       <Sheet
         isVisible={isVisible}
         title={t(`estimate.lines.${lineKey}.label`)}
@@ -36,8 +41,10 @@ export function LineAnswers({ lineKey, view }: { lineKey: LineKey; view: ReturnV
         )}
         onClose={() => setIsVisible(false)}
       >
-        <SummaryGroups groups={groups} onSelect={isEditable ? correctStep : undefined} />
-        <Button variant="secondary" label={t("common.close")} onPress={() => setIsVisible(false)} />
+        <Column gap="lg">
+          <SummaryGroups groups={groups} onSelect={isEditable ? correctStep : undefined} />
+          <Button variant="secondary" label={t("common.close")} onPress={() => setIsVisible(false)} />
+        </Column>
       </Sheet>
     </>
   );

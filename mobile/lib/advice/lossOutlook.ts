@@ -1,7 +1,7 @@
 // What becomes of a loss in the user's other returns, § 10d EStG.
 import type { Estimate } from "@/lib/api/types";
 import { isMarried, type ReturnView } from "@/lib/returns/view";
-import { allocateEuros } from "@/lib/tax/money";
+import { allocateEuros, sumBy } from "@/lib/tax/money";
 import { PERSON_ROLES, type Losses, type PersonRole } from "@/lib/tax/types";
 
 import { estimateWithChanges } from "./whatIf";
@@ -42,9 +42,13 @@ function calculateLossUse(target: ReturnView, lossCents: number, isCarryBack: bo
 }
 
 /** Returns the years that would use the view's loss, in the order of the statute: back first, then forward. */
-export function listLossUses(view: ReturnView, views: ReturnView[]): LossUse[] {
+export function listLossUses(
+  view: ReturnView,
+  views: ReturnView[],
+  isCarryBackWaived = !!view.answers.household?.waivesLossCarryBack,
+): LossUse[] {
   const candidates = views.filter((other) => other.estimate).sort((first, second) => first.year - second.year);
-  const earliestYear = view.answers.household?.waivesLossCarryBack ? view.year : view.year - CARRY_BACK_YEAR_COUNT;
+  const earliestYear = isCarryBackWaived ? view.year : view.year - CARRY_BACK_YEAR_COUNT;
   const targets = [
     ...candidates.filter(({ year }) => earliestYear <= year && year < view.year).reverse(),
     ...candidates.filter(({ year }) => year > view.year),
@@ -57,6 +61,13 @@ export function listLossUses(view: ReturnView, views: ReturnView[]): LossUse[] {
     remainingCents -= use.usedCents;
   }
   return uses;
+}
+
+/** How much more tax the loss saves in the user's other returns if it skips the earlier years. */
+export function calculateWaiverGain(view: ReturnView, views: ReturnView[]): number {
+  const sumSavings = (isCarryBackWaived: boolean): number =>
+    sumBy(listLossUses(view, views, isCarryBackWaived), (use) => use.savingCents);
+  return sumSavings(true) - sumSavings(false);
 }
 
 /** The latest earlier return with an estimate. Its balances include those of the years before it. */

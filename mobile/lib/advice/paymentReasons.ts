@@ -16,7 +16,10 @@ export function listPaymentReasons(estimate: Estimate, visibleAnswers: Answers):
   const hasClassThree = employmentsByPerson.flat().some(({ taxClass }) => taxClass === "III");
   const hasSplitting = details.some(({ key }) => key === "splittingTariff");
   const conditions = {
-    untaxedIncome: hasLine("businessIncome", "rentalIncome", "cryptoIncome", "sideIncome"),
+    untaxedProfit: hasLine("businessIncome"),
+    untaxedRent: hasLine("rentalIncome"),
+    untaxedCrypto: hasLine("cryptoIncome"),
+    untaxedSideIncome: hasLine("sideIncome"),
     untaxedCapital: hasForeignAccount && hasLine("capitalTax", "capitalIncome"),
     progression: hasDetail("progression"),
     taxClassThree: hasClassThree && hasSplitting && employmentsByPerson.every(({ length }) => length > 0),

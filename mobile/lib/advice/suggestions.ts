@@ -18,6 +18,7 @@ export interface Suggestion {
   /** A translation key under `suggestions`. */
   id: string;
   person?: PersonRole;
+  childName?: string | null;
   /** The figures of the example, for its text. */
   values: Record<string, number>;
   /** The answer that claims the deduction. The suggestion applies only while it holds no amount or item. */
@@ -63,8 +64,9 @@ function listChildcareExamples({ normalizedAnswers, year }: EngineInput): Exampl
   return Object.entries(normalizedAnswers.children ?? {})
     .filter(([, child]) => !child.childcareCents && year - getYear(child.birthDate ?? "") < CHILDCARE_AGE_LIMIT)
     .slice(0, 1)
-    .map(([id]) => ({
+    .map(([id, child]) => ({
       ...createAmountExample("childcare", `children.${id}.childcareCents`, 1_500_00),
+      childName: child.firstName,
       gate: { path: `children.${id}.topics`, option: "childcare" },
     }));
 }

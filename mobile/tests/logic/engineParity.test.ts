@@ -99,7 +99,7 @@ it("explains each line with details that add up to it", () => {
 
 it("has a text for every line and detail that the engine produces", () => {
   const keys = ESTIMATES.flatMap(({ lines }) => lines).flatMap((line) => [
-    `estimate.lines.${line.key}.${line.statute ? "explanation" : "label"}`,
+    ...(line.statute ? ["summary", "explanation"] : ["label"]).map((name) => `estimate.lines.${line.key}.${name}`),
     ...line.details.map(({ key }) => `estimate.details.${key}`),
   ]);
   const i18n = createI18n("en");

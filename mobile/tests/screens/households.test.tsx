@@ -81,16 +81,30 @@ it("says by when a compulsory return is due", async () => {
   expect(await screen.findByText("You have to file by 2 August 2027")).toBeVisible();
 });
 
+it("shows the flat tax as a quarter of the taxable capital income", async () => {
+  await continueReturn(changeAnswers(INVESTOR, { incomeTypes: ["employment", "capital"] }));
+  await pressButton(/^Estimated/);
+  await pressButton(/^Flat tax on capital income/);
+  expect(screen.getByText("25% of €2,800")).toBeVisible();
+  expect(screen.getByText("700.00")).toBeVisible();
+});
+
+it("says why a line is zero", async () => {
+  await continueReturn(FAMILY);
+  await pressButton(/^Estimated refund/);
+  expect(await screen.findByText("Child benefit is worth more to you")).toBeVisible();
+});
+
 it("says why an expense below the allowance changed nothing", async () => {
   await continueReturn(changeAnswers(createSampleAnswers(), { "taxpayer.commutes": {}, "taxpayer.workExpenses": {} }));
   await pressButton(/^Estimated/);
   await pressButton(/^Work expenses/);
-  expect(screen.getByText(/Below the €1,230 allowance/)).toBeVisible();
+  expect(screen.getByText("Topped up to the flat allowance of €1,230")).toBeVisible();
 });
 
 it("leads from a suggestion past the spouse's topics to its amount", async () => {
   await continueReturn(changeAnswers(FAMILY, { "household.topics": [], deductions: {} }));
-  await pressButton(/^Your service charge statement/);
+  await pressButton(/^Your service charges/);
   await selectOption("checkbox", /^Craftsmen or help at home/);
   await pressButton("Continue");
   expect(await screen.findByText("What did you pay for work in your home?")).toBeVisible();

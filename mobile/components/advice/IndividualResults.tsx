@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+
+import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
+import { AmountRow, List } from "@/components/ui";
+import type { Estimate } from "@/lib/api/types";
+import { useText } from "@/lib/hooks/useText";
+import { formatMoney } from "@/lib/i18n/format";
+import { getPersonName } from "@/lib/returns/descriptions";
+import { PERSON_ROLES } from "@/lib/tax/types";
+
+/** Each spouse's part of an estimate with individual assessment. */
+export function IndividualResults({ view, estimate }: ReturnScreenProps & { estimate: Estimate }): ReactElement {
+  const { t, language } = useText();
+  return (
+    <List>
+      {PERSON_ROLES.map((role) => {
+        const resultCents = estimate.individualResultsCents?.[role] ?? 0;
+        return (
+          <AmountRow
+            key={role}
+            label={getPersonName(role, view, t)}
+            caption={t(resultCents < 0 ? "assessment.payment" : "assessment.refund")}
+            amount={formatMoney(Math.abs(resultCents), language)}
+          />
+        );
+      })}
+    </List>
+  );
+}
