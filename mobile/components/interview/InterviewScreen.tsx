@@ -15,6 +15,7 @@ import { AssessmentPage } from "./AssessmentPage";
 import { ChoicePage } from "./ChoicePage";
 import { CollectionPage } from "./CollectionPage";
 import { InputPage } from "./InputPage";
+import { MonthRangePage } from "./MonthRangePage";
 import { MultiChoicePage } from "./MultiChoicePage";
 import { OfficePage } from "./OfficePage";
 import type { PageProps } from "./QuestionLayout";
@@ -25,6 +26,7 @@ function StepPage(props: PageProps): ReactElement {
   if (entry.type === "collection") return <CollectionPage {...props} collection={entry} />;
   if (entry.id === "businessStatement") return <StatementPage {...props} />;
   if (entry.id === "vatReturn" || entry.id === "smallBusinessLimit") return <VatPage {...props} />;
+  if (entry.id === "adultChildMonths" || entry.id === "singleParentMonths") return <MonthRangePage {...props} />;
   const [field] = visibleFields;
   if (entry.id === "assessmentType" && props.view.estimate) return <AssessmentPage {...props} field={field} />;
   if (entry.id === "officeNumber") return <OfficePage {...props} field={field} />;

@@ -38,11 +38,20 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
   },
   circumstances: { ...CIRCUMSTANCE_ICONS, furtherEmployers: "briefcase-outline", children: "happy-outline" },
   borderMove: { arrived: "log-in-outline", left: "log-out-outline" },
+  parentage: { both: "people-outline", taxpayer: "person-outline", spouse: "heart-outline" },
+  adultChild: {
+    training: "school-outline",
+    trainingAway: "bed-outline",
+    jobSeeking: "search-outline",
+    disabled: "accessibility-outline",
+    none: "remove-outline",
+  },
   childTopics: {
     childcare: "extension-puzzle-outline",
     schoolFees: "school-outline",
     healthInsurance: "medkit-outline",
     disability: "accessibility-outline",
+    otherRelationship: "people-outline",
   },
   transportMode: {
     car: "car-outline",
@@ -105,5 +114,16 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
     companyStake: "briefcase-outline",
   },
   cryptoSources: { sales: "swap-horizontal-outline", report: "document-text-outline", staking: "layers-outline" },
+  bankLines: { shareGains: "trending-up-outline", losses: "trending-down-outline", foreignTax: "earth-outline" },
+  rentalFeatures: {
+    relatives: "people-outline",
+    belowMarket: "pricetag-outline",
+    shortTerm: "calendar-outline",
+    holidayLet: "sunny-outline",
+    coOwnedProperty: "pie-chart-outline",
+    propertyAbroad: "earth-outline",
+    rentWithVat: "receipt-outline",
+  },
+  depreciationMethod: { calculated: "calculator-outline", known: "document-text-outline", none: "remove-outline" },
   foreignSources: { exemptWage: "briefcase-outline", capital: "stats-chart-outline", complexForeign: "earth-outline" },
 };

@@ -8,6 +8,7 @@ import { describeInputError, formatFieldInput, parseFieldInput, type ParsedInput
 import { getLimit } from "@/lib/interview/completeness";
 import { prependItemCreation, type Edit } from "@/lib/interview/edits";
 import { getAnswer, getFieldName, resolvePath, setAnswer } from "@/lib/interview/paths";
+import { findPrefill } from "@/lib/interview/prefills";
 import type { Field, Step } from "@/lib/interview/types";
 import { createReturnView, type ReturnView } from "@/lib/returns/view";
 import { updateCachedReturn } from "@/lib/store/accountStore";
@@ -80,14 +81,20 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
     );
   }
 
+  /** A prefill differs from the saved text, so it is saved like typed text. */
+  function addPrefills(texts: Texts): Texts {
+    return mapFields((field) => getText(texts, field) || (findPrefill(field, view.answers) ?? ""));
+  }
+
+  const [initialTexts] = useState(readTexts);
   const [formStore] = useState(() => {
-    const texts = readTexts();
+    const texts = addPrefills(initialTexts);
     return createStore<QuestionFormState>(() => ({
       texts,
       touched: mapFields((field) => getText(texts, field) !== ""),
     }));
   });
-  const savedTextsRef = useRef(formStore.getInitialState().texts);
+  const savedTextsRef = useRef(initialTexts);
 
   /** Saves only what the user changed, so that an answer from another device is not overwritten. */
   function saveInputs(): void {
@@ -131,7 +138,7 @@ export function useQuestionForm(view: ReturnView, step: Step, onComplete: () => 
   // A screen above this one can change the same answers.
   const reloadTexts = useEffectEvent(() => {
     savedTextsRef.current = readTexts();
-    formStore.setState({ texts: savedTextsRef.current });
+    formStore.setState({ texts: addPrefills(savedTextsRef.current) });
   });
   const saveLatestInputs = useEffectEvent(saveInputs);
   const isFocused = useIsFocused();

@@ -64,3 +64,10 @@ export function formatBasisPoints(basisPoints: number, language: Language): stri
 export function formatDate(isoText: string, language: Language, style: DateStyle = "date"): string {
   return dayjs(isoText).locale(DAYJS_LOCALES[language]).format(DATE_PATTERNS[style][language]);
 }
+
+/** month is from 1 to 12. */
+export function formatMonth(month: number, language: Language, length: "short" | "long"): string {
+  return dayjs(new Date(2000, month - 1))
+    .locale(DAYJS_LOCALES[language])
+    .format(length === "short" ? "MMM" : "MMMM");
+}

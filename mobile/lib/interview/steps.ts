@@ -46,10 +46,17 @@ export class Expansion {
 
   /** Returns null while the answer that the condition tests is missing. */
   private evaluateCondition(condition: Condition, itemId: string | null): boolean | null {
+    if (itemId === null && condition.path.includes("*")) return this.evaluateForAnyItem(condition);
     const path = resolvePath(condition.path, itemId);
     if (this.isExcludedByPath.get(path)) return condition.operator === "isNoneOf";
     const value = getAnswer(this.answers, path);
     return value === undefined ? null : testValue(condition, value, this.year);
+  }
+
+  private evaluateForAnyItem(condition: Condition): boolean | null {
+    const itemIds = Object.keys(getAnswer(this.answers, condition.path.split(".*")[0]) ?? {});
+    const outcomes = itemIds.map((itemId) => this.evaluateCondition(condition, itemId));
+    return outcomes.includes(true) || (outcomes.includes(null) ? null : false);
   }
 
   private evaluateConditions(conditions: Condition[], itemId: string | null): boolean | null {
@@ -69,7 +76,10 @@ export class Expansion {
 
   private evaluateField(field: Field, itemId: string | null): boolean | null {
     if (this.year < (field.firstYear ?? this.year) || this.year > (field.lastYear ?? this.year)) return false;
-    if (field.isOptional) return getAnswer(this.answers, resolvePath(field.path, itemId)) !== undefined;
+    if (field.isOptional) {
+      const isAnswered = getAnswer(this.answers, resolvePath(field.path, itemId)) !== undefined;
+      return isAnswered || (field.conditions.length > 0 && !!this.evaluateConditions(field.conditions, itemId));
+    }
     return this.evaluateConditions(field.conditions, itemId);
   }
 

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 
 import type { Estimate, TaxReturn } from "@/lib/api/types";
 import { describeVatAmount } from "@/lib/business/descriptions";
-import { formatDate, formatMoney, type Language } from "@/lib/i18n/format";
+import { formatDate, formatMoney, formatMonth, type Language } from "@/lib/i18n/format";
 import { formatFieldInput } from "@/lib/input/fields";
 import { findStepByPath } from "@/lib/interview/navigation";
 import { getAnswer, getFieldName, resolvePath } from "@/lib/interview/paths";
@@ -105,6 +105,7 @@ export function formatAnswer(step: Step, field: Field, value: unknown, language:
     case "multiChoice":
       return (value as string[]).map((option) => getOptionLabel(step, option, t)).join(", ") || t("interview.none");
     default: {
+      if (field.path.endsWith("Month")) return formatMonth(value as number, language, "long");
       const text = formatFieldInput(value, field, language);
       return field.unit ? `${text} ${t(`interview.units.${field.unit}`, { count: value as number })}` : text;
     }

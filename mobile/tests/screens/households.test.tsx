@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import type { Answers } from "@/lib/api/types";
 import { deleteAnswer } from "@/lib/interview/paths";
@@ -34,6 +34,47 @@ it("adds crypto to the prepayment reasons of a refund of €1,000", async () => 
 it("asks about the spouse by name", async () => {
   await continueReturn(deleteAnswer(FAMILY, "spouse.employments.item1.printedGrossWageCents"));
   expect(await screen.findByText("How much did Max earn there before tax?")).toBeVisible();
+});
+
+it("stores a sibling's child benefit office when the parent just continues", async () => {
+  const getReturn = await continueReturn(deleteAnswer(FAMILY, "children.item2.benefitsOffice"));
+  await screen.findByDisplayValue("Nordrhein-Westfalen West");
+  await pressButton("Continue");
+  await waitFor(async () => expect((await getReturn()).answers).toEqual(FAMILY));
+});
+
+it("prefills the first child's last name with the filer's", async () => {
+  await continueReturn(deleteAnswer(deleteAnswer(FAMILY, "children.item1.lastName"), "children.item2.lastName"));
+  expect(await screen.findByLabelText("Last name")).toHaveDisplayValue("Mustermann");
+});
+
+describe("a period of months", () => {
+  const answers = changeAnswers(FAMILY, {
+    "children.item1.birthDate": "2005-03-10",
+    "children.item1.adultStatus": "training",
+  });
+
+  async function selectMonth(label: string, month: string) {
+    fireEvent.press(within(await screen.findByLabelText(label)).getByRole("radio", { name: month }));
+  }
+
+  it("is the whole year when the user just continues", async () => {
+    const getReturn = await continueReturn(answers);
+    await screen.findByLabelText("First month");
+    await pressButton("Continue");
+    await waitFor(async () =>
+      expect((await getReturn()).answers.children?.item1).toMatchObject({ statusStartMonth: 1, statusEndMonth: 12 }),
+    );
+  });
+
+  it("never starts after its last month", async () => {
+    const getReturn = await continueReturn(answers);
+    await selectMonth("First month", "Aug");
+    await selectMonth("Last month", "Mar");
+    await waitFor(async () =>
+      expect((await getReturn()).answers.children?.item1).toMatchObject({ statusStartMonth: 3, statusEndMonth: 3 }),
+    );
+  });
 });
 
 it("stores the recommended assessment type when the couple keeps the default", async () => {

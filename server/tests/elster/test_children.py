@@ -34,6 +34,10 @@ def test_declares_a_child_of_both_spouses_with_the_whole_benefit():
     }
 
 
+def test_declares_an_own_child_while_the_relationship_is_unanswered():
+    assert read_form("Kind", create_married_parents(relationship=None))["K_Verh/K_Verh_A/E0500807"] == "1"
+
+
 def test_declares_half_the_benefit_from_the_month_of_birth():
     assert read_block("Kind", "Ang_Kind", create_single_parent(birthDate="2024-09-20")) == {
         "Allg/E0500107": "Mia",

@@ -19,6 +19,7 @@ class Condition(CamelModel):
     """`isOneOf` and `isNoneOf` test a choice, `includes` a multiple choice and `startsWith` a text against values.
 
     `isAbove` and `isAtMost` test a number against threshold. For a date, the number is the tax year less its year.
+    Outside a collection, a path with `*` holds if it holds for any item.
     """
 
     path: str
@@ -34,7 +35,8 @@ class Field(CamelModel):
     conditions: list[Condition] = []
     first_year: int | None = None
     last_year: int | None = None
-    # Shown only once it has an answer, which it gets from another page's alternative or from a screen.
+    # Shown only once it has an answer, which it gets from another page's alternative or from a screen, or while it
+    # has conditions that hold.
     is_optional: bool = False
     # The app stores this value when the user continues with the input left empty.
     default_value: int | None = None

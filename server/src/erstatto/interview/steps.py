@@ -38,6 +38,8 @@ class Expansion:
 
     def evaluate_condition(self, condition: Condition, item_id: str | None) -> bool | None:
         """Return None while the answer that the condition tests is missing."""
+        if item_id is None and "*" in condition.path:
+            return self.evaluate_for_any_item(condition)
         path = resolve_path(condition.path, item_id)
         if self.is_excluded_by_path.get(path):
             return condition.operator == "isNoneOf"
@@ -52,6 +54,11 @@ class Expansion:
             return (value in condition.values) == (condition.operator == "isOneOf")
         number = self.year - int(value[:4]) if isinstance(value, str) else value
         return bool(number > condition.threshold) == (condition.operator == "isAbove")
+
+    def evaluate_for_any_item(self, condition: Condition) -> bool | None:
+        items = self.answers_by_path.get(condition.path.partition(".*")[0]) or {}
+        outcomes = {self.evaluate_condition(condition, item_id) for item_id in items}
+        return True in outcomes or (None if None in outcomes else False)
 
     def evaluate_conditions(self, conditions: list[Condition], item_id: str | None) -> bool | None:
         result: bool | None = True
@@ -70,7 +77,8 @@ class Expansion:
         if not (field.first_year or self.year) <= self.year <= (field.last_year or self.year):
             return False
         if field.is_optional:
-            return self.answers_by_path.get(resolve_path(field.path, item_id)) is not None
+            is_answered = self.answers_by_path.get(resolve_path(field.path, item_id)) is not None
+            return is_answered or bool(field.conditions and self.evaluate_conditions(field.conditions, item_id))
         return self.evaluate_conditions(field.conditions, item_id)
 
     def add_page(self, page: Page, item_id: str | None) -> None:

@@ -16,6 +16,7 @@ from erstatto.interview.catalog_model import Collection, Condition, Entry, Field
 
 CHILD = "children.*"
 HAS_CHILDREN = require_selection(TAXPAYER.circumstances, "children")
+HAS_CHILD_COSTS = require_selection(f"{CHILD}.topics", "childcare", "schoolFees", "healthInsurance")
 HAS_OTHER_PARENT = exclude_option(f"{CHILD}.parentage", "both")
 IS_SINGLE_PARENT = "household.isSingleParent"
 
@@ -133,7 +134,12 @@ CHILD_FILING_PAGES = [
         ),
         create_field(f"{CHILD}.otherParentDeathDate", "date", conditions=[require_option(ABSENCE_REASON, "deceased")]),
     ),
-    create_page("childRelationship", create_field(f"{CHILD}.relationship", "choice")),
+    create_page(
+        "childRelationship",
+        create_field(
+            f"{CHILD}.relationship", "choice", is_optional=True, conditions=require_child_topic("otherRelationship")
+        ),
+    ),
     create_page(
         "parentsHousehold",
         create_field(f"{CHILD}.parentsLiveTogether", "boolean"),

@@ -5,6 +5,7 @@ from erstatto.interview.builders import (
     create_income_amount,
     create_page,
     create_required_collection,
+    require_at_most,
     require_selection,
 )
 from erstatto.interview.catalog_model import Entry, Page
@@ -23,6 +24,8 @@ def create_sale_pages(sale: str) -> list[Page]:
             create_income_amount(f"{sale}.costCents"),
             create_income_amount(f"{sale}.proceedsCents"),
             create_amount(f"{sale}.feeCents"),
+            # A coin bought before the previous year is past the holding period on any day of the tax year.
+            when=[require_at_most(f"{sale}.purchaseDate", 1)],
         ),
     ]
 

@@ -17,7 +17,7 @@ from erstatto.interview.builders import (
 )
 from erstatto.interview.catalog_model import Alternative, Collection, Entry
 from erstatto.interview.sections.businesses import require_business
-from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILDREN
+from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILD_COSTS
 from erstatto.interview.sections.deductions import require_topic
 from erstatto.interview.sections.income_details import create_income_detail_entries
 from erstatto.interview.sections.relatives import RELATIVE_FILING_DETAILS
@@ -29,7 +29,7 @@ IS_JOINT = require_option("household.assessmentType", "joint")
 IS_INDIVIDUAL = require_option("household.assessmentType", "individual")
 HAS_SPOUSE_NUMBER = "taxOffice.hasSpouseTaxNumber"
 SHARE_CONDITIONS = {
-    "childCostPercent": HAS_CHILDREN,
+    "childCostPercent": HAS_CHILD_COSTS,
     "householdServicePercent": require_topic("householdServices"),
     "donationPercent": require_topic("donations"),
     "medicalPercent": require_topic("medical"),

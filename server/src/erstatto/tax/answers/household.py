@@ -72,7 +72,9 @@ class Child(CamelModel):
     adult_status: Literal["training", "trainingAway", "jobSeeking", "disabled", "none"] | None = None
     status_start_month: Month | None = None
     status_end_month: Month | None = None
-    topics: Options[Literal["childcare", "schoolFees", "healthInsurance", "disability"]] | None = None
+    topics: Options[Literal["childcare", "schoolFees", "healthInsurance", "disability", "otherRelationship"]] | None = (
+        None
+    )
     childcare_cents: Cents | None = None
     other_parent_childcare_cents: Cents | None = None  # part of childcare_cents
     childcare_provider: Text | None = None
@@ -85,7 +87,7 @@ class Child(CamelModel):
     last_name: Text | None = None
     tax_id: TaxId | None = None
     benefits_office: Text | None = None  # Familienkasse
-    relationship: Literal["own", "foster", "step"] | None = None
+    relationship: Literal["own", "foster", "step"] | None = None  # "own" while unanswered
     other_parent_name: Text | None = None
     absence_reason: Literal["noMaintenance", "abroad", "deceased", "unknown"] | None = None
     other_parent_death_date: date | None = None

@@ -37,7 +37,7 @@ def create_other_parent_block(context: ChildContext) -> Block | None:
 
 def create_relationship_block(context: ChildContext) -> Block | None:
     """An individual return also states the relationship to the other spouse, in the place of person B."""
-    code, period = RELATIONSHIP_CODES[str(context.child.relationship)], context.living_period
+    code, period = RELATIONSHIP_CODES[context.child.relationship or "own"], context.living_period
     is_only_of_b = context.is_only_of_person_b
     block_a = create_block("K_Verh_A", create_option("E0500807", code), create_period("E0500601", *period))
     block_b = create_block("K_Verh_B", create_option("E0500808", code), create_period("E0500805", *period))
