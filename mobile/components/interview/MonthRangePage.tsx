@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button, ChoiceSurface, Column, Row, Section, Text } from "@/components/ui";
 import { useAccount } from "@/lib/hooks/useAccount";
@@ -28,27 +28,25 @@ function MonthGrid({ label, selectedMonth, onSelect }: MonthGridProps): ReactEle
   );
   return (
     <Section title={label}>
-      <View role="radiogroup" aria-label={label}>
-        <Column gap="xs">
-          {rows.map((months) => (
-            <Row key={months[0]} gap="xs">
-              {months.map((month) => (
-                <ChoiceSurface
-                  key={month}
-                  role="radio"
-                  style={styles.cell}
-                  isSelected={month === selectedMonth}
-                  onPress={() => onSelect(month)}
-                >
-                  <Text variant="strong" align="center">
-                    {formatMonth(month, language, "short")}
-                  </Text>
-                </ChoiceSurface>
-              ))}
-            </Row>
-          ))}
-        </Column>
-      </View>
+      <Column gap="xs">
+        {rows.map((months) => (
+          <Row key={months[0]} gap="xs">
+            {months.map((month) => (
+              <ChoiceSurface
+                key={month}
+                role="radio"
+                style={styles.cell}
+                isSelected={month === selectedMonth}
+                onPress={() => onSelect(month)}
+              >
+                <Text variant="strong" align="center" aria-label={`${label}: ${formatMonth(month, language, "long")}`}>
+                  {formatMonth(month, language, "short")}
+                </Text>
+              </ChoiceSurface>
+            ))}
+          </Row>
+        ))}
+      </Column>
     </Section>
   );
 }

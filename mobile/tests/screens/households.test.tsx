@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Answers } from "@/lib/api/types";
 import { deleteAnswer } from "@/lib/interview/paths";
@@ -54,13 +54,9 @@ describe("a period of months", () => {
     "children.item1.adultStatus": "training",
   });
 
-  async function selectMonth(label: string, month: string) {
-    fireEvent.press(within(await screen.findByLabelText(label)).getByRole("radio", { name: month }));
-  }
-
   it("is the whole year when the user just continues", async () => {
     const getReturn = await continueReturn(answers);
-    await screen.findByLabelText("First month");
+    await screen.findByText("First month");
     await pressButton("Continue");
     await waitFor(async () =>
       expect((await getReturn()).answers.children?.item1).toMatchObject({ statusStartMonth: 1, statusEndMonth: 12 }),
@@ -69,8 +65,8 @@ describe("a period of months", () => {
 
   it("never starts after its last month", async () => {
     const getReturn = await continueReturn(answers);
-    await selectMonth("First month", "Aug");
-    await selectMonth("Last month", "Mar");
+    await selectOption("radio", "First month: August");
+    await selectOption("radio", "Last month: March");
     await waitFor(async () =>
       expect((await getReturn()).answers.children?.item1).toMatchObject({ statusStartMonth: 3, statusEndMonth: 3 }),
     );
