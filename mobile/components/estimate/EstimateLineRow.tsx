@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { Column, Divider, FigureRow, Hint, Icon, Inset, Row, RowFrame, Text } from "@/components/ui";
 import type { EstimateLine } from "@/lib/api/types";
-import type { BreakdownFigure } from "@/lib/estimate/breakdown";
+import { getSummaryContext, type BreakdownFigure } from "@/lib/estimate/breakdown";
 import { useText } from "@/lib/hooks/useText";
 import { formatAmount } from "@/lib/i18n/format";
 import type { ReturnView } from "@/lib/returns/view";
@@ -64,23 +64,24 @@ export function EstimateLineRow({ line, view, rateBasisPoints }: EstimateLineRow
   if (!line.statute) return <PlainRow line={line} view={view} />;
 
   const textKey = `estimate.lines.${line.key}`;
-  const context = line.amountCents === 0 ? "none" : undefined;
+  const context = getSummaryContext(line);
   return (
     <>
       <RowFrame isCompact isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Column isFlexible>
           <Row>
             <LineFigure line={line} view={view} />
+            <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size="small" color="textSecondary" />
           </Row>
           {!view.isAdvisorView && <Hint text={t(`${textKey}.summary`, { context, rateBasisPoints })} />}
         </Column>
-        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size="small" color="textSecondary" />
       </RowFrame>
       {isExpanded && (
         <Inset>
           <LineDetails details={line.details} view={view} />
           <Divider />
-          <Hint text={`${t(`${textKey}.explanation`)} ${t("estimate.statute", { statute: line.statute })}`} />
+          <Hint text={t(`${textKey}.explanation`)} />
+          <Hint text={t("estimate.statute", { statute: line.statute })} />
           <LineAnswers lineKey={line.key} view={view} />
         </Inset>
       )}

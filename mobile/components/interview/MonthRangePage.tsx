@@ -32,17 +32,22 @@ function MonthGrid({ label, selectedMonth, onSelect }: MonthGridProps): ReactEle
         {rows.map((months) => (
           <Row key={months[0]} gap="xs">
             {months.map((month) => (
-              <ChoiceSurface
-                key={month}
-                role="radio"
-                style={styles.cell}
-                isSelected={month === selectedMonth}
-                onPress={() => onSelect(month)}
-              >
-                <Text variant="strong" align="center" aria-label={`${label}: ${formatMonth(month, language, "long")}`}>
-                  {formatMonth(month, language, "short")}
-                </Text>
-              </ChoiceSurface>
+              <Column key={month} isFlexible>
+                <ChoiceSurface
+                  role="radio"
+                  style={styles.cell}
+                  isSelected={month === selectedMonth}
+                  onPress={() => onSelect(month)}
+                >
+                  <Text
+                    variant="strong"
+                    align="center"
+                    aria-label={`${label}: ${formatMonth(month, language, "long")}`}
+                  >
+                    {formatMonth(month, language, "short")}
+                  </Text>
+                </ChoiceSurface>
+              </Column>
             ))}
           </Row>
         ))}
@@ -91,5 +96,5 @@ export function MonthRangePage(props: PageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.none, paddingVertical: SPACING.none },
+  cell: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.none, paddingVertical: SPACING.none },
 });

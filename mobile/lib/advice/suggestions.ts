@@ -10,6 +10,7 @@ import { PERSON_ROLES, type PersonRole } from "@/lib/tax/types";
 import { estimateWithChanges, type EngineInput } from "./whatIf";
 
 const MAX_SUGGESTION_COUNT = 5;
+const MIN_GAIN_CENTS = 20_00;
 // A five-day week with six weeks of holiday.
 const USUAL_WORK_DAY_COUNT = 230;
 const MIN_EXAMPLE_DAY_COUNT = 20;
@@ -76,7 +77,7 @@ function isUnclaimed(answers: Answers, path: string): boolean {
   return typeof value === "object" ? !Object.values(value ?? {}).some(Boolean) : !value;
 }
 
-/** The most common deductions come first. One that would not change this return's result is left out. */
+/** The most common deductions come first. One that would gain less than MIN_GAIN_CENTS is left out. */
 export function listSuggestions(input: EngineInput): Suggestion[] {
   const answers = input.normalizedAnswers;
   const examples = [
@@ -94,6 +95,6 @@ export function listSuggestions(input: EngineInput): Suggestion[] {
       ...example,
       gainCents: estimateWithChanges(input, { [example.path]: value }).resultCents - resultCents,
     }))
-    .filter(({ gainCents }) => gainCents >= 1_00)
+    .filter(({ gainCents }) => gainCents >= MIN_GAIN_CENTS)
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,6 +1,8 @@
 // Arranges the lines of an estimate as three sums.
 import type { Estimate, EstimateLine } from "@/lib/api/types";
 
+const FLAT_ALLOWANCE_KEYS = ["employeeAllowance", "specialExpenseAllowance"];
+
 export interface BreakdownFigure {
   key: EstimateLine["key"] | "payment";
   amountCents: number;
@@ -33,6 +35,12 @@ export function listBreakdownParts({ lines }: Estimate): BreakdownPart[] {
     { id: "tax", lines: lines.slice(incomeIndex + 1, taxIndex), total: taxDue },
     { id: "result", ...balance },
   ];
+}
+
+/** Selects a variant of the line's summary text. */
+export function getSummaryContext({ amountCents, details }: EstimateLine): "none" | "allowance" | undefined {
+  if (amountCents === 0) return "none";
+  return details.every(({ key }) => FLAT_ALLOWANCE_KEYS.includes(key)) ? "allowance" : undefined;
 }
 
 /** The income tax as a share of the taxable income. */

@@ -1,5 +1,5 @@
 import type { Answers } from "@/lib/api/types";
-import { calculateAverageRateBasisPoints, listBreakdownParts } from "@/lib/estimate/breakdown";
+import { calculateAverageRateBasisPoints, getSummaryContext, listBreakdownParts } from "@/lib/estimate/breakdown";
 import { sumBy } from "@/lib/tax/money";
 
 import { FAMILY, INVESTOR, INVESTOR_RESULT_CENTS, STUDENT } from "../../../dev/testing/households";
@@ -18,6 +18,11 @@ it.each(Object.entries({ FAMILY, INVESTOR, STUDENT }))("adds each part of %s up 
 
 it("ends with a positive payment when the tax exceeds the amount paid", () => {
   expect(listParts(INVESTOR)[2].total).toEqual({ key: "payment", amountCents: -INVESTOR_RESULT_CENTS });
+});
+
+it("summarizes a line without own costs as the flat allowance", () => {
+  const line = listParts(INVESTOR)[0].lines.find(({ key }) => key === "specialExpenses")!;
+  expect(getSummaryContext(line)).toBe("allowance");
 });
 
 it("rounds the average rate to a tenth of a percent", () => {
