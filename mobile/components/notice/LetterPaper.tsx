@@ -12,7 +12,9 @@ export function LetterPaper({ letter }: { letter: Letter }): ReactElement {
   const [version, setVersion] = useState<(typeof VERSIONS)[number]>(language === "en" ? "english" : "german");
   const { subject, body, closing } = letter[version];
   const accessibilityLanguage = version === "german" ? "de" : "en";
-  const references = letter.references.map(({ label, value }) => `${label} ${value.replace("\n", ", ")}`);
+  const references = letter.references.map(
+    ({ label, englishLabel, value }) => `${version === "german" ? label : englishLabel}: ${value.replace("\n", ", ")}`,
+  );
   return (
     <Column gap="sm">
       {language === "en" && (

@@ -19,7 +19,7 @@ from erstatto_dev.mail_outbox import MailOutbox
 from erstatto_dev.settings import create_dev_settings
 from erstatto_dev.switches import Switches
 from tests.api.documents import DocumentClient
-from tests.api.filer import Filer
+from tests.api.filer import SEPA, Filer
 from tests.api.staff import Advisor, Agent
 from tests.factories import NOW
 
@@ -116,6 +116,13 @@ def advisor(app):
 @pytest.fixture
 def agent(app):
     return Agent(app, "agent@example.org")
+
+
+@pytest.fixture
+def debited_return(filer):
+    tax_return = filer.create_planned_return(400_00)
+    filer.pay_fee(tax_return, SEPA)
+    return filer.get_return(tax_return)
 
 
 @pytest.fixture

@@ -120,7 +120,7 @@ def test_both_spouses_object_to_joint_notice(filer, clock):
 def test_individually_assessed_spouse_writes_alone(filer):
     letter = send_letter(filer, file_family(filer, "individual"), "correction", role="spouse", text="Spende").json
     assert letter["signerNames"] == ["Max Mustermann"]
-    assert letter["references"][0] == {"label": "IdNr.", "value": "65 929 970 489"}
+    assert letter["references"][0] == {"label": "IdNr.", "englishLabel": "Tax ID", "value": "65 929 970 489"}
 
 
 @pytest.mark.parametrize(

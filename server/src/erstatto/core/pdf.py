@@ -10,6 +10,7 @@ from fpdf import FPDF, FontFace
 FONT_FAMILY = "Roboto"
 NAVY = (16, 41, 63)
 GREY = (86, 98, 115)
+GOLD = (217, 174, 75)
 HAIRLINE_GREY = (200, 206, 214)
 FOOTER_HEIGHT_MM = 14
 
@@ -49,9 +50,19 @@ def create_blank_pdf(title: str) -> FPDF:
     return pdf
 
 
+def write_letterhead(pdf: FPDF) -> None:
+    pdf.set_y(12)
+    pdf.set_font(FONT_FAMILY, "B", 12)
+    pdf.cell(0, 7, "Erstatto", new_x="LMARGIN", new_y="NEXT")
+    with pdf.local_context(draw_color=GOLD, line_width=0.7):
+        pdf.line(pdf.l_margin, pdf.y, pdf.l_margin + pdf.epw, pdf.y)
+    pdf.ln(7)
+
+
 def create_pdf(title: str) -> FPDF:
-    """Return a document that starts with title."""
+    """Return a document that starts with Erstatto's letterhead and title."""
     pdf = create_blank_pdf(title)
+    write_letterhead(pdf)
     pdf.set_font(FONT_FAMILY, "B", 20)
     pdf.multi_cell(0, 10, title, align="L", new_x="LMARGIN", new_y="NEXT")
     pdf.set_font(FONT_FAMILY, "", 10)

@@ -11,7 +11,14 @@ from erstatto.core.dependencies import get_current_time
 
 CodePurpose = Literal["password_reset", "email_change"]
 AccountMailTemplate = Literal[
-    CodePurpose, "password_changed", "email_changed", "deletion_requested", "deletion_cancelled"
+    CodePurpose,
+    "password_changed",
+    "email_changed",
+    "deletion_requested",
+    "deletion_cancelled",
+    "debit_received",
+    "debit_failed",
+    "filing_rejected",
 ]
 
 

@@ -52,6 +52,7 @@ class LetterText(CamelModel):
 
 class LetterReference(CamelModel):
     label: str
+    english_label: str
     value: str
 
 

@@ -1,4 +1,4 @@
-"""Mails with a code or a security notice. Each is a row until the mail server has taken it."""
+"""Mails about the account, a debit or a filing. Each is a row until the mail server has taken it."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

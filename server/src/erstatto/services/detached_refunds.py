@@ -9,7 +9,13 @@ from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time, get_dependencies
 from erstatto.core.gateways import redact_gateway_errors
 from erstatto.models import DetachedRefund, TaxReturn, User
-from erstatto.services.invoices import REFUND_REASON, create_credit_note_content, create_invoice, ensure_invoice
+from erstatto.services.invoices import (
+    REFUND_REASON,
+    RETURNED_DEBIT_REASON,
+    create_credit_note_content,
+    create_invoice,
+    ensure_invoice,
+)
 from erstatto.services.refunds import request_refund
 from erstatto.services.retention import create_invoice_record
 
@@ -49,20 +55,36 @@ def record_refund(refund: DetachedRefund, reason: str) -> bool:
     return True
 
 
+def is_debit_returned(refund: DetachedRefund) -> bool:
+    """A debit that the bank has returned is paid back already."""
+    with redact_gateway_errors():
+        return get_dependencies().payment_gateway.get_charge(refund.charge_ref).state == "failed"
+
+
 def settle_refund(refund_id: UUID) -> None:
     """Safe to run repeatedly and concurrently."""
     refund = db.session.get(DetachedRefund, refund_id)
     db.session.commit()  # Release the connection during the gateway calls.
     if refund is None or refund.refused_at:
         return
-    with redact_gateway_errors():
-        # A debit that the bank has returned is paid back already.
-        is_returned = get_dependencies().payment_gateway.get_charge(refund.charge_ref).state == "failed"
-    if is_returned or request_refund(refund.id, refund.charge_ref, refund.amount_cents) is not None:
+    if is_debit_returned(refund) or request_refund(refund.id, refund.charge_ref, refund.amount_cents) is not None:
         record_refund(refund, REFUND_REASON)
     else:
         db.session.execute(update(DetachedRefund).filter_by(id=refund_id).values(refused_at=get_current_time()))
     db.session.commit()
+
+
+def check_refused_refund(refund_id: UUID) -> None:
+    """End the agents' open case if the bank has returned the debit since the refusal."""
+    refund = db.session.get(DetachedRefund, refund_id)
+    db.session.commit()  # Release the connection during the gateway call.
+    if refund and is_debit_returned(refund):
+        record_refund(refund, RETURNED_DEBIT_REASON)
+        db.session.commit()
+
+
+def list_refused_refund_ids() -> Sequence[UUID]:
+    return db.session.scalars(select(DetachedRefund.id).where(DetachedRefund.refused_at.is_not(None))).all()
 
 
 def list_refund_ids(user: User | None = None) -> Sequence[UUID]:

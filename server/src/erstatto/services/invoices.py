@@ -25,6 +25,7 @@ PLAN_NAMES: dict[PlanId | None, str] = {
     None: "Erstatto",
 }
 REFUND_REASON = "Der Betrag wurde auf das Zahlungsmittel erstattet."
+RETURNED_DEBIT_REASON = "Die Lastschrift wurde von der Bank zurückgegeben."
 
 
 def describe_transfer(reference: str) -> str:

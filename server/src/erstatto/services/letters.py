@@ -70,12 +70,13 @@ def list_enclosures(tax_return: TaxReturn, document_ids: list[UUID]) -> list[str
 
 
 def list_references(signers: list[Person], tax_number: str) -> list[LetterReference]:
-    values_by_label = {
-        "Steuernummer": tax_number,
-        "IdNr.": "\n".join(idnr.format(person.tax_id) for person in signers if person.tax_id),
-        "Datum": format_date(get_current_date()),
-    }
-    return [LetterReference(label=label, value=value) for label, value in values_by_label.items() if value]
+    tax_ids = "\n".join(idnr.format(person.tax_id) for person in signers if person.tax_id)
+    references = [
+        LetterReference(label="Steuernummer", english_label="Tax number", value=tax_number),
+        LetterReference(label="IdNr.", english_label="Tax ID", value=tax_ids),
+        LetterReference(label="Datum", english_label="Date", value=format_date(get_current_date())),
+    ]
+    return [reference for reference in references if reference.value]
 
 
 def collect_objection_values(

@@ -20,9 +20,10 @@ from erstatto.core.gateways import (
     SepaMandate,
     redact_gateway_errors,
 )
-from erstatto.models import Payment, TaxReturn, TimelineEvent, User
+from erstatto.models import Payment, Refund, TaxReturn, TimelineEvent, User
 from erstatto.models.payments import PaymentMethod
 from erstatto.schemas.payments import CardInput, SepaInput
+from erstatto.services.account_mails import add_notice_mail
 from erstatto.services.balance import (
     calculate_balance,
     find_unstarted_payment,
@@ -33,8 +34,9 @@ from erstatto.services.billing import add_payment, reconcile_balance
 from erstatto.services.current_returns import lock_current_return
 from erstatto.services.deletion_schedule import require_no_deletion_request
 from erstatto.services.filing_previews import require_accepted_filings_unchanged
-from erstatto.services.invoices import issue_credit_note, issue_invoice
+from erstatto.services.invoices import RETURNED_DEBIT_REASON, issue_credit_note, issue_invoice
 from erstatto.services.plan_availability import get_valid_plan_id
+from erstatto.services.refunds import settle_refund
 from erstatto.services.return_access import (
     commit_tax_return,
     lock_tax_return,
@@ -113,23 +115,38 @@ def create_payment(
     return tax_return
 
 
+def record_debit_outcome(tax_return: TaxReturn, payment: Payment) -> None:
+    """A debit takes days, so the filer gets a mail if its outcome needs their action."""
+    if payment.state == "paid":
+        payment.returnable_until = get_current_date() + DEBIT_RETURN_PERIOD
+        if tax_return.is_editable:
+            add_notice_mail(tax_return.user, "debit_received")
+    elif payment.state == "failed":
+        add_notice_mail(tax_return.user, "debit_failed")
+
+
 def record_charge(tax_return: TaxReturn, payment: Payment, charge: Charge) -> None:
     payment.state = charge.state
     payment.provider_ref = charge.provider_ref
+    if payment.method and payment.method.type == "sepa":
+        record_debit_outcome(tax_return, payment)
     if charge.state == "paid":
-        if payment.method and payment.method.type == "sepa":
-            payment.returnable_until = get_current_date() + DEBIT_RETURN_PERIOD
         db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="paid", amount_cents=payment.amount_cents))
         issue_invoice(tax_return, payment)
 
 
 def record_returned_debit(tax_return: TaxReturn, payment: Payment) -> None:
-    """The bank has paid back the whole debit, so a refund of it that is still open is dropped."""
+    """The bank has paid back the whole debit, so a refund of it that the provider refused is dropped."""
     payment.refunds = [refund for refund in payment.refunds if refund.state == "done"]
-    issue_credit_note(tax_return, payment, payment.amount_cents, "Die Lastschrift wurde von der Bank zurückgegeben.")
+    issue_credit_note(tax_return, payment, payment.amount_cents, RETURNED_DEBIT_REASON)
     db.session.add(TimelineEvent(tax_return_id=tax_return.id, kind="debitReturned", amount_cents=payment.amount_cents))
     payment.state = "failed"
     payment.returnable_until = None
+    record_debit_outcome(tax_return, payment)
+
+
+def list_pending_refunds(payment: Payment) -> list[Refund]:
+    return [refund for refund in payment.refunds if refund.state == "pending"]
 
 
 def fetch_charge(payment: Payment) -> Charge:
@@ -150,15 +167,25 @@ def settle_payment(payment_id: UUID) -> None:
     last_charge_state = "paid" if payment.is_collected else payment.state
     if (charge.state, charge.provider_ref) == (last_charge_state, payment.provider_ref):
         return
+    # The provider can have made a refund whose response was lost. If the debit is returned, that refund is owed back.
+    for refund in list_pending_refunds(payment):
+        settle_refund(refund.id)
 
     tax_return = lock_tax_return_for_task(payment.tax_return_id)
     db.session.refresh(payment)
     if payment.state == "pending":
         record_charge(tax_return, payment, charge)
-    elif payment.is_collected and charge.state == "failed":
+    elif payment.is_collected and charge.state == "failed" and not list_pending_refunds(payment):
         record_returned_debit(tax_return, payment)
     reconcile_balance(tax_return)
     commit_tax_return(tax_return)
+
+
+def check_refused_refund(refund_id: UUID) -> None:
+    """A provider refuses to refund a debit that the bank has returned, and an agent must not transfer that refund."""
+    refund = db.session.get(Refund, refund_id)
+    if refund and refund.state == "refused":
+        settle_payment(refund.payment_id)
 
 
 def list_started_payment_ids() -> list[UUID]:

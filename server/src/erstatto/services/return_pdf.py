@@ -49,7 +49,7 @@ def write_receipts(pdf: FPDF, tax_return: TaxReturn, submissions: list[Submissio
         sent_at = convert_to_tax_date(submission.sent_at or submission.created_at)
         receipt_number = get_receipt_number(tax_return, submission)
         rows.append((f"{FORM_LABELS[submission.form]}\n{subject}", format_date(sent_at), receipt_number))
-    write_table(pdf, ("Erklärung", "Gesendet", "Transferticket"), (30, 11, 34), rows, None)
+    write_table(pdf, ("Erklärung", "Gesendet", "Übermittlungsnummer"), (30, 11, 34), rows, None)
 
 
 def describe_line(line: EstimateLine) -> list[str]:
@@ -98,7 +98,7 @@ def write_filing(pdf: FPDF, tax_return: TaxReturn, submission: Submission, conte
     pdf.add_page()
     write_heading(pdf, f"{FORM_LABELS[submission.form]} {tax_return.year}", size_pt=17)
     lines = (describe_subject(tax_return.answers, submission), describe_recipient(contents))
-    write_note(pdf, "\n".join((*lines, f"Transferticket {submission.receipt_number}")))
+    write_note(pdf, "\n".join((*lines, f"Übermittlungsnummer (Transferticket) {submission.receipt_number}")))
     for form in contents.forms:
         write_form(pdf, form)
 

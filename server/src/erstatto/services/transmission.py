@@ -19,6 +19,7 @@ from erstatto.core.gateways import (
 from erstatto.elster.contents import find_answer_path
 from erstatto.models import Submission, TaxReturn
 from erstatto.models.submissions import Rejection, SubmissionState
+from erstatto.services.account_mails import add_notice_mail
 from erstatto.services.billing import reconcile_balance
 from erstatto.services.json_payloads import OUTDATED_PAYLOAD_REJECTION
 from erstatto.services.reminders import schedule_reminder
@@ -60,6 +61,7 @@ def finish_filing(tax_return: TaxReturn, is_accepted: bool) -> None:
         reconcile_balance(tax_return)
     else:
         tax_return.frozen_fee = None
+        add_notice_mail(tax_return.user, "filing_rejected")
 
 
 def create_rejection(submission: Submission, outcome: FilingRejection) -> Rejection:

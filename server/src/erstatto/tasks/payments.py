@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from erstatto.models import TaxReturn
-from erstatto.services import payments, refunds
+from erstatto.services import detached_refunds, payments, refunds
 from erstatto.services.balance import list_refunds
 from erstatto.tasks.queue import enqueue_task
 
@@ -25,13 +25,20 @@ def check_debit(payment_id: UUID) -> None:
 
 
 @shared_task
+def check_detached_debit(refund_id: UUID) -> None:
+    detached_refunds.check_refused_refund(refund_id)
+
+
+@shared_task
 def enqueue_returnable_debits() -> None:
     enqueue_task(check_debit, *payments.list_returnable_payment_ids())
+    enqueue_task(check_detached_debit, *detached_refunds.list_refused_refund_ids())
 
 
 @shared_task
 def settle_refund(refund_id: UUID) -> None:
     refunds.settle_refund(refund_id)
+    payments.check_refused_refund(refund_id)
 
 
 @shared_task

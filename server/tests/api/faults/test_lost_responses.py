@@ -6,6 +6,7 @@ from unittest.mock import patch
 from erstatto.tasks.deletions import enqueue_detached_refunds
 from erstatto.tasks.payments import enqueue_pending_payments, enqueue_pending_refunds
 from erstatto.tasks.submissions import enqueue_open_submissions
+from tests.api.debits import return_debit
 from tests.api.faults.invoices import list_invoiced_cents
 from tests.api.filer import SEPA
 from tests.api.filings import create_freelancer, list_sent_types, prepare_return
@@ -60,6 +61,15 @@ def test_refund_is_made_and_credited_once_although_return_is_deleted(app, filer,
     enqueue_detached_refunds()
 
     assert (len(payment_gateway.refunded_cents_by_key), list_invoiced_cents(app)) == (1, [39_99, -39_99])
+
+
+def test_refund_is_owed_back_if_debit_is_returned_before_retry(filer, agent, debited_return, payment_gateway):
+    with lose_responses(payment_gateway, "create_refund"):
+        agent.refund_payment(debited_return, debited_return["payments"][0], 10_00)
+
+    return_debit(payment_gateway)
+
+    assert filer.get_return(debited_return)["balanceCents"] == 39_99 + 10_00
 
 
 def test_each_form_is_sent_once(filer, filing_gateway):

@@ -9,6 +9,7 @@ from erstatto.core.database import db
 from erstatto.models import Invoice
 from erstatto.tasks.deletions import enqueue_detached_refunds, enqueue_due_erasures
 from erstatto.tasks.payments import enqueue_pending_refunds
+from tests.api.debits import fail_charge, return_debit
 from tests.api.faults.invoices import list_invoiced_cents
 from tests.api.filer import PASSWORD, get_error, get_progress, run_concurrently
 
@@ -88,6 +89,24 @@ def test_case_is_kept_after_erasure_of_account(filer, agent, paid_return, switch
     [open_case] = list_open_cases(agent)
 
     assert (open_case["filerEmail"], record_transfer(agent, open_case["id"]).status_code) == (None, 204)
+
+
+def test_refund_of_returned_debit_opens_no_case(filer, agent, debited_return, switches, payment_gateway):
+    switches.is_refund_refused = True
+    fail_charge(payment_gateway)
+
+    agent.refund_payment(debited_return, debited_return["payments"][0], 39_99)
+
+    assert (list_open_cases(agent), filer.get_return(debited_return)["balanceCents"]) == ([], 39_99)
+
+
+def test_returned_debit_ends_case_of_deleted_return(app, filer, agent, debited_return, switches, payment_gateway):
+    switches.is_refund_refused = True
+    filer.delete_return(debited_return)
+
+    return_debit(payment_gateway)
+
+    assert (list_open_cases(agent), list_invoiced_cents(app)) == ([], [39_99, -39_99])
 
 
 def test_refund_that_provider_made_takes_no_transfer(agent, paid_return, payment_gateway):
