@@ -3,7 +3,9 @@ import { setAnswer } from "@/lib/interview/paths";
 
 import family from "../../dev/households/family.json";
 import freelancer from "../../dev/households/freelancer.json";
-import { payFee } from "../../dev/testing/staff";
+import { fileReturn, saveNotice } from "../../dev/testing/notices";
+import { payFee, signInStaff, waitForNextAction } from "../../dev/testing/staff";
+import { createRefusedRefund } from "../../dev/testing/supportCases";
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
@@ -74,5 +76,38 @@ describeVariants((captureScreen) => {
     await app.expectText("filings.sharePdf");
     await app.scrollTo(app.t("filings.outcomeTitle"));
     await captureScreen(app, "filing-outcomes");
+    await app.scrollTo(app.t("status.outlook.title"));
+    await captureScreen(app, "status-outlook");
+  });
+
+  test("a refund that the provider refused", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await createRefusedRefund(server, filer, await signInStaff(server, "agent"));
+    await payFee(filer, id);
+    await filer.submitReturn(await filer.getReturn(id));
+    await waitForNextAction(filer, id, ["awaitNotice"]);
+    await app.signIn(filer.session.user.email);
+    await app.pressButton("home.showStatus");
+    await app.expectText("fee.refused.text");
+    await captureScreen(app, "status-refund-refused");
+    await app.pressButton("billing.title");
+    await app.expectText("billing.invoices");
+    await captureScreen(app, "billing-refund-refused");
+    await app.scrollTo(app.t("billing.payments"));
+    await captureScreen(app, "billing-payments");
+  });
+
+  test("a notice that matches closes the return", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const taxReturn = await fileReturn(filer, createSampleAnswers(400_00));
+    await saveNotice(filer, taxReturn, { assessedRefundCents: 400_00, figures: {} });
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await app.replaceRoute(`/returns/${taxReturn.id}/status`);
+    await app.expectText("status.headlines.closed");
+    await captureScreen(app, "status-done");
+    await app.pressButton("notice.openCheck");
+    await app.expectText("notice.advice.matches.title");
+    await captureScreen(app, "notice-matches");
   });
 });

@@ -21,7 +21,7 @@ import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate, formatMoney } from "@/lib/i18n/format";
+import { formatDate } from "@/lib/i18n/format";
 import { getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
@@ -39,8 +39,8 @@ function InvoiceRow({ returnId, invoice }: { returnId: string; invoice: Invoice 
     <>
       <ListRow
         icon="document-text-outline"
-        title={t(`billing.kinds.${invoice.kind}`, { number: invoice.number })}
-        description={`${formatDate(invoice.issueDate, language)} · ${formatMoney(invoice.grossCents, language)}`}
+        title={t(`billing.kinds.${invoice.kind}`, { amountCents: Math.abs(invoice.grossCents) })}
+        description={`${invoice.number}\n${formatDate(invoice.issueDate, language)}`}
         trailing={
           sharing.isRunning ? <Spinner label={t("common.loading")} /> : <Icon name="share-outline" color="accentText" />
         }

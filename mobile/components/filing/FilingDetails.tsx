@@ -53,7 +53,7 @@ export function FilingDetails({ view }: ReturnScreenProps): ReactElement {
       )}
       <ValueRow
         label={t("submit.address")}
-        value={[`${address?.street} ${address?.houseNumber}`, city, address?.country].filter(Boolean).join(", ")}
+        value={[`${address?.street} ${address?.houseNumber}`, city, address?.country].filter(Boolean).join("\n")}
         onPress={() => correctStep("address")}
       />
       <ValueRow

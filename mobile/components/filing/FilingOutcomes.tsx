@@ -29,11 +29,11 @@ export function FilingOutcomes({ view }: { view: ReturnView }): ReactElement | n
   const { filings, status } = view.serverCopy;
   if (filings.length === 0) return null;
   const canOpen = isLocked(view.serverCopy);
+  const isReceiptInHeader = filings.length === 1 && status === "submitted";
 
   function describeOutcome({ state, sentAt, receiptNumber }: FilingStatus): string {
     const outcome = t(`filings.states.${state}`, { sentAt: sentAt ?? view.serverCopy.updatedAt });
-    // The receipt of a single filing is in the screen's header.
-    return receiptNumber && filings.length > 1 ? `${outcome}\n${receiptNumber}` : outcome;
+    return receiptNumber && !isReceiptInHeader ? `${outcome}\n${receiptNumber}` : outcome;
   }
 
   return (

@@ -71,6 +71,8 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
 
   // "All done" would be wrong while an objection may be needed.
   const hasAdverseNotice = status === "closed" && serverCopy.notices.some(isAdverse);
+  // The notice's result then matters more, and FilingOutcomes has the receipts.
+  const isAssessed = serverCopy.assessedRefundCents !== null;
   const hero = (
     <>
       <HeroHeading
@@ -78,10 +80,10 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
         title={t(`status.headlines.${hasAdverseNotice ? "assessed" : status}`)}
       />
       {status === "rejected" && <Text color="onHeaderSecondary">{t("status.rejectedText")}</Text>}
-      {!!filingReceipt && (
+      {!isAssessed && !!filingReceipt && (
         <ReceiptPanel label={t(isIndividual ? "status.ownReceipt" : "status.receipt")} receiptNumber={filingReceipt} />
       )}
-      {!!spouseFilingReceipt && (
+      {!isAssessed && !!spouseFilingReceipt && (
         <ReceiptPanel
           label={t("status.spouseReceipt", { name: getPersonName("spouse", view, t) })}
           receiptNumber={spouseFilingReceipt}

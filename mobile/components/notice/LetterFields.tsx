@@ -11,6 +11,7 @@ import {
   CheckRow,
   ChoiceCard,
   Column,
+  FieldError,
   List,
   ListRow,
   Section,
@@ -173,6 +174,7 @@ export function EnclosureFields({
           onPress={() => router.push(getDocumentsPath(view.id))}
         />
       </List>
+      <FieldError message={bindField(formik, "documentIds").error} />
     </Section>
   );
 }

@@ -62,14 +62,15 @@ function validateAddress(text: string, t: TFunction): string | undefined {
   return lines.map((line) => validateLength(line, LETTER_LIMITS.addressLineLength, t)).find(Boolean);
 }
 
-function validateText({ text, documentIds }: LetterDraft, kind: LetterKind, t: TFunction): string | undefined {
+function validateText({ text }: LetterDraft, kind: LetterKind, t: TFunction): string | undefined {
   if (text.trim()) return validateLength(text, LETTER_LIMITS.textLength, t);
-  if (kind === "receipts" && documentIds.length === 0) return t("letters.receipts.empty");
   return kind === "correction" ? t("form.required") : undefined;
 }
 
 export function validateLetterDraft(draft: LetterDraft, kind: LetterKind, t: TFunction): Record<string, string> {
+  const isEmpty = kind === "receipts" && draft.documentIds.length === 0 && !draft.text.trim();
   return dropValidFields({
+    documentIds: isEmpty ? t("letters.receipts.empty") : undefined,
     sender: validateAddress(draft.sender, t),
     recipient: validateAddress(draft.recipient, t),
     taxNumber: validateLength(draft.taxNumber, LETTER_LIMITS.taxNumberLength, t),
