@@ -183,7 +183,7 @@ def test_request_is_confirmed_by_mail_with_date(filer, mail_outbox):
 def test_erasure_is_confirmed_by_mail(filer, clock, mail_outbox):
     filer.send_request("PUT", "/me/language", {"language": "en"})
     erase_account(filer, clock)
-    assert mail_outbox.messages[-1].subject == "Your Erstatto account is deleted"
+    assert mail_outbox.messages[-1].subject == "Your Erstatto account has been deleted"
 
 
 def test_request_blocks_filing(filer):

@@ -21,6 +21,18 @@ def test_mail_follows_language_of_user(app, filer, mail_outbox):
     assert mail_outbox.messages[0].subject == "You have a new message in Erstatto"
 
 
+def test_mail_ends_with_details_of_operator(app, filer, mail_outbox):
+    send_sample_mail(app)
+    assert mail_outbox.messages[0].body.splitlines()[-6:] == [
+        "Dein Erstatto-Team",
+        "",
+        "Musterfirma GmbH, Musterstraße 1, 10115 Berlin",
+        "Vertreten durch Erika Musterfrau, Max Mustermann",
+        "Amtsgericht Charlottenburg, HRB 000000",
+        "support@example.org",
+    ]
+
+
 @pytest.mark.parametrize("language", ["fr", "../en", None])
 def test_unknown_language_is_refused(filer, language):
     assert filer.send_request("PUT", "/me/language", {"language": language}).status_code == 422

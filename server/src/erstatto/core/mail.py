@@ -23,12 +23,15 @@ class Recipient(Protocol):
 
 
 def send_mail(recipient: Recipient, template_name: str, **values: object) -> None:
-    """Send templates/mail/<language>/<template_name>.txt, whose first line is the subject.
+    """Send templates/mail/<language>/<template_name>.txt, whose first line is the subject, with the signature.
 
     Call this from a task and outside a transaction. It raises OSError if the mail server does not take the mail.
     """
     subject, _, body = render_template(f"mail/{recipient.language}/{template_name}.txt", **values).partition("\n")
-    get_dependencies().mail_transport(Message(subject, recipients=[recipient.email], body=body.strip() + "\n"))
+    # § 35a GmbHG: a business letter names the company, its register entry and its directors.
+    signature = render_template(f"mail/{recipient.language}/signature.txt", operator=get_dependencies().operator)
+    message = Message(subject, recipients=[recipient.email], body=f"{body.strip()}\n\n{signature}\n")
+    get_dependencies().mail_transport(message)
 
 
 def is_address_refused(error: OSError) -> bool:

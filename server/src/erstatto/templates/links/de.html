@@ -7,6 +7,6 @@
 <p>Es passiert nichts? Öffne diesen Link auf dem Handy, auf dem Erstatto installiert ist.</p>
 {% else %}
 <h1>Dieser Link ist unvollständig</h1>
-<p>Tippe noch einmal auf den Link in der E-Mail oder öffne die Erstatto-App selbst.</p>
+<p>Tippe noch einmal auf den Link in der E-Mail oder öffne die Erstatto-App direkt.</p>
 {% endif %}
 {% endblock %}
