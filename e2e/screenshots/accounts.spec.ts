@@ -5,7 +5,8 @@ import { describeVariants } from "../support/screenshots";
 
 describeVariants((captureScreen) => {
   test("sign-up and sign-in", async ({ app, page, server }) => {
-    const { email } = (await server.createFiler()).session.user;
+    const filer = await server.createFiler();
+    const { email } = filer.session.user;
     await page.goto("/");
     await app.expectText("welcome.free");
     await captureScreen(app, "welcome");
@@ -26,8 +27,8 @@ describeVariants((captureScreen) => {
     await app.expectText("errors.invalidCredentials");
     await captureScreen(app, "account-sign-in-refused");
     await app.signIn(email);
-    await server.setSwitches({ forcedStatusCode: 401 });
-    await page.reload();
+    await app.expectText("home.emptyTitle");
+    await filer.http.delete("/me/devices");
     await app.expectText("welcome.sessionExpired");
     await captureScreen(app, "account-session-expired");
   });
@@ -100,6 +101,7 @@ describeVariants((captureScreen) => {
     await app.getInput("password.new", { minLength: 8 }).fill(TEST_PASSWORD);
     await app.pressButton("password.save");
     await app.expectText("errors.wrongPassword");
+    await app.getText(app.t("devices.othersSignedOut")).waitFor({ state: "hidden" });
     await captureScreen(app, "account-password");
 
     await app.page.goto("/account/email");

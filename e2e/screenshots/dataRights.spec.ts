@@ -43,6 +43,39 @@ describeVariants((captureScreen) => {
     await app.page.route("**/me/export/archive", () => undefined);
     await app.pressButton("dataExport.share");
     await captureScreen(app, "export-downloading");
+    await app.pressButton("common.cancel");
+    await app.page.route("**/me/export/archive", (route) => route.abort());
+    await app.pressButton("dataExport.share");
+    await app.expectText("dataExport.problems.interrupted");
+    await captureScreen(app, "export-interrupted");
+  });
+
+  test("deletion that fails", async ({ app, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(createSampleAnswers());
+    await app.signIn(filer.session.user.email);
+    await app.page.goto(`/returns/${id}/overview`);
+    await app.pressButton("returnDeletion.open");
+    await server.setSwitches({ forcedStatusCode: 500 });
+    await app.page.getByRole("button", { name: app.t("returnDeletion.confirm"), exact: true }).click();
+    await app.expectText("errors.serverError");
+    await captureScreen(app, "return-delete-error");
+
+    await app.page.goto("/delete-account");
+    await app.expectText("errors.serverError");
+    await captureScreen(app, "delete-account-error");
+    await server.setSwitches({});
+    await app.pressButton("common.retry");
+    await app.pressButton("common.continue");
+    await app.getInput("welcome.password").fill(TEST_PASSWORD);
+    await server.setSwitches({ forcedStatusCode: 500 });
+    await app.pressButton("deletion.confirm.submit");
+    await app.expectText("errors.serverError");
+    await captureScreen(app, "delete-account-confirm-error");
+    await server.setSwitches({ isOffline: true });
+    await app.pressButton("deletion.confirm.submit");
+    await app.expectText("connection.required");
+    await captureScreen(app, "delete-account-confirm-offline");
   });
 
   test("deletion", async ({ app, server }) => {
@@ -83,5 +116,11 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "delete-pending-home");
     await openSettings(app);
     await captureScreen(app, "delete-pending-settings");
+    await app.pressButton("deletion.openPending");
+    await app.expectText("deletion.erased.title");
+    await server.setSwitches({ forcedStatusCode: 500 });
+    await app.pressButton("deletion.cancel");
+    await app.expectText("errors.serverError");
+    await captureScreen(app, "delete-cancel-error");
   });
 });

@@ -102,6 +102,9 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "documents-year");
     await app.pressButton("common.close");
 
+    await app.getText("Lohnsteuerbescheinigung 2026").click();
+    await captureScreen(app, "document-statement");
+    await app.pressButton("common.done");
     await app.getText("Bürostuhl").click();
     await captureScreen(app, "document");
     await app.pressButton("documents.link.add");
@@ -160,9 +163,7 @@ describeVariants((captureScreen) => {
 
     await replaceFile("unusual-statement-2026.pdf", "documents.check.title");
     await captureScreen(app, "scan-check");
-    await app.getText(app.t("documents.check.implausible")).scrollIntoViewIfNeeded();
-    await captureScreen(app, "scan-check-lines");
-    await app.getText(app.t("documents.check.omitted", { numbers: "" }).slice(0, -1)).scrollIntoViewIfNeeded();
+    await app.scrollTo(app.t("documents.check.implausible"));
     await captureScreen(app, "scan-check-end");
     await app.pressButton("documents.check.confirm");
     await app.expectQuestion("healthContributions");

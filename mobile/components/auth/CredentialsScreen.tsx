@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 import { Button, Column, ErrorCallout, Logo, Screen, Text, TextButton } from "@/components/ui";
 import type { CredentialsForm } from "@/lib/hooks/useCredentialsForm";
@@ -27,6 +28,13 @@ export function CredentialsScreen({
 }: CredentialsScreenProps): ReactElement {
   const router = useRouter();
   const params = { email: form.formik.values.email.trim() };
+
+  function submitForm(): void {
+    // The keyboard would cover an input's error.
+    Keyboard.dismiss();
+    void form.formik.submitForm();
+  }
+
   const hero = (
     <Column gap="xs">
       <Text variant="question" color="onHeader" role="heading">
@@ -43,7 +51,7 @@ export function CredentialsScreen({
   const footer = (
     <>
       <ErrorCallout message={form.action.errorMessage} />
-      <Button label={submitLabel} isLoading={form.action.isRunning} onPress={form.formik.submitForm} />
+      <Button label={submitLabel} isLoading={form.action.isRunning} onPress={submitForm} />
     </>
   );
   return (

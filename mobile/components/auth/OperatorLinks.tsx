@@ -10,13 +10,10 @@ import { SupportAddress } from "./SupportAddress";
 export function OperatorLinks(): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <Column isFlexible />
-      <Column>
-        <Footnote text={t("common.notGovernment")} />
-        <LegalLinks />
-        <SupportAddress />
-      </Column>
-    </>
+    <Column isFlexible justify="flex-end">
+      <Footnote text={t("common.notGovernment")} />
+      <LegalLinks />
+      <SupportAddress />
+    </Column>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { bindField } from "@/components/app/formFields";
 import { PasswordField } from "@/components/auth/CredentialFields";
+import { ForgotPasswordButton } from "@/components/auth/ForgotPasswordButton";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Callout, Heading, Screen } from "@/components/ui";
 import { requestDeletion } from "@/lib/api/dataRights";
@@ -63,6 +64,7 @@ export function ConfirmDeletionScreen(): ReactElement {
         />
       )}
       <PasswordField {...bindField(formik, "password")} enterKeyHint="done" />
+      <ForgotPasswordButton />
     </Screen>
   );
 }

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Callout, EmptyState, Heading, List, ListRow, Screen, Section, Spinner } from "@/components/ui";
+import { Button, Callout, EmptyState, Heading, List, ListRow, Screen, Section, Spinner } from "@/components/ui";
 import { requestExport } from "@/lib/api/dataRights";
 import { useAction } from "@/lib/hooks/useAction";
 import { useDataExport } from "@/lib/hooks/useDataExport";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useHasUnsentData } from "@/lib/hooks/useHasUnsentData";
+import { getSupportThreadPath } from "@/lib/messages/routes";
 
 import { ReadyExportScreen } from "./ReadyExportScreen";
 
@@ -84,7 +85,13 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen {...header} footer={<OnlineButton label={label} action={create} onPress={create.run} />}>
       {state === "failed" ? (
-        <EmptyState illustration="alert" title={t("dataExport.failedTitle")} text={t("dataExport.failedText")} />
+        <EmptyState illustration="alert" title={t("dataExport.failedTitle")} text={t("dataExport.failedText")}>
+          <Button
+            variant="secondary"
+            label={t("dataExport.askSupport")}
+            onPress={() => router.push(getSupportThreadPath())}
+          />
+        </EmptyState>
       ) : (
         <ExportOffer />
       )}

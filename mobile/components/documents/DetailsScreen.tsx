@@ -24,8 +24,10 @@ import { loadContent } from "@/lib/sync/documentContent";
 
 import { DocumentPreview } from "./DocumentPreview";
 import type { DocumentScreenProps } from "./DocumentRoute";
-import { LinkRows } from "./LinkRows";
+import { LinkRow } from "./LinkRow";
 import { NameField } from "./NameField";
+import { ReplaceFileButton } from "./ReplaceFileButton";
+import { canScanDocument, ScanButton } from "./ScanButton";
 import { UploadNotice } from "./UploadNotice";
 
 const TYPES: DocumentType[] = ["receipt", "invoice", "wageStatement", "bankStatement", "other"];
@@ -46,6 +48,12 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
     documents.deleteDocument(id);
   }
 
+  function renderPrimaryButton(): ReactElement | undefined {
+    if (document.uploadState === "failed") return <ReplaceFileButton document={document} />;
+    return canScanDocument({ view, document }) ? <ScanButton view={view} document={document} /> : undefined;
+  }
+
+  const primaryButton = renderPrimaryButton();
   const metadataTexts = [
     document.pageCount > 1 && t("documents.details.pageCount", { count: document.pageCount }),
     formatFileSize(document.sizeBytes, language),
@@ -78,7 +86,8 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
       footer={
         <>
           <ErrorCallout message={share.errorMessage} />
-          <Button label={t("common.done")} onPress={router.back} />
+          {primaryButton}
+          <Button variant={primaryButton ? "secondary" : "primary"} label={t("common.done")} onPress={router.back} />
         </>
       }
     >
@@ -98,7 +107,7 @@ export function DetailsScreen({ view, document }: DocumentScreenProps): ReactEle
           onChange={(type) => documents.changeDetails(id, { type })}
         />
       </Column>
-      <LinkRows view={view} document={document} />
+      <LinkRow view={view} document={document} />
       <Footnote text={metadataTexts.filter(Boolean).join(" · ")} />
       <ConfirmationSheet
         isVisible={isConfirming}

@@ -36,7 +36,8 @@ export function DocumentRow({ document, linkLabel }: { document: CachedDocument;
     if (isFailed) return describeFileError(errorCode, t);
     if (isUploading) return t("documents.states.uploading", { percent: Math.round(100 * fraction) });
     const detail = linkLabel && linkLabel !== name ? linkLabel : formatFileSize(sizeBytes, language);
-    return `${t(`documents.types.${type}`)} · ${detail}`;
+    const typeName = t(`documents.types.${type}`);
+    return name.startsWith(typeName) ? detail : `${typeName} · ${detail}`;
   }
 
   const retryProps = { label: t("documents.retry"), onPress: () => documents.retryUpload(id) };

@@ -2,7 +2,7 @@ import { Redirect, useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, ScreenBody, ScreenFrame, Spinner } from "@/components/ui";
+import { EmptyState, ScreenBody, ScreenFrame, Spinner } from "@/components/ui";
 import { describeFileError } from "@/lib/documents/descriptions";
 import { findStatementStep } from "@/lib/documents/links";
 import { getDocumentPath } from "@/lib/documents/routes";
@@ -10,19 +10,18 @@ import { useConnection } from "@/lib/hooks/useEnvironment";
 import { useRecognition } from "@/lib/hooks/useRecognition";
 import type { Step } from "@/lib/interview/types";
 import { isLocked } from "@/lib/returns/status";
-import type { CachedDocument } from "@/lib/store/documentStore";
 
 import type { DocumentScreenProps } from "./DocumentRoute";
+import { ManualEntryButton } from "./ManualEntryButton";
 import { ScanFailure } from "./ScanFailure";
 import { StatementForm } from "./StatementForm";
 import { UploadNotice } from "./UploadNotice";
 
-function ScanProgress({ document }: { document: CachedDocument }): ReactElement {
+function ScanProgress({ view, document }: DocumentScreenProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const isOnline = useConnection((state) => state.isOnline);
   return (
-    <ScreenBody footer={<Button variant="secondary" label={t("documents.scan.typeInstead")} onPress={router.back} />}>
+    <ScreenBody footer={<ManualEntryButton view={view} document={document} />}>
       {isOnline ? (
         <EmptyState
           illustration="clock"
@@ -47,16 +46,23 @@ function RecognitionOutcome({ view, document, step }: DocumentScreenProps & { st
   const { result, errorCode, retry } = useRecognition(document.id);
   if (errorCode) {
     return (
-      <ScanFailure document={document} title={t("errors.title")} text={t(`errors.${errorCode}`)} onRetry={retry} />
+      <ScanFailure
+        view={view}
+        document={document}
+        title={t("errors.title")}
+        text={t(`errors.${errorCode}`)}
+        onRetry={retry}
+      />
     );
   }
-  if (!result) return <ScanProgress document={document} />;
+  if (!result) return <ScanProgress view={view} document={document} />;
   if (result.statement)
     return <StatementForm view={view} document={document} step={step} statement={result.statement} />;
 
   const values = { year: view.year, statementYear: result.statementYear };
   return (
     <ScanFailure
+      view={view}
       document={document}
       title={t(`documents.scan.failures.${result.state}.title`, values)}
       text={t(`documents.scan.failures.${result.state}.text`, values)}
@@ -75,10 +81,11 @@ export function ScanScreen({ view, document }: DocumentScreenProps): ReactElemen
 
   return (
     <ScreenFrame title={t("documents.scan.title")} onBack={router.back}>
-      {document.uploadState === "local" && <ScanProgress document={document} />}
+      {document.uploadState === "local" && <ScanProgress view={view} document={document} />}
       {document.uploadState === "stored" && <RecognitionOutcome view={view} document={document} step={step} />}
       {document.uploadState === "failed" && (
         <ScanFailure
+          view={view}
           document={document}
           title={t("documents.scan.uploadFailed")}
           text={describeFileError(document.errorCode ?? "", t)}

@@ -33,7 +33,7 @@ function DeviceRow({ device, onSignOut }: { device: Device; onSignOut?: () => vo
   };
   const lines = [
     isCurrent ? t("devices.activeNow") : lastUse && t("devices.lastUsed", lastUse),
-    t("devices.signedInSince", { date: formatDate(signedInAt, language, "shortDate") }),
+    t("devices.signedInSince", { date: formatDate(signedInAt, language, "dayMonth") }),
   ];
   const texts = { name: name ?? t("devices.unnamed"), description: lines.filter(Boolean).join("\n") };
   return (

@@ -6,6 +6,7 @@ import type { TextInput } from "react-native";
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
 import { CodeField, EmailField, PasswordField } from "@/components/auth/CredentialFields";
+import { ForgotPasswordButton } from "@/components/auth/ForgotPasswordButton";
 import { ResendButton } from "@/components/auth/ResendButton";
 import { Heading, List, TextButton, ValueRow } from "@/components/ui";
 import { changeEmail, requestEmailChange } from "@/lib/api/accounts";
@@ -50,6 +51,7 @@ function AddressStep({ onDone }: { onDone: (request: ChangeRequest) => void }): 
         textContentType="emailAddress"
       />
       <PasswordField {...bindField(formik, "password")} ref={passwordRef} onSubmitEditing={formik.submitForm} />
+      <ForgotPasswordButton />
     </FormScreen>
   );
 }

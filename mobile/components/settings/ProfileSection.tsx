@@ -13,7 +13,7 @@ export function ProfileSection(): ReactElement {
   const router = useRouter();
   const { firstName, lastName, birthDate, taxId, iban } = useProfile();
   const name = [firstName, lastName].filter(Boolean).join(" ");
-  const person = [name, birthDate && formatDate(birthDate, language, "shortDate")].filter(Boolean).join(" · ");
+  const person = [name, birthDate && formatDate(birthDate, language, "shortDate")].filter(Boolean).join("\n");
   const rows: { group: ProfileGroup; icon: IconName; value?: string | null }[] = [
     { group: "name", icon: "person-outline", value: person },
     { group: "taxId", icon: "id-card-outline", value: taxId && formatTaxId(taxId) },

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
@@ -11,6 +12,7 @@ import { Touchable } from "./Touchable";
 
 const PLACEHOLDER_LINE_WIDTHS = ["100%", "75%", "100%", "55%", "85%"] as const;
 const PREVIEW_HEIGHT = 200;
+const NARROW_PREVIEW_HEIGHT = 104;
 const MAX_ZOOM_SCALE = 5;
 
 /** Without uri, it shows a drawing of a page. */
@@ -37,10 +39,14 @@ interface PagePreviewProps {
 
 export function PagePreview({ uri, label, onPress, children }: PagePreviewProps): ReactElement {
   const styles = useStyles();
-  if (!uri) return <View style={[styles.preview, styles.emptyPreview]}>{children}</View>;
+  const height = useIsNarrow() ? NARROW_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
+  if (!uri)
+    return (
+      <View style={[styles.preview, styles.emptyPreview, { minHeight: height + 2 * SPACING.md }]}>{children}</View>
+    );
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.preview}>
-      <Image source={{ uri }} resizeMode="contain" style={styles.previewImage} />
+      <Image source={{ uri }} resizeMode="contain" style={{ width: "100%", height }} />
       <View style={styles.expandMark}>
         <Icon name="expand-outline" color="onHeader" />
       </View>
@@ -78,12 +84,10 @@ const useStyles = createStyles((palette) => ({
   line: { height: 3, backgroundColor: palette.inputBorder, opacity: 0.45 },
   preview: { padding: SPACING.md, backgroundColor: palette.divider },
   emptyPreview: {
-    minHeight: PREVIEW_HEIGHT + 2 * SPACING.md,
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.md,
   },
-  previewImage: { width: "100%", height: PREVIEW_HEIGHT },
   expandMark: { position: "absolute", right: 0, bottom: 0, padding: SPACING.md, backgroundColor: palette.header },
   zoomArea: { flex: 1, overflow: "hidden", backgroundColor: palette.divider },
 }));

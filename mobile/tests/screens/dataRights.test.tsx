@@ -35,6 +35,12 @@ it("removes all data from the device when the deletion is requested", async () =
   await waitFor(() => expect([...device.items.keys()].filter((key) => !key.endsWith("preferences"))).toEqual([]));
 });
 
+it("offers a password reset where the deletion asks for the password", async () => {
+  await openConfirmation(await server.createFiler());
+  await pressButton("Forgot password?");
+  expect(await screen.findByRole("button", { name: "Send code" })).toBeVisible();
+});
+
 it("cancels a pending deletion from Home", async () => {
   const filer = await server.createFiler();
   await filer.http.post("/me/deletion", { password: TEST_PASSWORD });

@@ -127,6 +127,20 @@ describe("Documents", () => {
     expect(await screen.findByText(/This PDF has a password/)).toBeVisible();
   });
 
+  it("replaces a file whose upload failed", async () => {
+    await openDocumentsTab();
+    await pressButton("Choose file");
+    await chooseFile("password.pdf");
+
+    await pressButton("Use another file");
+    await chooseFile("invoice.pdf");
+
+    await screen.findByDisplayValue("invoice");
+    await pressButton("Done");
+    await screen.findByText("1 of 200");
+    expect(screen.queryByText("Not uploaded yet")).toBeNull();
+  });
+
   it("shows each page of a PDF", async () => {
     await uploadFile(filer, returnId, getSampleFile("invoice.pdf"));
     await openDocumentsTab();
@@ -183,6 +197,26 @@ describe("Scan it instead", () => {
     await pressButton(/Scan it instead/);
     await chooseFile(sampleName);
   }
+
+  async function scanStoredFile(sampleName: string) {
+    await createReturn(deleteAnswer(createSampleAnswers(), "taxpayer.employments"));
+    await uploadFile(filer, returnId, getSampleFile(sampleName), { name: "My statement", type: "wageStatement" });
+    await openDocumentsTab();
+    await pressButton(/My statement/);
+    await pressButton("Fill in my answers");
+  }
+
+  it("reads a stored statement without asking when the only employment is empty", async () => {
+    await scanStoredFile("statement-2026.pdf");
+    expect(await screen.findByDisplayValue("52,000.00")).toBeVisible();
+  });
+
+  it("opens the employment's questions when a stored statement cannot be used", async () => {
+    await scanStoredFile("statement-2025.pdf");
+    await screen.findByText("This statement is for 2025");
+    await pressButton("Type it in instead");
+    expect(await screen.findByText("Who did you work for?")).toBeVisible();
+  });
 
   it("saves nothing before the user confirms", async () => {
     await scanFile("statement-2026.pdf");
@@ -257,7 +291,7 @@ describe("Scan it instead", () => {
     await pressButton("Use another file");
     await chooseFile("statement-2026.pdf");
 
-    await screen.findByText("Is this what it says?");
+    await screen.findByText("Do these match?");
     await expectStored([{ name: "statement-2026" }]);
   });
 });

@@ -17,7 +17,7 @@ it("opens a link after sign-in", async () => {
   const filer = await server.createFiler();
   const { id } = await filer.createReturn(createSampleAnswers());
   await renderApp(server, { initialUrl: createLink(filer, `/returns/${id}/review`) });
-  await screen.findByText("Sign in, and we take you straight there.");
+  await screen.findByText("Sign in to open the link.");
   await typeText("Email", filer.session.user.email);
   await typeText("Password", TEST_PASSWORD);
   await pressButton("Sign in");

@@ -17,7 +17,7 @@ it("replaces the IBAN of the selected return only", async () => {
   await filer.createReturn(createSampleAnswers(), 2026);
   await openSettings(filer);
 
-  await pressButton(/Account for refunds/);
+  await pressButton(/Bank account/);
   await typeText("IBAN", "de02 1203 0000 0000 2020 51");
   await selectOption("checkbox", /Also change for 2026/);
   await pressButton("Save");
