@@ -10,7 +10,7 @@ from tests.api.filer import load_household
 from tests.api.filings import file_answers
 from tests.api.full_account import create_export
 from tests.elster.answer_variations import list_answer_paths, list_leaf_schemas
-from tests.elster.test_coverage import SAMPLES, read_filings
+from tests.elster.samples import SAMPLES, read_filings
 from tests.factories import NOW
 
 CONTROL_TEXT = "A\0\x0b\r\n<&\ufffe\u202e\N{GRINNING FACE}"

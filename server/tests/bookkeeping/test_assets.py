@@ -29,7 +29,7 @@ def get_asset_lines(*bookings, **changes):
     return {key: cents for key, cents in lines.items() if key != "exemptSales"}
 
 
-def test_first_year_counts_from_month_of_purchase_and_last_year_takes_rest():
+def test_first_year_counts_from_month_of_purchase_and_last_year_takes_remainder():
     assert list_depreciation(range(2025, 2032)) == [900_00, *[1_200_00] * 4, 300_00, 0]
 
 

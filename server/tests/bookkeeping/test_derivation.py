@@ -86,10 +86,14 @@ def test_business_without_confirmed_transaction_has_no_estimate():
     assert evaluate_answers(derive_answers(answers), 2025, NOW).estimate is None
 
 
-def test_two_plain_totals_give_estimate_and_leave_questions_open():
+def test_revenue_and_expense_totals_suffice_for_estimate():
+    answers = create_answers(None, {"revenueCents": 5_000_00, "expenseCents": 1_000_00}, **UNINSURED)
+    assert evaluate_answers(derive_answers(answers), 2025, NOW).estimate.total_income_cents == 4_000_00
+
+
+def test_revenue_and_expense_totals_do_not_complete_business():
     answers = create_answers(None, {"revenueCents": 5_000_00, "expenseCents": 1_000_00}, **UNINSURED)
     evaluation = evaluate_answers(derive_answers(answers), 2025, NOW)
-    assert evaluation.estimate.total_income_cents == 4_000_00
     assert {"taxpayer.vat.status", "taxpayer.businesses.item1.recordKeeping"} <= set(evaluation.missing_fields)
 
 
@@ -101,7 +105,7 @@ def test_home_office_maximum_is_shared_by_businesses_and_job():
     assert owner.home_office_day_count == 30
 
 
-def test_studies_get_home_office_days_that_business_and_job_leave():
+def test_studies_get_home_office_days_remaining_after_business_and_job():
     business = TOTALS | {"topics": ["homeOffice"], "homeOfficeDayCount": 90}
     person = create_earner(40_000_00, homeOfficeDayCount=100, education={"stage": "further", "homeDayCount": 50})
     answers = derive_answers(create_answers(SMALL_BUSINESS, business, **person))

@@ -21,7 +21,7 @@ def test_vat_settled_with_tax_office_counts_when_paid():
     assert statement.profit_cents == -420_00
 
 
-def test_rounding_does_not_add_up_over_many_small_sales():
+def test_rounding_error_does_not_accumulate_over_many_small_sales():
     # 1,190 × 0.99 holds 188.10 of VAT, whereas 1,190 × 0.16 is 190.40.
     statement = derive_statement(REGULAR, *[create_booking("sales", 99, "standard")] * 1_190)
     assert get_lines(statement)["vatReceived"] == 188_10
@@ -33,11 +33,11 @@ def test_small_business_records_purchase_gross():
     assert get_lines(statement) == {"supplies": 119_00}
 
 
-def test_small_business_sale_holds_no_vat():
+def test_small_business_sale_includes_no_vat():
     assert get_lines(derive_statement(SMALL_BUSINESS, SALE)) == {"smallBusinessSales": 1_190_00}
 
 
-def test_meal_limit_leaves_input_vat_whole():
+def test_meal_limit_does_not_reduce_input_vat():
     # nicolettas-muggelbude/RechnungsFee#214
     statement = derive_statement(REGULAR, create_booking("meals", -119_00, "standard"))
     assert get_lines(statement) == {"meals": 70_00, "inputVat": 19_00}
@@ -136,10 +136,10 @@ def test_trip_days_give_per_diems():
     assert get_lines(statement)["perDiem"] == 4 * 14_00 + 3 * 28_00
 
 
-@pytest.mark.parametrize(("by_car", "expected_cents"), [(True, 5_760_00), (False, 4_500_00)])
-def test_commute_to_premises_is_capped_without_car(by_car, expected_cents):
+@pytest.mark.parametrize(("uses_car", "expected_cents"), [(True, 5_760_00), (False, 4_500_00)])
+def test_commute_to_premises_is_capped_without_car(uses_car, expected_cents):
     # (20 × 0.30 + 60 × 0.38) × 200
-    commute = {"commuteDistanceKm": 80, "commuteDayCount": 200, "commutesByCar": by_car}
+    commute = {"commuteDistanceKm": 80, "commuteDayCount": 200, "commutesByCar": uses_car}
     statement = derive_statement(REGULAR, SALE, topics=["premisesCommute"], **commute)
     assert get_lines(statement)["premisesCommute"] == expected_cents
 
@@ -157,7 +157,7 @@ def test_answer_of_deselected_topic_does_not_count():
         (create_booking("sales", 500_00, "none"), ["mixedExemptSales"]),
     ],
 )
-def test_notices_name_doubtful_entries(booking, expected_notices):
+def test_notices_name_implausible_entries(booking, expected_notices):
     assert derive_statement(REGULAR, booking).notices == expected_notices
 
 

@@ -27,7 +27,7 @@ def test_payment_to_tax_office_is_no_advance_payment_by_itself():
     assert derive_vat_return(REGULAR, SALE, create_booking("vatPayment", -900_00)).balance_cents == 1_900_00
 
 
-def test_base_drops_its_cents_and_tax_keeps_them():
+def test_base_is_rounded_down_after_tax_is_calculated():
     # 100.99 and 19% of it.
     vat_return = derive_vat_return(REGULAR, create_booking("sales", 120_18, "standard"))
     assert vat_return.standard_sales == TaxedAmount(base_cents=100_00, vat_cents=19_19)
@@ -39,14 +39,18 @@ def test_sale_of_asset_is_taxed():
 
 def test_exempt_sales_and_services_abroad_are_reported_without_tax():
     amounts = {"none": 100_00, "euBusiness": 200_00, "nonEuBusiness": 300_00}
-    lines = derive_vat_return(REGULAR, *(create_booking("sales", cents, key) for key, cents in amounts.items()))
-    reported = (lines.exempt_sales_cents, lines.eu_business_sales_cents, lines.non_eu_business_sales_cents)
-    assert (reported, lines.balance_cents) == ((100_00, 200_00, 300_00), 0)
+    vat_return = derive_vat_return(REGULAR, *(create_booking("sales", cents, key) for key, cents in amounts.items()))
+    reported = (
+        vat_return.exempt_sales_cents,
+        vat_return.eu_business_sales_cents,
+        vat_return.non_eu_business_sales_cents,
+    )
+    assert (reported, vat_return.balance_cents) == ((100_00, 200_00, 300_00), 0)
 
 
 def test_reverse_charge_is_owed_and_deducted():
-    lines = derive_vat_return(REGULAR, create_booking("software", -100_00, "euBusiness"))
-    assert (lines.eu_purchases.vat_cents, lines.reverse_charge_input_vat_cents, lines.balance_cents) == (
+    vat_return = derive_vat_return(REGULAR, create_booking("software", -100_00, "euBusiness"))
+    assert (vat_return.eu_purchases.vat_cents, vat_return.reverse_charge_input_vat_cents, vat_return.balance_cents) == (
         19_00,
         19_00,
         0,

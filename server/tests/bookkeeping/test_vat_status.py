@@ -93,7 +93,7 @@ def test_vat_return_is_due_by_status_and_year(vat, year, expected):
     assert has_vat_return(create_answers(vat, {}), year) is expected
 
 
-def test_reverse_charge_makes_small_business_file():
+def test_reverse_charge_requires_vat_return_of_small_business():
     answers = create_answers(SMALL_BUSINESS, {"recordKeeping": "transactions"})
     assert has_vat_return(derive_answers(answers, [create_booking("software", -10_00, "euBusiness")]), 2025)
 

@@ -56,10 +56,10 @@ def test_empty_file_is_refused():
 
 
 @pytest.mark.parametrize("mime", FILES_BY_MIME)
-@pytest.mark.parametrize("kept_share", [0.05, 0.5, 0.95])
-def test_truncated_file_is_refused(mime, kept_share):
+@pytest.mark.parametrize("kept_fraction", [0.05, 0.5, 0.95])
+def test_truncated_file_is_refused(mime, kept_fraction):
     data = FILES_BY_MIME[mime]
-    assert get_error_code(data[: int(len(data) * kept_share)]) == "fileDamaged"
+    assert get_error_code(data[: int(len(data) * kept_fraction)]) == "fileDamaged"
 
 
 def test_pdf_truncated_after_early_end_marker_is_refused():

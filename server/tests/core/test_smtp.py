@@ -41,10 +41,15 @@ def send_sample_mail(mail_server, *, uses_tls):
         send_mail(SimpleNamespace(email="filer@example.org", language="de"), "unread_message", sender_role="agent")
 
 
-def test_mail_reaches_server_with_its_umlauts(mail_server):
+def test_mail_has_sender_and_recipient(mail_server):
     send_sample_mail(mail_server, uses_tls=False)
     [mail] = mail_server.mails
     assert (mail["From"], mail["To"]) == ("Erstatto <erstatto@example.org>", "filer@example.org")
+
+
+def test_mail_keeps_non_ascii_characters(mail_server):
+    send_sample_mail(mail_server, uses_tls=False)
+    [mail] = mail_server.mails
     assert "Öffne die Erstatto-App" in mail.get_content()
 
 

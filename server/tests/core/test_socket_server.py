@@ -9,7 +9,7 @@ from erstatto.core.socket_server import MAX_PENDING_EVENT_COUNT, create_socket_s
 TIMEOUT_SECONDS = 30
 
 
-class HangingRedis:
+class BlockingRedis:
     def __init__(self):
         self.is_resumed = Event()
         self.messages = Queue()
@@ -21,7 +21,7 @@ class HangingRedis:
 
 @pytest.fixture
 def redis(monkeypatch):
-    redis = HangingRedis()
+    redis = BlockingRedis()
     monkeypatch.setattr(Redis, "publish", redis.publish)
     yield redis
     redis.is_resumed.set()

@@ -44,7 +44,7 @@ def test_blocks_more_riester_children_than_the_return_has():
     assert list_form_problems("AV", document) == [("tooManyRiesterChildren", "taxpayer.riester.youngerChildCount")]
 
 
-def test_points_to_a_carried_loss():
+def test_declares_a_carried_loss():
     assert read_form("Sonst", create_document(carriedLosses={"generalCents": 2_000_00})) == {
         "Verl_Abz/Vortrag/Person": "PersonA",
         "Verl_Abz/Vortrag/E0190701": "1",
@@ -73,7 +73,7 @@ def test_declares_the_residence_and_earlier_income_of_arriving_spouses():
     }
 
 
-def test_answers_the_questions_on_leaving():
+def test_answers_the_questions_on_departure():
     household = {"borderMove": "left", "borderMoveDate": "2024-08-31", "departureFacts": ["plansReturn"]}
     assert read_form("WA_ESt", create_document(household=household)) == {
         "Zeitw_Stpfl_Unb/E0105102": "01.01.",
@@ -96,7 +96,7 @@ def test_applies_for_the_mobility_premium_of_the_spouse_who_commutes():
     }
 
 
-def test_crosses_the_mobility_premium_on_the_main_form():
+def test_marks_the_mobility_premium_on_the_main_form():
     document = create_document({"grossWageCents": 12_000_00}, commutes=LONG_COMMUTE)
     assert read_form("ESt1A", document)["Art_Erkl/E0100302"] == "X"
 

@@ -41,7 +41,7 @@ def test_declares_that_a_bank_withheld_no_church_tax_from_a_member(religion, chu
     assert read_form("KAP", document).get("KiSt_Pfl/E1900601") == expected
 
 
-def test_lets_a_spouse_without_capital_income_apply_too():
+def test_applies_for_the_personal_rate_for_a_spouse_without_capital_income():
     forms = list_forms("KAP", create_couple_document({"capital": BANK}, {}))
     assert read_values(forms[1]) == {"Person": "PersonB", "Ant/E1900401": "1"}
 

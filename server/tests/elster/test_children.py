@@ -62,7 +62,7 @@ def test_relates_a_child_of_the_spouse_to_person_b_and_the_other_parent():
     }
 
 
-def test_leaves_a_child_of_the_spouse_out_of_the_taxpayers_individual_return():
+def test_omits_a_child_of_the_spouse_from_the_taxpayers_individual_return():
     assert list_forms("Kind", create_married_parents({"assessmentType": "individual"}, parentage="spouse")) == []
 
 
@@ -161,7 +161,7 @@ def test_declares_a_spouses_share_of_school_fees_and_of_their_cap():
     assert read_block("Kind", "Schulgeld/Elt_k_ZV", document, return_index=1) == {"E0504505": "600", "E0504603": "30"}
 
 
-def test_claims_the_disability_allowance_and_the_flat_amount_for_journeys():
+def test_claims_the_disability_allowance_and_the_travel_allowance():
     values = read_form("Kind", create_married_parents(disabilityDegree=80))
     assert (values["Ueb_PB_Beh_Hbl/Beh/Ausw_Rentb_Besch/E0505809"], values["Beh_Fk_Pausch/E0507302"]) == ("80", "1")
 

@@ -6,20 +6,13 @@ A key of UNMAPPED_REASONS is the path of a field, or of a group of fields.
 from functools import cache
 
 import pytest
-from pydantic import ValidationError
 
-from erstatto.bookkeeping.derivation import derive_statements
-from erstatto.bookkeeping.sums import TransactionSums
 from erstatto.elster.field_table import load_fields
-from erstatto.elster.filings import list_filings
 from erstatto.elster.nodes import Entry, list_problems, walk_nodes
-from erstatto.interview.evaluation import evaluate_answers
-from erstatto.tax.answers import Answers
 from tests.elster.answer_variations import iterate_variations, list_leaf_schemas
-from tests.elster.coverage_data import business, household, income, tax_office
-from tests.factories import NOW
+from tests.elster.coverage_data import business, household, income
+from tests.elster.samples import SAMPLES, evaluate_with_statements, list_sample_filings, read_filings
 
-SAMPLES = {sample.name: sample for module in (household, income, business, tax_office) for sample in module.SAMPLES}
 UNMAPPED_REASONS = household.UNMAPPED_REASONS | income.UNMAPPED_REASONS | business.UNMAPPED_REASONS
 LEAF_SCHEMAS = list_leaf_schemas()
 
@@ -31,41 +24,18 @@ def is_within(field_path, group_path):
 MAPPED_PATHS = [path for path in LEAF_SCHEMAS if not any(is_within(path, group) for group in UNMAPPED_REASONS)]
 
 
-def evaluate_document(document, year):
-    return evaluate_answers(derive_statements(Answers.model_validate(document), TransactionSums(), year), year, NOW)
-
-
-def read_filings(document, year):
-    """Return what is sent, or None for answers that cannot be filed."""
-    try:
-        evaluation = evaluate_document(document, year)
-    except ValidationError:
-        return None
-    if evaluation.missing_fields or evaluation.block_reasons:
-        return None
-    filings = list_filings(evaluation.normalized_answers, year)
-    if any(list_problems(filing.root) for filing in filings):
-        return None
-    return [
-        (filing.recipient, [(path, node.xml_text) for path, node in walk_nodes(filing.root) if isinstance(node, Entry)])
-        for filing in filings
-    ]
-
-
 @cache
 def read_sample_filings(name):
     return read_filings(SAMPLES[name].document, SAMPLES[name].year)
 
 
 def list_sample_roots(name):
-    sample = SAMPLES[name]
-    answers = evaluate_document(sample.document, sample.year).normalized_answers
-    return [filing.root for filing in list_filings(answers, sample.year)]
+    return [filing.root for filing in list_sample_filings(name)]
 
 
 @pytest.mark.parametrize("name", SAMPLES)
 def test_sample_is_complete(name):
-    evaluation = evaluate_document(SAMPLES[name].document, SAMPLES[name].year)
+    evaluation = evaluate_with_statements(SAMPLES[name].document, SAMPLES[name].year)
     assert evaluation.missing_fields + evaluation.block_reasons == []
 
 

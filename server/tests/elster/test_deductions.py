@@ -51,7 +51,7 @@ def test_declares_a_first_degree_before_its_cap():
     }
 
 
-def test_declares_a_disability_with_the_flat_amount_for_journeys():
+def test_declares_a_disability_with_the_travel_allowance():
     assert read_form("AgB", create_document(disabilityDegree=70, disabilityMarks=["walking"])) == {
         "Beh/Person": "PersonA",
         "Beh/Ausw_Rentb_Besch/E0109708": "70",
@@ -62,7 +62,7 @@ def test_declares_a_disability_with_the_flat_amount_for_journeys():
 
 
 @pytest.mark.parametrize(("degree", "expected"), [(10, {}), (33, {"E0109708": "30"})])
-def test_sends_only_a_degree_that_elster_takes(degree, expected):
+def test_sends_only_a_degree_that_elster_accepts(degree, expected):
     assert read_block("AgB", "Beh/Ausw_Rentb_Besch", create_document(disabilityDegree=degree)) == expected
 
 

@@ -25,7 +25,7 @@ def test_small_business_declares_gross_sales():
     assert select_texts(create_statement_root(SMALL_BUSINESS, SALE), "E6000101", "E6000601") == ["11900,00", None]
 
 
-def test_grants_join_the_revenue_without_vat():
+def test_grants_are_added_to_the_revenue_without_vat():
     root = create_statement_root(REGULAR, create_booking("sales", 100_00), create_booking("otherRevenue", 50_00))
     assert select_texts(root, "E6000501") == ["150,00"]
 
@@ -49,7 +49,7 @@ def test_loss_has_a_sign():
         (2024, "/EUER[1]/BEin[1]/GesamtSum[1]/E6001201[1]"),
     ],
 )
-def test_fields_that_moved_in_2024(year, expected_path):
+def test_field_path_depends_on_year(year, expected_path):
     sale = create_booking("sales", 100_00, booking_date=f"{year}-03-01")
     root = create_statement_root(SMALL_BUSINESS, sale, year=year, topics=["homeOffice"], homeOfficeDayCount=10)
     assert expected_path in dict(walk_nodes(root))

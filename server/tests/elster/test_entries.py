@@ -16,7 +16,7 @@ from erstatto.elster.problems import FilingProblem
         (" two\u00a0\n words\x00 ", "two words"),
     ],
 )
-def test_text_is_brought_into_the_character_set(text, expected):
+def test_text_is_transliterated_to_the_character_set(text, expected):
     assert transliterate_text(text) == expected
 
 
@@ -34,9 +34,9 @@ def test_long_name_is_a_problem():
     assert create_text("AbsOrt", "a" * 30, "address.city") == FilingProblem("textTooLong", "address.city", 29)
 
 
-def test_long_description_is_cut_off():
+def test_long_description_is_truncated():
     assert create_description("AbsOrt", "a" * 28 + " b").xml_text == "a" * 28
 
 
-def test_block_with_only_its_person_is_left_out():
+def test_block_with_only_its_person_is_omitted():
     assert create_block("N", create_person_index(is_person_b=False), None) is None

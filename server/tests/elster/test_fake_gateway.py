@@ -4,19 +4,17 @@ import pytest
 
 from erstatto.elster.envelope import Sender, create_xml
 from erstatto.elster.field_table import load_fields
-from erstatto.elster.filings import list_filings
 from erstatto_dev.elster_checks.rules import load_patterns
 from erstatto_dev.elster_checks.validation import validate_filing
 from erstatto_dev.fake_gateways import FakeFilingGateway
-from tests.elster.test_coverage import SAMPLES, evaluate_document
+from tests.elster.samples import SAMPLES, list_sample_filings
 
 SENDER = Sender("00000", "Erstatto GmbH", is_test=True)
 
 
 def create_payloads(sample_name):
-    sample = SAMPLES[sample_name]
-    filings = list_filings(evaluate_document(sample.document, sample.year).normalized_answers, sample.year)
-    return [create_xml(filing.root, sample.year, filing.recipient, SENDER, "1") for filing in filings]
+    year, filings = SAMPLES[sample_name].year, list_sample_filings(sample_name)
+    return [create_xml(filing.root, year, filing.recipient, SENDER, "1") for filing in filings]
 
 
 def validate_changed_filing(old_text, new_text):

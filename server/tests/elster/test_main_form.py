@@ -67,12 +67,12 @@ def test_splits_the_house_number(house_number, expected):
 
 
 @pytest.mark.parametrize(("year", "expected"), [(2023, [("textTooLong", "address.city")]), (2024, [])])
-def test_takes_a_city_of_22_characters_from_2024(year, expected):
+def test_accepts_a_city_of_22_characters_from_2024(year, expected):
     document = create_document() | {"address": {"city": "Garmisch-Partenkirchen"}}
     assert list_form_problems("ESt1A", document, year) == expected
 
 
-def test_crosses_both_holders_of_a_joint_account():
+def test_marks_both_holders_of_a_joint_account():
     document = create_couple() | {"bankAccount": {"iban": GERMAN_IBAN, "holder": "both"}}
     assert read_block("ESt1A", "Allg/BV", document) == {
         "E0102102": GERMAN_IBAN,

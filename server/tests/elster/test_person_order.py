@@ -3,15 +3,13 @@
 import pytest
 
 from erstatto.elster.filings import list_filings
-from tests.elster.coverage_data import business, household, income
 from tests.elster.forms import read_values
-from tests.elster.test_coverage import evaluate_document
+from tests.elster.samples import SAMPLES, evaluate_with_statements
 
 ROLE_SWAPS = {"taxpayer": "spouse", "spouse": "taxpayer"}
 JOINT_SAMPLES = {
-    sample.name: sample
-    for module in (household, income, business)
-    for sample in module.SAMPLES
+    name: sample
+    for name, sample in SAMPLES.items()
     if sample.document["household"]["maritalStatus"] == "married"
     and sample.document["household"]["assessmentType"] == "joint"
 }
@@ -31,6 +29,6 @@ def read_income_tax_return(answers, year):
 @pytest.mark.parametrize("name", JOINT_SAMPLES)
 def test_return_is_the_same_whichever_spouse_is_the_user(name):
     sample = JOINT_SAMPLES[name]
-    answers = evaluate_document(sample.document, sample.year).normalized_answers
+    answers = evaluate_with_statements(sample.document, sample.year).normalized_answers
     swapped_answers = answers.model_validate(swap_roles(answers.model_dump(mode="json", exclude_none=True)))
     assert read_income_tax_return(swapped_answers, sample.year) == read_income_tax_return(answers, sample.year)

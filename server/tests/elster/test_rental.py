@@ -6,9 +6,9 @@ from tests.elster.forms import list_form_problems, list_forms, read_block, read_
 from tests.elster.income_answers import SHORT_TERM_LET
 from tests.factories import create_couple_document, create_document, create_items
 
-FLAT = {"street": "Ringstraße 4", "postalCode": "50667", "city": "Köln", "rentCents": 9_000_00}
+APARTMENT = {"street": "Ringstraße 4", "postalCode": "50667", "city": "Köln", "rentCents": 9_000_00}
 BUILDING = {"buildingCostCents": 150_000_00, "completionYear": 1995, "purchaseDate": "2024-07-10"}
-SHORT_TERM_FLAT = FLAT | {"features": ["shortTerm"], "shortTermLet": SHORT_TERM_LET}
+SHORT_TERM_APARTMENT = APARTMENT | {"features": ["shortTerm"], "shortTermLet": SHORT_TERM_LET}
 
 
 def create_landlord(*rentals):
@@ -16,12 +16,12 @@ def create_landlord(*rentals):
 
 
 def create_owners(partner_share_percent, **household):
-    rentals = create_items(FLAT | {"partnerSharePercent": partner_share_percent})
+    rentals = create_items(APARTMENT | {"partnerSharePercent": partner_share_percent})
     return create_couple_document({"rentals": rentals}, {}, **household)
 
 
 def test_declares_a_property_with_its_receipts_and_result():
-    assert read_form("V", create_landlord(FLAT | {"serviceChargeCents": 1_800_00, "interestCents": 2_000_10})) == {
+    assert read_form("V", create_landlord(APARTMENT | {"serviceChargeCents": 1_800_00, "interestCents": 2_000_10})) == {
         "Laufende_Nummer_V": "1",
         "Allg/Lage/E0700407": "Ringstraße 4",
         "Allg/Lage/E0700503": "50667",
@@ -44,7 +44,7 @@ def test_declares_a_property_with_its_receipts_and_result():
 
 
 def test_declares_rent_from_relatives_in_its_own_fields():
-    assert read_block("V", "Einn", create_landlord(FLAT | {"features": ["relatives"]})) == {
+    assert read_block("V", "Einn", create_landlord(APARTMENT | {"features": ["relatives"]})) == {
         "Mieteinn/Whg_Angehoe/E0701903": "Ringstraße 4",
         "Mieteinn/Whg_Angehoe/E0700604": "9000",
         "Uml/E0700502": "0",
@@ -54,7 +54,7 @@ def test_declares_rent_from_relatives_in_its_own_fields():
 
 def test_explains_the_calculated_depreciation():
     # 150,000 euros x 2% x 6/12
-    assert read_block("V", "Wk/AfA_Geb", create_landlord(FLAT | BUILDING)) == {
+    assert read_block("V", "Wk/AfA_Geb", create_landlord(APARTMENT | BUILDING)) == {
         "Direkt/E0703302": "1",
         "Direkt/E0703303": "2,00",
         "Direkt/E0703304": "2",
@@ -65,12 +65,12 @@ def test_explains_the_calculated_depreciation():
 
 
 def test_depreciates_large_repairs_after_the_purchase():
-    values = read_block("V", "Wk", create_landlord(FLAT | BUILDING | {"repairCents": 50_000_00}))
+    values = read_block("V", "Wk", create_landlord(APARTMENT | BUILDING | {"repairCents": 50_000_00}))
     assert (values["AfA_Geb/Sum/E0703511"], values["Se_WK/E0705701"]) == ("2000", "2000")
 
 
-def test_declares_full_expenses_and_their_cut_for_a_low_rent():
-    values = read_form("V", create_landlord(FLAT | {"marketRentCents": 20_000_00, "expenseCents": 4_000_00}))
+def test_declares_full_expenses_and_their_reduction_for_a_low_rent():
+    values = read_form("V", create_landlord(APARTMENT | {"marketRentCents": 20_000_00, "expenseCents": 4_000_00}))
     assert (values["Wk/Se_WK/E0705701"], values["Verbilligt/E0708601"]) == ("4000", "55,00")
 
 
@@ -90,12 +90,12 @@ def test_omits_the_other_spouses_own_property_from_an_individual_return():
 
 
 def test_numbers_the_properties():
-    forms = list_forms("V", create_landlord(FLAT, FLAT))
+    forms = list_forms("V", create_landlord(APARTMENT, APARTMENT))
     assert [read_values(form)["Laufende_Nummer_V"] for form in forms] == ["1", "2"]
 
 
 def test_adds_the_days_of_a_short_term_let_under_the_number_of_its_property():
-    assert read_form("V_FeWo", create_landlord(FLAT, SHORT_TERM_FLAT)) == {
+    assert read_form("V_FeWo", create_landlord(APARTMENT, SHORT_TERM_APARTMENT)) == {
         "Laufende_Nummer_V": "2",
         "Obj/Allg/E0730601": "45",
         "Obj/Nutz/E0730701": "2",
@@ -106,7 +106,7 @@ def test_adds_the_days_of_a_short_term_let_under_the_number_of_its_property():
 
 
 def test_reports_more_days_of_use_than_a_year_has():
-    document = create_landlord(SHORT_TERM_FLAT | {"shortTermLet": SHORT_TERM_LET | {"ownUseDayCount": 67}})
+    document = create_landlord(SHORT_TERM_APARTMENT | {"shortTermLet": SHORT_TERM_LET | {"ownUseDayCount": 67}})
     assert list_form_problems("V_FeWo", document) == [
         ("tooManyDays", "taxpayer.rentals.item0.shortTermLet.rentedDayCount")
     ]

@@ -97,13 +97,13 @@ def test_declares_further_education_without_a_job():
     }
 
 
-def test_declares_the_way_to_a_school_within_an_employment_as_a_training_cost():
+def test_declares_travel_to_a_school_within_an_employment_as_a_training_cost():
     document = create_document(education=STUDIES | {"stage": "withinEmployment", "usesCar": True})
     # 2 x 12 km x 100 days x 0.30 euros
     assert read_form("N", document)["Wk/Fortb/Einz[2]/E0204808"] == "720"
 
 
-def test_leaves_a_first_education_to_the_special_expenses():
+def test_omits_a_first_education():
     assert read_form("N", {"taxpayer": {"education": STUDIES | {"stage": "first"}}}) == {}
 
 
@@ -119,7 +119,7 @@ def test_declares_trip_costs_before_the_reimbursement():
     assert [values[path] for path in ("Sum/E0205518", "PB_Kraftf/E0206501", "Rk_Ersatz/E0205608")] == ["500", "3", "50"]
 
 
-def test_takes_meals_beyond_the_domestic_per_diems_from_the_foreign_ones():
+def test_subtracts_meals_beyond_the_domestic_per_diems_from_the_foreign_ones():
     trips = {"partialDayCount": 1, "foreignPerDiemCents": 100_00, "mealCount": 5}
     # 5 x 11.20 euros = 14 + 42 euros
     assert read_block("N", "Wk/VMA", create_document(businessTrips=trips)) == {
@@ -164,7 +164,7 @@ def test_reports_dates_that_cover_fewer_months_or_days_than_claimed(change):
     assert problems == [("secondHomePeriodTooShort", "taxpayer.doubleHousehold.startDate")]
 
 
-def test_takes_a_reimbursement_beyond_the_trip_costs_from_the_per_diems():
+def test_subtracts_a_reimbursement_beyond_the_trip_costs_from_the_per_diems():
     trips = {"costCents": 100_00, "reimbursedCents": 130_00, "fullDayCount": 5}
     values = read_block("N", "Wk", create_document({"mealSubsidyCents": 20_00}, businessTrips=trips))
     assert (values["AWT/Rk_Ersatz/E0205608"], values["VMA/VMA_Ersatz/E0205108"]) == ("100", "50")

@@ -67,7 +67,7 @@ def test_foreign_dividend_tax_is_credited_up_to_15_percent(paid_cents, expected_
     assert calculate_flat_tax({"broker": {"dividendCents": 5_000_00, "dividendTaxCents": paid_cents}}) == expected_cents
 
 
-def test_foreign_tax_above_german_tax_lapses():
+def test_foreign_tax_above_german_tax_is_not_credited():
     assert calculate_flat_tax({"broker": {"dividendCents": 1_200_00, "dividendTaxCents": 180_00}}) == 0
 
 
@@ -84,7 +84,7 @@ def test_share_losses_offset_only_share_gains(broker, expected_cents):
     assert calculate_flat_tax({"broker": broker}) == expected_cents
 
 
-def test_bank_share_gains_absorb_share_loss_at_broker():
+def test_bank_share_gains_are_offset_by_share_loss_at_broker():
     # 5,000 - 1,200 - 1,000 = 2,800.
     capital = {"incomeCents": 5_000_00, "shareGainCents": 1_200_00, "broker": {"shareLossCents": 2_000_00}}
     assert calculate_flat_tax(capital) == 700_00

@@ -1,4 +1,7 @@
-"""§§ 10 (1) nos. 5 and 9, 31, 32 and 33a (2) EStG. In 2025, a child has 9,600 of allowances and 3,060 of Kindergeld."""
+"""§§ 10 (1) nos. 5 and 9, 31, 32 and 33a (2) EStG.
+
+In 2025, a child has 9,600 of allowances and 3,060 of child benefit.
+"""
 
 import pytest
 
@@ -16,7 +19,7 @@ STUDENT = {"birthDate": "2004-05-05", "adultStatus": "training"}
 
 
 def create_family(*children, taxable_cents=200_000_00):
-    """At the default income, the allowances are better than Kindergeld."""
+    """At the default income, the allowances are better than child benefit."""
     return create_couple_document(create_earner(taxable_cents + 1_302_00), {}) | {"children": create_items(*children)}
 
 
@@ -28,6 +31,10 @@ def calculate_allowance_and_benefit(document, year=2025):
     return calculate_line("childAllowances", document, year), calculate_line("benefitOffset", document, year)
 
 
+def create_child_of_deceased_parent(child, death_date):
+    return child | {"otherParent": "absent", "absenceReason": "deceased", "otherParentDeathDate": death_date}
+
+
 @pytest.mark.parametrize(
     ("year", "expected_cents"),
     [
@@ -37,11 +44,11 @@ def calculate_allowance_and_benefit(document, year=2025):
         (2026, (9_756_00, 3_108_00)),
     ],
 )
-def test_allowances_are_deducted_and_kindergeld_is_added_back(year, expected_cents):
+def test_allowances_are_deducted_and_child_benefit_is_added_back(year, expected_cents):
     assert calculate_allowance_and_benefit(create_family(MINOR), year) == expected_cents
 
 
-def test_kindergeld_stays_when_allowances_save_less():
+def test_child_benefit_applies_when_allowances_save_less():
     # 80,000 to 70,400 saves 14,640 - 11,656 = 2,984.
     assert calculate_document(create_family(MINOR, taxable_cents=80_000_00)).income_tax_cents == 14_640_00
 
@@ -176,22 +183,18 @@ def test_education_allowance_omits_birthday_month_before_training():
     assert calculate_document(create_family(child)).extraordinary_burden_cents == 300_00
 
 
-def create_bereaved_child(child, death_date):
-    return child | {"otherParent": "absent", "absenceReason": "deceased", "otherParentDeathDate": death_date}
-
-
 @pytest.mark.parametrize(
     ("death_date", "expected_cents"), [("2024-10-20", (9_600_00, 3_060_00)), ("2025-07-20", (7_200_00, 2_295_00))]
 )
 def test_other_half_counts_from_month_of_other_parents_death(death_date, expected_cents):
     # § 32 (6) sentences 3 and 5 EStG. With a death in July: 6 × 400 + 6 × 800, and 6 × 127.50 + 6 × 255.
-    document = create_unmarried_parent(create_bereaved_child(MINOR, death_date))
+    document = create_unmarried_parent(create_child_of_deceased_parent(MINOR, death_date))
     assert calculate_allowance_and_benefit(document) == expected_cents
 
 
 def test_education_allowance_is_half_until_other_parents_death():
     # 6 × 50 + 6 × 100.
-    child = create_bereaved_child(STUDENT | {"adultStatus": "trainingAway"}, "2025-07-20")
+    child = create_child_of_deceased_parent(STUDENT | {"adultStatus": "trainingAway"}, "2025-07-20")
     assert calculate_line("extraordinaryBurdens", create_unmarried_parent(child)) == 900_00
 
 
@@ -206,3 +209,11 @@ def test_parent_deducts_own_childcare_payments(lives_together, expected_cents):
 def test_parent_deducts_own_school_fees_up_to_half_of_cap(fee_cents, expected_cents):
     costs = {"schoolFeeCents": fee_cents, "otherParentSchoolFeeCents": 1_000_00}
     assert calculate_line("specialExpenses", create_unmarried_parent(MINOR | costs)) == expected_cents
+
+
+@pytest.mark.parametrize(("border_move", "month_count"), [("arrived", 3), ("left", 10)])
+def test_child_counts_only_in_months_of_residence(border_move, month_count):
+    household = {"borderMove": border_move, "borderMoveDate": "2025-10-15"}
+    document = create_document({"grossWageCents": 150_000_00}, household)
+    document["children"] = create_items({"birthDate": "2015-05-05"})
+    assert calculate_line("childAllowances", document) == 400_00 * month_count

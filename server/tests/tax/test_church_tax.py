@@ -7,13 +7,18 @@ from tests.factories import calculate_document, create_couple_document, create_d
 WAGE = {"grossWageCents": 41_266_00}
 
 
+def calculate_couple_church_tax(taxpayer, spouse, state, year=2025, **household):
+    document = create_couple_document(taxpayer, spouse, federalState=state, **household)
+    return calculate_document(document, year).church_tax_cents
+
+
 @pytest.mark.parametrize(("state", "expected_cents"), [("NW", 658_80), ("BY", 585_60), ("BW", 585_60)])
 def test_rate_depends_on_federal_state(state, expected_cents):
     document = create_document(WAGE, {"federalState": state}, religion="catholic")
     assert calculate_document(document).church_tax_cents == expected_cents
 
 
-def test_non_member_pays_none():
+def test_non_member_owes_no_church_tax():
     assert calculate_document(create_document(WAGE, religion="none")).church_tax_cents == 0
 
 
@@ -58,11 +63,6 @@ def test_member_with_non_member_spouse_pays_on_own_share():
     assert calculate_document(document).church_tax_cents == 658_80
 
 
-def calculate_couple_church_tax(taxpayer, spouse, state, year=2025, **household):
-    document = create_couple_document(taxpayer, spouse, federalState=state, **household)
-    return calculate_document(document, year).church_tax_cents
-
-
 def test_base_is_tax_after_child_allowances():
     # MarcelLehmann/Lohnsteuer#7: 60,000 - 1,266 - (5,580 + 4,200 + 1,080) - 9,600 = 38,274, and 6,774 × 9%.
     lines = {"pensionEmployeeCents": 5_580_00, "healthInsuranceCents": 4_375_00, "careInsuranceCents": 1_080_00}
@@ -71,7 +71,7 @@ def test_base_is_tax_after_child_allowances():
     assert calculate_document(document).church_tax_cents == 609_66
 
 
-def test_base_has_child_allowances_although_kindergeld_is_better():
+def test_base_has_child_allowances_although_child_benefit_is_better():
     # The tax on 40,000 - 4,800 is 5,828, which saves 1,492 and so less than 1,530.
     document = create_document(WAGE, religion="catholic") | {"children": create_items({"birthDate": "2015-05-05"})}
     estimate = calculate_document(document)
@@ -99,7 +99,7 @@ def test_only_member_pays_by_tax_ratio_or_in_bavaria_by_income_ratio(state, expe
 
 
 def test_sole_earner_who_leaves_church_pays_for_months_of_membership():
-    # Art. 9 BayKirchStG: the spouse has no income and so no share, and Bavaria has no Kirchgeld. 14,640 × 8% × 3/12.
+    # Art. 9 BayKirchStG: the spouse has no income and so no share, and Bavaria has no levy. 14,640 × 8% × 3/12.
     taxpayer = create_earner(81_302_00, religion="catholic", churchMonthCount=3)
     assert calculate_couple_church_tax(taxpayer, {"religion": "catholic"}, "BY") == 292_80
 
@@ -123,17 +123,17 @@ def test_sole_earner_pays_in_full_when_spouse_leaves_church():
         (2026, 195_000_00, 1_860_00),
     ],
 )
-def test_member_without_income_owes_kirchgeld_by_joint_income(year, taxable_cents, expected_cents):
+def test_member_without_income_owes_church_levy_by_joint_income(year, taxable_cents, expected_cents):
     earner = create_earner(taxable_cents + 1_302_00)
     assert calculate_couple_church_tax({"religion": "protestant"}, earner, "NW", year) == expected_cents
 
 
 @pytest.mark.parametrize(("religion", "state"), [("protestant", "BY"), ("catholic", "NW"), ("catholic", "BW")])
-def test_some_churches_levy_no_kirchgeld(religion, state):
+def test_some_churches_have_no_church_levy(religion, state):
     assert calculate_couple_church_tax({"religion": religion}, create_earner(101_302_00), state) == 0
 
 
-def test_individual_assessment_has_no_kirchgeld():
+def test_individual_assessment_has_no_church_levy():
     earner = create_earner(101_302_00)
     assert calculate_couple_church_tax({"religion": "protestant"}, earner, "NW", assessmentType="individual") == 0
 

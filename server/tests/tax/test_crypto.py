@@ -42,7 +42,7 @@ def test_fees_reduce_gain():
     assert calculate_sale_income(sale, year=2023) == 960_00
 
 
-def test_rounding_of_many_sales_does_not_undercut_threshold():
+def test_sales_are_summed_before_rounding():
     # § 23 (3) sentence 5 EStG tests the year's total gain: 20 × 50.90 = 1,018.
     sale = {"costCents": 100_20, "proceedsCents": 151_50, "feeCents": 40}
     assert calculate_sale_income(*[sale] * 20) == 1_018_00
@@ -67,9 +67,13 @@ def test_gain_below_threshold_leaves_carried_loss():
     assert calculate_document(document).remaining_losses["taxpayer"].crypto_cents == 900_00
 
 
-def test_loss_is_carried_forward_and_does_not_offset_wage():
+def test_net_loss_is_carried_forward():
     estimate = calculate_document(create_document(crypto={"gainCents": 500_00, "lossCents": 3_000_00}))
-    assert (estimate.total_income_cents, estimate.remaining_losses["taxpayer"].crypto_cents) == (48_770_00, 2_500_00)
+    assert estimate.remaining_losses["taxpayer"].crypto_cents == 2_500_00
+
+
+def test_loss_does_not_offset_wage():
+    assert calculate_document(create_document(crypto={"lossCents": 3_000_00})).total_income_cents == 48_770_00
 
 
 def test_threshold_applies_per_spouse():

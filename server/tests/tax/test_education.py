@@ -26,7 +26,7 @@ def test_full_time_student_has_commuting_allowance():
     assert calculate_document(document).work_expense_cents == 1_360_00
 
 
-def test_commute_subsidy_also_reduces_the_way_to_the_campus():
+def test_commute_subsidy_also_reduces_commute_to_campus():
     # § 3 no. 15 sentence 3 EStG: 20 × 0.30 × 100 - 588, beside fees above the employee allowance.
     education = {"stage": "further", "feeCents": 2_000_00, "distanceKm": 20, "dayCount": 100}
     document = create_document({"grossWageCents": 9_000_00, "taxFreeCommuteSubsidyCents": 588_00}, education=education)

@@ -12,7 +12,7 @@ def create_rentals(income_cents):
 @pytest.mark.parametrize(
     ("income_cents", "expected_cents"), [(410_00, 410_00), (411_00, 409_00), (819_00, 1_00), (820_00, 0)]
 )
-def test_adjustment_fades_between_410_and_820(income_cents, expected_cents):
+def test_adjustment_phases_out_between_410_and_820(income_cents, expected_cents):
     assert calculate_line("hardshipAdjustment", create_document(rentals=create_rentals(income_cents))) == expected_cents
 
 

@@ -20,11 +20,15 @@ def test_credit_is_20_percent_up_to_cap(field_name, paid_cents, expected_cents):
     assert calculate_line("taxCredits", create_document() | {"deductions": {field_name: paid_cents}}) == expected_cents
 
 
-def test_caps_are_independent_and_do_not_double_for_spouses():
+def test_caps_are_independent():
     # BMF letter of 9 November 2016, example 9: 510 + 900.
-    document = create_couple_document(create_earner(90_000_00), {})
-    document["deductions"] = {"householdMiniJobCents": 2_800_00, "craftsmanLaborCents": 4_500_00}
+    document = create_document() | {"deductions": {"householdMiniJobCents": 2_800_00, "craftsmanLaborCents": 4_500_00}}
     assert calculate_line("taxCredits", document) == 1_410_00
+
+
+def test_cap_does_not_double_for_spouses():
+    document = create_couple_document(create_earner(90_000_00), {}) | {"deductions": {"craftsmanLaborCents": 12_000_00}}
+    assert calculate_line("taxCredits", document) == 1_200_00
 
 
 def test_credit_stops_at_zero_tax():

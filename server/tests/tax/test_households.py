@@ -65,8 +65,8 @@ def test_masters_student_with_loss():
     assert (estimate.result_cents, estimate.loss_cents) == (140_00, 2_632_00)
 
 
-def test_employee_with_shares_crypto_and_flat():
-    # Flat: 12,000 - 4,200 - 800 - 2,700 - 3,600 = 700. Crypto: 2,485. Wage: 66,770. The total income is 69,955.
+def test_employee_with_shares_crypto_and_rental():
+    # Rental: 12,000 - 4,200 - 800 - 2,700 - 3,600 = 700. Crypto: 2,485. Wage: 66,770. The total income is 69,955.
     # Provisions: 6,324 + 5,430 + 1,588 = 13,342. The tax on 56,577 is 13,100.
     # Flat tax: (3,000 + 800 - 1,000 - 4 × 120) / 4 = 580, with 31.90 of Soli.
     certificate = {"incomeCents": 3_000_00, "withheldTaxCents": 500_00, "withheldSoliCents": 27_50}

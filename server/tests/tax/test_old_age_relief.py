@@ -4,13 +4,23 @@ import pytest
 
 from erstatto.tax.statutory_values import OLD_AGE_RELIEF_BY_COHORT
 from erstatto.tax.year_table import YEAR_TABLE
-from tests.factories import calculate_line, create_couple_document, create_earner, create_items
+from tests.factories import calculate_document, calculate_line, create_couple_document, create_earner, create_items
 
 BIRTH_DATE = "1958-06-30"
 
 
 def calculate_relief(person, year=2025):
     return calculate_line("oldAgeRelief", {"taxpayer": person | {"birthDate": BIRTH_DATE}}, year)
+
+
+@pytest.mark.parametrize(
+    ("birth_date", "expected_cents"),
+    [("1961-01-02", 0), ("1961-01-01", 627_00), ("1958-06-30", 665_00), ("1935-06-30", 1_900_00)],
+)
+def test_maximum_follows_cohort(birth_date, expected_cents):
+    # Without the relief, the taxable income is 40,000.
+    document = {"taxpayer": create_earner(41_266_00, birthDate=birth_date)}
+    assert calculate_document(document).taxable_income_cents == 40_000_00 - expected_cents
 
 
 def test_tax_free_wage_earns_no_relief():

@@ -4,7 +4,7 @@ import pytest
 
 from erstatto.tax.answers.person import Person
 from erstatto.tax.employment import calculate_progression_income
-from tests.factories import calculate_document, calculate_line, create_document, create_items
+from tests.factories import calculate_document, create_document, create_items
 
 WAGE = {"grossWageCents": 41_266_00}
 
@@ -53,14 +53,12 @@ def test_moving_year_taxes_income_below_basic_allowance_at_full_year_rate():
     assert calculate_document(document).income_tax_cents == 2_138_00
 
 
-@pytest.mark.parametrize(("border_move", "month_count"), [("arrived", 3), ("left", 10)])
-def test_child_counts_only_in_months_of_residence(border_move, month_count):
-    household = {"borderMove": border_move, "borderMoveDate": "2025-10-15"}
-    document = create_document({"grossWageCents": 150_000_00}, household)
-    document["children"] = create_items({"birthDate": "2015-05-05"})
-    assert calculate_line("childAllowances", document) == 400_00 * month_count
-
-
 def test_benefits_are_rounded_down_per_field():
     person = {"wageReplacementCents": 5_000_60, "employments": {"job": {"wageReplacementCents": 4_999_60}}}
     assert calculate_progression_income(Person.model_validate(person), unused_allowance_cents=0) == 9_999_00
+
+
+def test_line_15_counts_as_wage_replacement():
+    # The tax office's calculator for 2025: taxable income 30,000 with 8,000 of benefits.
+    document = create_document({"grossWageCents": 31_266_00, "wageReplacementCents": 8_000_00})
+    assert calculate_document(document).income_tax_cents == 5_280_00

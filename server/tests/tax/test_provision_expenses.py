@@ -49,7 +49,7 @@ def test_self_paid_statutory_health_is_reduced_for_sick_pay():
     assert calculate_provision_cents(insurance, statutoryHealthSubsidyCents=5_000_00) == 4_800_00
 
 
-def test_other_insurance_fills_cap_of_1900():
+def test_other_insurance_counts_up_to_cap_of_1900():
     # Basic cover is 1,440 + 300. The other 60 + 200 + 400 exceed the remaining 160.
     lines = {"healthInsuranceCents": 1_500_00, "careInsuranceCents": 300_00, "unemploymentInsuranceCents": 200_00}
     assert calculate_provision_cents({"otherInsuranceCents": 400_00}, **lines) == 1_900_00
@@ -89,7 +89,7 @@ def test_civil_servant_has_cap_of_1900():
     assert calculate_provision_cents(insurance, isCivilServant=True) == 1_900_00
 
 
-def test_basic_cover_above_cap_displaces_other_insurance():
+def test_basic_cover_above_cap_excludes_other_insurance():
     insurance = {"basicHealthCents": 7_000_00, "careCents": 900_00, "otherInsuranceCents": 500_00}
     assert calculate_provision_cents(insurance) == 7_900_00
 

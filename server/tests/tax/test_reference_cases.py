@@ -5,7 +5,9 @@ from tests.factories import calculate_document, load_cases
 HOUSEHOLD_CASES = load_cases("gettsim.jsonl") + load_cases("published.jsonl")
 
 
-@pytest.mark.parametrize("case", load_cases("tariff.jsonl"), ids=lambda c: f"{c['year']}-{c['taxableIncomeEuro']}")
+@pytest.mark.parametrize(
+    "case", load_cases("tariff.jsonl"), ids=lambda case: f"{case['year']}-{case['taxableIncomeEuro']}"
+)
 def test_tax_and_soli_match_ministry_program(case):
     # The wage is the taxable income plus the employee allowance and the special expense allowance.
     wage_cents = (case["taxableIncomeEuro"] + 1230 + (72 if case["isJoint"] else 36)) * 100

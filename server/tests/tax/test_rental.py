@@ -47,7 +47,7 @@ def test_unfinished_building_is_not_depreciated():
     assert calculate_rental_income(BUILDING | {"completionYear": 2026, "purchaseDate": "2024-05-01"}) == 0
 
 
-def test_reduced_rent_cuts_costs_in_proportion():
+def test_reduced_rent_limits_costs_in_proportion():
     # Instructions for Anlage V 2025: 5,040 is 40% of 12,600, so 1,968 of 4,920 count.
     rental = {"rentCents": 3_240_00, "serviceChargeCents": 1_800_00, "marketRentCents": 12_600_00}
     assert calculate_rental_income(rental | {"depreciationCents": 3_000_00, "expenseCents": 1_920_00}) == 3_072_00
@@ -83,7 +83,7 @@ def test_spouses_divide_income_by_ownership():
     assert calculate_document(document).individual_results_cents == {"taxpayer": -4_303_00, "spouse": -4_303_00}
 
 
-def test_cut_is_percentage_with_two_decimals():
+def test_reduction_is_percentage_with_two_decimals():
     # Line 87 of Anlage V takes 66.67%, which leaves 33.33% of 30,000.
     rental = {"rentCents": 4_000_00, "marketRentCents": 12_000_00, "expenseCents": 30_000_00}
     assert calculate_rental_income(rental) == 4_000_00 - 9_999_00

@@ -32,7 +32,7 @@ def test_indirectly_eligible_spouse_raises_maximum_to_2160():
 @pytest.mark.parametrize(
     ("direct_cents", "indirect_cents", "expected_cents"), [(850_00, 60_00, 1_250_00), (800_00, 150_00, 1_176_00)]
 )
-def test_subsidies_shrink_below_minimum_contribution(direct_cents, indirect_cents, expected_cents):
+def test_subsidies_are_prorated_below_minimum_contribution(direct_cents, indirect_cents, expected_cents):
     # Rn. 88 and 90: the minimum is 2,100 - 1,250, and 800 of it earn 1,176.47.
     document = create_couple(
         {"contributionCents": direct_cents, "previousPayCents": 60_000_00},

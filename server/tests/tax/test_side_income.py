@@ -24,9 +24,14 @@ def test_crypto_loss_does_not_offset_staking():
     assert calculate_line("sideIncome", create_document(crypto={"stakingCents": 900_00, "lossCents": 900_00})) == 900_00
 
 
-def test_service_loss_is_carried_forward_and_does_not_offset_wage():
+def test_service_loss_is_carried_forward():
     estimate = calculate_document(create_document(sideIncome={"serviceExpenseCents": 500_00}))
-    assert (estimate.total_income_cents, estimate.remaining_losses["taxpayer"].service_cents) == (48_770_00, 500_00)
+    assert estimate.remaining_losses["taxpayer"].service_cents == 500_00
+
+
+def test_service_loss_does_not_offset_wage():
+    estimate = calculate_document(create_document(sideIncome={"serviceExpenseCents": 500_00}))
+    assert estimate.total_income_cents == 48_770_00
 
 
 @pytest.mark.parametrize(

@@ -76,7 +76,7 @@ def test_individual_assessment_uses_own_reasonable_burden():
 
 
 def test_individual_assessment_compares_half_of_child_for_each_spouse():
-    # Taxpayer: T(100,000) - T(95,200) = 2,016 exceeds half the Kindergeld, 1,530. The spouse has no tax to save.
+    # Taxpayer: T(100,000) - T(95,200) = 2,016 exceeds half the child benefit, 1,530. The spouse has no tax to save.
     document = create_couple_document(create_earner(101_266_00), {}, assessmentType="individual")
     document["children"] = create_items({"birthDate": "2015-05-05", "parentage": "both"})
     assert calculate_document(document).income_tax_cents == 29_072_00 + 1_530_00

@@ -53,7 +53,7 @@ def test_employer_subsidies_reduce_commute_allowance():
     assert calculate_work_expense_cents(employment=employment, commutes={"c": COMMUTE}) == 2_156_00 - 600_00
 
 
-def test_commute_subsidy_leaves_other_expenses_untouched():
+def test_commute_subsidy_does_not_reduce_other_expenses():
     employment = {"grossWageCents": 50_000_00, "taxFreeCommuteSubsidyCents": 588_00}
     assert calculate_work_expense_cents(employment=employment, homeOfficeDayCount=210) == 1_260_00
 
