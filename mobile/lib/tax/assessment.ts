@@ -75,8 +75,12 @@ function compareChildAllowances(unit: TaxUnit, incomeCents: number): [Details, D
 function itemizeSurcharges(unit: TaxUnit, base: IncomeBase, incomeCents: number, subsidyCents: number): DetailsByLine {
   const reducedCents = Math.max(0, incomeCents - sumBy(unit.childClaims, (claim) => claim.annualAllowanceCents));
   const taxCents = calculateTariffTax(unit, reducedCents) + subsidyCents;
-  const soliBaseCents = taxCents - sumDetails(itemizeCredits(unit, base, reducedCents));
-  const churchBaseCents = taxCents - sumDetails(itemizeCredits(unit, base, reducedCents, false));
+  const credits = itemizeCredits(unit, base, reducedCents);
+  const soliBaseCents = taxCents - sumDetails(credits);
+  // The two bases differ only by the trade tax credit.
+  const churchBaseCents = credits.some(({ key }) => key === "tradeTaxCredit")
+    ? taxCents - sumDetails(itemizeCredits(unit, base, reducedCents, false))
+    : soliBaseCents;
   const flatDetails = unit.incomes.map(({ person }, index) =>
     base.isCapitalInTariff ? [] : itemizeFlatTax(unit, person, unit.capitalIncomes[index]),
   );

@@ -2,7 +2,7 @@
 // Each cap applies per child, so two parents who can both deduct have half of it each (BMF, 14 March 2012).
 import * as law from "@/lib/generated/statutoryValues";
 
-import { listChildcareMonths, type ChildClaim } from "./children";
+import { hasChildcareMonth, type ChildClaim } from "./children";
 import { createDetail } from "./explanation";
 import { ceilDivide, ceilPercentToEuro, ceilToEuro, floorDivide } from "./money";
 import { calculateChildCostShare, type TaxUnit } from "./taxUnit";
@@ -14,10 +14,10 @@ function subtractOtherParentPayment(totalCents: number, otherParentCents?: numbe
 
 function itemizeChildcare(claim: ChildClaim, unit: TaxUnit): Details {
   const { child, label } = claim;
-  const { childcareFraction, childcareMaximumCents, year } = unit.parameters;
   if (!child.childcareCents) return [];
+  const { childcareFraction, childcareMaximumCents, year } = unit.parameters;
   if (child.livesInHousehold === false) return [createDetail("childcareOutsideHousehold", 0, { label })];
-  if (listChildcareMonths(claim, year).length === 0) return [createDetail("childcareAboveAge", 0, { label })];
+  if (!hasChildcareMonth(claim, year)) return [createDetail("childcareAboveAge", 0, { label })];
   const [numerator, denominator] = childcareFraction;
   const paidCents = subtractOtherParentPayment(child.childcareCents, child.otherParentChildcareCents);
   const parentCount = child.otherParentChildcareCents && child.parentsLiveTogether ? 2 : 1;

@@ -115,9 +115,7 @@ export function listChildClaims(
     );
 }
 
-/** § 10 (1) no. 5 EStG: the child's months before the age of 14, or all of them with a disability. */
-export function listChildcareMonths({ child, birthDate, months }: ChildClaim, year: number): number[] {
-  if (child.disabilityDegree) return months;
-  const lastMonth = getLastYoungerMonth(birthDate, law.CHILDCARE_AGE_LIMIT, year);
-  return months.filter((month) => month <= lastMonth);
+/** § 10 (1) no. 5 EStG: one of the child's months lies before the age of 14, or the child has a disability. */
+export function hasChildcareMonth({ child, birthDate, months }: ChildClaim, year: number): boolean {
+  return !!child.disabilityDegree || months[0] <= getLastYoungerMonth(birthDate, law.CHILDCARE_AGE_LIMIT, year);
 }

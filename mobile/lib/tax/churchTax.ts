@@ -96,23 +96,22 @@ export function itemizeChurchTax(
 ): Details {
   const monthCounts = unit.incomes.map(({ person }) => countTaxedChurchMonths(unit, person));
   const sharedMonthCount = Math.min(...monthCounts);
-  const weights = listMixedFaithWeights(unit, incomesCents);
+  const shared = { monthCount: sharedMonthCount, weight: 1, totalWeight: monthCounts.length, levyCents: 0 };
   return itemizeByPerson(unit, ({ person }, index) => {
     const monthCount = monthCounts[index];
     if (monthCount === 0) return [];
-    const levyCents = monthCount > sharedMonthCount ? getChurchLevy(unit, person, taxableIncomeCents) : 0;
-    const shared = { monthCount: sharedMonthCount, weight: 1, totalWeight: weights.length, levyCents: 0 };
-    const sole = {
-      monthCount: monthCount - sharedMonthCount,
-      weight: weights[index],
-      totalWeight: sumCents(...weights),
-      levyCents,
-    };
+    let details = itemizePeriodTax(unit, person, shared, baseCents, taxableIncomeCents);
+    if (monthCount > sharedMonthCount) {
+      const weights = listMixedFaithWeights(unit, incomesCents);
+      const sole = {
+        monthCount: monthCount - sharedMonthCount,
+        weight: weights[index],
+        totalWeight: sumCents(...weights),
+        levyCents: getChurchLevy(unit, person, taxableIncomeCents),
+      };
+      details = details.concat(itemizePeriodTax(unit, person, sole, baseCents, taxableIncomeCents));
+    }
     const flatCents = floorDivide(flatTaxesCents[index] * getChurchTaxPercent(unit) * monthCount, 100 * 12);
-    return [
-      ...itemizePeriodTax(unit, person, shared, baseCents, taxableIncomeCents),
-      ...itemizePeriodTax(unit, person, sole, baseCents, taxableIncomeCents),
-      ...itemizeAmount("capitalChurchTax", flatCents, { baseCents: flatTaxesCents[index] }),
-    ];
+    return details.concat(itemizeAmount("capitalChurchTax", flatCents, { baseCents: flatTaxesCents[index] }));
   });
 }
