@@ -1,8 +1,11 @@
 from datetime import timedelta
 
+import pytest
+
 from erstatto.services import advisor_queue
 from tests.api.filer import Filer, create_answers
-from tests.api.staff import Advisor, get_queue_state
+from tests.api.notices import save_notice
+from tests.api.staff import Advisor, file_premium_return, get_queue_state
 
 
 def create_named_return(filer, year, last_name):
@@ -77,3 +80,30 @@ def test_consented_return_is_ready_to_file(filer, advisor):
     advisor.approve_return(tax_return)
     filer.submit_return(tax_return)
     assert list_ids(advisor.load_queue("state=readyToFile")) == [tax_return["id"]]
+
+
+@pytest.fixture
+def filed_return(filer, advisor):
+    return file_premium_return(filer, advisor, 600_00)
+
+
+def test_entry_marks_objection_due_date(filer, advisor, filed_return):
+    save_notice(filer, filed_return, noticeDate=filed_return["updatedAt"][:10])
+    assert advisor.load_queue()["entries"][0]["hasObjectionDueDate"]
+
+
+def test_undated_notice_gives_no_objection_due_date(filer, advisor, filed_return):
+    filer.save_assessment(filed_return, 100_00)
+    assert not advisor.load_queue()["entries"][0]["hasObjectionDueDate"]
+
+
+def test_request_for_worse_notice_waits_for_filer(filer, advisor, filed_return):
+    filer.save_assessment(filed_return, 100_00)
+    advisor.create_note(filed_return, "documentRequest")
+    assert get_queue_state(filer, filed_return) == "filerTurn"
+
+
+def test_answered_request_returns_worse_notice_to_advisor(filer, advisor, filed_return):
+    filer.save_assessment(filed_return, 100_00)
+    filer.answer_note(filed_return, advisor.create_note(filed_return, "documentRequest"), False)
+    assert get_queue_state(filer, filed_return) == "advisorTurn"

@@ -1,4 +1,5 @@
 import json
+from datetime import timedelta
 
 import pytest
 
@@ -10,6 +11,16 @@ from tests.api.staff import Advisor
 def unknown_return(filer, switches):
     switches.filing_outcome = "timeout"
     return filer.submit_return(filer.create_planned_return(600_00)).json
+
+
+@pytest.fixture
+def queued_return(filer, switches):
+    switches.filing_outcome = "unreachable"
+    return filer.submit_return(filer.create_planned_return(600_00)).json
+
+
+def list_problems(agent):
+    return [case["problem"] for case in agent.send_request("GET", "/support/open-cases").json]
 
 
 def resolve_filing(agent, tax_return, **outcome):
@@ -34,6 +45,25 @@ def test_open_cases_list_unknown_outcome_and_missing_advisor(filer, agent, unkno
     filer.create_planned_return(600_00, "premium", year=2025)
     cases = agent.send_request("GET", "/support/open-cases").json
     assert [(case["year"], case["problem"]) for case in cases] == [(2026, "unknownOutcome"), (2025, "noAdvisor")]
+
+
+@pytest.mark.parametrize(("minute_count", "expected_problems"), [(59, []), (61, ["filingDelayed"])])
+def test_queued_filing_becomes_open_case_after_one_hour(agent, queued_return, clock, minute_count, expected_problems):
+    clock.time += timedelta(minutes=minute_count)
+    assert list_problems(agent) == expected_problems
+
+
+def test_case_names_its_problem(agent, queued_return, clock):
+    clock.time += timedelta(minutes=61)
+    assert agent.get_case(queued_return)["problem"] == "filingDelayed"
+
+
+def test_case_has_no_problem_of_another_return(filer, agent, unknown_return):
+    assert agent.get_case(filer.create_planned_return(600_00, year=2025))["problem"] is None
+
+
+def test_paid_case_waits_for_submission(agent, paid_return):
+    assert agent.get_case(paid_return)["nextAction"] == "submit"
 
 
 def test_full_refund_marks_payment_refunded(filer, agent, paid_return):

@@ -17,8 +17,9 @@ from erstatto.schemas.support_console import (
     SupportCase,
     TransferRequest,
 )
-from erstatto.services import assignments, refused_refunds, support_cases
+from erstatto.services import assignments, open_cases, refused_refunds, support_cases
 from erstatto.services.plan_availability import get_valid_plan_id
+from erstatto.services.return_status import get_next_action
 from erstatto.tasks.payments import enqueue_refunds
 from erstatto.tasks.submissions import enqueue_submissions
 
@@ -32,9 +33,12 @@ def get_current_agent() -> User:
 def serialize_case(tax_return: TaxReturn) -> SupportCase:
     return SupportCase(
         id=tax_return.id,
+        filer_id=tax_return.user_id,
         filer_email=tax_return.user.email,
         year=tax_return.year,
         status=tax_return.status,
+        next_action=get_next_action(tax_return),
+        problem=open_cases.find_problem(tax_return.id),
         plan_id=get_valid_plan_id(tax_return),
         queue_state=tax_return.queue_state,
         advisor_id=tax_return.advisor_id,
@@ -48,9 +52,9 @@ def serialize_case(tax_return: TaxReturn) -> SupportCase:
 @blueprint.get("/open-cases")
 @blueprint.output(OpenCaseList)
 def list_open_cases() -> OpenCaseList:
-    """List the returns whose filing outcome is unknown or that wait for an advisor, and the refused refunds."""
+    """List the returns whose filing is unconfirmed or delayed or that wait for an advisor, and the refused refunds."""
     get_current_agent()
-    return OpenCaseList([*support_cases.list_open_cases(), *refused_refunds.list_refused_refunds()])
+    return OpenCaseList([*open_cases.list_open_cases(), *refused_refunds.list_refused_refunds()])
 
 
 @blueprint.get("/advisors")

@@ -20,6 +20,7 @@ from erstatto.schemas.threads import (
     format_cursor,
 )
 from erstatto.services import thread_lists, threads
+from erstatto.services.return_status import get_next_action
 from erstatto.services.thread_access import get_other_side, get_side
 
 blueprint = APIBlueprint("threads", __name__)
@@ -100,6 +101,11 @@ def change_state(thread_id: UUID, body: ChangeStateRequest) -> str:
 @blueprint.get("/threads/<uuid:thread_id>/returns")
 @blueprint.output(FilerReturnList)
 def list_filer_returns(thread_id: UUID) -> FilerReturnList:
-    """List the returns of the filer who writes to support."""
+    """List the returns of a support thread's filer."""
     tax_returns = threads.list_filer_returns(thread_id, get_current_user("agent"))
-    return FilerReturnList([FilerReturnResponse.model_validate(row, from_attributes=True) for row in tax_returns])
+    return FilerReturnList(
+        [
+            FilerReturnResponse(id=row.id, year=row.year, status=row.status, next_action=get_next_action(row))
+            for row in tax_returns
+        ]
+    )

@@ -30,6 +30,7 @@ class QueueEntry(CamelModel):
     plan_id: PlanId
     status: ReturnStatus
     due_date: date
+    has_objection_due_date: bool = Field(description="dueDate is that of an objection. False in the list `filed`.")
     queue_state_since: datetime
 
 

@@ -11,7 +11,7 @@ from erstatto.models.submissions import SubmissionState
 from erstatto.models.tax_returns import QueueState, ReturnStatus
 from erstatto.pricing.plans import PlanId
 from erstatto.schemas.payments import PaymentResponse
-from erstatto.schemas.tax_returns import TimelineEventResponse
+from erstatto.schemas.tax_returns import NextAction, TimelineEventResponse
 from erstatto.tax.answers.value_types import MAX_AMOUNT_CENTS, Text
 from erstatto.tax.camel_model import CamelModel
 
@@ -19,6 +19,7 @@ OPEN_CASE_LIMIT = 100
 MAX_REASON_LENGTH = 500
 
 Reason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_REASON_LENGTH)]
+ReturnProblem = Literal["unknownOutcome", "filingDelayed", "noAdvisor"]
 
 
 class SubmissionSummary(CamelModel):
@@ -32,9 +33,12 @@ class SubmissionSummary(CamelModel):
 
 class SupportCase(CamelModel):
     id: UUID
+    filer_id: UUID
     filer_email: str
     year: int
     status: ReturnStatus
+    next_action: NextAction
+    problem: ReturnProblem | None = Field(description="Why the return is among the open cases.")
     plan_id: PlanId | None
     queue_state: QueueState | None
     advisor_id: UUID | None
@@ -48,12 +52,13 @@ class OpenCase(CamelModel):
     id: UUID
     filer_email: str
     year: int
-    problem: Literal["unknownOutcome", "noAdvisor"]
+    problem: ReturnProblem
     since: datetime
 
 
 class RefusedRefund(CamelModel):
     id: UUID
+    filer_id: UUID | None
     filer_email: str | None = Field(description="Null once the account is erased.")
     amount_cents: int
     charge_ref: str

@@ -7,6 +7,7 @@ from pydantic import Field, PlainValidator, RootModel
 from erstatto.models.messages import MessageKind, Side, SupportState, ThreadKind
 from erstatto.models.tax_returns import ReturnStatus
 from erstatto.schemas.messages import MessageResponse, SequenceNumber
+from erstatto.schemas.tax_returns import NextAction
 from erstatto.tax.camel_model import CamelModel
 
 THREAD_PAGE_SIZE = 30
@@ -99,6 +100,7 @@ class FilerReturnResponse(CamelModel):
     id: UUID
     year: int
     status: ReturnStatus
+    next_action: NextAction
 
 
 class FilerReturnList(RootModel[list[FilerReturnResponse]]):

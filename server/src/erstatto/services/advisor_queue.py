@@ -5,13 +5,14 @@ from collections import Counter
 from typing import Any, get_args
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Row, Select, case, func, select
 
 from erstatto.core.database import db
 from erstatto.models import TaxReturn, User
 from erstatto.schemas.advisor_console import QUEUE_PAGE_SIZE, AssignedQueueState, QueueEntry, QueuePage, QueueQuery
 
 ALL_STATES = get_args(AssignedQueueState)
+ENTRY_COLUMN_NAMES = ("id", "filer_name", "year", "plan_id", "status", "due_date", "queue_state_since")
 
 
 def fold_text(text: str) -> str:
@@ -24,10 +25,18 @@ def select_entries(
     advisor_id: UUID, states: tuple[AssignedQueueState, ...], is_filed: bool
 ) -> Select[*tuple[Any, ...]]:
     """Filed returns have no deadline left, so the latest comes first."""
-    columns = [getattr(TaxReturn, name) for name in (*QueueEntry.model_fields, "queue_state")]
+    columns = [getattr(TaxReturn, name) for name in (*ENTRY_COLUMN_NAMES, "queue_state")]
+    columns.append(case((TaxReturn.queue_state != "filed", TaxReturn.notices)).label("open_notices"))
     order = [TaxReturn.queue_state_since.desc()] if is_filed else [TaxReturn.due_date, TaxReturn.queue_state_since]
     statement = select(*columns).where(TaxReturn.advisor_id == advisor_id, TaxReturn.queue_state.in_(states))
     return statement.order_by(*order, TaxReturn.id)
+
+
+def create_entry(row: Row[*tuple[Any, ...]]) -> QueueEntry:
+    return QueueEntry(
+        **{name: getattr(row, name) for name in ENTRY_COLUMN_NAMES},
+        has_objection_due_date=any(notice.objection_due_date for notice in row.open_notices or []),
+    )
 
 
 def count_by_state(advisor_id: UUID) -> Counter[str]:
@@ -53,7 +62,7 @@ def load_queue_page(advisor: User, query: QueueQuery) -> QueuePage:
             db.session.execute(select_entries(advisor.id, (query.state,), is_filed).slice(query.offset, end_offset))
         )
     return QueuePage(
-        entries=[QueueEntry.model_validate(row, from_attributes=True) for row in rows],
+        entries=[create_entry(row) for row in rows],
         next_offset=end_offset if end_offset < counts[query.state] else None,
         counts_by_state={state: counts[state] for state in ALL_STATES},
     )

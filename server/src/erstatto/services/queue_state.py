@@ -10,6 +10,7 @@ from erstatto.models import Message
 from erstatto.models.tax_returns import QueueState, TaxReturn
 from erstatto.notice.models import Verdict
 from erstatto.schemas.tax_returns import NextAction
+from erstatto.services.advisor_status import has_open_tasks
 from erstatto.services.filer_names import format_name
 from erstatto.services.notices import find_objection_due_date
 from erstatto.services.return_status import get_next_action
@@ -32,6 +33,9 @@ def has_unanswered_notice(tax_return: TaxReturn) -> bool:
     statement = select(Message.kind).where(
         Message.thread_id == tax_return.id, (Message.kind == "notice") | (Message.side == "staff")
     )
+    if not has_open_tasks(tax_return):
+        # A document request only pauses the advisor's turn, until the filer has answered it.
+        statement = statement.where(Message.kind != "documentRequest")
     return db.session.scalar(statement.order_by(Message.sequence_number.desc()).limit(1)) == "notice"
 
 

@@ -20,7 +20,7 @@ logger = logging.getLogger(__name__)
 def list_refused_refunds() -> list[RefusedRefund]:
     """The oldest OPEN_CASE_LIMIT, those of deleted returns included."""
     attached = (
-        select(Refund.id, Refund.amount_cents, Refund.refused_at, Payment.provider_ref, User.email)
+        select(Refund.id, Refund.amount_cents, Refund.refused_at, Payment.provider_ref, User.id, User.email)
         .join_from(Refund, Payment)
         .join(TaxReturn, TaxReturn.id == Payment.tax_return_id)
         .join(TaxReturn.user)
@@ -29,7 +29,7 @@ def list_refused_refunds() -> list[RefusedRefund]:
     )
     detached = (
         select(DetachedRefund.id, DetachedRefund.amount_cents, DetachedRefund.refused_at)
-        .add_columns(DetachedRefund.charge_ref, User.email)
+        .add_columns(DetachedRefund.charge_ref, User.id, User.email)
         .outerjoin_from(DetachedRefund, User)
         .where(DetachedRefund.refused_at.is_not(None))
         .order_by(DetachedRefund.refused_at)
@@ -38,13 +38,16 @@ def list_refused_refunds() -> list[RefusedRefund]:
         RefusedRefund(
             id=refund_id,
             problem="refundRefused",
+            filer_id=filer_id,
             filer_email=email,
             amount_cents=amount_cents,
             charge_ref=charge_ref,
             since=since,
         )
         for statement in (attached, detached)
-        for refund_id, amount_cents, since, charge_ref, email in db.session.execute(statement.limit(OPEN_CASE_LIMIT))
+        for refund_id, amount_cents, since, charge_ref, filer_id, email in db.session.execute(
+            statement.limit(OPEN_CASE_LIMIT)
+        )
     ]
     return sorted(cases, key=lambda case: case.since)[:OPEN_CASE_LIMIT]
 

@@ -2,22 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from erstatto.core.database import db
 from erstatto.core.errors import ApiError
 from erstatto.core.gateways import FilingAcceptance, FilingRejection
-from erstatto.models import Refund, Submission, TaxReturn, User
+from erstatto.models import Refund, TaxReturn, User
 from erstatto.pricing.fees import reduce_fee
-from erstatto.schemas.support_console import (
-    OPEN_CASE_LIMIT,
-    OpenCase,
-    ReassignRequest,
-    RefundRequest,
-    ResolveFilingRequest,
-)
+from erstatto.schemas.support_console import ReassignRequest, RefundRequest, ResolveFilingRequest
 from erstatto.services.access_log import add_access, log_read_access
-from erstatto.services.assignments import IS_WAITING, assign_advisor
+from erstatto.services.assignments import assign_advisor
 from erstatto.services.balance import calculate_balance, needs_notice_confirmation
 from erstatto.services.billing import reconcile_balance
 from erstatto.services.return_access import commit_tax_return, get_return_for_agent, lock_return_for_agent
@@ -30,23 +22,6 @@ def get_case(tax_return_id: UUID, agent: User) -> TaxReturn:
     tax_return = get_return_for_agent(tax_return_id)
     log_read_access(tax_return.id, agent, "viewStatus")
     return tax_return
-
-
-def list_open_cases() -> list[OpenCase]:
-    """The returns that cannot move without an agent, the oldest OPEN_CASE_LIMIT of each kind."""
-    returns = select(TaxReturn.id, TaxReturn.year, User.email).join(User, User.id == TaxReturn.user_id)
-    unknown = returns.add_columns(Submission.sent_at).join(Submission).where(Submission.state == "unknown")
-    unassigned = returns.add_columns(TaxReturn.queue_state_since).where(IS_WAITING)
-    statements = {
-        "unknownOutcome": unknown.order_by(Submission.sent_at),
-        "noAdvisor": unassigned.order_by(TaxReturn.queue_state_since),
-    }
-    cases = {
-        tax_return_id: OpenCase(id=tax_return_id, year=year, filer_email=email, problem=problem, since=since)
-        for problem, statement in statements.items()
-        for tax_return_id, year, email, since in db.session.execute(statement.limit(OPEN_CASE_LIMIT))
-    }
-    return list(cases.values())
 
 
 def refund_payment(tax_return_id: UUID, agent: User, request: RefundRequest) -> TaxReturn:

@@ -19,9 +19,9 @@ def get_other_side(side: Side) -> Side:
 
 
 def create_access_condition(user: User) -> ColumnElement[bool]:
-    """Holds for a filer's own threads, those of an advisor's current returns, and for an agent's inbox."""
+    """Holds for a filer's own threads, those of an advisor's current returns, and for an agent every support thread."""
     if user.role == "agent":
-        return Thread.state.is_not(None)
+        return Thread.tax_return_id.is_(None)
     if user.role == "advisor":
         return Thread.tax_return_id.in_(select(TaxReturn.id).where(TaxReturn.advisor_id == user.id))
     return Thread.user_id == user.id

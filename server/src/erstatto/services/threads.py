@@ -82,6 +82,8 @@ def change_state(thread_id: UUID, agent: User, state: SupportState, message_coun
     thread = lock_thread(thread_id, agent)
     if message_count != thread.message_count:
         raise ApiError(409, "threadChanged", f"messageCount={message_count} is not the current {thread.message_count}")
+    if thread.state is None:
+        raise ApiError(409, "threadChanged", "a thread without messages has no state")
     set_state(thread, state)
     queue_thread_event(thread)
     db.session.commit()
