@@ -31,7 +31,7 @@ export async function uploadFile(
   filer: TestFiler,
   returnId: string,
   { name, buffer }: SampleFile,
-  details: Partial<DocumentDetails> = {},
+  details: Partial<DocumentDetails & Pick<StoredDocument, "requestId">> = {},
 ): Promise<StoredDocument> {
   const form = new FormData();
   for (const [key, value] of Object.entries({ type: "invoice", ...details })) form.append(key, value ?? "");

@@ -9,6 +9,16 @@ import { createSampleAnswers, TestFiler, type TestServer } from "./testServer";
 
 export const WAGE_TAX_PATH = "taxpayer.employments.item1.wageTaxCents";
 
+const FIRST_NAME_PARTS = ["Hoffmann", "Şahin", "Weber", "Nowak", "Rossi", "Krüger", "Yılmaz", "Brandt", "Vogel"];
+const SECOND_NAME_PARTS = ["Lenz", "Kaya", "Roth", "Petrović", "Busch", "Ahrens", "Marić", "Sommer", "Falk", "Otto"];
+let lastNameCount = 0;
+
+/** Returns a double name by which a test finds its return in the shared queue. A name repeats after 90 calls. */
+export function createLastName(): string {
+  lastNameCount += 1;
+  return [FIRST_NAME_PARTS, SECOND_NAME_PARTS].map((parts) => parts[lastNameCount % parts.length]).join("-");
+}
+
 export function getStaffLogin(role: "advisor" | "agent"): (typeof logins)[number] {
   return logins.find((login) => login.role === role)!;
 }

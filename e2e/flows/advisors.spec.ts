@@ -1,8 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import type { Answers } from "@/lib/api/types";
 
-import { addCrypto, createPremiumReturn } from "../../dev/testing/staff";
+import { addCrypto, createLastName, createPremiumReturn } from "../../dev/testing/staff";
 import { createSampleAnswers, type TestServer } from "../../dev/testing/testServer";
 import {
   confirmDecision,
@@ -24,7 +22,7 @@ async function startAdvisorReview(
   answers: Answers,
 ): Promise<void> {
   const filer = await server.createFiler();
-  const lastName = randomUUID().slice(0, 8);
+  const lastName = createLastName();
   await filer.createReturn({ ...answers, taxpayer: { ...answers.taxpayer, lastName } });
   await advisorApp.signInStaff("advisor");
   await filerApp.signIn(filer.session.user.email);
@@ -65,7 +63,7 @@ test("without prepayment, a return goes from plan choice through the fee to clos
   await giveConsent(app);
   await confirmDecision(advisorApp, "readyToFile");
   await app.expectText("advisor.stages.filed.title");
-  await app.pressButton("home.showStatus");
+  await app.pressButton("advisor.actions.filed");
   await expect(app.getText(RECEIPT_PATTERN)).toBeVisible();
 
   await enterDifferingNotice(app, "2.000");
@@ -92,7 +90,7 @@ test("with prepayment, a return goes from plan choice through a refund of the fe
   await giveConsent(app);
   await confirmDecision(advisorApp, "readyToFile");
   await app.expectText("advisor.stages.filed.title");
-  await app.pressButton("home.showStatus");
+  await app.pressButton("advisor.actions.filed");
 
   // 19% of 1,000.00 was paid, and the lower refund brings the fee down to the minimum of 99.00.
   await enterDifferingNotice(app, "300");
@@ -112,7 +110,7 @@ test("a return disappears from the advisor's screen when the filer leaves the pl
   server,
 }) => {
   const filer = await server.createFiler();
-  const lastName = randomUUID().slice(0, 8);
+  const lastName = createLastName();
   await createPremiumReturn(filer, 600_00, lastName);
   await advisorApp.signInStaff("advisor");
   await openCase(advisorApp, lastName);
@@ -123,4 +121,17 @@ test("a return disappears from the advisor's screen when the filer leaves the pl
   await app.pressButton("advisor.leave.confirm");
 
   await advisorApp.expectText("case.goneTitle");
+});
+
+test("an advisor who declines a return gets back to the queue", async ({ app, server }) => {
+  const lastName = createLastName();
+  await createPremiumReturn(await server.createFiler(), 600_00, lastName);
+  await app.signInStaff("advisor");
+  await openCase(app, lastName);
+
+  await app.pressButton("case.decline.header");
+  await app.getInput("case.decline.reason").fill("I advise your employer.");
+  await app.pressButton("case.decline.confirm");
+
+  await app.expectText("queue.noMatch.emptyTitle");
 });

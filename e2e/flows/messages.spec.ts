@@ -17,7 +17,7 @@ test("a filer and an agent exchange messages, also across an outage", async ({ a
     await expect(app.getButton("messages.attachment.remove")).toBeVisible();
     await sendText(app, "Was I charged twice?");
     await getInboxRow(agent, filer).click();
-    await agent.expectText("statuses.draft");
+    await agent.expectText("supportCase.nextActions.answerQuestions.title");
     await app.expectText("messages.delivery.read");
     await agent.page.getByRole("button", { name: /invoice/ }).click();
     await expect(agent.page.getByRole("img", { name: "Page 1 of" }).first()).toBeVisible();

@@ -173,7 +173,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "inbox-thread-without-return");
     await app.pressButton("common.back");
     await getInboxRow(app, filer).click();
-    await app.expectText("statuses.draft");
+    await app.expectText("supportCase.nextActions.answerQuestions.title");
     await captureScreen(app, "inbox-thread");
     await app.pressButton("inbox.changeState", { state: app.t("inbox.states.open.label") });
     await captureScreen(app, "inbox-state");

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 
 import { RejectionNotices } from "@/components/filing/FilingNotices";
 import { StatusTimeline } from "@/components/filing/StatusTimeline";
+import { ThreadLink } from "@/components/messages/ThreadLink";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import {
@@ -28,7 +29,6 @@ import type { AdvisorReview } from "@/lib/api/types";
 import { useDocumentRefresh } from "@/lib/hooks/useDocuments";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useText } from "@/lib/hooks/useText";
-import { getAdvisorThreadPath } from "@/lib/messages/routes";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
@@ -45,10 +45,13 @@ const LINKED_STAGES: AdvisorStage[] = [
   "noticeCheck",
   "objection",
   "filed",
+  "assessed",
 ];
 
-function AdvisorPanel({ review }: { review: AdvisorReview }): ReactElement {
+function AdvisorPanel({ review, stage }: { review: AdvisorReview; stage: AdvisorStage }): ReactElement {
   const { t } = useText();
+  // A payment in progress is queued as the filer's turn, although the filer has nothing to do.
+  const isNobodysTurn = review.queueState === "filed" || stage === "paymentInProgress";
   return (
     <HeaderPanel>
       <Icon name={review.advisorName ? "ribbon-outline" : "hourglass-outline"} color="accent" size="large" />
@@ -57,7 +60,9 @@ function AdvisorPanel({ review }: { review: AdvisorReview }): ReactElement {
           {review.advisorName ?? t("advisor.nobody")}
         </Text>
         <Text variant="caption" color="onHeaderSecondary">
-          {t(`advisor.since.${review.queueState}`, { since: review.queueStateSince })}
+          {isNobodysTurn
+            ? t("advisor.represents")
+            : t(`advisor.since.${review.queueState}`, { since: review.queueStateSince })}
         </Text>
       </Column>
     </HeaderPanel>
@@ -101,7 +106,6 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
   const stage = getAdvisorStage(serverCopy);
   const notes = listShownNotes(serverCopy);
   const isEditable = !isLocked(serverCopy);
-  const openThread = (): void => router.push(getAdvisorThreadPath(id, "filer"));
 
   function renderFooter(): ReactNode {
     if (!LINKED_STAGES.includes(stage)) return null;
@@ -115,7 +119,7 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
         <HeroHeading label={t("returns.title", { year: view.year })} title={t(`advisor.stages.${stage}.title`)} />
         <Text color="onHeaderSecondary">{t(`advisor.stages.${stage}.text`)}</Text>
       </Column>
-      {stage !== "advisorLeft" && <AdvisorPanel review={review} />}
+      {stage !== "advisorLeft" && <AdvisorPanel review={review} stage={stage} />}
     </>
   );
   return (
@@ -123,13 +127,7 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
       {serverCopy.status === "rejected" && <RejectionNotices view={view} />}
       <FilerNotes view={view} title={t("advisor.tasks")} notes={notes.filter(isOpenTask)} />
       <List>
-        {!!review.advisorName && (
-          <ListRow
-            icon="chatbubbles-outline"
-            title={t("advisor.write", { name: review.advisorName })}
-            onPress={openThread}
-          />
-        )}
+        {!!review.advisorName && <ThreadLink threadId={id} title={t("advisor.write", { name: review.advisorName })} />}
         {isEditable && (
           <ListRow
             icon="list-outline"
@@ -139,10 +137,10 @@ export function AdvisorScreen({ view }: ReturnScreenProps): ReactElement {
           />
         )}
       </List>
+      <FilerNotes view={view} notes={notes.filter((note) => !isOpenTask(note))} />
       <Section title={t("advisor.progress")}>
         <StatusTimeline view={view} />
       </Section>
-      <FilerNotes view={view} notes={notes.filter((note) => !isOpenTask(note))} />
       <ServiceLinks view={view} />
       {isEditable && <LeaveButton view={view} />}
     </Screen>

@@ -43,6 +43,7 @@ function DeclineButton(props: NoteProps): ReactElement {
         title={t(`notes.decline.${kind}.title`)}
         text={t("notes.decline.text")}
         confirmLabel={t("notes.decline.confirm")}
+        confirmVariant="primary"
         onConfirm={() => {
           setIsConfirming(false);
           void decline.run();

@@ -4,7 +4,7 @@ import { Badge, Card, Column, Icon, Inset, Row, Text, type IconName } from "@/co
 import { findQuestion } from "@/lib/advisor/notes";
 import type { AdvisorNote } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate } from "@/lib/i18n/format";
+import { formatRecentTime } from "@/lib/messages/descriptions";
 import { describeAnswerPath, formatAnswer } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
 
@@ -57,7 +57,7 @@ export function NoteCard({ note, view, isInline, children }: NoteProps & { child
         </Text>
       )}
       <Text variant="caption" color="textSecondary">
-        {note.authorName} · {formatDate(note.createdAt, language, "dateTime")}
+        {note.authorName} · {formatRecentTime(note.createdAt, language, t)}
       </Text>
       {children}
     </Column>

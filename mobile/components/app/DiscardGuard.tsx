@@ -18,14 +18,16 @@ export function DiscardGuard({ hasChanges, isSavedRef, textKey }: DiscardGuardPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  // An action that is dispatched again passes the guard that prevented it.
+  // An action that is dispatched again passes the guard that prevented it. dispatch would make this route its source,
+  // and a parent stack ignores an action whose source it does not hold.
+  const repeatAction = (action: NavigationAction): void => navigation.dispatch({ source: undefined, ...action });
   usePreventRemove(hasChanges, ({ data: { action } }) =>
-    isSavedRef.current ? navigation.dispatch(action) : setPendingAction(action),
+    isSavedRef.current ? repeatAction(action) : setPendingAction(action),
   );
 
   function discardChanges(): void {
     setPendingAction(null);
-    if (pendingAction) navigation.dispatch(pendingAction);
+    if (pendingAction) repeatAction(pendingAction);
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { TabBar, type Tab } from "@/components/ui";
 import { useThreadState } from "@/lib/hooks/useMessages";
+import { useOpenCaseCount } from "@/lib/hooks/useOpenCases";
 
 /** The first tab is the role's initial route. */
 function TabNavigator({ tabs, settingsName }: { tabs: Tab[]; settingsName: string }): ReactElement {
@@ -61,9 +62,11 @@ export function SupportTabs(): ReactElement {
   const { t } = useTranslation();
   const count = useThreadState((state) => state.inboxCounts?.open ?? 0);
   const badge = { count, label: t("inbox.openCount", { count }) };
+  const caseCount = useOpenCaseCount();
+  const caseBadge = { count: caseCount, label: t("openCases.count", { count: caseCount }) };
   const tabs: Tab[] = [
     { name: "inbox", label: t("inbox.title"), icon: "file-tray-outline", activeIcon: "file-tray", badge },
-    { name: "open-cases", label: t("tabs.openCases"), icon: "flag-outline", activeIcon: "flag" },
+    { name: "open-cases", label: t("tabs.openCases"), icon: "flag-outline", activeIcon: "flag", badge: caseBadge },
   ];
   return <TabNavigator tabs={tabs} settingsName="support-settings" />;
 }

@@ -12,12 +12,15 @@ import { useText } from "@/lib/hooks/useText";
 import { isLocked } from "@/lib/returns/status";
 import { listSummaryGroups } from "@/lib/returns/summary";
 
+import { RequestedDocuments } from "./CaseDocuments";
+
 function OwnNote(props: NoteProps): ReactElement {
   const { t } = useText();
   const { note, view } = props;
   const withdrawal = useCaseAction(useAdvisorCase(), (client) => withdrawNote(client, view.id, note.id));
   return (
     <NoteCard {...props}>
+      {note.kind === "documentRequest" && note.state === "done" && <RequestedDocuments requestId={note.id} />}
       <ErrorCallout message={withdrawal.errorMessage} />
       {isOpenTask(note) && (
         <TextButton isSmall icon="arrow-undo-outline" label={t("case.withdraw")} onPress={withdrawal.run} />

@@ -6,6 +6,8 @@ import { EstimateBreakdown } from "@/components/estimate/EstimateBreakdown";
 import { EmptyState } from "@/components/ui";
 import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
 
+import { CaseFilings } from "./CaseFilings";
+
 export function CaseCalculation(): ReactElement {
   const { t } = useTranslation();
   const { view } = useAdvisorCase();
@@ -13,6 +15,7 @@ export function CaseCalculation(): ReactElement {
     return <EmptyState illustration="euro" title={t("case.noEstimate")} text={t("case.stages.draft.text")} />;
   return (
     <>
+      <CaseFilings view={view} />
       <EstimateBreakdown view={view} estimate={view.estimate} />
       {view.serverCopy.filerType === "business" && (
         <BusinessStatements key={view.serverCopy.revision} returnId={view.id} />

@@ -16,15 +16,21 @@ import { describeAnswerPath } from "@/lib/returns/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
 import { createDataUri } from "@/lib/sync/documentContent";
 
-function CaseDocumentRow({ document, view }: { document: StoredDocument; view: ReturnView }): ReactElement {
+interface CaseDocumentRowProps {
+  document: StoredDocument;
+  view: ReturnView;
+  hasRequestBadge?: boolean;
+}
+
+function CaseDocumentRow({ document, view, hasRequestBadge }: CaseDocumentRowProps): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
   const { client } = useEnvironment();
-  const { id, name, type, linkedAnswer, requestId, createdAt } = document;
+  const { id, name, type, linkedAnswer, createdAt } = document;
   const thumbnail = useRequest(
     useCallback(async () => createDataUri(await downloadThumbnail(client, id)), [client, id]),
   );
-  const subject = (linkedAnswer && describeAnswerPath(linkedAnswer, view, t)) || formatDate(createdAt, language);
+  const subject = (linkedAnswer && describeAnswerPath(linkedAnswer, view, t)) || formatDate(createdAt, language, "shortDate");
   return (
     <RowFrame onPress={() => router.push(`${getCasePath(view.id)}/documents/${id}`)}>
       <PageThumbnail uri={thumbnail.result} />
@@ -35,7 +41,7 @@ function CaseDocumentRow({ document, view }: { document: StoredDocument; view: R
             {t(`documents.types.${type}`)} · {subject}
           </Text>
         </Column>
-        {!!requestId && (
+        {hasRequestBadge && (
           <Row>
             <Badge tone="success" label={t("case.requested")} />
           </Row>
@@ -43,6 +49,20 @@ function CaseDocumentRow({ document, view }: { document: StoredDocument; view: R
       </Column>
       <Icon name="chevron-forward" color="textSecondary" />
     </RowFrame>
+  );
+}
+
+/** The files that the client has uploaded for one request. */
+export function RequestedDocuments({ requestId }: { requestId: string }): ReactElement | null {
+  const { view } = useAdvisorCase();
+  const documents = useCaseDocuments().result?.filter((document) => document.requestId === requestId);
+  if (!documents?.length) return null;
+  return (
+    <List>
+      {documents.map((document) => (
+        <CaseDocumentRow key={document.id} document={document} view={view} />
+      ))}
+    </List>
   );
 }
 
@@ -55,11 +75,11 @@ export function CaseDocuments(): ReactElement {
   return (
     <>
       {documents.length === 0 ? (
-        <EmptyState illustration="alert" title={t("case.noDocumentsTitle")} text={t("case.noDocumentsText")} />
+        <EmptyState illustration="clock" title={t("case.noDocumentsTitle")} text={t("case.noDocumentsText")} />
       ) : (
         <List>
           {documents.map((document) => (
-            <CaseDocumentRow key={document.id} document={document} view={view} />
+            <CaseDocumentRow key={document.id} document={document} view={view} hasRequestBadge={!!document.requestId} />
           ))}
         </List>
       )}

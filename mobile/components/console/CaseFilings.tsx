@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { FilingOutcomes } from "@/components/filing/FilingOutcomes";
 import { FilingPreviews } from "@/components/filing/FilingPreviews";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { FilingProblems } from "@/components/review/FilingProblems";
 import { useFilings } from "@/lib/hooks/useFilings";
 import { isLocked } from "@/lib/returns/status";
 
@@ -12,7 +11,7 @@ function UnsentFilings({ view }: ReturnScreenProps): ReactElement {
 }
 
 /** What the client sees on Submit and on the status screen. */
-export function CaseFilings({ view }: ReturnScreenProps): ReactElement {
+export function CaseFilings({ view }: ReturnScreenProps): ReactElement | null {
   if (isLocked(view.serverCopy)) return <FilingOutcomes view={view} />;
-  return view.status === "draft" ? <FilingProblems view={view} /> : <UnsentFilings view={view} />;
+  return view.status === "draft" ? null : <UnsentFilings view={view} />;
 }

@@ -1,16 +1,28 @@
 import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { RejectionNotices } from "@/components/filing/FilingNotices";
+import { ThreadLink } from "@/components/messages/ThreadLink";
 import { CaseNotices } from "@/components/notice/CaseNotices";
-import { Callout, Column, HeaderTitle, HeroHeading, IconButton, Screen, SegmentedControl, Text } from "@/components/ui";
+import { FilingProblems } from "@/components/review/FilingProblems";
+import {
+  Button,
+  Column,
+  HeaderTitle,
+  HeroHeading,
+  IconButton,
+  List,
+  Screen,
+  SegmentedControl,
+  Text,
+} from "@/components/ui";
+import { describeResult } from "@/lib/advisor/descriptions";
 import { getAdvisorStage } from "@/lib/advisor/stages";
 import { useAdvisorCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
-import { formatMoney } from "@/lib/i18n/format";
+import { useUnreadCount } from "@/lib/hooks/useThreads";
 import { getAdvisorThreadPath } from "@/lib/messages/routes";
-import { getAssessedResult, getHeadline } from "@/lib/returns/descriptions";
-import { isLocked } from "@/lib/returns/status";
+import { hasAcceptedFiling, isLocked } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
 import { CaseAnswers } from "./CaseAnswers";
@@ -18,27 +30,27 @@ import { CaseCalculation } from "./CaseCalculation";
 import { CaseChanges } from "./CaseChanges";
 import { CaseDecision, DECISION_STAGES } from "./CaseDecision";
 import { CaseDocuments } from "./CaseDocuments";
-import { CaseFilings } from "./CaseFilings";
+import { CaseStage } from "./CaseStage";
 
 const PANELS = { answers: CaseAnswers, documents: CaseDocuments, calculation: CaseCalculation };
 
 type PanelName = keyof typeof PANELS;
 
+/** The forms come first when they are about to be sent, or when the tax office has accepted only some of them. */
+function getInitialPanelName({ serverCopy }: ReturnView): PanelName {
+  const isPartlyAccepted = !isLocked(serverCopy) && hasAcceptedFiling(serverCopy);
+  return isPartlyAccepted || getAdvisorStage(serverCopy) === "readyToFile" ? "calculation" : "answers";
+}
+
 function CaseHero({ view }: { view: ReturnView }): ReactElement {
   const { t, language } = useText();
-  const { serverCopy, estimate, year } = view;
-  const assessed = getAssessedResult(serverCopy);
-  const result = assessed ?? (estimate && getHeadline(estimate));
+  const { serverCopy, year } = view;
+  const result = describeResult(view, language, t);
   const duty = serverCopy.filingDutyReasons.length > 0 ? "compulsory" : "voluntary";
   return (
     <Column gap="sm">
       {result ? (
-        <HeroHeading
-          isFigure
-          isNegative={result.kind === "payment"}
-          label={t(`home.${assessed ? "assessedHero" : "hero"}.${result.kind}`, { year })}
-          title={formatMoney(result.amountCents, language)}
-        />
+        <HeroHeading isFigure isNegative={result.isPayment} label={result.label} title={result.amountText} />
       ) : (
         <HeroHeading label={t("returns.title", { year })} title={t("case.noEstimate")} />
       )}
@@ -58,44 +70,40 @@ export function CaseScreen(): ReactElement {
   const { t } = useText();
   const router = useRouter();
   const { view } = useAdvisorCase();
-  const [panelName, setPanelName] = useState<PanelName>("answers");
-  const { id, serverCopy, answers } = view;
+  const [panelName, setPanelName] = useState(getInitialPanelName(view));
+  const { id, year, serverCopy, answers } = view;
+  const unreadCount = useUnreadCount(id);
   const stage = getAdvisorStage(serverCopy);
-  const hasDecision = DECISION_STAGES.includes(stage);
-  const isOwnTurn = hasDecision || stage === "objection";
   const name = [answers.taxpayer?.firstName, answers.taxpayer?.lastName].join(" ").trim() || t("case.header");
+  const openThread = (): void => router.push(getAdvisorThreadPath(id, "advisor"));
   const Panel = PANELS[panelName];
+
+  function renderFooter(): ReactNode {
+    if (DECISION_STAGES.includes(stage)) return <CaseDecision stage={stage} />;
+    const needsMessage = stage === "objection" || stage === "rejected";
+    return needsMessage && <Button label={t("case.writeMessage")} onPress={openThread} />;
+  }
 
   return (
     <Screen
-      title={
-        <HeaderTitle
-          title={name}
-          subtitle={`${t(`plans.${serverCopy.planId}.name`)} · ${t(`statuses.${view.status}`)}`}
-        />
-      }
+      title={<HeaderTitle title={name} subtitle={`${year} · ${t(`plans.${serverCopy.planId}.name`)}`} />}
       onBack={router.back}
       trailing={
-        <IconButton
-          icon="chatbubbles-outline"
-          color="accent"
-          label={t("case.openThread")}
-          onPress={() => router.push(getAdvisorThreadPath(id, "advisor"))}
-        />
+        <IconButton icon="chatbubbles-outline" color="accent" label={t("case.openThread")} onPress={openThread} />
       }
       hero={<CaseHero view={view} />}
-      footer={hasDecision && <CaseDecision stage={stage} />}
+      footer={renderFooter()}
     >
-      <Callout
-        tone={isOwnTurn ? "accent" : "info"}
-        icon={isOwnTurn ? "hand-right-outline" : "time-outline"}
-        title={t(`case.stages.${stage}.title`)}
-        text={t(`case.stages.${stage}.text`, { amountCents: Math.abs(serverCopy.balanceCents) })}
-      />
+      <CaseStage stage={stage} />
+      {unreadCount > 0 && (
+        <List>
+          <ThreadLink threadId={id} title={t("case.openThread")} />
+        </List>
+      )}
       <RejectionNotices view={view} />
       <CaseNotices view={view} />
       <CaseChanges />
-      <CaseFilings view={view} />
+      {view.status === "draft" && <FilingProblems view={view} />}
       <SegmentedControl
         label={t("case.header")}
         options={(Object.keys(PANELS) as PanelName[]).map((value) => ({ value, label: t(`case.panels.${value}`) }))}

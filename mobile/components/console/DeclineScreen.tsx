@@ -6,7 +6,9 @@ import { useTranslation } from "react-i18next";
 import { bindField, PROSE_INPUT_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
 import { Heading, TextField } from "@/components/ui";
+import { getClientName } from "@/lib/advisor/descriptions";
 import { declineReturn } from "@/lib/api/advisorConsole";
+import { showToast } from "@/lib/feedback/showToast";
 import { MAX_NOTE_LENGTH } from "@/lib/generated/limits";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -21,6 +23,7 @@ export function DeclineScreen(): ReactElement {
   const exit = useFormExit(() => router.dismissTo("/queue"));
   const decline = useAction(async (reason: string) => {
     await declineReturn(client, view.id, reason);
+    showToast(t("case.decline.done"));
     exit.finish();
   });
   const formik = useFormik({
@@ -36,7 +39,7 @@ export function DeclineScreen(): ReactElement {
       form={formik}
       exit={exit}
     >
-      <Heading title={t("case.decline.title")} text={t("case.decline.text")} />
+      <Heading title={t("case.decline.title")} text={t("case.decline.text", { name: getClientName(view, t) })} />
       <TextField {...PROSE_INPUT_PROPS} {...bindField(formik, "reason")} label={t("case.decline.reason")} />
     </FormScreen>
   );

@@ -5,10 +5,12 @@ import { useState, type ReactElement } from "react";
 import { bindField, PROSE_INPUT_PROPS } from "@/components/app/formFields";
 import { FormScreen, useFormExit } from "@/components/app/FormScreen";
 import { Callout, List, SegmentedControl, TextField, ValueRow } from "@/components/ui";
+import { getClientName } from "@/lib/advisor/descriptions";
 import { findQuestion, isProposable } from "@/lib/advisor/notes";
-import { createProposalInput, getCurrentAnswer, parseProposalInput, type ProposalInput } from "@/lib/advisor/proposals";
+import { createProposalInput, isCurrentAnswer, parseProposalInput, type ProposalInput } from "@/lib/advisor/proposals";
 import { createNote } from "@/lib/api/advisorConsole";
 import type { AdvisorNote } from "@/lib/api/types";
+import { showToast } from "@/lib/feedback/showToast";
 import { MAX_NOTE_LENGTH } from "@/lib/generated/limits";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useAdvisorCase, useCaseAction } from "@/lib/hooks/useStaffCase";
@@ -20,6 +22,8 @@ import { listSummaryGroups } from "@/lib/returns/summary";
 
 import { ProposalField } from "./ProposalField";
 
+type NoteParams = { kind: AdvisorNote["kind"]; answerPath?: string; template?: "noticeRequest" };
+
 interface NoteValues {
   text: string;
   input: ProposalInput;
@@ -30,7 +34,7 @@ export function NoteScreen(): ReactElement {
   const { services } = useEnvironment();
   const opened = useAdvisorCase();
   const { view } = opened;
-  const { answerPath, kind: initialKind } = useLocalSearchParams<{ kind: AdvisorNote["kind"]; answerPath?: string }>();
+  const { answerPath, kind: initialKind, template } = useLocalSearchParams<NoteParams>();
   const question = findQuestion(view.steps, answerPath);
   const canPropose = !!question && isProposable(question.field) && !isLocked(view.serverCopy);
   const kinds: AdvisorNote["kind"][] = ["comment", "documentRequest", ...(canPropose ? ["proposal" as const] : [])];
@@ -38,16 +42,17 @@ export function NoteScreen(): ReactElement {
   const kind = kinds.includes(selectedKind) ? selectedKind : "comment";
   // It stays the same for a retry, so that a note whose response was lost is not added twice.
   const [id] = useState(services.createId);
-  const [initialValues] = useState<NoteValues>({ text: "", input: createProposalInput(question, view, language) });
+  const [initialValues] = useState<NoteValues>({
+    text: template === "noticeRequest" ? t("case.note.noticeRequest") : "",
+    input: createProposalInput(question, view, language),
+  });
 
   function validateProposal(input: ProposalInput): string | undefined {
     if (kind !== "proposal" || !question) return undefined;
     const { value, error } = parseProposalInput(input, question.field, view.year);
     if (error) return describeInputError(error, t);
     if (value === null) return t("form.required");
-    return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view))
-      ? t("case.note.unchanged")
-      : undefined;
+    return isCurrentAnswer(value, question, view) ? t("case.note.unchanged") : undefined;
   }
 
   const exit = useFormExit();
@@ -57,7 +62,10 @@ export function NoteScreen(): ReactElement {
       const value = kind === "proposal" && question ? parseProposalInput(input, question.field, view.year).value : null;
       return createNote(client, view.id, { id, kind, text, answerPath: answerPath ?? null, value });
     },
-    exit.finish,
+    () => {
+      showToast(t("case.note.sent"));
+      exit.finish();
+    },
   );
   const formik = useFormik<NoteValues>({
     initialValues,
@@ -96,8 +104,17 @@ export function NoteScreen(): ReactElement {
           onChange={(input) => formik.setFieldValue("input", input)}
         />
       )}
-      <TextField {...PROSE_INPUT_PROPS} {...bindField(formik, "text")} label={t(`case.note.${kind}.label`)} />
-      <Callout tone="info" icon="information-circle-outline" text={t(`case.note.${kind}.hint`)} />
+      <TextField
+        {...PROSE_INPUT_PROPS}
+        {...bindField(formik, "text")}
+        label={t(`case.note.${kind}.label`)}
+        autoFocus={!answerPath && !template}
+      />
+      <Callout
+        tone="info"
+        icon="information-circle-outline"
+        text={t(`case.note.${kind}.hint`, { name: getClientName(view, t) })}
+      />
       {kind !== "comment" && view.serverCopy.advisorReview?.isApproved && !isLocked(view.serverCopy) && (
         <Callout tone="accent" icon="alert-circle-outline" text={t("case.note.withdrawsApproval")} />
       )}

@@ -4,7 +4,13 @@ import { EffectBadge } from "@/components/advisor/ValueChange";
 import { getAffixes, getInputProps } from "@/components/interview/inputProps";
 import { ChoiceCard, Column, FieldError, TextField } from "@/components/ui";
 import type { Question } from "@/lib/advisor/notes";
-import { isChoice, parseProposalInput, previewEffect, type ProposalInput } from "@/lib/advisor/proposals";
+import {
+  isChoice,
+  isCurrentAnswer,
+  parseProposalInput,
+  previewEffect,
+  type ProposalInput,
+} from "@/lib/advisor/proposals";
 import { useText } from "@/lib/hooks/useText";
 import { insertDateSeparator } from "@/lib/input/dates";
 import { listOfferedOptions, toggleOption } from "@/lib/interview/options";
@@ -23,7 +29,8 @@ export function ProposalField({ question, view, input, error, onChange }: Propos
   const { t, language } = useText();
   const { step, field } = question;
   const { value } = parseProposalInput(input, field, view.year);
-  const effectCents = value === null || value === undefined ? undefined : previewEffect(question, value, view);
+  const isChanged = value !== null && value !== undefined && !isCurrentAnswer(value, question, view);
+  const effectCents = isChanged ? previewEffect(question, value, view) : undefined;
   const isMultiple = field.kind === "multiChoice";
   const options =
     field.kind === "boolean" ? ["true", "false"] : listOfferedOptions(field, step.itemId, view.answers, view.year);

@@ -6,7 +6,9 @@ import { RequestFallback } from "@/components/app/RequestFallback";
 import { StatusBadge } from "@/components/returns/StatusBadge";
 import {
   Avatar,
+  Badge,
   Column,
+  CountTiles,
   EmptyState,
   Footnote,
   Icon,
@@ -14,9 +16,8 @@ import {
   Row,
   RowFrame,
   ScreenFrame,
+  SearchField,
   Text,
-  TextField,
-  CountTiles,
 } from "@/components/ui";
 import { getCasePath } from "@/lib/advisor/routes";
 import type { QueueState } from "@/lib/api/advisorConsole";
@@ -25,6 +26,7 @@ import { countDaysUntil } from "@/lib/deadlines/dates";
 import { useToday } from "@/lib/hooks/useDeadlines";
 import { useQueue } from "@/lib/hooks/useQueue";
 import { useText } from "@/lib/hooks/useText";
+import { useUnreadCount } from "@/lib/hooks/useThreads";
 import { formatDate } from "@/lib/i18n/format";
 import { isLocked } from "@/lib/returns/status";
 
@@ -32,11 +34,36 @@ const QUEUE_STATES: QueueState[] = ["advisorTurn", "filerTurn", "readyToFile", "
 const MAX_SEARCH_LENGTH = 100;
 const URGENT_DAY_COUNT = 30;
 
-function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): ReactElement {
+interface QueueRowProps {
+  entry: QueueEntry;
+  state: QueueState;
+}
+
+function DueDate({ entry }: { entry: QueueEntry }): ReactElement | null {
   const { t, language } = useText();
-  const router = useRouter();
-  const isFiled = isLocked(entry);
   const remainingDayCount = countDaysUntil(entry.dueDate, useToday());
+  if (isLocked(entry) && !entry.hasObjectionDueDate) return null;
+  const [openKey, passedKey] = entry.hasObjectionDueDate
+    ? ["queue.objectionDue", "queue.objectionOverdue"]
+    : ["queue.due", "queue.overdue"];
+  return (
+    <Text variant="captionStrong" color={remainingDayCount <= URGENT_DAY_COUNT ? "error" : "textSecondary"}>
+      {t(remainingDayCount < 0 ? passedKey : openKey, { date: formatDate(entry.dueDate, language, "shortDate") })}
+    </Text>
+  );
+}
+
+/** A filed return that is back in a working list shows why it is there, whatever its status. */
+function EntryBadge({ entry, state }: QueueRowProps): ReactElement {
+  const { t } = useText();
+  if (state === "filed" || !isLocked(entry)) return <StatusBadge status={entry.status} />;
+  return <Badge tone="accent" label={t(state === "advisorTurn" ? "queue.tasks.notice" : "queue.tasks.document")} />;
+}
+
+function QueueRow({ entry, state }: QueueRowProps): ReactElement {
+  const { t } = useText();
+  const router = useRouter();
+  const unreadCount = useUnreadCount(entry.id);
   const waitingDayCount = Math.max(0, dayjs().startOf("day").diff(dayjs(entry.queueStateSince).startOf("day"), "day"));
   return (
     <RowFrame onPress={() => router.push(getCasePath(entry.id))}>
@@ -51,17 +78,16 @@ function QueueRow({ entry, state }: { entry: QueueEntry; state: QueueState }): R
               ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })]),
             ].join(" · ")}
           </Text>
-          {!isFiled && (
-            <Text variant="captionStrong" color={remainingDayCount <= URGENT_DAY_COUNT ? "error" : "textSecondary"}>
-              {t(remainingDayCount < 0 ? "queue.overdue" : "queue.due", {
-                date: formatDate(entry.dueDate, language, "shortDate"),
-              })}
+          <DueDate entry={entry} />
+          {unreadCount > 0 && (
+            <Text variant="captionStrong" color="accentText">
+              {t("messages.unreadCount", { count: unreadCount })}
             </Text>
           )}
         </Column>
-        {(isFiled || entry.status === "rejected") && (
+        {(isLocked(entry) || entry.status === "rejected") && (
           <Row>
-            <StatusBadge status={entry.status} />
+            <EntryBadge entry={entry} state={state} />
           </Row>
         )}
       </Column>
@@ -101,13 +127,12 @@ export function QueueScreen(): ReactElement {
         value={state}
         onChange={setState}
       />
-      <TextField
+      <SearchField
         label={t("queue.search")}
+        clearLabel={t("queue.clearSearch")}
         value={searchText}
-        onChangeText={setSearchText}
+        onChange={setSearchText}
         maxLength={MAX_SEARCH_LENGTH}
-        enterKeyHint="search"
-        trailing={<Icon name="search-outline" color="textSecondary" />}
       />
     </Column>
   );

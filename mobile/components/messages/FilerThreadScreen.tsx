@@ -28,7 +28,9 @@ export function FilerThreadScreen(): ReactElement {
       openThread={useThread(threadId)}
       subject={subjectView && { id: subjectView.id, year: subjectView.year }}
       onRemoveSubject={() => router.setParams({ returnId: "" })}
-      links={advisedView && <ReturnLink label={t("messages.openAdvisorPage")} path={notePath} />}
+      links={
+        advisedView?.serverCopy.advisorReview && <ReturnLink label={t("messages.openAdvisorPage")} path={notePath} />
+      }
       notePath={notePath}
       describeAnswer={(path) => advisedView && describeAnswerPath(path, advisedView, t)}
     />

@@ -3,8 +3,8 @@ import { useRouter } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { Button, Column, ErrorCallout } from "@/components/ui";
-import { showToast } from "@/lib/feedback/showToast";
 import { useAction } from "@/lib/hooks/useAction";
+import { useCopyText } from "@/lib/hooks/useCopyText";
 import { useMessages } from "@/lib/hooks/useMessages";
 import { useText } from "@/lib/hooks/useText";
 import type { ChatItem } from "@/lib/messages/chatItems";
@@ -48,18 +48,13 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
   const { t, language } = useText();
   const router = useRouter();
   const palette = usePalette();
-  const { services, user, loadOlderMessages } = useMessages();
+  const { user, loadOlderMessages } = useMessages();
   const [unsentId, setUnsentId] = useState<string | null>(null);
   const older = useAction(() => loadOlderMessages(threadId));
   const theme = useMemo(() => createChatTheme(palette), [palette]);
   const messages = useMemo(() => items.map(convertItem), [items]);
   const { notePath, describeAnswer } = noteOptions;
-
-  const copy = useAction(async (text: string) => {
-    if (!text) return;
-    await services.copyText(text);
-    showToast(t("messages.copied"));
-  });
+  const copyText = useCopyText();
 
   function getPressHandler({ id, kind, attachment, outgoing, notice }: ChatItem): (() => void) | undefined {
     if (outgoing) return () => setUnsentId(id);
@@ -74,7 +69,7 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
         item={item}
         answerLabel={item.answerPath ? describeAnswer?.(item.answerPath) : undefined}
         onPress={getPressHandler(item)}
-        onLongPress={() => copy.run(item.body)}
+        onLongPress={() => copyText(item.body)}
       />
     );
   }
@@ -89,7 +84,7 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
         renderBubble={({ message }) => renderItem(getItem(message))}
         // A screen reader activates the chat's own wrapper around a bubble.
         onMessagePress={(message) => getPressHandler(getItem(message))?.()}
-        onMessageLongPress={(message) => copy.run(getItem(message).body)}
+        onMessageLongPress={(message) => copyText(getItem(message).body)}
         isLastPage={!hasOlderMessages || !!older.errorMessage}
         onEndReached={older.run}
         flatListProps={{
@@ -108,7 +103,7 @@ export function MessageList({ threadId, items, hasOlderMessages, ...noteOptions 
         customBottomComponent={() => null}
         onSendPress={() => undefined}
       />
-      <UnsentMessageSheet messageId={unsentId} onCopy={copy.run} onClose={() => setUnsentId(null)} />
+      <UnsentMessageSheet messageId={unsentId} onCopy={copyText} onClose={() => setUnsentId(null)} />
     </>
   );
 }

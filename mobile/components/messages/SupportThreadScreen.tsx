@@ -2,16 +2,23 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StatusBadge } from "@/components/returns/StatusBadge";
-import { LinkStrip, StripItem, Text } from "@/components/ui";
+import { Badge, LinkStrip, StripItem, Text } from "@/components/ui";
 import { getSupportCasePath } from "@/lib/advisor/routes";
 import { fetchFilerReturns } from "@/lib/api/messages";
+import type { TaxReturn } from "@/lib/api/types";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useRequest } from "@/lib/hooks/useRequest";
 import { useThread } from "@/lib/hooks/useThreads";
+import type { Tone } from "@/lib/theme/tokens";
 
 import { StateMenu } from "./StateMenu";
 import { ThreadScreen } from "./ThreadScreen";
+
+const TONES_BY_ACTION: Partial<Record<TaxReturn["nextAction"], Tone>> = {
+  pay: "accent",
+  fixRejection: "error",
+  none: "success",
+};
 
 function FilerReturns({ threadId }: { threadId: string }): ReactElement {
   const { t } = useTranslation();
@@ -35,12 +42,15 @@ function FilerReturns({ threadId }: { threadId: string }): ReactElement {
   }
   return (
     <LinkStrip>
-      {result.map(({ id, year, status }) => (
+      {result.map(({ id, year, nextAction }) => (
         <StripItem key={id} onPress={() => router.push(getSupportCasePath(id))}>
           <Text variant="strong" isTabular>
             {year}
           </Text>
-          <StatusBadge status={status} />
+          <Badge
+            tone={TONES_BY_ACTION[nextAction] ?? "info"}
+            label={t(`supportCase.nextActions.${nextAction}.title`)}
+          />
         </StripItem>
       ))}
     </LinkStrip>
@@ -55,7 +65,7 @@ export function SupportThreadScreen(): ReactElement {
     <ThreadScreen
       threadId={id}
       openThread={openThread}
-      action={thread && isLoaded && <StateMenu thread={thread} />}
+      action={thread?.state && isLoaded && <StateMenu thread={thread} />}
       links={<FilerReturns threadId={id} />}
     />
   );

@@ -4,7 +4,17 @@ import { useTranslation } from "react-i18next";
 
 import { FailureState } from "@/components/app/FailureState";
 import { StaleDataNotice } from "@/components/app/StaleDataNotice";
-import { Callout, ChatFrame, Column, EmptyState, HeaderTitle, ScreenBody, ScreenFrame, Spinner } from "@/components/ui";
+import {
+  Button,
+  Callout,
+  ChatFrame,
+  Column,
+  EmptyState,
+  HeaderTitle,
+  ScreenBody,
+  ScreenFrame,
+  Spinner,
+} from "@/components/ui";
 import { useConnection } from "@/lib/hooks/useEnvironment";
 import { useUser } from "@/lib/hooks/useMessages";
 import type { OpenThread } from "@/lib/hooks/useThreads";
@@ -41,7 +51,11 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
 
   function renderEmptyState(): ReactElement {
     if (isGone)
-      return <EmptyState illustration="alert" title={t("messages.gone.title")} text={t("messages.gone.text")} />;
+      return (
+        <EmptyState illustration="alert" title={t("messages.gone.title")} text={t("messages.gone.text")}>
+          <Button variant="secondary" label={t("common.back")} onPress={router.back} />
+        </EmptyState>
+      );
     if (isLoaded) {
       const name = user.role !== "filer" ? "staff" : isOwnSupportThread ? "support" : "advisor";
       const [title, text] = [t(`messages.empty.${name}.title`), t(`messages.empty.${name}.text`)];

@@ -44,7 +44,10 @@ function EntryRow({ entry }: { entry: AccessLogEntry }): ReactElement {
       <Column isFlexible>
         <Text variant="strong">{t(`accessLog.actions.${entry.action}`)}</Text>
         <Text variant="caption" color="textSecondary">
-          {[entry.name, t(`accessLog.roles.${entry.role}`), time].join(" · ")}
+          {[entry.name, t(`accessLog.roles.${entry.role}`)].join(" · ")}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {time}
         </Text>
         {!!entry.reason && <Text variant="caption">{t("accessLog.reason", { reason: entry.reason })}</Text>}
       </Column>

@@ -34,8 +34,8 @@ export function CorrectionScreen(): ReactElement {
       exit={exit}
     >
       <Heading title={t("supportCase.correction.title")} text={t("supportCase.correction.text")} />
-      <ReasonField formik={formik} />
       <Callout tone="accent" icon="alert-circle-outline" text={t("supportCase.correction.warning")} />
+      <ReasonField formik={formik} />
     </FormScreen>
   );
 }

@@ -1,31 +1,32 @@
 import { useFocusEffect, useRouter } from "expo-router";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { RequestFallback } from "@/components/app/RequestFallback";
 import { EmptyState, ListRow, ScreenBody, ScreenFrame, SectionedList, Text } from "@/components/ui";
 import { getRefusedRefundPath, getSupportCasePath } from "@/lib/advisor/routes";
-import { fetchOpenCases } from "@/lib/api/supportConsole";
 import type { Schemas } from "@/lib/api/types";
-import { useEnvironment } from "@/lib/hooks/useEnvironment";
-import { useRequest } from "@/lib/hooks/useRequest";
+import { useOpenCases } from "@/lib/hooks/useOpenCases";
 import { useText } from "@/lib/hooks/useText";
+import { splitEmail } from "@/lib/messages/descriptions";
 
-const PROBLEM_ICONS = {
-  unknownOutcome: "help-circle-outline",
-  refundRefused: "arrow-undo-outline",
-  noAdvisor: "hourglass-outline",
-} as const;
+type OpenCase = Schemas["OpenCaseList"][number];
 
-function OpenCaseRow({ openCase }: { openCase: Schemas["OpenCaseList"][number] }): ReactElement {
+// The order of the sections.
+const PROBLEMS: OpenCase["problem"][] = ["unknownOutcome", "filingDelayed", "refundRefused", "noAdvisor"];
+
+function OpenCaseRow({ openCase }: { openCase: OpenCase }): ReactElement {
   const { t } = useText();
   const router = useRouter();
   const { id, problem, filerEmail } = openCase;
   const isRefund = problem === "refundRefused";
+  const name = filerEmail ?? t("openCases.erasedAccount");
+  const { title, subtitle } = splitEmail(name);
+  const summary = t(isRefund ? "openCases.refundRow" : "openCases.row", { ...openCase });
   return (
     <ListRow
-      icon={PROBLEM_ICONS[problem]}
-      title={filerEmail ?? t("openCases.erasedAccount")}
-      description={t(isRefund ? "openCases.refundRow" : "openCases.row", { ...openCase })}
+      title={title}
+      description={[subtitle, summary].filter(Boolean).join("\n")}
+      label={`${name}, ${summary}`}
       onPress={() => router.push(isRefund ? getRefusedRefundPath(id) : getSupportCasePath(id))}
     />
   );
@@ -33,21 +34,20 @@ function OpenCaseRow({ openCase }: { openCase: Schemas["OpenCaseList"][number] }
 
 export function OpenCasesScreen(): ReactElement {
   const { t } = useText();
-  const { client } = useEnvironment();
-  const { result: cases, errorCode, retry, reload } = useRequest(useCallback(() => fetchOpenCases(client), [client]));
+  const { result: cases, errorCode, retry, reload } = useOpenCases();
   useFocusEffect(reload);
 
   return (
     <ScreenFrame title={t("tabs.openCases")}>
       {cases ? (
         <SectionedList
-          sections={Object.keys(PROBLEM_ICONS).map((key) => ({
+          sections={PROBLEMS.map((key) => ({
             key,
             title: t(`openCases.problems.${key}`),
             data: cases.filter(({ problem }) => problem === key),
           }))}
           renderRow={(openCase) => <OpenCaseRow openCase={openCase} />}
-          header={<Text color="textSecondary">{t("openCases.text")}</Text>}
+          header={cases.length > 0 ? <Text color="textSecondary">{t("openCases.text")}</Text> : undefined}
           emptyState={
             <EmptyState illustration="check" title={t("openCases.emptyTitle")} text={t("openCases.emptyText")} />
           }

@@ -13,6 +13,7 @@ import { useCaseAction, useSupportCase } from "@/lib/hooks/useStaffCase";
 import { dropValidFields, validateRequiredText } from "@/lib/input/requiredText";
 
 import { ReasonField } from "./ReasonField";
+import { ReferenceRow } from "./ReferenceRow";
 
 type Outcome = Schemas["ResolveFilingRequest"]["outcome"];
 type TextName = "receiptNumber" | "errorCode" | "errorText";
@@ -56,6 +57,7 @@ export function OutcomeScreen(): ReactElement {
     onSubmit: (values) => resolution.run(values),
   });
   const { state } = formik.values;
+  const form = opened.current.submissions.find(({ id }) => id === submissionId)?.form;
 
   return (
     <FormScreen
@@ -67,7 +69,8 @@ export function OutcomeScreen(): ReactElement {
     >
       <Heading title={t("supportCase.outcome.title")} text={t("supportCase.outcome.text")} />
       <List>
-        <ValueRow label={t("supportCase.outcome.reference")} value={submissionId} />
+        {form && <ValueRow label={t("supportCase.outcome.form")} value={t(`supportCase.forms.${form}`)} />}
+        <ReferenceRow label={t("supportCase.outcome.reference")} value={submissionId} />
       </List>
       <Column gap="sm">
         {Object.keys(TEXT_NAMES_BY_STATE).map((option) => (

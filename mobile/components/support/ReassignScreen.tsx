@@ -39,6 +39,9 @@ export function ReassignScreen(): ReactElement {
     onSubmit: (values) => reassignment.run(values),
   });
 
+  const { advisorName } = opened.current;
+  const context = advisorName ? "change" : undefined;
+
   function renderAdvisors(): ReactElement {
     if (!result) return <RequestFallback errorCode={errorCode} onRetry={retry} rowCount={2} />;
     const advisors = result.filter(({ id }) => id !== opened.current.advisorId);
@@ -63,13 +66,16 @@ export function ReassignScreen(): ReactElement {
 
   return (
     <FormScreen
-      title={t("supportCase.reassign.header")}
+      title={t("supportCase.reassign.header", { context })}
       submitLabel={t("supportCase.reassign.confirm")}
       action={reassignment}
       form={formik}
       exit={exit}
     >
-      <Heading title={t("supportCase.reassign.title")} text={t("supportCase.reassign.text")} />
+      <Heading
+        title={t("supportCase.reassign.title")}
+        text={t("supportCase.reassign.text", { context, name: advisorName })}
+      />
       {renderAdvisors()}
       <ReasonField formik={formik} />
     </FormScreen>

@@ -58,12 +58,12 @@ function RefundForm({ payment }: { payment: Payment }): ReactElement {
         <PaymentRow payment={payment} />
       </List>
       <MoneyField {...bindField(formik, "amount")} label={t("supportCase.refund.amount")} />
-      <ReasonField formik={formik} />
       <Callout
         tone="info"
         icon="information-circle-outline"
         text={t(isLocked(opened.current) ? "supportCase.refund.filedHint" : "supportCase.refund.unfiledHint")}
       />
+      <ReasonField formik={formik} />
     </FormScreen>
   );
 }

@@ -1,9 +1,11 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { PaymentRow } from "@/components/billing/PaymentRow";
 import { createTimelineEntries } from "@/components/filing/timelineEntries";
+import { ThreadLink } from "@/components/messages/ThreadLink";
 import {
+  Button,
   Column,
   Footnote,
   HeaderTitle,
@@ -18,50 +20,40 @@ import {
   Timeline,
 } from "@/components/ui";
 import { getSupportCasePath } from "@/lib/advisor/routes";
-import type { Schemas } from "@/lib/api/types";
+import type { SupportCase } from "@/lib/api/types";
 import { useSupportCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
-import { formatDate } from "@/lib/i18n/format";
 import { isLocked } from "@/lib/returns/status";
 
-function SubmissionRow({
-  submission,
-  onResolve,
-}: {
-  submission: Schemas["SubmissionSummary"];
-  onResolve: () => void;
-}): ReactElement {
-  const { t, language } = useText();
-  const { form, state, rejectionCode, sentAt, isReplaceable } = submission;
-  return (
-    <Column padding="lg" gap="xs">
-      <Text variant="strong" color={state === "rejected" || state === "unknown" ? "error" : "text"}>
-        {t(`supportCase.submissionStates.${state}`)}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {[t(`supportCase.forms.${form}`), ...(sentAt ? [formatDate(sentAt, language, "dateTime")] : [])].join(" · ")}
-      </Text>
-      {!!rejectionCode && (
-        <Text variant="caption" selectable>
-          {t("supportCase.rejectionCode", { rejectionCode })}
-        </Text>
-      )}
-      {isReplaceable && <Text variant="caption">{t("supportCase.correction.allowed")}</Text>}
-      {state === "unknown" && (
-        <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />
-      )}
-    </Column>
-  );
+import { SubmissionRow } from "./SubmissionRow";
+
+/** The parent of the translation keys title and text. */
+function getStateKey({ problem, nextAction }: SupportCase, canAllowCorrection: boolean): string {
+  if (problem) return `supportCase.problems.${problem}`;
+  return canAllowCorrection ? "supportCase.partlyAccepted" : `supportCase.nextActions.${nextAction}`;
 }
 
 export function SupportCaseScreen(): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
   const { current, reload } = useSupportCase();
-  const { id, year, status, planId, queueState, advisorName, payments, submissions } = current;
+  const { id, year, filerId, problem, planId, queueState, advisorName, payments, submissions } = current;
   const openAction = (path: string): void => router.push(`${getSupportCasePath(id)}/${path}`);
   const canAllowCorrection =
     !isLocked(current) && submissions.some(({ state, isReplaceable }) => state === "accepted" && !isReplaceable);
+  const stateKey = getStateKey(current, canAllowCorrection);
+  const reassignLabel = t("supportCase.reassign.header", { context: advisorName ? "change" : undefined });
+  // The footer resolves the first submission with an unknown outcome, and each further one has its own link.
+  const [firstUnknownId, ...furtherUnknownIds] = submissions
+    .filter(({ state }) => state === "unknown")
+    .map(({ id }) => id);
+  const openOutcome = (submissionId: string): void => openAction(`outcome?submissionId=${submissionId}`);
+
+  function renderFooter(): ReactNode {
+    if (firstUnknownId)
+      return <Button label={t("supportCase.outcome.header")} onPress={() => openOutcome(firstUnknownId)} />;
+    return problem === "noAdvisor" && <Button label={reassignLabel} onPress={() => openAction("reassign")} />;
+  }
 
   return (
     <Screen
@@ -69,19 +61,26 @@ export function SupportCaseScreen(): ReactElement {
       onBack={router.back}
       trailing={<IconButton icon="refresh" color="accent" label={t("supportCase.reload")} onPress={reload} />}
       hero={
-        <HeroHeading
-          label={planId ? t("supportCase.plan", { plan: t(`plans.${planId}.name`) }) : t("supportCase.noPlan")}
-          title={t(`statuses.${status}`)}
-        />
+        <Column gap="sm">
+          <HeroHeading
+            label={planId ? t("supportCase.plan", { plan: t(`plans.${planId}.name`) }) : t("supportCase.noPlan")}
+            title={t(`${stateKey}.title`)}
+          />
+          <Text color="onHeaderSecondary">{t(`${stateKey}.text`)}</Text>
+        </Column>
       }
+      footer={renderFooter()}
     >
-      {queueState && (
+      <List>
+        <ThreadLink threadId={filerId} title={t("supportCase.writeMessage")} />
+      </List>
+      {queueState && problem !== "noAdvisor" && (
         <Section title={t("supportCase.advisor")}>
           <List>
             <ListRow
               icon="ribbon-outline"
               title={advisorName ?? t("advisor.nobody")}
-              description={t(`supportCase.queueStates.${queueState}`)}
+              description={reassignLabel}
               onPress={() => openAction("reassign")}
             />
           </List>
@@ -94,7 +93,7 @@ export function SupportCaseScreen(): ReactElement {
               <SubmissionRow
                 key={submission.id}
                 submission={submission}
-                onResolve={() => openAction(`outcome?submissionId=${submission.id}`)}
+                onResolve={furtherUnknownIds.includes(submission.id) ? () => openOutcome(submission.id) : undefined}
               />
             ))}
           </List>

@@ -26,7 +26,7 @@ interface SectionedListProps<Item> {
   /** An empty section is left out. */
   sections: ListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
-  header: ReactElement;
+  header?: ReactElement;
   emptyState?: ReactElement;
   /** Rendered below the last section. */
   footer?: ReactElement;

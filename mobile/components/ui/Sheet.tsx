@@ -65,14 +65,20 @@ export function Sheet({ isVisible, title, text, onClose, onDismiss, children }: 
 
 interface ConfirmationSheetProps extends Omit<SheetProps, "children"> {
   confirmLabel: string;
+  confirmVariant?: "primary" | "danger";
   onConfirm: () => void;
 }
 
-export function ConfirmationSheet({ confirmLabel, onConfirm, ...props }: ConfirmationSheetProps): ReactElement {
+export function ConfirmationSheet({
+  confirmLabel,
+  confirmVariant = "danger",
+  onConfirm,
+  ...props
+}: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet {...props}>
-      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+      <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
       <Button variant="secondary" label={t("common.cancel")} onPress={props.onClose} />
     </Sheet>
   );

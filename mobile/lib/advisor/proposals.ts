@@ -18,8 +18,12 @@ export function isChoice({ kind }: Field): boolean {
   return kind === "choice" || kind === "boolean" || kind === "multiChoice";
 }
 
-export function getCurrentAnswer({ step, field }: Question, view: ReturnView): unknown {
+function getCurrentAnswer({ step, field }: Question, view: ReturnView): unknown {
   return getAnswer(view.answers, resolvePath(field.path, step.itemId));
+}
+
+export function isCurrentAnswer(value: unknown, question: Question, view: ReturnView): boolean {
+  return JSON.stringify(value) === JSON.stringify(getCurrentAnswer(question, view));
 }
 
 export function createProposalInput(

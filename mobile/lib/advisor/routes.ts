@@ -8,6 +8,10 @@ export function getNotePath(id: string, kind: AdvisorNote["kind"], answerPath?: 
   return `${getCasePath(id)}/note?kind=${kind}${answerPath ? `&answerPath=${answerPath}` : ""}`;
 }
 
+export function getNoticeRequestPath(id: string): string {
+  return `${getNotePath(id, "documentRequest")}&template=noticeRequest`;
+}
+
 export function getSupportCasePath(id: string): string {
   return `/support-cases/${id}`;
 }

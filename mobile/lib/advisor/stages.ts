@@ -17,6 +17,7 @@ export type AdvisorStage =
   | "noticeCheck"
   | "objection"
   | "filed"
+  | "assessed"
   | "tasksAfterFiling"
   | "advisorLeft";
 
@@ -38,7 +39,7 @@ export function getAdvisorStage(taxReturn: TaxReturn): AdvisorStage {
   // Only a closed return is not handed to another advisor.
   if (status === "closed" && !advisorId) return "advisorLeft";
   if (nextAction === "awaitFiling") return "sending";
-  if (isLocked(taxReturn)) return "filed";
+  if (isLocked(taxReturn)) return status === "submitted" ? "filed" : "assessed";
   const stage = STAGES_BEFORE_FILING[nextAction] ?? "draft";
   return stage === "review" && advisorReview?.queueState === "unassigned" ? "unassigned" : stage;
 }

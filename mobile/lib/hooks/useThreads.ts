@@ -31,6 +31,13 @@ export function useThreadList(name: ThreadListName): { list: ThreadList | undefi
   return { list: useThreadState((state) => state.listsByName[name]), refresh };
 }
 
+/** Reads the list of the tab's badge, which stays current while the thread is closed. */
+export function useUnreadCount(threadId: string): number {
+  return useThreadState(
+    ({ listsByName }) => listsByName.own?.threads.find(({ id }) => id === threadId)?.unreadCount ?? 0,
+  );
+}
+
 export interface OpenThread {
   thread: Thread | undefined;
   /** Newest first. */

@@ -2,7 +2,7 @@
 import dayjs from "dayjs";
 import type { TFunction } from "i18next";
 
-import type { Message, Role, SupportState, Thread } from "@/lib/api/types";
+import type { Message, Role, Schemas, SupportState, Thread } from "@/lib/api/types";
 import { formatDate, type Language } from "@/lib/i18n/format";
 
 export const SUPPORT_STATES: SupportState[] = ["open", "waiting", "resolved"];
@@ -11,24 +11,36 @@ export function getSide(role: Role): Message["side"] {
   return role === "filer" ? "filer" : "staff";
 }
 
-/** An email address is split at its @, because it has no space to wrap at. */
-export function getThreadHeading(thread: Thread, role: Role, t: TFunction): { title: string; subtitle?: string } {
+interface Heading {
+  title: string;
+  subtitle?: string;
+}
+
+/** An email address has no space to wrap at, so its domain becomes the subtitle. Any other name stays whole. */
+export function splitEmail(name: string): Heading {
+  const index = name.lastIndexOf("@");
+  return index > 0 ? { title: name.slice(0, index), subtitle: name.slice(index) } : { title: name };
+}
+
+export function getThreadHeading(thread: Thread, role: Role, t: TFunction): Heading {
   const { kind, partnerName, returnYear: year } = thread;
   const title = partnerName ?? t(`messages.partners.${kind}`);
   if (kind === "advisor") {
     const isNamedAdvisor = role === "filer" && partnerName !== null;
     return { title, subtitle: t(isNamedAdvisor ? "messages.advisorSubtitle" : "returns.title", { year }) };
   }
-  const index = title.lastIndexOf("@");
-  return index > 0 ? { title: title.slice(0, index), subtitle: title.slice(index) } : { title };
+  return splitEmail(title);
+}
+
+function describeContent({ kind, excerpt, hasAttachment }: Schemas["MessagePreview"], t: TFunction): string {
+  if (kind !== "text") return [t(`messages.kinds.${kind}`), excerpt].filter(Boolean).join(" · ");
+  return excerpt || (hasAttachment ? t("messages.attachment.label") : "");
 }
 
 export function describeLastMessage({ kind, lastMessage }: Thread, role: Role, t: TFunction): string {
   if (!lastMessage) return t(role === "filer" ? `messages.invitations.${kind}` : "messages.invitations.staff");
-  const { side, excerpt, hasAttachment } = lastMessage;
-  if (lastMessage.kind !== "text") return [t(`messages.kinds.${lastMessage.kind}`), excerpt].filter(Boolean).join(": ");
-  const text = excerpt || (hasAttachment ? t("messages.attachment.label") : "");
-  if (side !== getSide(role)) return text;
+  const text = describeContent(lastMessage, t);
+  if (lastMessage.side !== getSide(role)) return text;
   return t(role === "agent" ? "messages.fromSupport" : "messages.fromYou", { text });
 }
 

@@ -78,6 +78,7 @@ it("has a text for every code that the API sends", () => {
     ...FilingStatus.properties.state.enum.map((code) => `filings.states.${code}`),
     ...status.enum.map((code) => `statuses.${code}`),
     ...nextAction.enum.map((code) => `nextActions.${code}`),
+    ...nextAction.enum.map((code) => `supportCase.nextActions.${code}.title`),
     ...prepayReasons.items.enum.map((code) => `plans.prepayReasons.${code}`),
     ...filingDutyReasons.items.enum.map((code) => `filingDuty.reasons.${code}`),
   ];

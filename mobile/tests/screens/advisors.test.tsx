@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
+import { getSampleFile, uploadFile } from "../../../dev/testing/documents";
 import { FREELANCER } from "../../../dev/testing/households";
+import { postMessage } from "../../../dev/testing/messages";
 import {
   addCrypto,
   createPremiumReturn,
@@ -88,6 +90,35 @@ it("tells the advisor about a change that no answer shows", async () => {
   await renderApp(server, { filer: advisor.user });
   await pressButton(/ Renamed/);
   expect(await screen.findByText(/^The bookkeeping has changed/)).toBeVisible();
+});
+
+it("leads the advisor from the case to an unread message", async () => {
+  const { filer, advisor, taxReturn } = await createCase("Unread");
+  await postMessage(filer, taxReturn.id, "Can I deduct my move?");
+  await renderApp(server, { filer: advisor.user });
+  await pressButton(/Erika Unread/);
+  await screen.findByText("Your turn: review");
+  await pressButton("1 unread message");
+  expect(await screen.findByText("Can I deduct my move?")).toBeOnTheScreen();
+});
+
+it("shows the advisor an upload on its request", async () => {
+  const { filer, advisor, taxReturn } = await createCase("Uploaded");
+  const request = await advisor.createNote(taxReturn, { kind: "documentRequest", text: "The invoice, please." });
+  await uploadFile(filer, taxReturn.id, getSampleFile("invoice.pdf", "Monitor.pdf"), { requestId: request.id });
+  await renderApp(server, { filer: advisor.user });
+  await pressButton(/Erika Uploaded/);
+  expect(await screen.findByRole("button", { name: /Monitor/ })).toBeVisible();
+});
+
+it("queues a closed return with a worse notice as a notice to check", async () => {
+  const { filer, advisor, taxReturn } = await createCase("Closed");
+  await fileThroughAdvisor(filer, advisor, taxReturn);
+  await filer.http.put(`/returns/${taxReturn.id}/assessment`, { assessedRefundCents: 300_00 });
+  await payFee(filer, taxReturn.id);
+  await renderApp(server, { filer: advisor.user });
+  const row = await screen.findByRole("button", { name: /Erika Closed/ });
+  expect(within(row).getByText("Check the notice")).toBeVisible();
 });
 
 it("names the rest that a raised quote leaves to pay", async () => {

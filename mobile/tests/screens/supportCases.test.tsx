@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { signInStaff } from "../../../dev/testing/staff";
+import { listMessages } from "../../../dev/testing/messages";
+import { payFee, signInStaff } from "../../../dev/testing/staff";
 import { createBlockedCorrection, createRefusedRefund } from "../../../dev/testing/supportCases";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
@@ -33,9 +34,34 @@ it("ends a refused refund when the agent records the transfer", async () => {
   const [filer, agent] = [await server.createFiler(), await signInStaff(server, "agent")];
   await createRefusedRefund(server, filer, agent);
   await renderApp(server, { filer: agent });
-  await selectOption("tab", "Open cases");
+  await selectOption("tab", "Open cases, 1 open case");
   await pressButton(new RegExp(filer.session.user.email));
   await typeText("Reference of the transfer", "Erstatto 4711");
   await pressButton("Record the transfer");
   expect(await screen.findByText("Nothing is stuck")).toBeVisible();
+});
+
+async function renderPaidCase() {
+  const [filer, agent] = [await server.createFiler(), await signInStaff(server, "agent")];
+  const { id } = await filer.createPlannedReturn(400_00);
+  await payFee(filer, id);
+  await renderApp(server, {
+    filer: agent,
+    initialUrl: `/open?account=${agent.session.user.id}&path=/support-cases/${id}`,
+  });
+  return filer;
+}
+
+it("shows a prepaid return as ready to file", async () => {
+  await renderPaidCase();
+  expect(await screen.findByRole("heading", { name: "Ready to file" })).toBeVisible();
+});
+
+it("lets an agent write to a filer who has not written", async () => {
+  const filer = await renderPaidCase();
+  await pressButton("Write to the customer");
+  await typeText("Message", "Your payment has arrived.");
+  await pressButton("Send");
+  await screen.findByText("Sent");
+  expect(await listMessages(filer, filer.session.user.id)).toMatchObject([{ body: "Your payment has arrived." }]);
 });
