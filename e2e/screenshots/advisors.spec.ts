@@ -278,6 +278,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "note-proposal");
     await app.pressButton("case.note.proposal.send");
     await app.expectText("case.withdraw");
+    await app.getText(new RegExp(`^${app.t("case.note.sent")}$`)).waitFor({ state: "hidden" });
     await app.scrollTo(app.t("case.notes"), "center");
     await captureScreen(app, "case-notes");
     await app.pressButton("case.withdraw");

@@ -74,6 +74,7 @@ describeVariants((captureScreen) => {
     await app.getInput("supportCase.reason").fill("Auskunft der Hotline");
     await app.pressButton("supportCase.outcome.rejected.confirm");
     await app.expectText("supportCase.rejectionCode", { rejectionCode: "610001002" });
+    await app.scrollTo(app.t("supportCase.nextActions.fixRejection.text"), "end");
     await captureScreen(app, "support-case-rejected");
 
     await app.pressButton("common.back");

@@ -30,7 +30,8 @@ function CaseDocumentRow({ document, view, hasRequestBadge }: CaseDocumentRowPro
   const thumbnail = useRequest(
     useCallback(async () => createDataUri(await downloadThumbnail(client, id)), [client, id]),
   );
-  const subject = (linkedAnswer && describeAnswerPath(linkedAnswer, view, t)) || formatDate(createdAt, language, "shortDate");
+  const subject =
+    (linkedAnswer && describeAnswerPath(linkedAnswer, view, t)) || formatDate(createdAt, language, "shortDate");
   return (
     <RowFrame onPress={() => router.push(`${getCasePath(view.id)}/documents/${id}`)}>
       <PageThumbnail uri={thumbnail.result} />

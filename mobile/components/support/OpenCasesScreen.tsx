@@ -7,6 +7,7 @@ import { getRefusedRefundPath, getSupportCasePath } from "@/lib/advisor/routes";
 import type { Schemas } from "@/lib/api/types";
 import { useOpenCases } from "@/lib/hooks/useOpenCases";
 import { useText } from "@/lib/hooks/useText";
+import { formatDate } from "@/lib/i18n/format";
 import { splitEmail } from "@/lib/messages/descriptions";
 
 type OpenCase = Schemas["OpenCaseList"][number];
@@ -15,13 +16,14 @@ type OpenCase = Schemas["OpenCaseList"][number];
 const PROBLEMS: OpenCase["problem"][] = ["unknownOutcome", "filingDelayed", "refundRefused", "noAdvisor"];
 
 function OpenCaseRow({ openCase }: { openCase: OpenCase }): ReactElement {
-  const { t } = useText();
+  const { t, language } = useText();
   const router = useRouter();
   const { id, problem, filerEmail } = openCase;
   const isRefund = problem === "refundRefused";
   const name = filerEmail ?? t("openCases.erasedAccount");
   const { title, subtitle } = splitEmail(name);
-  const summary = t(isRefund ? "openCases.refundRow" : "openCases.row", { ...openCase });
+  const date = formatDate(openCase.since, language, "shortDate");
+  const summary = t(isRefund ? "openCases.refundRow" : "openCases.row", { ...openCase, date });
   return (
     <ListRow
       title={title}

@@ -16,7 +16,13 @@ const STATE_TONES: Record<Submission["state"], Tone> = {
   unknown: "accent",
 };
 
-export function SubmissionRow({ submission, onResolve }: { submission: Submission; onResolve?: () => void }): ReactElement {
+export function SubmissionRow({
+  submission,
+  onResolve,
+}: {
+  submission: Submission;
+  onResolve?: () => void;
+}): ReactElement {
   const { t, language } = useText();
   const { form, state, rejectionCode, sentAt, isReplaceable } = submission;
   return (
@@ -36,7 +42,9 @@ export function SubmissionRow({ submission, onResolve }: { submission: Submissio
         </Text>
       )}
       {isReplaceable && <Text variant="caption">{t("supportCase.correction.allowed")}</Text>}
-      {onResolve && <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />}
+      {onResolve && (
+        <TextButton isSmall icon="create-outline" label={t("supportCase.outcome.header")} onPress={onResolve} />
+      )}
     </Column>
   );
 }

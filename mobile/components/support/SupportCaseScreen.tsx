@@ -23,6 +23,7 @@ import { getSupportCasePath } from "@/lib/advisor/routes";
 import type { SupportCase } from "@/lib/api/types";
 import { useSupportCase } from "@/lib/hooks/useStaffCase";
 import { useText } from "@/lib/hooks/useText";
+import { splitEmail } from "@/lib/messages/descriptions";
 import { isLocked } from "@/lib/returns/status";
 
 import { SubmissionRow } from "./SubmissionRow";
@@ -57,13 +58,13 @@ export function SupportCaseScreen(): ReactElement {
 
   return (
     <Screen
-      title={<HeaderTitle title={t("returns.title", { year })} subtitle={current.filerEmail} />}
+      title={<HeaderTitle {...splitEmail(current.filerEmail)} />}
       onBack={router.back}
       trailing={<IconButton icon="refresh" color="accent" label={t("supportCase.reload")} onPress={reload} />}
       hero={
         <Column gap="sm">
           <HeroHeading
-            label={planId ? t("supportCase.plan", { plan: t(`plans.${planId}.name`) }) : t("supportCase.noPlan")}
+            label={[t("returns.title", { year }), ...(planId ? [t(`plans.${planId}.name`)] : [])].join(" · ")}
             title={t(`${stateKey}.title`)}
           />
           <Text color="onHeaderSecondary">{t(`${stateKey}.text`)}</Text>
