@@ -39,6 +39,6 @@ export async function enterNotice(app: AppDriver, amountText: string, dateText =
 /** A notice that differs from the estimate opens its check. This goes on to the status screen. */
 export async function enterDifferingNotice(app: AppDriver, amountText: string): Promise<void> {
   await enterNotice(app, amountText);
-  await app.expectText("notice.deadline.unknown");
+  await app.expectText("notice.correct");
   await app.pressButton("common.back");
 }
