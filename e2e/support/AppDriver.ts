@@ -75,6 +75,7 @@ export class AppDriver {
     await this.getInput("welcome.email").fill(email);
     await this.getInput("welcome.newPassword", { minLength: 8 }).fill(TEST_PASSWORD);
     await this.pressButton("welcome.signUp");
+    await expect(this.getInput("welcome.email")).toBeHidden();
   }
 
   async expectQuestion(pageId: string, year = 2026): Promise<void> {
