@@ -1,29 +1,14 @@
 import type { ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Callout, Row, Text } from "@/components/ui";
-import { listPaymentReasons } from "@/lib/advice/paymentReasons";
+import { Callout } from "@/components/ui";
 import { isLate } from "@/lib/deadlines/schedule";
-import { ADVANCE_PAYMENT_MINIMUM_CENTS } from "@/lib/generated/statutoryValues";
 import { useSchedules, useToday } from "@/lib/hooks/useDeadlines";
 import { useText } from "@/lib/hooks/useText";
 import type { Step } from "@/lib/interview/types";
 import { isFilingNeedless } from "@/lib/returns/status";
 
-export function ReasonList({ texts }: { texts: string[] }): ReactElement[] {
-  return texts.map((text) => (
-    <Row key={text} gap="sm" align="flex-start">
-      {texts.length > 1 && (
-        <Text variant="caption" aria-hidden>
-          •
-        </Text>
-      )}
-      <Text variant="caption" isFlexible>
-        {text}
-      </Text>
-    </Row>
-  ));
-}
+import { ReasonList } from "./ReasonList";
 
 /** Whether the user must file, why, and by when. The server decides it, so offline it is as of the last sync. */
 export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | null {
@@ -65,22 +50,5 @@ export function NeedlessFilingNotice({ view, step }: ReturnScreenProps & { step?
   if (!isCurrent || !isFilingNeedless(view.serverCopy)) return null;
   return (
     <Callout tone="accent" icon="bulb-outline" title={t("plans.needNotFileTitle")} text={t("plans.needNotFileText")} />
-  );
-}
-
-export function PaymentDueNotice({ view }: ReturnScreenProps): ReactElement | null {
-  const { t } = useText();
-  const { estimate } = view;
-  if (!estimate || estimate.resultCents >= 0) return null;
-  const mayLeadToAdvancePayments = -estimate.resultCents >= ADVANCE_PAYMENT_MINIMUM_CENTS;
-  return (
-    <Callout tone="accent" icon="help-circle-outline" title={t("paymentDue.title")}>
-      <ReasonList
-        texts={listPaymentReasons(estimate, view.visibleAnswers).map((reason) => t(`paymentDue.reasons.${reason}`))}
-      />
-      <Text variant="caption" color="textSecondary">
-        {t("paymentDue.timing")} {mayLeadToAdvancePayments && t("paymentDue.advancePayments")}
-      </Text>
-    </Callout>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ReasonList } from "@/components/advice/FilingNotices";
+import { ReasonList } from "@/components/advice/ReasonList";
 import { Callout, Text, TextButton } from "@/components/ui";
 import { isLate } from "@/lib/deadlines/schedule";
 import { useText } from "@/lib/hooks/useText";

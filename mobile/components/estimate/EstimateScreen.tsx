@@ -1,8 +1,9 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-import { FilingDutyNotice, PaymentDueNotice } from "@/components/advice/FilingNotices";
+import { FilingDutyNotice } from "@/components/advice/FilingNotices";
 import { LossOutlook } from "@/components/advice/LossOutlook";
+import { PaymentDueNotice } from "@/components/advice/PaymentDueNotice";
 import { Suggestions } from "@/components/advice/Suggestions";
 import { BusinessRows } from "@/components/business/BusinessRows";
 import { StaleStatementsNotice } from "@/components/business/StaleStatementsNotice";

@@ -5,7 +5,7 @@ from erstatto.interview.catalog_model import Catalog, Section
 from erstatto.interview.sections.capital import create_capital_entries
 from erstatto.interview.sections.children import CHILD_DEDUCTIONS
 from erstatto.interview.sections.crypto import create_crypto_entries
-from erstatto.interview.sections.deductions import DEDUCTION_ENTRIES, TOPIC_ENTRIES, create_personal_deduction_entries
+from erstatto.interview.sections.deductions import DEDUCTION_ENTRIES, create_personal_deduction_entries
 from erstatto.interview.sections.employment import create_employment_entries
 from erstatto.interview.sections.foreign import create_foreign_entries
 from erstatto.interview.sections.identity import IDENTITY_ENTRIES
@@ -13,6 +13,7 @@ from erstatto.interview.sections.insurance import create_health_entries
 from erstatto.interview.sections.personal import PERSONAL_ENTRIES
 from erstatto.interview.sections.rental import create_rental_entries
 from erstatto.interview.sections.self_employment import create_self_employment_entries
+from erstatto.interview.sections.topics import TOPIC_ENTRIES
 from erstatto.interview.sections.work_expenses import create_work_expense_entries, create_work_topic_entries
 
 CATALOG = Catalog(

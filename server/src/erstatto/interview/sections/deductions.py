@@ -1,4 +1,4 @@
-"""The rarer deductions, and the "Which of these apply?" page that gates them."""
+"""The rarer deductions, each of which is asked only for its topic."""
 
 from erstatto.interview.builders import (
     TAXPAYER,
@@ -7,61 +7,13 @@ from erstatto.interview.builders import (
     create_count,
     create_field,
     create_page,
-    create_required_collection,
     exclude_option,
-    repeat_per_person,
-    require_option,
     require_selection,
 )
-from erstatto.interview.catalog_model import Condition, Entry
+from erstatto.interview.catalog_model import Entry
 from erstatto.interview.sections.employment import require_church_member
-
-CARED = "deductions.caredPersons.*"
-SUPPORTED = "deductions.supportedPersons.*"
-
-
-def create_topics_page(person: PersonPaths) -> list[Entry]:
-    has_job = require_selection(person.income_types, "employment")
-    option_conditions = dict.fromkeys(["businessTrips", "doubleHousehold", "workMove"], has_job)
-    return [create_page("topics", create_field(person.topics, "multiChoice", option_conditions=option_conditions))]
-
-
-def require_topic(topic: str, person: PersonPaths = TAXPAYER) -> Condition:
-    return require_selection(person.topics, topic)
-
-
-TOPIC_ENTRIES = repeat_per_person(create_topics_page)
-
-CARED_PERSON_PAGES = [
-    create_page(
-        "caredPerson", create_field(f"{CARED}.label", "text"), create_count(f"{CARED}.carerCount", default_value=1)
-    ),
-    create_page("careLevel", create_field(f"{CARED}.careLevel", "choice")),
-]
-
-IS_SUPPORT_ELIGIBLE = require_option(f"{SUPPORTED}.isEligible", True)
-SUPPORTED_PERSON_PAGES = [
-    create_page("supportedPerson", create_field(f"{SUPPORTED}.label", "text")),
-    create_page("supportEligibility", create_field(f"{SUPPORTED}.isEligible", "boolean")),
-    create_page("supportResidence", create_field(f"{SUPPORTED}.residence", "choice"), when=[IS_SUPPORT_ELIGIBLE]),
-    create_page(
-        "supportPayments",
-        create_field(
-            f"{SUPPORTED}.paidCents", "money", conditions=[exclude_option(f"{SUPPORTED}.residence", "household")]
-        ),
-        create_count(f"{SUPPORTED}.monthCount", "months", default_value=12),
-        create_amount(f"{SUPPORTED}.healthInsuranceCents", limit_path=f"{SUPPORTED}.paidCents"),
-        create_amount(f"{SUPPORTED}.otherSupportCents"),
-        when=[IS_SUPPORT_ELIGIBLE],
-    ),
-    create_page(
-        "supportIncome",
-        create_amount(f"{SUPPORTED}.incomeCents"),
-        create_amount(f"{SUPPORTED}.benefitCents"),
-        create_amount(f"{SUPPORTED}.grantCents"),
-        when=[IS_SUPPORT_ELIGIBLE],
-    ),
-]
+from erstatto.interview.sections.relatives import RELATIVE_ENTRIES
+from erstatto.interview.sections.topics import require_topic
 
 DEDUCTION_ENTRIES: list[Entry] = [
     create_page(
@@ -83,10 +35,7 @@ DEDUCTION_ENTRIES: list[Entry] = [
         create_amount("deductions.medicalRefundCents", limit_path="deductions.medicalCents"),
         when=[require_topic("medical")],
     ),
-    create_required_collection("caredPersons", "deductions.caredPersons", require_topic("care"), CARED_PERSON_PAGES),
-    create_required_collection(
-        "supportedPersons", "deductions.supportedPersons", require_topic("maintenance"), SUPPORTED_PERSON_PAGES
-    ),
+    *RELATIVE_ENTRIES,
     create_page(
         "advanceTaxPayments",
         create_field("advanceTaxPayments.incomeTaxCents", "money", is_needed_for_estimate=True),

@@ -18,9 +18,9 @@ from erstatto.interview.builders import (
 from erstatto.interview.catalog_model import Alternative, Collection, Entry
 from erstatto.interview.sections.businesses import require_business
 from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILD_COSTS
-from erstatto.interview.sections.deductions import require_topic
 from erstatto.interview.sections.income_details import create_income_detail_entries
 from erstatto.interview.sections.relatives import RELATIVE_FILING_DETAILS
+from erstatto.interview.sections.topics import require_topic
 from erstatto.tax.answers.person import PersonRole
 
 HAS_LEFT = require_option("household.borderMove", "left")

@@ -16,7 +16,7 @@ from erstatto.interview.catalog_model import Collection, Condition, Entry, Field
 TREATY_STAY_DAY_COUNT = 183
 
 
-def create_texts(parent_path: str, *names: str) -> list[Field]:
+def create_text_fields(parent_path: str, *names: str) -> list[Field]:
     return [create_field(f"{parent_path}.{name}", "text") for name in names]
 
 
@@ -25,7 +25,7 @@ def create_double_household_pages(home: str) -> list[Page]:
     return [
         create_page(
             "secondHomeDetails",
-            *create_texts(home, "workCity", "reason"),
+            *create_text_fields(home, "workCity", "reason"),
             create_field(f"{home}.startDate", "date", limit_path=f"{home}.endDate"),
             create_field(
                 f"{home}.endDate",
@@ -59,7 +59,9 @@ def create_work_abroad_pages(
             when=when,
         ),
         create_page(
-            "abroadEmployer", *create_texts(f"{work}.employer", "street", "postcode", "city", "country"), when=when
+            "abroadEmployer",
+            *create_text_fields(f"{work}.employer", "street", "postcode", "city", "country"),
+            when=when,
         ),
         create_page(
             "abroadArrangement",
@@ -68,12 +70,12 @@ def create_work_abroad_pages(
         ),
         create_page(
             "abroadHost",
-            *create_texts(f"{work}.host", "name", "street", "postcode", "city"),
+            *create_text_fields(f"{work}.host", "name", "street", "postcode", "city"),
             when=[require_option(f"{work}.arrangement", "branch", "affiliate", "hiredOut")],
         ),
         create_page("abroadResidence", create_field(f"{work}.hasResidence", "boolean"), when=when),
         create_page(
-            "abroadAddress", *create_texts(f"{work}.residence", "street", "postcode", "city"), when=has_residence
+            "abroadAddress", *create_text_fields(f"{work}.residence", "street", "postcode", "city"), when=has_residence
         ),
         create_page("abroadCenterOfLife", create_field(f"{work}.isCenterOfLife", "boolean"), when=has_residence),
     ]
@@ -90,27 +92,27 @@ def create_secondment_pages(employment: str) -> list[Page]:
         ),
         create_page(
             "abroadProject",
-            *create_texts(work, "industry", "project"),
+            *create_text_fields(work, "industry", "project"),
             when=[require_above(f"{employment}.decreeExemptWageCents", 0)],
         ),
     ]
 
 
 def create_short_term_let_pages(rental: str) -> list[Page]:
-    let = f"{rental}.shortTermLet"
+    usage = f"{rental}.shortTermLet"
     return [
         create_page(
             "shortTermLet",
-            create_field(f"{let}.areaSquareMeters", "integer"),
-            create_field(f"{let}.rentedDayCount", "integer", unit="days"),
-            create_count(f"{let}.vacantDayCount", "days"),
-            create_count(f"{let}.ownUseDayCount", "days"),
+            create_field(f"{usage}.areaSquareMeters", "integer"),
+            create_field(f"{usage}.rentedDayCount", "integer", unit="days"),
+            create_count(f"{usage}.vacantDayCount", "days"),
+            create_count(f"{usage}.ownUseDayCount", "days"),
             when=[require_selection(f"{rental}.features", "shortTerm")],
         ),
         create_page(
             "reservedOwnUse",
-            create_field(f"{let}.isOwnUseReserved", "boolean"),
-            when=[require_at_most(f"{let}.ownUseDayCount", 0)],
+            create_field(f"{usage}.isOwnUseReserved", "boolean"),
+            when=[require_at_most(f"{usage}.ownUseDayCount", 0)],
         ),
     ]
 

@@ -1,21 +1,61 @@
-"""What the forms ask about the people who were cared for or supported."""
+"""The people who were cared for or supported: first what the estimate needs, then what the forms add."""
 
 from erstatto.interview.builders import (
     create_amount,
+    create_count,
     create_field,
     create_page,
+    create_required_collection,
     exclude_option,
     require_above,
     require_at_most,
     require_option,
 )
 from erstatto.interview.catalog_model import Collection, Entry
-from erstatto.interview.sections.deductions import CARED, IS_SUPPORT_ELIGIBLE, SUPPORTED, require_topic
+from erstatto.interview.sections.topics import require_topic
 
+CARED = "deductions.caredPersons.*"
+SUPPORTED = "deductions.supportedPersons.*"
 RESIDENCE = f"{SUPPORTED}.residence"
 LIVES_ABROAD = require_option(RESIDENCE, "group1", "group2", "group3", "group4")
 
 CARED_PERSON_PAGES = [
+    create_page(
+        "caredPerson", create_field(f"{CARED}.label", "text"), create_count(f"{CARED}.carerCount", default_value=1)
+    ),
+    create_page("careLevel", create_field(f"{CARED}.careLevel", "choice")),
+]
+
+IS_SUPPORT_ELIGIBLE = require_option(f"{SUPPORTED}.isEligible", True)
+SUPPORTED_PERSON_PAGES = [
+    create_page("supportedPerson", create_field(f"{SUPPORTED}.label", "text")),
+    create_page("supportEligibility", create_field(f"{SUPPORTED}.isEligible", "boolean")),
+    create_page("supportResidence", create_field(RESIDENCE, "choice"), when=[IS_SUPPORT_ELIGIBLE]),
+    create_page(
+        "supportPayments",
+        create_field(f"{SUPPORTED}.paidCents", "money", conditions=[exclude_option(RESIDENCE, "household")]),
+        create_count(f"{SUPPORTED}.monthCount", "months", default_value=12),
+        create_amount(f"{SUPPORTED}.healthInsuranceCents", limit_path=f"{SUPPORTED}.paidCents"),
+        create_amount(f"{SUPPORTED}.otherSupportCents"),
+        when=[IS_SUPPORT_ELIGIBLE],
+    ),
+    create_page(
+        "supportIncome",
+        create_amount(f"{SUPPORTED}.incomeCents"),
+        create_amount(f"{SUPPORTED}.benefitCents"),
+        create_amount(f"{SUPPORTED}.grantCents"),
+        when=[IS_SUPPORT_ELIGIBLE],
+    ),
+]
+
+RELATIVE_ENTRIES: list[Entry] = [
+    create_required_collection("caredPersons", "deductions.caredPersons", require_topic("care"), CARED_PERSON_PAGES),
+    create_required_collection(
+        "supportedPersons", "deductions.supportedPersons", require_topic("maintenance"), SUPPORTED_PERSON_PAGES
+    ),
+]
+
+CARED_PERSON_FILING_PAGES = [
     create_page(
         "carer", create_field(f"{CARED}.carer", "choice"), when=[require_option("household.assessmentType", "joint")]
     ),
@@ -29,7 +69,7 @@ CARED_PERSON_PAGES = [
     ),
 ]
 
-SUPPORTED_PERSON_PAGES = [
+SUPPORTED_PERSON_FILING_PAGES = [
     create_page(
         "supportedPersonDetails",
         create_field(f"{SUPPORTED}.relationship", "text"),
@@ -66,7 +106,7 @@ RELATIVE_FILING_DETAILS: list[Entry] = [
         conditions=[require_topic("care")],
         name_field="label",
         has_list=False,
-        pages=CARED_PERSON_PAGES,
+        pages=CARED_PERSON_FILING_PAGES,
     ),
     Collection(
         id="supportedPersons",
@@ -74,6 +114,6 @@ RELATIVE_FILING_DETAILS: list[Entry] = [
         conditions=[require_topic("maintenance")],
         name_field="label",
         has_list=False,
-        pages=SUPPORTED_PERSON_PAGES,
+        pages=SUPPORTED_PERSON_FILING_PAGES,
     ),
 ]
