@@ -98,6 +98,7 @@ describeVariants((captureScreen) => {
     await app.expectText("payment.paidTitle");
     await captureScreen(app, "payment-paid");
     await app.getInput("pages.taxId.fields.taxId").fill("8609574271");
+    await app.scrollTo(app.t("validation.taxIdLength"), "center");
     await captureScreen(app, "submit-invalid");
     await app.getInput("pages.taxId.fields.taxId").fill("86095742719");
     await app.selectOption("checkbox", "submit.consent");

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { addCrypto } from "../../../dev/testing/staff";
 import { createSampleAnswers, type Switches } from "../../../dev/testing/testServer";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { createDevice } from "../support/device";
@@ -45,6 +46,15 @@ it("requires payment before submission for a refund of €400", async () => {
   await openPlanChoice(400_00);
   expect(await screen.findByText("Payment before submission")).toBeVisible();
   expect(screen.getByText(/refund below €522/)).toBeVisible();
+});
+
+it("joins two reasons for paying first into one sentence", async () => {
+  const filer = await server.createFiler();
+  await filer.createReturn(addCrypto(createSampleAnswers(400_00)));
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+  await pressButton("Everything is right");
+  expect(await screen.findByText("Reasons: refund below €522 and crypto income.")).toBeVisible();
 });
 
 it("says that a voluntary return without a refund need not be filed", async () => {
