@@ -25,7 +25,10 @@ export function PaymentTimingNotice({ taxReturn, feeCents }: { taxReturn: TaxRet
     );
   }
   const context = (taxReturn.estimate?.resultCents ?? 0) > 0 ? undefined : "none";
-  const reasons = taxReturn.prepayReasons.map((reason) => t(`plans.prepayReasons.${reason}`, { context }));
+  // lowRefund goes last, so that the "no" of "no expected refund" does not seem to negate the other reasons.
+  const reasons = [...taxReturn.prepayReasons]
+    .sort((first, second) => Number(first === "lowRefund") - Number(second === "lowRefund"))
+    .map((reason) => t(`plans.prepayReasons.${reason}`, { context }));
   const count = reasons.length;
   const lastReason = count > 1 ? reasons.pop() : undefined;
   const text = t("plans.prepayText", { count, reasons: reasons.join(", "), lastReason });

@@ -54,7 +54,7 @@ it("joins two reasons for paying first into one sentence", async () => {
   await renderApp(server, { filer });
   await pressButton("Continue return");
   await pressButton("Everything is right");
-  expect(await screen.findByText("Reasons: refund below €522 and crypto income.")).toBeVisible();
+  expect(await screen.findByText("Reasons: crypto income and refund below €522.")).toBeVisible();
 });
 
 it("says that a voluntary return without a refund need not be filed", async () => {
