@@ -15,11 +15,12 @@ export function ToastArea(): ReactElement {
       offset={useSafeAreaInsets().top + SIZES.control + SPACING.sm}
       // The overlay is modal to VoiceOver, which could not reach the screen until the toast has closed.
       fullWindowOverlay={false}
-      theme={useTheme().dark ? "dark" : "light"}
+      // Inverse colours, or the toast would look like one of the cards that it covers.
+      theme={useTheme().dark ? "light" : "dark"}
       toastOptions={{
-        style: { borderRadius: 0, backgroundColor: palette.surface, borderWidth: 1, borderColor: palette.inputBorder },
-        titleStyle: { ...TEXT_STYLES.strong, fontWeight: "normal", color: palette.text },
-        descriptionStyle: { ...TEXT_STYLES.caption, color: palette.textSecondary },
+        style: { borderRadius: 0, backgroundColor: palette.text },
+        titleStyle: { ...TEXT_STYLES.strong, fontWeight: "normal", color: palette.surface },
+        descriptionStyle: { ...TEXT_STYLES.caption, color: palette.divider },
       }}
     />
   );
