@@ -18,6 +18,7 @@ it.each(loadCases("tariff.jsonl"))("matches the ministry's program for $taxableI
 
 it.each([...loadCases("gettsim.jsonl"), ...loadCases("published.jsonl")])("matches $id", (row) => {
   const estimate = calculateEstimate(row.answers, row.year, "");
-  const deviationsCents = Object.keys(row.expected).map((name) => Math.abs(estimate[name] - row.expected[name]));
+  const names = Object.keys(row.expected) as (keyof typeof estimate)[];
+  const deviationsCents = names.map((name) => Math.abs(Number(estimate[name]) - row.expected[name]));
   expect(Math.max(...deviationsCents)).toBeLessThanOrEqual(row.toleranceCents);
 });
