@@ -18,7 +18,7 @@ export async function postFile(user: TestFiler, threadId: string, file: SampleFi
   await user.http.post(`/threads/${threadId}/attachments`, form);
 }
 
-export async function getMessagePage(user: TestFiler, threadId: string): Promise<Schemas["MessagePageResponse"]> {
+async function getMessagePage(user: TestFiler, threadId: string): Promise<Schemas["MessagePageResponse"]> {
   return (await user.http.get(`/threads/${threadId}/messages`)).data;
 }
 

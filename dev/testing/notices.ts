@@ -4,7 +4,7 @@ import type { Answers, Schemas, TaxReturn } from "@/lib/api/types";
 import { payFee, waitForNextAction } from "./staff";
 import { createSampleAnswers, type TestFiler } from "./testServer";
 
-export const NOTICE_DATE = "2027-01-10";
+const NOTICE_DATE = "2027-01-10";
 // Notified on Thursday 14 January. 14 February is a Sunday.
 export const OBJECTION_DUE_DATE = "2027-02-15";
 
