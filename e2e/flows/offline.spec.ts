@@ -22,6 +22,7 @@ test("the whole interview works offline across a restart and syncs afterwards", 
   await app.expectText("connection.offline");
   await app.pressButton("home.continueReturn");
   await finishEmploymentSection(app);
+  await app.confirmList("employments");
   await answerExpensesSection(app);
   await answerIdentitySection(app);
   await expect(app.getButton("review.confirm")).toBeDisabled();

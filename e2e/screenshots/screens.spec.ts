@@ -2,7 +2,7 @@ import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 
 import { createSampleAnswers } from "../../dev/testing/testServer";
 import { test } from "../support/fixtures";
-import { answerPersonalSection, answerWageAndTax } from "../support/interview";
+import { answerWageAndTax } from "../support/interview";
 import { describeVariants } from "../support/screenshots";
 
 describeVariants((captureScreen) => {
@@ -17,7 +17,14 @@ describeVariants((captureScreen) => {
     await app.pressButton("home.startReturn");
     await app.selectOption("checkbox", "situations.employment");
     await app.pressButton("eligibility.start", { year: 2026 });
-    await answerPersonalSection(app);
+    await app.answerChoice("maritalStatus", "single");
+    await app.expectQuestion("federalState");
+    await captureScreen(app, "interview-state");
+    await app.answerChoice("federalState", "HH");
+    await app.answerChoice("religion", "none");
+    await app.getButton("interview.none").scrollIntoViewIfNeeded();
+    await captureScreen(app, "interview-none");
+    await app.answerMultiChoice("circumstances");
     await app.answerInputs("employerName", { employerName: "Nordlicht GmbH" });
     await app.answerInputs("grossWage", { printedGrossWageCents: "52.0oo" });
     await captureScreen(app, "interview-error");
@@ -29,6 +36,9 @@ describeVariants((captureScreen) => {
     await app.pressButton("interview.why");
     await captureScreen(app, "interview-help");
     await app.pressButton("common.understood");
+    await app.pressButton("interview.removeItem", { name: "Nordlicht GmbH" });
+    await captureScreen(app, "interview-remove");
+    await app.pressButton("common.cancel");
     await app.pressButton("interview.overview");
     await captureScreen(app, "overview-started");
     await app.pressButton("overview.estimate");
@@ -138,6 +148,12 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${lateReturn.id}/plan`);
     await app.expectText("plans.premium.name");
     await captureScreen(app, "plan-past-deadline");
+    await page.goto(`/returns/${lateReturn.id}/interview?step=homeOffice`);
+    await app.getButton("common.understood").scrollIntoViewIfNeeded();
+    await captureScreen(app, "interview-past-deadline");
+    await app.pressButton("interview.overview");
+    await app.scrollTo(app.t("suggestions.title"));
+    await captureScreen(app, "overview-suggestions");
     await server.setSwitches({ responseDelayMs: 2_500 });
     await page.goto(`/returns/${id}/plan`);
     await captureScreen(app, "plan-loading");

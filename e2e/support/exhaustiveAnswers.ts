@@ -7,6 +7,22 @@ import type { Field } from "@/lib/interview/types";
 const VALUES_BY_KIND = { money: 1_200_00, distance: 40, date: "2026-03-02", boolean: true, taxId: "86095742719" };
 const VALUES_BY_NAME: Record<string, unknown> = {
   firstName: "Max",
+  lastName: "Berger",
+  birthCity: "Kiel",
+  nationality: "deutsch",
+  street: "Heidestraße",
+  houseNumber: "17",
+  city: "Hamburg",
+  workCity: "München",
+  mainCity: "Hamburg",
+  country: "Dänemark",
+  address: "Lindenallee 3, 20259 Hamburg",
+  awayAddress: "Mühlenweg 8, 24103 Kiel",
+  campusAddress: "Mittelweg 177, 20148 Hamburg",
+  workplaceAddress: "Hafenstraße 1, 21079 Hamburg",
+  bic: "UBSWCHZH80A",
+  furtherPersonCount: 2,
+  excludedSalesCents: 15_000_00,
   birthDate: "2006-05-14",
   employerName: "Nordlicht GmbH",
   printedGrossWageCents: 52_000_00,
@@ -28,8 +44,20 @@ const VALUES_BY_NAME: Record<string, unknown> = {
   officeNumber: "2241",
   iban: "DE89370400440532013000",
 };
+const LABELS_BY_PARENT_NAME: Record<string, string> = {
+  workExpenses: "Messgerät",
+  education: "Informatik, Uni Hamburg",
+  caredPersons: "Helga Berger",
+  supportedPersons: "Karl Berger",
+  businesses: "Fahrradwerkstatt",
+  certificates: "Hausbank",
+  funds: "Welt-ETF",
+  sales: "Bitcoin",
+};
 
 function createValue(field: Field): unknown {
+  if (getFieldName(field.path) === "label")
+    return LABELS_BY_PARENT_NAME[field.path.replace(".*", "").split(".").at(-2)!] ?? "Muster";
   const options = field.options.filter((option) => !field.blockingOptions.includes(option));
   if (field.kind === "multiChoice") return options;
   if (field.kind === "integer") return field.defaultValue || Math.min(field.maximum ?? 0, 20);

@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 
 import type { Answers } from "@/lib/api/types";
 import { formatFieldInput } from "@/lib/input/fields";
+import { isRedundantList } from "@/lib/interview/navigation";
 import { getAnswer, resolvePath } from "@/lib/interview/paths";
 import type { Collection, Step } from "@/lib/interview/types";
 import { getFieldLabel, getOptionLabel, getPageText } from "@/lib/returns/descriptions";
@@ -60,7 +61,7 @@ async function confirmCollection(app: AppDriver, step: Step, view: ReturnView): 
 
 /** Goes from Eligibility to Review. */
 export async function answerHousehold(app: AppDriver, answers: Answers): Promise<void> {
-  for (const situation of [...(answers.incomeTypes ?? []), ...(answers.household?.circumstances ?? [])]) {
+  for (const situation of answers.incomeTypes ?? []) {
     await app.selectOption("checkbox", `situations.${situation}`);
   }
   await app.pressButton("eligibility.start", { year: 2026 });
@@ -69,6 +70,7 @@ export async function answerHousehold(app: AppDriver, answers: Answers): Promise
   for (const step of view.steps.slice(1)) {
     const { entry, parent } = step;
     if (parent?.hasList && entry === parent.pages[0]) await startItem(app, step, parent, view);
+    if (isRedundantList(step, answers)) continue;
     if (entry.type === "collection") await confirmCollection(app, step, view);
     else if (entry.id === "hasTaxNumber") await app.pressButton("pages.taxNumber.alternative");
     else await answerPage(app, step, view);

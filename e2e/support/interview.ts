@@ -28,7 +28,6 @@ export async function finishEmploymentSection(app: AppDriver): Promise<void> {
   });
   await app.answerChoice("taxClass", "I");
   await app.answerMultiChoice("furtherLines");
-  await app.confirmList("employments");
 }
 
 export async function answerExpensesSection(app: AppDriver): Promise<void> {

@@ -3,17 +3,27 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UpdateNotice } from "@/components/app/UpdateNotice";
+import { INCOME_TYPE_ICONS } from "@/components/interview/optionIcons";
 import { BlockMessage } from "@/components/returns/BlockMessage";
 import { ExportButton } from "@/components/returns/ExportButton";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Button, ChoiceTile, EmptyState, Grid, Heading, ScreenBody, Section, SegmentedControl } from "@/components/ui";
+import {
+  Button,
+  ChoiceTile,
+  EmptyState,
+  Grid,
+  Heading,
+  ScreenBody,
+  Section,
+  SegmentedControl,
+  type IconName,
+} from "@/components/ui";
 import { createTaxReturn } from "@/lib/api/taxReturns";
 import { useReturnViews } from "@/lib/hooks/useAccount";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
-import { toggleOption } from "@/lib/interview/options";
 import { getReturnPath } from "@/lib/returns/routes";
 
-import { createReturnRequest, listBlockingSituations, SITUATION_GROUPS } from "./situations";
+import { LESS_COMMON_ICONS, createReturnRequest, listBlockingSituations, toggleSituation } from "./situations";
 
 export function EligibilityForm({ years }: { years: number[] }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +70,27 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
     );
   }
 
-  const question = t("eligibility.title", { year });
+  function renderTiles(iconsBySituation: Record<string, IconName>): ReactElement {
+    return (
+      <Grid>
+        {Object.entries(iconsBySituation).map(([situation, icon]) => (
+          <ChoiceTile
+            key={situation}
+            icon={icon}
+            label={t(`situations.${situation}`)}
+            description={t([
+              `pages.incomeTypes.options.${situation}.description`,
+              `eligibility.descriptions.${situation}`,
+            ])}
+            isSelected={situations.includes(situation)}
+            onPress={() => setSituations(toggleSituation(situations, situation))}
+          />
+        ))}
+      </Grid>
+    );
+  }
+
+  const question = t("pages.incomeTypes.title", { year });
   const selectedLabels = situations.map((situation) => t(`situations.${situation}`)).join(", ");
   const footer =
     blockReasons.length > 0 ? (
@@ -82,21 +112,8 @@ export function EligibilityForm({ years }: { years: number[] }): ReactElement {
       {yearControl}
       <UpdateNotice />
       <Heading title={question} text={t("common.tickAll")} />
-      {Object.entries(SITUATION_GROUPS).map(([groupId, icons]) => (
-        <Section key={groupId} title={t(`eligibility.groups.${groupId}`)}>
-          <Grid>
-            {Object.entries(icons).map(([situation, icon]) => (
-              <ChoiceTile
-                key={situation}
-                label={t(`situations.${situation}`)}
-                icon={icon}
-                isSelected={situations.includes(situation)}
-                onPress={() => setSituations(toggleOption(situations, situation))}
-              />
-            ))}
-          </Grid>
-        </Section>
-      ))}
+      {renderTiles(INCOME_TYPE_ICONS)}
+      <Section title={t("eligibility.lessCommon")}>{renderTiles(LESS_COMMON_ICONS)}</Section>
     </ScreenBody>
   );
 }

@@ -12,13 +12,30 @@ import { getContinuationPath } from "@/lib/returns/routes";
 import { isLocked, isOverdue, needsFiler } from "@/lib/returns/status";
 import type { ReturnView } from "@/lib/returns/view";
 
-export function HomeHero({ view }: { view: ReturnView }): ReactElement {
+function ResultHeading({ view }: { view: ReturnView }): ReactElement {
   const { t, language } = useText();
+  const { estimate, year } = view;
+  const assessedResult = getAssessedResult(view.serverCopy);
+  const result = assessedResult ?? (estimate && getHeadline(estimate));
+  if (!result) {
+    return <HeroHeading label={t("returns.title", { year })} title={describeMissingEstimate(view, "long", t)} />;
+  }
+  return (
+    <HeroHeading
+      isFigure
+      isNegative={result.kind === "payment"}
+      label={t(`home.${assessedResult ? "assessedHero" : "hero"}.${result.kind}`, { year })}
+      title={formatMoney(result.amountCents, language)}
+    />
+  );
+}
+
+export function HomeHero({ view }: { view: ReturnView }): ReactElement {
+  const { t } = useText();
   const router = useRouter();
   const { estimate, year, serverCopy } = view;
   const isFiled = isLocked(serverCopy);
   const isStale = useHasWaitingStatements(view);
-  const assessed = getAssessedResult(serverCopy);
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const completeCount = sections.filter((section) => section.openSteps.length === 0).length;
@@ -26,23 +43,7 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
 
   return (
     <>
-      {assessed ? (
-        <HeroHeading
-          isFigure
-          isNegative={assessed.kind === "payment"}
-          label={t(`home.assessedHero.${assessed.kind}`, { year })}
-          title={formatMoney(assessed.amountCents, language)}
-        />
-      ) : estimate ? (
-        <HeroHeading
-          isFigure
-          isNegative={estimate.resultCents < 0}
-          label={t(`home.hero.${getHeadline(estimate).kind}`, { year })}
-          title={formatMoney(getHeadline(estimate).amountCents, language)}
-        />
-      ) : (
-        <HeroHeading label={t("returns.title", { year })} title={describeMissingEstimate(view, "long", t)} />
-      )}
+      <ResultHeading view={view} />
       {isStale && estimate && (
         <Text variant="caption" color="onHeaderSecondary">
           {t("business.stale.short")}
@@ -61,9 +62,11 @@ export function HomeHero({ view }: { view: ReturnView }): ReactElement {
                 ? t("filingDuty.pastDeadlineTitle", { year })
                 : t("home.next", { label: nextLabel })}
             </Text>
-            <Text variant="caption" color="onHeaderSecondary">
-              {t("home.sectionCount", { completeCount, totalCount: sections.length })}
-            </Text>
+            {resumeStep && (
+              <Text variant="caption" color="onHeaderSecondary">
+                {t("home.sectionCount", { completeCount, totalCount: sections.length })}
+              </Text>
+            )}
           </Row>
           <SectionProgressBar view={view} />
         </Column>

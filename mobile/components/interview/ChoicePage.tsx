@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Column } from "@/components/ui";
+import { Button, ChoiceChip, Column, Grid } from "@/components/ui";
 import { useAnswer } from "@/lib/hooks/useAnswer";
 import { listOfferedOptions } from "@/lib/interview/options";
 import type { Field } from "@/lib/interview/types";
+import { getOptionLabel } from "@/lib/returns/descriptions";
 
 import { OptionCard } from "./OptionCard";
 import { QuestionHint } from "./QuestionHint";
@@ -33,26 +34,42 @@ export function ChoicePage({ field, ...props }: PageProps & { field: Field }): R
     setIsAdvancing(!field.blockingOptions.includes(String(option)));
   }
 
+  function renderCard(option: string | boolean): ReactElement {
+    return (
+      <OptionCard
+        key={String(option)}
+        role="radio"
+        step={step}
+        option={String(option)}
+        isSelected={option === answer}
+        onPress={() => selectOption(option)}
+      />
+    );
+  }
+
+  function renderChip(option: string | boolean): ReactElement {
+    return (
+      <ChoiceChip
+        key={String(option)}
+        label={getOptionLabel(step, String(option), t)}
+        isSelected={option === answer}
+        onPress={() => selectOption(option)}
+      />
+    );
+  }
+
+  const options =
+    field.kind === "boolean" ? [true, false] : listOfferedOptions(field, step.itemId, view.answers, view.year);
   return (
     <QuestionLayout
       {...props}
       footer={wasAnswered && <Button label={t("common.continue")} onPress={navigation.goForward} />}
     >
-      <Column gap="sm">
-        {(field.kind === "boolean"
-          ? [true, false]
-          : listOfferedOptions(field, step.itemId, view.answers, view.year)
-        ).map((option) => (
-          <OptionCard
-            key={String(option)}
-            role="radio"
-            step={step}
-            option={String(option)}
-            isSelected={option === answer}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </Column>
+      {step.entry.id === "federalState" ? (
+        <Grid>{options.map(renderChip)}</Grid>
+      ) : (
+        <Column gap="sm">{options.map(renderCard)}</Column>
+      )}
       <QuestionHint step={step} answers={view.answers} year={view.year} />
     </QuestionLayout>
   );

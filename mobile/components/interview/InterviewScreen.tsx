@@ -5,6 +5,7 @@ import { CarryOverOffer, useCarryOverSources } from "@/components/advice/CarryOv
 import { StatementPage } from "@/components/business/StatementPage";
 import { VatPage } from "@/components/business/VatPage";
 import { EstimateChip } from "@/components/estimate/EstimateChip";
+import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { PageTransition, ScreenFrame } from "@/components/ui";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
@@ -43,6 +44,8 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
   const [isOfferClosed, setIsOfferClosed] = useState(false);
   const isOffering = step.key === "maritalStatus" && sources.length > 0 && !isOfferClosed;
   useAnnouncement(isOffering ? undefined : getPageText(step, "title", view, t));
+  const [isNoticeClosed, setIsNoticeClosed] = useState(false);
+  const notice = !isNoticeClosed && <PastDeadlineNotice view={view} onClose={() => setIsNoticeClosed(true)} />;
 
   return (
     <ScreenFrame
@@ -55,7 +58,7 @@ export function InterviewScreen({ view }: ReturnScreenProps): ReactElement {
         {isOffering ? (
           <CarryOverOffer view={view} sources={sources} onClose={() => setIsOfferClosed(true)} />
         ) : (
-          <StepPage view={view} navigation={navigation} />
+          <StepPage view={view} navigation={navigation} notice={notice} />
         )}
       </PageTransition>
     </ScreenFrame>

@@ -29,8 +29,11 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
   }
 
   const label = t(selectedOptions.length > 0 ? "common.continue" : "interview.none");
+  const button = <Button label={label} onPress={confirmSelection} />;
+  // Before the first answer, the button follows the options, so that none is declined without having been on screen.
+  const isButtonPinned = answer !== undefined;
   return (
-    <QuestionLayout {...props} footer={<Button label={label} onPress={confirmSelection} />}>
+    <QuestionLayout {...props} footer={isButtonPinned && button}>
       <QuestionHint step={navigation.step} answers={view.answers} year={view.year} />
       <Column gap="sm">
         {options.map((option) => (
@@ -44,6 +47,7 @@ export function MultiChoicePage({ field, ...props }: PageProps & { field: Field 
           />
         ))}
       </Column>
+      {!isButtonPinned && button}
     </QuestionLayout>
   );
 }

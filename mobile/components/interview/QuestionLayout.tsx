@@ -7,9 +7,9 @@ import { AnswerDocuments } from "@/components/documents/AnswerDocuments";
 import { StatementScanOffer } from "@/components/documents/StatementScanOffer";
 import { BlockMessage } from "@/components/returns/BlockMessage";
 import { ReturnExportButton } from "@/components/returns/ExportButton";
-import { PastDeadlineNotice } from "@/components/returns/ReturnNotices";
 import { Button, Column, Heading, IconButton, Row, ScreenBody, Sheet, Text, TextButton } from "@/components/ui";
 import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import type { StepNavigation } from "@/lib/hooks/useStepNavigation";
 import { listBlockingOptions } from "@/lib/interview/completeness";
 import { findItemStep, isStartOfFilingDetails, isStepOpen } from "@/lib/interview/navigation";
@@ -23,6 +23,8 @@ import { RemoveItemButton } from "./RemoveItemButton";
 export interface PageProps {
   view: ReturnView;
   navigation: StepNavigation;
+  /** A message about the whole return, shown below the question. */
+  notice?: ReactNode;
 }
 
 interface QuestionLayoutProps extends PageProps {
@@ -37,6 +39,7 @@ interface QuestionLayoutProps extends PageProps {
 export function QuestionLayout({
   view,
   navigation,
+  notice,
   title,
   footer,
   onSkip,
@@ -45,9 +48,11 @@ export function QuestionLayout({
   const { t } = useTranslation();
   const router = useRouter();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
-  const OverviewButton = useHasLargeText() ? IconButton : TextButton;
+  const [hasLargeText, isNarrow] = [useHasLargeText(), useIsNarrow()];
   const { step } = navigation;
   const { parent, itemId } = findItemStep(view.steps, step, view.answers);
+  // An item's name and its delete button leave no room for the label on a small screen.
+  const OverviewButton = hasLargeText || (isNarrow && parent?.hasList) ? IconButton : TextButton;
   const topic = listStepSubjects(step, view, t).join(" · ") || t("returns.title", { year: view.year });
   const blockingOptions = listBlockingOptions(step, view.answers);
   const blockFooter = (
@@ -87,15 +92,17 @@ export function QuestionLayout({
       {isStartOfFilingDetails(view.steps, step, view.answers) && <NeedlessFilingNotice view={view} step={step} />}
       {children}
       <StatementScanOffer view={view} navigation={navigation} />
-      <AlternativeButton view={view} navigation={navigation} />
-      <AnswerDocuments view={view} navigation={navigation} />
-      <Row justify="space-between" isWrapping>
-        <TextButton icon="help-circle-outline" label={t("interview.why")} onPress={() => setIsHelpVisible(true)} />
-        {blockingOptions.length === 0 && isStepOpen(step, view.answers) && (
-          <TextButton color="textSecondary" label={t("interview.later")} onPress={onSkip ?? navigation.goForward} />
-        )}
-      </Row>
-      <PastDeadlineNotice view={view} />
+      <Column>
+        <AlternativeButton view={view} navigation={navigation} />
+        <AnswerDocuments view={view} navigation={navigation} />
+        <Row justify="space-between" isWrapping>
+          <TextButton icon="help-circle-outline" label={t("interview.why")} onPress={() => setIsHelpVisible(true)} />
+          {blockingOptions.length === 0 && isStepOpen(step, view.answers) && (
+            <TextButton color="textSecondary" label={t("interview.later")} onPress={onSkip ?? navigation.goForward} />
+          )}
+        </Row>
+      </Column>
+      {notice}
       <Sheet
         isVisible={isHelpVisible}
         title={t("interview.why")}

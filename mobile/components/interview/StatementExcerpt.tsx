@@ -19,7 +19,7 @@ const LINE_LABELS: Record<string, string> = {
   "13": "Einbehaltene Kirchensteuer von 9. und 10.",
   "14": "Einbehaltene Kirchensteuer des Ehegatten von 9. und 10.",
   "15": "Leistungen, die dem Progressionsvorbehalt unterliegen",
-  "16a": "Steuerfreier Arbeitslohn nach Doppelbesteuerungsabkommen",
+  "16a": "Steuerfreier Arbeitslohn nach DBA",
   "16b": "Steuerfreier Arbeitslohn nach Auslandstätigkeitserlass",
   "17": "Steuerfreie Arbeitgeberleistungen, auf die Entfernungspauschale anzurechnen",
   "18": "Pauschal mit 15 % besteuerte Arbeitgeberleistungen für Fahrten",

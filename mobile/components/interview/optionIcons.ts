@@ -19,13 +19,6 @@ export const UNSUPPORTED_INCOME_ICONS = {
   corporation: "business-outline",
 } satisfies Record<string, IconName>;
 
-export const CIRCUMSTANCE_ICONS = {
-  studying: "school-outline",
-  miniJob: "cafe-outline",
-  wageReplacement: "umbrella-outline",
-  movedAcrossBorder: "airplane-outline",
-} satisfies Record<string, IconName>;
-
 /** By page id and option. */
 export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconName>>>> = {
   incomeTypes: { ...INCOME_TYPE_ICONS, ...UNSUPPORTED_INCOME_ICONS },
@@ -36,7 +29,14 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
     divorced: "git-branch-outline",
     widowed: "flower-outline",
   },
-  circumstances: { ...CIRCUMSTANCE_ICONS, furtherEmployers: "briefcase-outline", children: "happy-outline" },
+  circumstances: {
+    furtherEmployers: "briefcase-outline",
+    wageReplacement: "umbrella-outline",
+    studying: "school-outline",
+    miniJob: "cafe-outline",
+    children: "happy-outline",
+    movedAcrossBorder: "airplane-outline",
+  },
   borderMove: { arrived: "log-in-outline", left: "log-out-outline" },
   parentage: { both: "people-outline", taxpayer: "person-outline", spouse: "heart-outline" },
   adultChild: {

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Suggestions } from "@/components/advice/Suggestions";
 import { AdvisorLink } from "@/components/advisor/AdvisorLink";
 import { BusinessRows } from "@/components/business/BusinessRows";
 import { DeleteReturnButton } from "@/components/dataRights/DeleteReturnButton";
@@ -39,6 +40,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const openCount = sections.flatMap((section) => section.openSteps).length;
+  const hasAnsweredExpenses = sections.some(({ id, openSteps }) => id === "expenses" && openSteps.length === 0);
 
   function renderSection({ id, steps, openSteps }: SectionProgress): ReactElement {
     const isComplete = openSteps.length === 0;
@@ -91,6 +93,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
           />
         </List>
       </Section>
+      {hasAnsweredExpenses && <Suggestions view={view} />}
       <ServiceLinks view={view} />
       {!hasAcceptedFiling(view.serverCopy) && <DeleteReturnButton view={view} />}
     </Screen>

@@ -43,7 +43,7 @@ export function RejectedEditsNotice({ view }: { view: ReturnView }): ReactElemen
   );
 }
 
-export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement | null {
+export function PastDeadlineNotice({ view, onClose }: { view: ReturnView; onClose?: () => void }): ReactElement | null {
   const { t } = useText();
   const { filingDutyReasons, minAdvisorFeeCents } = view.serverCopy;
   if (!isOverdue(view.serverCopy)) return null;
@@ -57,7 +57,9 @@ export function PastDeadlineNotice({ view }: { view: ReturnView }): ReactElement
       icon="calendar-outline"
       title={t("filingDuty.pastDeadlineTitle", { year: view.year })}
       text={text}
-    />
+    >
+      {onClose && <TextButton isSmall label={t("common.understood")} onPress={onClose} />}
+    </Callout>
   );
 }
 

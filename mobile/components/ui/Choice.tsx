@@ -110,16 +110,22 @@ export function ChoiceCard({ label, description, icon, ...props }: ChoiceCardPro
 
 export function ChoiceTile({
   label,
+  description,
   icon,
   ...props
-}: SelectionProps & { label: string; icon: IconName }): ReactElement {
+}: SelectionProps & { label: string; description: string; icon: IconName }): ReactElement {
   return (
     <ChoiceSurface role="checkbox" style={useStyles().tile} {...props}>
       <Row justify="space-between">
         <Icon name={icon} color="selected" size="large" />
         <Indicator role="checkbox" isSelected={props.isSelected} />
       </Row>
-      <Text variant="strong">{label}</Text>
+      <Column>
+        <Text variant="strong">{label}</Text>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      </Column>
     </ChoiceSurface>
   );
 }
@@ -129,13 +135,13 @@ export function ChoiceChip({
   label,
   icon,
   ...props
-}: SelectionProps & { label: string; icon: IconName }): ReactElement {
+}: SelectionProps & { label: string; icon?: IconName }): ReactElement {
   // Half of a narrow screen holds a long German word, but not an icon too.
   const isNarrow = useIsNarrow();
   return (
     <ChoiceSurface role="radio" style={useStyles().chip} {...props}>
       <Row gap="sm">
-        {!isNarrow && <Icon name={icon} color="selected" />}
+        {icon && !isNarrow && <Icon name={icon} color="selected" />}
         <Text variant="captionStrong" isFlexible>
           {label}
         </Text>
@@ -189,5 +195,5 @@ const useStyles = createStyles((palette) => ({
   selectedSegment: { backgroundColor: palette.selected, borderColor: palette.selected },
   checkRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   chip: { flex: 1, minHeight: SIZES.control, paddingVertical: SPACING.xs },
-  tile: { flex: 1, justifyContent: "space-between", gap: SPACING.lg },
+  tile: { flex: 1, justifyContent: "flex-start", gap: SPACING.sm },
 }));

@@ -3,7 +3,15 @@ import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { createDiscardEdits, createRemovalEdits } from "@/lib/interview/edits";
-import { findItemStep, findNextStep, findPreviousStep, findResumeStep, isStepOpen } from "@/lib/interview/navigation";
+import {
+  findItemStep,
+  findNextStep,
+  findPreviousStep,
+  findResumeStep,
+  isRedundantList,
+  isStepOpen,
+} from "@/lib/interview/navigation";
+import { createStepKey } from "@/lib/interview/steps";
 import type { Step } from "@/lib/interview/types";
 import { getReturnPath } from "@/lib/returns/routes";
 import { createReturnView, type ReturnView } from "@/lib/returns/view";
@@ -28,7 +36,9 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
   const isCorrection = parameters.until !== undefined;
   const fallbackStep = findResumeStep(view.steps, view.lastStepKey, view.answers) ?? view.steps[0];
   const [visitedKeys, setVisitedKeys] = useState([parameters.step ?? fallbackStep.key]);
-  const [wasOpenByKey] = useState(() => new Map(view.steps.map((s) => [s.key, isStepOpen(s, view.answers)])));
+  const [wasOpenByKey] = useState(
+    () => new Map(view.steps.map((other) => [other.key, isStepOpen(other, view.answers)])),
+  );
   // A later answer, also one from another device, can hide a visited step.
   const history = visitedKeys.flatMap((key) => view.steps.find((other) => other.key === key) ?? []);
   const step = history.at(-1) ?? fallbackStep;
@@ -60,11 +70,19 @@ export function useStepNavigation(view: ReturnView): StepNavigation {
     );
   }
 
+  /** Whoever has just entered their only employer is not asked again for further ones. Later visits show the list. */
+  function findInterviewStep({ steps, answers }: ReturnView): Step | undefined {
+    const nextStep = findNextStep(steps, step, answers);
+    const firstItemKey = step.parent && createStepKey(step.parent.pages[0], step.itemId);
+    const isItemNew = !!firstItemKey && visitedKeys.includes(firstItemKey) && wasOpenByKey.get(firstItemKey) !== false;
+    return nextStep && isItemNew && isRedundantList(nextStep, answers)
+      ? findNextStep(steps, nextStep, answers)
+      : nextStep;
+  }
+
   function goForward(): void {
     const latestView = readLatestView();
-    const nextStep = isCorrection
-      ? findCorrectionStep(latestView)
-      : findNextStep(latestView.steps, step, latestView.answers);
+    const nextStep = isCorrection ? findCorrectionStep(latestView) : findInterviewStep(latestView);
     if (nextStep) {
       openStep(nextStep.key);
       return;

@@ -36,7 +36,7 @@ function createAllowanceHint(
   const expenseCents = sumDetails(itemizeWorkExpenses(person, parameters).ordinaryDetails);
   const allowanceCents = EMPLOYEE_ALLOWANCE_CENTS;
   const workDayCount =
-    (person.homeOfficeDayCount ?? 0) + sumBy(Object.values(person.commutes ?? {}), (c) => c.dayCount);
+    (person.homeOfficeDayCount ?? 0) + sumBy(Object.values(person.commutes ?? {}), (commute) => commute.dayCount);
   const allowanceKey = expenseCents > allowanceCents ? "aboveAllowance" : "belowAllowance";
   const textKey = workDayCount > MAX_PLAUSIBLE_WORK_DAY_COUNT ? "tooManyDays" : allowanceKey;
   return { titleKey, textKey, values: { ...values, expenseCents, allowanceCents, workDayCount } };
@@ -63,6 +63,13 @@ const createHomeOfficeHint: HintFactory = (person, parameters) => {
 const createTotalHint: HintFactory = (person, parameters) => {
   const hint = createAllowanceHint("total", {}, person, parameters);
   return hint.values.expenseCents > 0 ? hint : null;
+};
+
+/** The address is asked long after the route, and several commutes have only numbers for names. */
+const createWorkplaceHint: HintFactory = ({ commutes }, _parameters, itemId) => {
+  const { distanceKm, dayCount } = commutes?.[itemId ?? ""] ?? {};
+  if (!distanceKm || !dayCount || Object.keys(commutes ?? {}).length < 2) return null;
+  return { titleKey: "workplace", textKey: "workplaceText", values: { distanceKm, count: dayCount } };
 };
 
 /** Guards against entering the contributions of line 25 a second time. */
@@ -104,10 +111,13 @@ function createCostBasisHint({ vat }: Person): Hint {
   return { titleKey, textKey: `${titleKey}Text`, values: {} };
 }
 
-/** These two topics change the result most and are easy to overlook in the long list. */
+/** These topics change the result most and are easy to overlook in the long list. */
 function createTopicsHint(answers: Answers): Hint | null {
   if (answers.incomeTypes?.some((type) => ["selfEmployed", "trade", "rental"].includes(type))) {
     return { titleKey: "advancePayments", textKey: "advancePaymentsText", values: {} };
+  }
+  if (answers.household?.borderMove === "arrived" && answers.incomeTypes?.includes("employment")) {
+    return { titleKey: "workMove", textKey: "workMoveText", values: {} };
   }
   const isChurchMember = (answers.taxpayer?.religion ?? "none") !== "none";
   return isChurchMember ? { titleKey: "churchChange", textKey: "churchChangeText", values: {} } : null;
@@ -120,6 +130,7 @@ export function isFromPayslip({ parent, itemId }: Step, answers: Answers): boole
 const HINT_FACTORIES_BY_PAGE_ID: Partial<Record<string, HintFactory>> = {
   commuteRoute: createCommuteHint,
   transportMode: createCommuteHint,
+  workplace: createWorkplaceHint,
   homeOffice: createHomeOfficeHint,
   workExpenses: createTotalHint,
   healthInsuranceType: createHealthTypeHint,

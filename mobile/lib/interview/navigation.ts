@@ -49,6 +49,14 @@ export function findNextStep(steps: Step[], current: Step, answers: Answers): St
   );
 }
 
+/** True for the list of a person's only employer if they have denied further ones. */
+export function isRedundantList({ entry, itemIds }: Step, answers: Answers): boolean {
+  if (entry.type !== "collection" || entry.id !== "employments" || itemIds.length > 1) return false;
+  const { circumstances, spouseCircumstances } = answers.household ?? {};
+  const selection = entry.person === "spouse" ? spouseCircumstances : circumstances;
+  return selection?.includes("furtherEmployers") === false;
+}
+
 export function findPreviousStep(steps: Step[], currentKey: string): Step | undefined {
   return steps[steps.findIndex((step) => step.key === currentKey) - 1];
 }

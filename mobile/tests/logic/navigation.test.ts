@@ -1,7 +1,7 @@
 import type { Answers } from "@/lib/api/types";
 import { applyEdits, createChoiceEdits, createRemovalEdits } from "@/lib/interview/edits";
 import { evaluateAnswers } from "@/lib/interview/evaluation";
-import { findNextStep, findResumeStep } from "@/lib/interview/navigation";
+import { findNextStep, findResumeStep, isRedundantList } from "@/lib/interview/navigation";
 import { deleteAnswer, setAnswer } from "@/lib/interview/paths";
 import type { Step } from "@/lib/interview/types";
 
@@ -104,6 +104,15 @@ it("skips complete items on the way from an edited item to its list", () => {
   const sample = createSampleAnswers();
   const answers = setAnswer(sample, "taxpayer.commutes.commute2", sample.taxpayer?.commutes?.commute1);
   expect(findNextKey(answers, "transportMode.commute1")).toBe("commutes");
+});
+
+it.each([
+  [[], true],
+  [["furtherEmployers"], false],
+  [undefined, false],
+])("with circumstances %j, finds the list of employers redundant: %s", (circumstances, expected) => {
+  const answers = setAnswer(createSampleAnswers(), "household.circumstances", circumstances);
+  expect(isRedundantList(findStep(answers, "employments"), answers)).toBe(expected);
 });
 
 it("resumes after the last step instead of at a postponed question", () => {

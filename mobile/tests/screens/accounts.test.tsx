@@ -45,7 +45,7 @@ async function expireSessionWithPendingEdit(): Promise<TestFiler> {
 it("opens Eligibility after sign-up", async () => {
   await renderApp(server);
   await signUp(" New.User@Example.org ");
-  expect(await screen.findByText("What applied to you in 2026?")).toBeVisible();
+  expect(await screen.findByText("Where did your money come from in 2026?")).toBeVisible();
 });
 
 it("carries a taken address from sign-up to sign-in", async () => {

@@ -44,3 +44,11 @@ it("offers to open the return of a year that has one", async () => {
 
   expect(screen.getByRole("button", { name: "Open 2026 return" })).toBeVisible();
 });
+
+it("unticks the income types when the user has none of them", async () => {
+  await selectCorporation();
+
+  await selectOption("checkbox", "None of these");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(1);
+});

@@ -108,6 +108,33 @@ it("asks for a second employer when the user has declared one", async () => {
   expect(await screen.findByText("Employer 2")).toBeVisible();
 });
 
+it("does not ask again for further employers after the only one is entered", async () => {
+  const sample = deleteAnswer(createSampleAnswers(), "taxpayer.employments.item1.employerName");
+  await continueReturn(sample);
+  await answerInput("Employer", "Nordlicht GmbH");
+  for (const label of [GROSS_WAGE_LABEL, "Wage tax (line 4)", /line 22a\)/, "Health insurance (line 25)"]) {
+    await screen.findByLabelText(label);
+    await pressButton("Continue");
+  }
+  await selectOption("radio", "Class 1");
+
+  await pressButton("None of these");
+
+  expect(await screen.findByText("Did you pay health insurance from your own account?")).toBeVisible();
+});
+
+it("stops repeating that the deadline has passed once the user has read it", async () => {
+  const filer = await server.createFiler();
+  const answers = setAnswer(createSampleAnswers(), "household.filingDutyTriggers", ["capitalLetterS"]);
+  await filer.createReturn(deleteAnswer(answers, "address"), 2025);
+  await renderApp(server, { filer });
+  await pressButton("Continue return");
+
+  await pressButton("Got it");
+
+  expect(screen.queryByText(/A tax advisor can still file/)).toBeNull();
+});
+
 it("leaves the question unanswered when the user cancels an added item", async () => {
   await continueReturn(deleteAnswer(createSampleAnswers(), "taxpayer.commutes"));
   await selectOption("radio", "Yes");

@@ -42,6 +42,7 @@ NextAction = Literal[
 class CreateReturnRequest(CamelModel):
     year: StrictInt
     income_types: Options[IncomeType]
+    # Only earlier releases of the app send this.
     circumstances: Options[Circumstance] | None = None
 
 

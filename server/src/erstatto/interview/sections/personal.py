@@ -1,4 +1,4 @@
-"""Who the return is for. These pages come before the first estimate, so a single person sees only four."""
+"""Who the return is for. These pages come before the first estimate, and a single person sees only four."""
 
 from typing import get_args
 

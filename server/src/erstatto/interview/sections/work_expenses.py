@@ -133,7 +133,7 @@ def create_work_topic_entries(person: PersonPaths) -> list[Entry]:
     trips, home, move = f"{person.role}.businessTrips", f"{person.role}.doubleHousehold", f"{person.role}.workMove"
     has_main_household = [require_option(f"{home}.hasMainHousehold", True)]
 
-    def require_topic(topic: str) -> list[Condition]:
+    def require_work_topic(topic: str) -> list[Condition]:
         return [require_selection(person.income_types, "employment"), require_selection(person.topics, topic)]
 
     return [
@@ -142,7 +142,7 @@ def create_work_topic_entries(person: PersonPaths) -> list[Entry]:
             create_distance(f"{trips}.drivenKm", default_value=0),
             create_amount(f"{trips}.costCents"),
             create_amount(f"{trips}.reimbursedCents"),
-            when=require_topic("businessTrips"),
+            when=require_work_topic("businessTrips"),
         ),
         create_page(
             "tripDays",
@@ -150,17 +150,19 @@ def create_work_topic_entries(person: PersonPaths) -> list[Entry]:
             create_count(f"{trips}.travelDayCount", "days"),
             create_count(f"{trips}.fullDayCount", "days"),
             create_amount(f"{trips}.foreignPerDiemCents"),
-            when=require_topic("businessTrips"),
+            when=require_work_topic("businessTrips"),
         ),
         create_page(
             "tripMeals",
             create_count(f"{trips}.breakfastCount"),
             create_count(f"{trips}.mealCount"),
             create_count(f"{trips}.vehicleNightCount"),
-            when=require_topic("businessTrips"),
+            when=require_work_topic("businessTrips"),
         ),
         create_page(
-            "mainHousehold", create_field(f"{home}.hasMainHousehold", "boolean"), when=require_topic("doubleHousehold")
+            "mainHousehold",
+            create_field(f"{home}.hasMainHousehold", "boolean"),
+            when=require_work_topic("doubleHousehold"),
         ),
         create_page(
             "secondHome",
@@ -182,7 +184,9 @@ def create_work_topic_entries(person: PersonPaths) -> list[Entry]:
             create_field(f"{move}.loadingDate", "date", earliest_year_offset=0),
             create_count(f"{move}.furtherPersonCount"),
             create_amount(f"{move}.costCents"),
-            when=require_topic("workMove"),
+            when=require_work_topic("workMove"),
         ),
-        create_page("moveDwelling", create_field(f"{move}.hasOwnDwelling", "boolean"), when=require_topic("workMove")),
+        create_page(
+            "moveDwelling", create_field(f"{move}.hasOwnDwelling", "boolean"), when=require_work_topic("workMove")
+        ),
     ]
