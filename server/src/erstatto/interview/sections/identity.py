@@ -1,10 +1,8 @@
 """Choices and details that only the filing needs. They come last, after the user has seen the estimate."""
 
 from erstatto.interview.builders import (
-    IS_MARRIED,
     TAXPAYER,
     PersonPaths,
-    create_count,
     create_field,
     create_page,
     exclude_option,
@@ -12,31 +10,18 @@ from erstatto.interview.builders import (
     require_above,
     require_at_most,
     require_option,
-    require_prefix,
     require_selection,
 )
-from erstatto.interview.catalog_model import Alternative, Collection, Entry
-from erstatto.interview.sections.businesses import require_business
-from erstatto.interview.sections.children import CHILD_FILING_DETAILS, HAS_CHILD_COSTS
+from erstatto.interview.catalog_model import Collection, Entry
+from erstatto.interview.sections.bank_account import BANK_ACCOUNT_ENTRIES
+from erstatto.interview.sections.children import CHILD_FILING_DETAILS
+from erstatto.interview.sections.filing_choices import FILING_CHOICE_ENTRIES
 from erstatto.interview.sections.income_details import create_income_detail_entries
 from erstatto.interview.sections.relatives import RELATIVE_FILING_DETAILS
-from erstatto.interview.sections.topics import require_topic
+from erstatto.interview.sections.tax_office import TAX_OFFICE_ENTRIES
 from erstatto.tax.answers.person import PersonRole
 
 HAS_LEFT = require_option("household.borderMove", "left")
-HAS_ACCOUNT = exclude_option("bankAccount.hasAccount", False)
-IS_JOINT = require_option("household.assessmentType", "joint")
-IS_INDIVIDUAL = require_option("household.assessmentType", "individual")
-HAS_SPOUSE_NUMBER = "taxOffice.hasSpouseTaxNumber"
-SHARE_CONDITIONS = {
-    "childCostPercent": HAS_CHILD_COSTS,
-    "householdServicePercent": require_topic("householdServices"),
-    "donationPercent": require_topic("donations"),
-    "medicalPercent": require_topic("medical"),
-    "carePercent": require_topic("care"),
-    "maintenancePercent": require_topic("maintenance"),
-    "advancePaymentPercent": require_topic("advanceTaxPayments"),
-}
 STATES_BY_COMMUNITY = {
     "reformedBueckeburg": "NI",
     "reformedStadthagen": "NI",
@@ -55,20 +40,6 @@ STATES_BY_COMMUNITY = {
     "freeMainz": "RP",
     "freePalatinate": "RP",
 }
-
-CHOICE_ENTRIES: list[Entry] = [
-    create_page("assessmentType", create_field("household.assessmentType", "choice"), when=[IS_MARRIED]),
-    create_page(
-        "taxpayerShares",
-        *(
-            create_count(f"taxpayerShares.{name}", "percent", default_value=50, conditions=[condition])
-            for name, condition in SHARE_CONDITIONS.items()
-        ),
-        when=[IS_INDIVIDUAL],
-    ),
-    create_page("lossCarryBack", create_field("household.waivesLossCarryBack", "boolean", is_optional=True)),
-    create_page("filingDuty", create_field("household.filingDutyTriggers", "multiChoice")),
-]
 
 
 def create_church_pages(role: PersonRole) -> list[Entry]:
@@ -124,33 +95,8 @@ def create_person_entries(person: PersonPaths) -> list[Entry]:
     ]
 
 
-def create_business_number_entries(person: PersonPaths) -> list[Entry]:
-    """Review offers these pages. Without an answer, a business is filed under its owner's tax number."""
-    business = f"{person.role}.businesses.*"
-    pages = [
-        create_page("hasBusinessTaxNumber", create_field(f"{business}.hasTaxNumber", "boolean", is_optional=True)),
-        create_page(
-            "businessTaxNumber",
-            create_field(f"{business}.taxNumber", "digits"),
-            when=[require_option(f"{business}.hasTaxNumber", True)],
-        ),
-    ]
-    path = f"{person.role}.businesses"
-    return [
-        Collection(
-            id="businesses",
-            path=path,
-            conditions=[require_business(person)],
-            has_list=False,
-            name_field="label",
-            pages=pages,
-        )
-    ]
-
-
 IDENTITY_ENTRIES: list[Entry] = [
-    *CHOICE_ENTRIES,
-    create_page("personA", create_field("household.personA", "choice"), when=[IS_JOINT]),
+    *FILING_CHOICE_ENTRIES,
     *repeat_per_person(create_person_entries),
     *repeat_per_person(create_income_detail_entries),
     create_page(
@@ -179,37 +125,6 @@ IDENTITY_ENTRIES: list[Entry] = [
         create_field("address.city", "text"),
         create_field("address.country", "text", conditions=[HAS_LEFT]),
     ),
-    create_page("hasTaxNumber", create_field("taxOffice.hasTaxNumber", "boolean", is_optional=True)),
-    create_page(
-        "taxNumber",
-        create_field("taxOffice.taxNumber", "digits"),
-        when=[exclude_option("taxOffice.hasTaxNumber", False)],
-        alternative=Alternative(path="taxOffice.hasTaxNumber", value=False),
-    ),
-    create_page(
-        "officeNumber",
-        create_field("taxOffice.officeNumber", "digits"),
-        when=[require_option("taxOffice.hasTaxNumber", False)],
-    ),
-    create_page(
-        "hasSpouseTaxNumber", create_field(HAS_SPOUSE_NUMBER, "boolean", is_optional=True), when=[IS_INDIVIDUAL]
-    ),
-    create_page(
-        "spouseTaxNumber",
-        create_field("taxOffice.spouseTaxNumber", "digits"),
-        when=[require_option(HAS_SPOUSE_NUMBER, True)],
-    ),
-    *repeat_per_person(create_business_number_entries),
-    create_page("hasAccount", create_field("bankAccount.hasAccount", "boolean", is_optional=True)),
-    create_page(
-        "iban",
-        create_field("bankAccount.iban", "iban"),
-        when=[HAS_ACCOUNT],
-        alternative=Alternative(path="bankAccount.hasAccount", value=False),
-    ),
-    # ELSTER requires the BIC for these SEPA countries only.
-    create_page(
-        "bic", create_field("bankAccount.bic", "text"), when=[require_prefix("bankAccount.iban", "CH", "MC", "SM")]
-    ),
-    create_page("accountHolder", create_field("bankAccount.holder", "choice"), when=[HAS_ACCOUNT, IS_MARRIED]),
+    *TAX_OFFICE_ENTRIES,
+    *BANK_ACCOUNT_ENTRIES,
 ]
