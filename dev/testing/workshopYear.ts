@@ -5,6 +5,11 @@ type Row = [month: number, category: string, grossCents: number, vatTreatment: s
 
 const MONTHLY_SALES_EUROS = [3_100, 3_600, 6_200, 8_900, 10_400, 11_200, 10_700, 9_300, 7_600, 5_200, 3_400, 4_400];
 
+const COUNTERPARTIES: Partial<Record<string, string>> = {
+  assetPurchase: "Werkstattbedarf Nord GmbH",
+  vatPayment: "Finanzamt Hamburg-Altona",
+};
+
 const ROWS: Row[] = [
   ...MONTHLY_SALES_EUROS.flatMap((euros, index): Row[] => [
     [index + 1, "sales", euros * 119, "standard"],
@@ -24,6 +29,7 @@ export async function addTraderTransactions(filer: TestFiler, returnId: string):
     await filer.http.post(`/returns/${returnId}/transactions`, {
       businessId: "taxpayer-item1",
       bookingDate: `2026-${String(month).padStart(2, "0")}-15`,
+      counterparty: COUNTERPARTIES[category],
       grossCents: Math.round(grossCents),
       sorting: { category, vatTreatment },
     });

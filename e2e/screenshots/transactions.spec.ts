@@ -2,6 +2,7 @@ import type { Sorting } from "@/lib/api/types";
 import { getReturnPath } from "@/lib/returns/routes";
 import { getImportPath, getListPath, getSortPath } from "@/lib/transactions/routes";
 
+import { FREELANCER } from "../../dev/testing/households";
 import {
   createBankFile,
   createCsvFile,
@@ -10,6 +11,7 @@ import {
   importBankFile,
   sortCounterparties,
 } from "../../dev/testing/transactions";
+import { changeAnswers } from "../../dev/testing/views";
 import { chooseFiles } from "../support/documents";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
@@ -93,6 +95,31 @@ describeVariants((captureScreen) => {
     await app.pressButton("transactions.sort.confirm", { count: 1 });
     await app.expectText("transactions.sort.doneTitle");
     await captureScreen(app, "sort-done");
+  });
+
+  test("sorting as a small business", async ({ app, server, page }) => {
+    const filer = await server.createFiler();
+    const answers = changeAnswers(FREELANCER, { "taxpayer.businesses.item1.recordKeeping": "transactions" });
+    const ids = { returnId: (await filer.createReturn(answers)).id, businessId: "taxpayer-item1" };
+    const rows = [
+      "10.03.2026;Finanzamt Hamburg-Altona;ESt-Vorauszahlung 1. Vj. 2026;-400,00",
+      "10.04.2026;Finanzamt Hamburg-Altona;USt 1. Vj. 2026;-22,80",
+      "02.05.2026;Pixelwerk Software;Jahresabo;-143,88",
+    ];
+    await importBankFile(filer, ids, createBankFile(rows));
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${ids.returnId}/interview?step=businessStatement.item1`);
+    await app.pressButton("transactions.sort.open", { count: 3 });
+    await app.expectText("transactions.taxOffice.title");
+    await captureScreen(app, "sort-tax-office");
+    await app.pressButton("transactions.sort.skip");
+    await app.expectText("transactions.count", { count: 1 });
+    await app.selectOption("radio", "business.categories.software.label");
+    await captureScreen(app, "sort-details-small-business");
+    await app.pressButton("transactions.sort.confirm", { count: 1 });
+    await app.expectText("transactions.sort.skippedText");
+    await captureScreen(app, "sort-skipped");
   });
 
   test("the list and one transaction", async ({ app, server, page }) => {

@@ -11,7 +11,7 @@ from erstatto.bookkeeping.bank_files.texts import MAX_COUNTERPARTY_LENGTH, MAX_P
 from erstatto.bookkeeping.categories import CATEGORIES
 from erstatto.interview.catalog import CATALOG
 from erstatto.interview.catalog_model import Catalog, Field
-from erstatto.interview.sections.businesses import ASSET_FIELDS
+from erstatto.interview.sections.assets import ASSET_FIELDS
 from erstatto.models.transactions import MAX_GIFT_RECIPIENT_COUNT
 from erstatto.routes.openapi import create_specification
 from erstatto.schemas import letters

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { getAffixes, getInputProps } from "@/components/interview/inputProps";
 import { CheckboxRow, ChoiceCard, Column, Grid, Hint, Text, TextField } from "@/components/ui";
-import type { Asset, VatAnswers } from "@/lib/api/types";
+import type { Asset, Business, VatAnswers } from "@/lib/api/types";
 import { ASSET_FIELDS_BY_NAME, type AssetFieldName, type AssetInputs } from "@/lib/business/assetForm";
 import { USEFUL_LIFE_YEAR_COUNTS } from "@/lib/generated/statutoryValues";
 import { useText } from "@/lib/hooks/useText";
@@ -15,10 +15,11 @@ const KINDS: Asset["kind"][] = ["computer", "phone", "furniture", "other"];
 interface AssetFieldsProps {
   formik: FormikProps<AssetInputs>;
   vatStatus: VatAnswers["status"];
+  recordKeeping: Business["recordKeeping"];
   year: number;
 }
 
-export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): ReactElement {
+export function AssetFields({ formik, vatStatus, recordKeeping, year }: AssetFieldsProps): ReactElement {
   const { t, language } = useText();
   const { values, errors, touched, setFieldValue, setFieldTouched } = formik;
 
@@ -47,6 +48,9 @@ export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): Reac
     );
   }
 
+  const kindHint = (
+    <Hint text={t(`business.asset.kindHints.${values.kind}`, { count: USEFUL_LIFE_YEAR_COUNTS[values.kind] })} />
+  );
   return (
     <Column gap="md">
       {renderInput("label")}
@@ -66,28 +70,33 @@ export function AssetFields({ formik, vatStatus, year }: AssetFieldsProps): Reac
             </Column>
           ))}
         </Grid>
-        <Hint text={t(`business.asset.kindHints.${values.kind}`, { count: USEFUL_LIFE_YEAR_COUNTS[values.kind] })} />
+        {values.kind !== "other" && kindHint}
       </Column>
-      {values.kind === "other" && renderInput("usefulLifeYearCount")}
+      {values.kind === "other" && (
+        <Column gap="xs">
+          {renderInput("usefulLifeYearCount")}
+          {kindHint}
+        </Column>
+      )}
       {renderInput("purchaseDate")}
       <Column gap="xs">
         {renderInput("netCostCents")}
-        <Hint text={t("business.asset.costHint")} />
+        <Hint text={t("business.asset.costHint", { context: recordKeeping ?? undefined })} />
       </Column>
       <Column gap="xs">
         {renderInput("unclaimedVatCents")}
-        <Hint text={t("business.asset.vatHint")} />
+        <Hint text={t("business.asset.vatHint", { context: vatStatus ?? undefined })} />
       </Column>
       {renderInput("businessSharePercent")}
       <CheckboxRow
-        label={t("business.asset.isGone")}
-        isSelected={values.isGone}
-        onPress={() => setFieldValue("isGone", !values.isGone)}
+        label={t("business.asset.isDisposed")}
+        isSelected={values.isDisposed}
+        onPress={() => setFieldValue("isDisposed", !values.isDisposed)}
       />
-      {values.isGone && (
+      {values.isDisposed && (
         <Column gap="xs">
           {renderInput("disposalDate")}
-          <Hint text={t("business.asset.goneHint")} />
+          <Hint text={t("business.asset.disposalHint")} />
         </Column>
       )}
     </Column>

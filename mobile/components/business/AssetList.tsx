@@ -5,6 +5,10 @@ import type { Asset, Business, Schemas } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 
+export function getDeduction({ deductibleCents, disposalCents }: Schemas["AssetYear"]): number {
+  return deductibleCents + disposalCents;
+}
+
 interface AssetRowProps {
   asset: Asset;
   /** Absent until the server has calculated it. */
@@ -17,7 +21,7 @@ function AssetRow({ asset, values, year, onPress }: AssetRowProps): ReactElement
   const { t, language } = useText();
   const costCents = asset.netCostCents + asset.unclaimedVatCents;
   const keptState = values?.closingValueCents ? "remaining" : "writtenOff";
-  const state = asset.disposalDate ? "gone" : values && keptState;
+  const state = asset.disposalDate ? "disposed" : values && keptState;
   return (
     <RowFrame onPress={onPress}>
       <FigureRow
@@ -27,7 +31,7 @@ function AssetRow({ asset, values, year, onPress }: AssetRowProps): ReactElement
           values && (
             <Column align="flex-end">
               <Text variant="strong" isTabular>
-                {formatMoney(values.deductibleCents + values.disposalCents, language)}
+                {formatMoney(getDeduction(values), language)}
               </Text>
               <Text variant="caption" color="textSecondary">
                 {t("business.assets.deducted", { year })}

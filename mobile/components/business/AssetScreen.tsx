@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from "react";
 
 import { DiscardGuard } from "@/components/app/DiscardGuard";
 import { Button, ConfirmationSheet, ErrorCallout, IconButton, Screen } from "@/components/ui";
-import { createAssetInputs, parseAssetInputs, type AssetInputs } from "@/lib/business/assetForm";
+import { createAssetInputs, parseAssetInputs, type AssetInputs, type AssetTexts } from "@/lib/business/assetForm";
 import { getBusinessPath, NEW_ASSET_ID } from "@/lib/business/routes";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -20,7 +20,7 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
   const router = useRouter();
   const { services } = useEnvironment();
   const { sync } = useAccount();
-  const { assetId } = useLocalSearchParams<{ assetId: string }>();
+  const { assetId, ...initialTexts } = useLocalSearchParams<{ assetId: string } & AssetTexts>();
   const [asset] = useState(entry.business.assets?.[assetId]);
   const [path] = useState(() => `${entry.path}.assets.${assetId === NEW_ASSET_ID ? services.createId() : assetId}`);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -36,7 +36,7 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
   }
 
   const formik = useFormik<AssetInputs>({
-    initialValues: createAssetInputs(asset, language),
+    initialValues: createAssetInputs(asset, language, initialTexts),
     validate: (inputs) => parseAssetInputs(inputs, view.year, t).errors,
     onSubmit: (inputs) => saveAndClose({ type: "set", path, value: parseAssetInputs(inputs, view.year, t).asset }),
   });
@@ -65,7 +65,12 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
       trailing={deleteButton}
       footer={footer}
     >
-      <AssetFields formik={formik} vatStatus={view.visibleAnswers[entry.role]?.vat?.status} year={view.year} />
+      <AssetFields
+        formik={formik}
+        vatStatus={view.visibleAnswers[entry.role]?.vat?.status}
+        recordKeeping={entry.business.recordKeeping}
+        year={view.year}
+      />
       <ConfirmationSheet
         isVisible={isDeleting}
         title={t("interview.removeTitle", { name: asset?.label })}

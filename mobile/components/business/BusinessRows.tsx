@@ -4,11 +4,12 @@ import type { ReactElement } from "react";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { List, ListRow, Section } from "@/components/ui";
 import { listBusinessEntries } from "@/lib/business/businesses";
-import { describeProfit, describeVatResult, getBusinessName } from "@/lib/business/descriptions";
+import { describeProfit, describeVatResult, getBusinessName, hasVatToPay } from "@/lib/business/descriptions";
 import { getBusinessPath, getVatPath } from "@/lib/business/routes";
 import { findOpenVatQuestion } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 import { getPersonName } from "@/lib/returns/descriptions";
+import { isLocked } from "@/lib/returns/status";
 import { isMarried } from "@/lib/returns/view";
 import { PERSON_ROLES, type PersonRole } from "@/lib/tax/types";
 
@@ -17,11 +18,14 @@ export function VatRow({ view, role }: ReturnScreenProps & { role: PersonRole })
   const { t } = useText();
   const router = useRouter();
   const summary = view.visibleAnswers[role]?.vatSummary ?? {};
+  const isDue = isLocked(view.serverCopy) && hasVatToPay(summary);
+  const result = isDue ? t("business.vat.result.due", { ...summary.vatReturn }) : describeVatResult(summary, t);
   return (
     <ListRow
       icon="pricetag-outline"
       title={t(isMarried(view) ? "business.vat.namedFor" : "business.vat.name", { name: getPersonName(role, view, t) })}
-      description={findOpenVatQuestion(view, role) ? t("interview.incomplete") : describeVatResult(summary, t)}
+      description={findOpenVatQuestion(view, role) ? t("interview.incomplete") : result}
+      descriptionColor={isDue ? "accentText" : undefined}
       onPress={() => router.push(getVatPath(view.id, role))}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { Callout, Skeleton } from "@/components/ui";
 import { findOpenQuestion } from "@/lib/business/steps";
@@ -7,8 +7,12 @@ import { useText } from "@/lib/hooks/useText";
 
 import type { BusinessScreenProps } from "./BusinessRoute";
 
-/** Says why a business has no statement yet. */
-export function MissingStatement({ view, entry }: BusinessScreenProps): ReactElement {
+/** Says why a business has no statement yet. children are further actions. */
+export function MissingStatement({
+  view,
+  entry,
+  children,
+}: BusinessScreenProps & { children?: ReactNode }): ReactElement {
   const { t } = useText();
   const isWaiting = useHasWaitingStatements(view);
   const hasTransactions = entry.business.recordKeeping === "transactions";
@@ -21,6 +25,8 @@ export function MissingStatement({ view, entry }: BusinessScreenProps): ReactEle
       icon={isComplete ? "cloud-offline-outline" : "information-circle-outline"}
       title={t("business.statement.emptyTitle")}
       text={t(isComplete ? "business.stale.firstText" : emptyKey)}
-    />
+    >
+      {children}
+    </Callout>
   );
 }

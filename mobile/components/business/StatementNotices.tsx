@@ -9,9 +9,9 @@ import { getBusinessPath } from "@/lib/business/routes";
 import { useText } from "@/lib/hooks/useText";
 
 type Notice = NonNullable<IncomeSurplusStatement["notices"]>[number];
-type Remedy = "assets" | "transactions";
+type CorrectionScreen = "assets" | "transactions";
 
-const REMEDIES: Partial<Record<Notice, Remedy>> = {
+const CORRECTION_SCREENS: Partial<Record<Notice, CorrectionScreen>> = {
   largeLowValueAsset: "transactions",
   unregisteredAsset: "assets",
   saleWithoutDisposal: "assets",
@@ -22,14 +22,14 @@ const REMEDIES: Partial<Record<Notice, Remedy>> = {
 interface StatementNoticesProps {
   business: Business;
   /** Without this, the notices offer no action. */
-  onOpen?: (screen: Remedy) => void;
+  onOpen?: (screen: CorrectionScreen) => void;
 }
 
 /** The entries of a business that the server found doubtful. */
 export function StatementNotices({ business, onOpen }: StatementNoticesProps): ReactElement[] {
   const { t } = useText();
   return (business.statement?.notices ?? []).map((notice) => {
-    const remedy = REMEDIES[notice];
+    const screen = CORRECTION_SCREENS[notice];
     return (
       <Callout
         key={notice}
@@ -38,8 +38,8 @@ export function StatementNotices({ business, onOpen }: StatementNoticesProps): R
         title={t(`business.notices.${notice}.title`)}
         text={t(`business.notices.${notice}.text`)}
       >
-        {remedy && onOpen && (
-          <TextButton isSmall label={t(`business.noticeActions.${remedy}`)} onPress={() => onOpen(remedy)} />
+        {screen && onOpen && (
+          <TextButton isSmall label={t(`business.noticeActions.${screen}`)} onPress={() => onOpen(screen)} />
         )}
       </Callout>
     );

@@ -6,7 +6,7 @@ import { UnsortedNotice } from "@/components/transactions/UnsortedNotice";
 import { Callout, Column, Footnote, HeroHeading, ListRow, Row, Screen, Section, ShareBar, Text } from "@/components/ui";
 import type { IncomeSurplusStatement } from "@/lib/api/types";
 import { getBusinessName, getProfit } from "@/lib/business/descriptions";
-import { listBusinessQuestions } from "@/lib/business/steps";
+import { findBusinessQuestion, listBusinessQuestions } from "@/lib/business/steps";
 import { useStatementPdf } from "@/lib/hooks/useStatementPdf";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -15,6 +15,7 @@ import { isLocked } from "@/lib/returns/status";
 
 import type { BusinessScreenProps } from "./BusinessRoute";
 import { VatRow } from "./BusinessRows";
+import { CarriedAssetsOffer } from "./CarriedAssetsOffer";
 import { MissingStatement } from "./MissingStatement";
 import { RecordRows } from "./RecordRows";
 import { StaleStatementsNotice } from "./StaleStatementsNotice";
@@ -49,11 +50,11 @@ function StatementHero({ name, statement }: { name: string; statement: IncomeSur
   );
 }
 
-function Sources({ view, entry }: BusinessScreenProps): ReactElement {
+function SourceSection({ view, entry }: BusinessScreenProps): ReactElement {
   const { t } = useText();
   const router = useRouter();
-  const questions = listBusinessQuestions(view, entry);
-  const firstKey = (questions.find((step) => step.entry.id === "recordKeeping") ?? questions[0]).key;
+  const firstKey = findBusinessQuestion(view, entry, "recordKeeping").key;
+  const lastKey = listBusinessQuestions(view, entry).at(-1)?.key;
   return (
     <Section title={t("business.statement.sources")}>
       <RecordRows view={view} entry={entry}>
@@ -62,7 +63,7 @@ function Sources({ view, entry }: BusinessScreenProps): ReactElement {
             icon="create-outline"
             title={t("business.statement.answers")}
             description={t("business.statement.answersDescription")}
-            onPress={() => router.push(getCorrectionPath(view.id, firstKey, questions.at(-1)?.key))}
+            onPress={() => router.push(getCorrectionPath(view.id, firstKey, lastKey))}
           />
         )}
         {view.visibleAnswers[entry.role]?.vatSummary && <VatRow view={view} role={entry.role} />}
@@ -83,7 +84,7 @@ export function StatementScreen({ view, entry }: BusinessScreenProps): ReactElem
     return (
       <Screen {...header} hero={<HeroHeading label={t("business.statement.name")} title={name} />}>
         <MissingStatement view={view} entry={entry} />
-        <Sources view={view} entry={entry} />
+        <SourceSection view={view} entry={entry} />
       </Screen>
     );
   }
@@ -103,11 +104,14 @@ export function StatementScreen({ view, entry }: BusinessScreenProps): ReactElem
       {isFiled ? (
         <Callout tone="info" icon="lock-closed-outline" text={t("business.statement.filed")} />
       ) : (
-        <BusinessNotices view={view} entry={entry} />
+        <>
+          <UnsortedNotice view={view} entry={entry} />
+          <BusinessNotices view={view} entry={entry} />
+          <CarriedAssetsOffer view={view} entry={entry} />
+        </>
       )}
-      {!isFiled && <UnsortedNotice view={view} />}
       <StatementView statement={statement} year={year} />
-      <Sources view={view} entry={entry} />
+      <SourceSection view={view} entry={entry} />
       <Footnote text={t("business.statement.footnote")} />
     </Screen>
   );

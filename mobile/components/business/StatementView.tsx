@@ -37,10 +37,11 @@ export function StatementSummary({ statement }: StatementProps): ReactElement {
 export function StatementView({ statement, year }: StatementProps & { year: number }): ReactElement {
   const { t, language } = useText();
 
-  function getCaption(line: Schemas["StatementLine"]): string | undefined {
+  function getCaption(line: Schemas["StatementLine"]): string {
     if (line.nonDeductibleCents) return t("business.statement.nonDeductible", { ...line });
     const count = statement.homeOfficeDayCount;
-    return line.key === "homeOffice" ? t("business.statement.homeOfficeDays", { count }) : undefined;
+    if (line.key === "homeOffice") return t("business.statement.homeOfficeDays", { count });
+    return t(`business.lineCaptions.${line.key}`, { defaultValue: "" });
   }
 
   function renderLines(lines: Schemas["StatementLine"][], totalLabel: string, totalCents: number): ReactElement {

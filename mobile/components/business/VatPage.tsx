@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { QuestionLayout, type PageProps } from "@/components/interview/QuestionLayout";
-import { Button, Callout } from "@/components/ui";
+import { Button, Callout, Footnote } from "@/components/ui";
+import { hasVatToPay } from "@/lib/business/descriptions";
 import { findOpenVatQuestion, listVatQuestions } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 
@@ -21,6 +22,7 @@ export function VatPage(props: PageProps): ReactElement {
         <Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />
       )}
       {vat && vatSummary && <VatView vat={vat} summary={vatSummary} year={view.year} />}
+      {vatSummary && hasVatToPay(vatSummary) && <Footnote text={t("business.vat.paymentNote")} />}
       {vatSummary?.blockReason && (
         <Button
           variant="secondary"

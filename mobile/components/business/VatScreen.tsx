@@ -2,9 +2,9 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { Button, Callout, EmptyState, Footnote, HeroHeading, Screen } from "@/components/ui";
+import { Button, Callout, EmptyState, HeroHeading, Screen } from "@/components/ui";
 import type { VatSummary } from "@/lib/api/types";
-import { describeVatResult, getVatResult } from "@/lib/business/descriptions";
+import { describeVatResult, getVatResult, hasVatToPay } from "@/lib/business/descriptions";
 import { findOpenVatQuestion, listVatQuestions } from "@/lib/business/steps";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -55,8 +55,15 @@ export function VatScreen({ view }: ReturnScreenProps): ReactElement {
     <Screen {...header} hero={<VatHero summary={summary} />} footer={footer}>
       <StaleStatementsNotice view={view} />
       {openQuestion && <Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />}
+      {hasVatToPay(summary) && (
+        <Callout
+          tone="accent"
+          icon="calendar-outline"
+          title={t("business.vat.paymentTitle")}
+          text={t("business.vat.paymentText", { year: view.year })}
+        />
+      )}
       <VatView vat={vat} summary={summary} year={view.year} />
-      {(summary.vatReturn?.balanceCents ?? 0) > 0 && <Footnote text={t("business.vat.paymentNote")} />}
     </Screen>
   );
 }

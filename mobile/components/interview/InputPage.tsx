@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 
+import { BusinessKindRow } from "@/components/business/BusinessKindRow";
 import { Button, Column } from "@/components/ui";
 import { useCheckedAdvance } from "@/lib/hooks/useCheckedAdvance";
 import { useQuestionForm } from "@/lib/hooks/useQuestionForm";
@@ -72,6 +73,7 @@ export function InputPage(props: PageProps): ReactElement {
     >
       {isHintFirst && hint}
       <Column gap="md">{fields.map(renderInput)}</Column>
+      {step.entry.id === "businessName" && <BusinessKindRow {...props} />}
       {!isFromPayslip(step, view.answers) && (
         <StatementExcerpt fields={fields} activeField={activeField} year={view.year} />
       )}

@@ -89,6 +89,8 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
     advanceTaxPayments: "cash-outline",
   },
   businessKind: INCOME_TYPE_ICONS,
+  accounting: { cashBasis: "person-outline", doubleEntry: "library-outline", partnership: "people-outline" },
+  vatMethod: { cash: "cash-outline", accrual: "document-text-outline" },
   recordKeeping: { totals: "calculator-outline", transactions: "swap-vertical-outline" },
   expenseCategories: CATEGORY_ICONS,
   businessTopics: {

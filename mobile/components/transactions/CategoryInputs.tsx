@@ -1,23 +1,17 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Callout, Column, Hint, List, ListRow, Section, Sheet, TextField } from "@/components/ui";
+import { Button, Column, Hint, List, ListRow, Section, Sheet, TextField } from "@/components/ui";
 import type { Category } from "@/lib/api/types";
 import { TRANSACTION_LIMITS } from "@/lib/generated/bookkeeping";
 import { createSortingInputs } from "@/lib/transactions/form";
-import { createSorting, getCategoryLabel, isRefund } from "@/lib/transactions/sorting";
+import { createSorting, getCategoryLabel } from "@/lib/transactions/sorting";
 
 import { CATEGORY_ICONS } from "./categoryIcons";
 import { CategoryPicker } from "./CategoryPicker";
 import type { FormProps } from "./PaymentInputs";
+import { RefundNotice } from "./RefundNotice";
 import { SortingFields } from "./SortingFields";
-
-export function RefundNotice({ category, isCredit }: { category: Category; isCredit: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!isRefund(category, isCredit)) return null;
-  const text = t(isCredit ? "transactions.refunds.expenseText" : "transactions.refunds.revenueText");
-  return <Callout tone="info" icon="return-down-back-outline" text={text} />;
-}
 
 function GiftInputs({ formik: { values, errors, setFieldValue } }: FormProps): ReactElement {
   const { t } = useTranslation();

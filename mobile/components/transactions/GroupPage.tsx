@@ -1,21 +1,10 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { SelectionRow } from "@/components/business/SelectionRow";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import {
-  Button,
-  CheckboxRow,
-  Column,
-  Hint,
-  Icon,
-  List,
-  ListRow,
-  Row,
-  ScreenBody,
-  Section,
-  Text,
-  Touchable,
-} from "@/components/ui";
+import { Button, CheckboxRow, Column, Hint, Icon, Row, ScreenBody, Section, Touchable } from "@/components/ui";
+import type { BusinessIds } from "@/lib/api/transactions";
 import type { Category, CounterpartyGroup } from "@/lib/api/types";
 import { listBusinessEntries } from "@/lib/business/businesses";
 import { useText } from "@/lib/hooks/useText";
@@ -24,30 +13,33 @@ import { createSortingInputs, parseSortingInputs, type SortingInputs } from "@/l
 import { getGroupPath } from "@/lib/transactions/routes";
 import { createSorting, getCategoryLabel, isBusinessCategory, isOwnerChargingVat } from "@/lib/transactions/sorting";
 
+import { BusinessField } from "./BusinessField";
 import { CATEGORY_ICONS } from "./categoryIcons";
-import { RefundNotice } from "./CategoryInputs";
 import { CategoryPicker } from "./CategoryPicker";
 import { PaymentHero } from "./PaymentHero";
-import { BusinessField, SortingFields } from "./SortingFields";
+import { RefundNotice } from "./RefundNotice";
+import { SortingFields } from "./SortingFields";
+import { TaxOfficeNotice } from "./TaxOfficeNotice";
 import { UndoRow, type SortPageProps } from "./UndoRow";
 
 interface GroupPageProps extends SortPageProps {
+  ids: BusinessIds;
   group: CounterpartyGroup;
 }
 
-function GroupHero({ view, entry, group }: GroupPageProps): ReactElement {
+function GroupHero({ ids, group }: GroupPageProps): ReactElement {
   const { t, language } = useText();
   const router = useRouter();
   const dates = formatDateRange(group.firstBookingDate, group.lastBookingDate, language);
   return (
     <Touchable
       accessibilityHint={t("transactions.sort.showRows")}
-      onPress={() => router.push(getGroupPath({ returnId: view.id, businessId: entry.id }, group))}
+      onPress={() => router.push(getGroupPath(ids, group))}
     >
       <Row>
         <Column isFlexible>
           <PaymentHero
-            label={t("transactions.count", { count: group.rowCount })}
+            label={t("transactions.sort.groupLabel", { count: group.rowCount })}
             name={getCounterpartyName(group, t)}
             cents={group.sumCents}
             caption={[dates, group.latestPurpose].filter(Boolean).join(" · ")}
@@ -62,7 +54,7 @@ function GroupHero({ view, entry, group }: GroupPageProps): ReactElement {
 
 function CategoryStep(props: GroupPageProps & { onSelect: (inputs: SortingInputs) => void }): ReactElement {
   const { t } = useText();
-  const { view, entry, sorter, group } = props;
+  const { view, entry, sorter, ids, group } = props;
 
   /** A category that does not count has nothing more to ask. */
   function selectCategory(category: Category): void {
@@ -92,6 +84,7 @@ function CategoryStep(props: GroupPageProps & { onSelect: (inputs: SortingInputs
   );
   return (
     <ScreenBody hero={<GroupHero {...props} />} footer={footer}>
+      <TaxOfficeNotice ids={ids} group={group} onSelect={selectCategory} />
       <CategoryPicker isCredit={group.isCredit} onChange={selectCategory} />
     </ScreenBody>
   );
@@ -104,14 +97,24 @@ interface DetailStepProps extends GroupPageProps {
 
 function DetailStep(props: DetailStepProps): ReactElement {
   const { t } = useText();
-  const { view, entry, sorter, group, inputs, onChange } = props;
+  const { view, entry, sorter, ids, group, inputs, onChange } = props;
   const [isRemembered, setIsRemembered] = useState(true);
   const [targetBusinessId, setTargetBusinessId] = useState(entry.id);
   const sorting = parseSortingInputs(inputs);
   const isSuggested = inputs.category === group.suggestion?.category;
+  const category = (
+    <Column gap="xs">
+      <SelectionRow
+        icon={CATEGORY_ICONS[inputs.category]}
+        title={getCategoryLabel(inputs.category, t)}
+        onPress={() => onChange(null)}
+      />
+      <Hint text={t(`business.categories.${inputs.category}.description`)} />
+    </Column>
+  );
   const footer = (
     <>
-      <UndoRow sorter={sorter} />
+      {isSuggested && <UndoRow sorter={sorter} />}
       <OnlineButton
         label={t("transactions.sort.confirm", { count: group.rowCount })}
         action={sorter.action}
@@ -122,21 +125,8 @@ function DetailStep(props: DetailStepProps): ReactElement {
   );
   return (
     <ScreenBody hero={<GroupHero {...props} />} footer={footer}>
-      <Section title={t(isSuggested ? "transactions.sort.suggested" : "transactions.form.category")}>
-        <List>
-          <ListRow
-            icon={CATEGORY_ICONS[inputs.category]}
-            title={getCategoryLabel(inputs.category, t)}
-            trailing={
-              <Text variant="captionStrong" color="accentText">
-                {t("transactions.sort.change")}
-              </Text>
-            }
-            onPress={() => onChange(null)}
-          />
-        </List>
-        <Hint text={t(`business.categories.${inputs.category}.description`)} />
-      </Section>
+      <TaxOfficeNotice ids={ids} group={group} />
+      {isSuggested ? <Section title={t("transactions.sort.suggested")}>{category}</Section> : category}
       <RefundNotice category={inputs.category} isCredit={group.isCredit} />
       <SortingFields inputs={inputs} chargesVat={isOwnerChargingVat(view, entry)} onChange={onChange} />
       <BusinessField

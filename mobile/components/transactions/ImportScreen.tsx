@@ -4,7 +4,17 @@ import { useTranslation } from "react-i18next";
 
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import { OnlineButton } from "@/components/returns/OnlineButton";
-import { Button, Card, CheckList, Footnote, Heading, ScreenBody, ScreenFrame } from "@/components/ui";
+import {
+  Button,
+  CheckList,
+  Footnote,
+  Heading,
+  List,
+  ListRow,
+  ScreenBody,
+  ScreenFrame,
+  type IconName,
+} from "@/components/ui";
 import { useBankFile, type BankFileReader } from "@/lib/hooks/useBankFile";
 import { useStepBack } from "@/lib/hooks/useStepBack";
 import { useBusinessIds } from "@/lib/hooks/useTransactions";
@@ -16,8 +26,15 @@ import { ImportHistory } from "./ImportHistory";
 import { MappingPage } from "./MappingPage";
 import { PreviewPage } from "./PreviewPage";
 
+const INSTRUCTION_ICONS: Record<string, IconName> = {
+  period: "calendar-outline",
+  download: "download-outline",
+  upload: "folder-open-outline",
+};
+
 function StartPage({ view, reader }: { view: ReturnView; reader: BankFileReader }): ReactElement {
   const { t } = useTranslation();
+  const { year } = view;
   const footer = (
     <>
       <OnlineButton label={t("transactions.import.choose")} action={reader.action} onPress={reader.pickFile} />
@@ -28,10 +45,18 @@ function StartPage({ view, reader }: { view: ReturnView; reader: BankFileReader 
   );
   return (
     <ScreenBody footer={footer}>
-      <Heading title={t("transactions.import.heading")} text={t("transactions.import.text", { year: view.year })} />
-      <Card>
-        <CheckList items={["preview", "overlap", "privacy"].map((key) => t(`transactions.import.points.${key}`))} />
-      </Card>
+      <Heading title={t("transactions.import.heading")} />
+      <List>
+        {Object.entries(INSTRUCTION_ICONS).map(([key, icon]) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`transactions.import.instructions.${key}.title`)}
+            description={t(`transactions.import.instructions.${key}.text`, { year, nextYear: year + 1 })}
+          />
+        ))}
+      </List>
+      <CheckList items={["overlap", "privacy"].map((key) => t(`transactions.import.points.${key}`))} />
       <ImportHistory view={view} />
       <Footnote text={t("transactions.import.banks")} />
     </ScreenBody>

@@ -1,56 +1,47 @@
 import type { ReactElement } from "react";
 
-import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
-import { Callout, Card, Column, Row, TaskProgress, Text } from "@/components/ui";
-import type { Schemas } from "@/lib/api/types";
+import { Card, Column, Row, TaskProgress, Text } from "@/components/ui";
+import type { Business, Schemas } from "@/lib/api/types";
 import { getBusinessName, getProfit } from "@/lib/business/descriptions";
-import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
-import { isLocked } from "@/lib/returns/status";
 
-export function ListNotice({ view, entry }: BusinessScreenProps): ReactElement | null {
-  const { t } = useText();
-  if (isLocked(view.serverCopy)) {
-    return <Callout tone="info" icon="lock-closed-outline" text={t("transactions.lockedText")} />;
-  }
-  if (entry.business.recordKeeping === "transactions") return null;
-  return <Callout tone="accent" icon="alert-circle-outline" text={t("transactions.inactiveText")} />;
+interface ListSummaryProps {
+  business: Business;
+  counts: Schemas["TransactionCounts"];
+  isEditable: boolean;
 }
 
-export function ListSummary({
-  entry: { business },
-  counts: { totalCount, unsortedCount },
-}: Pick<BusinessScreenProps, "entry"> & { counts: Schemas["TransactionCounts"] }): ReactElement {
+export function ListSummary({ business, counts, isEditable }: ListSummaryProps): ReactElement {
   const { t, language } = useText();
-  const isNarrow = useIsNarrow();
+  const { totalCount, unsortedCount } = counts;
   const sortedCount = totalCount - unsortedCount;
+  const isInProgress = isEditable && unsortedCount > 0;
   const progress = t(unsortedCount > 0 ? "transactions.progress" : "transactions.allSorted", {
     sortedCount,
     count: totalCount,
   });
   const profit = business.recordKeeping === "transactions" && business.statement && getProfit(business.statement);
+  const profitLabel =
+    profit && t(`transactions.figures.${profit.kind}`, { context: isInProgress ? "partial" : undefined });
   return (
     <Card>
-      <Row justify="space-between" align="flex-end" isWrapping>
-        <Column>
-          <Text variant="strong">{getBusinessName(business, t)}</Text>
+      <Column gap="xs">
+        <Text variant="label" color="textSecondary">
+          {[getBusinessName(business, t), profitLabel].filter(Boolean).join(" · ")}
+        </Text>
+        <Row justify="space-between" isWrapping>
+          {!!profit && (
+            <Text variant="figure" color={profit.kind === "loss" ? "error" : "text"} isTabular>
+              {formatMoney(profit.amountCents, language)}
+            </Text>
+          )}
           <Text variant="caption" color="textSecondary">
             {progress}
           </Text>
-        </Column>
-        {!!profit && (
-          <Column align={isNarrow ? "flex-start" : "flex-end"}>
-            <Text variant="figure" isTabular>
-              {formatMoney(profit.amountCents, language)}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`transactions.figures.${profit.kind}`, { context: unsortedCount > 0 ? "partial" : undefined })}
-            </Text>
-          </Column>
-        )}
-      </Row>
-      {unsortedCount > 0 && <TaskProgress fraction={sortedCount / totalCount} label={progress} />}
+        </Row>
+      </Column>
+      {isInProgress && <TaskProgress fraction={sortedCount / totalCount} label={progress} />}
     </Card>
   );
 }

@@ -17,7 +17,7 @@ import {
 import type { ColumnSuggestion, TableDescription } from "@/lib/api/types";
 import type { BankFileReader } from "@/lib/hooks/useBankFile";
 
-import { ChipField } from "./SortingFields";
+import { ChipField } from "./ChipField";
 
 type ColumnField = Exclude<keyof ColumnSuggestion, "dateOrder" | "isSignInverted">;
 

@@ -12,7 +12,7 @@ import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { useBusinessIds, useTransactionCounts } from "@/lib/hooks/useTransactions";
 import { isLocked } from "@/lib/returns/status";
 import { getListPath } from "@/lib/transactions/routes";
-import { getGroupId } from "@/lib/transactions/sorting";
+import { getGroupId, isOwnerChargingVat, isTaxOffice } from "@/lib/transactions/sorting";
 
 import { GroupPage } from "./GroupPage";
 import { SuggestionsPage } from "./SuggestionsPage";
@@ -63,7 +63,9 @@ export function SortScreen({ view, entry }: BusinessScreenProps): ReactElement {
 
   const { groups, errorCode } = sorter;
   const pageProps = { view, entry, sorter };
-  const suggested = groups?.filter((group) => group.suggestion && !declinedIds.includes(getGroupId(group))) ?? [];
+  const suggested = (groups ?? []).filter(
+    (group) => group.suggestion && !isTaxOffice(group) && !declinedIds.includes(getGroupId(group)),
+  );
 
   function renderPage(): ReactElement {
     if (errorCode || !groups) {
@@ -78,11 +80,16 @@ export function SortScreen({ view, entry }: BusinessScreenProps): ReactElement {
         <SuggestionsPage
           sorter={sorter}
           groups={suggested}
+          chargesVat={isOwnerChargingVat(view, entry)}
           onDecline={(groupIds) => setDeclinedIds([...declinedIds, ...groupIds])}
         />
       );
     }
-    return groups.length > 0 ? <GroupPage {...pageProps} group={groups[0]} /> : <ClosingPage {...pageProps} />;
+    return groups.length > 0 ? (
+      <GroupPage {...pageProps} ids={ids} group={groups[0]} />
+    ) : (
+      <ClosingPage {...pageProps} />
+    );
   }
 
   const pageKey = suggested.length > 1 ? "suggestions" : groups?.[0] && getGroupId(groups[0]);

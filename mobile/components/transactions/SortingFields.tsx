@@ -1,46 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ChipGroup, Column, Hint, Text, TextField } from "@/components/ui";
-import type { BusinessEntry } from "@/lib/business/businesses";
-import { getBusinessName } from "@/lib/business/descriptions";
+import { Column, Hint, TextField } from "@/components/ui";
 import { getShareError, type SortingInputs } from "@/lib/transactions/form";
-import { hasBusinessShare, listVatTreatments } from "@/lib/transactions/sorting";
+import { getVatTextKey, hasBusinessShare, listVatOptions } from "@/lib/transactions/sorting";
 
-interface ChipFieldProps<Value> {
-  label: string;
-  hint?: string;
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function ChipField<Value extends string>({ hint, ...props }: ChipFieldProps<Value>): ReactElement {
-  return (
-    <Column gap="xs">
-      <Text variant="captionStrong" color="textSecondary" aria-hidden>
-        {props.label}
-      </Text>
-      <ChipGroup {...props} />
-      {!!hint && <Hint text={hint} />}
-    </Column>
-  );
-}
-
-interface BusinessFieldProps {
-  entries: BusinessEntry[];
-  value: string;
-  onChange: (businessId: string) => void;
-}
-
-/** For one bank account that serves several businesses. */
-export function BusinessField({ entries, ...props }: BusinessFieldProps): ReactElement | null {
-  const { t } = useTranslation();
-  const options = entries
-    .filter(({ id, business }) => business.recordKeeping === "transactions" || id === props.value)
-    .map(({ id, business }) => ({ value: id, label: getBusinessName(business, t) }));
-  return options.length > 1 ? <ChipField label={t("transactions.form.business")} options={options} {...props} /> : null;
-}
+import { ChipField } from "./ChipField";
 
 interface SortingFieldsProps {
   inputs: SortingInputs;
@@ -52,15 +17,17 @@ interface SortingFieldsProps {
 export function SortingFields({ inputs, chargesVat, onChange }: SortingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { category, vatTreatment, share } = inputs;
-  // A rate that was chosen under another VAT status stays visible.
-  const treatments = [...new Set([...listVatTreatments(category, chargesVat), vatTreatment])];
+  const options = listVatOptions(inputs, chargesVat).map((value) => ({
+    value,
+    label: t(`transactions.vatOptions.${getVatTextKey({ category, vatTreatment: value }, chargesVat)}`),
+  }));
   return (
     <>
-      {treatments.length > 1 && (
+      {options.length > 1 && (
         <ChipField
           label={t("transactions.form.vat")}
-          hint={t(`business.vatTreatments.${vatTreatment}`)}
-          options={treatments.map((value) => ({ value, label: t(`transactions.vatSummaries.${value}`) }))}
+          hint={t(`business.vatTreatments.${getVatTextKey(inputs, chargesVat)}`)}
+          options={options}
           value={vatTreatment}
           onChange={(value) => onChange({ ...inputs, vatTreatment: value })}
         />

@@ -16,11 +16,12 @@ interface SuggestionsPageProps {
   sorter: GroupSorting;
   /** Each has a suggestion. */
   groups: CounterpartyGroup[];
+  chargesVat: boolean;
   /** These are asked about one at a time instead. */
   onDecline: (groupIds: string[]) => void;
 }
 
-export function SuggestionsPage({ sorter, groups, onDecline }: SuggestionsPageProps): ReactElement {
+export function SuggestionsPage({ sorter, groups, chargesVat, onDecline }: SuggestionsPageProps): ReactElement {
   const { t, language } = useText();
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
   const checkedGroups = groups.filter((group) => !uncheckedIds.includes(getGroupId(group)));
@@ -53,7 +54,7 @@ export function SuggestionsPage({ sorter, groups, onDecline }: SuggestionsPagePr
               key={id}
               role="checkbox"
               label={getCounterpartyName(group, t)}
-              description={`${describeSorting(group.suggestion!, t)}\n${total}`}
+              description={`${describeSorting(group.suggestion!, chargesVat, t)}\n${total}`}
               isSelected={!uncheckedIds.includes(id)}
               onPress={() => setUncheckedIds(toggleOption(uncheckedIds, id))}
             />

@@ -17,10 +17,10 @@ import { useText } from "@/lib/hooks/useText";
 import { createTransactionInputs, parseTransactionInputs, validateTransactionInputs } from "@/lib/transactions/form";
 import { isOwnerChargingVat } from "@/lib/transactions/sorting";
 
+import { BusinessField } from "./BusinessField";
 import { CategoryInputs } from "./CategoryInputs";
 import { PaymentInputs } from "./PaymentInputs";
 import { ReceiptField } from "./ReceiptField";
-import { BusinessField } from "./SortingFields";
 
 interface TransactionFormProps extends BusinessScreenProps {
   /** Both are missing for a new transaction. */

@@ -25,10 +25,12 @@ import { useBusinessIds, useTransactionCounts, useTransactionList } from "@/lib/
 import { formatDate, type Language } from "@/lib/i18n/format";
 import { isLocked } from "@/lib/returns/status";
 import { getImportPath, getSortPath, getTransactionPath, NEW_TRANSACTION_ID } from "@/lib/transactions/routes";
+import { isOwnerChargingVat } from "@/lib/transactions/sorting";
 
 import { FILTER_PRESETS, ListFilters } from "./ListFilters";
 import { ListMenu } from "./ListMenu";
-import { ListNotice, ListSummary } from "./ListSummary";
+import { ListNotice } from "./ListNotice";
+import { ListSummary } from "./ListSummary";
 import { TransactionRow } from "./TransactionRow";
 
 const SEARCH_DELAY_MS = 300;
@@ -66,6 +68,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
 
   const isEditable = !isLocked(view.serverCopy);
   const isFiltered = !isWholeList || search !== "" || selection !== FILTER_PRESETS.all;
+  const chargesVat = isOwnerChargingVat(view, entry);
   const hasRows = !!counts?.totalCount;
   const openNewTransaction = (): void => router.push(getTransactionPath(ids, NEW_TRANSACTION_ID));
 
@@ -114,7 +117,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
           <TextButton isSmall label={t("common.retry")} onPress={retry} />
         </Callout>
       )}
-      {isWholeList && hasRows && <ListSummary entry={entry} counts={counts} />}
+      {isWholeList && hasRows && <ListSummary business={entry.business} counts={counts} isEditable={isEditable} />}
       {hasRows && (
         <ListFilters
           search={searchText}
@@ -142,7 +145,9 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
         emptyState={renderEmptyState()}
         footer={renderListEnd()}
         onEndReached={nextPage.errorMessage ? undefined : () => void nextPage.run()}
-        renderRow={(transaction) => <TransactionRow transaction={transaction} ids={ids} year={view.year} />}
+        renderRow={(transaction) => (
+          <TransactionRow transaction={transaction} ids={ids} year={view.year} chargesVat={chargesVat} />
+        )}
       />
       {isWholeList && isEditable && !!counts?.unsortedCount && (
         <ScreenFooter>

@@ -35,7 +35,14 @@ function PaymentHeading({ name, cents, isMuted }: PaymentHeadingProps): ReactEle
   );
 }
 
-function SortingLine({ transaction, year }: { transaction: Transaction; year: number }): ReactElement {
+interface TransactionRowProps {
+  transaction: Transaction;
+  ids: BusinessIds;
+  year: number;
+  chargesVat: boolean;
+}
+
+function SortingLine({ transaction, year, chargesVat }: TransactionRowProps): ReactElement {
   const { t } = useText();
   const { sorting, receiptId, bookingDate, isForAdjacentYear } = transaction;
   if (!sorting) {
@@ -50,19 +57,13 @@ function SortingLine({ transaction, year }: { transaction: Transaction; year: nu
     <Row gap="xs" align="flex-start">
       <Icon name={CATEGORY_ICONS[sorting.category]} size="small" color="textSecondary" />
       <Text variant="captionStrong" color="textSecondary" isFlexible>
-        {describeSorting(sorting, t)}
+        {describeSorting(sorting, chargesVat, t)}
         {statementYear !== year && ` · ${t("transactions.countsFor", { year: statementYear })}`}
         {!!receiptId && ` · ${t("transactions.form.receipt")}`}
       </Text>
       {!!receiptId && <Icon name="attach-outline" size="small" color="textSecondary" />}
     </Row>
   );
-}
-
-interface TransactionRowProps {
-  transaction: Transaction;
-  ids: BusinessIds;
-  year: number;
 }
 
 export const TransactionRow = memo(function TransactionRow(props: TransactionRowProps): ReactElement {
@@ -83,7 +84,7 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
             {[formatDate(bookingDate, language, "dayMonth"), purpose].filter(Boolean).join(" · ")}
           </Text>
         </Column>
-        <SortingLine transaction={props.transaction} year={props.year} />
+        <SortingLine {...props} />
       </Column>
     </RowFrame>
   );

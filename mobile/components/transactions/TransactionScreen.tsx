@@ -13,9 +13,9 @@ import { formatDate } from "@/lib/i18n/format";
 import { isLocked } from "@/lib/returns/status";
 import { getCounterpartyName } from "@/lib/transactions/descriptions";
 import { getListPath, NEW_TRANSACTION_ID } from "@/lib/transactions/routes";
-import { describeSorting } from "@/lib/transactions/sorting";
+import { describeSorting, isOwnerChargingVat } from "@/lib/transactions/sorting";
 
-import { ListNotice } from "./ListSummary";
+import { ListNotice } from "./ListNotice";
 import { PaymentHero } from "./PaymentHero";
 import { ReceiptField } from "./ReceiptField";
 import { TransactionForm } from "./TransactionForm";
@@ -49,7 +49,7 @@ function StoredTransaction({ view, entry, id }: BusinessScreenProps & { id: stri
       <List>
         <ValueRow
           label={t("transactions.form.category")}
-          value={sorting ? describeSorting(sorting, t) : t("transactions.unsorted")}
+          value={sorting ? describeSorting(sorting, isOwnerChargingVat(view, entry), t) : t("transactions.unsorted")}
         />
       </List>
       <ReceiptField returnId={view.id} counterparty={counterparty} receiptId={receiptId} />

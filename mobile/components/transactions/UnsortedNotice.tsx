@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Callout, TextButton } from "@/components/ui";
-import { listBusinessEntries } from "@/lib/business/businesses";
+import { listBusinessEntries, type BusinessEntry } from "@/lib/business/businesses";
 import { getBusinessName } from "@/lib/business/descriptions";
 import { useTransactionCounts } from "@/lib/hooks/useTransactions";
 import { getSortPath } from "@/lib/transactions/routes";
@@ -31,9 +31,9 @@ function BusinessNotice({ view, entry }: BusinessScreenProps): ReactElement | nu
   );
 }
 
-/** Unsorted rows may all be private, so this warns and does not block. */
-export function UnsortedNotice({ view }: ReturnScreenProps): ReactElement[] {
-  return listBusinessEntries(view.visibleAnswers)
+/** For one business, or for all. Unsorted rows may all be private, so this warns and does not block. */
+export function UnsortedNotice({ view, entry }: ReturnScreenProps & { entry?: BusinessEntry }): ReactElement[] {
+  return (entry ? [entry] : listBusinessEntries(view.visibleAnswers))
     .filter(({ business }) => business.recordKeeping === "transactions")
-    .map((entry) => <BusinessNotice key={entry.id} view={view} entry={entry} />);
+    .map((other) => <BusinessNotice key={other.id} view={view} entry={other} />);
 }

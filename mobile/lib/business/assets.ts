@@ -1,5 +1,5 @@
-// Carries the asset register from one year's return to another's. The server calculates the depreciation.
-import type { Asset, Business } from "@/lib/api/types";
+// Finds what an asset register lacks: earlier years' assets and this year's purchases. The server depreciates them.
+import type { Asset, Business, Transaction } from "@/lib/api/types";
 import type { Edit } from "@/lib/interview/edits";
 import type { ReturnView } from "@/lib/returns/view";
 import { getYear } from "@/lib/tax/dates";
@@ -17,6 +17,20 @@ export function listCarriedAssets(business: Business, year: number): AssetEntry[
       assetId,
       disposalDate && getYear(disposalDate) === year ? { ...asset, disposalDate } : asset,
     ]);
+}
+
+export function hasUnregisteredPurchase({ statement }: Business): boolean {
+  return !!statement?.notices?.includes("unregisteredAsset");
+}
+
+export function getNetPrice({ grossCents, includedVatCents }: Transaction): number {
+  return Math.abs(grossCents - includedVatCents);
+}
+
+/** The date of purchase can differ from that of the payment, so only the price identifies an asset's payment. */
+export function listUnregisteredPurchases(purchases: Transaction[], business: Business): Transaction[] {
+  const assets = Object.values(business.assets ?? {});
+  return purchases.filter((purchase) => !assets.some(({ netCostCents }) => netCostCents === getNetPrice(purchase)));
 }
 
 export function createAssetCopyEdits(businessPath: string, assets: AssetEntry[]): Edit[] {

@@ -22,6 +22,10 @@ export function getVatResult(vatCents: number): { kind: "payment" | "refund"; am
   return { kind: vatCents < 0 ? "refund" : "payment", amountCents: Math.abs(vatCents) };
 }
 
+export function hasVatToPay({ vatReturn }: VatSummary): boolean {
+  return (vatReturn?.balanceCents ?? 0) > 0;
+}
+
 export function describeVatAmount(vatCents: number, t: TFunction): string {
   const result = getVatResult(vatCents);
   return t(`business.vat.result.${result.kind}`, result);

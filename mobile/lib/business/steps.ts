@@ -5,7 +5,7 @@ import type { Step } from "@/lib/interview/types";
 import type { ReturnView } from "@/lib/returns/view";
 import type { PersonRole } from "@/lib/tax/types";
 
-import type { BusinessEntry } from "./businesses";
+import { createBusinessEntry, type BusinessEntry } from "./businesses";
 
 // These pages follow the figures and do not change them.
 const LATER_PAGE_IDS = ["tradeTaxRate", "investmentInterest", "vatExemption", "ownVatReturn"];
@@ -20,6 +20,20 @@ function isQuestion({ visibleFields: [field] }: Step): boolean {
 
 export function listBusinessQuestions(view: ReturnView, entry: BusinessEntry): Step[] {
   return view.steps.filter((step) => isQuestion(step) && `${step.parent?.path}.${step.itemId}` === entry.path);
+}
+
+export function findBusinessQuestion(
+  view: ReturnView,
+  entry: BusinessEntry,
+  pageId: "businessKind" | "recordKeeping",
+): Step {
+  const questions = listBusinessQuestions(view, entry);
+  return questions.find((step) => step.entry.id === pageId) ?? questions[0];
+}
+
+/** step is a page of a business. */
+export function getStepBusiness({ entry, itemId }: Step, view: ReturnView): BusinessEntry {
+  return createBusinessEntry(entry.person ?? "taxpayer", itemId ?? "", view.visibleAnswers);
 }
 
 export function listVatQuestions(view: ReturnView, role: PersonRole): Step[] {

@@ -1,3 +1,4 @@
+import { createBusinessKindEdits } from "@/lib/business/kind";
 import { createChoiceEdits } from "@/lib/interview/edits";
 import { getAnswer, resolvePath } from "@/lib/interview/paths";
 import type { AnswerValue, Field, Step } from "@/lib/interview/types";
@@ -11,7 +12,9 @@ export function useAnswer(view: ReturnView, step: Step, field: Field): [unknown,
   const answer = getAnswer(view.answers, resolvePath(field.path, step.itemId));
 
   function saveAnswer(value: AnswerValue): void {
-    if (value !== answer) sync.saveEdits(view.id, createChoiceEdits(step, field, value, view.answers));
+    if (value === answer) return;
+    const edits = createChoiceEdits(step, field, value, view.answers);
+    sync.saveEdits(view.id, [...edits, ...createBusinessKindEdits(step, view)]);
   }
 
   return [answer, saveAnswer];

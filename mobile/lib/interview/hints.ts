@@ -2,6 +2,7 @@
 import type { Answers, Person } from "@/lib/api/types";
 import { EMPLOYEE_ALLOWANCE_CENTS } from "@/lib/generated/statutoryValues";
 import { YEAR_TABLE } from "@/lib/generated/yearTable";
+import { listBusinesses } from "@/lib/tax/business";
 import { calculateDistanceAllowance } from "@/lib/tax/commute";
 import { sumDetails } from "@/lib/tax/explanation";
 import { sumBy } from "@/lib/tax/money";
@@ -106,6 +107,13 @@ const createTurnoverHint: HintFactory = ({ vat }, parameters) => {
   return { titleKey: "turnoverLimit", textKey, values: { limitCents } };
 };
 
+/** The advance returns come close to the payments on the statements, but are not the same. */
+function createVatPaymentHint(person: Person): Hint | null {
+  const lines = listBusinesses(person).flatMap(({ statement }) => statement?.expenseLines ?? []);
+  const amountCents = sumBy(lines, (line) => (line.key === "vatPayment" ? line.amountCents : 0));
+  return amountCents > 0 ? { titleKey: "vatPaid", textKey: "vatPaidText", values: { amountCents } } : null;
+}
+
 function createCostBasisHint({ vat }: Person): Hint {
   const titleKey = vat?.status === "regular" ? "netCosts" : "grossCosts";
   return { titleKey, textKey: `${titleKey}Text`, values: {} };
@@ -137,6 +145,7 @@ const HINT_FACTORIES_BY_PAGE_ID: Partial<Record<string, HintFactory>> = {
   healthPremiums: createPremiumHint,
   previousTurnover: createTurnoverHint,
   businessExpenses: createCostBasisHint,
+  vatAdvancePayments: createVatPaymentHint,
   cryptoDates: createHoldingPeriodHint,
   cryptoAmounts: createHoldingPeriodHint,
 };

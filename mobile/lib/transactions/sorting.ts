@@ -7,8 +7,11 @@ import { CATEGORIES } from "@/lib/generated/bookkeeping";
 import type { ReturnView } from "@/lib/returns/view";
 
 export type CategoryKind = (typeof CATEGORIES)[Category]["kind"];
+type VatSelection = Pick<Sorting, "category" | "vatTreatment">;
 
 export const FULL_SHARE_PERCENT = 100;
+
+const TAX_OFFICE_PATTERN = /finanzamt|finanzkasse|steuerkasse|landeshauptkasse/i;
 
 // These come first, so that most choices need no scrolling. The others follow in the order of the tax form.
 const COMMON_CATEGORIES: Category[] = [
@@ -41,10 +44,36 @@ export function isOwnerChargingVat(view: ReturnView, { role }: BusinessEntry): b
 }
 
 /** The usual one comes first. An owner who charges no VAT has none on their own invoices. */
-export function listVatTreatments(category: Category, chargesVat: boolean): VatTreatment[] {
+function listVatTreatments(category: Category, chargesVat: boolean): VatTreatment[] {
   const { kind, vatTreatments } = CATEGORIES[category];
   const isRateHidden = kind === "revenue" && !chargesVat;
   return vatTreatments.filter((treatment) => !isRateHidden || (treatment !== "standard" && treatment !== "reduced"));
+}
+
+function isAbroad(treatment: VatTreatment): boolean {
+  return treatment === "euBusiness" || treatment === "nonEuBusiness";
+}
+
+/** An owner who charges no VAT deducts gross amounts, so a rate matters only for the net price of equipment. */
+function isVatRateNeeded(category: Category, chargesVat: boolean): boolean {
+  return chargesVat || category === "lowValueAssets" || category === "assetPurchase";
+}
+
+/** Where no rate is needed, one option stands for all domestic treatments. */
+export function listVatOptions({ category, vatTreatment }: VatSelection, chargesVat: boolean): VatTreatment[] {
+  const treatments = listVatTreatments(category, chargesVat);
+  if (isVatRateNeeded(category, chargesVat)) return treatments;
+  return [isAbroad(vatTreatment) ? treatments[0] : vatTreatment, ...treatments.filter(isAbroad)];
+}
+
+/** The last segment of the translation keys for a treatment. */
+export function getVatTextKey({ category, vatTreatment }: VatSelection, chargesVat: boolean): string {
+  return isVatRateNeeded(category, chargesVat) || isAbroad(vatTreatment) ? vatTreatment : "domestic";
+}
+
+/** One tax office collects taxes of several categories, so its payments are easily sorted wrong as a group. */
+export function isTaxOffice({ counterparty }: CounterpartyGroup): boolean {
+  return TAX_OFFICE_PATTERN.test(counterparty);
 }
 
 /** Revenue is never partly private, and neither is VAT paid to the tax office. */
@@ -62,16 +91,18 @@ export function getCategoryLabel(category: Category, t: TFunction): string {
 }
 
 /** The VAT, where the category has a choice, and the share, unless it is the whole. */
-function listSortingDetails(sorting: Sorting, t: TFunction): string[] {
-  const { category, vatTreatment, businessSharePercent: percent = FULL_SHARE_PERCENT } = sorting;
+function listSortingDetails(sorting: Sorting, chargesVat: boolean, t: TFunction): string[] {
+  const { vatTreatment, businessSharePercent: percent = FULL_SHARE_PERCENT } = sorting;
+  const hasVatDetail =
+    listVatOptions(sorting, chargesVat).length > 1 && getVatTextKey(sorting, chargesVat) !== "domestic";
   return [
-    ...(CATEGORIES[category].vatTreatments.length > 1 ? [t(`transactions.vatSummaries.${vatTreatment}`)] : []),
+    ...(hasVatDetail ? [t(`transactions.vatSummaries.${vatTreatment}`)] : []),
     ...(percent < FULL_SHARE_PERCENT ? [t("transactions.shareSummary", { percent })] : []),
   ];
 }
 
-export function describeSorting(sorting: Sorting, t: TFunction): string {
-  return [getCategoryLabel(sorting.category, t), ...listSortingDetails(sorting, t)].join(" · ");
+export function describeSorting(sorting: Sorting, chargesVat: boolean, t: TFunction): string {
+  return [getCategoryLabel(sorting.category, t), ...listSortingDetails(sorting, chargesVat, t)].join(" · ");
 }
 
 export function selectGroup({ counterpartyKey, isCredit }: CounterpartyGroup): Schemas["GroupSelection"] {

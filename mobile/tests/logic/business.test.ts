@@ -1,8 +1,9 @@
 import { createCarryOverEdits, listCarryOverGroups } from "@/lib/advice/carryOver";
-import type { Answers, Asset } from "@/lib/api/types";
-import { createAssetInputs, parseAssetInputs } from "@/lib/business/assetForm";
-import { findMissingAssets } from "@/lib/business/assets";
+import type { Answers, Asset, Transaction } from "@/lib/api/types";
+import { createAssetInputs, createPurchaseTexts, parseAssetInputs } from "@/lib/business/assetForm";
+import { findMissingAssets, listUnregisteredPurchases } from "@/lib/business/assets";
 import { listBusinessEntries } from "@/lib/business/businesses";
+import { createBusinessKindEdits } from "@/lib/business/kind";
 import { CATEGORIES } from "@/lib/generated/bookkeeping";
 import { createI18n } from "@/lib/i18n";
 import { applyEdits, type Edit } from "@/lib/interview/edits";
@@ -79,6 +80,50 @@ it("lists revenue, expenses and the VAT result in the summary", () => {
   );
 });
 
+describe("the kind of the first business", () => {
+  function answerVatStatus(answers: Answers, stepKey = "vatStatus") {
+    const view = createView(answers);
+    const step = view.steps.find(({ key }) => key === stepKey)!;
+    return applyEdits(answers, createBusinessKindEdits(step, view)).answers;
+  }
+
+  it.each(["selfEmployed", "trade"] as const)("is %s if that is the only business income", (kind) => {
+    expect(answerVatStatus({ incomeTypes: ["employment", kind] }).taxpayer?.businesses).toEqual({ item1: { kind } });
+  });
+
+  it("stays open with both income types", () => {
+    expect(answerVatStatus({ incomeTypes: ["selfEmployed", "trade"] }).taxpayer).toBeUndefined();
+  });
+
+  it("keeps an answer that differs from the income type", () => {
+    const answers = changeAnswers(FREELANCER, { [`${BUSINESS}.kind`]: "trade" });
+    expect(answerVatStatus(answers)).toEqual(answers);
+  });
+
+  it("follows the spouse's income types for the spouse", () => {
+    const answers: Answers = {
+      incomeTypes: ["selfEmployed"],
+      household: { maritalStatus: "married", spouseIncomeTypes: ["trade"] },
+    };
+    expect(answerVatStatus(answers, "spouse-vatStatus").spouse?.businesses).toEqual({ item1: { kind: "trade" } });
+  });
+});
+
+describe("a payment for equipment", () => {
+  const purchase = { bookingDate: "2026-07-20", grossCents: -2_499_00, includedVatCents: -399_00 } as Transaction;
+
+  it("gives the VAT to the asset of an owner who charges none", () => {
+    expect(createPurchaseTexts(purchase, false, "de")).toMatchObject({
+      netCostCents: "2.100,00",
+      unclaimedVatCents: "399,00",
+    });
+  });
+
+  it("is registered once an asset has its net price", () => {
+    expect(listUnregisteredPurchases([purchase], { assets: { camera: CAMERA } })).toEqual([]);
+  });
+});
+
 describe("carrying over", () => {
   const earlier = addAsset(SYNCED, { purchaseDate: "2024-07-15" });
 
@@ -120,7 +165,7 @@ describe("the asset form", () => {
     [{ usefulLifeYearCount: "" }, "usefulLifeYearCount"],
     [{ purchaseDate: "1.1.2027" }, "purchaseDate"],
     [{ businessSharePercent: "5" }, "businessSharePercent"],
-    [{ isGone: true, disposalDate: "1.7.2026" }, "disposalDate"],
+    [{ isDisposed: true, disposalDate: "1.7.2026" }, "disposalDate"],
   ])("refuses %j", (changes, name) => {
     expect(Object.keys(parseAssetInputs({ ...inputs, ...changes }, 2026, i18n.t).errors)).toEqual([name]);
   });

@@ -4,7 +4,7 @@ import { SectionList } from "react-native";
 
 import type { BusinessIds } from "@/lib/api/transactions";
 import { getReturnPath } from "@/lib/returns/routes";
-import { getImportPath, getListPath } from "@/lib/transactions/routes";
+import { getImportPath, getListPath, getSortPath } from "@/lib/transactions/routes";
 
 import { getSampleFile, type SampleFile } from "../../../dev/testing/documents";
 import type { TestFiler } from "../../../dev/testing/testServer";
@@ -14,6 +14,7 @@ import {
   createTraderReturn,
   importBankFile,
   listTransactions,
+  sortCounterparties,
 } from "../../../dev/testing/transactions";
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import type { Device } from "../support/device";
@@ -90,6 +91,23 @@ it("loads the next page at the end of the list", async () => {
   await waitFor(() => expect(countRows()).toBe(100));
   fireEvent(screen.UNSAFE_getByType(SectionList), "endReached");
   await waitFor(() => expect(countRows()).toBe(130));
+});
+
+it("leaves the tax office out of the suggestions that are confirmed at once", async () => {
+  const names = ["Finanzamt Altona", "Funkwelle AG", "Supermarkt"];
+  const createFile = (date: string) => createBankFile(names.map((name) => `${date};${name};;-10,00`));
+  await importBankFile(filer, ids, createFile("02.03.2026"));
+  await sortCounterparties(filer, ids, {
+    "Finanzamt Altona": { category: "vatPayment", vatTreatment: "none" },
+    "Funkwelle AG": { category: "phone", vatTreatment: "standard" },
+    Supermarkt: { category: "private", vatTreatment: "none" },
+  });
+  await importBankFile(filer, ids, createFile("10.06.2026"));
+  await openScreen(getSortPath(ids));
+
+  await pressButton("Confirm 2 transactions");
+
+  expect(await screen.findByText("Which tax was it?")).toBeOnTheScreen();
 });
 
 it("flags unsorted transactions in Review", async () => {

@@ -7,7 +7,7 @@ from erstatto.bookkeeping.sums import Booking, TransactionSums, sum_bookings
 from erstatto.tax.answers import Answers
 
 SMALL_BUSINESS = {"status": "smallBusiness", "isFirstYear": False, "previousTurnoverCents": 10_000_00}
-REGULAR = {"status": "regular", "isFirstYear": False, "previousTurnoverCents": 60_000_00, "method": "cash"}
+REGULAR = {"status": "regular", "method": "cash"}
 
 
 def create_booking(category, gross_cents, vat_treatment="none", booking_date="2025-06-15", **attributes):

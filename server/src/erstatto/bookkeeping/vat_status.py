@@ -32,12 +32,12 @@ def get_turnover_limit(vat: VatAnswers, rule: SmallBusinessRule) -> int:
 def get_status_reason(vat: VatAnswers, turnover_cents: int, rule: SmallBusinessRule) -> VatStatusReason:
     if vat.status == "exempt":
         return "exemptSalesOnly"
+    if vat.charges_vat:
+        return "regularTaxation"
     if (vat.previous_turnover_cents or 0) > rule.previous_limit_cents:
         return "previousTurnoverAboveLimit"
     if turnover_cents > get_turnover_limit(vat, rule):
-        return "aboveForecast" if rule.is_current_limit_forecast and not vat.charges_vat else "turnoverAboveLimit"
-    if vat.charges_vat:
-        return "waived"
+        return "aboveForecast" if rule.is_current_limit_forecast else "turnoverAboveLimit"
     return "firstYear" if vat.is_first_year else "withinLimits"
 
 
@@ -51,7 +51,7 @@ def summarize_vat(sums: list[BookingSum], vat: VatAnswers, year: int) -> VatSumm
     year_sums = [total for total in sums if total.key.is_in_vat_year]
     turnover_cents = calculate_turnover(year_sums, vat, rule)
     reason = get_status_reason(vat, turnover_cents, rule)
-    is_blocked = reason in ABOVE_LIMIT_REASONS and not vat.charges_vat
+    is_blocked = reason in ABOVE_LIMIT_REASONS
     vat_return = calculate_vat_return(year_sums, vat)
     is_due = is_return_always_due(vat, year) or vat_return.annual_vat_cents != 0
     return VatSummary(

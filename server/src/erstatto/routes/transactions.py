@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, FileSchema
 from flask import Response
 
+from erstatto.bookkeeping.sums import calculate_included_vat
 from erstatto.models import TaxReturn, Transaction
 from erstatto.routes.authentication import get_current_filer, get_current_user
 from erstatto.routes.files import send_private_file
@@ -44,6 +45,7 @@ def serialize_transaction(transaction: Transaction) -> TransactionResponse:
         id=transaction.id,
         business_id=transaction.business_id,
         booking_date=transaction.booking_date,
+        included_vat_cents=calculate_included_vat(transaction.details.gross_cents, transaction.vat_treatment),
         sorting=read_sorting(transaction),
         is_for_adjacent_year=transaction.is_for_adjacent_year,
         receipt_id=transaction.receipt_id,

@@ -57,6 +57,7 @@ class TransactionResponse(CamelModel):
     counterparty: str
     purpose: str
     gross_cents: int
+    included_vat_cents: int = Field(description="The VAT in grossCents, with its sign and before the business share.")
     sorting: Sorting | None
     is_for_adjacent_year: bool
     receipt_id: UUID | None

@@ -47,5 +47,6 @@ VAT_STATUS_LABELS: dict[VatStatusReason, str] = {
     "exemptSalesOnly": "Ausschließlich steuerfreie Umsätze",
     "previousTurnoverAboveLimit": REGULAR_TAXATION,
     "turnoverAboveLimit": REGULAR_TAXATION,
+    "regularTaxation": REGULAR_TAXATION,
     "waived": REGULAR_TAXATION,
 }

@@ -23,11 +23,15 @@ def write_statement(pdf: FPDF, statement: IncomeSurplusStatement) -> None:
     expense_total = ("Summe der Betriebsausgaben", statement.expense_cents)
     profit = ("Verlust" if profit_cents < 0 else "Gewinn", profit_cents)
     transfers: list[Row] = [("Entnahmen", statement.withdrawal_cents), ("Einlagen", statement.contribution_cents)]
+    profit_rows: list[Row] = [
+        ("Betriebseinnahmen", statement.revenue_cents),
+        ("Betriebsausgaben", -(statement.expense_cents or 0)),
+    ]
     revenue_rows = [describe_line(line) for line in statement.revenue_lines]
     expense_rows = [describe_line(line) for line in statement.expense_lines]
     write_table(pdf, ("Betriebseinnahmen", ""), (4, 1), revenue_rows, revenue_total)
     write_table(pdf, ("Betriebsausgaben", ""), (4, 1), expense_rows, expense_total)
-    write_table(pdf, ("Ermittlung des Gewinns", ""), (4, 1), [revenue_total, expense_total], profit)
+    write_table(pdf, ("Ermittlung des Gewinns", ""), (4, 1), profit_rows, profit)
     if statement.withdrawal_cents or statement.contribution_cents:
         write_table(pdf, ("Entnahmen und Einlagen", ""), (4, 1), transfers, None)
 
@@ -43,7 +47,8 @@ def write_assets(pdf: FPDF, business: Business, statement: IncomeSurplusStatemen
             rows.append((label, *amounts, values.closing_value_cents))
     if rows:
         write_heading(pdf, "Anlagenverzeichnis")
-        write_table(pdf, ("Anlagegut", "Beginn/Zugang", "AfA", "Abgang", "Jahresende"), (5, 2, 2, 2, 2), rows, None)
+        headings = ("Anlagegut", "Anfangswert", "Abschreibung", "Abgang", "Restwert")
+        write_table(pdf, headings, (5, 2, 2, 2, 2), rows, None)
 
 
 def list_vat_rows(lines: VatReturn) -> list[Row]:
@@ -57,7 +62,6 @@ def list_vat_rows(lines: VatReturn) -> list[Row]:
         ("Andere Leistungen (§ 13b UStG)", lines.non_eu_purchases.base_cents, lines.non_eu_purchases.vat_cents),
         ("Vorsteuer aus Rechnungen", None, -lines.input_vat_cents),
         ("Vorsteuer aus Leistungen nach § 13b UStG", None, -lines.reverse_charge_input_vat_cents),
-        ("Vorauszahlungssoll", None, -lines.advance_payment_cents),
     ]
     return [row for row in rows if any(row[1:])]
 
@@ -65,8 +69,14 @@ def list_vat_rows(lines: VatReturn) -> list[Row]:
 def write_vat_return(pdf: FPDF, lines: VatReturn) -> None:
     balance_cents = lines.balance_cents or 0
     total = ("Erstattungsanspruch" if balance_cents < 0 else "Abschlusszahlung", None, abs(balance_cents))
+    tax_rows = list_vat_rows(lines)
+    rows: list[Row] = [
+        *tax_rows,
+        ("Umsatzsteuer des Jahres", None, lines.annual_vat_cents),
+        ("Vorauszahlungssoll", None, -lines.advance_payment_cents),
+    ]
     write_heading(pdf, "Umsatzsteuer aller Betriebe")
-    write_table(pdf, ("", "Bemessungsgrundlage", "Steuer"), (5, 3, 2), list_vat_rows(lines), total)
+    write_table(pdf, ("", "Bemessungsgrundlage", "Steuer"), (5, 3, 2), rows, total, bold_indexes=[len(tax_rows)])
 
 
 def list_header_lines(owner: OwnerStatements, business: Business, tax_return: TaxReturn) -> list[str]:
@@ -77,6 +87,7 @@ def list_header_lines(owner: OwnerStatements, business: Business, tax_return: Ta
     lines = [
         " · ".join(filter(None, (owner.name, business.label))),
         " · ".join(filter(None, (kind, "Gewinnermittlung nach § 4 Abs. 3 EStG", status))),
+        f"Zeitraum: 1. Januar bis 31. Dezember {tax_return.year}",
         "An das Finanzamt übermittelt" if is_filed else "Entwurf, noch nicht an das Finanzamt übermittelt",
     ]
     return [line for line in lines if line]

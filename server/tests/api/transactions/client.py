@@ -68,7 +68,11 @@ class TransactionClient:
         return self.send_request("POST", "/transactions", body)
 
     def update_row(self, row, **changes):
-        body = {name: value for name, value in (row | changes).items() if name not in ("id", "isImported")}
+        body = {
+            name: value
+            for name, value in (row | changes).items()
+            if name not in ("id", "includedVatCents", "isImported")
+        }
         return self.send_request("PUT", f"/transactions/{row['id']}", body)
 
     def list_groups(self):

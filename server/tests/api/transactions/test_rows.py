@@ -30,6 +30,12 @@ def test_typed_row_counts_at_once(books):
     assert books.get_profit_cents() == 1190_00
 
 
+def test_row_has_vat_of_whole_payment(books):
+    sorting = {"category": "assetPurchase", "vatTreatment": "standard", "businessSharePercent": 50}
+    books.create_row(grossCents=-1190_00, sorting=sorting)
+    assert [row["includedVatCents"] for row in books.list_rows()] == [-190_00]
+
+
 def test_repeated_id_adds_row_once(books):
     row_id = str(uuid4())
     books.create_row(id=row_id)

@@ -52,8 +52,6 @@ WORKSHOP = {
 }
 ACCRUAL_VAT = {
     "status": "regular",
-    "isFirstYear": False,
-    "previousTurnoverCents": 61_000_00,
     "method": "accrual",
     "openingStandardCents": 1_190_00,
     "closingStandardCents": 2_380_00,

@@ -29,20 +29,10 @@ BLOCKING_TOPICS = [
 ]
 # Up to this distance, 366 days stay below the maximum that applies without a car.
 UNCAPPED_COMMUTE_KM = 32
-LOWEST_TURNOVER_LIMIT_CENTS = min(year.small_business_rule.previous_limit_cents for year in YEAR_TABLE.values())
-
-
-ASSET = "taxpayer.businesses.*.assets.*"
-# The asset register is a collection within an item, which the interview cannot repeat. Its form uses these fields.
-ASSET_FIELDS = [
-    create_field(f"{ASSET}.label", "text"),
-    create_field(f"{ASSET}.purchaseDate", "date"),
-    create_field(f"{ASSET}.netCostCents", "money"),
-    create_amount(f"{ASSET}.unclaimedVatCents"),
-    create_field(f"{ASSET}.usefulLifeYearCount", "integer", unit="years"),
-    create_count(f"{ASSET}.businessSharePercent", "percent", default_value=100),
-    create_field(f"{ASSET}.disposalDate", "date"),
-]
+# Sales up to this amount are within every small-business limit of every year.
+LOWEST_TURNOVER_LIMIT_CENTS = min(
+    parameters.small_business_rule.previous_limit_cents for parameters in YEAR_TABLE.values()
+)
 
 
 def require_business(person: PersonPaths) -> Condition:
@@ -57,6 +47,7 @@ def create_total(path: str, **attributes: Any) -> Field:
 def create_general_pages(business: str) -> list[Page]:
     has_totals = require_option(f"{business}.recordKeeping", "totals")
     return [
+        # The app answers this page for the first business if the person has only one of the two income types.
         create_page("businessKind", create_field(f"{business}.kind", "choice", is_needed_for_estimate=True)),
         create_page("businessName", create_field(f"{business}.label", "text")),
         create_page(
@@ -78,7 +69,8 @@ def create_general_pages(business: str) -> list[Page]:
 
 def create_total_pages(business: str, vat: str) -> list[Page]:
     has_totals = require_option(f"{business}.recordKeeping", "totals")
-    charges_vat, charges_no_vat = require_option(f"{vat}.status", "regular"), exclude_option(f"{vat}.status", "regular")
+    charges_vat = require_option(f"{vat}.status", "regular")
+    charges_no_vat = exclude_option(f"{vat}.status", "regular")
     return [
         create_page(
             "businessSales", create_income_amount(f"{business}.revenueCents"), when=[has_totals, charges_no_vat]
@@ -180,13 +172,13 @@ def create_topic_pages(business: str) -> list[Page]:
 
 def create_result_pages(business: str) -> list[Page]:
     """The server answers the statement's page. Until recordKeeping is chosen, two plain totals give an estimate."""
-    revenue, expenses = f"{business}.revenueCents", f"{business}.expenseCents"
+    revenue_path, expense_path = f"{business}.revenueCents", f"{business}.expenseCents"
     return [
         create_page(
             "businessStatement",
-            create_income_amount(f"{business}.statement.revenueCents", derived_path=revenue),
-            create_income_amount(f"{business}.statement.expenseCents", derived_path=expenses),
-            create_field(f"{business}.statement.profitCents", "money", derived_path=revenue),
+            create_income_amount(f"{business}.statement.revenueCents", derived_path=revenue_path),
+            create_income_amount(f"{business}.statement.expenseCents", derived_path=expense_path),
+            create_field(f"{business}.statement.profitCents", "money", derived_path=revenue_path),
         ),
         create_page(
             "tradeTaxRate",

@@ -8,17 +8,14 @@ from erstatto.interview.builders import (
     create_page,
     require_selection,
 )
-from erstatto.interview.catalog_model import Entry
+from erstatto.interview.catalog_model import Entry, Page
 from erstatto.interview.sections.businesses import create_business_collection
 from erstatto.interview.sections.vat import create_vat_return_pages, create_vat_status_pages
 
 
-def create_self_employment_entries(person: PersonPaths) -> list[Entry]:
+def create_side_income_pages(person: PersonPaths) -> list[Page]:
     side = f"{person.role}.sideIncome"
     return [
-        *create_vat_status_pages(person),
-        create_business_collection(person),
-        *create_vat_return_pages(person),
         create_page(
             "sideSources",
             create_field(
@@ -45,4 +42,13 @@ def create_self_employment_entries(person: PersonPaths) -> list[Entry]:
             create_amount(f"{side}.volunteerExpenseCents"),
             when=[require_selection(f"{side}.sources", "volunteer")],
         ),
+    ]
+
+
+def create_self_employment_entries(person: PersonPaths) -> list[Entry]:
+    return [
+        *create_vat_status_pages(person),
+        create_business_collection(person),
+        *create_vat_return_pages(person),
+        *create_side_income_pages(person),
     ]

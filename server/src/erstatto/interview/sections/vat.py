@@ -18,18 +18,18 @@ FIRST_SMALL_BUSINESS_FILING_YEAR = 2025
 
 def create_vat_status_pages(person: PersonPaths) -> list[Page]:
     vat = f"{person.role}.vat"
-    has_turnover = [require_business(person), require_option(f"{vat}.status", "smallBusiness", "regular")]
+    is_small_business = [require_business(person), require_option(f"{vat}.status", "smallBusiness")]
     return [
         create_page(
             "vatStatus",
             create_field(f"{vat}.status", "choice", blocking_options=["vatStatusChange"]),
             when=[require_business(person)],
         ),
-        create_page("firstBusinessYear", create_field(f"{vat}.isFirstYear", "boolean"), when=has_turnover),
+        create_page("firstBusinessYear", create_field(f"{vat}.isFirstYear", "boolean"), when=is_small_business),
         create_page(
             "previousTurnover",
             create_field(f"{vat}.previousTurnoverCents", "money"),
-            when=[*has_turnover, require_option(f"{vat}.isFirstYear", False)],
+            when=[*is_small_business, require_option(f"{vat}.isFirstYear", False)],
         ),
     ]
 
@@ -39,6 +39,8 @@ def create_vat_return_pages(person: PersonPaths) -> list[Page]:
     vat, summary = f"{person.role}.vat", f"{person.role}.vatSummary"
     has_business = require_business(person)
     charges_vat = [has_business, require_option(f"{vat}.status", "regular")]
+    # Every amount is above this threshold, so the condition tests only that the answer exists.
+    has_vat_return = require_above(f"{summary}.vatReturn.annualVatCents", -MAX_AMOUNT_CENTS)
     return [
         create_page("vatMethod", create_field(f"{vat}.method", "choice"), when=charges_vat),
         create_page(
@@ -89,10 +91,6 @@ def create_vat_return_pages(person: PersonPaths) -> list[Page]:
         create_page(
             "ownVatReturn",
             create_field(f"{vat}.sendsOwnReturn", "boolean", last_year=FIRST_SMALL_BUSINESS_FILING_YEAR - 1),
-            when=[
-                has_business,
-                require_option(f"{vat}.status", "smallBusiness"),
-                require_above(f"{summary}.vatReturn.annualVatCents", -MAX_AMOUNT_CENTS),
-            ],
+            when=[has_business, require_option(f"{vat}.status", "smallBusiness"), has_vat_return],
         ),
     ]

@@ -57,6 +57,8 @@ VatStatusReason = Literal[
     "exemptSalesOnly",
     "previousTurnoverAboveLimit",
     "turnoverAboveLimit",
+    "regularTaxation",
+    # No longer derived. Stored summaries of owners who charge VAT have this or one of the two limit reasons.
     "waived",
 ]
 
