@@ -144,7 +144,7 @@ describeVariants((captureScreen) => {
     await app.signIn(email, password);
     await page.goto(getCasePath(id));
     await app.selectOption("radio", "case.panels.calculation");
-    await app.scrollTo(app.t("business.statement.totalRevenue"), "center");
+    await app.scrollTo(app.t("business.categories.sales.label"), "center");
     await captureScreen(app, "business-advisor");
     await app.scrollTo(app.t("business.statement.share"), "center");
     await captureScreen(app, "business-advisor-end");

@@ -23,6 +23,7 @@ export function CarriedAssetsOffer({ view, entry }: BusinessScreenProps): ReactE
       text={assets.map(([, asset]) => asset.label).join(", ")}
     >
       <TextButton
+        isSmall
         label={t("business.assets.carryOver")}
         onPress={() => sync.saveEdits(view.id, createAssetCopyEdits(entry.path, assets))}
       />

@@ -44,7 +44,7 @@ export function StatementView({ statement, year }: StatementProps & { year: numb
     return t(`business.lineCaptions.${line.key}`, { defaultValue: "" });
   }
 
-  function renderLines(lines: Schemas["StatementLine"][], totalLabel: string, totalCents: number): ReactElement {
+  function renderLines(lines: Schemas["StatementLine"][], totalCents: number): ReactElement {
     return (
       <List isDivided={false}>
         {lines.map((line) => (
@@ -55,7 +55,7 @@ export function StatementView({ statement, year }: StatementProps & { year: numb
             amount={formatAmount(line.amountCents, language)}
           />
         ))}
-        <AmountRow isTotal label={totalLabel} amount={formatAmount(totalCents, language)} />
+        <AmountRow isTotal label={t("business.statement.total")} amount={formatAmount(totalCents, language)} />
       </List>
     );
   }
@@ -64,10 +64,10 @@ export function StatementView({ statement, year }: StatementProps & { year: numb
     <>
       {!!statement.months?.length && <MonthChart months={statement.months} year={year} />}
       <Section title={t("business.statement.revenue")}>
-        {renderLines(statement.revenueLines ?? [], t("business.statement.totalRevenue"), statement.revenueCents ?? 0)}
+        {renderLines(statement.revenueLines ?? [], statement.revenueCents ?? 0)}
       </Section>
       <Section title={t("business.statement.expenses")}>
-        {renderLines(statement.expenseLines ?? [], t("business.statement.totalExpenses"), statement.expenseCents ?? 0)}
+        {renderLines(statement.expenseLines ?? [], statement.expenseCents ?? 0)}
       </Section>
     </>
   );

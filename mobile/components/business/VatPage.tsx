@@ -21,8 +21,6 @@ export function VatPage(props: PageProps): ReactElement {
       {vatSummary?.vatReturn && findOpenVatQuestion(view, role) && (
         <Callout tone="accent" icon="time-outline" text={t("business.vat.incomplete")} />
       )}
-      {vat && vatSummary && <VatView vat={vat} summary={vatSummary} year={view.year} />}
-      {vatSummary && hasVatToPay(vatSummary) && <Footnote text={t("business.vat.paymentNote")} />}
       {vatSummary?.blockReason && (
         <Button
           variant="secondary"
@@ -30,6 +28,8 @@ export function VatPage(props: PageProps): ReactElement {
           onPress={() => navigation.openStep(listVatQuestions(view, role)[0].key)}
         />
       )}
+      {vat && vatSummary && <VatView vat={vat} summary={vatSummary} year={view.year} />}
+      {vatSummary && hasVatToPay(vatSummary) && <Footnote text={t("business.vat.paymentNote")} />}
     </QuestionLayout>
   );
 }

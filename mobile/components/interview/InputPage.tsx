@@ -63,8 +63,8 @@ export function InputPage(props: PageProps): ReactElement {
   }
 
   const hint = <DraftHint form={form} step={step} year={view.year} />;
-  // This hint says how to type the amounts, whereas the others respond to them.
-  const isHintFirst = step.entry.id === "businessExpenses";
+  // These hints say how to type the amounts, whereas the others respond to them.
+  const isHintFirst = step.entry.id === "businessExpenses" || step.entry.id === "vatAdvancePayments";
   return (
     <QuestionLayout
       {...props}

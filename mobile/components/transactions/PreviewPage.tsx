@@ -18,10 +18,10 @@ import { PreviewSummary } from "./PreviewSummary";
 
 type ListedRow = Schemas["PreviewRow"] & { id: string; rowIndex?: number | null };
 
-// What needs a decision comes first, and what can run to thousands of rows last.
-const REASON_ORDER: SkippedRow["reason"][] = [
-  "similar",
-  "aroundNewYear",
+// The user can tick these rows, so they come before the samples.
+const SELECTABLE_REASONS: SkippedRow["reason"][] = ["similar", "aroundNewYear"];
+// The reasons that can have thousands of rows come last.
+const OTHER_REASONS: SkippedRow["reason"][] = [
   "otherCurrency",
   "noDate",
   "noAmount",
@@ -39,7 +39,8 @@ function listSections(
   t: TFunction,
 ): ListSection<ListedRow>[] {
   const addIds = (rows: Schemas["PreviewRow"][]): ListedRow[] => rows.map((row, index) => ({ ...row, id: `${index}` }));
-  const skippedSections = REASON_ORDER.map((reason) => {
+
+  function createSkippedSection(reason: SkippedRow["reason"]): ListSection<ListedRow> {
     const data = addIds(skippedRows.filter((row) => row.reason === reason));
     return {
       key: reason,
@@ -48,8 +49,13 @@ function listSections(
       detail: t("transactions.preview.rowCount", { count: data.length }),
       data,
     };
-  });
-  return [{ key: "samples", title: t("transactions.preview.samples"), data: addIds(sampleRows) }, ...skippedSections];
+  }
+
+  return [
+    ...SELECTABLE_REASONS.map(createSkippedSection),
+    { key: "samples", title: t("transactions.preview.samples"), data: addIds(sampleRows) },
+    ...OTHER_REASONS.map(createSkippedSection),
+  ];
 }
 
 interface PreviewPageProps {

@@ -18,6 +18,7 @@ export function PreviewSummary({ preview, fileName, includedRows }: PreviewSumma
   const { layoutName, transactionCount, sumCents, firstBookingDate, lastBookingDate, newFeeCount } = preview;
   const count = preview.newCount + includedRows.length;
   const skippedCount = preview.skippedRows.length - includedRows.length;
+  const selectableCount = preview.skippedRows.filter(({ rowIndex }) => rowIndex !== null).length - includedRows.length;
   const includedAmounts = includedRows.map(({ amountCents }) => amountCents ?? 0);
   const creditCents = includedAmounts.reduce((sum, cents) => sum + Math.max(cents, 0), preview.newCreditCents);
   const debitCents = includedAmounts.reduce((sum, cents) => sum + Math.min(cents, 0), preview.newDebitCents);
@@ -56,7 +57,11 @@ export function PreviewSummary({ preview, fileName, includedRows }: PreviewSumma
           {skippedCount > 0 && (
             <AmountRow
               label={t("transactions.preview.skippedLabel")}
-              caption={t("transactions.preview.skippedCaption")}
+              caption={
+                selectableCount > 0
+                  ? t("transactions.preview.selectableCaption", { count: selectableCount })
+                  : t("transactions.preview.skippedCaption")
+              }
               amount={t("transactions.preview.rowCount", { count: skippedCount })}
             />
           )}

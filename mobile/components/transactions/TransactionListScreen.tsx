@@ -70,6 +70,8 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
   const isFiltered = !isWholeList || search !== "" || selection !== FILTER_PRESETS.all;
   const chargesVat = isOwnerChargingVat(view, entry);
   const hasRows = !!counts?.totalCount;
+  // On a small phone, the summary would push an error message off the screen.
+  const hasSummary = isWholeList && hasRows && !(errorCode && !items);
   const openNewTransaction = (): void => router.push(getTransactionPath(ids, NEW_TRANSACTION_ID));
 
   function retry(): void {
@@ -117,7 +119,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
           <TextButton isSmall label={t("common.retry")} onPress={retry} />
         </Callout>
       )}
-      {isWholeList && hasRows && <ListSummary business={entry.business} counts={counts} isEditable={isEditable} />}
+      {hasSummary && <ListSummary business={entry.business} counts={counts} isEditable={isEditable} />}
       {hasRows && (
         <ListFilters
           search={searchText}
@@ -149,7 +151,7 @@ export function TransactionListScreen({ view, entry }: BusinessScreenProps): Rea
           <TransactionRow transaction={transaction} ids={ids} year={view.year} chargesVat={chargesVat} />
         )}
       />
-      {isWholeList && isEditable && !!counts?.unsortedCount && (
+      {hasSummary && isEditable && counts.unsortedCount > 0 && (
         <ScreenFooter>
           <Button
             label={t("transactions.sort.open", { count: counts.unsortedCount })}
