@@ -16,7 +16,7 @@ export function LossOutlook({ view }: ReturnScreenProps): ReactElement | null {
   if (!lossCents || isLocked(view.serverCopy)) return null;
 
   const uses = listLossUses(view, views);
-  const isWasted = uses.some(({ savingCents }) => savingCents <= 0);
+  const hasUseWithoutSaving = uses.some(({ savingCents }) => savingCents <= 0);
   const isWaived = !!view.answers.household?.waivesLossCarryBack;
   const toggleWaiver = (): void =>
     sync.saveEdits(view.id, [{ type: "set", path: "household.waivesLossCarryBack", value: !isWaived }]);
@@ -24,14 +24,14 @@ export function LossOutlook({ view }: ReturnScreenProps): ReactElement | null {
   const waiveLabel = t(gainCents > 0 ? "loss.waiveWithGain" : "loss.waiveCarryBack", { gainCents });
   return (
     <Callout
-      tone={isWasted ? "accent" : "info"}
-      icon={isWasted ? "alert-circle-outline" : "arrow-redo-outline"}
-      title={t(isWasted ? "loss.wastedTitle" : "loss.title", { lossCents })}
+      tone={hasUseWithoutSaving ? "accent" : "info"}
+      icon={hasUseWithoutSaving ? "alert-circle-outline" : "arrow-redo-outline"}
+      title={t(hasUseWithoutSaving ? "loss.noSavingTitle" : "loss.title", { lossCents })}
       text={`${t(isWaived ? "loss.forwardText" : "loss.backText")} ${t("loss.otherYears")}`}
     >
       {uses.map((use) => (
         <Text key={use.year} variant="captionStrong">
-          {t(use.savingCents > 0 ? "loss.saving" : "loss.wasted", { ...use })}
+          {t(use.savingCents > 0 ? "loss.saving" : "loss.noSaving", { ...use })}
         </Text>
       ))}
       <TextButton

@@ -61,7 +61,7 @@ export function FilingDetails({ view }: ReturnScreenProps): ReactElement {
         value={
           taxOffice?.taxNumber
             ? formatTaxNumber(taxOffice.taxNumber, household?.federalState)
-            : (taxOffice?.officeNumber ?? "")
+            : t("offices.number", { number: taxOffice?.officeNumber })
         }
         onPress={() => correctStep(taxOffice?.taxNumber ? "taxNumber" : "officeNumber")}
       />

@@ -83,6 +83,7 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
       <LossMismatchNotice view={view} />
       <LossOutlook view={view} />
       <FilerNotes view={view} notes={unplacedNotes} />
+      {openSteps.length === 0 && <Suggestions view={view} />}
       {notes.length > unplacedNotes.length && (
         <Callout
           tone="accent"
@@ -98,7 +99,6 @@ export function ReviewScreen({ view }: ReturnScreenProps): ReactElement {
         }
       />
       <OwnNumberOffer view={view} />
-      <Suggestions view={view} />
     </Screen>
   );
 }

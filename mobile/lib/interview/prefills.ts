@@ -6,6 +6,7 @@ import type { Field } from "./types";
 
 /** By the path of a field, the paths to copy from, best first. In them, `*` stands for any item. */
 const SOURCE_PATHS: Partial<Record<string, string[]>> = {
+  "spouse.lastName": ["taxpayer.lastName"],
   "children.*.lastName": ["children.*.lastName", "taxpayer.lastName"],
   "children.*.benefitsOffice": ["children.*.benefitsOffice"],
   "children.*.otherParentName": ["children.*.otherParentName"],

@@ -106,6 +106,7 @@ export function formatAnswer(step: Step, field: Field, value: unknown, language:
       return (value as string[]).map((option) => getOptionLabel(step, option, t)).join(", ") || t("interview.none");
     default: {
       if (field.path.endsWith("Month")) return formatMonth(value as number, language, "long");
+      if (field.path === "taxOffice.officeNumber") return t("offices.number", { number: value });
       const text = formatFieldInput(value, field, language);
       return field.unit ? `${text} ${t(`interview.units.${field.unit}`, { count: value as number })}` : text;
     }

@@ -87,6 +87,10 @@ it("does not take the wedding day for the day of widowhood", () => {
   expect(applyEdits(FAMILY, edits).answers.household?.maritalStatusDate).toBeUndefined();
 });
 
+it("asks for a property's depreciation before the costs that the estimate waits for", () => {
+  expect(findNextKey(INVESTOR, "building.item1")).toBe("rentalCosts.item1");
+});
+
 it("retracts an income type when its last item is removed", () => {
   const edits = createRemovalEdits(findStep(INVESTOR, "rentals"), "item1", INVESTOR, 2026);
   expect(applyEdits(INVESTOR, edits).answers.incomeTypes).not.toContain("rental");

@@ -48,6 +48,11 @@ it("prefills the first child's last name with the filer's", async () => {
   expect(await screen.findByLabelText("Last name")).toHaveDisplayValue("Mustermann");
 });
 
+it("prefills the spouse's last name with the filer's", async () => {
+  await continueReturn(deleteAnswer(FAMILY, "spouse.lastName"));
+  expect(await screen.findByLabelText("Last name")).toHaveDisplayValue("Mustermann");
+});
+
 describe("a period of months", () => {
   const answers = changeAnswers(FAMILY, {
     "children.item1.birthDate": "2005-03-10",

@@ -35,12 +35,6 @@ def create_rental_pages(rental: str) -> list[Page]:
         create_page("rent", create_income_amount(f"{rental}.rentCents"), create_amount(f"{rental}.serviceChargeCents")),
         create_page("marketRent", create_income_amount(f"{rental}.marketRentCents"), when=is_below_market),
         create_page("surplusForecast", create_field(f"{rental}.expectsSurplus", "boolean"), when=is_below_market),
-        create_page(
-            "rentalCosts",
-            create_amount(f"{rental}.interestCents"),
-            create_amount(f"{rental}.repairCents"),
-            create_amount(f"{rental}.expenseCents", is_needed_for_estimate=True),
-        ),
         create_page("depreciationMethod", create_field(method, "choice")),
         create_page(
             "building",
@@ -53,6 +47,13 @@ def create_rental_pages(rental: str) -> list[Page]:
             "knownDepreciation",
             create_field(f"{rental}.depreciationCents", "money"),
             when=[require_option(method, "known")],
+        ),
+        # The estimate waits for this page, so it comes last: a figure without the depreciation would mislead.
+        create_page(
+            "rentalCosts",
+            create_amount(f"{rental}.interestCents"),
+            create_amount(f"{rental}.repairCents"),
+            create_amount(f"{rental}.expenseCents", is_needed_for_estimate=True),
         ),
     ]
 
