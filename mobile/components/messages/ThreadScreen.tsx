@@ -39,8 +39,8 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
   const isOnline = useConnection((state) => state.isOnline);
   const { threadId, subject, onRemoveSubject, notePath, describeAnswer } = props;
   const { items, isLoaded, hasOlderMessages, refresh } = openThread;
-  const isGone = refresh.errorCode === "notFound";
-  const thread = isGone ? undefined : openThread.thread;
+  const isNotFound = refresh.errorCode === "notFound";
+  const thread = isNotFound ? undefined : openThread.thread;
   // A filer can write to support before anything has been loaded.
   const isOwnSupportThread = threadId === user.id;
 
@@ -50,7 +50,7 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
   }
 
   function renderEmptyState(): ReactElement {
-    if (isGone)
+    if (isNotFound)
       return (
         <EmptyState illustration="alert" title={t("messages.gone.title")} text={t("messages.gone.text")}>
           <Button variant="secondary" label={t("common.back")} onPress={router.back} />
@@ -70,7 +70,7 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
   }
 
   function renderBottomBar(): ReactNode {
-    if (isGone)
+    if (isNotFound)
       return items.length > 0 && <Callout tone="error" icon="lock-closed-outline" text={t("messages.gone.text")} />;
     if (thread?.isWritable === false)
       return <Callout tone="info" icon="lock-closed-outline" text={t("messages.readOnly")} />;
@@ -81,7 +81,7 @@ export function ThreadScreen({ openThread, action, links, ...props }: ThreadScre
   return (
     <ScreenFrame title={renderTitle()} onBack={router.back} trailing={thread && action}>
       {thread && links}
-      {isOnline && !isGone && !!refresh.errorCode && items.length > 0 && (
+      {isOnline && !isNotFound && !!refresh.errorCode && items.length > 0 && (
         <StaleDataNotice text={t("messages.stale")} onRetry={refresh.retry} />
       )}
       <ChatFrame bottomBar={renderBottomBar()}>

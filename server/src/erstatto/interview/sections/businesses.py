@@ -15,20 +15,11 @@ from erstatto.interview.builders import (
     require_selection,
 )
 from erstatto.interview.catalog_model import Collection, Condition, Field, Page
+from erstatto.interview.sections.work_expenses import UNCAPPED_DISTANCE_KM
 from erstatto.tax import statutory_values as law
-from erstatto.tax.answers.business import SalesTotals, TotalCategory
+from erstatto.tax.answers.business import SalesTotals, TotalCategory, UnsupportedBusinessTopic
 from erstatto.tax.year_table import YEAR_TABLE
 
-BLOCKING_TOPICS = [
-    "businessCar",
-    "crossBorderGoods",
-    "privateUseOfGoods",
-    "specialDepreciation",
-    "specialVatScheme",
-    "businessClosed",
-]
-# Up to this distance, 366 days stay below the maximum that applies without a car.
-UNCAPPED_COMMUTE_KM = 32
 # Sales up to this amount are within every small-business limit of every year.
 LOWEST_TURNOVER_LIMIT_CENTS = min(
     parameters.small_business_rule.previous_limit_cents for parameters in YEAR_TABLE.values()
@@ -60,7 +51,7 @@ def create_general_pages(business: str) -> list[Page]:
             create_field(
                 f"{business}.topics",
                 "multiChoice",
-                blocking_options=BLOCKING_TOPICS,
+                blocking_options=list(get_args(UnsupportedBusinessTopic)),
                 option_conditions={"servicesFromAbroad": has_totals, "otherRevenue": has_totals},
             ),
         ),
@@ -159,7 +150,7 @@ def create_topic_pages(business: str) -> list[Page]:
         create_page(
             "premisesCommuteByCar",
             create_field(f"{business}.commutesByCar", "boolean"),
-            when=[require_above(f"{business}.commuteDistanceKm", UNCAPPED_COMMUTE_KM)],
+            when=[require_above(f"{business}.commuteDistanceKm", UNCAPPED_DISTANCE_KM)],
         ),
         create_topic_page(
             "businessAccount",

@@ -9,6 +9,9 @@ from erstatto.tax.answers.statements import IncomeSurplusStatement
 from erstatto.tax.answers.value_types import Cents, DayCount, DistanceKm, Items, Options, TaxNumber, Text
 from erstatto.tax.camel_model import CamelModel
 
+UnsupportedBusinessTopic = Literal[
+    "businessCar", "crossBorderGoods", "privateUseOfGoods", "specialDepreciation", "specialVatScheme", "businessClosed"
+]
 BusinessTopic = Literal[
     "homeOffice",
     "privateCar",
@@ -17,12 +20,7 @@ BusinessTopic = Literal[
     "servicesFromAbroad",
     "otherRevenue",
     "businessAccount",
-    "businessCar",
-    "crossBorderGoods",
-    "privateUseOfGoods",
-    "specialDepreciation",
-    "specialVatScheme",
-    "businessClosed",
+    UnsupportedBusinessTopic,
 ]
 TotalCategory = Literal[
     "goods",
