@@ -36,6 +36,7 @@ export const OPTION_ICONS: Partial<Record<string, Partial<Record<string, IconNam
     miniJob: "cafe-outline",
     children: "happy-outline",
     movedAcrossBorder: "airplane-outline",
+    spouseAbroad: "earth-outline",
   },
   borderMove: { arrived: "log-in-outline", left: "log-out-outline" },
   parentage: { both: "people-outline", taxpayer: "person-outline", spouse: "heart-outline" },

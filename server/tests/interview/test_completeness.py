@@ -46,6 +46,10 @@ def test_empty_collection_is_answered():
         (create_document(STATEMENT | {"furtherLines": ["pensionPayments"]}), "pensionPayments"),
         (create_document(STATEMENT, {"maritalStatus": "married", "spouseIncomeTypes": ["pension"]}), "pension"),
         (
+            create_document(STATEMENT, {"maritalStatus": "married", "spouseCircumstances": ["spouseAbroad"]}),
+            "spouseAbroad",
+        ),
+        (
             create_document(STATEMENT, businesses={"a": {"accounting": "doubleEntry"}}) | {"incomeTypes": ["trade"]},
             "doubleEntry",
         ),

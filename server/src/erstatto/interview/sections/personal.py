@@ -22,11 +22,16 @@ MARITAL_STATUS_DATE = "household.maritalStatusDate"
 HAS_MOVED = require_selection(TAXPAYER.circumstances, "movedAcrossBorder")
 
 
-def create_circumstances_page(person: PersonPaths) -> Page:
+def create_circumstances_page(person: PersonPaths, *blocking_options: str) -> Page:
     has_job = require_selection(person.income_types, "employment")
     return create_page(
         "circumstances",
-        create_field(person.circumstances, "multiChoice", option_conditions={"furtherEmployers": has_job}),
+        create_field(
+            person.circumstances,
+            "multiChoice",
+            option_conditions={"furtherEmployers": has_job},
+            blocking_options=list(blocking_options),
+        ),
     )
 
 
@@ -37,7 +42,8 @@ SPOUSE_ENTRIES: list[Entry] = [
         "incomeTypes",
         create_field(SPOUSE.income_types, "multiChoice", blocking_options=list(get_args(UnsupportedIncomeType))),
     ),
-    create_circumstances_page(SPOUSE),
+    # § 26 (1) EStG: a spouse without a residence in Germany is not assessed jointly, except on request (§ 1a).
+    create_circumstances_page(SPOUSE, "spouseAbroad"),
 ]
 
 PERSONAL_ENTRIES: list[Entry] = [

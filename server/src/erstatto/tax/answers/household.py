@@ -51,7 +51,7 @@ class Household(CamelModel):
     circumstances: Options[Circumstance] | None = None
     topics: Options[Topic] | None = None
     spouse_income_types: Options[Literal[IncomeType, UnsupportedIncomeType]] | None = None
-    spouse_circumstances: Options[PersonCircumstance] | None = None
+    spouse_circumstances: Options[Literal[PersonCircumstance, "spouseAbroad"]] | None = None
     spouse_topics: Options[PersonTopic] | None = None
     is_single_parent: StrictBool | None = None
     single_parent_start_month: Month | None = None
