@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AccountDataFallback } from "@/components/app/AccountDataFallback";
 import { UpdateNotice } from "@/components/app/UpdateNotice";
 import { DeletionNotice } from "@/components/dataRights/DeletionNotice";
+import { PlanNotice } from "@/components/returns/ReturnNotices";
 import { Button, EmptyState, List, Logo, Screen, Section } from "@/components/ui";
 import { useAccountState, useReturnViews } from "@/lib/hooks/useAccount";
 import { useSchedules } from "@/lib/hooks/useDeadlines";
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
     <Screen title={<Logo />} hero={<HomeHero view={featuredView} />}>
       <DeletionNotice />
       <UpdateNotice />
+      <PlanNotice view={featuredView} />
       <DeadlineCard schedules={schedules} />
       <Section title={t("home.returns")}>
         <List>

@@ -86,7 +86,8 @@ function createHealthTypeHint(person: Person): Hint | null {
     : createPayrollHealthHint(person);
 }
 
-function createPremiumHint(person: Person): Hint {
+function createPremiumHint(person: Person): Hint | null {
+  if (!person.employments) return null;
   const subsidyLines = ["statutoryHealthSubsidyCents", "privateHealthSubsidyCents", "careSubsidyCents"] as const;
   const amountCents = sumWageStatementLines(person, ...subsidyLines);
   const textKey = amountCents > 0 ? "subsidyKnown" : "subsidyUnknown";

@@ -41,6 +41,13 @@ it("shows the advisor's comment in Review", async () => {
   expect(screen.getByText(COMMENT)).toBeVisible();
 });
 
+it("tells the filer on Home that the advisor has declined", async () => {
+  const { filer, advisor, taxReturn } = await createCase();
+  await advisor.declineReturn(taxReturn, "No capacity");
+  await renderApp(server, { filer });
+  expect(await screen.findByText("Your advisor has declined the Premium order")).toBeVisible();
+});
+
 it("shows the advisor's comment in Messages", async () => {
   await renderCommentedReturn();
   await selectOption("tab", /^Messages/);
