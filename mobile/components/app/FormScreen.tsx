@@ -1,17 +1,19 @@
 import { useRouter } from "expo-router";
 import { useRef, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { Screen } from "@/components/ui";
 import type { Action } from "@/lib/hooks/useAction";
 
 import { DiscardGuard } from "./DiscardGuard";
+import { describeInvalidForm, type FormValidity } from "./formFields";
 
 interface FormScreenProps {
   title: string;
   submitLabel: string;
   action: Pick<Action<[]>, "isRunning" | "errorMessage">;
-  form: { dirty: boolean; submitForm: () => unknown };
+  form: FormValidity & { dirty: boolean; submitForm: () => unknown };
   exit: FormExit;
   children: ReactNode;
 }
@@ -38,12 +40,14 @@ export function useFormExit(leave?: () => void): FormExit {
 
 /** A form that is sent to the server. Leaving it with typed text asks first. */
 export function FormScreen({ title, submitLabel, action, form, exit, children }: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
+  const errorMessage = describeInvalidForm(form, t) ?? action.errorMessage;
   return (
     <Screen
       title={title}
       onBack={router.back}
-      footer={<OnlineButton label={submitLabel} action={action} onPress={form.submitForm} />}
+      footer={<OnlineButton label={submitLabel} action={{ ...action, errorMessage }} onPress={form.submitForm} />}
     >
       {children}
       <DiscardGuard hasChanges={form.dirty} isSavedRef={exit.isSavedRef} textKey="form" />

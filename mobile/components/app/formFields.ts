@@ -1,10 +1,13 @@
 import type { FormikProps } from "formik";
+import type { TFunction } from "i18next";
 
 interface BoundField {
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
 }
+
+export type FormValidity = Pick<FormikProps<unknown>, "isValid" | "submitCount">;
 
 export const PROSE_INPUT_PROPS = { multiline: true, autoCorrect: true, autoCapitalize: "sentences" } as const;
 
@@ -18,4 +21,9 @@ export function bindField<Values>(formik: FormikProps<Values>, name: keyof Value
     error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
     onChangeText: (text) => void formik.setFieldValue(name, text),
   };
+}
+
+/** The message for a form's footer, because the invalid input can be scrolled out of view. */
+export function describeInvalidForm({ isValid, submitCount }: FormValidity, t: TFunction): string | undefined {
+  return submitCount > 0 && !isValid ? t("form.invalid") : undefined;
 }

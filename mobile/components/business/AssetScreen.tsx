@@ -3,6 +3,7 @@ import { useFormik } from "formik";
 import { useRef, useState, type ReactElement } from "react";
 
 import { DiscardGuard } from "@/components/app/DiscardGuard";
+import { describeInvalidForm } from "@/components/app/formFields";
 import { Button, ConfirmationSheet, ErrorCallout, IconButton, Screen } from "@/components/ui";
 import { createAssetInputs, parseAssetInputs, type AssetInputs, type AssetTexts } from "@/lib/business/assetForm";
 import { getBusinessPath, NEW_ASSET_ID } from "@/lib/business/routes";
@@ -54,7 +55,7 @@ export function AssetScreen({ view, entry }: BusinessScreenProps): ReactElement 
   );
   const footer = (
     <>
-      <ErrorCallout message={formik.submitCount > 0 && !formik.isValid ? t("business.asset.invalid") : undefined} />
+      <ErrorCallout message={describeInvalidForm(formik, t)} />
       <Button label={t("business.asset.save")} onPress={formik.submitForm} />
     </>
   );

@@ -2,7 +2,7 @@ import { Redirect, useRouter } from "expo-router";
 import { useFormik } from "formik";
 import { useCallback, type ReactElement } from "react";
 
-import { bindField } from "@/components/app/formFields";
+import { bindField, describeInvalidForm } from "@/components/app/formFields";
 import { RequestFallback } from "@/components/app/RequestFallback";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
@@ -47,7 +47,7 @@ function LetterForm({ view, subject, initialDraft }: LetterProps & { initialDraf
     },
   });
   const storeDraft = useDraftStorage(subject, formik.values);
-  const errorMessage = formik.submitCount > 0 && !formik.isValid ? t("notice.fixFields") : undefined;
+  const errorMessage = describeInvalidForm(formik, t);
   const enclosures = <EnclosureFields view={view} formik={formik} documents={documents} />;
 
   return (

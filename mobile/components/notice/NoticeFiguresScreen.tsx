@@ -95,12 +95,11 @@ function FiguresForm({ view, notice }: NoticeProps): ReactElement {
       dropValidFields(Object.fromEntries(comparison.lines.map((line) => validateLine(inputs, line)))),
     onSubmit: (inputs) => saving.run(inputs),
   });
-  const hasErrors = formik.submitCount > 0 && !formik.isValid;
   return (
     <FormScreen
       title={t("notice.header", { year: view.year })}
       submitLabel={t("notice.figures.save")}
-      action={{ ...saving, errorMessage: hasErrors ? t("notice.fixFields") : saving.errorMessage }}
+      action={saving}
       form={formik}
       exit={exit}
     >

@@ -85,7 +85,7 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
 
   // On a small phone, the invalid input can be out of view.
   const [invalidName] = Object.keys(formik.errors).filter((name) => formik.submitCount > 0 && name in formik.touched);
-  const formError = t(invalidName === "isMandateAccepted" ? "payment.mandateMissing" : "notice.fixFields");
+  const formError = t(invalidName === "isMandateAccepted" ? "payment.mandateMissing" : "form.invalid");
   const footer = (
     <OnlineButton
       label={t("payment.order")}

@@ -79,7 +79,7 @@ function CodeStep({ request, onRestart }: { request: ChangeRequest; onRestart: (
       title={t("emailChange.header")}
       submitLabel={t("emailChange.confirm")}
       action={change}
-      form={{ dirty: true, submitForm: formik.submitForm }}
+      form={{ ...formik, dirty: true }}
       exit={exit}
     >
       <Heading title={t("code.title")} text={t("emailChange.codeText", textValues)} />

@@ -3,6 +3,7 @@ import { useFormik } from "formik";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 
 import { DiscardGuard } from "@/components/app/DiscardGuard";
+import { describeInvalidForm } from "@/components/app/formFields";
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
 import { OnlineButton } from "@/components/returns/OnlineButton";
 import { ConfirmationSheet, IconButton, Screen, Section } from "@/components/ui";
@@ -59,7 +60,6 @@ export function TransactionForm({ view, entry, transaction, hero }: TransactionF
     ({ pendingDraft, documentsById }) =>
       pendingDraft !== null || documentsById[values.receiptId ?? ""]?.uploadState === "local",
   );
-  const inputError = formik.submitCount > 0 && !formik.isValid ? t("transactions.form.invalid") : undefined;
 
   const paymentInputs = <PaymentInputs formik={formik} />;
   const footer = (
@@ -68,7 +68,7 @@ export function TransactionForm({ view, entry, transaction, hero }: TransactionF
       isDisabled={isUploading}
       action={{
         isRunning: save.isRunning || removal.isRunning,
-        errorMessage: inputError ?? save.errorMessage ?? removal.errorMessage,
+        errorMessage: describeInvalidForm(formik, t) ?? save.errorMessage ?? removal.errorMessage,
       }}
       onPress={formik.submitForm}
     />

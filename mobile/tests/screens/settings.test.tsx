@@ -27,6 +27,13 @@ it("replaces the IBAN of the selected return only", async () => {
   expect(ibans).toEqual(["DE02120300000000202051", createSampleAnswers().bankAccount?.iban]);
 });
 
+it("points to an invalid input from the form's footer", async () => {
+  await openSettings(await server.createFiler());
+  await pressButton("Change password");
+  await pressButton("Save new password");
+  expect(await screen.findByText("Please check the marked fields.")).toBeVisible();
+});
+
 it("names a wrong current password without signing out", async () => {
   await openSettings(await server.createFiler());
   await pressButton("Change password");
