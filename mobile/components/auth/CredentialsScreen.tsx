@@ -1,9 +1,12 @@
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { describeInvalidForm } from "@/components/app/formFields";
 import { Button, Column, ErrorCallout, Logo, Screen, Text, TextButton } from "@/components/ui";
 import type { CredentialsForm } from "@/lib/hooks/useCredentialsForm";
+import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
 
 import { LanguageSwitch } from "./LanguageSwitch";
 
@@ -26,7 +29,10 @@ export function CredentialsScreen({
   form,
   children,
 }: CredentialsScreenProps): ReactElement {
+  const { t } = useTranslation();
   const router = useRouter();
+  // At regular text sizes both inputs are in view, and the message would cover their errors.
+  const invalidFormMessage = useHasLargeText() ? describeInvalidForm(form.formik, t) : undefined;
   const params = { email: form.formik.values.email.trim() };
 
   function submitForm(): void {
@@ -50,7 +56,7 @@ export function CredentialsScreen({
   );
   const footer = (
     <>
-      <ErrorCallout message={form.action.errorMessage} />
+      <ErrorCallout message={invalidFormMessage ?? form.action.errorMessage} />
       <Button label={submitLabel} isLoading={form.action.isRunning} onPress={submitForm} />
     </>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useFormik } from "formik";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { Keyboard, type TextInput } from "react-native";
 
 import { bindField, NEXT_FIELD_PROPS } from "@/components/app/formFields";
 import { Button, Callout, ErrorCallout, Heading, Screen, TextButton } from "@/components/ui";
@@ -30,10 +30,17 @@ interface StepScreenProps {
 /** Not FormScreen, whose button waits for a connection that nothing detects while the user is signed out. */
 function StepScreen({ submitLabel, action, onSubmit, onBack, children }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
+
+  function submitStep(): void {
+    // The keyboard would cover an input's error.
+    Keyboard.dismiss();
+    onSubmit();
+  }
+
   const footer = (
     <>
       <ErrorCallout message={action.errorMessage} />
-      <Button label={submitLabel} isLoading={action.isRunning} onPress={onSubmit} />
+      <Button label={submitLabel} isLoading={action.isRunning} onPress={submitStep} />
     </>
   );
   return (

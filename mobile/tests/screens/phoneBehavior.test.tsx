@@ -1,7 +1,7 @@
 // What the browser preview cannot show: Android's back button, iOS's modals, screen readers and system settings.
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { AccessibilityInfo, AppState, BackHandler, Keyboard, Platform } from "react-native";
+import { AccessibilityInfo, AppState, BackHandler, Dimensions, Keyboard, Platform } from "react-native";
 
 import { pressButton, renderApp, selectOption, typeText } from "../support/app";
 import { createDevice } from "../support/device";
@@ -79,6 +79,25 @@ it("returns from the code step of a password reset on the hardware back button",
   act(() => void addListener.mock.lastCall![1]({} as never));
 
   expect(screen.getByRole("button", { name: /have a code/ })).toBeVisible();
+});
+
+it("closes the keyboard when a password reset is submitted", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  await renderApp(server, { initialUrl: "/password-reset" });
+  await pressButton("Send code");
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
+
+describe("large text", () => {
+  const defaultWindow = Dimensions.get("window");
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, width: 390, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  it("makes the footer of sign-up point to an invalid input", async () => {
+    await renderApp(server, { initialUrl: "/sign-up" });
+    await pressButton("Create account");
+    expect(await screen.findByText("Please check the marked fields.")).toBeVisible();
+  });
 });
 
 describe("a payment with invalid inputs", () => {
