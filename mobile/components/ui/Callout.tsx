@@ -24,7 +24,7 @@ export function Callout({ tone, icon, title, text, children }: CalloutProps): Re
   return (
     <View role={tone === "error" ? "alert" : undefined} style={[styles.callout, colors]}>
       {icon && <Icon name={icon} color={color} />}
-      <Column isFlexible gap="xs">
+      <Column isFlexible gap="xs" justify="center">
         {!!title && <Text variant="strong">{title}</Text>}
         {!!text && (
           <Text variant="caption" color={title ? "textSecondary" : "text"}>

@@ -18,7 +18,8 @@ export function ToastArea(): ReactElement {
       // Inverse colours, or the toast would look like one of the cards that it covers.
       theme={useTheme().dark ? "light" : "dark"}
       toastOptions={{
-        style: { borderRadius: 0, backgroundColor: palette.text },
+        // The border separates the dark toast from a hero.
+        style: { borderRadius: 0, backgroundColor: palette.text, borderWidth: 1, borderColor: palette.inputBorder },
         titleStyle: { ...TEXT_STYLES.strong, fontWeight: "normal", color: palette.surface },
         descriptionStyle: { ...TEXT_STYLES.caption, color: palette.divider },
       }}
