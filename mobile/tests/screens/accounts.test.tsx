@@ -76,7 +76,7 @@ it("names a wrong password", async () => {
   await renderApp(server);
   await pressButton("Sign in");
   await signIn("filer@example.org", "wrong password");
-  expect(await screen.findByText("Email or password is not right.")).toBeVisible();
+  expect(await screen.findByText("Email or password is incorrect.")).toBeVisible();
 });
 
 it("sends the edits that were pending at a 401 after the same user signs in again", async () => {

@@ -40,7 +40,7 @@ it("names a wrong current password without signing out", async () => {
   await typeText("Current password", "wrong");
   await typeText("New password (at least 8 characters)", "a new long password");
   await pressButton("Save new password");
-  expect(await screen.findByText("This password is not right.")).toBeVisible();
+  expect(await screen.findByText("This password is incorrect.")).toBeVisible();
 });
 
 it("signs out another device", async () => {
