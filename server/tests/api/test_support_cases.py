@@ -53,6 +53,17 @@ def test_queued_filing_becomes_open_case_after_one_hour(agent, queued_return, cl
     assert list_problems(agent) == expected_problems
 
 
+@pytest.mark.parametrize(("minute_count", "expected_problems"), [(59, []), (61, ["filingDelayed"])])
+def test_delay_of_requeued_filing_counts_from_resolution(
+    agent, unknown_return, switches, clock, minute_count, expected_problems
+):
+    clock.time += timedelta(hours=2)
+    switches.filing_outcome = "unreachable"
+    resolve_filing(agent, unknown_return, state="queued")
+    clock.time += timedelta(minutes=minute_count)
+    assert list_problems(agent) == expected_problems
+
+
 def test_case_names_its_problem(agent, queued_return, clock):
     clock.time += timedelta(minutes=61)
     assert agent.get_case(queued_return)["problem"] == "filingDelayed"

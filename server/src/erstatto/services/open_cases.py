@@ -7,7 +7,7 @@ from sqlalchemy import Select, select
 
 from erstatto.core.database import db
 from erstatto.core.dependencies import get_current_time
-from erstatto.models import Submission, TaxReturn, User
+from erstatto.models import StaffAccess, Submission, TaxReturn, User
 from erstatto.schemas.support_console import OPEN_CASE_LIMIT, OpenCase, ReturnProblem
 from erstatto.services.assignments import IS_WAITING
 
@@ -19,12 +19,19 @@ def create_problem_statements() -> dict[ReturnProblem, Select[UUID, int, str, da
     """The most urgent problem comes first. Each statement selects id, year, email and start time, oldest first."""
     returns = select(TaxReturn.id, TaxReturn.year, User.email).join(User, User.id == TaxReturn.user_id)
     unknown = returns.add_columns(Submission.sent_at).join(Submission).where(Submission.state == "unknown")
+    cutoff_time = get_current_time() - FILING_DELAY_THRESHOLD
+    # A submission that an agent has queued again keeps its created_at.
+    recent_resolutions = select(StaffAccess.id).where(
+        StaffAccess.tax_return_id == TaxReturn.id,
+        StaffAccess.action == "resolveFiling",
+        StaffAccess.occurred_at >= cutoff_time,
+    )
     delayed = (
         returns.add_columns(Submission.created_at)
         .join(Submission)
         # Each retry passes through `sending`.
         .where(Submission.state.in_(("queued", "sending")))
-        .where(Submission.created_at < get_current_time() - FILING_DELAY_THRESHOLD)
+        .where(Submission.created_at < cutoff_time, ~recent_resolutions.exists())
     )
     unassigned = returns.add_columns(TaxReturn.queue_state_since).where(IS_WAITING)
     return {
