@@ -85,6 +85,8 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "messages-unread");
     await openSupportThread(app);
     await app.getButton("Kontoauszug Januar").click();
+    const pageLabel = app.t("documents.viewer.page", { pageNumber: 1, pageCount: 3 });
+    await app.page.getByRole("img", { name: pageLabel }).first().waitFor();
     await captureScreen(app, "thread-attachment");
     await app.pressButton("common.back");
     await sendText(app, TEXTS[app.language].thanks);

@@ -11,6 +11,8 @@ import { expect, test } from "../support/fixtures";
 import { getTab } from "../support/messages";
 import { describeVariants } from "../support/screenshots";
 
+const REASSIGN_REASONS = { en: "Available again", de: "Wieder verfügbar" };
+
 describeVariants((captureScreen) => {
   test("a changed accepted form", async ({ app, page, server }) => {
     const filer = await server.createFiler();
@@ -83,7 +85,7 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "support-case-unassigned");
     await app.pressButton("supportCase.reassign.header");
     await app.page.getByRole("radio", { name: getStaffLogin("advisor").name }).click();
-    await app.getInput("supportCase.reason").fill("Wieder verfügbar");
+    await app.getInput("supportCase.reason").fill(REASSIGN_REASONS[app.language]);
     await captureScreen(app, "support-reassign");
     await app.pressButton("supportCase.reassign.confirm");
     await app.expectText("supportCase.nextActions.awaitApproval.text");
@@ -92,11 +94,14 @@ describeVariants((captureScreen) => {
 
   // The test server's clock cannot be advanced by an hour, and its open cases are shared between tests.
   test("a delayed filing, and no open case", async ({ app, page, server }) => {
-    const { id } = await (await server.createFiler()).createPlannedReturn(600_00);
+    const filer = await server.createFiler();
+    const { id } = await filer.createPlannedReturn(600_00);
+    await payFee(filer, id);
+    const submissions = [{ id, form: "incomeTax", state: "queued" }];
     await page.route(`${server.url}/support/open-cases`, (route) => route.fulfill({ json: [] }));
     await page.route(`${server.url}/support/returns/${id}`, async (route) => {
       const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), problem: "filingDelayed" } });
+      await route.fulfill({ response, json: { ...(await response.json()), problem: "filingDelayed", submissions } });
     });
     await app.signInStaff("agent");
     await getTab(app, "tabs.openCases").click();

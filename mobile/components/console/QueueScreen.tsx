@@ -11,7 +11,6 @@ import {
   CountTiles,
   EmptyState,
   Footnote,
-  Icon,
   PagedList,
   Row,
   RowFrame,
@@ -67,31 +66,32 @@ function QueueRow({ entry, state }: QueueRowProps): ReactElement {
   const waitingDayCount = Math.max(0, dayjs().startOf("day").diff(dayjs(entry.queueStateSince).startOf("day"), "day"));
   return (
     <RowFrame onPress={() => router.push(getCasePath(entry.id))}>
-      <Avatar name={entry.filerName} icon="person-outline" />
-      <Column isFlexible gap="xs">
-        <Column>
-          <Text variant="strong">{entry.filerName}</Text>
-          <Text variant="caption" color="textSecondary">
-            {[
-              entry.year,
-              t(`plans.${entry.planId}.name`),
-              ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })]),
-            ].join(" · ")}
-          </Text>
-          <DueDate entry={entry} />
-          {unreadCount > 0 && (
-            <Text variant="captionStrong" color="accentText">
-              {t("messages.unreadCount", { count: unreadCount })}
+      <Row isFlexible align="flex-start">
+        <Avatar name={entry.filerName} icon="person-outline" />
+        <Column isFlexible gap="xs">
+          <Column>
+            <Text variant="strong">{entry.filerName}</Text>
+            <Text variant="caption" color="textSecondary">
+              {[
+                entry.year,
+                t(`plans.${entry.planId}.name`),
+                ...(state === "filed" ? [] : [t("queue.waiting", { count: waitingDayCount })]),
+              ].join(" · ")}
             </Text>
+            <DueDate entry={entry} />
+            {unreadCount > 0 && (
+              <Text variant="captionStrong" color="accentText">
+                {t("messages.unreadCount", { count: unreadCount })}
+              </Text>
+            )}
+          </Column>
+          {(isLocked(entry) || entry.status === "rejected") && (
+            <Row>
+              <EntryBadge entry={entry} state={state} />
+            </Row>
           )}
         </Column>
-        {(isLocked(entry) || entry.status === "rejected") && (
-          <Row>
-            <EntryBadge entry={entry} state={state} />
-          </Row>
-        )}
-      </Column>
-      <Icon name="chevron-forward" color="textSecondary" />
+      </Row>
     </RowFrame>
   );
 }

@@ -31,6 +31,13 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const time = lastMessage && formatRecentTime(shownAt, language, t);
   const unreadText = unreadCount > 0 && t("messages.unreadCount", { count: unreadCount });
   const localText = localState && t(`messages.localStates.${localState}`);
+  const timeText = (
+    <Text variant={unreadText ? "captionStrong" : "caption"} color={unreadText ? "accentText" : "textSecondary"}>
+      {time}
+    </Text>
+  );
+  // An email address has no space to wrap at, so it gets the whole line.
+  const isTimeBelowTitle = role === "agent" && !!subtitle;
 
   return (
     <RowFrame
@@ -44,17 +51,17 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
             <Column isFlexible>
               <Text variant="strong">{title}</Text>
             </Column>
-            <Text
-              variant={unreadText ? "captionStrong" : "caption"}
-              color={unreadText ? "accentText" : "textSecondary"}
-            >
-              {time}
-            </Text>
+            {!isTimeBelowTitle && timeText}
           </Row>
           {!!subtitle && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
+            <Row gap="sm" align="baseline">
+              <Column isFlexible>
+                <Text variant="caption" color="textSecondary">
+                  {subtitle}
+                </Text>
+              </Column>
+              {isTimeBelowTitle && timeText}
+            </Row>
           )}
           <Row gap="sm" align="flex-start">
             <Column isFlexible>

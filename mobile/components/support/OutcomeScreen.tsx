@@ -57,18 +57,13 @@ export function OutcomeScreen(): ReactElement {
     onSubmit: (values) => resolution.run(values),
   });
   const { state } = formik.values;
-  // The inputs are below the fold, where their errors go unseen.
-  const isIncomplete = formik.submitCount > 0 && !formik.isValid;
   const form = opened.current.submissions.find(({ id }) => id === submissionId)?.form;
 
   return (
     <FormScreen
       title={t("supportCase.outcome.header")}
       submitLabel={t(`supportCase.outcome.${state}.confirm`)}
-      action={{
-        ...resolution,
-        errorMessage: isIncomplete ? t("supportCase.outcome.incomplete") : resolution.errorMessage,
-      }}
+      action={resolution}
       form={formik}
       exit={exit}
     >

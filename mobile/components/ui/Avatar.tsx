@@ -4,7 +4,7 @@ import { Icon, Tile, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 function extractInitials(name: string): string {
-  const words = name.split("@")[0].match(/\p{L}+/gu) ?? [];
+  const words = name.split("@")[0].match(/\p{L}[\p{L}-]*/gu) ?? [];
   const letters = words.map((word) => [...word][0].toUpperCase());
   return letters.length > 1 ? letters[0] + letters.at(-1) : letters.join("");
 }
