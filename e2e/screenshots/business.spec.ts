@@ -2,7 +2,7 @@
 import { getCasePath } from "@/lib/advisor/routes";
 
 import { FREELANCER, TRADER } from "../../dev/testing/households";
-import { getStaffLogin, payFee } from "../../dev/testing/staff";
+import { getStaffLogin, payFee, waitForNextAction } from "../../dev/testing/staff";
 import { changeAnswers } from "../../dev/testing/views";
 import { addTraderTransactions } from "../../dev/testing/workshopYear";
 import { test } from "../support/fixtures";
@@ -163,5 +163,23 @@ describeVariants((captureScreen) => {
     await captureScreen(app, "business-statement-filed");
     await app.pressButton("business.assets.name");
     await captureScreen(app, "business-assets-filed");
+  });
+
+  test("VAT due after filing", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await filer.createReturn(TRADER);
+    await addTraderTransactions(filer, id);
+    await filer.http.put(`/returns/${id}/plan`, { planId: "bizStandard" });
+    await payFee(filer, id);
+    await filer.submitReturn(await filer.getReturn(id));
+    await waitForNextAction(filer, id, ["awaitNotice"]);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/status`);
+    await app.scrollTo(app.t("business.overviewTitle"), "center");
+    await captureScreen(app, "business-vat-due");
+    await app.pressButton("business.vat.result.due", { balanceCents: 2_491_20 });
+    await app.expectText("business.vat.paymentTitle");
+    await captureScreen(app, "business-vat-filed");
   });
 });

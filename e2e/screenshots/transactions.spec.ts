@@ -56,6 +56,7 @@ describeVariants((captureScreen) => {
     await importBankFile(filer, ids, createBankFile(ROWS));
     await page.goto(getImportPath(ids));
     await app.expectText("transactions.undo.history");
+    await app.scrollTo(app.t("transactions.undo.history"), "center");
     await captureScreen(app, "import-history");
     await app.pressButton("transactions.sort.undo");
     await captureScreen(app, "import-undo");

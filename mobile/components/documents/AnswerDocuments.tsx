@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "@/components/interview/QuestionLayout";
 import { Column, List, TextButton } from "@/components/ui";
-import { listStepTargets, type LinkTarget } from "@/lib/documents/links";
+import { canHaveReceipt, listStepTargets, type LinkTarget } from "@/lib/documents/links";
 import { useAccount } from "@/lib/hooks/useAccount";
 import { useDocumentPicker } from "@/lib/hooks/useDocumentPicker";
 import { useDocuments } from "@/lib/hooks/useDocuments";
@@ -65,7 +65,7 @@ export function AnswerDocuments({ view, navigation: { step } }: PageProps): Reac
   const linkedDocuments = documents.filter(({ linkedAnswer }) =>
     targets.some(({ path }) => linkedAnswer !== null && isWithinPath(linkedAnswer, path)),
   );
-  const canAttach = !targets[0].isStatement || (linkedDocuments.length === 0 && !hasScanOffer(step));
+  const canAttach = targets[0].isStatement ? linkedDocuments.length === 0 && !hasScanOffer(step) : canHaveReceipt(step);
   if (!canAttach && linkedDocuments.length === 0) return null;
   return (
     <Column gap="sm">

@@ -43,7 +43,6 @@ function GroupHero({ ids, group }: GroupPageProps): ReactElement {
             name={getCounterpartyName(group, t)}
             cents={group.sumCents}
             caption={[dates, group.latestPurpose].filter(Boolean).join(" · ")}
-            captionLineCount={2}
           />
         </Column>
         <Icon name="chevron-forward" color="accent" size="large" />

@@ -9,11 +9,9 @@ interface PaymentHeroProps {
   name: string;
   cents: number;
   caption: string;
-  /** Unset shows all of caption. */
-  captionLineCount?: number;
 }
 
-export function PaymentHero({ label, name, cents, caption, captionLineCount }: PaymentHeroProps): ReactElement {
+export function PaymentHero({ label, name, cents, caption }: PaymentHeroProps): ReactElement {
   const { language } = useText();
   return (
     <Column gap="xs">
@@ -27,7 +25,7 @@ export function PaymentHero({ label, name, cents, caption, captionLineCount }: P
         {formatSignedMoney(cents, language)}
       </Text>
       {!!caption && (
-        <Text variant="caption" color="onHeaderSecondary" numberOfLines={captionLineCount}>
+        <Text variant="caption" color="onHeaderSecondary">
           {caption}
         </Text>
       )}

@@ -8,6 +8,8 @@ import type { Category, CounterpartyGroup } from "@/lib/api/types";
 import { getGroupPath } from "@/lib/transactions/routes";
 import { isTaxOffice } from "@/lib/transactions/sorting";
 
+import { CATEGORY_ICONS } from "./categoryIcons";
+
 interface TaxOfficeNoticeProps {
   ids: BusinessIds;
   group: CounterpartyGroup;
@@ -26,6 +28,7 @@ export function TaxOfficeNotice({ ids, group, onSelect }: TaxOfficeNoticeProps):
       {count > 1 && (
         <TextButton
           isSmall
+          icon="list-outline"
           label={t("transactions.taxOffice.sortSeparately")}
           onPress={() => router.push(getGroupPath(ids, group))}
         />
@@ -33,6 +36,7 @@ export function TaxOfficeNotice({ ids, group, onSelect }: TaxOfficeNoticeProps):
       {onSelect && (
         <TextButton
           isSmall
+          icon={CATEGORY_ICONS.vatPayment}
           label={t("transactions.taxOffice.vat", { count })}
           onPress={() => onSelect(group.isCredit ? "vatRefund" : "vatPayment")}
         />

@@ -79,8 +79,7 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
             cents={grossCents}
             isMuted={!!sorting && !isBusinessCategory(sorting.category)}
           />
-          {/* A bank's purpose text runs to hundreds of characters. The transaction's own screen has all of it. */}
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary">
             {[formatDate(bookingDate, language, "dayMonth"), purpose].filter(Boolean).join(" · ")}
           </Text>
         </Column>

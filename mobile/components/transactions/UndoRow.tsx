@@ -20,7 +20,7 @@ export function UndoRow({ sorter, showsError }: { sorter: GroupSorting; showsErr
       {!!sorter.lastDescription && (
         <Row gap="sm">
           <Icon name="checkmark-circle" color="success" />
-          <Text variant="caption" isFlexible numberOfLines={2}>
+          <Text variant="caption" isFlexible>
             {sorter.lastDescription}
           </Text>
           <TextButton isSmall label={t("transactions.sort.undo")} onPress={sorter.undoLast} />

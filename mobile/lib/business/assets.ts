@@ -27,10 +27,15 @@ export function getNetPrice({ grossCents, includedVatCents }: Transaction): numb
   return Math.abs(grossCents - includedVatCents);
 }
 
-/** The date of purchase can differ from that of the payment, so only the price identifies an asset's payment. */
+/** Each asset accounts for one payment with its net price. Its date of purchase can differ from that of the payment. */
 export function listUnregisteredPurchases(purchases: Transaction[], business: Business): Transaction[] {
-  const assets = Object.values(business.assets ?? {});
-  return purchases.filter((purchase) => !assets.some(({ netCostCents }) => netCostCents === getNetPrice(purchase)));
+  let unregistered = purchases;
+  for (const { netCostCents, purchaseDate } of Object.values(business.assets ?? {})) {
+    const matches = unregistered.filter((purchase) => getNetPrice(purchase) === netCostCents);
+    const payment = matches.find(({ bookingDate }) => bookingDate === purchaseDate) ?? matches[0];
+    unregistered = unregistered.filter((purchase) => purchase !== payment);
+  }
+  return unregistered;
 }
 
 export function createAssetCopyEdits(businessPath: string, assets: AssetEntry[]): Edit[] {

@@ -13,6 +13,22 @@ export interface LinkTarget {
   isStatement: boolean;
 }
 
+// Their amounts are totals of the filer's own books, which no receipt shows.
+const BOOK_TOTAL_PAGE_IDS = [
+  "previousTurnover",
+  "businessSales",
+  "excludedSales",
+  "taxableSales",
+  "vatAmounts",
+  "businessAccount",
+  "unpaidSales",
+  "unpaidPurchases",
+];
+
+export function canHaveReceipt({ entry }: Step): boolean {
+  return !BOOK_TOTAL_PAGE_IDS.includes(entry.id);
+}
+
 function getItemPath({ parent, itemId }: Step): string | null {
   return parent && itemId ? `${parent.path}.${itemId}` : null;
 }

@@ -10,6 +10,8 @@ import type { Field, SectionId, Step } from "@/lib/interview/types";
 import { formatAnswer, getFieldLabel, getItemName, listStepSubjects } from "./descriptions";
 import type { ReturnView } from "./view";
 
+const VAT_AMOUNT_PAGE_IDS = ["unpaidSales", "unpaidPurchases", "vatAdvancePayments"];
+
 export interface SummaryRow {
   stepKey: string;
   path: string;
@@ -54,12 +56,26 @@ function createAssetRow({ parent, itemId, key }: Step, view: ReturnView, t: TFun
   };
 }
 
+function isVatStep({ visibleFields }: Step): boolean {
+  return visibleFields.some(({ path }) => /^\w+\.vat(Summary)?\./.test(path));
+}
+
+/** An advisor's note can refer to any field, so a return with an advisor keeps a row for each. */
+function isEmptyVatPage({ entry, visibleFields }: Step, view: ReturnView): boolean {
+  if (!VAT_AMOUNT_PAGE_IDS.includes(entry.id) || view.isAdvisorView || view.serverCopy.advisorReview) return false;
+  return visibleFields.every(({ path }) => getAnswer(view.answers, path) === 0);
+}
+
 function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TFunction): SummaryRow[] {
   const { entry, itemId, key: stepKey } = step;
   if (entry.type === "collection") {
     const isMissing = view.missingFields.includes(entry.path);
     const value = isMissing ? t("review.missing") : t("review.itemCount", { count: step.itemIds.length });
     return [{ stepKey, path: entry.path, label: t(`pages.${entry.id}.label`), value, isMissing }];
+  }
+  if (isEmptyVatPage(step, view)) {
+    const label = t(`business.vat.amountPages.${entry.id}`);
+    return [{ stepKey, path: step.visibleFields[0].path, label, value: t("business.vat.none"), isMissing: false }];
   }
   const rows = step.visibleFields
     .filter((field) => !isAnsweredElsewhere(field, itemId, view))
@@ -73,7 +89,13 @@ function listSummaryRows(step: Step, view: ReturnView, language: Language, t: TF
   return entry.id === "businessStatement" ? [createAssetRow(step, view, t), ...rows] : rows;
 }
 
-/** Returns one group per section, person and item. A section's own groups come before those of its items. */
+/** A section's own groups come first, then those of its items, then the VAT that results from the items. */
+function getRankInSection(step: Step): number {
+  if (isVatStep(step)) return 2;
+  return step.parent ? 1 : 0;
+}
+
+/** Returns one group per section, person and item, and one for each person's VAT. */
 export function listSummaryGroups(
   view: ReturnView,
   language: Language,
@@ -81,11 +103,16 @@ export function listSummaryGroups(
   steps = view.steps,
 ): SummaryGroup[] {
   const sectionIds = [...new Set(steps.map((step) => step.sectionId))];
-  const getRank = (step: Step): number => 2 * sectionIds.indexOf(step.sectionId) + (step.parent ? 1 : 0);
+  const sortedSteps = sectionIds.flatMap((sectionId) =>
+    steps
+      .filter((step) => step.sectionId === sectionId)
+      .sort((first, second) => getRankInSection(first) - getRankInSection(second)),
+  );
   const context = view.isAdvisorView ? "advisor" : undefined;
   const groupsByKey = new Map<string, SummaryGroup>();
-  for (const step of [...steps].sort((first, second) => getRank(first) - getRank(second))) {
-    const title = [t(`sections.${step.sectionId}`, { context }), ...listStepSubjects(step, view, t)].join(" · ");
+  for (const step of sortedSteps) {
+    const topic = isVatStep(step) ? t("business.vat.name") : t(`sections.${step.sectionId}`, { context });
+    const title = [topic, ...listStepSubjects(step, view, t)].join(" · ");
     const key = `${title} ${step.parent?.id} ${step.itemId}`;
     const rows = [...(groupsByKey.get(key)?.rows ?? []), ...listSummaryRows(step, view, language, t)];
     groupsByKey.set(key, { title, rows });

@@ -4,13 +4,14 @@ import { createAssetInputs, createPurchaseTexts, parseAssetInputs } from "@/lib/
 import { findMissingAssets, listUnregisteredPurchases } from "@/lib/business/assets";
 import { listBusinessEntries } from "@/lib/business/businesses";
 import { createBusinessKindEdits } from "@/lib/business/kind";
+import { canHaveReceipt } from "@/lib/documents/links";
 import { CATEGORIES } from "@/lib/generated/bookkeeping";
 import { createI18n } from "@/lib/i18n";
 import { applyEdits, type Edit } from "@/lib/interview/edits";
 import { listSummaryGroups } from "@/lib/returns/summary";
-import { createReturnView } from "@/lib/returns/view";
+import { createReturnView, type ReturnView } from "@/lib/returns/view";
 
-import { FREELANCER, FREELANCER_RESULT_CENTS } from "../../../dev/testing/households";
+import { FREELANCER, FREELANCER_RESULT_CENTS, TRADER } from "../../../dev/testing/households";
 import { changeAnswers, createView } from "../../../dev/testing/views";
 import specification from "../../../server/openapi.json";
 
@@ -80,6 +81,36 @@ it("lists revenue, expenses and the VAT result in the summary", () => {
   );
 });
 
+describe("the VAT in the summary", () => {
+  const view = createView(TRADER);
+
+  function listVatRows(summarizedView: ReturnView): string[] {
+    const group = listSummaryGroups(summarizedView, "en", i18n.t).find(({ title }) => title === "VAT");
+    return group!.rows.map(({ label, value }) => `${label}: ${value}`);
+  }
+
+  it("follows the businesses", () => {
+    const titles = listSummaryGroups(view, "en", i18n.t).map(({ title }) => title);
+    expect(titles[titles.indexOf("VAT") - 1]).toBe("Self-employed · Fahrradwerkstatt");
+  });
+
+  it("has one row for a page whose amounts are all zero", () => {
+    expect(listVatRows(view)).toContain("Unpaid bills from suppliers: None");
+  });
+
+  it("keeps a row for each zero amount in the advisor's view", () => {
+    expect(listVatRows({ ...view, isAdvisorView: true })).toContain("VAT in bills open on 1 January: €0.00");
+  });
+});
+
+it.each([
+  ["previousTurnover", false],
+  ["businessExpenses.item1", true],
+])("offers a receipt at %s: %s", (stepKey, expected) => {
+  const step = createView(FREELANCER).steps.find(({ key }) => key === stepKey);
+  expect(canHaveReceipt(step!)).toBe(expected);
+});
+
 describe("the kind of the first business", () => {
   function answerVatStatus(answers: Answers, stepKey = "vatStatus") {
     const view = createView(answers);
@@ -121,6 +152,11 @@ describe("a payment for equipment", () => {
 
   it("is registered once an asset has its net price", () => {
     expect(listUnregisteredPurchases([purchase], { assets: { camera: CAMERA } })).toEqual([]);
+  });
+
+  it("stays unregistered if the asset with its price belongs to another payment", () => {
+    const cameraPayment = { ...purchase, bookingDate: CAMERA.purchaseDate };
+    expect(listUnregisteredPurchases([purchase, cameraPayment], { assets: { camera: CAMERA } })).toEqual([purchase]);
   });
 });
 
