@@ -102,7 +102,7 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${id}/interview?step=vatReturn`);
     await captureScreen(app, "business-vat-page");
     await page.goto(`/returns/${id}/review`);
-    await app.scrollTo(app.t("pages.vatReturn.fields.balanceCents"), "center");
+    await app.scrollTo(app.t("business.vat.amountPages.unpaidPurchases"), "center");
     await captureScreen(app, "business-review");
 
     const typedChanges = { [`${BUSINESS}.recordKeeping`]: "totals", "taxpayer.vat.method": "accrual" };

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { BusinessScreenProps } from "@/components/business/BusinessRoute";
-import { ErrorCallout, Icon, Row, Text, TextButton } from "@/components/ui";
+import { Column, ErrorCallout, Icon, Row, Text, TextButton } from "@/components/ui";
 import { useAnnouncement } from "@/lib/hooks/useAnnouncement";
 import type { GroupSorting } from "@/lib/hooks/useGroupSorting";
 
@@ -23,7 +23,9 @@ export function UndoRow({ sorter, showsError }: { sorter: GroupSorting; showsErr
           <Text variant="caption" isFlexible>
             {sorter.lastDescription}
           </Text>
-          <TextButton isSmall label={t("transactions.sort.undo")} onPress={sorter.undoLast} />
+          <Column>
+            <TextButton isSmall label={t("transactions.sort.undo")} onPress={sorter.undoLast} />
+          </Column>
         </Row>
       )}
     </>
