@@ -62,7 +62,7 @@ const QUESTION_RETURNS: [number, Answers][] = [
           trainingStage: "furtherWithJob",
         },
       },
-      deductions: { supportedPersons: { a: { residence: "group3", monthCount: 6 } } },
+      deductions: { supportedPersons: { a: { residence: "group3", monthCount: 6, firstMonth: 7 } } },
       bankAccount: { iban: "CH9300762011623852957" },
     },
   ],

@@ -38,7 +38,7 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
       icon="calendar-outline"
       title={t(hasPassed ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { dueDate })}
     >
-      <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
+      <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`) + ".")} />
     </Callout>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
-import { AmountRow, List } from "@/components/ui";
+import { List, ListRow, Section, Text } from "@/components/ui";
 import type { Estimate } from "@/lib/api/types";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -12,18 +12,24 @@ import { PERSON_ROLES } from "@/lib/tax/types";
 export function IndividualResults({ view, estimate }: ReturnScreenProps & { estimate: Estimate }): ReactElement {
   const { t, language } = useText();
   return (
-    <List>
-      {PERSON_ROLES.map((role) => {
-        const resultCents = estimate.individualResultsCents?.[role] ?? 0;
-        return (
-          <AmountRow
-            key={role}
-            label={getPersonName(role, view, t)}
-            caption={t(resultCents < 0 ? "assessment.payment" : "assessment.refund")}
-            amount={formatMoney(Math.abs(resultCents), language)}
-          />
-        );
-      })}
-    </List>
+    <Section title={t("assessment.individualResults")}>
+      <List>
+        {PERSON_ROLES.map((role) => {
+          const resultCents = estimate.individualResultsCents?.[role] ?? 0;
+          return (
+            <ListRow
+              key={role}
+              title={getPersonName(role, view, t)}
+              description={t(resultCents < 0 ? "assessment.payment" : "assessment.refund")}
+              trailing={
+                <Text variant="strong" color={resultCents < 0 ? "error" : "success"} isTabular>
+                  {formatMoney(Math.abs(resultCents), language)}
+                </Text>
+              }
+            />
+          );
+        })}
+      </List>
+    </Section>
   );
 }

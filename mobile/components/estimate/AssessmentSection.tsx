@@ -27,9 +27,5 @@ export function AssessmentSection({ view, estimate }: ReturnScreenProps & { esti
     );
   }
   if (household.assessmentType !== "individual") return null;
-  return (
-    <Section title={t("assessment.individualResults")}>
-      <IndividualResults view={view} estimate={estimate} />
-    </Section>
-  );
+  return <IndividualResults view={view} estimate={estimate} />;
 }

@@ -38,9 +38,11 @@ export function LineDetails({ details, view }: { details: EstimateDetail[]; view
   const { t } = useText();
   return details.map((detail, index) => {
     const role = detail.values.person as PersonRole | undefined;
+    const hasHeading = role !== details[index - 1]?.values.person;
     return (
       <Fragment key={index}>
-        {role !== details[index - 1]?.values.person && (
+        {hasHeading && index > 0 && <Divider />}
+        {hasHeading && (
           <Text variant="label" color="textSecondary">
             {role ? getPersonName(role, view, t) : t("estimate.shared")}
           </Text>
