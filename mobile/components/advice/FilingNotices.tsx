@@ -31,14 +31,14 @@ export function FilingDutyNotice({ view }: ReturnScreenProps): ReactElement | nu
     const text = t("deadlines.duty.openText", { dueDate, voluntaryDate: dueDates.voluntary });
     return <Callout tone="info" icon="calendar-outline" title={t("filingDuty.openTitle")} text={text} />;
   }
-  const hasPassed = view.serverCopy.isPastDeadline && isLate(schedule, today);
+  const hasPassed = isLate(schedule, today);
   return (
     <Callout
       tone={hasPassed ? "error" : "info"}
       icon="calendar-outline"
       title={t(hasPassed ? "filingDuty.lateTitle" : "filingDuty.compulsoryTitle", { dueDate })}
     >
-      <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`) + ".")} />
+      <ReasonList texts={reasons.map((reason) => t(`filingDuty.reasons.${reason}`))} />
     </Callout>
   );
 }

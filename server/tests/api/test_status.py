@@ -60,6 +60,21 @@ def test_late_compulsory_return_cannot_select_self_service_plan(filer):
     assert get_error(filer.select_plan(tax_return)) == (409, "planUnavailable")
 
 
+def test_carried_loss_alone_keeps_self_service_plan_after_deadline(filer):
+    answers = create_answers(400_00)
+    answers["household"]["topics"] = ["carriedLosses"]
+    answers["taxpayer"]["carriedLosses"] = {
+        "generalCents": 632_00,
+        "shareCents": 0,
+        "capitalCents": 0,
+        "cryptoCents": 0,
+        "serviceCents": 0,
+    }
+    tax_return = filer.save_answers(filer.create_return(2025).json, answers).json
+    assert tax_return["filingDutyReasons"] == ["carriedLoss"]
+    assert filer.select_plan(tax_return).json["planId"] == "standard"
+
+
 def test_voluntary_return_keeps_self_service_plan_for_four_years(filer):
     tax_return = filer.save_answers(filer.create_return(2023).json, create_answers(400_00)).json
     plans = filer.send_request("GET", f"/returns/{tax_return['id']}/plans").json

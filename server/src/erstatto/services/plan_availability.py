@@ -13,8 +13,9 @@ def get_return_filer_type(tax_return: TaxReturn) -> FilerType:
 
 
 def is_past_deadline(tax_return: TaxReturn) -> bool:
-    """Only a compulsory return that is not filed yet can be late."""
-    if not tax_return.is_editable or not tax_return.summary.filing_duty_reasons:
+    """Only a compulsory return that is not filed yet can be late. A carried loss alone does not make it so."""
+    reasons = set(tax_return.summary.filing_duty_reasons) - {"carriedLoss"}
+    if not tax_return.is_editable or not reasons:
         return False
     return get_current_date() > calculate_due_date(tax_return.year, "selfFiled")
 
