@@ -67,7 +67,9 @@ def settle_refund(refund_id: UUID) -> None:
     db.session.commit()  # Release the connection during the gateway calls.
     if refund is None or refund.refused_at:
         return
-    if is_debit_returned(refund) or request_refund(refund.id, refund.charge_ref, refund.amount_cents) is not None:
+    if is_debit_returned(refund):
+        record_refund(refund, RETURNED_DEBIT_REASON)
+    elif request_refund(refund.id, refund.charge_ref, refund.amount_cents) is not None:
         record_refund(refund, REFUND_REASON)
     else:
         db.session.execute(update(DetachedRefund).filter_by(id=refund_id).values(refused_at=get_current_time()))

@@ -24,6 +24,11 @@ def record_transfer(agent, refund_id):
     return agent.send_request("POST", f"/support/refused-refunds/{refund_id}/transfer", {"reference": REFERENCE})
 
 
+def get_credit_note_text(app):
+    with app.app_context():
+        return db.session.scalars(select(Invoice.content).filter_by(kind="creditNote")).one().payment_note
+
+
 @pytest.fixture(params=["kept", "deleted before refusal", "deleted after refusal"])
 def open_case(request, filer, agent, paid_return, switches):
     """The parameter says whether and when the return is deleted."""
@@ -64,8 +69,7 @@ def test_concurrent_transfers_end_case_with_one_credit_note(app, agent, open_cas
 
 def test_credit_note_names_transfer(app, agent, open_case):
     record_transfer(agent, open_case["id"])
-    with app.app_context():
-        payment_note = db.session.scalars(select(Invoice.content).filter_by(kind="creditNote")).one().payment_note
+    payment_note = get_credit_note_text(app)
     assert payment_note.endswith(f"2027. Der Betrag wurde per Überweisung erstattet, Verwendungszweck: {REFERENCE}")
 
 
@@ -107,6 +111,12 @@ def test_returned_debit_ends_case_of_deleted_return(app, filer, agent, debited_r
     return_debit(payment_gateway)
 
     assert (list_open_cases(agent), list_invoiced_cents(app)) == ([], [39_99, -39_99])
+
+
+def test_credit_note_of_deleted_return_names_returned_debit(app, filer, debited_return, payment_gateway):
+    fail_charge(payment_gateway)
+    filer.delete_return(debited_return)
+    assert get_credit_note_text(app).endswith("2027. Die Lastschrift wurde von der Bank zurückgegeben.")
 
 
 def test_refund_that_provider_made_takes_no_transfer(agent, paid_return, payment_gateway):
