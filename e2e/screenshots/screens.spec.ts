@@ -98,9 +98,10 @@ describeVariants((captureScreen) => {
     await server.setSwitches({ paymentOutcome: "failed" });
     await app.pressButton("payment.order");
     await app.expectText("payment.failedTitle");
+    await captureScreen(app, "payment-failed");
     await app.selectOption("radio", "payment.methods.sepa");
     await app.selectOption("checkbox", "payment.mandate");
-    await captureScreen(app, "payment-failed");
+    await captureScreen(app, "payment-debit");
     await server.setSwitches({ paymentOutcome: "pending" });
     await app.pressButton("payment.order");
     await captureScreen(app, "payment-pending");

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { List, ValueRow } from "@/components/ui";
 import type { Person } from "@/lib/api/types";
+import { getFiledResultKind } from "@/lib/filing/descriptions";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
 import { formatIban, formatTaxNumber } from "@/lib/input/identifiers";
-import { getResultKind } from "@/lib/returns/descriptions";
 import { getCorrectionPath, getReturnPath } from "@/lib/returns/routes";
 import { isMarried } from "@/lib/returns/view";
 
@@ -25,7 +25,7 @@ export function FilingDetails({ view }: ReturnScreenProps): ReactElement {
     <List>
       {estimate && (
         <ValueRow
-          label={t(`submit.result.${getResultKind(estimate)}`)}
+          label={t(`submit.result.${getFiledResultKind(estimate.resultCents)}`)}
           value={formatMoney(Math.abs(estimate.resultCents), language)}
           onPress={() => router.push(getReturnPath(view.id, "estimate"))}
         />

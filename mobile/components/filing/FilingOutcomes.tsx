@@ -2,9 +2,8 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ShareButton } from "@/components/app/ShareButton";
-import { List, ListRow, Section } from "@/components/ui";
+import { Column, List, ListRow, RowFooter, Section, Text } from "@/components/ui";
 import { downloadReturnPdf } from "@/lib/api/submissions";
-import type { FilingStatus } from "@/lib/api/types";
 import { getFilingId, getFilingTitle } from "@/lib/filing/descriptions";
 import { useAction } from "@/lib/hooks/useAction";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
@@ -26,27 +25,30 @@ function PdfButton({ view: { id, year } }: { view: ReturnView }): ReactElement {
 export function FilingOutcomes({ view }: { view: ReturnView }): ReactElement | null {
   const { t } = useText();
   const router = useRouter();
-  const { filings, status } = view.serverCopy;
+  const { filings, status, updatedAt } = view.serverCopy;
   if (filings.length === 0) return null;
   const canOpen = isLocked(view.serverCopy);
   const isReceiptInHeader = filings.length === 1 && status === "submitted";
-
-  function describeOutcome({ state, sentAt, receiptNumber }: FilingStatus): string {
-    const outcome = t(`filings.states.${state}`, { sentAt: sentAt ?? view.serverCopy.updatedAt });
-    return receiptNumber && !isReceiptInHeader ? `${outcome}\n${receiptNumber}` : outcome;
-  }
 
   return (
     <Section title={t("filings.outcomeTitle")}>
       <List>
         {filings.map((filing) => (
-          <ListRow
-            key={getFilingId(filing)}
-            title={getFilingTitle(filing, view, t)}
-            description={describeOutcome(filing)}
-            descriptionColor={filing.state === "rejected" ? "error" : undefined}
-            onPress={canOpen ? () => router.push(getFilingPath(view, getFilingId(filing))) : undefined}
-          />
+          <Column key={getFilingId(filing)}>
+            <ListRow
+              title={getFilingTitle(filing, view, t)}
+              description={t(`filings.states.${filing.state}`, { sentAt: filing.sentAt ?? updatedAt })}
+              descriptionColor={filing.state === "rejected" ? "error" : undefined}
+              onPress={canOpen ? () => router.push(getFilingPath(view, getFilingId(filing))) : undefined}
+            />
+            {!!filing.receiptNumber && !isReceiptInHeader && (
+              <RowFooter>
+                <Text variant="code" color="textSecondary" selectable>
+                  {filing.receiptNumber}
+                </Text>
+              </RowFooter>
+            )}
+          </Column>
         ))}
       </List>
       {canOpen && status !== "submitting" && <PdfButton view={view} />}

@@ -14,11 +14,12 @@ import { ServiceLinks } from "@/components/returns/ServiceLinks";
 import { Button, Callout, HeroHeading, List, ListRow, Screen, Text } from "@/components/ui";
 import { checkFiling } from "@/lib/api/submissions";
 import { showToast } from "@/lib/feedback/showToast";
+import { getFiledResultKind } from "@/lib/filing/descriptions";
 import { useEnvironment } from "@/lib/hooks/useEnvironment";
 import { useReturnAction } from "@/lib/hooks/useReturnAction";
 import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { isAdverse } from "@/lib/notice/notices";
-import { getPersonName, getResultKind } from "@/lib/returns/descriptions";
+import { getPersonName } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
 import { isLocked } from "@/lib/returns/status";
 
@@ -91,8 +92,10 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
       )}
     </>
   );
+  // The key resets the scroll position, because a new status is shown at the top.
   return (
     <Screen
+      key={status}
       title={t("returns.title", { year: view.year })}
       onBack={() => router.dismissTo("/")}
       hero={hero}
@@ -120,7 +123,9 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
           <ListRow
             icon="calculator-outline"
             title={t("overview.estimate")}
-            description={t(`status.result.${getResultKind(estimate)}`, { amountCents: Math.abs(estimate.resultCents) })}
+            description={t(`status.result.${getFiledResultKind(estimate.resultCents)}`, {
+              amountCents: Math.abs(estimate.resultCents),
+            })}
             onPress={() => router.push(getReturnPath(id, "estimate"))}
           />
         )}

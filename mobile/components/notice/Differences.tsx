@@ -77,6 +77,8 @@ export function Differences({ view, notice }: NoticeProps): ReactElement | null 
   if (!hasFigures(notice)) return null;
   if (differences.length === 0 && unexplainedCents === 0)
     return <Callout tone="success" icon="checkmark-circle-outline" text={t("notice.check.figuresMatch")} />;
+  // Below a changed loss, a total of zero would read as if nothing differed.
+  const hasTaxEffect = unexplainedCents !== 0 || differences.some(({ taxEffectCents }) => taxEffectCents !== 0);
   return (
     <Section title={t("notice.check.differences")}>
       <InconsistencyNotice view={view} notice={notice} />
@@ -94,9 +96,11 @@ export function Differences({ view, notice }: NoticeProps): ReactElement | null 
             )}
           </Column>
         )}
-        <Column padding="lg">
-          <EffectRow isTotal label={t("notice.check.total")} cents={notice.refundCents - filedRefundCents} />
-        </Column>
+        {hasTaxEffect && (
+          <Column padding="lg">
+            <EffectRow isTotal label={t("notice.check.total")} cents={notice.refundCents - filedRefundCents} />
+          </Column>
+        )}
       </List>
     </Section>
   );

@@ -5,6 +5,7 @@ import { CalendarButton } from "@/components/deadlines/CalendarButton";
 import type { ReturnScreenProps } from "@/components/returns/ReturnRoute";
 import { Button, Callout, Card, Column, HeroHeading, List, ListRow, Screen, Text } from "@/components/ui";
 import { createCalendarEvent } from "@/lib/deadlines/descriptions";
+import { getFiledResultKind } from "@/lib/filing/descriptions";
 import { useToday } from "@/lib/hooks/useDeadlines";
 import { useText } from "@/lib/hooks/useText";
 import { formatMoney } from "@/lib/i18n/format";
@@ -36,7 +37,7 @@ function NoticeHero({ view, notice }: NoticeProps): ReactElement {
           {describeVerdict(notice, t)}
         </Text>
         <Text variant="caption" color="onHeaderSecondary">
-          {t(`notice.check.filed.${filedRefundCents < 0 ? "payment" : "refund"}`, {
+          {t(`notice.check.filed.${getFiledResultKind(filedRefundCents)}`, {
             amountCents: Math.abs(filedRefundCents),
           })}
         </Text>

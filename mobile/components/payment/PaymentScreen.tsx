@@ -94,8 +94,9 @@ export function PaymentScreen({ view }: ReturnScreenProps): ReactElement {
       onPress={formik.submitForm}
     />
   );
+  // The key resets the scroll position after an attempt, so that PaymentFailedNotice is in view.
   return (
-    <Screen {...header} footer={footer}>
+    <Screen key={lastPayment?.id} {...header} footer={footer}>
       {lastPayment?.state === "failed" && !payment.isRunning && <PaymentFailedNotice />}
       <FeeCard taxReturn={serverCopy} />
       <PaymentFields formik={formik} />

@@ -21,6 +21,12 @@ export function getFilingTitle({ form, businessId }: FilingKey, view: ReturnView
   return `${title} · ${view.answers[form.startsWith("spouse") ? "spouse" : "taxpayer"]?.firstName}`;
 }
 
+/** For the result of a return that is being filed, or of its tax notice. */
+export function getFiledResultKind(resultCents: number): "refund" | "payment" | "none" {
+  if (resultCents === 0) return "none";
+  return resultCents < 0 ? "payment" : "refund";
+}
+
 export function describePaymentMethod(method: Payment["method"], t: TFunction): string {
   return t("billing.method", { ...method, context: method?.type });
 }

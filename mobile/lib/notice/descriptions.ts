@@ -2,6 +2,7 @@
 import type { TFunction } from "i18next";
 
 import type { FigureKey, TaxNotice } from "@/lib/api/types";
+import { getFiledResultKind } from "@/lib/filing/descriptions";
 import type { ReturnView } from "@/lib/returns/view";
 import type { PersonRole } from "@/lib/tax/types";
 
@@ -43,6 +44,6 @@ export function describeVerdict({ refundCents, comparison }: TaxNotice, t: TFunc
 }
 
 export function describeResultLabel(refundCents: number, name: string | null, t: TFunction): string {
-  const key = `notice.results.${refundCents < 0 ? "payment" : "refund"}`;
+  const key = `notice.results.${getFiledResultKind(refundCents)}`;
   return t(key, { name, context: name ? "named" : undefined });
 }

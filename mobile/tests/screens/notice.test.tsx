@@ -25,6 +25,14 @@ it("returns to the status screen after a notice that matches", async () => {
   expect(await screen.findByRole("button", { name: "Pay the fee of €39.99" })).toBeVisible();
 });
 
+it("does not call a result of zero a refund", async () => {
+  await openFiledReturn();
+  await pressButton("I got my tax notice");
+  await typeText("Amount on the notice", "0");
+  await pressButton("Save the result");
+  expect(await screen.findByText("Result on your notice")).toBeVisible();
+});
+
 it("says why a date before the filing is refused", async () => {
   await openFiledReturn();
   await pressButton("I got my tax notice");
