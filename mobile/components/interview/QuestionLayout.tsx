@@ -65,7 +65,7 @@ export function QuestionLayout({
   return (
     <ScreenBody isFlush footer={blockingOptions.length > 0 ? blockFooter : footer}>
       <Column>
-        <Row>
+        <Row gap="xs">
           <Text variant="label" color="textSecondary" isFlexible>
             {topic}
           </Text>

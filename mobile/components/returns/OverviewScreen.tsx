@@ -11,6 +11,7 @@ import { EstimateChip } from "@/components/estimate/EstimateChip";
 import { SectionProgressBar } from "@/components/interview/SectionProgressBar";
 import { Badge, Button, Icon, List, ListRow, Screen, Section, type IconName } from "@/components/ui";
 import { useHasLargeText } from "@/lib/hooks/useHasLargeText";
+import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { findResumeStep, listSections, type SectionProgress } from "@/lib/interview/navigation";
 import type { SectionId } from "@/lib/interview/types";
 import { describeMissingEstimate } from "@/lib/returns/descriptions";
@@ -37,6 +38,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const sections = listSections(view.steps, view.answers);
   const resumeStep = findResumeStep(view.steps, view.lastStepKey, view.answers);
   const openCount = sections.flatMap((section) => section.openSteps).length;
@@ -64,7 +66,7 @@ export function OverviewScreen({ view }: ReturnScreenProps): ReactElement {
     : t(view.serverCopy.advisorReview ? "common.continue" : "overview.continueToFiling");
   return (
     <Screen
-      title={t("returns.title", { year: view.year })}
+      title={t(isNarrow ? "overview.shortTitle" : "returns.title", { year: view.year })}
       onBack={router.back}
       trailing={<EstimateChip view={view} />}
       progress={<SectionProgressBar view={view} />}

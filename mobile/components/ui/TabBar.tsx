@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsNarrow } from "@/lib/hooks/useIsNarrow";
 import { createStyles } from "@/lib/theme/theme";
 import { SIZES, SPACING } from "@/lib/theme/tokens";
 
@@ -28,8 +27,6 @@ interface TabBarProps {
 
 export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
-  // Tabs are equally wide until a long label needs the room that a short one leaves.
-  const flexBasis = useIsNarrow() ? "auto" : 0;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       {tabs.map(({ name, label, icon, activeIcon, badge }) => {
@@ -45,7 +42,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => onSelect(name)}
-            style={[styles.tab, { flexBasis }]}
+            style={styles.tab}
           >
             {isActive && <View style={styles.marker} />}
             <Icon name={isActive ? activeIcon : icon} color={color} size="large" />
@@ -66,6 +63,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps): ReactElemen
 
 const useStyles = createStyles((palette) => ({
   bar: { flexDirection: "row", backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
+  // The width follows the label, so that a long label has the same margins as a short one.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
