@@ -60,17 +60,21 @@ export function ChoicePage({ field, ...props }: PageProps & { field: Field }): R
 
   const options =
     field.kind === "boolean" ? [true, false] : listOfferedOptions(field, step.itemId, view.answers, view.year);
+  const hint = <QuestionHint step={step} answers={view.answers} year={view.year} />;
+  // This hint says which option to choose, and a tap advances the page.
+  const isHintFirst = step.entry.id === "healthInsuranceType";
   return (
     <QuestionLayout
       {...props}
       footer={wasAnswered && <Button label={t("common.continue")} onPress={navigation.goForward} />}
     >
+      {isHintFirst && hint}
       {step.entry.id === "federalState" ? (
         <Grid>{options.map(renderChip)}</Grid>
       ) : (
         <Column gap="sm">{options.map(renderCard)}</Column>
       )}
-      <QuestionHint step={step} answers={view.answers} year={view.year} />
+      {!isHintFirst && hint}
     </QuestionLayout>
   );
 }

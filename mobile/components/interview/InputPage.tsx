@@ -42,7 +42,7 @@ export function InputPage(props: PageProps): ReactElement {
         view={view}
         step={step}
         field={field}
-        isLarge={fields.length === 1 && (field.kind === "money" || field.kind === "integer")}
+        isLarge={fields.length === 1 && ["money", "integer", "distance"].includes(field.kind)}
         autoFocus={index === 0 && form.formStore.getInitialState().texts[name] === ""}
         enterKeyHint={isLast ? "done" : "next"}
         onFocus={() => setActiveField(field)}
@@ -64,7 +64,7 @@ export function InputPage(props: PageProps): ReactElement {
 
   const hint = <DraftHint form={form} step={step} year={view.year} />;
   // These hints say how to type the amounts, whereas the others respond to them.
-  const isHintFirst = step.entry.id === "businessExpenses" || step.entry.id === "vatAdvancePayments";
+  const isHintFirst = ["businessExpenses", "vatAdvancePayments", "healthPremiums"].includes(step.entry.id);
   return (
     <QuestionLayout
       {...props}
