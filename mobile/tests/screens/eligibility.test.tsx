@@ -48,7 +48,7 @@ it("offers to open the return of a year that has one", async () => {
 it("unticks the income types when the user has none of them", async () => {
   await selectCorporation();
 
-  await selectOption("checkbox", "None of these");
+  await selectOption("checkbox", "No taxable income");
 
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(1);
 });
