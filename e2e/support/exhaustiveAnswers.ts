@@ -16,6 +16,9 @@ const VALUES_BY_NAME: Record<string, unknown> = {
   workCity: "München",
   mainCity: "Hamburg",
   country: "Dänemark",
+  serviceLabel: "Vermittlung einer Wohnung",
+  childcareProvider: "Kita Elbkinder, Deichweg 2, Hamburg",
+  schoolName: "Freie Schule Altona",
   address: "Lindenallee 3, 20259 Hamburg",
   awayAddress: "Mühlenweg 8, 24103 Kiel",
   campusAddress: "Mittelweg 177, 20148 Hamburg",
@@ -56,6 +59,7 @@ const VALUES_BY_NAME: Record<string, unknown> = {
   officeNumber: "2241",
   iban: "DE89370400440532013000",
 };
+const VALUES_BY_PATH: Record<string, unknown> = { "spouse.firstName": "Jonas" };
 const LABELS_BY_PARENT_NAME: Record<string, string> = {
   workExpenses: "Messgerät",
   education: "Informatik, Uni Hamburg",
@@ -85,7 +89,8 @@ export function createExhaustiveAnswers(fixedAnswers: Answers, year = 2026): Ans
   );
   if (openFields.length === 0) return fixedAnswers;
   const answers = openFields.reduce(
-    (result, { field, path }) => setAnswer(result, path, VALUES_BY_NAME[getFieldName(path)] ?? createValue(field)),
+    (result, { field, path }) =>
+      setAnswer(result, path, VALUES_BY_PATH[path] ?? VALUES_BY_NAME[getFieldName(path)] ?? createValue(field)),
     fixedAnswers,
   );
   return createExhaustiveAnswers(answers, year);
