@@ -47,6 +47,7 @@ function CaseHero({ view }: { view: ReturnView }): ReactElement {
   const { serverCopy, year } = view;
   const result = describeResult(view, language, t);
   const duty = serverCopy.filingDutyReasons.length > 0 ? "compulsory" : "voluntary";
+  const receiptNumbers = [serverCopy.filingReceipt, serverCopy.spouseFilingReceipt].filter(Boolean);
   return (
     <Column gap="sm">
       {result ? (
@@ -54,14 +55,21 @@ function CaseHero({ view }: { view: ReturnView }): ReactElement {
       ) : (
         <HeroHeading label={t("returns.title", { year })} title={t("case.noEstimate")} />
       )}
-      <Text variant="caption" color="onHeaderSecondary" selectable>
-        {isLocked(serverCopy)
-          ? [serverCopy.filingReceipt, serverCopy.spouseFilingReceipt]
-              .filter(Boolean)
-              .map((receipt) => `${t("status.receipt")}: ${receipt}`)
-              .join("\n")
-          : t(`case.duty.${duty}`, { dueDate: serverCopy.advisorReview?.dueDate })}
-      </Text>
+      {!isLocked(serverCopy) && (
+        <Text variant="caption" color="onHeaderSecondary">
+          {t(`case.duty.${duty}`, { dueDate: serverCopy.advisorReview?.dueDate })}
+        </Text>
+      )}
+      {isLocked(serverCopy) && receiptNumbers.length > 0 && (
+        <Column>
+          <Text variant="caption" color="onHeaderSecondary">
+            {t("status.receipt")}
+          </Text>
+          <Text variant="code" color="onHeaderSecondary" selectable>
+            {receiptNumbers.join("\n")}
+          </Text>
+        </Column>
+      )}
     </Column>
   );
 }

@@ -21,7 +21,7 @@ import { useReturnPolling } from "@/lib/hooks/useReturnPolling";
 import { isAdverse } from "@/lib/notice/notices";
 import { getPersonName } from "@/lib/returns/descriptions";
 import { getNextActionPath, getReturnPath } from "@/lib/returns/routes";
-import { isLocked } from "@/lib/returns/status";
+import { hasAcceptedFiling, isLocked } from "@/lib/returns/status";
 
 import { AssessmentResult } from "./AssessmentResult";
 import { PartialFilingNotice, RejectionNotices } from "./FilingNotices";
@@ -74,13 +74,14 @@ export function StatusScreen({ view }: ReturnScreenProps): ReactElement {
   const hasAdverseNotice = status === "closed" && serverCopy.notices.some(isAdverse);
   // The notice's result then matters more, and FilingOutcomes has the receipts.
   const isAssessed = serverCopy.assessedRefundCents !== null;
+  const context = status === "rejected" && hasAcceptedFiling(serverCopy) ? "partial" : undefined;
   const hero = (
     <>
       <HeroHeading
         label={t(`statuses.${status}`)}
-        title={t(`status.headlines.${hasAdverseNotice ? "assessed" : status}`)}
+        title={t(`status.headlines.${hasAdverseNotice ? "assessed" : status}`, { context })}
       />
-      {status === "rejected" && <Text color="onHeaderSecondary">{t("status.rejectedText")}</Text>}
+      {status === "rejected" && <Text color="onHeaderSecondary">{t("status.rejectedText", { context })}</Text>}
       {!isAssessed && !!filingReceipt && (
         <ReceiptPanel label={t(isIndividual ? "status.ownReceipt" : "status.receipt")} receiptNumber={filingReceipt} />
       )}
