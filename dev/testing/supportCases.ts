@@ -6,8 +6,8 @@ import { FREELANCER } from "./households";
 import { payFee, waitForNextAction, waitForReturn } from "./staff";
 import type { TestFiler, TestServer } from "./testServer";
 
-/** The statement is accepted and the income tax return rejected. The filer has changed the revenue since. */
-export async function createBlockedCorrection(server: TestServer, filer: TestFiler): Promise<TaxReturn> {
+/** The statement is accepted and the income tax return rejected. */
+export async function createPartlyRejectedReturn(server: TestServer, filer: TestFiler): Promise<TaxReturn> {
   const { id } = await filer.createReturn(FREELANCER);
   await filer.http.put(`/returns/${id}/plan`, { planId: "bizStandard" });
   await payFee(filer, id);
@@ -15,6 +15,12 @@ export async function createBlockedCorrection(server: TestServer, filer: TestFil
   await filer.submitReturn(await filer.getReturn(id));
   await waitForNextAction(filer, id, ["fixRejection"]);
   await server.setSwitches({});
+  return filer.getReturn(id);
+}
+
+/** The filer of a partly rejected return has changed the revenue of its accepted statement. */
+export async function createBlockedCorrection(server: TestServer, filer: TestFiler): Promise<TaxReturn> {
+  const { id } = await createPartlyRejectedReturn(server, filer);
   await filer.saveAnswers(id, setAnswer(FREELANCER, "taxpayer.businesses.item1.revenueCents", 12_500_00));
   return (await filer.http.post(`/returns/${id}/review`)).data;
 }

@@ -1,5 +1,6 @@
-// The business questions that only the filing needs, and the problems that they can raise.
+// The business questions that only the filing needs, and the problems of filing a business.
 import { FREELANCER } from "../../dev/testing/households";
+import { createPartlyRejectedReturn } from "../../dev/testing/supportCases";
 import { changeAnswers } from "../../dev/testing/views";
 import { test } from "../support/fixtures";
 import { describeVariants } from "../support/screenshots";
@@ -26,6 +27,16 @@ describeVariants((captureScreen) => {
     await page.goto(`/returns/${id}/review`);
     await app.expectText("filingProblems.businessInterest");
     await captureScreen(app, "business-filing-problems");
+  });
+
+  test("partly rejected return", async ({ app, page, server }) => {
+    const filer = await server.createFiler();
+    const { id } = await createPartlyRejectedReturn(server, filer);
+    await app.signIn(filer.session.user.email);
+    await app.expectText("home.returns");
+    await page.goto(`/returns/${id}/status`);
+    await app.expectText("status.headlines.rejected_partial");
+    await captureScreen(app, "status-partly-rejected");
   });
 
   test("exempt work", async ({ app, page, server }) => {

@@ -95,7 +95,6 @@ const useStyles = createStyles((palette) => ({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
     alignSelf: "flex-start",
     gap: SPACING.sm,
   },

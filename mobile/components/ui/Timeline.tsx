@@ -37,12 +37,14 @@ export function Timeline({ entries: allEntries }: { entries: TimelineEntry[] }):
   return (
     <Card>
       {collapsedCount > 0 && (
-        <TextButton
-          isSmall
-          icon="chevron-down"
-          label={t("timeline.showEarlier", { count: collapsedCount })}
-          onPress={() => setIsExpanded(true)}
-        />
+        <View style={styles.expander}>
+          <TextButton
+            isSmall
+            icon="chevron-down"
+            label={t("timeline.showEarlier", { count: collapsedCount })}
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
       )}
       <View>
         {entries.map(({ title, description, state }, index) => {
@@ -70,6 +72,8 @@ export function Timeline({ entries: allEntries }: { entries: TimelineEntry[] }):
 }
 
 const useStyles = createStyles((palette) => ({
+  // The touch target is taller than its label, and takes the place of the card's padding.
+  expander: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
   entry: { flexDirection: "row", gap: SPACING.md },
   track: { alignItems: "center" },
   connector: { flex: 1, width: 2, backgroundColor: palette.success },

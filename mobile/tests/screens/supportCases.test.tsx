@@ -2,11 +2,23 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { listMessages } from "../../../dev/testing/messages";
 import { payFee, signInStaff } from "../../../dev/testing/staff";
-import { createBlockedCorrection, createRefusedRefund } from "../../../dev/testing/supportCases";
-import { pressButton, renderApp, selectOption, typeText } from "../support/app";
+import {
+  createBlockedCorrection,
+  createPartlyRejectedReturn,
+  createRefusedRefund,
+} from "../../../dev/testing/supportCases";
+import { pressButton, pressReturnRow, renderApp, selectOption, typeText } from "../support/app";
 import { setUpServer } from "../support/server";
 
 const server = setUpServer();
+
+it("says that only a part of a partly rejected return is unfiled", async () => {
+  const filer = await server.createFiler();
+  await createPartlyRejectedReturn(server, filer);
+  await renderApp(server, { filer });
+  await pressReturnRow(2026);
+  expect(await screen.findByText("The tax office accepted only a part")).toBeVisible();
+});
 
 it("leads from a changed accepted form to support", async () => {
   const filer = await server.createFiler();
