@@ -25,6 +25,7 @@ export function LegalLinks({ isProminent }: { isProminent?: boolean }): ReactEle
         <TextButton
           key={page}
           isSmall
+          isCentered
           color={isProminent ? "accentText" : "textSecondary"}
           label={t(`legal.${page}.link`)}
           onPress={() => router.push(`/legal/${page}`)}

@@ -54,11 +54,21 @@ interface TextButtonProps {
   icon?: IconName;
   color?: ColorName;
   isSmall?: boolean;
+  /** Centres a label that is narrower than the touch target. */
+  isCentered?: boolean;
 }
 
-export function TextButton({ label, onPress, icon, color = "accentText", isSmall }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = "accentText",
+  isSmall,
+  isCentered,
+}: TextButtonProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable onPress={onPress} aria-label={label} style={useStyles().textButton}>
+    <Touchable onPress={onPress} aria-label={label} style={[styles.textButton, isCentered && styles.centered]}>
       {icon && <Icon name={icon} color={color} size={isSmall ? "small" : "medium"} />}
       <Text variant={isSmall ? "captionStrong" : "strong"} color={color}>
         {label}
@@ -98,5 +108,6 @@ const useStyles = createStyles((palette) => ({
     alignSelf: "flex-start",
     gap: SPACING.sm,
   },
+  centered: { justifyContent: "center" },
   iconButton: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: "center", justifyContent: "center" },
 }));
